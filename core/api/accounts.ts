@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { done, email, id } from './fields';
+import { roles, route } from './route';
+
+export const user = z.object({
+  id,
+  dealershipId: id,
+  role: z.enum(roles),
+  displayName: z.string(),
+  email: z.string(),
+  active: z.boolean(),
+});
+export type User = z.infer<typeof user>;
+
+export const dealership = z.object({
+  id,
+  name: z.string(),
+  phone: z.string(),
+  currency: z.string(),
+  timeZone: z.string(),
+  vatPercent: z.number(),
+  pricesIncludeVat: z.boolean(),
+  requireReview: z.boolean(),
+  logoId: id.nullable(),
+  introClipId: id.nullable(),
+  outroClipId: id.nullable(),
+});
+export type Dealership = z.infer<typeof dealership>;
+
+export const credentials = z.object({
+  email,
+  password: z.string().min(1, 'Enter your password').max(200),
+});
+
+const profile = z.object({ user, dealership });
+export type Profile = z.infer<typeof profile>;
+
+const grant = profile.extend({ accessToken: z.string(), refreshToken: z.string() });
+export type Grant = z.infer<typeof grant>;
+
+export const accountRoutes = {
+  checkHealth: route({
+    method: 'GET',
+    path: '/health',
+    summary: 'Say whether the server can reach its database',
+    access: 'public',
+    response: done,
+  }),
+  signIn: route({
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in',
+    access: 'public',
+    body: credentials,
+    response: grant,
+  }),
+  refreshToken: route({
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Get a new access token',
+    access: 'public',
+    body: z.object({ refreshToken: z.string().max(200) }),
+    response: grant,
+  }),
+  signOut: route({
+    method: 'POST',
+    path: '/auth/logout',
+    summary: "End this device's tokens",
+    access: roles,
+    response: done,
+  }),
+  getProfile: route({
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in user and their dealership',
+    access: roles,
+    response: profile,
+    stored: true,
+    follows: 'settings',
+  }),
+};

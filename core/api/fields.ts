@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { decimalAmount } from '../money';
+
+export const id = z.string().min(1).max(100);
+export const clientId = z.uuid('Must be a UUID');
+export const instant = z.iso.datetime({
+  offset: true,
+  error: 'Must be an ISO time, such as 2027-02-03T09:00:00Z',
+});
+export const day = z.iso.date('Must be a date, such as 2027-02-03');
+export const clockTime = z.iso.time({ precision: -1, error: 'Enter a time, such as 11:30' });
+export const money = z.string().regex(decimalAmount, 'Enter an amount, such as 189.00');
+export const email = z.string().trim().toLowerCase().max(254).check(z.email('Enter an e-mail address'));
+
+/** Typed text that may be empty. */
+export const text = (max: number) => z.string().trim().max(max, `Use at most ${max} characters`);
+export const requiredText = (max: number, whenEmpty = 'Fill this in') => text(max).min(1, whenEmpty);
+
+export const done = z.object({ ok: z.literal(true) });
+
+export const errorBody = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    /** Messages to show beside the fields that caused the refusal. */
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type ErrorBody = z.infer<typeof errorBody>;
+
+const CENTURY = 100 * 365 * 86_400_000;
+
+/** Taken by every write that can be queued. */
+export const actionFields = z.object({
+  actionId: clientId.optional(),
+  deviceTime: instant.optional(),
+  clockOffset: z.number().min(-CENTURY).max(CENTURY).optional(),
+  sentAt: instant.optional(),
+});
+export type ActionFields = z.infer<typeof actionFields>;

@@ -1,0 +1,25 @@
+import { accountRoutes } from './accounts';
+import { jobRoutes } from './jobs';
+import type { InputOf, ResponseOf } from './route';
+
+/** Every JSON route, by name. The phone stores the names of queued writes, so a released one is never renamed. */
+export const api = {
+  ...accountRoutes,
+  ...jobRoutes,
+};
+
+export type Api = typeof api;
+export type RouteName = keyof Api;
+export type RoutesWhere<Shape> = { [Name in RouteName]: Api[Name] extends Shape ? Name : never }[RouteName];
+export type Input<Name extends RouteName> = InputOf<Api[Name]>;
+export type Output<Name extends RouteName> = ResponseOf<Api[Name]>;
+
+/** The input argument, which can be left out when a route needs none. */
+export type InputArgument<Name extends RouteName> =
+  object extends Input<Name> ? [input?: Input<Name>] : [input: Input<Name>];
+
+/** The one typed way to call the server, whether from the app or from a test. */
+export type Call = <Name extends RouteName>(
+  name: Name,
+  ...input: InputArgument<Name>
+) => Promise<Output<Name>>;

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { day, id, instant } from './fields';
+import { roles, route } from './route';
+
+export const vehicle = z.object({
+  id,
+  registration: z.string(),
+  make: z.string(),
+  model: z.string(),
+  colour: z.string().nullable(),
+  year: z.number().nullable(),
+  fuelType: z.string().nullable(),
+  motExpiry: day.nullable(),
+  mileage: z.number().nullable(),
+});
+export type Vehicle = z.infer<typeof vehicle>;
+
+export const pauseReason = z.enum(['awaiting_parts', 'awaiting_authority', 'break']);
+export type PauseReason = z.infer<typeof pauseReason>;
+
+export const job = z.object({
+  id,
+  dealershipId: id,
+  plannerRef: z.string(),
+  vehicleId: id,
+  vehicle,
+  customerFirstName: z.string(),
+  customerContact: z.string(),
+  customerWaiting: z.boolean(),
+  description: z.string(),
+  jobType: z.string(),
+  allocatedTechId: id.nullable(),
+  plannedDate: day,
+  dueTime: z.string().nullable(),
+  carriedOver: z.boolean(),
+  plannedMinutes: z.number(),
+  approvedMinutes: z.number(),
+  allottedMinutes: z.number(),
+  status: z.enum(['allocated', 'in_progress', 'paused', 'complete', 'cancelled']),
+  pauseReason: pauseReason.nullable(),
+  workedSeconds: z.number(),
+  runningSince: instant.nullable(),
+  completedAt: instant.nullable(),
+  checklistTemplateId: id.nullable(),
+  mileage: z.number().nullable(),
+});
+export type Job = z.infer<typeof job>;
+
+export const jobRoutes = {
+  listJobs: route({
+    method: 'GET',
+    path: '/jobs',
+    summary: "A day's jobs in planner order: a technician's own, or everyone's for other roles",
+    access: roles,
+    query: z.object({ date: z.union([z.literal('today'), day], 'Use today or YYYY-MM-DD').default('today') }),
+    response: z.array(job),
+    stored: true,
+  }),
+  getJob: route({
+    method: 'GET',
+    path: '/jobs/:id',
+    summary: 'One job',
+    access: roles,
+    response: job,
+  }),
+};

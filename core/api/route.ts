@@ -1,0 +1,74 @@
+import type { z } from 'zod';
+import type { ActionFields } from './fields';
+
+export const roles = ['technician', 'controller', 'parts'] as const;
+export type Role = (typeof roles)[number];
+
+export const lanes = ['clock', 'edits', 'files'] as const;
+export type Lane = (typeof lanes)[number];
+
+/** What a live update says has changed. Only `job` comes with an id. */
+export type Topic = 'job' | 'menu' | 'stock' | 'settings';
+export interface Change {
+  topic: Topic;
+  jobId?: string;
+}
+
+/** Every answer carries the server's time, which also tells our server from a Wi-Fi portal or a proxy. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+/** One definition gives the server's validation, the client's types and the OpenAPI reference. */
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  summary: string;
+  access: 'public' | readonly Role[];
+  query?: z.ZodObject;
+  body?: z.ZodObject;
+  response: z.ZodType;
+  /** A write that the phone can queue, and the lane in which it waits. */
+  lane?: Lane;
+  /** The handler recognises a repeat by the record's own id, so its answer need not be kept. */
+  handlesRepeats?: true;
+  /** A read that the phone fetches ahead and keeps for working offline. */
+  stored?: true;
+  /** The live update that makes this read stale. `job` unless given. */
+  follows?: Topic;
+}
+
+export const route = <const Definition extends Route>(definition: Definition) => definition;
+
+type ParamNames<Path> = Path extends `${string}:${infer Rest}`
+  ? Rest extends `${infer Name}/${infer Tail}`
+    ? Name | ParamNames<Tail>
+    : Rest
+  : never;
+
+export type ParamsOf<R extends Route> = Record<ParamNames<R['path']>, string>;
+export type ResponseOf<R extends Route> = z.output<R['response']>;
+
+type Part<Name extends string, Value> = object extends Value
+  ? Partial<Record<Name, Value>>
+  : Record<Name, Value>;
+
+type BodyOf<R> = R extends { body: infer Body extends z.ZodType } ? z.input<Body> : object;
+
+export type InputOf<R extends Route> = Part<'params', ParamsOf<R>> &
+  (R extends { query: infer Query extends z.ZodType } ? Part<'query', z.input<Query>> : unknown) &
+  Part<'body', R extends { lane: Lane } ? Omit<BodyOf<R>, keyof ActionFields> & ActionFields : BodyOf<R>>;
+
+/** Any route's input, for code that handles all routes alike. */
+export interface AnyInput {
+  params?: Record<string, string>;
+  query?: Record<string, unknown>;
+  body?: object;
+}
+
+export const paramNames = (path: string): string[] => path.match(/(?<=:)\w+/g) ?? [];
+
+export function urlPath(path: string, { params = {}, query = {} }: AnyInput): string {
+  const filled = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+  const search = new URLSearchParams(given.map(([name, value]): [string, string] => [name, String(value)]));
+  return given.length ? `${filled}?${search.toString()}` : filled;
+}
