@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { day, id, instant, money } from './fields';
+
+export const vhcStatus = z.enum(['unset', 'ok', 'recommended', 'urgent', 'not_checked']);
+export type VhcStatus = z.infer<typeof vhcStatus>;
+
+export const customerDecision = z.enum(['pending', 'approved', 'declined']);
+export type CustomerDecision = z.infer<typeof customerDecision>;
+
+/** How an item is measured. Lower is always worse, as with tread and pad thickness. */
+export const gauge = z.object({
+  unit: z.string(),
+  urgentBelow: z.number(),
+  recommendedBelow: z.number(),
+  /** The highest believable reading. Anything above it is refused as a slip of the thumb. */
+  max: z.number(),
+  /** Read at the inner edge, middle and outer edge, with the lowest as the value. */
+  threeReadings: z.boolean(),
+});
+export type Gauge = z.infer<typeof gauge>;
+
+/** Work offered for a finding. Everything is copied at the time of quoting, so menu changes never reach it. */
+export const quoteLine = z.object({
+  id,
+  vhcItemId: id,
+  /** Null for a controller's one-off line. */
+  menuItemId: id.nullable(),
+  name: z.string(),
+  /** What the customer pays, VAT included. */
+  priceTotal: money,
+  /** How much of `priceTotal` is VAT. */
+  vat: money,
+  labourMinutes: z.number(),
+  needsParts: z.boolean(),
+  /** An approved line is locked. */
+  decision: customerDecision,
+});
+export type QuoteLine = z.infer<typeof quoteLine>;
+
+export const vhcItem = z.object({
+  id,
+  jobId: id,
+  /** The template entry that it came from, which is the same from visit to visit. Null for a one-off finding. */
+  key: z.string().nullable(),
+  group: z.string(),
+  label: z.string(),
+  status: vhcStatus,
+  /** Shown to the customer. For an item that was not checked, the reason. */
+  note: z.string().nullable(),
+  value: z.number().nullable(),
+  unit: z.string().nullable(),
+  gauge: gauge.nullable(),
+  /** Inner, middle and outer, where the gauge takes three readings. */
+  readings: z.array(z.number().nullable()).nullable(),
+  lastVisit: z.object({ value: z.number(), date: day }).nullable(),
+  readyNotes: z.array(z.string()),
+  /** Phrases that pick out the menu's fitting work, best first. */
+  workKeywords: z.array(z.string()),
+  /** The work that the technician wants the controller to price. */
+  priceRequest: z.string().nullable(),
+  photoIds: z.array(id),
+  quoteLineIds: z.array(id),
+  /** Kept when the item is turned back to OK, so that a slip loses nothing. `offeredLines` gives those on offer. */
+  quoteLines: z.array(quoteLine),
+  customerDecision,
+});
+export type VhcItem = z.infer<typeof vhcItem>;
+
+export const vhcReport = z.object({
+  id,
+  jobId: id,
+  state: z.enum(['draft', 'ready', 'reviewed', 'sent', 'confirmed', 'expired', 'withdrawn']),
+  /** Why the controller sent it back, until it is next handed over. */
+  sendBackNote: z.string().nullable(),
+  videoId: id.nullable(),
+  linkToken: z.string().nullable(),
+  sentAt: instant.nullable(),
+  expiresAt: instant.nullable(),
+  confirmedName: z.string().nullable(),
+  confirmedAt: instant.nullable(),
+});
+export type VhcReport = z.infer<typeof vhcReport>;
+
+export const vhc = z.object({
+  /** The latest report. */
+  report: vhcReport,
+  /** Every report, oldest first. */
+  reports: z.array(vhcReport),
+  items: z.array(vhcItem),
+});
+export type Vhc = z.infer<typeof vhc>;
