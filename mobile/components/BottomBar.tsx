@@ -1,0 +1,59 @@
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { maxWidth, pressedLook, space, themedStyles } from '../styles';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props<Key> {
+  items: readonly { key: Key; label: string; icon: IconName }[];
+  current: Key;
+  onSelect: (key: Key) => void;
+}
+
+export function BottomBar<Key extends string>({ items, current, onSelect }: Props<Key>) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+      <View role="tablist" style={styles.row}>
+        {items.map(({ key, label, icon }) => {
+          const selected = key === current;
+          const tone = selected ? 'action' : 'quiet';
+          return (
+            <Pressable
+              key={key}
+              role="tab"
+              aria-label={label}
+              aria-selected={selected}
+              onPress={() => onSelect(key)}
+              style={({ pressed }) => [styles.item, pressed && pressedLook]}
+            >
+              <Icon name={icon} size={24} tone={tone} />
+              <Text
+                variant={selected ? 'tag' : 'caption'}
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  bar: { borderTopWidth: 1, borderColor: colours.line, backgroundColor: colours.card },
+  row: { flexDirection: 'row', width: '100%', maxWidth: maxWidth.page, alignSelf: 'center' },
+  item: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+  },
+}));

@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  useController,
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { SwitchRow } from './ListRow';
+import { Segmented, type ChoiceProps } from './Segmented';
+import { Select, type SelectProps } from './Select';
+import { PasswordField, TextField, type TextFieldProps } from './TextField';
+
+/** A form checked by a zod schema, usually the one that the server checks the same request with. */
+export function useSchemaForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
+) {
+  return useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+}
+
+interface Bound<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+type Unbound<Props> = Omit<Props, 'value' | 'onChange'>;
+
+export function FormText<Values extends FieldValues, Output>({
+  control,
+  name,
+  password,
+  ...props
+}: Bound<Values, Output> & Unbound<TextFieldProps> & { password?: boolean }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const Input = password ? PasswordField : TextField;
+  return (
+    <Input
+      {...props}
+      ref={ref}
+      value={String(value ?? '')}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message ?? props.error}
+    />
+  );
+}
+
+export function FormSelect<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<Values, Output> & Unbound<SelectProps<string | number>>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Select {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+  );
+}
+
+export function FormSegmented<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<Values, Output> & Unbound<ChoiceProps<string | number>>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Segmented {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+  );
+}
+
+export function FormSwitch<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<Values, Output> & { label: string; detail?: string; last?: boolean; disabled?: boolean }) {
+  const { field } = useController({ control, name });
+  return <SwitchRow {...props} value={Boolean(field.value)} onChange={field.onChange} />;
+}

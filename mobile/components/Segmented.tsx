@@ -1,0 +1,80 @@
+import { Pressable, View } from 'react-native';
+import { pressedLook, radius, space, themedStyles, TOUCH_TARGET, useTheme, type Tone } from '../styles';
+import { Field, type FieldProps } from './Field';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  /** A second line, in a select's list. */
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+export interface ChoiceProps<Value> extends FieldProps {
+  options: readonly Option<Value>[];
+  value: NoInfer<Value> | null | undefined;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}
+
+/** A few choices side by side. The chosen one is filled with its tone. */
+export function Segmented<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  disabled,
+  ...field
+}: ChoiceProps<Value>) {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  return (
+    <Field {...field}>
+      <View role="radiogroup" aria-label={field.label} style={styles.group}>
+        {options.map(({ value: own, label, icon, tone = 'action' }) => {
+          const chosen = own === value;
+          return (
+            <Pressable
+              key={own}
+              role="radio"
+              aria-label={label}
+              aria-checked={chosen}
+              disabled={disabled}
+              onPress={() => onChange(own)}
+              style={({ pressed }) => [
+                styles.option,
+                chosen && { backgroundColor: colours[tone], borderColor: colours[tone] },
+                (pressed || (disabled && !chosen)) && pressedLook,
+              ]}
+            >
+              {icon && <Icon name={icon} size={16} tone={chosen ? 'onFill' : tone} />}
+              <Text variant="label" tone={chosen ? 'onFill' : 'text'}>
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  option: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colours.line,
+    borderRadius: radius.control,
+    backgroundColor: colours.raised,
+  },
+}));

@@ -1,0 +1,201 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space, themedStyles } from '../styles';
+import { IconButton } from './Button';
+import { Overlays } from './Overlays';
+import { confirmDiscard } from './prompts';
+import { Text } from './Text';
+
+interface Props {
+  /** Leave out to show the sheet for as long as it is mounted. */
+  open?: boolean;
+  onClose: () => void;
+  title: string;
+  caption?: string;
+  /** Stays under the title while the content scrolls: a search field, say. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Turn off for a list of your own (see `sheetListProps`). The sheet is then tall, not fitted to its content. */
+  scroll?: boolean;
+  gap?: 'none' | 'md';
+  /** Asks before the user closes the sheet. */
+  dirty?: boolean;
+  children: ReactNode;
+}
+
+/** Spread onto a FlatList or SectionList that fills a sheet. */
+export const sheetListProps = {
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: { paddingHorizontal: space.gutter, paddingBottom: space.lg },
+} as const;
+
+/**
+ * The sheet lives in a native modal, not a portal. Its content therefore stays in the caller's tree:
+ * contexts and navigation reach it, and a text field's state can be held outside without losing keystrokes.
+ */
+export function Sheet({ open = true, ...props }: Props) {
+  return open ? <OpenSheet {...props} /> : null;
+}
+
+const GRIP_HEIGHT = 20;
+const TALL = 0.88;
+const SLIDE = { duration: 180 };
+
+function OpenSheet({
+  onClose,
+  title,
+  caption,
+  header,
+  footer,
+  scroll = true,
+  gap = 'md',
+  dirty,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const sheet = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  // A screen on the bottom bar sees no bottom inset, but its sheet covers the bar.
+  const bottom = Math.max(insets.bottom, initialWindowMetrics?.insets.bottom ?? 0, space.md);
+  const tallest = useWindowDimensions().height * TALL;
+
+  const [topHeight, setTopHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(200);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const height = Math.ceil(
+    scroll ? Math.min(GRIP_HEIGHT + topHeight + bodyHeight + footerHeight, tallest) : tallest,
+  );
+  const snapPoints = useMemo(() => [height], [height]);
+
+  const requestClose = async () => {
+    if (!dirty || (await confirmDiscard())) onClose();
+    else sheet.current?.expand();
+  };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
+          <View style={[styles.column, { marginTop: insets.top }]}>
+            <BottomSheet
+              ref={sheet}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              snapPoints={snapPoints}
+              animationConfigs={SLIDE}
+              enableDynamicSizing={false}
+              enableContentPanningGesture={false}
+              enableOverDrag={false}
+              enablePanDownToClose
+              onClose={requestClose}
+              handleComponent={Grip}
+              backgroundComponent={Ground}
+            >
+              <View onAccessibilityEscape={requestClose} style={styles.fill}>
+                <View style={styles.top} onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}>
+                  <View style={styles.titleRow}>
+                    <View style={styles.fill}>
+                      <Text role="heading" variant="heading">
+                        {title}
+                      </Text>
+                      {caption ? (
+                        <Text variant="small" tone="quiet">
+                          {caption}
+                        </Text>
+                      ) : null}
+                    </View>
+                    <IconButton
+                      icon="close"
+                      label="Close"
+                      tone="quiet"
+                      onPress={requestClose}
+                      style={styles.close}
+                    />
+                  </View>
+                  {header}
+                </View>
+                {scroll ? (
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[styles.body, gap === 'md' && styles.spaced]}
+                    onContentSizeChange={(_width, contentHeight) => setBodyHeight(contentHeight)}
+                  >
+                    {children}
+                  </ScrollView>
+                ) : (
+                  <View style={styles.fill}>{children}</View>
+                )}
+                <View
+                  style={[footer ? styles.footer : null, { paddingBottom: bottom }]}
+                  onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+                >
+                  {footer}
+                </View>
+              </View>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+        <Overlays />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+// The library's own handle and background announce themselves as sliders.
+function Grip() {
+  const styles = useStyles();
+  return (
+    <View style={styles.grip}>
+      <View style={styles.gripBar} />
+    </View>
+  );
+}
+
+function Ground() {
+  return <View style={[StyleSheet.absoluteFill, useStyles().ground]} />;
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  fill: { flex: 1 },
+  scrim: { flex: 1, backgroundColor: colours.scrim },
+  column: { flex: 1, width: '100%', maxWidth: 600, alignSelf: 'center', pointerEvents: 'box-none' },
+  ground: {
+    backgroundColor: colours.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    pointerEvents: 'none',
+  },
+  grip: { height: GRIP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  gripBar: { width: 40, height: 4, borderRadius: 2, backgroundColor: colours.line },
+  top: { paddingHorizontal: space.gutter, paddingBottom: space.xs, gap: space.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  close: { marginRight: -space.md },
+  body: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.lg },
+  spaced: { gap: space.md },
+  footer: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderColor: colours.line,
+  },
+}));

@@ -1,0 +1,63 @@
+import { Pressable, ScrollView, View } from 'react-native';
+import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../styles';
+import { useColumn } from './Screen';
+import { Text } from './Text';
+
+interface Props<Key> {
+  /** `dot` marks a tab that has something new. */
+  tabs: readonly { key: Key; label: string; dot?: boolean }[];
+  current: Key;
+  onSelect: (key: Key) => void;
+}
+
+export function TabStrip<Key extends string>({ tabs, current, onSelect }: Props<Key>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={useColumn()}
+        contentContainerStyle={styles.row}
+      >
+        {tabs.map(({ key, label, dot }) => (
+          <Pressable
+            key={key}
+            role="tab"
+            aria-label={dot ? `${label}, new` : label}
+            aria-selected={key === current}
+            onPress={() => onSelect(key)}
+            style={({ pressed }) => [styles.tab, key === current && styles.current, pressed && pressedLook]}
+          >
+            <Text variant={key === current ? 'label' : 'small'} tone={key === current ? 'action' : 'quiet'}>
+              {label}
+            </Text>
+            {dot && <View style={styles.dot} />}
+          </Pressable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  strip: { borderBottomWidth: 1, borderColor: colours.line, backgroundColor: colours.page },
+  row: { flexGrow: 1, paddingHorizontal: space.md },
+  tab: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingTop: 3,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  current: { borderColor: colours.action },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colours.urgent },
+}));

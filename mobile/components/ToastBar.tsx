@@ -1,0 +1,87 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  maxWidth,
+  pressedLook,
+  radius,
+  space,
+  themedStyles,
+  themes,
+  TOUCH_TARGET,
+  useTheme,
+} from '../styles';
+import { Icon } from './Icon';
+import { TONE_ICONS } from './Notice';
+import { currentToast, type Toast } from './prompts';
+import { Text } from './Text';
+
+const BRIEF_MS = 3500;
+const LONG_MS = 7000;
+/** Clears the tallest footer, so that a toast never covers a screen's main action. */
+const ABOVE_FOOTER = 124;
+
+export function ToastBar({ toast, overSheet }: { toast: Toast; overSheet: boolean }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const inverse = themes[useTheme().dark ? 'light' : 'dark'].colours;
+  const { message, tone = 'ok', action } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(() => currentToast.set(null), action || tone !== 'ok' ? LONG_MS : BRIEF_MS);
+    return () => clearTimeout(timer);
+  }, [toast, message, tone, action]);
+
+  const place = overSheet ? { top: insets.top + space.md } : { bottom: insets.bottom + ABOVE_FOOTER };
+  return (
+    <View style={[styles.place, place]}>
+      <View role={tone === 'urgent' ? 'alert' : 'status'} style={styles.toast}>
+        <View style={styles.words}>
+          <Icon name={TONE_ICONS[tone]} colour={inverse[tone]} />
+          <Text variant="label" grow style={styles.message}>
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Pressable
+            role="button"
+            style={({ pressed }) => [styles.action, pressed && pressedLook]}
+            onPress={() => {
+              currentToast.set(null);
+              action.onPress();
+            }}
+          >
+            <Text variant="label" style={{ color: inverse.action }}>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+// Only the action takes taps: the rest lets them through to the screen beneath.
+const useStyles = themedStyles(({ colours }) => ({
+  place: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: maxWidth.form,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colours.text,
+    boxShadow: `0 4px 16px ${colours.shadow}`,
+    pointerEvents: 'box-none',
+  },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 14, pointerEvents: 'none' },
+  message: { color: colours.page },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.lg },
+}));

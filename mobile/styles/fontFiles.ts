@@ -1,0 +1,7 @@
+// Each weight is imported by its own path: the package's index would bundle all eighteen.
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };

@@ -1,0 +1,3 @@
+export { useTheme } from '../contexts/theme';
+export { themedStyles } from './themedStyles';
+export * from './tokens';
