@@ -1,0 +1,108 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
+import { chmod, cp, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { glob, globSync } from 'tinyglobby';
+import manifest from '../../package.json' with { type: 'json' };
+import { builtProgram, capture, inProject, root, SetupError } from './project.ts';
+
+const NOT_SOURCE = [
+  '**/node_modules',
+  '**/*.{test.*,tsbuildinfo}',
+  '**/testing',
+  'mobile/{dist,ios,android}',
+];
+
+function fingerprint(folders: string[]): string {
+  const inputs = [
+    'package.json',
+    'package-lock.json',
+    'scripts/lib/builds.ts',
+    ...folders.map((name) => `${name}/**`),
+  ];
+  const hash = createHash('sha1');
+  for (const file of globSync(inputs, { cwd: root, ignore: NOT_SOURCE }).sort()) {
+    hash.update(file).update(readFileSync(inProject(file)));
+  }
+  return hash.digest('hex');
+}
+
+/** Compares content, not dates, so that switching branches or copying the folder cannot leave an old build in use. */
+async function whenStale(name: string, folders: string[], output: string, build: () => Promise<void>) {
+  const stamp = inProject('dist', '.built', name);
+  const current = fingerprint(folders);
+  if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
+  console.error(`Building the ${name}…`);
+  await rm(stamp, { force: true });
+  await mkdir(inProject('dist', '.built'), { recursive: true });
+  await build();
+  await writeFile(stamp, current);
+}
+
+/** Bundles server/cli.ts and any server/**\/*.worker.ts into dist/, and copies server/assets beside them. */
+export const buildServer = () =>
+  whenStale('server', ['core', 'server'], builtProgram, async () => {
+    const { build } = await import('esbuild');
+    const earlier = await glob('dist/*.{js,map}', { cwd: root, absolute: true });
+    await Promise.all(
+      [...earlier, inProject('dist/assets')].map((file) => rm(file, { recursive: true, force: true })),
+    );
+    await build({
+      absWorkingDir: root,
+      entryPoints: await glob(['server/cli.ts', 'server/**/*.worker.ts'], { cwd: root, ignore: NOT_SOURCE }),
+      entryNames: '[name]',
+      outdir: 'dist',
+      bundle: true,
+      // Keeps a dynamic import lazy, with the libraries behind it.
+      splitting: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+      external: Object.keys(manifest.dependencies),
+      logLevel: 'warning',
+    });
+    if (existsSync(inProject('server/assets'))) {
+      await cp(inProject('server/assets'), inProject('dist/assets'), { recursive: true });
+    }
+    await chmod(builtProgram, 0o755);
+  });
+
+async function expoExport(folder: string, flags: string[]) {
+  const { failed, all } = await capture('expo', ['export', '--output-dir', folder, ...flags], {
+    cwd: inProject('mobile'),
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', NODE_ENV: 'production' },
+    reject: false,
+  });
+  if (failed) throw new SetupError(`${all}\nThe app did not build.`);
+}
+
+/** Compressed once here, so that the server spends nothing on it for each phone. */
+async function precompress(file: string) {
+  const bytes = await readFile(file);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 6 };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+}
+
+export const buildWeb = () =>
+  whenStale('web app', ['core', 'mobile'], inProject('dist/web/index.html'), async () => {
+    const exported = inProject('mobile/dist/web');
+    await expoExport(exported, ['--platform', 'web']);
+    const compressible = await glob('**/*.{js,mjs,css,wasm,ttf}', { cwd: exported, absolute: true });
+    await Promise.all(compressible.map(precompress));
+    await rm(inProject('dist/web'), { recursive: true, force: true });
+    await rename(exported, inProject('dist/web'));
+  });
+
+export const buildAll = () => Promise.all([buildServer(), buildWeb()]);
+
+/** The phones' JavaScript bundles. They catch imports that only the web accepts, and need no platform SDK. */
+export const exportPhoneBundles = () =>
+  expoExport(inProject('mobile/dist/phones'), [
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--no-bytecode',
+  ]);

@@ -1,0 +1,43 @@
+import { randomInt } from 'node:crypto';
+import { networkInterfaces } from 'node:os';
+import { buildAll } from './lib/builds.ts';
+import { runBuiltProgram } from './lib/foreground.ts';
+import { inProject, SetupError, show } from './lib/project.ts';
+
+function localNetworkAddress(): string {
+  const found = Object.entries(networkInterfaces())
+    .filter(([name]) => !/^(docker|br-|veth|virbr|vmnet|vEthernet|utun|tun)/.test(name))
+    .flatMap(([, addresses]) => addresses ?? [])
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  if (!found) throw new SetupError('This computer is on no network. Join the same Wi-Fi as the phone.');
+  return found.address;
+}
+
+const host = process.env.HOST ?? localNetworkAddress();
+const port = process.env.PORT ?? '4001';
+const address = `http://${host}:${port}`;
+// Anyone on the network can reach this demo, so it never has the published password. No look-alike letters.
+const letters = 'abcdefghjkmnpqrstuvwxyz';
+const password = Array.from({ length: 12 }, () => letters[randomInt(letters.length)]).join('');
+
+await buildAll();
+const demo = runBuiltProgram(['demo'], {
+  HOST: host,
+  PORT: port,
+  PUBLIC_URL: address,
+  DATA_DIR: process.env.DATA_DIR ?? inProject('data', 'phone'),
+  DEMO_PASSWORD: password,
+});
+console.log(
+  `Scan the QR code with Expo Go, then sign in as tech@demo.example with the password ${password}\n`,
+);
+const expo = show('expo', ['start', '--go', '--lan', ...process.argv.slice(2)], {
+  cwd: inProject('mobile'),
+  env: { WORKSHOP_SERVER_URL: address, REACT_NATIVE_PACKAGER_HOSTNAME: host, EXPO_NO_TELEMETRY: '1' },
+  reject: false,
+});
+
+const { exitCode } = await Promise.race([demo, expo]);
+demo.kill();
+expo.kill();
+process.exitCode = exitCode;

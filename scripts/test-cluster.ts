@@ -1,0 +1,18 @@
+import { buildServer } from './lib/builds.ts';
+import { startObjectStore } from './lib/object-store.ts';
+import { startPostgres } from './lib/postgres.ts';
+import { ensurePrograms, postgres, serverPrograms } from './lib/programs.ts';
+import { conclude, unitTests } from './lib/suites.ts';
+
+await ensurePrograms([postgres, ...serverPrograms]);
+await buildServer();
+const store = await startObjectStore();
+const database = await startPostgres();
+try {
+  const settings = Object.entries({ DATABASE_URL: database.url, ...store.settings });
+  const env = Object.fromEntries(settings.map(([name, value]) => [`TEST_${name}`, value]));
+  const args = process.argv.slice(2);
+  conclude(await unitTests(args.length > 0 ? args : ['server/'], env));
+} finally {
+  await Promise.all([database.stop(), store.stop()]);
+}
