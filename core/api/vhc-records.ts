@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { day, id, instant, money } from './fields';
+import { offeredFinding } from './offer-records';
 
 export const vhcStatus = z.enum(['unset', 'ok', 'recommended', 'urgent', 'not_checked']);
 export type VhcStatus = z.infer<typeof vhcStatus>;
@@ -66,18 +67,57 @@ export const vhcItem = z.object({
 });
 export type VhcItem = z.infer<typeof vhcItem>;
 
+export const amendmentKind = z.enum(['approve', 'cancel', 'defer']);
+export type AmendmentKind = z.infer<typeof amendmentKind>;
+
+export const confirmationMethod = z.enum(['link', 'phone', 'in_person']);
+export type ConfirmationMethod = z.infer<typeof confirmationMethod>;
+
+/** The ways in which staff pass a link on themselves. The server cannot know that one arrived. */
+export const handOver = z.enum(['text', 'share', 'copy', 'qr']);
+export type HandOver = z.infer<typeof handOver>;
+
+/** A finding as it was sent, with the decision as it now stands. */
+export const reportFinding = offeredFinding
+  .pick({ itemId: true, label: true, status: true, lines: true })
+  .extend({
+    decision: customerDecision,
+    amendment: amendmentKind.nullable(),
+    deferredUntil: day.nullable(),
+    bookingRequestedAt: instant.nullable(),
+    /** A later report offers it again. */
+    superseded: z.boolean(),
+  });
+export type ReportFinding = z.infer<typeof reportFinding>;
+
 export const vhcReport = z.object({
   id,
   jobId: id,
-  state: z.enum(['draft', 'ready', 'reviewed', 'sent', 'confirmed', 'expired', 'withdrawn']),
+  state: z.enum(['draft', 'ready', 'reviewed', 'sent', 'confirmed', 'expired']),
   /** Why the controller sent it back, until it is next handed over. */
   sendBackNote: z.string().nullable(),
+  /** The video that went out with it. */
   videoId: id.nullable(),
   linkToken: z.string().nullable(),
+  link: z.string().nullable(),
+  /** Identifies the offer that was frozen. */
+  revision: z.number().nullable(),
   sentAt: instant.nullable(),
   expiresAt: instant.nullable(),
+  /** Send was tapped, and the report goes as soon as its video is ready. */
+  waitingForVideo: z.boolean(),
+  /** Why a report that staff sent is not with the customer. */
+  setback: z.string().nullable(),
+  /** `sent` means that the mail server accepted it. */
+  email: z.enum(['queued', 'sent', 'failed']).nullable(),
+  handedOver: handOver.nullable(),
+  remindedAt: instant.nullable(),
+  openedAt: instant.nullable(),
+  callRequestedAt: instant.nullable(),
   confirmedName: z.string().nullable(),
   confirmedAt: instant.nullable(),
+  confirmedMethod: confirmationMethod.nullable(),
+  findings: z.array(reportFinding),
 });
 export type VhcReport = z.infer<typeof vhcReport>;
 
