@@ -1,0 +1,43 @@
+import { normaliseRegistration } from '@workshop/core/registration';
+import { CellError, plain, quoted, type CellReader } from './cell';
+
+/** Kept as typed. Its message never quotes the value, which may be a customer's and would outlive an erasure. */
+export const text =
+  (max: number): CellReader<string> =>
+  (cell) => {
+    const value = String(cell);
+    if (value.length > max)
+      throw new CellError(`This has ${value.length} characters, and the limit is ${max}.`);
+    return value;
+  };
+
+const SHORTENED_BY_SPREADSHEET = /^\d[.,]\d+e\+\d+$/i;
+
+/** A job number, part number, barcode or phone number: digits that are not a quantity. */
+export const reference =
+  (max: number): CellReader<string> =>
+  (cell, context) => {
+    const value = text(max)(cell, context);
+    if (SHORTENED_BY_SPREADSHEET.test(value) || (typeof cell === 'number' && cell >= 1e15)) {
+      throw new CellError(
+        'A spreadsheet has rounded this long number and lost digits. Format the column as text and export it again.',
+      );
+    }
+    // ="00123" is how an export stops a spreadsheet from dropping leading zeros.
+    return value.replace(/^="(.+)"$/, '$1');
+  };
+
+export const registration: CellReader<string> = (cell) => {
+  const value = normaliseRegistration(plain(cell));
+  if (value === '' || value.length > 17) throw new CellError(`${quoted(cell)} is not a registration.`);
+  return value;
+};
+
+const YES = new Set(['yes', 'y', 'true', 't', '1', 'x', '✓', '✔']);
+const NO = new Set(['no', 'n', 'false', 'f', '0']);
+
+export const yesOrNo: CellReader<boolean> = (cell) => {
+  const word = plain(cell).replace(/\.0*$/, '');
+  if (!YES.has(word) && !NO.has(word)) throw new CellError(`${quoted(cell)} is not yes or no.`);
+  return YES.has(word);
+};

@@ -1,0 +1,10 @@
+export const MAX_FILE_MB = 64;
+export const MAX_UNPACKED_MB = 256;
+export const MAX_ROWS = 1_000_000;
+export const MAX_COLUMNS = 200;
+export const MB = 1024 * 1024;
+
+/** The file as a whole cannot be used. The message says why, and what to do. */
+export class UnreadableFile extends Error {}
+
+export const isWorkbook = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
