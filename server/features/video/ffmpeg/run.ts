@@ -1,0 +1,34 @@
+import { execFile } from 'node:child_process';
+import { constants, setPriority } from 'node:os';
+
+export interface RunLimits {
+  timeoutMs: number;
+  signal?: AbortSignal | undefined;
+}
+
+/** The program ran and turned its input down, as opposed to being absent, too slow or stopped. */
+export class ProgramFailed extends Error {}
+
+/** Runs ffmpeg or ffprobe, with no shell, on whatever processor time the rest of the server leaves. */
+export function run(
+  program: 'ffmpeg' | 'ffprobe',
+  args: string[],
+  { timeoutMs, signal }: RunLimits,
+): Promise<{ stdout: string; stderr: string }> {
+  return new Promise((resolve, reject) => {
+    const options = { timeout: timeoutMs, killSignal: 'SIGKILL', maxBuffer: 32 * 2 ** 20, signal } as const;
+    const child = execFile(program, args, options, (error, stdout, stderr) => {
+      if (!error) resolve({ stdout, stderr });
+      else if (typeof error.code === 'number')
+        reject(new ProgramFailed(`${program}: ${stderr.slice(-2000)}`));
+      else if (error.killed) reject(new Error(`${program} was stopped after ${timeoutMs / 1000} s.`));
+      else reject(error);
+    });
+    child.stdin?.end();
+    try {
+      if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+    } catch {
+      // It has already exited, and the callback says how.
+    }
+  });
+}
