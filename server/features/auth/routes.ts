@@ -1,0 +1,43 @@
+import { Refusal } from '@workshop/core/api/answer';
+import type { FastifyInstance } from 'fastify';
+import { refundAttempt, spendAttempt, type Allowance } from '../../platform/attempts';
+import { implement, implementBare } from '../../platform/http/implement';
+import { passwordMatches } from './passwords';
+import { renewSession, startSession } from './sessions';
+
+/** A whole workshop shares one address, so the tight limit is per account, and only failures count. */
+const signInAllowances = (email: string, address: string): Allowance[] => [
+  { key: `sign-in ${email} from ${address}`, most: 10, minutes: 15 },
+  { key: `sign-in ${email}`, most: 50, minutes: 15 },
+  { key: `sign-in from ${address}`, most: 300, minutes: 15 },
+];
+
+export function authRoutes(app: FastifyInstance) {
+  const { services } = app;
+
+  implementBare(app, 'signIn', async ({ body: { email, password }, http }) => {
+    const allowances = signInAllowances(email, http.ip);
+    for (const allowance of allowances) await spendAttempt(services, allowance);
+    const user = await services.db
+      .selectFrom('users')
+      .selectAll()
+      .where('email', '=', email)
+      .executeTakeFirst();
+    if (!(await passwordMatches(user?.passwordHash, password)) || !user) {
+      throw new Refusal(401, 'wrong_credentials', 'Wrong e-mail or password.');
+    }
+    for (const allowance of allowances) await refundAttempt(services, allowance);
+    if (!user.active)
+      throw new Refusal(401, 'deactivated', 'This account is switched off. Ask your workshop controller.');
+    return startSession(services, user.id);
+  });
+
+  implementBare(app, 'refreshToken', ({ body }) => renewSession(services, body.refreshToken));
+
+  implement(app, 'signOut', async ({ db }, { http }) => {
+    await db.deleteFrom('sessions').where('id', '=', http.caller.sessionId).execute();
+    return { ok: true };
+  });
+
+  implement(app, 'getProfile', async ({ user, dealership }) => ({ user, dealership }));
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import type { Dealership, User } from '@workshop/core/api/accounts';
+import { toFlag } from '../../platform/database/columns';
+import { toUser } from '../../platform/http/caller';
+import { invalidField } from '../../platform/refusals';
+import type { Services } from '../../platform/services';
+import { transact, type Work } from '../../platform/work';
+
+/** Makes a dealership with its default templates. `fill` runs in the same transaction, to add its first staff. */
+export function createDealership<Result>(
+  services: Services,
+  given: Pick<Dealership, 'name'> & Partial<Dealership>,
+  fill: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  const dealership: Dealership = {
+    id: randomUUID(),
+    phone: '',
+    currency: 'GBP',
+    timeZone: 'Europe/London',
+    vatPercent: 20,
+    pricesIncludeVat: true,
+    requireReview: false,
+    logoId: null,
+    introClipId: null,
+    outroClipId: null,
+    ...given,
+  };
+  return transact(services, { dealership }, async (work) => {
+    const { pricesIncludeVat, requireReview } = dealership;
+    await work.db
+      .insertInto('dealerships')
+      .values({
+        ...dealership,
+        pricesIncludeVat: toFlag(pricesIncludeVat),
+        requireReview: toFlag(requireReview),
+      })
+      .execute();
+    return fill(work);
+  });
+}
+
+export async function createUser(
+  { db, dealership }: Work,
+  fields: Pick<User, 'role' | 'displayName' | 'email'> & { passwordHash: string },
+): Promise<User> {
+  const row = await db
+    .insertInto('users')
+    .values({ id: randomUUID(), dealershipId: dealership.id, active: 1, ...fields })
+    .onConflict((existing) => existing.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!row) throw invalidField('email', 'That e-mail address already has an account');
+  return toUser(row);
+}

@@ -1,0 +1,43 @@
+import type { Job } from '@workshop/core/api/jobs';
+import { dayAt, toIsoOrNull, type Day } from '@workshop/core/calendar';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { Work } from '../../platform/work';
+
+const isStarted = (job: JobRow) => job.status === 'in_progress' || job.status === 'paused';
+
+export async function presentJobs({ db, dealership, now }: Work, rows: JobRow[]): Promise<Job[]> {
+  if (rows.length === 0) return [];
+  const today = dayAt(now, dealership.timeZone);
+  const vehicleIds = rows.map((row) => row.vehicleId);
+  const found = await db.selectFrom('vehicles').selectAll().where('id', 'in', vehicleIds).execute();
+  const vehicles = new Map(found.map((vehicle) => [vehicle.id, vehicle]));
+  return rows.flatMap((row) => {
+    const vehicle = vehicles.get(row.vehicleId);
+    if (!vehicle) return [];
+    return {
+      ...row,
+      vehicle,
+      customerWaiting: row.customerWaiting === 1,
+      carriedOver: row.plannedDate < today && isStarted(row),
+      allottedMinutes: row.plannedMinutes + row.approvedMinutes,
+      workedSeconds: row.workedMs / 1000,
+      runningSince: toIsoOrNull(row.runningSince),
+      completedAt: toIsoOrNull(row.completedAt),
+    };
+  });
+}
+
+export const presentJob = async (work: Work, row: JobRow) => (await presentJobs(work, [row]))[0] as Job;
+
+/** The day's jobs in planner order. Today's also has every started, unfinished job from another day. */
+export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: string): Promise<JobRow[]> {
+  let ours = db.selectFrom('jobs').selectAll().where('dealershipId', '=', dealership.id);
+  if (techId) ours = ours.where('allocatedTechId', '=', techId);
+  let jobs = ours.where('plannedDate', '=', day).where('status', '!=', 'cancelled');
+  if (day === dayAt(now, dealership.timeZone)) {
+    jobs = jobs.unionAll(
+      ours.where('status', 'in', ['in_progress', 'paused']).where('plannedDate', '!=', day),
+    );
+  }
+  return jobs.orderBy('plannedDate').orderBy('position').orderBy('plannerRef').execute();
+}

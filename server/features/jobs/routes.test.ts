@@ -1,0 +1,36 @@
+import { DAY } from '@workshop/core/calendar';
+import { expect } from 'vitest';
+import { seedDemo } from '../../demo/seed';
+import { test } from '../../testing/fixtures';
+
+const refs = (jobs) => jobs.map((job) => job.plannerRef);
+
+test('a technician gets their own jobs in planner order, and a controller everyone’s', async ({
+  tech,
+  controller,
+}) => {
+  expect(refs(await tech.call('listJobs'))).toEqual(['1042', '1043', '1044']);
+  expect(await controller.call('listJobs')).toHaveLength(9);
+});
+
+test('a job is hidden from other technicians and other dealerships', async ({ tech, tech2, other }) => {
+  const params = { id: (await tech.job('1042')).id };
+  expect(await tech.call('getJob', { params })).toMatchObject({
+    allottedMinutes: 90,
+    vehicle: { make: 'Ford' },
+  });
+  await expect(tech2.call('getJob', { params })).rejects.toMatchObject({ status: 404 });
+  await expect(other.call('getJob', { params })).rejects.toMatchObject({ status: 404 });
+  expect(await other.call('listJobs')).toEqual([]);
+});
+
+test('the demo has jobs on whatever day it is started', async ({ server, tech }) => {
+  server.clock.advance(3 * DAY);
+  await seedDemo(server.services);
+  await seedDemo(server.services);
+  expect(refs(await tech.call('listJobs'))).toEqual(['1142', '1143', '1144']);
+});
+
+test('the API reference describes the routes', async ({ server }) => {
+  expect((await server.app.inject('/openapi.json')).json().paths).toHaveProperty(['/jobs/{id}', 'get']);
+});

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import type { Vehicle } from '@workshop/core/api/jobs';
+import { normaliseRegistration } from '@workshop/core/registration';
+import { conflict } from '../../platform/refusals';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { Work } from '../../platform/work';
+
+export type VehicleFields = Pick<Vehicle, 'registration'> & Partial<Omit<Vehicle, 'id'>>;
+
+/** Adds the vehicle to the dealership's register, or changes only the fields given. */
+export async function saveVehicle({ db, dealership }: Work, given: VehicleFields): Promise<Vehicle> {
+  const fields = { ...given, registration: normaliseRegistration(given.registration) };
+  return db
+    .insertInto('vehicles')
+    .values({
+      ...fields,
+      id: randomUUID(),
+      dealershipId: dealership.id,
+      make: given.make ?? '',
+      model: given.model ?? '',
+    })
+    .onConflict((existing) => existing.columns(['dealershipId', 'registration']).doUpdateSet(fields))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+type Essential = 'plannerRef' | 'vehicleId' | 'description' | 'plannedDate' | 'plannedMinutes';
+type Optional =
+  | 'customerFirstName'
+  | 'customerContact'
+  | 'customerWaiting'
+  | 'jobType'
+  | 'allocatedTechId'
+  | 'position'
+  | 'dueTime'
+  | 'checklistTemplateId'
+  | 'mileage';
+export type JobFields = Pick<JobRow, Essential> & Partial<Pick<JobRow, Optional>>;
+export type JobChanges = Partial<JobFields> & { cancelled?: boolean };
+
+async function recordAllocation({ db }: Work, job: JobRow) {
+  if (!job.allocatedTechId) return;
+  await db
+    .insertInto('allocations')
+    .values({ jobId: job.id, techId: job.allocatedTechId })
+    .onConflict((existing) => existing.doNothing())
+    .execute();
+}
+
+async function nextPosition({ db, dealership }: Work, plannedDate: string) {
+  const { last } = await db
+    .selectFrom('jobs')
+    .select((job) => job.fn.max('position').as('last'))
+    .where('dealershipId', '=', dealership.id)
+    .where('plannedDate', '=', plannedDate)
+    .executeTakeFirstOrThrow();
+  return (last ?? 0) + 1;
+}
+
+/** The one way that a planned job comes to be, whether from a file, the planner's API or the board. */
+export async function createJob(work: Work, fields: JobFields): Promise<JobRow> {
+  const job = await work.db
+    .insertInto('jobs')
+    .values({
+      ...fields,
+      id: randomUUID(),
+      dealershipId: work.dealership.id,
+      customerFirstName: fields.customerFirstName ?? '',
+      customerContact: fields.customerContact ?? '',
+      jobType: fields.jobType ?? '',
+      position: fields.position ?? (await nextPosition(work, fields.plannedDate)),
+      createdAt: work.now,
+    })
+    .onConflict((existing) => existing.columns(['dealershipId', 'plannerRef']).doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!job) throw conflict('job_exists', `There is already a job ${fields.plannerRef}.`);
+  await recordAllocation(work, job);
+  work.jobChanged(job);
+  return job;
+}
+
+function statusAfter(job: JobRow, cancelled: boolean | undefined): JobRow['status'] {
+  if (cancelled && job.status !== 'complete') return 'cancelled';
+  if (cancelled === false && job.status === 'cancelled') return job.workedMs > 0 ? 'paused' : 'allocated';
+  return job.status;
+}
+
+/** The one way that a job's plan changes. Pass the row from `lockJob`. */
+export async function changeJob(
+  work: Work,
+  job: JobRow,
+  { cancelled, ...fields }: JobChanges,
+): Promise<JobRow> {
+  const changed = await work.db
+    .updateTable('jobs')
+    .set({ ...fields, status: statusAfter(job, cancelled) })
+    .where('id', '=', job.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await recordAllocation(work, changed);
+  work.jobChanged(changed, job.allocatedTechId);
+  return changed;
+}

@@ -1,0 +1,37 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Logger } from 'pino';
+import type { Tables } from '../tables';
+
+export type Database = Kysely<Tables>;
+
+export function openSqlite(file: string): Database {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  // Kysely prepares each query afresh, which costs more than running a small one.
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (sql) => sqlite.prepare(sql),
+  });
+  // A command may write beside the server. Taking the write lock at the start makes each wait its turn instead of failing.
+  const prepare = (sql: string) => statements.memo(sql === 'begin' ? 'begin immediate' : sql);
+  return new Kysely({
+    dialect: new SqliteDialect({ database: { prepare, close: () => void sqlite.close() } }),
+  });
+}
+
+export async function openPostgres(url: string, log: Logger): Promise<Database> {
+  const { default: pg } = await import('pg');
+  // Times, sums and counts all fit in a JavaScript number.
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString: url, max: 10, connectionTimeoutMillis: 10_000 });
+  pool.on('connect', (client) =>
+    client.on('error', (err) => log.warn({ err }, 'A database connection was lost')),
+  );
+  pool.on('error', () => undefined); // Logged just above; unheard, it would end the process.
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}

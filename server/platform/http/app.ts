@@ -1,0 +1,79 @@
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { SERVER_TIME_HEADER } from '@workshop/core/api/route';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { notFound } from '../refusals';
+import type { Services } from '../services';
+import { startTaskRunner, type Task } from '../tasks';
+import { answerError } from './errors';
+import { implementBare } from './implement';
+import { liveSocket } from './live-socket';
+import { webApp } from './web-app';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    services: Services;
+    /** Runs tasks of this kind for as long as the server is up. */
+    runTasks<Payload>(task: Task<Payload>): void;
+    /** The address that customers' links start with. */
+    publicUrl(): string;
+  }
+}
+
+/** Each is a Fastify plugin with a scope of its own, so its hooks and body parsers touch no other. */
+export type Feature = (app: FastifyInstance) => void | Promise<void>;
+
+export async function buildApp(
+  services: Services,
+  features: Feature[],
+  webRoot?: string,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+  });
+  app.decorate('services', services);
+  app.decorate('publicUrl', () => services.settings.publicUrl ?? app.listeningOrigin);
+  app.decorate('runTasks', (task: Task<unknown>) => {
+    app.addHook('onReady', async () => void stops.push(startTaskRunner(services, task)));
+  });
+  const stops: (() => Promise<void>)[] = [];
+  app.addHook('onClose', () => Promise.all(stops.map((stop) => stop())));
+  app.decorateRequest('caller');
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw notFound('That address');
+  });
+  // Many clients label a request as JSON even when it has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, parsed) =>
+    body ? parseJson(request, body, parsed) : parsed(null, undefined),
+  );
+  app.addHook('onSend', (_, reply, payload, send) => {
+    reply.header(SERVER_TIME_HEADER, services.now());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    send(null, payload);
+  });
+
+  await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      info: { title: 'Workshop Technician', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  implementBare(app, 'checkHealth', async () => {
+    await services.db.selectFrom('migrations').select('name').limit(1).execute();
+    return { ok: true };
+  });
+  liveSocket(app);
+  for (const feature of features) await app.register(async (scope) => feature(scope));
+  if (webRoot) await app.register(webApp, { webRoot });
+  return app;
+}

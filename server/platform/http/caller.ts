@@ -1,0 +1,82 @@
+import type { Dealership, Profile, User } from '@workshop/core/api/accounts';
+import { Refusal } from '@workshop/core/api/answer';
+import type { Role } from '@workshop/core/api/route';
+import type { FastifyRequest } from 'fastify';
+import type { Database } from '../database/open';
+import { forbidden, notFound } from '../refusals';
+import type { Services } from '../services';
+import type { Tables } from '../tables';
+import { hashToken } from '../tokens';
+
+export interface Caller extends Profile {
+  sessionId: string;
+}
+
+export const toDealership = (row: Tables['dealerships']): Dealership => ({
+  ...row,
+  pricesIncludeVat: row.pricesIncludeVat === 1,
+  requireReview: row.requireReview === 1,
+});
+
+export const toUser = ({
+  id,
+  dealershipId,
+  role,
+  displayName,
+  email,
+  active,
+}: Omit<Tables['users'], 'passwordHash'>): User => ({
+  id,
+  dealershipId,
+  role,
+  displayName,
+  email: email ?? '',
+  active: active === 1,
+});
+
+export async function loadDealership(db: Database, id: string): Promise<Dealership> {
+  const row = await db.selectFrom('dealerships').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('That dealership');
+  return toDealership(row);
+}
+
+export async function findCaller({ db, now }: Services, accessToken: string): Promise<Caller | undefined> {
+  const row = await db
+    .selectFrom('accessTokens')
+    .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .innerJoin('dealerships', 'dealerships.id', 'users.dealershipId')
+    .selectAll('dealerships')
+    .select(['sessionId', 'userId', 'role', 'displayName', 'email'])
+    .where('hash', '=', hashToken(accessToken))
+    .where('accessTokens.expiresAt', '>', now())
+    .where('active', '=', 1)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { sessionId, userId, role, displayName, email, ...dealership } = row;
+  return {
+    sessionId,
+    user: toUser({ id: userId, dealershipId: dealership.id, role, displayName, email, active: 1 }),
+    dealership: toDealership(dealership),
+  };
+}
+
+export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to carry on.');
+
+export const bearerToken = (request: FastifyRequest) =>
+  request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set by `requireRole`. */
+    caller: Caller;
+  }
+}
+
+/** An `onRequest` hook, so that a stranger is refused before their body is read. */
+export const requireRole = (allowed: readonly Role[]) => async (request: FastifyRequest) => {
+  const caller = await findCaller(request.server.services, bearerToken(request));
+  if (!caller) throw signedOut();
+  if (!allowed.includes(caller.user.role)) throw forbidden('Your role cannot do that.');
+  request.caller = caller;
+};

@@ -1,0 +1,43 @@
+import type { Change } from '@workshop/core/api/route';
+import { SECOND } from '@workshop/core/calendar';
+import type { FastifyInstance } from 'fastify';
+import { findCaller } from './caller';
+
+const SIGNED_OUT = 4401;
+const TOKEN_DEADLINE = 10 * SECOND;
+const HEARTBEAT = 25 * SECOND;
+
+/**
+ * The phone's first message is its access token, which keeps the token out of URLs and logs. The server answers `{}`,
+ * repeats that as a heartbeat, and sends a `Change` whenever something is stale.
+ */
+export function liveSocket(app: FastifyInstance) {
+  const { services } = app;
+  app.get('/live', { websocket: true, schema: { hide: true } }, (socket) => {
+    const deadline = setTimeout(() => socket.close(SIGNED_OUT), TOKEN_DEADLINE);
+    socket.once('close', () => clearTimeout(deadline));
+
+    async function subscribe(accessToken: string) {
+      const caller = await findCaller(services, accessToken);
+      if (!caller || socket.readyState !== socket.OPEN) return socket.close(SIGNED_OUT);
+      clearTimeout(deadline);
+      const { user } = caller;
+      const stop = services.live.listen(user.dealershipId, ({ topic, jobId, techIds, sessionId }) => {
+        const concerned = user.role !== 'technician' || !techIds || techIds.includes(user.id);
+        if (concerned && sessionId !== caller.sessionId)
+          socket.send(JSON.stringify({ topic, jobId } satisfies Change));
+      });
+      // A socket ends with its token, so a deactivated user stops hearing of changes.
+      const beat = async () =>
+        (await findCaller(services, accessToken)) ? socket.send('{}') : socket.close(SIGNED_OUT);
+      const heartbeat = setInterval(() => void beat().catch(() => socket.close()), HEARTBEAT);
+      socket.once('close', () => {
+        stop();
+        clearInterval(heartbeat);
+      });
+      socket.send('{}');
+    }
+
+    socket.once('message', (token) => void subscribe(String(token)).catch(() => socket.close()));
+  });
+}

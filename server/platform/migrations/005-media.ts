@@ -1,0 +1,24 @@
+import { createTable, mayReference, references, type Schema } from './schema';
+
+export async function media(db: Schema) {
+  await createTable(
+    db,
+    'media',
+    {
+      id: 'text primary key',
+      dealershipId: references('dealerships'),
+      jobId: mayReference('jobs'),
+      vhcItemId: 'text',
+      kind: 'text not null',
+      fileName: 'text not null',
+      mime: 'text not null',
+      sizeBytes: 'bigint not null',
+      storageRef: 'text not null',
+      processing: 'text not null',
+      uploadedBy: mayReference('users'),
+      at: 'bigint not null',
+      removedAt: 'bigint',
+    },
+    { indexes: [['jobId']] },
+  );
+}

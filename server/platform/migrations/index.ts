@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/open';
+import { accounts } from './001-accounts';
+import { platform } from './002-platform';
+import { jobs } from './003-jobs';
+import { catalogue } from './004-catalogue';
+import { media } from './005-media';
+import type { Schema } from './schema';
+
+/** In order. The database records these names, so a released migration is never changed or renamed. */
+const migrations: Record<string, (db: Schema) => Promise<void>> = {
+  accounts,
+  platform,
+  jobs,
+  catalogue,
+  media,
+};
+
+const MIGRATION_LOCK = 7_420_001;
+
+/** Kysely's own migrator uses no transaction on SQLite, so a crash could leave half a schema. */
+export async function migrate(db: Database, onPostgres: boolean) {
+  await db.transaction().execute(async (trx) => {
+    if (onPostgres) await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
+    await sql`create table if not exists migrations (name text primary key)`.execute(trx);
+    const applied = (await trx.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+    if (applied.some((name) => !(name in migrations))) {
+      throw new Error(
+        'This database was made by a newer version of workshop-technician. Upgrade the program.',
+      );
+    }
+    for (const [name, migration] of Object.entries(migrations)) {
+      if (applied.includes(name)) continue;
+      await migration(trx as unknown as Schema);
+      await trx.insertInto('migrations').values({ name }).execute();
+    }
+  });
+}

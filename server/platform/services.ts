@@ -1,0 +1,43 @@
+import { EventEmitter } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { pino, type Logger } from 'pino';
+import { openPostgres, openSqlite, type Database } from './database/open';
+import { openLiveUpdates, type LiveUpdates } from './live';
+import { migrate } from './migrations';
+import type { Settings } from './settings';
+import { openStorage, type Storage } from './storage';
+
+/** What one running program shares between its requests, tasks and commands. */
+export interface Services {
+  settings: Settings;
+  db: Database;
+  storage: Storage;
+  live: LiveUpdates;
+  /** Wakes this server's task runners; the others find a new task when they next look. */
+  taskAdded: EventEmitter;
+  log: Logger;
+  now: () => number;
+  close: () => Promise<void>;
+}
+
+export interface ServiceOptions {
+  now?: () => number;
+  sqliteFile?: string;
+}
+
+export async function openServices(settings: Settings, options: ServiceOptions = {}): Promise<Services> {
+  const { now = Date.now, sqliteFile = path.join(settings.dataDir, 'workshop.sqlite') } = options;
+  const log = pino({ level: settings.logLevel });
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  const db = settings.databaseUrl ? await openPostgres(settings.databaseUrl, log) : openSqlite(sqliteFile);
+  try {
+    await migrate(db, Boolean(settings.databaseUrl));
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  const storage = openStorage(settings);
+  const live = openLiveUpdates();
+  return { settings, db, storage, live, taskAdded: new EventEmitter(), log, now, close: () => db.destroy() };
+}

@@ -1,0 +1,22 @@
+import type { Dealership } from '@workshop/core/api/accounts';
+import type { Role } from '@workshop/core/api/route';
+import type { Flag } from '../database/columns';
+
+export interface AccountTables {
+  dealerships: Omit<Dealership, 'pricesIncludeVat' | 'requireReview'> & {
+    pricesIncludeVat: Flag;
+    requireReview: Flag;
+  };
+  users: {
+    id: string;
+    dealershipId: string;
+    role: Role;
+    displayName: string;
+    /** Null, like the hash, once the account is deleted. */
+    email: string | null;
+    passwordHash: string | null;
+    active: Flag;
+  };
+  sessions: { id: string; userId: string; refreshHash: string; expiresAt: number };
+  accessTokens: { hash: string; sessionId: string; expiresAt: number };
+}

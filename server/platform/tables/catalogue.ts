@@ -1,0 +1,29 @@
+import type { Minor } from '@workshop/core/money';
+import type { Flag, Json } from '../database/columns';
+
+export interface CatalogueTables {
+  menuItems: {
+    id: string;
+    dealershipId: string;
+    name: string;
+    /** Empty means every make, and likewise every model. */
+    makes: Json<string[]>;
+    models: Json<string[]>;
+    labourMinutes: number;
+    partsPrice: Minor;
+    labourPrice: Minor;
+    outsideVat: Flag;
+    active: Flag;
+  };
+  stockItems: {
+    dealershipId: string;
+    partNumber: string;
+    barcode: string;
+    description: string;
+    onHand: number;
+    /** These three come from `stockKeys`. */
+    partKey: string;
+    barcodeKey: string;
+    searchText: string;
+  };
+}

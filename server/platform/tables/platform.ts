@@ -1,0 +1,11 @@
+import type { Json } from '../database/columns';
+
+export interface PlatformTables {
+  migrations: { name: string };
+  installation: { name: string; value: string };
+  /** Each queued write that was applied, with the answer that a repeat gets. */
+  actions: { userId: string; id: string; route: string; answer: Json<unknown> | null; at: number };
+  attempts: { key: string; count: number; resetAt: number };
+  /** While a task runs, `runAt` is the end of its lease. */
+  tasks: { id: string; kind: string; payload: Json<unknown>; tries: number; runAt: number };
+}

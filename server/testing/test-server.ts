@@ -1,0 +1,99 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { api, type Call, type RouteName } from '@workshop/core/api';
+import type { Grant } from '@workshop/core/api/accounts';
+import { readAnswer } from '@workshop/core/api/answer';
+import { urlPath, type AnyInput } from '@workshop/core/api/route';
+import { demoStaff, otherController, type StaffName } from '../demo/accounts';
+import { seedDemo } from '../demo/seed';
+import { features } from '../features';
+import { startSession } from '../features/auth/sessions';
+import { buildApp } from '../platform/http/app';
+import { openServices } from '../platform/services';
+import { readSettings } from '../platform/settings';
+import { createTestDatabase } from './test-database';
+
+export interface TestServerOptions {
+  /** `jobs` is the demo's staff, catalogues and unstarted jobs. `full` adds its clockings, reports and history. */
+  seed?: 'none' | 'jobs' | 'full';
+  /** Where the clock starts. It stands still until it is moved, unless `ticking`. */
+  time?: number;
+  ticking?: boolean;
+  env?: NodeJS.ProcessEnv;
+  webRoot?: string;
+}
+
+function movableClock(start: number, ticking: boolean) {
+  const elapsed = () => (ticking ? Date.now() : 0);
+  let offset = start - elapsed();
+  return {
+    now: () => elapsed() + offset,
+    advance: (milliseconds: number) => void (offset += milliseconds),
+    set: (time: number) => void (offset = time - elapsed()),
+  };
+}
+
+/** The real routes on an in-memory SQLite database, or on PostgreSQL under `npm run test:cluster`. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { seed = 'jobs', time = Date.parse('2027-02-03T09:00:00Z'), ticking = false, env, webRoot } = options;
+  const clock = movableClock(time, ticking);
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'workshop-test-'));
+  const settings = readSettings({
+    DATA_DIR: dataDir,
+    DATABASE_URL: await createTestDatabase(),
+    LOG_LEVEL: 'error',
+    ...env,
+  });
+  const services = await openServices(settings, { now: clock.now, sqliteFile: ':memory:' });
+  if (seed !== 'none') await seedDemo(services, { withActivity: seed === 'full' });
+  const app = await buildApp(services, features, webRoot);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  const callWith = (headers: () => Promise<Record<string, string>>) =>
+    (async (name: RouteName, input: AnyInput = {}) => {
+      const { method, path } = api[name];
+      const answer = await app.inject({
+        method,
+        url: urlPath(path, input),
+        body: input.body,
+        headers: await headers(),
+      });
+      return readAnswer({ status: answer.statusCode, body: answer.body });
+    }) as Call;
+
+  /** A device of one of the demo's staff, or of the other dealership's controller. It stays signed in as the clock moves. */
+  async function signIn(name: StaffName | 'other') {
+    const { email } = name === 'other' ? otherController : demoStaff[name];
+    const { id } = await services.db
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', email)
+      .executeTakeFirstOrThrow();
+    let grant: Grant = await startSession(services, id);
+    let grantedAt = clock.now();
+    const headers = async () => {
+      if (Math.abs(clock.now() - grantedAt) > 30 * 60_000)
+        [grant, grantedAt] = [await startSession(services, id), clock.now()];
+      return { authorization: `Bearer ${grant.accessToken}` };
+    };
+    const call = callWith(headers);
+    const job = async (plannerRef: string) => {
+      const found = (await call('listJobs')).find((each) => each.plannerRef === plannerRef);
+      if (!found) throw new Error(`${name} has no job ${plannerRef} today`);
+      return found;
+    };
+    return { ...grant, call, headers, job };
+  }
+
+  async function close() {
+    await app.close();
+    await services.close();
+    await rm(dataDir, { recursive: true, force: true });
+  }
+
+  return { app, url, services, db: services.db, clock, signIn, call: callWith(async () => ({})), close };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestDevice = Awaited<ReturnType<TestServer['signIn']>>;
