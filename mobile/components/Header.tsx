@@ -24,7 +24,7 @@ export function Header({ title, caption, right }: HeaderProps) {
               {caption}
             </Text>
           ) : null}
-          <Text role="heading" variant="title">
+          <Text role="heading" aria-level={1} variant="title">
             {title}
           </Text>
         </View>
@@ -56,11 +56,13 @@ export function BackHeader({ title, caption, right, onBack }: BackHeaderProps) {
         />
         <View style={styles.titles}>
           {typeof title === 'string' ? (
-            <Text role="heading" variant="heading" numberOfLines={2}>
+            <Text role="heading" aria-level={1} variant="heading" numberOfLines={2}>
               {title}
             </Text>
           ) : (
-            <View role="heading">{title}</View>
+            <View role="heading" aria-level={1}>
+              {title}
+            </View>
           )}
           {caption ? (
             <Text variant="small" tone="quiet" numberOfLines={1}>

@@ -12,6 +12,8 @@ export function QuestionDialog({ question }: { question: OpenQuestion }) {
 
   const dialog = (
     <View
+      // Takes the first focus, so that a stray Enter cannot choose.
+      tabIndex={-1}
       accessibilityViewIsModal
       onAccessibilityEscape={() => answer()}
       style={[StyleSheet.absoluteFill, styles.scrim]}

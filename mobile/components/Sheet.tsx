@@ -105,6 +105,7 @@ function OpenSheet({
               enableDynamicSizing={false}
               enableContentPanningGesture={false}
               enableOverDrag={false}
+              overDragResistanceFactor={0}
               enablePanDownToClose
               onClose={requestClose}
               handleComponent={Grip}

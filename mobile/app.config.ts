@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BLUE = '#2563eb';
+const IDENTIFIER = 'app.workshoptechnician';
+
+// Several plugins write the same permission, so each is given the same words.
+const cameraPermission = 'The camera takes health check photos and videos, and scans part barcodes.';
+const microphonePermission = 'The microphone hears your clock-on commands and records your voice on videos.';
+const photosPermission =
+  'Photos and videos that you choose are added to a job or to the dealership’s branding.';
+
+const config: ExpoConfig = {
+  name: 'Workshop Technician',
+  slug: 'workshop-technician',
+  version: '0.1.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: IDENTIFIER,
+    // The local database holds sign-in tokens and customers' details, which must not reach a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BLUE,
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-GB', themeColor: BLUE },
+  experiments: { baseUrl: '/app' },
+  // `npm run phone` sets this, so that the sign-in screen opens with the right address.
+  extra: { serverUrl: process.env.WORKSHOP_SERVER_URL },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 112,
+        backgroundColor: '#ffffff',
+        dark: { backgroundColor: '#111827' },
+      },
+    ],
+    ['expo-camera', { cameraPermission, microphonePermission }],
+    [
+      'expo-audio',
+      { microphonePermission, enableBackgroundPlayback: false, enableBackgroundRecording: false },
+    ],
+    ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
+    ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],
+    'expo-sqlite',
+  ],
+};
+
+export default config;
