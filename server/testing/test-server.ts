@@ -5,7 +5,7 @@ import { api, type Call, type RouteName } from '@workshop/core/api';
 import type { Grant } from '@workshop/core/api/accounts';
 import { readAnswer } from '@workshop/core/api/answer';
 import { urlPath, type AnyInput } from '@workshop/core/api/route';
-import { demoStaff, otherController, type StaffName } from '../demo/accounts';
+import { demoAccount, type DemoName } from '../demo/accounts';
 import { seedDemo } from '../demo/seed';
 import { features } from '../features';
 import { startSession } from '../features/auth/sessions';
@@ -31,6 +31,11 @@ function movableClock(start: number, ticking: boolean) {
     now: () => elapsed() + offset,
     advance: (milliseconds: number) => void (offset += milliseconds),
     set: (time: number) => void (offset = time - elapsed()),
+    setTicking(value: boolean) {
+      offset += elapsed();
+      ticking = value;
+      offset -= elapsed();
+    },
   };
 }
 
@@ -63,8 +68,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     }) as Call;
 
   /** A device of one of the demo's staff, or of the other dealership's controller. It stays signed in as the clock moves. */
-  async function signIn(name: StaffName | 'other') {
-    const { email } = name === 'other' ? otherController : demoStaff[name];
+  async function signIn(name: DemoName) {
+    const { email } = demoAccount(name);
     const { id } = await services.db
       .selectFrom('users')
       .select('id')

@@ -1,0 +1,42 @@
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+
+/** Collects what must fail any test: an uncaught error, a breach of the content policy, or a request to another origin. */
+export function watchForFaults(context: BrowserContext, origin: string, faults: string[]) {
+  const { host } = new URL(origin);
+  const checkAddress = (url: string) => {
+    if (/^(http|ws)s?:/.test(url) && new URL(url).host !== host)
+      faults.push(`A request left our origin: ${url}`);
+  };
+  context.on('request', (request) => checkAddress(request.url()));
+  context.on('page', (page) => page.on('websocket', (socket) => checkAddress(socket.url())));
+  context.on('weberror', (report) => faults.push(`Uncaught: ${report.error().stack ?? report.error()}`));
+  context.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) faults.push(message.text());
+  });
+}
+
+/** Checks what the page is showing against WCAG 2.1 AA. */
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .analyze();
+  const problems = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
+  );
+  expect(problems).toEqual([]);
+}
+
+/** Saves the page in light and in dark, but only when SCREENSHOTS names a folder. */
+export async function screenshot(page: Page, name: string, { fullPage = false } = {}) {
+  const folder = process.env.SCREENSHOTS;
+  if (!folder) return;
+  const wasDark = await page.evaluate("matchMedia('(prefers-color-scheme: dark)').matches");
+  for (const colorScheme of wasDark ? (['light', 'dark'] as const) : (['dark', 'light'] as const)) {
+    await page.emulateMedia({ colorScheme });
+    // The app's transitions run in JavaScript, where Playwright cannot finish them early.
+    await page.waitForTimeout(400);
+    await page.screenshot({ path: path.join(folder, `${name}-${colorScheme}.png`), fullPage });
+  }
+}
