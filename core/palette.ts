@@ -52,3 +52,6 @@ export const palettes = { light, dark };
 /** A colour with a meaning. Each has a `…Tint` to stand on. */
 export const TONES = ['action', 'ok', 'recommended', 'urgent', 'quiet'] as const;
 export type Tone = (typeof TONES)[number];
+
+/** The bands of a measurement's gauge. They carry no text, so they are brighter, and the same in both modes. */
+export const gaugeColours = { urgent: '#ef4444', recommended: '#f59e0b', ok: '#10b981' };

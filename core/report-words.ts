@@ -1,0 +1,45 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import type { ConfirmationMethod, ReportFinding } from './api/vhc-records';
+import { type Day, timeOn } from './calendar';
+import { isPriced } from './offer';
+import type { Tone } from './palette';
+
+const at = (pattern: string) => (time: number | string, timeZone: string) =>
+  format(new TZDate(new Date(time), timeZone), pattern);
+
+/** `Wednesday 13 January` */
+export const dayInWords = at('EEEE d MMMM');
+/** `13 January 2027 at 09:41` */
+export const momentInWords = at("d MMMM yyyy 'at' HH:mm");
+/** `13 Jan, 09:41` */
+export const briefMoment = at('d MMM, HH:mm');
+/** `13 Jan 2027` */
+export const briefDay = (day: Day) => at('d MMM yyyy')(timeOn(day, 'UTC'), 'UTC');
+
+export const methodWords: Record<ConfirmationMethod, string> = {
+  link: 'online',
+  phone: 'by phone',
+  in_person: 'in person',
+};
+
+/** How a finding of a confirmed report stands, in the same words for staff and customer. */
+export function outcomeOf(finding: ReportFinding): { label: string; tone: Tone } {
+  if (!isPriced(finding)) return { label: 'Advice', tone: 'quiet' };
+  if (finding.decision === 'approved') return { label: 'Approved', tone: 'ok' };
+  if (finding.amendment === 'cancel') return { label: 'Cancelled', tone: 'quiet' };
+  if (finding.amendment === 'defer') return { label: 'Deferred', tone: 'quiet' };
+  return { label: 'Declined', tone: 'quiet' };
+}
+
+interface Invitation {
+  firstName: string;
+  plate: string;
+  dealership: string;
+  link: string;
+}
+
+/** The words that go with the link in a text message or the share sheet. */
+export const linkMessage = ({ firstName, plate, dealership, link }: Invitation): string =>
+  `Hello${firstName ? ` ${firstName}` : ''}, this is ${dealership}. The health check for ${plate} is ready. ` +
+  `See what we found and tell us what you would like done: ${link}`;

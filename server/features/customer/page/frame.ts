@@ -1,0 +1,77 @@
+import { createHash } from 'node:crypto';
+import { html, type SafeHtml } from '@remix-run/html-template';
+import { type Palette, palettes } from '@workshop/core/palette';
+import { spacePlate } from '@workshop/core/plate';
+import { readAsset } from '../../../assets';
+import type { Letterhead } from './view';
+
+const variables = (palette: Palette) =>
+  `:root{${Object.entries(palette)
+    .map(([name, colour]) => `--${name}:${colour}`)
+    .join(';')}}`;
+
+/** Indentation is a fifth of the page's weight. */
+const unindent = (source: string) => source.replace(/\n\s+/g, '\n');
+
+const css = [
+  variables(palettes.light),
+  `@media screen and (prefers-color-scheme:dark){:root{color-scheme:dark}${variables(palettes.dark)}}`,
+  unindent(readAsset('customer-page/page.css')),
+].join('');
+const script = unindent(readAsset('customer-page/page.js'));
+
+const hashOf = (source: string) => `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
+
+/** The style and script are inline, so that one round trip gives a working page. */
+export const contentPolicy = [
+  "default-src 'none'",
+  `style-src ${hashOf(css)}`,
+  `script-src ${hashOf(script)}`,
+  "img-src 'self' data:",
+  "media-src 'self'",
+  "connect-src 'self'",
+  "form-action 'self'",
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+const styleTag = html.raw`<style>${css}</style>`;
+const scriptTag = html.raw`<script type="module">${script}</script>`;
+
+/** A page gets the script only where it has a `base` for the script to talk to. */
+export function htmlDocument(title: string, body: SafeHtml, base?: string): string {
+  return String(
+    html`<!doctype html>
+      <html lang="en-GB">
+        <head>
+          <meta charset="utf-8" />
+          <meta name="viewport" content="width=device-width,initial-scale=1" />
+          <meta name="robots" content="noindex,nofollow" />
+          <title>${title}</title>
+          <link rel="icon" href="data:," />
+          ${styleTag}
+        </head>
+        <body data-base="${base}">
+          ${body}${base ? scriptTag : null}
+        </body>
+      </html>`,
+  );
+}
+
+export function masthead(dealership: Letterhead, registration?: string, logoUrl?: string): SafeHtml {
+  return html`<header class="row">
+    <p class="brand">
+      ${logoUrl ? html`<img src="${logoUrl}" alt="" width="40" height="40" />` : null}${dealership.name}
+    </p>
+    ${registration ? html`<p class="plate">${spacePlate(registration)}</p>` : null}
+  </header>`;
+}
+
+export const phoneLink = (phone: string): SafeHtml =>
+  html`<a href="tel:${phone.replace(/\(0\)|[^\d+]/g, '')}">${phone}</a>`;
+
+export const notice = (tone: string, title: string, detail: SafeHtml | string): SafeHtml =>
+  html`<section class="notice ${tone}">
+    <h2>${title}</h2>
+    <p>${detail}</p>
+  </section>`;

@@ -1,0 +1,118 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+import type { OfferedFinding } from '@workshop/core/api/offer-records';
+import type { ReportFinding } from '@workshop/core/api/vhc-records';
+import { approvedIn, headline, isPriced } from '@workshop/core/offer';
+import { dayInWords } from '@workshop/core/report-words';
+import { choiceButtons, confirmForm, runningTotal } from './deciding';
+import { badge, findingCard, otherItems, tally } from './findings';
+import { htmlDocument, masthead, notice, phoneLink } from './frame';
+import { icons } from './icons';
+import { outcomeLine, outcomeSummary, signedBy } from './outcome';
+import type { PageView, Retry } from './view';
+
+const isDeciding = ({ report, job }: PageView) => !report.confirmedAt && !job.closed;
+
+function bookingButton(finding: ReportFinding, { base }: PageView): SafeHtml {
+  if (finding.bookingRequestedAt) {
+    return html`<p>${badge('action', icons.tick, 'Booking requested. We will be in touch.')}</p>`;
+  }
+  return html`<form method="post" action="${base}/book">
+    <button
+      class="button"
+      name="itemId"
+      value="${finding.itemId}"
+      aria-label="Ask us to book this: ${finding.label}"
+    >
+      Ask us to book this
+    </button>
+  </form>`;
+}
+
+function cardFoot(offered: OfferedFinding, view: PageView): SafeHtml | null {
+  if (isDeciding(view)) return choiceButtons(offered, view);
+  const finding = view.report.findings.find(({ itemId }) => itemId === offered.itemId);
+  if (!finding) return null;
+  const bookable = view.job.closed && finding.decision !== 'approved';
+  return html`${view.report.confirmedAt ? outcomeLine(finding) : null}${bookable ? bookingButton(finding, view) : null}`;
+}
+
+function title(view: PageView): string {
+  const { firstName } = view.job;
+  if (view.report.confirmedAt) return firstName ? `Thank you, ${firstName}` : 'Thank you';
+  return isDeciding(view) ? headline(view.offer, firstName) : 'Your vehicle health check';
+}
+
+function standing(view: PageView, retry?: Retry): SafeHtml | null {
+  const { report, dealership, job, offer } = view;
+  if (report.confirmedAt) {
+    const goingAhead = approvedIn(report.findings).length > 0 && !job.closed;
+    return html`${retry ? notice('recommended', 'Nothing was changed', retry.problem) : null}
+    ${notice('ok', goingAhead ? 'We will go ahead with the approved work' : 'Your answer is recorded', signedBy(report, dealership))}
+    ${outcomeSummary(report.findings, dealership)}`;
+  }
+  if (!job.closed) return null;
+  const offerToBook = offer.findings.some(isPriced) ? ' You can ask us to book it for another day.' : '';
+  return notice('action', 'This visit has ended', `No more work can be added to it.${offerToBook}`);
+}
+
+function contact({ base, report, dealership }: PageView): SafeHtml {
+  const { phone, timeZone } = dealership;
+  return html`<div id="call" class="screen">
+      ${
+        report.callRequestedAt
+          ? notice(
+              'action',
+              'We will call you',
+              'The workshop has your request and will ring as soon as it can.',
+            )
+          : html`<form method="post" action="${base}/call">
+              <button class="button">${icons.phone}Ask us to call you</button>
+            </form>`
+      }
+    </div>
+    ${phone ? html`<p class="centred">Questions? Ring ${dealership.name} on ${phoneLink(phone)}.</p>` : null}
+    ${
+      report.expiresAt
+        ? html`<small class="centred screen"
+            >This link works until ${dayInWords(report.expiresAt, timeZone)}.</small
+          >`
+        : null
+    }`;
+}
+
+export function reportPage(view: PageView, retry?: Retry): string {
+  const { base, dealership, job, offer, report } = view;
+  const photo = (id: string, description: string) =>
+    html`<a href="${base}/media/${id}">
+      <img src="${base}/media/${id}/small" alt="${description}" width="96" height="72" loading="lazy" />
+    </a>`;
+  const cards = offer.findings.map((finding) =>
+    findingCard(finding, { currency: dealership.currency, photo, foot: cardFoot(finding, view) }),
+  );
+  const body = html`${masthead(dealership, job.registration, dealership.logoId ? `${base}/logo` : undefined)}
+    <main>
+      <div>
+        <small>Health check · ${job.make} ${job.model}</small>
+        <h1>${title(view)}</h1>
+      </div>
+      ${standing(view, retry)}${tally(offer)}
+      ${
+        report.videoId
+          ? html`<video
+              src="${base}/media/${report.videoId}"
+              poster="${base}/media/${report.videoId}/small"
+              aria-label="Video of your vehicle from the technician"
+              preload="none"
+              controls
+              playsinline
+            ></video>`
+          : null
+      }
+      ${cards}${otherItems(offer)}${isDeciding(view) ? confirmForm(view, retry) : null}
+      ${report.confirmedAt ? html`<button class="button" data-print hidden>Print or save this record</button>` : null}
+      ${contact(view)}
+    </main>
+    ${isDeciding(view) ? runningTotal(view) : null}
+    <dialog aria-label="Enlarged photo"><button class="button">Close</button></dialog>`;
+  return htmlDocument(`Your vehicle health check from ${dealership.name}`, body, base);
+}

@@ -1,0 +1,31 @@
+import type { Dealership } from '@workshop/core/api/accounts';
+import type { Choices, Offer } from '@workshop/core/api/offer-records';
+import type { VhcReport } from '@workshop/core/api/vhc-records';
+
+export type Letterhead = Pick<Dealership, 'name' | 'phone' | 'currency' | 'timeZone' | 'logoId'>;
+
+/** All that the templates need, so that rendering reads nothing. */
+export interface PageView {
+  /** The link's path, under which its forms and media live. */
+  base: string;
+  dealership: Letterhead;
+  job: { registration: string; make: string; model: string; firstName: string; closed: boolean };
+  offer: Offer;
+  choices: Choices;
+  report: Pick<
+    VhcReport,
+    | 'videoId'
+    | 'expiresAt'
+    | 'callRequestedAt'
+    | 'confirmedName'
+    | 'confirmedAt'
+    | 'confirmedMethod'
+    | 'findings'
+  >;
+}
+
+/** A refused form, shown again with the reason and what was typed. */
+export interface Retry {
+  problem: string;
+  name: string;
+}
