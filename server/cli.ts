@@ -1,9 +1,13 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { demoCommand } from './commands/demo';
+import { initCommand } from './commands/init';
+import { resetPasswordCommand } from './commands/reset-password';
 
 program.name('workshop-technician').description('The Workshop Technician server');
 program.addCommand(demoCommand);
+program.addCommand(initCommand);
+program.addCommand(resetPasswordCommand);
 
 try {
   await program.parseAsync();

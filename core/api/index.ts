@@ -1,10 +1,14 @@
 import { accountRoutes } from './accounts';
+import { dealershipRoutes } from './dealership';
 import { jobRoutes } from './jobs';
 import type { InputOf, ResponseOf } from './route';
+import { staffRoutes } from './staff';
 
 /** Every JSON route, by name. The phone stores the names of queued writes, so a released one is never renamed. */
 export const api = {
   ...accountRoutes,
+  ...dealershipRoutes,
+  ...staffRoutes,
   ...jobRoutes,
 };
 

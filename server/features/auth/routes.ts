@@ -6,9 +6,9 @@ import { passwordMatches } from './passwords';
 import { renewSession, startSession } from './sessions';
 
 /** A whole workshop shares one address, so the tight limit is per account, and only failures count. */
-const signInAllowances = (email: string, address: string): Allowance[] => [
-  { key: `sign-in ${email} from ${address}`, most: 10, minutes: 15 },
-  { key: `sign-in ${email}`, most: 50, minutes: 15 },
+const signInAllowances = (account: string, address: string): Allowance[] => [
+  { key: `sign-in ${account} from ${address}`, most: 10, minutes: 15 },
+  { key: `sign-in ${account}`, most: 50, minutes: 15 },
   { key: `sign-in from ${address}`, most: 300, minutes: 15 },
 ];
 
@@ -16,13 +16,14 @@ export function authRoutes(app: FastifyInstance) {
   const { services } = app;
 
   implementBare(app, 'signIn', async ({ body: { email, password }, http }) => {
-    const allowances = signInAllowances(email, http.ip);
-    for (const allowance of allowances) await spendAttempt(services, allowance);
     const user = await services.db
       .selectFrom('users')
       .selectAll()
       .where('email', '=', email)
       .executeTakeFirst();
+    // A new password starts a new count, so a reset lets a locked-out user straight back in.
+    const allowances = signInAllowances(`${email} ${user?.passwordHash}`, http.ip);
+    for (const allowance of allowances) await spendAttempt(services, allowance);
     if (!(await passwordMatches(user?.passwordHash, password)) || !user) {
       throw new Refusal(401, 'wrong_credentials', 'Wrong e-mail or password.');
     }

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { dealership } from './accounts';
+import { requiredText, text } from './fields';
+import { route } from './route';
+
+const VAT_RANGE = 'Enter a rate from 0 to 100, such as 20';
+
+export const dealershipFields = z.object({
+  name: requiredText(80, 'Enter the dealership’s name'),
+  phone: text(30).regex(/^(\+?[\d ().-]{6,})?$/, 'Enter a phone number, such as 01632 960123'),
+  timeZone: requiredText(60, 'Choose a time zone'),
+  currency: requiredText(3, 'Choose a currency').toUpperCase(),
+  vatPercent: z.number(VAT_RANGE).min(0, VAT_RANGE).max(100, VAT_RANGE).multipleOf(0.01, VAT_RANGE),
+  pricesIncludeVat: z.boolean(),
+  requireReview: z.boolean(),
+});
+
+/** A VAT rate as people type it: `20`, `17.5`, `7,7` or `20%`. */
+export const typedVatPercent = z
+  .string()
+  .trim()
+  .regex(/^\d+([.,]\d+)?\s*%?$/, VAT_RANGE)
+  .transform((typed) => parseFloat(typed.replace(',', '.')))
+  .pipe(dealershipFields.shape.vatPercent);
+
+export const dealershipRoutes = {
+  changeDealership: route({
+    method: 'PUT',
+    path: '/dealership',
+    summary: "Change the dealership's settings",
+    access: ['controller'],
+    body: dealershipFields.partial(),
+    response: dealership,
+  }),
+  listRegions: route({
+    method: 'GET',
+    path: '/dealership/regions',
+    summary: 'The time zones and currencies to choose from',
+    access: ['controller'],
+    response: z.object({
+      timeZones: z.array(z.string()),
+      currencies: z.array(z.object({ code: z.string(), name: z.string() })),
+    }),
+    follows: 'settings',
+  }),
+};

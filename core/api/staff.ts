@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { user } from './accounts';
+import { done, email, requiredText } from './fields';
+import { roles, route } from './route';
+
+export const newPassword = z
+  .string()
+  .min(10, 'Use at least 10 characters')
+  .max(200, 'Use at most 200 characters');
+
+export const staffFields = z.object({
+  displayName: requiredText(80, 'Enter a name'),
+  email,
+  role: z.enum(roles),
+});
+export const newStaff = staffFields.extend({ password: newPassword });
+export const passwordReset = z.object({ password: newPassword });
+export const passwordChange = z.object({
+  currentPassword: z.string().min(1, 'Enter your current password').max(200),
+  password: newPassword,
+});
+
+export const staffRoutes = {
+  listStaff: route({
+    method: 'GET',
+    path: '/staff',
+    summary: "The dealership's staff by name, deactivated ones included",
+    access: ['controller'],
+    response: z.array(user),
+    follows: 'settings',
+  }),
+  addStaff: route({
+    method: 'POST',
+    path: '/staff',
+    summary: 'Add a member of staff',
+    access: ['controller'],
+    body: newStaff,
+    response: user,
+  }),
+  changeStaff: route({
+    method: 'PUT',
+    path: '/staff/:id',
+    summary: "Change a person's details or role, or deactivate them",
+    access: ['controller'],
+    body: staffFields.extend({ active: z.boolean() }).partial(),
+    response: user,
+  }),
+  resetStaffPassword: route({
+    method: 'POST',
+    path: '/staff/:id/password',
+    summary: "Set a colleague's password and sign them out everywhere",
+    access: ['controller'],
+    body: passwordReset,
+    response: done,
+  }),
+  changePassword: route({
+    method: 'POST',
+    path: '/me/password',
+    summary: 'Change your password and sign out your other devices',
+    access: roles,
+    body: passwordChange,
+    response: done,
+  }),
+};

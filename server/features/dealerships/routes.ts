@@ -1,0 +1,29 @@
+import type { FastifyInstance } from 'fastify';
+import { toFlag } from '../../platform/database/columns';
+import { toDealership } from '../../platform/http/caller';
+import { implement, implementBare } from '../../platform/http/implement';
+import { checkRegion, listRegions } from './regions';
+
+export function dealershipRoutes(app: FastifyInstance) {
+  implement(app, 'changeDealership', async (work, { body }) => {
+    const { pricesIncludeVat, requireReview, ...fields } = checkRegion(body);
+    const row = await work.db
+      .updateTable('dealerships')
+      .set((current) => ({
+        ...fields,
+        pricesIncludeVat:
+          pricesIncludeVat === undefined ? current.ref('pricesIncludeVat') : toFlag(pricesIncludeVat),
+        requireReview: requireReview === undefined ? undefined : toFlag(requireReview),
+      }))
+      .where('id', '=', work.dealership.id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    work.changed('settings');
+    // The menu's prices are shown with VAT.
+    work.changed('menu');
+    return toDealership(row);
+  });
+
+  let regions: ReturnType<typeof listRegions> | undefined;
+  implementBare(app, 'listRegions', async () => (regions ??= listRegions()));
+}
