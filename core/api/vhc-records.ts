@@ -31,6 +31,8 @@ export const quoteLine = z.object({
   priceTotal: money,
   /** How much of `priceTotal` is VAT. */
   vat: money,
+  /** The price that the technician's stored menu showed, when the server's turned out different. */
+  priceShown: money.nullable(),
   labourMinutes: z.number(),
   needsParts: z.boolean(),
   /** An approved line is locked. */

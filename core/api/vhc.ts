@@ -1,0 +1,189 @@
+import { z } from 'zod';
+import { clientId, done, id, instant, money, requiredText, text } from './fields';
+import { job } from './jobs';
+import { labourMinutes, workName } from './menu';
+import { roles, route } from './route';
+import { quoteLine, vhc, vhcItem, vhcReport, vhcStatus } from './vhc-records';
+import { MAX_NOTE, MAX_VHC_ITEMS, vhcTemplate } from './vhc-template';
+
+const inspectors = ['technician', 'controller'] as const;
+const controllers = ['controller'] as const;
+
+export const findingLabel = requiredText(100, 'Say what you found');
+export const itemNote = text(MAX_NOTE);
+export const priceRequest = requiredText(200, 'Say what work needs a price');
+
+export const itemChanges = z
+  .object({
+    status: vhcStatus,
+    note: itemNote.nullable(),
+    value: z.number('Enter a number, such as 2.5').nullable(),
+    readings: z.array(z.number().nullable()).length(3, 'Give the inner, middle and outer readings'),
+    label: findingLabel,
+    priceRequest: priceRequest.nullable(),
+  })
+  .partial();
+export type ItemChanges = z.infer<typeof itemChanges>;
+
+export const newFinding = z.object({
+  label: findingLabel,
+  status: z.enum(['recommended', 'urgent'], 'Choose Recommended or Urgent'),
+  note: itemNote.optional(),
+});
+export type NewFinding = z.infer<typeof newFinding>;
+
+/** The copied part of a quote line. */
+const pricedWork = quoteLine
+  .pick({ priceTotal: true, vat: true, labourMinutes: true, needsParts: true })
+  .extend({
+    name: workName,
+  });
+export type PricedWork = z.infer<typeof pricedWork>;
+
+export const oneOffLine = z.object({
+  name: workName,
+  /** With or without VAT, as the dealership keeps its menu. "0.00" for warranty or goodwill work. */
+  price: money,
+  labourMinutes,
+  needsParts: z.boolean(),
+});
+
+export const sendBack = z.object({ note: requiredText(MAX_NOTE, 'Say what needs another look') });
+
+export const reviewEntry = z.object({
+  job,
+  state: vhcReport.shape.state,
+  technicianName: z.string().nullable(),
+  waitingSince: instant,
+  urgent: z.number(),
+  recommended: z.number(),
+  quoted: money,
+  priceRequests: z.array(z.string()),
+});
+export type ReviewEntry = z.infer<typeof reviewEntry>;
+
+export const vhcRoutes = {
+  getVhc: route({
+    method: 'GET',
+    path: '/jobs/:id/vhc',
+    summary: "A job's health check: its items with their quote lines, and its reports",
+    access: roles,
+    response: vhc,
+    stored: true,
+  }),
+  updateVhcItem: route({
+    method: 'PUT',
+    path: '/vhc-items/:id',
+    summary: "Change an item's status, note or measurement, or ask for a price",
+    access: inspectors,
+    body: itemChanges,
+    response: vhcItem,
+    lane: 'edits',
+  }),
+  markRestOk: route({
+    method: 'POST',
+    path: '/jobs/:id/vhc/rest-ok',
+    summary: 'Set to OK those of the listed items that are still unset, or undo that',
+    access: inspectors,
+    body: z.object({ itemIds: z.array(id).max(MAX_VHC_ITEMS), undo: z.boolean().optional() }),
+    response: done,
+    lane: 'edits',
+  }),
+  addFinding: route({
+    method: 'POST',
+    path: '/jobs/:id/vhc-items',
+    summary: 'Add a one-off finding',
+    access: inspectors,
+    body: newFinding.extend({ id: clientId }),
+    response: vhcItem,
+    lane: 'edits',
+  }),
+  removeFinding: route({
+    method: 'DELETE',
+    path: '/vhc-items/:id',
+    summary: 'Remove a one-off finding that the customer has not answered',
+    access: inspectors,
+    response: done,
+    lane: 'edits',
+  }),
+  addQuoteLine: route({
+    method: 'POST',
+    path: '/quote-lines',
+    summary: "Quote a menu item for a finding, at the server's price",
+    access: inspectors,
+    body: z.object({
+      id: clientId,
+      vhcItemId: id,
+      menuItemId: id,
+      /** Lines of the same item to take off at the same time. */
+      replaces: z.array(id).max(50).optional(),
+      /** What the phone displayed. It sets nothing: a different price is only noted, as `priceShown`. */
+      shown: pricedWork.optional(),
+    }),
+    response: quoteLine,
+    lane: 'edits',
+  }),
+  addOneOffLine: route({
+    method: 'POST',
+    path: '/quote-lines/one-off',
+    summary: 'Quote work that is not on the menu, or free work',
+    access: controllers,
+    body: oneOffLine.extend({ id: clientId, vhcItemId: id }),
+    response: quoteLine,
+  }),
+  removeQuoteLine: route({
+    method: 'DELETE',
+    path: '/quote-lines/:id',
+    summary: 'Take a line off the quote, unless it is approved',
+    access: inspectors,
+    response: done,
+    lane: 'edits',
+  }),
+  handOverVhc: route({
+    method: 'POST',
+    path: '/vhc-reports/:id/hand-over',
+    summary: 'Put a finished health check in the review queue',
+    access: inspectors,
+    response: vhcReport,
+    lane: 'edits',
+  }),
+  markVhcReviewed: route({
+    method: 'POST',
+    path: '/vhc-reports/:id/review',
+    summary: 'Mark a health check reviewed; a stale revision gets 409',
+    access: controllers,
+    body: z.object({ revision: z.int().optional() }),
+    response: vhcReport,
+  }),
+  sendVhcBack: route({
+    method: 'POST',
+    path: '/vhc-reports/:id/send-back',
+    summary: 'Return a health check to its technician with a note',
+    access: controllers,
+    body: sendBack,
+    response: vhcReport,
+  }),
+  listReviewQueue: route({
+    method: 'GET',
+    path: '/vhc-reviews',
+    summary: 'Health checks that wait for a review, a price or sending, longest wait first',
+    access: controllers,
+    response: z.array(reviewEntry),
+  }),
+  getVhcTemplate: route({
+    method: 'GET',
+    path: '/vhc-template',
+    summary: "The dealership's health check template",
+    access: controllers,
+    response: vhcTemplate,
+    follows: 'settings',
+  }),
+  saveVhcTemplate: route({
+    method: 'PUT',
+    path: '/vhc-template',
+    summary: 'Replace the template',
+    access: controllers,
+    body: vhcTemplate,
+    response: vhcTemplate,
+  }),
+};
