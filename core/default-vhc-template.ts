@@ -181,9 +181,10 @@ export const defaultVhcTemplate: VhcTemplate = {
         ['wiper', 'washer'],
         ['The blades are split and smear the screen.', 'A washer jet is blocked.'],
       ),
+      check('Mirrors', ['mirror'], ['The glass is cracked. This may fail the MOT.', 'A mirror is loose.']),
       check(
-        'Windscreen and mirrors',
-        ['windscreen', 'mirror'],
+        'Windscreen',
+        ['windscreen'],
         ['There is a chip that can be repaired before it spreads.', "There is a crack in the driver's view."],
       ),
     ]),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  formatReading,
+  readingText,
   lowestReading,
   parseReading,
   statusAfterMeasuring,
@@ -35,11 +35,11 @@ describe('a typed measurement', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 2000 }), (hundredths) => {
         const value = hundredths / 100;
-        expect(parseReading(formatReading(value), tread)).toEqual({ value });
+        expect(parseReading(readingText(value), tread)).toEqual({ value });
       }),
       { seed: 1 },
     );
-    expect([2, 1.55].map(formatReading)).toEqual(['2.0', '1.55']);
+    expect([2, 1.55].map(readingText)).toEqual(['2.0', '1.55']);
   });
 });
 

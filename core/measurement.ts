@@ -24,7 +24,7 @@ export function parseReading(typed: string, gauge: Gauge): Reading {
 }
 
 /** `2` → `"2.0"`. Two places are kept, as rounding 1.55 up would put an illegal tyre on the limit. */
-export const formatReading = (value: number): string => value.toFixed(2).replace(/0$/, '');
+export const readingText = (value: number): string => value.toFixed(2).replace(/0$/, '');
 
 export function lowestReading(readings: readonly (number | null)[]): number | null {
   const taken = readings.filter((reading) => reading !== null);

@@ -30,7 +30,7 @@ export function sendBlocker(check: SendCheck): string | null {
 }
 
 /** An edit after review needs a new review, and an unfinished check leaves the queue. */
-export function stateAfterEdit(state: State, everyItemSet: boolean): State {
+export function stateAfterEdit<Given extends State>(state: Given, everyItemSet: boolean) {
   if (state !== 'ready' && state !== 'reviewed') return state;
   return everyItemSet ? 'ready' : 'draft';
 }

@@ -82,8 +82,13 @@ export const oneOffItem = (id: string, jobId: string, { label, status, note }: N
   readyNotes: [],
   workKeywords: [],
   priceRequest: null,
+  changedAfter: null,
   photoIds: [],
   quoteLineIds: [],
   quoteLines: [],
   customerDecision: 'pending',
 });
+
+/** Once the customer has answered, the finding is part of the record. */
+export const canRemove = (item: VhcItem): boolean =>
+  item.key === null && item.customerDecision === 'pending' && !hasApprovedWork(item);

@@ -36,3 +36,7 @@ export function countByStatus(items: readonly Pick<VhcItem, 'status'>[]): Record
   for (const { status } of items) counts[status] += 1;
   return counts;
 }
+
+/** The work for which a price is still wanted. */
+export const openPriceRequests = (items: readonly VhcItem[]): string[] =>
+  items.flatMap((item) => (isFinding(item.status) && item.priceRequest) || []);

@@ -1,8 +1,10 @@
 import { accountRoutes } from './accounts';
 import { dealershipRoutes } from './dealership';
 import { jobRoutes } from './jobs';
+import { menuRoutes } from './menu';
 import type { InputOf, ResponseOf } from './route';
 import { staffRoutes } from './staff';
+import { vhcRoutes } from './vhc';
 
 /** Every JSON route, by name. The phone stores the names of queued writes, so a released one is never renamed. */
 export const api = {
@@ -10,6 +12,8 @@ export const api = {
   ...dealershipRoutes,
   ...staffRoutes,
   ...jobRoutes,
+  ...menuRoutes,
+  ...vhcRoutes,
 };
 
 export type Api = typeof api;

@@ -61,6 +61,8 @@ export const vhcItem = z.object({
   workKeywords: z.array(z.string()),
   /** The work that the technician wants the controller to price. */
   priceRequest: z.string().nullable(),
+  /** A technician changed it when the job had already gone to someone else, or been closed. */
+  changedAfter: z.enum(['moved', 'cancelled', 'complete']).nullable(),
   photoIds: z.array(id),
   quoteLineIds: z.array(id),
   /** Kept when the item is turned back to OK, so that a slip loses nothing. `offeredLines` gives those on offer. */

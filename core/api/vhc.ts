@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { clientId, done, id, instant, money, requiredText, text } from './fields';
 import { job } from './jobs';
 import { labourMinutes, workName } from './menu';
-import { roles, route } from './route';
+import { route } from './route';
 import { quoteLine, vhc, vhcItem, vhcReport, vhcStatus } from './vhc-records';
 import { MAX_NOTE, MAX_VHC_ITEMS, vhcTemplate } from './vhc-template';
 
@@ -47,6 +47,7 @@ export const oneOffLine = z.object({
   labourMinutes,
   needsParts: z.boolean(),
 });
+export type OneOffLine = z.infer<typeof oneOffLine>;
 
 export const sendBack = z.object({ note: requiredText(MAX_NOTE, 'Say what needs another look') });
 
@@ -67,7 +68,7 @@ export const vhcRoutes = {
     method: 'GET',
     path: '/jobs/:id/vhc',
     summary: "A job's health check: its items with their quote lines, and its reports",
-    access: roles,
+    access: inspectors,
     response: vhc,
     stored: true,
   }),

@@ -2,6 +2,17 @@ import type { Feature } from '../platform/http/app';
 import { authRoutes } from './auth/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { jobRoutes } from './jobs/routes';
+import { menuRoutes } from './menu/routes';
+import { quoteRoutes } from './quote/routes';
 import { staffRoutes } from './staff/routes';
+import { vhcRoutes } from './vhc/routes';
 
-export const features: Feature[] = [authRoutes, dealershipRoutes, staffRoutes, jobRoutes];
+export const features: Feature[] = [
+  authRoutes,
+  dealershipRoutes,
+  staffRoutes,
+  jobRoutes,
+  vhcRoutes,
+  menuRoutes,
+  quoteRoutes,
+];

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Dealership, User } from '@workshop/core/api/accounts';
+import { defaultVhcTemplate } from '@workshop/core/default-vhc-template';
 import { toFlag } from '../../platform/database/columns';
 import { toUser } from '../../platform/http/caller';
 import { invalidField } from '../../platform/refusals';
 import type { Services } from '../../platform/services';
 import { transact, type Work } from '../../platform/work';
+import { addTemplateVersion } from '../vhc/template';
 
 /** Makes a dealership with its default templates. `fill` runs in the same transaction, to add its first staff. */
 export function createDealership<Result>(
@@ -35,6 +37,7 @@ export function createDealership<Result>(
         requireReview: toFlag(requireReview),
       })
       .execute();
+    await addTemplateVersion(work, defaultVhcTemplate);
     return fill(work);
   });
 }

@@ -4,13 +4,15 @@ import { normaliseRegistration } from '@workshop/core/registration';
 import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
+import { refitVhcs, setUpVhc } from '../vhc/set-up';
 
 export type VehicleFields = Pick<Vehicle, 'registration'> & Partial<Omit<Vehicle, 'id'>>;
 
 /** Adds the vehicle to the dealership's register, or changes only the fields given. */
-export async function saveVehicle({ db, dealership }: Work, given: VehicleFields): Promise<Vehicle> {
+export async function saveVehicle(work: Work, given: VehicleFields): Promise<Vehicle> {
+  const { db, dealership } = work;
   const fields = { ...given, registration: normaliseRegistration(given.registration) };
-  return db
+  const vehicle = await db
     .insertInto('vehicles')
     .values({
       ...fields,
@@ -22,6 +24,8 @@ export async function saveVehicle({ db, dealership }: Work, given: VehicleFields
     .onConflict((existing) => existing.columns(['dealershipId', 'registration']).doUpdateSet(fields))
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (given.fuelType) await refitVhcs(work, { vehicleId: vehicle.id });
+  return vehicle;
 }
 
 type Essential = 'plannerRef' | 'vehicleId' | 'description' | 'plannedDate' | 'plannedMinutes';
@@ -76,6 +80,7 @@ export async function createJob(work: Work, fields: JobFields): Promise<JobRow> 
     .executeTakeFirst();
   if (!job) throw conflict('job_exists', `There is already a job ${fields.plannerRef}.`);
   await recordAllocation(work, job);
+  await setUpVhc(work, job);
   work.jobChanged(job);
   return job;
 }
@@ -99,6 +104,7 @@ export async function changeJob(
     .returningAll()
     .executeTakeFirstOrThrow();
   await recordAllocation(work, changed);
+  if (changed.vehicleId !== job.vehicleId) await refitVhcs(work, changed);
   work.jobChanged(changed, job.allocatedTechId);
   return changed;
 }

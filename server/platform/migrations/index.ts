@@ -5,6 +5,7 @@ import { platform } from './002-platform';
 import { jobs } from './003-jobs';
 import { catalogue } from './004-catalogue';
 import { media } from './005-media';
+import { vhc } from './006-vhc';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -14,6 +15,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   jobs,
   catalogue,
   media,
+  vhc,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -1,0 +1,91 @@
+import { clientId } from '@workshop/core/api/fields';
+import { menuItemFields, type MenuItem, type MenuItemFields } from '@workshop/core/api/menu';
+import { toDecimal, toMinor } from '@workshop/core/money';
+import { fromJson, toFlag, toJson } from '../../platform/database/columns';
+import { conflict, invalidField, notFound } from '../../platform/refusals';
+import type { Tables } from '../../platform/tables';
+import type { Work } from '../../platform/work';
+
+type MenuRow = Tables['menuItems'];
+
+const toMenuItem = (row: MenuRow): MenuItem => ({
+  ...row,
+  makes: fromJson(row.makes),
+  models: fromJson(row.models),
+  partsPrice: toDecimal(row.partsPrice),
+  labourPrice: toDecimal(row.labourPrice),
+  outsideVat: row.outsideVat === 1,
+  active: row.active === 1,
+});
+
+export const toMenuRow = (item: MenuItem): MenuRow => ({
+  ...item,
+  makes: toJson(item.makes),
+  models: toJson(item.models),
+  partsPrice: toMinor(item.partsPrice),
+  labourPrice: toMinor(item.labourPrice),
+  outsideVat: toFlag(item.outsideVat),
+  active: toFlag(item.active),
+});
+
+const ourMenu = ({ db, dealership }: Work) =>
+  db.selectFrom('menuItems').selectAll().where('dealershipId', '=', dealership.id);
+
+// Sorted here, because the two databases order text differently.
+const byName = new Intl.Collator('en-GB', { numeric: true });
+
+export async function listMenu(work: Work): Promise<MenuItem[]> {
+  const rows = await ourMenu(work).execute();
+  return rows.map(toMenuItem).sort((a, b) => byName.compare(a.name, b.name));
+}
+
+export async function findMenuItem(work: Work, id: string): Promise<MenuItem> {
+  const row = await ourMenu(work).where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('That menu item');
+  return toMenuItem(row);
+}
+
+async function createMenuItem(work: Work, id: string, given: Partial<MenuItemFields>): Promise<MenuItem> {
+  const taken = await work.db.selectFrom('menuItems').select('id').where('id', '=', id).executeTakeFirst();
+  if (taken || given.name === undefined || !clientId.safeParse(id).success) throw notFound('That menu item');
+  const fields = menuItemFields.safeParse({
+    makes: [],
+    models: [],
+    outsideVat: false,
+    active: true,
+    ...given,
+  });
+  if (!fields.success) {
+    throw invalidField(
+      String(fields.error.issues[0]?.path[0]),
+      'A new item needs its minutes and both prices',
+    );
+  }
+  const item = { ...fields.data, id, dealershipId: work.dealership.id };
+  const added = await work.db
+    .insertInto('menuItems')
+    .values(toMenuRow(item))
+    .onConflict((existing) => existing.doNothing())
+    .executeTakeFirstOrThrow();
+  if (!added.numInsertedOrUpdatedRows) throw conflict('id_used', 'That item has just been made. Try again.');
+  return findMenuItem(work, id);
+}
+
+export async function saveMenuItem(
+  work: Work,
+  id: string,
+  given: Partial<MenuItemFields>,
+): Promise<MenuItem> {
+  work.changed('menu');
+  const locked = await work.db
+    .updateTable('menuItems')
+    .set(({ ref }) => ({ name: ref('name') }))
+    .where('id', '=', id)
+    .where('dealershipId', '=', work.dealership.id)
+    .returningAll()
+    .executeTakeFirst();
+  if (!locked) return createMenuItem(work, id, given);
+  const row = toMenuRow({ ...toMenuItem(locked), ...given });
+  await work.db.updateTable('menuItems').set(row).where('id', '=', id).execute();
+  return toMenuItem(row);
+}

@@ -1,0 +1,12 @@
+import type { FastifyInstance } from 'fastify';
+import { implement } from '../../platform/http/implement';
+import { quoteMenuItem, quoteOneOff, removeLine } from './lines';
+
+export function quoteRoutes(app: FastifyInstance) {
+  implement(app, 'addQuoteLine', (work, { body }) => quoteMenuItem(work, body));
+  implement(app, 'addOneOffLine', (work, { body }) => quoteOneOff(work, body));
+  implement(app, 'removeQuoteLine', async (work, { params }) => {
+    await removeLine(work, params.id);
+    return { ok: true };
+  });
+}

@@ -1,0 +1,129 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ItemChanges, NewFinding } from '@workshop/core/api/vhc';
+import type { VhcItem } from '@workshop/core/api/vhc-records';
+import { MAX_VHC_ITEMS } from '@workshop/core/api/vhc-template';
+import { laterTapWins } from '@workshop/core/taps';
+import { canRemove, completeChanges, editErrors, ONE_OFF_GROUP, restOkStep } from '@workshop/core/vhc-edits';
+import { fromJson, toJson } from '../../platform/database/columns';
+import type { UserWork } from '../../platform/http/implement';
+import { conflict, invalidField, notFound } from '../../platform/refusals';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { VhcItemRow } from '../../platform/tables/vhc';
+import { lockJob } from '../jobs/access';
+import { vhcEdited } from './edited';
+import { loadItem } from './queries';
+
+const MAX_ONE_OFFS = 50;
+
+/** Locks the item's job, and only then reads the item. */
+export async function lockItem(work: UserWork, id: string) {
+  const found = await work.db.selectFrom('vhcItems').select('jobId').where('id', '=', id).executeTakeFirst();
+  if (!found) throw notFound('That item');
+  const job = await lockJob(work, found.jobId);
+  return { job, ...(await loadItem(work.db, id)) };
+}
+
+/** A technician's late findings are kept, and marked with what had happened to the job by then. */
+function lateness({ user }: UserWork, job: JobRow): Pick<Partial<VhcItem>, 'changedAfter'> {
+  if (user.role !== 'technician') return {};
+  if (job.status === 'complete' || job.status === 'cancelled') return { changedAfter: job.status };
+  return job.allocatedTechId === user.id ? {} : { changedAfter: 'moved' };
+}
+
+const tapsOf = ({ taps }: Pick<VhcItemRow, 'taps'>) => (taps === null ? {} : fromJson(taps));
+
+export async function updateItem(work: UserWork, id: string, asked: ItemChanges): Promise<VhcItem> {
+  const { job, row, item } = await lockItem(work, id);
+  const timely = laterTapWins(asked, tapsOf(row), work.tappedAt).changes;
+  const [error] = Object.entries(editErrors(item, timely));
+  if (error) throw invalidField(...error);
+
+  const { changes, taps } = laterTapWins(completeChanges(item, timely), tapsOf(row), work.tappedAt);
+  const { readings, priceRequest } = changes;
+  const visible = !isDeepStrictEqual({ ...item, ...changes, priceRequest: item.priceRequest }, item);
+  const late = visible ? lateness(work, job) : {};
+  await work.db
+    .updateTable('vhcItems')
+    .set({
+      ...changes,
+      ...late,
+      readings: readings && toJson(readings),
+      priceRequestedAt: priceRequest ? work.tappedAt : undefined,
+      taps: toJson(taps),
+    })
+    .where('id', '=', id)
+    .execute();
+  if (visible) await vhcEdited(work, job);
+  return { ...item, ...changes, ...late };
+}
+
+/** It records no tap time, so a status that someone chose for one item beats it in whichever order they arrive. */
+export async function markRestOk(work: UserWork, jobId: string, itemIds: string[], undo?: boolean) {
+  const job = await lockJob(work, jobId);
+  const { from, to } = restOkStep(undo);
+  const rows = await work.db
+    .selectFrom('vhcItems')
+    .select(['id', 'taps'])
+    .where('jobId', '=', jobId)
+    .where('status', '=', from)
+    .execute();
+  const ids = rows
+    .filter((row) => itemIds.includes(row.id) && (tapsOf(row).status ?? 0) <= work.tappedAt)
+    .map(({ id }) => id);
+  if (ids.length === 0) return;
+  await work.db
+    .updateTable('vhcItems')
+    .set({ status: to, ...lateness(work, job) })
+    .where('id', 'in', ids)
+    .execute();
+  await vhcEdited(work, job);
+}
+
+export async function addFinding(
+  work: UserWork,
+  jobId: string,
+  { id, label, status, note }: NewFinding & { id: string },
+): Promise<VhcItem> {
+  const job = await lockJob(work, jobId);
+  const oneOffs = await work.db
+    .selectFrom('vhcItems')
+    .select(['id', 'position'])
+    .where('jobId', '=', jobId)
+    .where('key', 'is', null)
+    .execute();
+  if (!oneOffs.some((each) => each.id === id)) {
+    if (oneOffs.length >= MAX_ONE_OFFS) {
+      throw conflict(
+        'too_many_findings',
+        `A health check can have ${MAX_ONE_OFFS} one-off findings at most.`,
+      );
+    }
+    const position = Math.max(MAX_VHC_ITEMS, ...oneOffs.map((each) => each.position)) + 1;
+    const added = await work.db
+      .insertInto('vhcItems')
+      .values({
+        id,
+        jobId,
+        position,
+        group: ONE_OFF_GROUP,
+        label,
+        status,
+        note: note || null,
+        ...lateness(work, job),
+      })
+      .onConflict((existing) => existing.doNothing())
+      .executeTakeFirstOrThrow();
+    if (!added.numInsertedOrUpdatedRows) throw conflict('id_used', 'That id belongs to another item.');
+    await vhcEdited(work, job);
+  }
+  return (await loadItem(work.db, id)).item;
+}
+
+export async function removeFinding(work: UserWork, id: string) {
+  const { job, item } = await lockItem(work, id);
+  if (!canRemove(item)) {
+    throw conflict('item_kept', 'Only a one-off finding that the customer has not answered can be removed.');
+  }
+  await work.db.deleteFrom('vhcItems').where('id', '=', id).execute();
+  await vhcEdited(work, job);
+}

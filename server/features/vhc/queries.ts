@@ -1,0 +1,132 @@
+import type { QuoteLine, Vhc, VhcItem, VhcReport } from '@workshop/core/api/vhc-records';
+import type { TemplateItem } from '@workshop/core/api/vhc-template';
+import { toDecimal } from '@workshop/core/money';
+import { fromJson } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/open';
+import { notFound } from '../../platform/refusals';
+import type { QuoteLineRow, VhcItemRow } from '../../platform/tables/vhc';
+import type { Work } from '../../platform/work';
+
+export const toQuoteLine = (row: QuoteLineRow): QuoteLine => ({
+  ...row,
+  priceTotal: toDecimal(row.priceTotal),
+  vat: toDecimal(row.vat),
+  priceShown: row.priceShown === null ? null : toDecimal(row.priceShown),
+  needsParts: row.needsParts === 1,
+});
+
+/** All of a job's items come from one version of the template. */
+async function definitionsOf(db: Database, rows: VhcItemRow[]): Promise<Map<string | null, TemplateItem>> {
+  const id = rows.find((row) => row.templateId)?.templateId;
+  if (!id) return new Map();
+  const { items } = await db
+    .selectFrom('vhcTemplates')
+    .select('items')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return new Map(fromJson(items).map((item) => [item.key, item]));
+}
+
+/** The same vehicle's readings on earlier days, latest first. */
+const earlierReadings = (db: Database, jobId: string) =>
+  db
+    .selectFrom('jobs as now')
+    .innerJoin('jobs as earlier', 'earlier.vehicleId', 'now.vehicleId')
+    .innerJoin('vhcItems', 'vhcItems.jobId', 'earlier.id')
+    .select(['key', 'value', 'unit', 'earlier.plannedDate as date'])
+    .where('now.id', '=', jobId)
+    .whereRef('earlier.plannedDate', '<', 'now.plannedDate')
+    .where('value', 'is not', null)
+    .$narrowType<{ value: number }>()
+    .orderBy('earlier.plannedDate', 'desc')
+    .execute();
+
+async function presentItems(db: Database, jobId: string, rows: VhcItemRow[]): Promise<VhcItem[]> {
+  const definitions = await definitionsOf(db, rows);
+  const earlier = await earlierReadings(db, jobId);
+  const lines = await db
+    .selectFrom('quoteLines')
+    .selectAll()
+    .where('jobId', '=', jobId)
+    .orderBy('position')
+    .execute();
+  const photos = await db
+    .selectFrom('media')
+    .select(['id', 'vhcItemId'])
+    .where('jobId', '=', jobId)
+    .where('kind', '=', 'photo')
+    .where('removedAt', 'is', null)
+    .orderBy('at')
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => {
+    const { gauge = null, readyNotes = [], workKeywords = [] } = definitions.get(row.key) ?? {};
+    const quoteLines = lines.filter((line) => line.vhcItemId === row.id).map(toQuoteLine);
+    const last = earlier.find(({ key, unit }) => key === row.key && unit === row.unit);
+    return {
+      ...row,
+      gauge,
+      readyNotes,
+      workKeywords,
+      readings: row.readings === null ? null : fromJson(row.readings),
+      lastVisit: last ? { value: last.value, date: last.date } : null,
+      photoIds: photos.filter((photo) => photo.vhcItemId === row.id).map(({ id }) => id),
+      quoteLineIds: quoteLines.map(({ id }) => id),
+      quoteLines,
+    };
+  });
+}
+
+/** In the order in which they are inspected. The caller has checked access to the job. */
+export async function loadItems(db: Database, jobId: string): Promise<VhcItem[]> {
+  const rows = await db
+    .selectFrom('vhcItems')
+    .selectAll()
+    .where('jobId', '=', jobId)
+    .orderBy('position')
+    .execute();
+  return presentItems(db, jobId, rows);
+}
+
+export async function loadItem(db: Database, id: string): Promise<{ row: VhcItemRow; item: VhcItem }> {
+  const row = await db.selectFrom('vhcItems').selectAll().where('id', '=', id).executeTakeFirst();
+  const [item] = row ? await presentItems(db, row.jobId, [row]) : [];
+  if (!row || !item) throw notFound('That item');
+  return { row, item };
+}
+
+async function loadReports({ db }: Work, jobId: string): Promise<VhcReport[]> {
+  const rows = await db
+    .selectFrom('vhcReports')
+    .selectAll()
+    .where('jobId', '=', jobId)
+    .orderBy('sequence')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    videoId: null,
+    linkToken: null,
+    link: null,
+    revision: null,
+    sentAt: null,
+    expiresAt: null,
+    waitingForVideo: false,
+    setback: null,
+    email: null,
+    handedOver: null,
+    remindedAt: null,
+    openedAt: null,
+    callRequestedAt: null,
+    confirmedName: null,
+    confirmedAt: null,
+    confirmedMethod: null,
+    findings: [],
+  }));
+}
+
+export async function loadVhc(work: Work, jobId: string): Promise<Vhc> {
+  const reports = await loadReports(work, jobId);
+  const report = reports.at(-1);
+  if (!report) throw notFound('A health check for that job');
+  return { report, reports, items: await loadItems(work.db, jobId) };
+}

@@ -1,0 +1,44 @@
+import { itemChanges } from '@workshop/core/api/vhc';
+import type { FastifyInstance } from 'fastify';
+import { implement } from '../../platform/http/implement';
+import { findJob } from '../jobs/access';
+import { addFinding, markRestOk, removeFinding, updateItem } from './items';
+import { loadVhc } from './queries';
+import { handOver, markReviewed, reviewQueue, sendBack } from './review';
+import { refitVhcs } from './set-up';
+import { addTemplateVersion, currentTemplate } from './template';
+
+export function vhcRoutes(app: FastifyInstance) {
+  implement(app, 'getVhc', async (work, { params }) => loadVhc(work, (await findJob(work, params.id)).id));
+
+  // Parsing again leaves out the action's own fields, which are not the item's.
+  implement(app, 'updateVhcItem', (work, { params, body }) =>
+    updateItem(work, params.id, itemChanges.parse(body)),
+  );
+
+  implement(app, 'markRestOk', async (work, { params, body }) => {
+    await markRestOk(work, params.id, body.itemIds, body.undo);
+    return { ok: true };
+  });
+
+  implement(app, 'addFinding', (work, { params, body }) => addFinding(work, params.id, body));
+
+  implement(app, 'removeFinding', async (work, { params }) => {
+    await removeFinding(work, params.id);
+    return { ok: true };
+  });
+
+  implement(app, 'handOverVhc', (work, { params }) => handOver(work, params.id));
+  implement(app, 'markVhcReviewed', (work, { params, body }) => markReviewed(work, params.id, body.revision));
+  implement(app, 'sendVhcBack', (work, { params, body }) => sendBack(work, params.id, body.note));
+  implement(app, 'listReviewQueue', reviewQueue);
+
+  implement(app, 'getVhcTemplate', currentTemplate);
+
+  implement(app, 'saveVhcTemplate', async (work, { body }) => {
+    await addTemplateVersion(work, body, (await currentTemplate(work)).version + 1);
+    await refitVhcs(work);
+    work.changed('settings');
+    return body;
+  });
+}

@@ -1,0 +1,60 @@
+import type { CustomerDecision, VhcItem, VhcReport, VhcStatus } from '@workshop/core/api/vhc-records';
+import type { TemplateItem } from '@workshop/core/api/vhc-template';
+import type { Minor } from '@workshop/core/money';
+import type { FieldTaps } from '@workshop/core/taps';
+import type { Generated, Selectable } from 'kysely';
+import type { Flag, Json } from '../database/columns';
+
+export interface VhcTables {
+  /** Saving adds a version, so a health check keeps the limits that it was made with. */
+  vhcTemplates: { id: string; dealershipId: string; version: number; items: Json<TemplateItem[]> };
+  vhcItems: {
+    id: string;
+    jobId: string;
+    /** Null, like the key, for a one-off finding. */
+    templateId: string | null;
+    key: string | null;
+    position: number;
+    group: string;
+    label: string;
+    status: Generated<VhcStatus>;
+    note: string | null;
+    value: number | null;
+    unit: string | null;
+    readings: Json<(number | null)[]> | null;
+    priceRequest: string | null;
+    priceRequestedAt: number | null;
+    changedAfter: VhcItem['changedAfter'];
+    customerDecision: Generated<CustomerDecision>;
+    taps: Json<FieldTaps> | null;
+  };
+  quoteLines: {
+    id: string;
+    jobId: string;
+    vhcItemId: string;
+    menuItemId: string | null;
+    position: number;
+    name: string;
+    priceTotal: Minor;
+    vat: Minor;
+    priceShown: Minor | null;
+    labourMinutes: number;
+    needsParts: Flag;
+    decision: Generated<CustomerDecision>;
+  };
+  vhcReports: {
+    id: string;
+    jobId: string;
+    dealershipId: string;
+    sequence: number;
+    state: Generated<Exclude<VhcReport['state'], 'expired'>>;
+    sendBackNote: string | null;
+    /** When it joined the review queue. */
+    readyAt: number | null;
+    createdAt: number;
+  };
+}
+
+export type VhcItemRow = Selectable<VhcTables['vhcItems']>;
+export type QuoteLineRow = Selectable<VhcTables['quoteLines']>;
+export type VhcReportRow = Selectable<VhcTables['vhcReports']>;
