@@ -8,7 +8,6 @@ type Fixtures = { server: TestServer } & Record<
 
 /** `test('…', async ({ tech, server }) => …)` gets a fresh demo server, and each device that it names, signed in. */
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- vitest reads this pattern to learn what a fixture needs
   server: async ({}, use) => {
     const server = await startTestServer();
     await use(server);

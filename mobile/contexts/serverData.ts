@@ -1,0 +1,87 @@
+import { keepPreviousData, replaceEqualDeep, useMutation, useQuery } from '@tanstack/react-query';
+import type { Call, Input, Output } from '@workshop/core/api';
+import type { AnyInput } from '@workshop/core/api/route';
+import { useCallback, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { messageOf, toast } from '../components';
+import type { Action, Intent, QueuedRoute } from '../services/outbox/action';
+import { applyOverlay, isMissingFrom, type Overlay, type ReadRoute, type Snapshot, type SnapshotKey } from '../services/snapshots/snapshot';
+import { useSession } from './session';
+
+interface ReadOptions<Name extends ReadRoute> {
+  /** A constant, declared outside the component. */
+  overlay?: Overlay<Name>;
+  enabled?: boolean;
+  /** Keeps showing the last result while a new input loads, as a search should. */
+  keepPrevious?: boolean;
+  pollEvery?: number | false;
+}
+
+/** The outbox's actions that match. The component renders again only when that list changes. */
+export const useActions = (matching: (action: Action) => boolean) =>
+  useStore(useSession().outbox.state, useShallow(({ actions }) => actions.filter(matching)));
+
+/** Hands back the earlier copy of each part that is unchanged, so that memoised rows do not render again. */
+function createSharer() {
+  let previous: unknown;
+  return <Value>(next: Value) => (previous = replaceEqualDeep(previous, next)) as Value;
+}
+
+/** The last snapshot of a read, with the waiting actions laid over it. It follows live updates. */
+export function useServerData<Name extends ReadRoute>(name: Name, input: Input<Name>, options: ReadOptions<Name> = {}) {
+  const { overlay, enabled, keepPrevious, pollEvery } = options;
+  const key: SnapshotKey = [name, input as AnyInput];
+  const { data: snapshot, error, refetch } = useQuery({
+    ...useSession().snapshots.options(key),
+    enabled,
+    refetchInterval: pollEvery,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  const actions = useActions((action) => Boolean(overlay?.[action.route] && snapshot && isMissingFrom(key, snapshot, action)));
+  const value = (snapshot as Snapshot<Output<Name>> | undefined)?.value;
+  const [share] = useState(createSharer);
+  const data = useMemo(
+    () => (overlay && value !== undefined ? share(applyOverlay(overlay, value, actions)) : value),
+    [overlay, value, actions, share],
+  );
+  return { data, error, refetch };
+}
+
+/** The signed-in user and their dealership's settings. */
+export function useProfile() {
+  const { profile } = useSession();
+  return useServerData('getProfile', {}).data ?? profile;
+}
+
+/** Queues a write that works offline. Resolves with its id, or with nothing after saying that it could not be saved. */
+export function useEnqueue() {
+  const { outbox } = useSession();
+  return useCallback(
+    <Name extends QueuedRoute>(intent: Intent<Name>) =>
+      outbox.add(intent).catch(() => void toast('That was not saved: this phone may be out of space.', { tone: 'urgent' })),
+    [outbox],
+  );
+}
+
+interface CommandOptions<Result> {
+  onSuccess?: (result: Result) => void;
+  /** A toast unless given. A `Refusal` may carry `fields`, to show beside a form's inputs. */
+  onError?: (error: Error) => void;
+}
+
+/** A write that needs a connection, such as a controller's. The screen is fresh by the time that it succeeds. */
+export function useCommand<Result, Value = void>(run: (call: Call, value: Value) => Promise<Result>, options: CommandOptions<Result> = {}) {
+  const session = useSession();
+  return useMutation({
+    mutationFn: async (value: Value) => {
+      try {
+        return await run(session.client.call, value);
+      } finally {
+        if (session.connection.state.getState().online) await session.refresh();
+      }
+    },
+    onSuccess: options.onSuccess,
+    onError: options.onError ?? ((error) => toast(messageOf(error), { tone: 'urgent' })),
+  });
+}

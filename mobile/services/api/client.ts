@@ -1,0 +1,68 @@
+import { api, type Call, type RouteName } from '@workshop/core/api';
+import type { Grant } from '@workshop/core/api/accounts';
+import { Refusal } from '@workshop/core/api/answer';
+import { urlPath, type AnyInput } from '@workshop/core/api/route';
+import type { Connection, HttpRequest, TimedAnswer } from './connection';
+
+function sendJson(connection: Connection, name: RouteName, input: AnyInput, headers: Record<string, string> = {}) {
+  const { method, path } = api[name];
+  const json = input.body && { headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(input.body) };
+  return connection.send(urlPath(path, input), { method, headers, ...json });
+}
+
+/** Calls a public route, such as signing in. */
+export const publicCall = (connection: Connection) =>
+  ((name: RouteName, input: AnyInput = {}) => connection.exchange(() => sendJson(connection, name, input))) as Call;
+
+export const isSignedOut = (error: unknown) => error instanceof Refusal && error.status === 401;
+
+interface TokenEvents {
+  renewed(grant: Grant): Promise<void>;
+  expired(): void;
+}
+
+/** Calls the server as one user. A 401 gets one refresh, and after that the user must sign in again. */
+export class ApiClient {
+  private renewing?: Promise<void>;
+
+  constructor(
+    readonly connection: Connection,
+    private grant: Grant,
+    private readonly events: TokenEvents,
+  ) {}
+
+  get accessToken() {
+    return this.grant.accessToken;
+  }
+
+  call = ((name: RouteName, input: AnyInput = {}) =>
+    this.exchange((headers) => sendJson(this.connection, name, input, headers))) as Call;
+
+  /** For a request whose body is not JSON. */
+  send = (path: string, request: HttpRequest) =>
+    this.exchange((headers) => this.connection.send(path, { ...request, headers: { ...request.headers, ...headers } }));
+
+  /** For a request that `fetch` cannot make, such as an upload from disk. It may be made twice. */
+  async exchange(request: (headers: { authorization: string }) => Promise<TimedAnswer>): Promise<unknown> {
+    const attempt = () => this.connection.exchange(() => request({ authorization: `Bearer ${this.accessToken}` }));
+    const usedToken = this.accessToken;
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!isSignedOut(error)) throw error;
+    }
+    if (this.accessToken === usedToken) await (this.renewing ??= this.renew().finally(() => (this.renewing = undefined)));
+    return attempt();
+  }
+
+  private async renew() {
+    try {
+      const body = { refreshToken: this.grant.refreshToken };
+      this.grant = await publicCall(this.connection)('refreshToken', { body });
+    } catch (error) {
+      if (isSignedOut(error)) this.events.expired();
+      throw error;
+    }
+    await this.events.renewed(this.grant);
+  }
+}

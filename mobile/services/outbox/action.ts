@@ -1,0 +1,55 @@
+import { api, type Input, type Output, type RoutesWhere } from '@workshop/core/api';
+import type { Lane, Route } from '@workshop/core/api/route';
+
+export type QueuedRoute = RoutesWhere<{ lane: Lane }>;
+
+/** What a screen hands to the outbox: one API call, and what to say about it. */
+export interface Intent<Name extends QueuedRoute = QueuedRoute> {
+  route: Name;
+  input: Input<Name>;
+  jobId: string;
+  /** For the list of waiting and rejected actions. Include what was typed. */
+  summary: string;
+  /** The client id of a record that this makes. */
+  creates?: string;
+  /** Ids of records or earlier actions. This waits while one of them is unsent, and is held if one was rejected. */
+  needs?: string[];
+}
+
+export interface ActionOf<Name extends QueuedRoute> extends Intent<Name> {
+  id: string;
+  deviceTime: string;
+  clockOffset?: number;
+  /** A sent action stays until every snapshot that it touches has caught up. */
+  state: 'waiting' | 'rejected' | 'sent';
+  rejection?: { code: string; message: string };
+  answer?: Output<Name>;
+}
+
+export type Action = { [Name in QueuedRoute]: ActionOf<Name> }[QueuedRoute];
+
+export const laneOf = (action: Action) => (api[action.route] as Route).lane as Lane;
+
+/** When the user tapped, in server time. */
+export const tappedAt = (action: Pick<Action, 'deviceTime' | 'clockOffset'>) =>
+  Date.parse(action.deviceTime) + (action.clockOffset ?? 0);
+
+export type Standing = 'ready' | 'waiting' | 'held' | 'rejected';
+
+/** Each unsent action in order, with whether it can go, waits for another, or is held by one that was rejected. */
+export function* standings(actions: readonly Action[]): Generator<[Action, Standing]> {
+  const stuck = new Set<string>();
+  const unsent = new Set<string>();
+  for (const action of actions) {
+    if (action.state === 'sent') continue;
+    const needsAny = (ids: Set<string>) => action.needs?.some((id) => ids.has(id));
+    let standing: Standing = 'ready';
+    if (action.state === 'rejected') standing = 'rejected';
+    else if (needsAny(stuck)) standing = 'held';
+    else if (needsAny(unsent)) standing = 'waiting';
+    yield [action, standing];
+    const ids = standing === 'rejected' || standing === 'held' ? stuck : unsent;
+    ids.add(action.id);
+    if (action.creates) ids.add(action.creates);
+  }
+}

@@ -1,0 +1,107 @@
+import type { Grant } from '@workshop/core/api/accounts';
+import type { Change } from '@workshop/core/api/route';
+import { dayAt, MINUTE } from '@workshop/core/calendar';
+import { ApiClient } from './api/client';
+import { clockOffsetPreference, Connection } from './api/connection';
+import type { Device } from './device';
+import { listenForChanges } from './live';
+import { Outbox } from './outbox/outbox';
+import { Snapshots } from './snapshots/snapshots';
+
+/** Long enough for a run of taps to cost one refresh. The overlay shows them meanwhile. */
+const SETTLE_TIME = 250;
+
+export interface SignedIn {
+  serverUrl: string;
+  grant: Grant;
+}
+
+/** Everything that belongs to one user on one server. It opens from what is stored, without waiting for the network. */
+export async function openSession(device: Device, { serverUrl, grant }: SignedIn, tokens: ConstructorParameters<typeof ApiClient>[2]) {
+  const owner = `${serverUrl} ${grant.user.id}`;
+  const connection = new Connection(device, serverUrl, await device.store.getPreference<number>(clockOffsetPreference(serverUrl)));
+  const client = new ApiClient(connection, grant, tokens);
+  const outbox = new Outbox(device, client, owner);
+  const snapshots = new Snapshots(device.store, client, outbox, owner);
+  await outbox.load();
+  await snapshots.load();
+
+  async function refresh(changes?: Change[]) {
+    await snapshots.refresh(changes);
+    await snapshots.storeAhead(grant.user.role);
+  }
+
+  // One refresh at a time, so that a busy workshop's stream of changes cannot keep cancelling the last.
+  const stale = new Map<string, Change>();
+  let refreshing = false;
+  async function refreshStale() {
+    if (refreshing || stale.size === 0) return;
+    refreshing = true;
+    const changes = [...stale.values()];
+    stale.clear();
+    await refresh(changes).catch(console.warn);
+    refreshing = false;
+    await refreshStale();
+  }
+  const markStale = (change: Change) => stale.set(change.jobId ?? change.topic, change);
+
+  let settling: ReturnType<typeof setTimeout> | undefined;
+  const stopSettling = outbox.onSettled(({ jobId }) => {
+    markStale({ topic: 'job', jobId });
+    clearTimeout(settling);
+    settling = setTimeout(refreshStale, SETTLE_TIME);
+  });
+
+  function catchUp() {
+    outbox.flush();
+    refresh().catch(console.warn);
+  }
+
+  const live =
+    device.openSocket &&
+    listenForChanges(device.openSocket, client, {
+      connected: catchUp,
+      changed(change) {
+        markStale(change);
+        void refreshStale();
+      },
+    });
+  const stopWatching = connection.state.subscribe((now, before) => {
+    if (!now.online || before.online) return;
+    catchUp();
+    live?.reconnect();
+  });
+
+  // Midnight changes today's jobs without any write to announce it.
+  const today = () => dayAt(connection.serverNow(), grant.dealership.timeZone);
+  let day = today();
+  const dayWatch = setInterval(() => {
+    if (day !== (day = today())) catchUp();
+  }, MINUTE);
+  catchUp();
+
+  return {
+    device,
+    owner,
+    /** As at sign-in. Screens use `useProfile`, which follows changes. */
+    profile: { user: grant.user, dealership: grant.dealership },
+    connection,
+    client,
+    outbox,
+    snapshots,
+    refresh,
+    catchUp,
+    close() {
+      clearTimeout(settling);
+      clearInterval(dayWatch);
+      stopSettling();
+      stopWatching();
+      live?.close();
+      outbox.stop();
+      snapshots.close();
+      connection.close();
+    },
+  };
+}
+
+export type Session = Awaited<ReturnType<typeof openSession>>;

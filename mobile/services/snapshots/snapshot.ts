@@ -1,0 +1,49 @@
+import { api, type Output, type RoutesWhere } from '@workshop/core/api';
+import type { AnyInput, Change, Route } from '@workshop/core/api/route';
+import type { Action, ActionOf, QueuedRoute } from '../outbox/action';
+
+export type ReadRoute = RoutesWhere<{ method: 'GET' }>;
+export type SnapshotKey = readonly [name: ReadRoute, input: AnyInput];
+
+/** What the server last said. */
+export interface Snapshot<Value = unknown> {
+  value: Value;
+  /** The actions that the server had taken before this was asked for. */
+  includes: string[];
+}
+
+export const routeOf = ([name]: SnapshotKey): Route => api[name];
+
+const isUnderJob = (route: Route) => route.path.startsWith('/jobs/:id');
+
+/** The job that a read is about: `/jobs/:id/…` or `?jobId=`. */
+export const jobIdOf = (key: SnapshotKey) =>
+  (isUnderJob(routeOf(key)) ? key[1].params?.id : key[1].query?.jobId) as string | undefined;
+
+/** The inputs under which a stored route is fetched ahead for these jobs. */
+export function inputsAhead(route: Route, jobIds: string[]): AnyInput[] {
+  if (isUnderJob(route)) return jobIds.map((id) => ({ params: { id } }));
+  if (route.query && 'jobId' in route.query.shape) return jobIds.map((jobId) => ({ query: { jobId } }));
+  return [{}];
+}
+
+export function isStaleAfter(key: SnapshotKey, { topic, jobId }: Change): boolean {
+  return (routeOf(key).follows ?? 'job') === topic && (!jobId || (jobIdOf(key) ?? jobId) === jobId);
+}
+
+/** Whether the action belongs in this snapshot and is not known to be there yet. */
+export const isMissingFrom = (key: SnapshotKey, snapshot: Snapshot, action: Action) =>
+  action.state !== 'rejected' && isStaleAfter(key, { topic: 'job', jobId: action.jobId }) && !snapshot.includes.includes(action.id);
+
+/**
+ * How each kind of waiting action changes a read. An action whose answer was lost may be in the snapshot already,
+ * so each of these must change nothing in that case: set fields, and add records only by their id.
+ */
+export type Overlay<Name extends ReadRoute> = {
+  [Write in QueuedRoute]?: (value: Output<Name>, action: ActionOf<Write>) => Output<Name>;
+};
+
+export function applyOverlay<Name extends ReadRoute>(overlay: Overlay<Name>, value: Output<Name>, actions: readonly Action[]) {
+  const steps = overlay as Record<string, ((value: Output<Name>, action: Action) => Output<Name>) | undefined>;
+  return actions.reduce((shown, action) => steps[action.route]?.(shown, action) ?? shown, value);
+}

@@ -1,0 +1,46 @@
+type SqlValue = string | number | null;
+
+/** The part of expo-sqlite that the app uses. Tests run the same SQL on better-sqlite3. */
+export interface SqlDatabase {
+  execAsync(sql: string): Promise<void>;
+  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+}
+
+/** In order. A released step is never changed: a phone may hold unsent work in its format. */
+const migrations = [
+  `create table preferences (name text primary key, value text not null);
+   create table actions (position integer primary key autoincrement, id text not null unique, owner text not null, action text not null);
+   create table snapshots (owner text not null, key text not null, snapshot text not null, primary key (owner, key));`,
+];
+
+export async function openLocalStore(db: SqlDatabase) {
+  const [stored] = await db.getAllAsync<{ user_version: number }>('pragma user_version', []);
+  for (const [index, migration] of migrations.entries()) {
+    if (index < (stored?.user_version ?? 0)) continue;
+    await db.execAsync(`begin; ${migration} pragma user_version = ${index + 1}; commit;`);
+  }
+  await db.execAsync('pragma secure_delete = on');
+
+  // One statement at a time, so that taps are saved in the order in which they were made.
+  let previous: Promise<unknown> = Promise.resolve();
+  function query<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> {
+    const result = previous.then(() => db.getAllAsync<Row>(sql, params));
+    previous = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    query,
+    async getPreference<Value>(name: string): Promise<Value | undefined> {
+      const [row] = await query<{ value: string }>('select value from preferences where name = ?', name);
+      return row && (JSON.parse(row.value) as Value);
+    },
+    /** `undefined` removes it. */
+    async setPreference(name: string, value: unknown): Promise<void> {
+      if (value === undefined) await query('delete from preferences where name = ?', name);
+      else await query('insert or replace into preferences values (?, ?)', name, JSON.stringify(value));
+    },
+  };
+}
+
+export type LocalStore = Awaited<ReturnType<typeof openLocalStore>>;
