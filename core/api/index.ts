@@ -1,6 +1,8 @@
 import { accountRoutes } from './accounts';
 import { dealershipRoutes } from './dealership';
+import { checklistRoutes } from './checklist';
 import { jobRoutes } from './jobs';
+import { partsRoutes } from './parts';
 import { menuRoutes } from './menu';
 import type { InputOf, ResponseOf } from './route';
 import { staffRoutes } from './staff';
@@ -12,6 +14,8 @@ export const api = {
   ...dealershipRoutes,
   ...staffRoutes,
   ...jobRoutes,
+  ...checklistRoutes,
+  ...partsRoutes,
   ...menuRoutes,
   ...vhcRoutes,
 };

@@ -6,7 +6,14 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { messageOf, toast } from '../components';
 import type { Action, Intent, QueuedRoute } from '../services/outbox/action';
-import { applyOverlay, isMissingFrom, type Overlay, type ReadRoute, type Snapshot, type SnapshotKey } from '../services/snapshots/snapshot';
+import {
+  applyOverlay,
+  isMissingFrom,
+  type Overlay,
+  type ReadRoute,
+  type Snapshot,
+  type SnapshotKey,
+} from '../services/snapshots/snapshot';
 import { useSession } from './session';
 
 interface ReadOptions<Name extends ReadRoute> {
@@ -20,7 +27,10 @@ interface ReadOptions<Name extends ReadRoute> {
 
 /** The outbox's actions that match. The component renders again only when that list changes. */
 export const useActions = (matching: (action: Action) => boolean) =>
-  useStore(useSession().outbox.state, useShallow(({ actions }) => actions.filter(matching)));
+  useStore(
+    useSession().outbox.state,
+    useShallow(({ actions }) => actions.filter(matching)),
+  );
 
 /** Hands back the earlier copy of each part that is unchanged, so that memoised rows do not render again. */
 function createSharer() {
@@ -29,16 +39,26 @@ function createSharer() {
 }
 
 /** The last snapshot of a read, with the waiting actions laid over it. It follows live updates. */
-export function useServerData<Name extends ReadRoute>(name: Name, input: Input<Name>, options: ReadOptions<Name> = {}) {
+export function useServerData<Name extends ReadRoute>(
+  name: Name,
+  input: Input<Name>,
+  options: ReadOptions<Name> = {},
+) {
   const { overlay, enabled, keepPrevious, pollEvery } = options;
   const key: SnapshotKey = [name, input as AnyInput];
-  const { data: snapshot, error, refetch } = useQuery({
+  const {
+    data: snapshot,
+    error,
+    refetch,
+  } = useQuery({
     ...useSession().snapshots.options(key),
     enabled,
     refetchInterval: pollEvery,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
-  const actions = useActions((action) => Boolean(overlay?.[action.route] && snapshot && isMissingFrom(key, snapshot, action)));
+  const actions = useActions((action) =>
+    Boolean(overlay?.[action.route] && snapshot && isMissingFrom(key, snapshot, action)),
+  );
   const value = (snapshot as Snapshot<Output<Name>> | undefined)?.value;
   const [share] = useState(createSharer);
   const data = useMemo(
@@ -59,7 +79,9 @@ export function useEnqueue() {
   const { outbox } = useSession();
   return useCallback(
     <Name extends QueuedRoute>(intent: Intent<Name>) =>
-      outbox.add(intent).catch(() => void toast('That was not saved: this phone may be out of space.', { tone: 'urgent' })),
+      outbox
+        .add(intent)
+        .catch(() => void toast('That was not saved: this phone may be out of space.', { tone: 'urgent' })),
     [outbox],
   );
 }
@@ -71,7 +93,10 @@ interface CommandOptions<Result> {
 }
 
 /** A write that needs a connection, such as a controller's. The screen is fresh by the time that it succeeds. */
-export function useCommand<Result, Value = void>(run: (call: Call, value: Value) => Promise<Result>, options: CommandOptions<Result> = {}) {
+export function useCommand<Result, Value = void>(
+  run: (call: Call, value: Value) => Promise<Result>,
+  options: CommandOptions<Result> = {},
+) {
   const session = useSession();
   return useMutation({
     mutationFn: async (value: Value) => {

@@ -21,7 +21,8 @@ export async function openAccounts(device: Device) {
   async function begin(signedIn: SignedIn) {
     const isCurrent = () => state.getState().session === session;
     const session: Session = await openSession(device, signedIn, {
-      renewed: async (grant) => (isCurrent() ? store.setPreference(SIGNED_IN, { ...signedIn, grant }) : undefined),
+      renewed: async (grant) =>
+        isCurrent() ? store.setPreference(SIGNED_IN, { ...signedIn, grant }) : undefined,
       expired: () => void (isCurrent() && end(signedIn.grant.user.email).catch(console.warn)),
     });
     state.setState({ session, expiredFor: undefined });
@@ -52,7 +53,10 @@ export async function openAccounts(device: Device) {
     },
     /** Works offline too: the server then ends the unused tokens when they expire. */
     async signOut() {
-      state.getState().session?.client.call('signOut').catch(() => undefined);
+      state
+        .getState()
+        .session?.client.call('signOut')
+        .catch(() => undefined);
       await end();
     },
     /** Signs out and removes all that the phone holds for this user, for when their account has been deleted. */

@@ -13,7 +13,11 @@ interface LiveEvents {
 }
 
 /** Keeps a socket open to hear what has changed on the server. */
-export function listenForChanges(openSocket: (url: string) => WebSocket, client: ApiClient, events: LiveEvents) {
+export function listenForChanges(
+  openSocket: (url: string) => WebSocket,
+  client: ApiClient,
+  events: LiveEvents,
+) {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;

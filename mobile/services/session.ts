@@ -17,9 +17,17 @@ export interface SignedIn {
 }
 
 /** Everything that belongs to one user on one server. It opens from what is stored, without waiting for the network. */
-export async function openSession(device: Device, { serverUrl, grant }: SignedIn, tokens: ConstructorParameters<typeof ApiClient>[2]) {
+export async function openSession(
+  device: Device,
+  { serverUrl, grant }: SignedIn,
+  tokens: ConstructorParameters<typeof ApiClient>[2],
+) {
   const owner = `${serverUrl} ${grant.user.id}`;
-  const connection = new Connection(device, serverUrl, await device.store.getPreference<number>(clockOffsetPreference(serverUrl)));
+  const connection = new Connection(
+    device,
+    serverUrl,
+    await device.store.getPreference<number>(clockOffsetPreference(serverUrl)),
+  );
   const client = new ApiClient(connection, grant, tokens);
   const outbox = new Outbox(device, client, owner);
   const snapshots = new Snapshots(device.store, client, outbox, owner);

@@ -4,15 +4,24 @@ import { Refusal } from '@workshop/core/api/answer';
 import { urlPath, type AnyInput } from '@workshop/core/api/route';
 import type { Connection, HttpRequest, TimedAnswer } from './connection';
 
-function sendJson(connection: Connection, name: RouteName, input: AnyInput, headers: Record<string, string> = {}) {
+function sendJson(
+  connection: Connection,
+  name: RouteName,
+  input: AnyInput,
+  headers: Record<string, string> = {},
+) {
   const { method, path } = api[name];
-  const json = input.body && { headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(input.body) };
+  const json = input.body && {
+    headers: { ...headers, 'content-type': 'application/json' },
+    body: JSON.stringify(input.body),
+  };
   return connection.send(urlPath(path, input), { method, headers, ...json });
 }
 
 /** Calls a public route, such as signing in. */
 export const publicCall = (connection: Connection) =>
-  ((name: RouteName, input: AnyInput = {}) => connection.exchange(() => sendJson(connection, name, input))) as Call;
+  ((name: RouteName, input: AnyInput = {}) =>
+    connection.exchange(() => sendJson(connection, name, input))) as Call;
 
 export const isSignedOut = (error: unknown) => error instanceof Refusal && error.status === 401;
 
@@ -40,18 +49,22 @@ export class ApiClient {
 
   /** For a request whose body is not JSON. */
   send = (path: string, request: HttpRequest) =>
-    this.exchange((headers) => this.connection.send(path, { ...request, headers: { ...request.headers, ...headers } }));
+    this.exchange((headers) =>
+      this.connection.send(path, { ...request, headers: { ...request.headers, ...headers } }),
+    );
 
   /** For a request that `fetch` cannot make, such as an upload from disk. It may be made twice. */
   async exchange(request: (headers: { authorization: string }) => Promise<TimedAnswer>): Promise<unknown> {
-    const attempt = () => this.connection.exchange(() => request({ authorization: `Bearer ${this.accessToken}` }));
+    const attempt = () =>
+      this.connection.exchange(() => request({ authorization: `Bearer ${this.accessToken}` }));
     const usedToken = this.accessToken;
     try {
       return await attempt();
     } catch (error) {
       if (!isSignedOut(error)) throw error;
     }
-    if (this.accessToken === usedToken) await (this.renewing ??= this.renew().finally(() => (this.renewing = undefined)));
+    if (this.accessToken === usedToken)
+      await (this.renewing ??= this.renew().finally(() => (this.renewing = undefined)));
     return attempt();
   }
 

@@ -45,7 +45,11 @@ export class Connection {
     const timer = setTimeout(() => abort.abort(), timeout);
     try {
       const response = await this.device.fetch(this.serverUrl + path, { ...init, signal: abort.signal });
-      return { status: response.status, body: await response.text(), serverTime: response.headers.get(SERVER_TIME_HEADER) };
+      return {
+        status: response.status,
+        body: await response.text(),
+        serverTime: response.headers.get(SERVER_TIME_HEADER),
+      };
     } finally {
       clearTimeout(timer);
     }
@@ -63,7 +67,9 @@ export class Connection {
 
   /** Asks now whether the server answers, for when the network has changed or the app has come back. */
   probe = async () => {
-    await this.exchange(() => this.send('/health', { method: 'GET', timeout: PROBE_TIMEOUT })).catch(() => undefined);
+    await this.exchange(() => this.send('/health', { method: 'GET', timeout: PROBE_TIMEOUT })).catch(
+      () => undefined,
+    );
   };
 
   close() {
@@ -80,13 +86,15 @@ export class Connection {
     if (clockOffset !== known.clockOffset) {
       this.device.store.setPreference(clockOffsetPreference(this.serverUrl), clockOffset).catch(console.warn);
     }
-    if (!known.online || clockOffset !== known.clockOffset) this.state.setState({ online: true, clockOffset });
+    if (!known.online || clockOffset !== known.clockOffset)
+      this.state.setState({ online: true, clockOffset });
   }
 
   private lost(cause?: unknown): never {
     if (this.state.getState().online) this.state.setState({ online: false });
     clearTimeout(this.probeTimer);
-    if (!this.closed) this.probeTimer = setTimeout(this.probe, backoff(++this.failedProbes, LONGEST_PROBE_GAP));
+    if (!this.closed)
+      this.probeTimer = setTimeout(this.probe, backoff(++this.failedProbes, LONGEST_PROBE_GAP));
     throw new NoAnswer({ cause });
   }
 }

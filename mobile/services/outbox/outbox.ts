@@ -12,7 +12,10 @@ const LONGEST_RETRY_GAP = 30 * SECOND;
 const OFFSET_JITTER = 2 * SECOND;
 
 const isFinal = (error: unknown): error is Refusal =>
-  error instanceof Refusal && error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
+  error instanceof Refusal &&
+  error.status >= 400 &&
+  error.status < 500 &&
+  ![401, 408, 429].includes(error.status);
 
 interface LaneState {
   sending?: Action;
@@ -23,7 +26,11 @@ interface LaneState {
 /** One user's writes to one server: saved before they are shown, sent in order in each lane, and never dropped. */
 export class Outbox {
   readonly state = createStore<{ actions: readonly Action[] }>(() => ({ actions: [] }));
-  private readonly lanes: Record<Lane, LaneState> = { clock: { failures: 0 }, edits: { failures: 0 }, files: { failures: 0 } };
+  private readonly lanes: Record<Lane, LaneState> = {
+    clock: { failures: 0 },
+    edits: { failures: 0 },
+    files: { failures: 0 },
+  };
   private readonly listeners = new Set<(action: Action) => void>();
   private lastTap = -Infinity;
   private stopped = false;
@@ -56,7 +63,9 @@ export class Outbox {
 
   /** For the `needs` of an action that must follow a job's other work, such as Send or Complete. */
   unsentIds(jobId: string, matching: (action: Action) => boolean): string[] {
-    return this.actions.filter((each) => each.jobId === jobId && each.state !== 'sent' && matching(each)).map(({ id }) => id);
+    return this.actions
+      .filter((each) => each.jobId === jobId && each.state !== 'sent' && matching(each))
+      .map(({ id }) => id);
   }
 
   /** Hears of each action that the server has taken or rejected. */
@@ -84,7 +93,10 @@ export class Outbox {
     if (actions.length === 0) return;
     const ids = new Set(actions.map(({ id }) => id));
     this.state.setState({ actions: this.actions.filter(({ id }) => !ids.has(id)) });
-    await this.device.store.query('delete from actions where id in (select value from json_each(?))', JSON.stringify([...ids]));
+    await this.device.store.query(
+      'delete from actions where id in (select value from json_each(?))',
+      JSON.stringify([...ids]),
+    );
     for (const action of actions) if (laneOf(action) === 'files') await this.device.files?.release(action);
   }
 
@@ -107,7 +119,10 @@ export class Outbox {
   }
 
   private timeTap() {
-    const tap = { deviceTime: toIso(this.device.now()), clockOffset: this.client.connection.state.getState().clockOffset };
+    const tap = {
+      deviceTime: toIso(this.device.now()),
+      clockOffset: this.client.connection.state.getState().clockOffset,
+    };
     // A freshly measured offset must not put this tap at or before the one that it followed.
     const behind = this.lastTap + 1 - tappedAt(tap);
     if (tap.clockOffset !== undefined && behind > 0 && behind < OFFSET_JITTER) tap.clockOffset += behind;
@@ -152,7 +167,9 @@ export class Outbox {
     const call = this.client.call as (name: RouteName, input: AnyInput) => Promise<unknown>;
     const { files } = this.device;
     try {
-      const answer = await (files && laneOf(action) === 'files' ? files.upload(action, this.client) : call(action.route, { ...input, body }));
+      const answer = await (files && laneOf(action) === 'files'
+        ? files.upload(action, this.client)
+        : call(action.route, { ...input, body }));
       return { ...action, state: 'sent', answer } as Action;
     } catch (error) {
       if (!isFinal(error)) throw error;
@@ -161,7 +178,11 @@ export class Outbox {
   }
 
   private async replace(action: Action) {
-    await this.device.store.query('update actions set action = ? where id = ?', JSON.stringify(action), action.id);
+    await this.device.store.query(
+      'update actions set action = ? where id = ?',
+      JSON.stringify(action),
+      action.id,
+    );
     this.state.setState({ actions: this.actions.map((each) => (each.id === action.id ? action : each)) });
   }
 }

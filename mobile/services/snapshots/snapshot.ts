@@ -33,7 +33,9 @@ export function isStaleAfter(key: SnapshotKey, { topic, jobId }: Change): boolea
 
 /** Whether the action belongs in this snapshot and is not known to be there yet. */
 export const isMissingFrom = (key: SnapshotKey, snapshot: Snapshot, action: Action) =>
-  action.state !== 'rejected' && isStaleAfter(key, { topic: 'job', jobId: action.jobId }) && !snapshot.includes.includes(action.id);
+  action.state !== 'rejected' &&
+  isStaleAfter(key, { topic: 'job', jobId: action.jobId }) &&
+  !snapshot.includes.includes(action.id);
 
 /**
  * How each kind of waiting action changes a read. An action whose answer was lost may be in the snapshot already,
@@ -43,7 +45,14 @@ export type Overlay<Name extends ReadRoute> = {
   [Write in QueuedRoute]?: (value: Output<Name>, action: ActionOf<Write>) => Output<Name>;
 };
 
-export function applyOverlay<Name extends ReadRoute>(overlay: Overlay<Name>, value: Output<Name>, actions: readonly Action[]) {
-  const steps = overlay as Record<string, ((value: Output<Name>, action: Action) => Output<Name>) | undefined>;
+export function applyOverlay<Name extends ReadRoute>(
+  overlay: Overlay<Name>,
+  value: Output<Name>,
+  actions: readonly Action[],
+) {
+  const steps = overlay as Record<
+    string,
+    ((value: Output<Name>, action: Action) => Output<Name>) | undefined
+  >;
   return actions.reduce((shown, action) => steps[action.route]?.(shown, action) ?? shown, value);
 }

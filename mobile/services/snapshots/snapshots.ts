@@ -7,7 +7,16 @@ import { MINUTE } from '@workshop/core/calendar';
 import type { ApiClient } from '../api/client';
 import type { Outbox } from '../outbox/outbox';
 import type { LocalStore } from '../store/local-store';
-import { inputsAhead, isMissingFrom, isStaleAfter, jobIdOf, routeOf, type ReadRoute, type Snapshot, type SnapshotKey } from './snapshot';
+import {
+  inputsAhead,
+  isMissingFrom,
+  isStaleAfter,
+  jobIdOf,
+  routeOf,
+  type ReadRoute,
+  type Snapshot,
+  type SnapshotKey,
+} from './snapshot';
 
 const keyOf = (query: Query) => query.queryKey as SnapshotKey;
 const isInUse = (query: Query) => query.isActive() || routeOf(keyOf(query)).stored === true;
@@ -33,7 +42,11 @@ export class Snapshots {
   ) {}
 
   options(key: SnapshotKey) {
-    return queryOptions({ queryKey: key, queryFn: ({ signal }) => this.fetch(key, signal), ...(routeOf(key).stored && { gcTime: Infinity }) });
+    return queryOptions({
+      queryKey: key,
+      queryFn: ({ signal }) => this.fetch(key, signal),
+      ...(routeOf(key).stored && { gcTime: Infinity }),
+    });
   }
 
   async load() {
@@ -42,14 +55,17 @@ export class Snapshots {
       const key = JSON.parse(row.key) as SnapshotKey;
       if (!(key[0] in api)) continue;
       this.saved.set(row.key, row.snapshot);
-      const query = this.queries.getQueryCache().build(this.queries, this.queries.defaultQueryOptions(this.options(key)));
+      const query = this.queries
+        .getQueryCache()
+        .build(this.queries, this.queries.defaultQueryOptions(this.options(key)));
       query.setData(JSON.parse(row.snapshot) as Snapshot, { manual: true, updatedAt: 0 });
     }
   }
 
   /** Fetches again what these changes made stale, or everything. Never rejects: a failed read keeps its last snapshot. */
   async refresh(changes?: Change[]) {
-    const isStale = (query: Query) => !changes || changes.some((change) => isStaleAfter(keyOf(query), change));
+    const isStale = (query: Query) =>
+      !changes || changes.some((change) => isStaleAfter(keyOf(query), change));
     // A first fetch that is under way may have left before the change, and a refetch would only join it.
     await this.queries.cancelQueries({ predicate: (query) => isStale(query) && isInUse(query) });
     await this.queries.invalidateQueries({ predicate: isStale, refetchType: 'none' });
@@ -60,22 +76,37 @@ export class Snapshots {
 
   /** Fetches all that a technician needs for today's jobs, opened or not, and lets go of other jobs. */
   async storeAhead(role: Role) {
-    const ensure = (key: SnapshotKey) => this.queries.prefetchQuery({ ...this.options(key), staleTime: Infinity });
+    const ensure = (key: SnapshotKey) =>
+      this.queries.prefetchQuery({ ...this.options(key), staleTime: Infinity });
     if (role === 'technician') await ensure(todaysJobs);
     const jobs = role === 'technician' ? this.queries.getQueryData<Snapshot<Job[]>>(todaysJobs)?.value : [];
     if (!jobs || this.closed) return;
     const jobIds = jobs.map(({ id }) => id);
-    const stored = Object.entries<Route>(api).filter(([, route]) => route.stored && route.access.includes(role));
-    const keys = stored.flatMap(([name, route]) => inputsAhead(route, jobIds).map((input): SnapshotKey => [name as ReadRoute, input]));
+    const stored = Object.entries<Route>(api).filter(
+      ([, route]) => route.stored && route.access.includes(role),
+    );
+    const keys = stored.flatMap(([name, route]) =>
+      inputsAhead(route, jobIds).map((input): SnapshotKey => [name as ReadRoute, input]),
+    );
     await Promise.all(keys.map(ensure));
     const wanted = new Set(keys.map(hashKey));
     const unsentJobIds = new Set<string | undefined>(this.outbox.actions.map(({ jobId }) => jobId));
     for (const query of this.all()) {
       const key = keyOf(query);
-      if (!routeOf(key).stored || wanted.has(query.queryHash) || query.isActive() || unsentJobIds.has(jobIdOf(key))) continue;
+      if (
+        !routeOf(key).stored ||
+        wanted.has(query.queryHash) ||
+        query.isActive() ||
+        unsentJobIds.has(jobIdOf(key))
+      )
+        continue;
       this.queries.getQueryCache().remove(query);
       this.saved.delete(query.queryHash);
-      await this.store.query('delete from snapshots where owner = ? and key = ?', this.owner, query.queryHash);
+      await this.store.query(
+        'delete from snapshots where owner = ? and key = ?',
+        this.owner,
+        query.queryHash,
+      );
     }
   }
 
@@ -89,10 +120,13 @@ export class Snapshots {
   }
 
   private async fetch(key: SnapshotKey, signal: AbortSignal): Promise<Snapshot> {
-    const sent = this.outbox.actions.filter(({ state, jobId }) => state === 'sent' && isStaleAfter(key, { topic: 'job', jobId }));
+    const sent = this.outbox.actions.filter(
+      ({ state, jobId }) => state === 'sent' && isStaleAfter(key, { topic: 'job', jobId }),
+    );
     const call = this.client.call as (name: RouteName, input: AnyInput) => Promise<unknown>;
     const snapshot = { value: await call(...key), includes: sent.map(({ id }) => id) };
-    if (routeOf(key).stored && !signal.aborted && !this.closed) await this.save(hashKey(key), JSON.stringify(snapshot)).catch(console.warn);
+    if (routeOf(key).stored && !signal.aborted && !this.closed)
+      await this.save(hashKey(key), JSON.stringify(snapshot)).catch(console.warn);
     return snapshot;
   }
 
@@ -107,7 +141,9 @@ export class Snapshots {
     const gone = ({ state: { error } }: Query) => error instanceof Refusal && error.status === 404;
     const shown = this.all().filter((query) => isInUse(query) && query.state.data && !gone(query));
     const caughtUp = this.outbox.actions.filter(
-      (action) => action.state === 'sent' && !shown.some((query) => isMissingFrom(keyOf(query), query.state.data as Snapshot, action)),
+      (action) =>
+        action.state === 'sent' &&
+        !shown.some((query) => isMissingFrom(keyOf(query), query.state.data as Snapshot, action)),
     );
     await this.outbox.remove(caughtUp);
   }

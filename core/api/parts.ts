@@ -1,0 +1,191 @@
+import { z } from 'zod';
+import { clientId, done, id, instant, requiredText } from './fields';
+import { job } from './jobs';
+import { roles, route } from './route';
+
+export const PARTS_NOTE_LIMIT = 1000;
+
+export const quantity = z
+  .number('Enter a number, such as 1 or 4.3')
+  .min(0.001, 'Enter more than 0')
+  .max(9999, 'Enter at most 9999')
+  .multipleOf(0.001, 'Use at most three decimal places');
+
+export const stockItem = z.object({
+  dealershipId: id,
+  partNumber: z.string(),
+  barcode: z.string(),
+  description: z.string(),
+  onHand: z.number(),
+});
+export type StockItem = z.infer<typeof stockItem>;
+
+const readiness = z.enum(['prepared', 'not_in_stock']);
+export type Readiness = z.infer<typeof readiness>;
+
+export const part = z.object({
+  id,
+  jobId: id,
+  partNumber: z.string(),
+  barcode: z.string().nullable(),
+  description: z.string(),
+  qty: z.number(),
+  status: z.enum([...readiness.options, 'issued']),
+  issuedBy: id.nullable(),
+  issuedAt: instant.nullable(),
+  /** What the stock list has of this part now. */
+  onHand: z.number().nullable(),
+});
+export type Part = z.infer<typeof part>;
+
+/** Approved work that the parts team must find parts for. */
+export const partsRequest = z.object({
+  id,
+  jobId: id,
+  description: z.string(),
+  status: z.enum(['open', ...readiness.options, 'cancelled']),
+  at: instant,
+});
+export type PartsRequest = z.infer<typeof partsRequest>;
+
+export const partsNote = z.object({
+  id,
+  jobId: id,
+  authorId: id.nullable(),
+  authorName: z.string(),
+  fromParts: z.boolean(),
+  text: z.string(),
+  at: instant,
+  readByParts: z.boolean(),
+  readByTechnician: z.boolean(),
+});
+export type PartsNote = z.infer<typeof partsNote>;
+
+export const inboxEntry = z.object({
+  job,
+  technicianName: z.string().nullable(),
+  unreadNotes: z.number(),
+  openRequests: z.number(),
+  lastMessage: z.string(),
+  lastAt: instant.nullable(),
+});
+export type InboxEntry = z.infer<typeof inboxEntry>;
+
+const partsTeam = ['parts', 'controller'] as const;
+
+export const partsRoutes = {
+  findStockItem: route({
+    method: 'GET',
+    path: '/stock',
+    summary: "The stock item for a scanner's raw text or a typed part number",
+    access: roles,
+    query: z.object({ barcode: z.string().min(1).max(500) }),
+    response: stockItem,
+    follows: 'stock',
+  }),
+  searchStock: route({
+    method: 'GET',
+    path: '/stock/search',
+    summary: 'Up to 30 stock items whose number or description has every word',
+    access: roles,
+    query: z.object({ q: z.string().max(100) }),
+    response: z.array(stockItem),
+    follows: 'stock',
+  }),
+  listParts: route({
+    method: 'GET',
+    path: '/jobs/:id/parts',
+    summary: "A job's prepared and issued parts",
+    access: roles,
+    response: z.array(part),
+    stored: true,
+  }),
+  addPart: route({
+    method: 'POST',
+    path: '/jobs/:id/parts',
+    summary: 'Put a stock item on a job, as prepared unless a status is given',
+    access: roles,
+    body: z.object({
+      id: clientId,
+      partNumber: requiredText(100),
+      qty: quantity,
+      status: readiness.optional(),
+    }),
+    response: part,
+    lane: 'edits',
+  }),
+  issuePart: route({
+    method: 'POST',
+    path: '/parts/:id/issue',
+    summary:
+      'Issue a part and take it from stock, once. What a smaller qty leaves stays prepared, as remainderId.',
+    access: roles,
+    body: z.object({ qty: quantity.optional(), remainderId: clientId.optional() }),
+    response: part,
+    lane: 'edits',
+  }),
+  markPart: route({
+    method: 'PUT',
+    path: '/parts/:id',
+    summary: 'Mark a part prepared or not in stock, and tell the technician',
+    access: partsTeam,
+    body: z.object({ status: readiness }),
+    response: part,
+  }),
+  removePart: route({
+    method: 'DELETE',
+    path: '/parts/:id',
+    summary: 'Take a part that has not been issued off its job',
+    access: partsTeam,
+    response: done,
+  }),
+  listPartsRequests: route({
+    method: 'GET',
+    path: '/jobs/:id/parts-requests',
+    summary: 'Approved work on a job that needs parts',
+    access: roles,
+    response: z.array(partsRequest),
+    stored: true,
+  }),
+  markPartsRequest: route({
+    method: 'PUT',
+    path: '/parts-requests/:id',
+    summary: 'Mark a request prepared or not in stock, and tell the technician',
+    access: partsTeam,
+    body: z.object({ status: readiness }),
+    response: partsRequest,
+  }),
+  listPartsNotes: route({
+    method: 'GET',
+    path: '/parts-notes',
+    summary: "A job's thread with the parts team, oldest first",
+    access: roles,
+    query: z.object({ jobId: id }),
+    response: z.array(partsNote),
+    stored: true,
+  }),
+  addPartsNote: route({
+    method: 'POST',
+    path: '/parts-notes',
+    summary: "Write in a job's thread with the parts team",
+    access: roles,
+    body: z.object({ id: clientId, jobId: id, text: requiredText(PARTS_NOTE_LIMIT, 'Write a note') }),
+    response: partsNote,
+    lane: 'edits',
+  }),
+  markPartsNotesRead: route({
+    method: 'POST',
+    path: '/parts-notes/read',
+    summary: "Mark notes as read by the caller's side of the thread",
+    access: ['technician', 'parts'],
+    body: z.object({ jobId: id, ids: z.array(id).min(1).max(500) }),
+    response: done,
+  }),
+  getPartsInbox: route({
+    method: 'GET',
+    path: '/parts-inbox',
+    summary: 'Jobs with notes or requests, those that hold up a technician first',
+    access: partsTeam,
+    response: z.array(inboxEntry),
+  }),
+};
