@@ -42,7 +42,7 @@ export async function vhc(db: Schema) {
     {
       id: 'text primary key',
       jobId: references('jobs'),
-      vhcItemId: `${references('"vhcItems"')} on delete cascade`,
+      vhcItemId: `${references('vhcItems')} on delete cascade`,
       menuItemId: 'text',
       position: 'integer not null',
       name: 'text not null',

@@ -2,8 +2,8 @@ import { sql, type Kysely } from 'kysely';
 
 export type Schema = Kysely<unknown>;
 
-export const references = (table: string) => `text not null references ${table} (id)`;
-export const mayReference = (table: string) => `text references ${table} (id)`;
+export const references = (table: string) => `text not null references "${table}" (id)`;
+export const mayReference = (table: string) => `text references "${table}" (id)`;
 
 /** Columns are written in SQL that both databases take: text, integer, bigint and double precision. */
 export async function createTable(
