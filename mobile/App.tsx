@@ -1,16 +1,34 @@
-import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppFrame, Header, Screen } from './components';
+import { Root } from './app/root';
+import { StartFailedScreen } from './app/start-failed';
+import { AppFrame, ErrorBoundary } from './components';
 import { ThemeProvider } from './contexts/theme';
-import { fontFiles } from './styles/fontFiles';
+import { startUp } from './services/start-up';
+
+void SplashScreen.preventAutoHideAsync();
+// Begun outside React, so that it happens once however often the app is mounted.
+const starting = startUp();
 
 export function App() {
-  const [fontsLoaded] = useFonts(fontFiles);
+  const [started, setStarted] = useState<Awaited<typeof starting>>();
+  useEffect(() => void starting.then(setStarted), []);
+  useEffect(() => started && SplashScreen.hide(), [started]);
+  if (!started) return null;
+
+  const stored = started.status === 'fulfilled' ? started.value : undefined;
   return (
     <SafeAreaProvider>
-      <ThemeProvider>
+      <ThemeProvider initial={stored?.theme} onChoose={stored?.saveTheme}>
         <AppFrame>
-          {fontsLoaded && <Screen header={<Header title="Workshop Technician" />}>{null}</Screen>}
+          <ErrorBoundary>
+            {started.status === 'fulfilled' ? (
+              <Root accounts={started.value.accounts} />
+            ) : (
+              <StartFailedScreen error={started.reason} />
+            )}
+          </ErrorBoundary>
         </AppFrame>
       </ThemeProvider>
     </SafeAreaProvider>

@@ -1,0 +1,5 @@
+import { BackHeader, Screen } from '../components';
+
+export function AdminChecklistsScreen() {
+  return <Screen header={<BackHeader title="Checklists" />}>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { BackHeader, Screen } from '../components';
+
+export function AdminDealershipScreen() {
+  return <Screen header={<BackHeader title="Dealership" />}>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { BackHeader, Screen } from '../components';
+
+export function DocumentViewerScreen() {
+  return <Screen header={<BackHeader title="Document" />}>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Header, Screen } from '../components';
+
+export function ReviewScreen() {
+  return <Screen header={<Header title="Review" />}>{null}</Screen>;
+}

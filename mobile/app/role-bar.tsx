@@ -1,0 +1,58 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { Role } from '@workshop/core/api/route';
+import { useMemo, type ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomBar, type IconName } from '../components';
+import { screens } from './screens';
+
+const ICONS = {
+  MyJobs: 'construct-outline',
+  Workshop: 'grid-outline',
+  Review: 'shield-checkmark-outline',
+  PartsInbox: 'file-tray-full-outline',
+  Figures: 'stats-chart-outline',
+  Admin: 'options-outline',
+  Settings: 'settings-outline',
+} satisfies Record<string, IconName>;
+
+type BarScreen = keyof typeof ICONS;
+
+/** The first is the role's home. */
+export const bars: Record<Role, [BarScreen, ...BarScreen[]]> = {
+  technician: ['MyJobs', 'Figures', 'Settings'],
+  controller: ['Workshop', 'Review', 'Figures', 'Admin', 'Settings'],
+  parts: ['PartsInbox', 'Settings'],
+};
+
+export const isOnBar = (name: string): name is BarScreen => name in ICONS;
+
+interface Props {
+  role: Role;
+  current: BarScreen;
+  children: ReactNode;
+}
+
+export function WithRoleBar({ role, current, children }: Props) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+
+  // Home stays mounted beneath the others, so it keeps its place and the back button returns to it.
+  const select = (name: BarScreen) =>
+    navigation.dispatch((state) => {
+      const home = state.routes.slice(0, 1);
+      const routes = name === bars[role][0] ? home : [...home, { name }];
+      return CommonActions.reset({ ...state, index: routes.length - 1, routes } as typeof state);
+    });
+
+  return (
+    <>
+      <SafeAreaInsetsContext value={aboveBar}>{children}</SafeAreaInsetsContext>
+      <BottomBar
+        items={bars[role].map((key) => ({ key, label: screens[key].title, icon: ICONS[key] }))}
+        current={current}
+        onSelect={(name) => name !== current && select(name)}
+      />
+    </>
+  );
+}

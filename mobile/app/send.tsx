@@ -1,0 +1,5 @@
+import { BackHeader, Screen } from '../components';
+
+export function SendScreen() {
+  return <Screen header={<BackHeader title="Send to customer" />}>{null}</Screen>;
+}

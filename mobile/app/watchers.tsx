@@ -1,0 +1,13 @@
+import type { Role } from '@workshop/core/api/route';
+import type { ComponentType } from 'react';
+
+/** Components that draw nothing and run whichever screen is open, such as reminders and toasts for news. */
+const watchers: Record<Role, ComponentType[]> = {
+  technician: [],
+  controller: [],
+  parts: [],
+};
+
+export function Watchers({ role }: { role: Role }) {
+  return watchers[role].map((Watcher, index) => <Watcher key={index} />);
+}
