@@ -92,3 +92,10 @@ export const oneOffItem = (id: string, jobId: string, { label, status, note }: N
 /** Once the customer has answered, the finding is part of the record. */
 export const canRemove = (item: VhcItem): boolean =>
   item.key === null && item.customerDecision === 'pending' && !hasApprovedWork(item);
+
+const seenByCustomer = (item?: VhcItem) =>
+  item && [item.label, item.status, item.note, item.value, ...item.quoteLineIds];
+
+/** Whether the customer would notice the difference, in which case a review no longer holds. */
+export const isVisibleEdit = (before: VhcItem | undefined, after: VhcItem): boolean =>
+  before !== after && JSON.stringify(seenByCustomer(before)) !== JSON.stringify(seenByCustomer(after));

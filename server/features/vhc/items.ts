@@ -1,9 +1,15 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { ItemChanges, NewFinding } from '@workshop/core/api/vhc';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { MAX_VHC_ITEMS } from '@workshop/core/api/vhc-template';
 import { laterTapWins } from '@workshop/core/taps';
-import { canRemove, completeChanges, editErrors, ONE_OFF_GROUP, restOkStep } from '@workshop/core/vhc-edits';
+import {
+  canRemove,
+  completeChanges,
+  editErrors,
+  isVisibleEdit,
+  ONE_OFF_GROUP,
+  restOkStep,
+} from '@workshop/core/vhc-edits';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
@@ -40,7 +46,7 @@ export async function updateItem(work: UserWork, id: string, asked: ItemChanges)
 
   const { changes, taps } = laterTapWins(completeChanges(item, timely), tapsOf(row), work.tappedAt);
   const { readings, priceRequest } = changes;
-  const visible = !isDeepStrictEqual({ ...item, ...changes, priceRequest: item.priceRequest }, item);
+  const visible = isVisibleEdit(item, { ...item, ...changes });
   const late = visible ? lateness(work, job) : {};
   await work.db
     .updateTable('vhcItems')

@@ -1,0 +1,78 @@
+import type { QuoteLine, Vhc, VhcItem, VhcReport } from '@workshop/core/api/vhc-records';
+import { allSet, stateAfterEdit } from '@workshop/core/review';
+import { editedItem, isVisibleEdit, oneOffItem, restOkStep, withLines } from '@workshop/core/vhc-edits';
+import type { Overlay } from '../../services/snapshots/snapshot';
+
+function withReport(vhc: Vhc, changes: Partial<VhcReport>): Vhc {
+  const report = { ...vhc.report, ...changes };
+  return { ...vhc, report, reports: [...vhc.reports.slice(0, -1), report] };
+}
+
+function withItems(vhc: Vhc, items: VhcItem[]): Vhc {
+  const edited =
+    items.length !== vhc.items.length || items.some((item, index) => isVisibleEdit(vhc.items[index], item));
+  const state = edited ? stateAfterEdit(vhc.report.state, allSet(items)) : vhc.report.state;
+  return state === vhc.report.state ? { ...vhc, items } : withReport({ ...vhc, items }, { state });
+}
+
+const changeItems = (vhc: Vhc, matches: (item: VhcItem) => boolean, change: (item: VhcItem) => VhcItem) =>
+  withItems(
+    vhc,
+    vhc.items.map((item) => (matches(item) ? change(item) : item)),
+  );
+
+const without = (item: VhcItem, lineIds: readonly string[]) =>
+  item.quoteLines.filter((line) => line.decision === 'approved' || !lineIds.includes(line.id));
+
+export const vhcOverlay: Overlay<'getVhc'> = {
+  updateVhcItem: (vhc, { input: { params, body = {} } }) =>
+    changeItems(
+      vhc,
+      (item) => item.id === params.id,
+      (item) => editedItem(item, body),
+    ),
+
+  markRestOk(vhc, { input: { body } }) {
+    const { from, to } = restOkStep(body.undo);
+    return changeItems(
+      vhc,
+      (item) => item.status === from && body.itemIds.includes(item.id),
+      (item) => ({ ...item, status: to }),
+    );
+  },
+
+  addFinding: (vhc, { input: { params, body } }) =>
+    vhc.items.some((item) => item.id === body.id)
+      ? vhc
+      : withItems(vhc, [...vhc.items, oneOffItem(body.id, params.id, body)]),
+
+  removeFinding: (vhc, { input: { params } }) =>
+    withItems(
+      vhc,
+      vhc.items.filter((item) => item.id !== params.id),
+    ),
+
+  addQuoteLine(vhc, { input: { body }, answer }) {
+    const { id, vhcItemId, menuItemId, shown, replaces = [] } = body;
+    const line: QuoteLine | undefined =
+      answer ?? (shown && { ...shown, id, vhcItemId, menuItemId, priceShown: null, decision: 'pending' });
+    if (!line) return vhc;
+    return changeItems(
+      vhc,
+      (item) => item.id === vhcItemId && !item.quoteLineIds.includes(id),
+      (item) => withLines(item, [...without(item, replaces), line]),
+    );
+  },
+
+  removeQuoteLine: (vhc, { input: { params } }) =>
+    changeItems(
+      vhc,
+      (item) => item.quoteLineIds.includes(params.id),
+      (item) => withLines(item, without(item, [params.id])),
+    ),
+
+  handOverVhc: (vhc) =>
+    vhc.report.state === 'reviewed' || vhc.report.state === 'confirmed'
+      ? vhc
+      : withReport(vhc, { state: 'ready', sendBackNote: null }),
+};
