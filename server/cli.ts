@@ -1,11 +1,13 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { demoCommand } from './commands/demo';
+import { serveCommand } from './commands/serve';
 import { initCommand } from './commands/init';
 import { resetPasswordCommand } from './commands/reset-password';
 
 program.name('workshop-technician').description('The Workshop Technician server');
 program.addCommand(demoCommand);
+program.addCommand(serveCommand);
 program.addCommand(initCommand);
 program.addCommand(resetPasswordCommand);
 

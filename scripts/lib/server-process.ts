@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import { builtProgram } from './project.ts';
@@ -28,8 +30,15 @@ export async function startServerProcess(options: ServerProcessOptions) {
   let output = '';
   child.all.on('data', (chunk) => (output = (output + chunk).slice(-200_000)));
   const ended = () => child.exitCode !== null || child.signalCode !== null;
-  await until('the server to start', () => ended() || output.includes(' is running at '));
-  if (ended()) throw new Error(`The server did not start:\n${output}`);
+  async function listening() {
+    const socket = connect(Number(port), '127.0.0.1');
+    return once(socket, 'connect').finally(() => socket.destroy());
+  }
+  await until('the server to start', async () => ended() || listening());
+  if (ended()) {
+    await child;
+    throw new Error(`The server did not start:\n${output}`);
+  }
 
   return {
     url: `${env.TLS_CERT ? 'https' : 'http'}://127.0.0.1:${port}`,

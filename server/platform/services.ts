@@ -1,9 +1,9 @@
 import { EventEmitter } from 'node:events';
 import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
-import { pino, type Logger } from 'pino';
-import { openPostgres, openSqlite, type Database } from './database/open';
+import type { Logger } from 'pino';
+import { openDatabase, type Database } from './database/open';
 import { openLiveUpdates, type LiveUpdates } from './live';
+import { openLog } from './log';
 import { migrate } from './migrations';
 import type { Settings } from './settings';
 import { openStorage, type Storage } from './storage';
@@ -24,13 +24,13 @@ export interface Services {
 export interface ServiceOptions {
   now?: () => number;
   sqliteFile?: string;
+  log?: Logger;
 }
 
 export async function openServices(settings: Settings, options: ServiceOptions = {}): Promise<Services> {
-  const { now = Date.now, sqliteFile = path.join(settings.dataDir, 'workshop.sqlite') } = options;
-  const log = pino({ level: settings.logLevel });
+  const { now = Date.now, sqliteFile, log = openLog(settings.logLevel) } = options;
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const db = settings.databaseUrl ? await openPostgres(settings.databaseUrl, log) : openSqlite(sqliteFile);
+  const db = await openDatabase(settings, log, sqliteFile);
   try {
     await migrate(db, Boolean(settings.databaseUrl));
   } catch (error) {
@@ -38,6 +38,10 @@ export async function openServices(settings: Settings, options: ServiceOptions =
     throw error;
   }
   const storage = openStorage(settings);
-  const live = openLiveUpdates();
-  return { settings, db, storage, live, taskAdded: new EventEmitter(), log, now, close: () => db.destroy() };
+  const live = await openLiveUpdates(settings.databaseUrl, log);
+  async function close() {
+    await live.close();
+    await db.destroy();
+  }
+  return { settings, db, storage, live, taskAdded: new EventEmitter(), log, now, close };
 }

@@ -7,6 +7,16 @@ const environment = z.object({
   DATA_DIR: z.string().optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  TLS_CERT: z.string().optional(),
+  TLS_KEY: z.string().optional(),
+  TRUSTED_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(
+      z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "Give the proxy's IP address or range")),
+    )
+    .optional(),
+  RATE_LIMIT: z.coerce.number().int().min(100).default(1200),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   S3_ENDPOINT: z.url().optional(),
@@ -17,10 +27,22 @@ const environment = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
+/** Half of a group would quietly mean no encryption, or media on the wrong disk. */
+const SET_TOGETHER = [
+  ['TLS_CERT', 'TLS_KEY'],
+  ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+];
+
 export function readSettings(variables: NodeJS.ProcessEnv, defaultDataDir = 'data/site') {
   const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
   const parsed = environment.safeParse(given);
   if (!parsed.success) throw new Error(`A setting is wrong.\n${z.prettifyError(parsed.error)}`);
+  for (const group of SET_TOGETHER) {
+    const [present] = group.filter((name) => name in given);
+    const absent = group.filter((name) => !(name in given));
+    if (present && absent.length > 0)
+      throw new Error(`${present} is set, so set ${absent.join(' and ')} too.`);
+  }
   const env = parsed.data;
   return {
     port: env.PORT,
@@ -28,6 +50,9 @@ export function readSettings(variables: NodeJS.ProcessEnv, defaultDataDir = 'dat
     dataDir: path.resolve(env.DATA_DIR ?? defaultDataDir),
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     databaseUrl: env.DATABASE_URL,
+    tls: env.TLS_CERT && env.TLS_KEY ? { certFile: env.TLS_CERT, keyFile: env.TLS_KEY } : undefined,
+    trustedProxy: env.TRUSTED_PROXY,
+    rateLimit: env.RATE_LIMIT,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     s3:
@@ -45,3 +70,21 @@ export function readSettings(variables: NodeJS.ProcessEnv, defaultDataDir = 'dat
 }
 
 export type Settings = ReturnType<typeof readSettings>;
+
+export const isLoopback = (host: string) => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(host);
+
+/** Why these settings would send a real dealership's data unencrypted, if they would. */
+export function transportProblem({ host, tls, trustedProxy, publicUrl }: Settings): string | undefined {
+  if (!isLoopback(host) && !tls && !trustedProxy) {
+    return (
+      `HOST=${host} can be reached from the network, so it needs HTTPS. Set TLS_CERT and TLS_KEY, ` +
+      'or set TRUSTED_PROXY to the address of the HTTPS proxy in front of this server.'
+    );
+  }
+  const onlyLocal =
+    isLoopback(host) && !trustedProxy && (!publicUrl || isLoopback(new URL(publicUrl).hostname));
+  if (!onlyLocal && !/^https:/i.test(publicUrl ?? '')) {
+    return 'Set PUBLIC_URL to the https:// address that phones and customers use.';
+  }
+  return undefined;
+}

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@workshop/core/calendar';
 import { fromJson, toJson } from './database/columns';
+import { isDiskFull } from './database/failures';
 import type { Services } from './services';
 import type { Work } from './work';
 
@@ -54,11 +55,11 @@ async function runNext(services: Services, task: Task<unknown>, stopping: AbortS
   try {
     await task.run(services, fromJson(row.payload), stopping).finally(() => clearInterval(renewal));
   } catch (err) {
-    // Being stopped is not the task's fault, so it costs no try.
-    const tries = stopping.aborted ? row.tries : row.tries + 1;
+    // Being stopped or a full disk is not the task's fault, so it costs no try.
+    const tries = stopping.aborted || isDiskFull(err) ? row.tries : row.tries + 1;
     log.warn({ err, kind: task.kind, tries }, 'A task failed');
     if (tries < task.maxTries) {
-      await postpone(stopping.aborted ? 0 : retryDelay(tries), tries);
+      await postpone(stopping.aborted ? 0 : retryDelay(row.tries + 1), tries);
       return true;
     }
     await task.giveUp(services, fromJson(row.payload), err);

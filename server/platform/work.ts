@@ -1,5 +1,6 @@
 import type { Dealership } from '@workshop/core/api/accounts';
 import type { Topic } from '@workshop/core/api/route';
+import { lostARace } from './database/failures';
 import type { Database } from './database/open';
 import type { Announcement } from './live';
 import type { Services } from './services';
@@ -16,14 +17,13 @@ export interface Work {
   changed(topic: Exclude<Topic, 'job'>): void;
 }
 
-const POSTGRES_DEADLOCK = '40P01';
-const DEADLOCK_RETRIES = 3;
+const RACE_RETRIES = 3;
 
 export async function transact<Result>(
   services: Services,
   { dealership, sessionId, reading }: { dealership: Dealership; sessionId?: string; reading?: boolean },
   run: (work: Work) => Promise<Result>,
-  retries = DEADLOCK_RETRIES,
+  retries = RACE_RETRIES,
 ): Promise<Result> {
   const effects: (() => void)[] = [];
   const announce = (change: Omit<Announcement, 'dealershipId'>) =>
@@ -51,7 +51,7 @@ export async function transact<Result>(
       }),
     );
   } catch (error) {
-    if (retries === 0 || (error as { code?: string }).code !== POSTGRES_DEADLOCK) throw error;
+    if (retries === 0 || !lostARace(error)) throw error;
     return transact(services, { dealership, sessionId, reading }, run, retries - 1);
   }
   for (const effect of effects) effect();

@@ -48,6 +48,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     DATA_DIR: dataDir,
     DATABASE_URL: await createTestDatabase(),
     LOG_LEVEL: 'error',
+    // The clock may stand still, so a minute's allowance has to last the whole test.
+    RATE_LIMIT: '1000000',
     ...env,
   });
   const services = await openServices(settings, { now: clock.now, sqliteFile: ':memory:' });

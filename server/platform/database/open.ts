@@ -1,10 +1,20 @@
+import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
+import type { Settings } from '../settings';
 import type { Tables } from '../tables';
 
 export type Database = Kysely<Tables>;
+
+export const sqliteFileIn = (folder: string) => path.join(folder, 'workshop.sqlite');
+
+export const openDatabase = async (
+  { databaseUrl, dataDir }: Settings,
+  log: Logger,
+  sqliteFile = sqliteFileIn(dataDir),
+) => (databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(sqliteFile));
 
 export function openSqlite(file: string): Database {
   const sqlite = new Sqlite(file);
@@ -16,8 +26,13 @@ export function openSqlite(file: string): Database {
     max: 500,
     memoMethod: (sql) => sqlite.prepare(sql),
   });
-  // A command may write beside the server. Taking the write lock at the start makes each wait its turn instead of failing.
-  const prepare = (sql: string) => statements.memo(sql === 'begin' ? 'begin immediate' : sql);
+  function prepare(sql: string) {
+    // A command may write beside the server. Taking the write lock at the start makes each wait its turn instead of failing.
+    if (sql === 'begin') return statements.memo('begin immediate');
+    // On a full disk SQLite has rolled back by itself, and a second rollback's error would hide the cause.
+    if (sql === 'rollback' && !sqlite.inTransaction) return statements.memo('select 1');
+    return statements.memo(sql);
+  }
   return new Kysely({
     dialect: new SqliteDialect({ database: { prepare, close: () => void sqlite.close() } }),
   });
@@ -28,7 +43,12 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
   // Times, sums and counts all fit in a JavaScript number.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString: url, max: 10, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  });
   pool.on('connect', (client) =>
     client.on('error', (err) => log.warn({ err }, 'A database connection was lost')),
   );

@@ -1,14 +1,19 @@
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { SERVER_TIME_HEADER } from '@workshop/core/api/route';
+import { MINUTE } from '@workshop/core/calendar';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { startHousekeeping } from '../housekeeping';
 import { notFound } from '../refusals';
 import type { Services } from '../services';
 import { startTaskRunner, type Task } from '../tasks';
 import { answerError } from './errors';
 import { implementBare } from './implement';
 import { liveSocket } from './live-socket';
+import { limitRate } from './rate-limit';
+import { refuseNulCharacters } from './stored-text';
+import { readCertificate, secureTransport } from './transport';
 import { webApp } from './web-app';
 
 declare module 'fastify' {
@@ -24,6 +29,8 @@ declare module 'fastify' {
 /** Each is a Fastify plugin with a scope of its own, so its hooks and body parsers touch no other. */
 export type Feature = (app: FastifyInstance) => void | Promise<void>;
 
+const JSON_LIMIT_BYTES = 2 ** 20;
+
 export async function buildApp(
   services: Services,
   features: Feature[],
@@ -32,6 +39,12 @@ export async function buildApp(
   const app = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    https: await readCertificate(services.settings),
+    trustProxy: services.settings.trustedProxy,
+    bodyLimit: JSON_LIMIT_BYTES,
+    // Time without a byte either way, so a slow upload that keeps moving is never cut.
+    connectionTimeout: 5 * MINUTE,
+    frameworkErrors: (error, request, reply) => void answerError(error, request, reply),
   });
   app.decorate('services', services);
   app.decorate('publicUrl', () => services.settings.publicUrl ?? app.listeningOrigin);
@@ -39,6 +52,7 @@ export async function buildApp(
     app.addHook('onReady', async () => void stops.push(startTaskRunner(services, task)));
   });
   const stops: (() => Promise<void>)[] = [];
+  app.addHook('onReady', async () => void stops.push(startHousekeeping(services)));
   app.addHook('onClose', () => Promise.all(stops.map((stop) => stop())));
   app.decorateRequest('caller');
 
@@ -58,6 +72,15 @@ export async function buildApp(
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     send(null, payload);
   });
+  // The route's pattern stands in for the address, which may hold a link's token or a registration.
+  app.addHook('onResponse', ({ log, method, routeOptions, caller }, { statusCode, elapsedTime }, done) => {
+    const entry = { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) };
+    log[routeOptions.url === '/health' ? 'debug' : 'info']({ ...entry, userId: caller?.user.id }, 'Answered');
+    done();
+  });
+  await secureTransport(app);
+  limitRate(app);
+  refuseNulCharacters(app);
 
   await app.register(websocket, { options: { maxPayload: 1024 } });
   await app.register(swagger, {

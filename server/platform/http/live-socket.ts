@@ -13,6 +13,8 @@ const HEARTBEAT = 25 * SECOND;
  */
 export function liveSocket(app: FastifyInstance) {
   const { services } = app;
+  // A phone that reconnects fetches everything afresh.
+  services.live.onGap(() => app.websocketServer.clients.forEach((socket) => socket.close()));
   app.get('/live', { websocket: true, schema: { hide: true } }, (socket) => {
     const deadline = setTimeout(() => socket.close(SIGNED_OUT), TOKEN_DEADLINE);
     socket.once('close', () => clearTimeout(deadline));

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 /** The app's web build. Any address under `/app/` that is not a file is one of the app's screens. */
 export async function webApp(app: FastifyInstance, { webRoot }: { webRoot: string }) {
-  await app.register(fastifyStatic, { root: webRoot, serve: false });
+  await app.register(fastifyStatic, { root: webRoot, serve: false, preCompressed: true });
   const hidden = { schema: { hide: true } };
   app.get('/', hidden, (_, reply) => reply.redirect('/app/'));
   app.get('/app', hidden, (_, reply) => reply.redirect('/app/'));
