@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { serveCommand } from './commands/serve';
 import { initCommand } from './commands/init';
@@ -8,6 +9,8 @@ import { resetPasswordCommand } from './commands/reset-password';
 program.name('workshop-technician').description('The Workshop Technician server');
 program.addCommand(demoCommand);
 program.addCommand(serveCommand);
+program.addCommand(backupCommand);
+program.addCommand(restoreCommand);
 program.addCommand(initCommand);
 program.addCommand(resetPasswordCommand);
 

@@ -21,6 +21,8 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // What is erased on request must not linger in the file's free pages.
+  sqlite.pragma('secure_delete = ON');
   // Kysely prepares each query afresh, which costs more than running a small one.
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,

@@ -20,19 +20,24 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
 
 const MIGRATION_LOCK = 7_420_001;
 
+/** Throws if any is unknown to this version, which must then leave the database alone. */
+export async function appliedMigrations(db: Database): Promise<string[]> {
+  const applied = (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+  if (applied.some((name) => !(name in migrations))) {
+    throw new Error('This database was made by a newer version of workshop-technician. Upgrade the program.');
+  }
+  return applied;
+}
+
 /** Kysely's own migrator uses no transaction on SQLite, so a crash could leave half a schema. */
-export async function migrate(db: Database, onPostgres: boolean) {
+export async function migrate(db: Database, onPostgres: boolean, wanted = Object.keys(migrations)) {
   await db.transaction().execute(async (trx) => {
-    if (onPostgres) await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
+    if (onPostgres)
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK}, hashtext(current_schema()))`.execute(trx);
     await sql`create table if not exists migrations (name text primary key)`.execute(trx);
-    const applied = (await trx.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
-    if (applied.some((name) => !(name in migrations))) {
-      throw new Error(
-        'This database was made by a newer version of workshop-technician. Upgrade the program.',
-      );
-    }
+    const applied = await appliedMigrations(trx);
     for (const [name, migration] of Object.entries(migrations)) {
-      if (applied.includes(name)) continue;
+      if (applied.includes(name) || !wanted.includes(name)) continue;
       await migration(trx as unknown as Schema);
       await trx.insertInto('migrations').values({ name }).execute();
     }

@@ -1,0 +1,32 @@
+import path from 'node:path';
+import { Command } from 'commander';
+import { backUp } from '../platform/backup/back-up';
+import type { Manifest } from '../platform/backup/manifest';
+import { restore } from '../platform/backup/restore';
+import { openLog } from '../platform/log';
+import { readSettings } from '../platform/settings';
+
+const contents = ({ takenAt, media }: Manifest) =>
+  `the database as at ${takenAt} and ${Object.keys(media).length} media file(s)`;
+
+export const backupCommand = new Command('backup')
+  .description('copy the database and media into a new folder; the server may be running')
+  .argument('<folder>', 'where the backup goes')
+  .action(async (folder: string) => {
+    const { manifest, lost } = await backUp(readSettings(process.env), openLog('warn'), path.resolve(folder));
+    console.log(`Saved ${contents(manifest)} in ${folder}.`);
+    if (lost.length > 0) {
+      throw new Error(
+        `The media store lacks ${lost.length} file(s) that the database names, such as ${lost[0]}. ` +
+          "Check that DATA_DIR and the S3 settings are the server's.",
+      );
+    }
+  });
+
+export const restoreCommand = new Command('restore')
+  .description('bring a backup into an empty DATA_DIR or DATABASE_URL')
+  .argument('<folder>', 'a folder made by backup')
+  .action(async (folder: string) => {
+    const manifest = await restore(readSettings(process.env), openLog('warn'), path.resolve(folder));
+    console.log(`Restored ${contents(manifest)}.`);
+  });
