@@ -9,7 +9,11 @@ await buildServer();
 const store = await startObjectStore();
 const database = await startPostgres();
 try {
-  const settings = Object.entries({ DATABASE_URL: database.url, ...store.settings });
+  const settings = Object.entries({
+    DATABASE_URL: database.url,
+    ...store.settings,
+    S3_SPARE_BUCKET: store.spareBucket,
+  });
   const env = Object.fromEntries(settings.map(([name, value]) => [`TEST_${name}`, value]));
   const args = process.argv.slice(2);
   conclude(await unitTests(args.length > 0 ? args : ['server/'], env));

@@ -27,7 +27,7 @@ async function ensureSeaweed(): Promise<string> {
   return installed;
 }
 
-/** A throwaway S3-compatible store on loopback, with one bucket. */
+/** A throwaway S3-compatible store on loopback, with a bucket to share and a spare for a test that needs an empty one. */
 export async function startObjectStore() {
   const weed = await ensureSeaweed();
   const folder = await mkdtemp(path.join(tmpdir(), 'workshop-s3-'));
@@ -43,6 +43,7 @@ export async function startObjectStore() {
     S3_ACCESS_KEY_ID: 'workshop',
     S3_SECRET_ACCESS_KEY: randomUUID(),
   };
+  const spareBucket = 'spare';
   const server = execa(
     weed,
     [
@@ -67,13 +68,16 @@ export async function startObjectStore() {
   );
 
   // A bucket is a folder in SeaweedFS's filer. Storing a file there makes it, and shows that the volumes are ready.
-  const probe = `http://127.0.0.1:${ports.filer}/buckets/${settings.S3_BUCKET}/probe`;
-  await until('SeaweedFS to start', async () => (await fetch(probe, { method: 'PUT', body: 'probe' })).ok);
-  await fetch(probe, { method: 'DELETE' });
+  for (const bucket of [settings.S3_BUCKET, spareBucket]) {
+    const probe = `http://127.0.0.1:${ports.filer}/buckets/${bucket}/probe`;
+    await until('SeaweedFS to start', async () => (await fetch(probe, { method: 'PUT', body: 'probe' })).ok);
+    await fetch(probe, { method: 'DELETE' });
+  }
   await until("SeaweedFS's S3 gateway", () => fetch(settings.S3_ENDPOINT));
 
   return {
     settings,
+    spareBucket,
     async stop() {
       server.kill();
       await server;

@@ -44,7 +44,9 @@ export async function buildApp(
     bodyLimit: JSON_LIMIT_BYTES,
     // Time without a byte either way, so a slow upload that keeps moving is never cut.
     connectionTimeout: 5 * MINUTE,
-    frameworkErrors: (error, request, reply) => void answerError(error, request, reply),
+    // No hook runs for an address that cannot be parsed.
+    frameworkErrors: (error, request, reply) =>
+      void answerError(error, request, reply.header(SERVER_TIME_HEADER, services.now())),
   });
   app.decorate('services', services);
   app.decorate('publicUrl', () => services.settings.publicUrl ?? app.listeningOrigin);

@@ -1,0 +1,64 @@
+import { expect, onTestFinished } from 'vitest';
+import { test } from '../../testing/fixtures';
+import { startTestServer } from '../../testing/test-server';
+
+async function serverWith(env) {
+  const server = await startTestServer({ env });
+  onTestFinished(server.close);
+  return server;
+}
+
+test('answers carry a strict content policy, and no HSTS without HTTPS', async ({ server }) => {
+  const { headers } = await server.app.inject('/nothing');
+  expect(headers['content-security-policy']).toContain(
+    "default-src 'none';script-src 'self' 'wasm-unsafe-eval';",
+  );
+  expect(headers).toMatchObject({ 'x-content-type-options': 'nosniff', 'referrer-policy': 'no-referrer' });
+  expect(headers).not.toHaveProperty('strict-transport-security');
+});
+
+test('behind a proxy, only what the proxy received over HTTPS is served', async () => {
+  const { app } = await serverWith({ TRUSTED_PROXY: '127.0.0.2', PUBLIC_URL: 'https://workshop.example' });
+  const get = (url, remoteAddress, protocol) =>
+    app.inject({ url, remoteAddress, headers: { 'x-forwarded-proto': protocol } });
+
+  const secure = await get('/openapi.json', '127.0.0.2', 'https');
+  expect([secure.statusCode, secure.headers['strict-transport-security']]).toEqual([200, 'max-age=31536000']);
+  expect((await get('/openapi.json', '127.0.0.2', 'http')).json().error.code).toBe('https_only');
+  expect((await get('/openapi.json', '127.0.0.3', 'https')).json().error.code).toBe('https_only');
+  expect((await get('/health', '127.0.0.3', 'http')).statusCode).toBe(200);
+});
+
+test('a device that floods is held back for a minute, and its colleague is not', async () => {
+  const server = await serverWith({ RATE_LIMIT: '100' });
+  const [tech, colleague] = [await server.signIn('tech'), await server.signIn('tech2')];
+
+  for (let sent = 0; sent < 149; sent++) await tech.call('getProfile');
+  const refused = await server.app.inject({ url: '/me', headers: await tech.headers() });
+  expect([refused.statusCode, refused.headers['retry-after']]).toEqual([429, '60']);
+  await colleague.call('getProfile');
+  server.clock.advance(60_000);
+  expect((await tech.call('getProfile')).user.id).toBe(tech.user.id);
+});
+
+test('malformed requests are refused in our own words', async ({ server, tech }) => {
+  const headers = { ...(await tech.headers()), 'content-type': 'application/json' };
+  const post = (body) => ({ method: 'POST', url: '/auth/refresh', body });
+  const cases = [
+    [post(JSON.stringify({ refreshToken: 'a\0b' })), 400, 'NUL'],
+    [{ url: '/jobs/a%00b' }, 400, 'NUL'],
+    [{ url: '/jobs?date=%00' }, 400, 'NUL'],
+    [{ url: '/jobs/%zz' }, 400, 'not a valid url'],
+    [post('{"refreshToken":'), 400, 'not valid JSON'],
+    [post('['.repeat(100_000) + ']'.repeat(100_000)), 400, 'expected object'],
+    [post(JSON.stringify({ refreshToken: 'a'.repeat(2 ** 20) })), 413, 'too large'],
+  ];
+  for (const [request, status, words] of cases) {
+    const answer = await server.app.inject({ ...request, headers });
+    expect([answer.statusCode, answer.json().error.message]).toEqual([
+      status,
+      expect.stringContaining(words),
+    ]);
+    expect(answer.headers).toHaveProperty('x-server-time');
+  }
+});
