@@ -1,0 +1,37 @@
+import { toIso } from '@workshop/core/calendar';
+import { completionBlock } from '@workshop/core/checklist';
+import type { UserWork } from '../../platform/http/implement';
+import { conflict } from '../../platform/refusals';
+import type { JobRow } from '../../platform/tables/jobs';
+import { appendToFeed } from '../planner/append-to-feed';
+import { loadChecklist } from './items';
+
+const setStatus = ({ db }: UserWork, job: JobRow, fields: Pick<JobRow, 'status' | 'completedAt'>) =>
+  db.updateTable('jobs').set({ ...fields, pauseReason: null }).where('id', '=', job.id).returningAll().executeTakeFirstOrThrow();
+
+/** Takes the row from `lockJob`. */
+export async function completeJob(work: UserWork, job: JobRow): Promise<JobRow> {
+  if (job.status === 'complete') return job;
+  const { user, tappedAt } = work;
+  if (user.role === 'technician' && job.allocatedTechId !== user.id) {
+    throw conflict('job_moved', 'This job has been moved to someone else, who will complete it.');
+  }
+  const block = completionBlock(job, await loadChecklist(work, job.id));
+  if (block) throw conflict(block.code, block.message);
+  await appendToFeed(work, job.id, 'completion', {
+    status: 'complete',
+    by: user.id,
+    at: toIso(tappedAt),
+    workedSeconds: job.workedMs / 1000,
+    allottedMinutes: job.plannedMinutes + job.approvedMinutes,
+    mileage: job.mileage,
+  });
+  return setStatus(work, job, { status: 'complete', completedAt: tappedAt });
+}
+
+/** Takes the row from `lockJob`. The job comes back as clocked off, so it is on its technician's list whatever its day. */
+export async function reopenJob(work: UserWork, job: JobRow): Promise<JobRow> {
+  if (job.status !== 'complete') throw conflict('not_complete', 'This job is not complete, so it cannot be reopened.');
+  await appendToFeed(work, job.id, 'completion', { status: 'reopened', by: work.user.id, at: toIso(work.now) });
+  return setStatus(work, job, { status: 'paused', completedAt: null });
+}

@@ -1,0 +1,60 @@
+import type { ChecklistTemplate } from '@workshop/core/api/checklist';
+import { templateFor } from '@workshop/core/checklist';
+import { toFlag } from '../../platform/database/columns';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { Work } from '../../platform/work';
+import { lockJob } from '../jobs/access';
+import { loadTemplates } from './templates';
+
+/** Gives the job its template's items. Whatever was already ticked or noted stays. */
+export async function fitChecklist(work: Work, job: JobRow, templates?: ChecklistTemplate[]) {
+  const { db } = work;
+  const items = templateFor(job, templates ?? (await loadTemplates(work)))?.items ?? [];
+  await db
+    .updateTable('checklistItems')
+    .set({ removed: 1 })
+    .where((item) => item.and({ jobId: job.id, origin: 'template', done: 0 }))
+    .where('note', 'is', null)
+    .execute();
+  if (items.length === 0) return;
+  await db
+    .insertInto('checklistItems')
+    .values(items.map(({ key, label, mandatory }, position) => ({ jobId: job.id, key, label, mandatory: toFlag(mandatory), origin: 'template', position })))
+    .onConflict((existing) =>
+      existing.columns(['jobId', 'key']).doUpdateSet(({ ref }) => ({
+        label: ref('excluded.label'),
+        mandatory: ref('excluded.mandatory'),
+        position: ref('excluded.position'),
+        removed: 0,
+      })),
+    )
+    .execute();
+}
+
+const jobsNotBegun = ({ db, dealership }: Work) =>
+  db
+    .selectFrom('jobs')
+    .selectAll()
+    .where('dealershipId', '=', dealership.id)
+    .where('status', '=', 'allocated')
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('checklistItems').select('key').whereRef('jobId', '=', 'jobs.id').where('at', 'is not', null))),
+    );
+
+/** After the planner has changed a job. A new job type reaches only a job that has not begun; the controller's choice always does. */
+export async function refitChecklist(work: Work, before: JobRow, job: JobRow) {
+  const retyped = job.jobType !== before.jobType && (await jobsNotBegun(work).where('id', '=', job.id).executeTakeFirst());
+  if (retyped || job.checklistTemplateId !== before.checklistTemplateId) await fitChecklist(work, job);
+}
+
+/** Makes a change to a template, and passes it on to the jobs that use it and have not begun. */
+export async function changeTemplate<Result>(work: Work, id: string, change: () => Promise<Result>): Promise<Result> {
+  const before = await loadTemplates(work);
+  const result = await change();
+  const after = await loadTemplates(work);
+  for (const job of await jobsNotBegun(work).orderBy('id').execute()) {
+    if (templateFor(job, before)?.id !== id && templateFor(job, after)?.id !== id) continue;
+    await fitChecklist(work, await lockJob(work, job.id), after);
+  }
+  return result;
+}

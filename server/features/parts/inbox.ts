@@ -1,0 +1,61 @@
+import type { InboxEntry } from '@workshop/core/api/parts';
+import { dayAt, toIsoOrNull } from '@workshop/core/calendar';
+import type { Work } from '../../platform/work';
+import { jobsOn, presentJobs } from '../jobs/read';
+
+const MOST_FROM_OTHER_DAYS = 200;
+
+const holdsUpTechnician = ({ job }: InboxEntry) => job.status === 'paused' && job.pauseReason === 'awaiting_parts';
+
+function urgency(entry: InboxEntry) {
+  if (holdsUpTechnician(entry)) return 0;
+  if (entry.unreadNotes + entry.openRequests > 0) return 1;
+  return entry.lastAt ? 2 : 3;
+}
+
+/** Whoever has waited longest comes first. Threads that need nothing follow, newest first. */
+const byUrgency = (a: InboxEntry, b: InboxEntry) =>
+  urgency(a) - urgency(b) || (a.lastAt ?? '').localeCompare(b.lastAt ?? '') * (urgency(a) < 2 ? 1 : -1);
+
+/** Today's unfinished jobs, so that parts can be prepared ahead, and any other with an unread note or an open request. */
+export async function loadInbox(work: Work): Promise<InboxEntry[]> {
+  const { db, dealership, now } = work;
+  const today = (await jobsOn(work, dayAt(now, dealership.timeZone))).filter(({ status }) => status !== 'complete');
+  const wanting = db
+    .selectFrom('partsNotes')
+    .select('jobId')
+    .where('readByParts', '=', 0)
+    .union(db.selectFrom('partsRequests').select('jobId').where('status', '=', 'open'));
+  const others = await db
+    .selectFrom(wanting.as('wanting'))
+    .crossJoin('jobs')
+    .selectAll('jobs')
+    .whereRef('jobs.id', '=', 'wanting.jobId')
+    .where('dealershipId', '=', dealership.id)
+    .orderBy('plannedDate', 'desc')
+    .limit(MOST_FROM_OTHER_DAYS)
+    .execute();
+  const jobs = await presentJobs(work, [...new Map([...today, ...others].map((job) => [job.id, job])).values()]);
+  if (jobs.length === 0) return [];
+
+  const ids = jobs.map(({ id }) => id);
+  const notes = await db.selectFrom('partsNotes').selectAll().where('jobId', 'in', ids).orderBy('position').execute();
+  const requests = await db.selectFrom('partsRequests').selectAll().where('jobId', 'in', ids).where('status', '=', 'open').orderBy('at').execute();
+  const staff = await db.selectFrom('users').select(['id', 'displayName']).where('dealershipId', '=', dealership.id).execute();
+
+  const entries = jobs.map((job): InboxEntry => {
+    const thread = notes.filter(({ jobId }) => jobId === job.id);
+    const open = requests.filter(({ jobId }) => jobId === job.id);
+    const messages = [...thread, ...open.map(({ at, description }) => ({ at, text: `Approved: ${description}` }))];
+    const last = messages.sort((a, b) => a.at - b.at).at(-1);
+    return {
+      job,
+      technicianName: staff.find(({ id }) => id === job.allocatedTechId)?.displayName ?? null,
+      unreadNotes: thread.filter(({ readByParts }) => !readByParts).length,
+      openRequests: open.length,
+      lastMessage: last?.text ?? '',
+      lastAt: toIsoOrNull(last?.at ?? null),
+    };
+  });
+  return entries.sort(byUrgency);
+}

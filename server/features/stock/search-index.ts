@@ -1,0 +1,71 @@
+import { setImmediate } from 'node:timers/promises';
+import { partKey } from '@workshop/core/barcode';
+import { LRUCache } from 'lru-cache';
+import type { Database } from '../../platform/database/open';
+import { stockVersionName } from './write';
+
+const ROWS_PER_PAGE = 2000;
+const MEMORY_LIMIT = 64 * 2 ** 20;
+
+const searchable = (text: string) => text.normalize('NFD').split(/\s+/).map(partKey).filter(Boolean);
+
+/** A line per item: its key, a tab, and its description's words. Neither database can index "contains" portably. */
+async function loadPages(db: Database, dealershipId: string): Promise<string[]> {
+  const pages: string[] = [];
+  let after: string | undefined = '';
+  while (after !== undefined) {
+    const rows: { partKey: string; description: string }[] = await db
+      .selectFrom('stockItems')
+      .select(['partKey', 'description'])
+      .where('dealershipId', '=', dealershipId)
+      .where('partKey', '>', after)
+      .orderBy('partKey')
+      .limit(ROWS_PER_PAGE)
+      .execute();
+    pages.push(rows.map((row) => `\n${row.partKey}\t${searchable(row.description).join(' ')}`).join('') + '\n');
+    after = rows[ROWS_PER_PAGE - 1]?.partKey;
+    await setImmediate();
+  }
+  return pages;
+}
+
+function* linesWith(pages: string[], needle: string) {
+  for (const page of pages) {
+    for (let at = page.indexOf(needle); at !== -1; ) {
+      const end = page.indexOf('\n', at + 1);
+      yield page.slice(page.lastIndexOf('\n', at) + 1, end);
+      at = page.indexOf(needle, end);
+    }
+  }
+}
+
+function keysMatching(pages: string[], typed: string, most: number): string[] {
+  const words = searchable(typed).sort((a, b) => b.length - a.length);
+  const keys = new Set<string>();
+  const collect = (needle: string, others: string[]) => {
+    for (const line of linesWith(pages, needle)) {
+      if (keys.size === most) return;
+      if (others.every((word) => line.includes(word))) keys.add(line.slice(0, line.indexOf('\t')));
+    }
+  };
+  const [longest, ...others] = words;
+  if (longest === undefined) return [];
+  collect(`\n${partKey(typed)}`, []);
+  collect(longest, others);
+  return [...keys];
+}
+
+/** Finds part keys: first those that start with what was typed, then items that have every word. */
+export function createStockSearch(db: Database) {
+  const indexes = new LRUCache<string, string[], string>({
+    maxSize: MEMORY_LIMIT,
+    sizeCalculation: (pages) => pages.reduce((size, page) => size + page.length, 0),
+    fetchMethod: (_, __, { context: dealershipId }) => loadPages(db, dealershipId),
+  });
+  return async (dealershipId: string, typed: string, most: number) => {
+    const stamp = await db.selectFrom('installation').select('value').where('name', '=', stockVersionName(dealershipId)).executeTakeFirst();
+    if (!stamp) return [];
+    for (const key of indexes.keys()) if (key.startsWith(dealershipId) && !key.endsWith(stamp.value)) indexes.delete(key);
+    return keysMatching((await indexes.fetch(`${dealershipId} ${stamp.value}`, { context: dealershipId })) ?? [], typed, most);
+  };
+}

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import type { StockItem } from '@workshop/core/api/parts';
+import { barcodeKey, partKey } from '@workshop/core/barcode';
+import type { Work } from '../../platform/work';
+
+export const stockVersionName = (dealershipId: string) => `stock ${dealershipId}`;
+
+type Field = 'partNumber' | 'barcode' | 'description' | 'onHand';
+
+/**
+ * Adds stock items, matched by `partKey`, which must differ between them. Those that exist already take only
+ * `fields`, so leaving out `onHand` cannot undo an issue.
+ */
+export async function saveStockItems(
+  work: Work,
+  items: Pick<StockItem, Field>[],
+  fields: readonly Field[] = ['partNumber', 'barcode', 'description', 'onHand'],
+) {
+  if (items.length === 0) return;
+  const { db, dealership } = work;
+  const columns = [...fields, ...(fields.includes('barcode') ? (['barcodeKey'] as const) : []), 'partKey' as const];
+  await db
+    .insertInto('stockItems')
+    .values(items.map((item) => ({ ...item, dealershipId: dealership.id, partKey: partKey(item.partNumber), barcodeKey: barcodeKey(item.barcode) })))
+    .onConflict((existing) =>
+      existing.columns(['dealershipId', 'partKey']).doUpdateSet((row) => Object.fromEntries(columns.map((column) => [column, row.ref(`excluded.${column}`)]))),
+    )
+    .execute();
+  // Every server keeps a search index, and builds it again when it finds this changed.
+  const value = randomUUID();
+  await db
+    .insertInto('installation')
+    .values({ name: stockVersionName(dealership.id), value })
+    .onConflict((existing) => existing.column('name').doUpdateSet({ value }))
+    .execute();
+  work.changed('stock');
+}
