@@ -41,5 +41,13 @@ test('a code matches whether or not the phone drops its leading zero', () => {
 
 test('the same code five times in two seconds is one scan, and a later return is another', () => {
   const isNew = createScanGate();
-  expect([0, 500, 1000, 1500, 2000, 2500, 6000].map((now) => isNew('036000291452', now))).toEqual([true, false, false, false, false, false, true]);
+  expect([0, 500, 1000, 1500, 2000, 2500, 6000].map((now) => isNew('036000291452', now))).toEqual([
+    true,
+    false,
+    false,
+    false,
+    false,
+    false,
+    true,
+  ]);
 });

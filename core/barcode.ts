@@ -34,9 +34,14 @@ export function readingsOf(scanned: string): Reading[] {
   return readings.filter(({ key }) => key !== '');
 }
 
-export function matchScan<Item extends { partNumber: string; barcode: string | null }>(scanned: string, items: readonly Item[]) {
+export function matchScan<Item extends { partNumber: string; barcode: string | null }>(
+  scanned: string,
+  items: readonly Item[],
+) {
   for (const { by, key } of readingsOf(scanned)) {
-    const match = items.find((item) => key === (by === 'barcode' ? barcodeKey(item.barcode ?? '') : partKey(item.partNumber)));
+    const match = items.find(
+      (item) => key === (by === 'barcode' ? barcodeKey(item.barcode ?? '') : partKey(item.partNumber)),
+    );
     if (match) return match;
   }
   return undefined;

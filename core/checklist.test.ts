@@ -2,7 +2,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { completionBlock, percentDone, templateFor } from './checklist';
 
-const steps = fc.array(fc.record({ key: fc.uuid(), label: fc.string(), mandatory: fc.boolean(), done: fc.boolean() }), { maxLength: 200 });
+const steps = fc.array(
+  fc.record({ key: fc.uuid(), label: fc.string(), mandatory: fc.boolean(), done: fc.boolean() }),
+  { maxLength: 200 },
+);
 
 test('a job can be completed exactly when it is off the clock and no mandatory item is open', () => {
   fc.assert(
@@ -19,7 +22,10 @@ test('199 of 200 items is 99%, not 100%', () => {
 });
 
 test('the chosen template wins over that of the job type, whose letter case does not matter', () => {
-  const templates = [{ id: 'a', jobTypes: ['service'] }, { id: 'b', jobTypes: [] }];
+  const templates = [
+    { id: 'a', jobTypes: ['service'] },
+    { id: 'b', jobTypes: [] },
+  ];
   expect(templateFor({ jobType: 'Service', checklistTemplateId: null }, templates).id).toBe('a');
   expect(templateFor({ jobType: 'service', checklistTemplateId: 'b' }, templates).id).toBe('b');
   expect(templateFor({ jobType: 'valet', checklistTemplateId: null }, templates)).toBeUndefined();

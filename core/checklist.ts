@@ -7,18 +7,25 @@ type Step = Pick<ChecklistItem, 'key' | 'label' | 'mandatory' | 'done'>;
 export const percentDone = (items: readonly Step[]) =>
   items.length === 0 ? 100 : Math.floor((100 * items.filter(({ done }) => done).length) / items.length);
 
-export const missingItems = <Item extends Step>(items: readonly Item[]) => items.filter(({ mandatory, done }) => mandatory && !done);
+export const missingItems = <Item extends Step>(items: readonly Item[]) =>
+  items.filter(({ mandatory, done }) => mandatory && !done);
 
 export interface CompletionBlock {
   code: 'job_cancelled' | 'checklist_incomplete' | 'still_clocked_on';
   message: string;
 }
 
-export function completionBlock(job: Pick<Job, 'status'>, items: readonly Step[]): CompletionBlock | undefined {
+export function completionBlock(
+  job: Pick<Job, 'status'>,
+  items: readonly Step[],
+): CompletionBlock | undefined {
   if (job.status === 'cancelled') return { code: 'job_cancelled', message: 'This job was cancelled.' };
   const [first, ...others] = missingItems(items);
   if (first) {
-    const rest = others.length === 0 ? '' : ` and ${others.length} more mandatory ${others.length === 1 ? 'item' : 'items'}`;
+    const rest =
+      others.length === 0
+        ? ''
+        : ` and ${others.length} more mandatory ${others.length === 1 ? 'item' : 'items'}`;
     return { code: 'checklist_incomplete', message: `Tick “${first.label}”${rest} first.` };
   }
   if (job.status === 'in_progress') return { code: 'still_clocked_on', message: 'Clock off this job first.' };

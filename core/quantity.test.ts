@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readQuantity, roundQuantity } from './quantity';
 
-test.each([['1', 1], [' 4,3 ', 4.3], ['04.30', 4.3], ['.5', 0.5]])('%j is %d', (typed, qty) => expect(readQuantity(typed)).toEqual({ qty }));
+test.each([
+  ['1', 1],
+  [' 4,3 ', 4.3],
+  ['04.30', 4.3],
+  ['.5', 0.5],
+])('%j is %d', (typed, qty) => expect(readQuantity(typed)).toEqual({ qty }));
 
 test.each([
   ['0', 'Enter more than 0'],

@@ -1,10 +1,13 @@
 import type { Feature } from '../platform/http/app';
 import { authRoutes } from './auth/routes';
+import { checklistRoutes } from './checklist/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { jobRoutes } from './jobs/routes';
 import { menuRoutes } from './menu/routes';
+import { partsRoutes } from './parts/routes';
 import { quoteRoutes } from './quote/routes';
 import { staffRoutes } from './staff/routes';
+import { stockRoutes } from './stock/routes';
 import { vhcRoutes } from './vhc/routes';
 
 export const features: Feature[] = [
@@ -15,4 +18,7 @@ export const features: Feature[] = [
   vhcRoutes,
   menuRoutes,
   quoteRoutes,
+  checklistRoutes,
+  stockRoutes,
+  partsRoutes,
 ];

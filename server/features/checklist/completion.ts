@@ -7,7 +7,12 @@ import { appendToFeed } from '../planner/append-to-feed';
 import { loadChecklist } from './items';
 
 const setStatus = ({ db }: UserWork, job: JobRow, fields: Pick<JobRow, 'status' | 'completedAt'>) =>
-  db.updateTable('jobs').set({ ...fields, pauseReason: null }).where('id', '=', job.id).returningAll().executeTakeFirstOrThrow();
+  db
+    .updateTable('jobs')
+    .set({ ...fields, pauseReason: null })
+    .where('id', '=', job.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 
 /** Takes the row from `lockJob`. */
 export async function completeJob(work: UserWork, job: JobRow): Promise<JobRow> {
@@ -31,7 +36,12 @@ export async function completeJob(work: UserWork, job: JobRow): Promise<JobRow> 
 
 /** Takes the row from `lockJob`. The job comes back as clocked off, so it is on its technician's list whatever its day. */
 export async function reopenJob(work: UserWork, job: JobRow): Promise<JobRow> {
-  if (job.status !== 'complete') throw conflict('not_complete', 'This job is not complete, so it cannot be reopened.');
-  await appendToFeed(work, job.id, 'completion', { status: 'reopened', by: work.user.id, at: toIso(work.now) });
+  if (job.status !== 'complete')
+    throw conflict('not_complete', 'This job is not complete, so it cannot be reopened.');
+  await appendToFeed(work, job.id, 'completion', {
+    status: 'reopened',
+    by: work.user.id,
+    at: toIso(work.now),
+  });
   return setStatus(work, job, { status: 'paused', completedAt: null });
 }

@@ -46,6 +46,10 @@ export const defaultChecklistTemplates: Omit<ChecklistTemplate, 'dealershipId'>[
     id: 'mot',
     name: 'MOT',
     jobTypes: ['mot'],
-    items: [must('identity', 'Check VIN and registration'), must('result', 'Record the test result'), may('advisories', 'Add advisories to the health check')],
+    items: [
+      must('identity', 'Check VIN and registration'),
+      must('result', 'Record the test result'),
+      may('advisories', 'Add advisories to the health check'),
+    ],
   },
 ];

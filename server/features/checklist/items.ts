@@ -19,17 +19,35 @@ const present = (row: Selectable<Tables['checklistItems']>): ChecklistItem => ({
 });
 
 export async function loadChecklist({ db }: Work, jobId: string): Promise<ChecklistItem[]> {
-  const query = db.selectFrom('checklistItems').selectAll().where('jobId', '=', jobId).where('removed', '=', 0);
+  const query = db
+    .selectFrom('checklistItems')
+    .selectAll()
+    .where('jobId', '=', jobId)
+    .where('removed', '=', 0);
   return (await query.orderBy('position').orderBy('key').execute()).map(present);
 }
 
 /** Adds an item for this job alone, or brings back the one with this key. The job must be locked. */
-export async function addChecklistItem({ db }: Work, item: Pick<ChecklistItem, 'jobId' | 'key' | 'label' | 'mandatory' | 'origin'>) {
+export async function addChecklistItem(
+  { db }: Work,
+  item: Pick<ChecklistItem, 'jobId' | 'key' | 'label' | 'mandatory' | 'origin'>,
+) {
   const { jobId, key, label, mandatory, origin } = item;
-  const { count } = await db.selectFrom('checklistItems').select(({ fn }) => fn.countAll<number>().as('count')).where('jobId', '=', jobId).executeTakeFirstOrThrow();
+  const { count } = await db
+    .selectFrom('checklistItems')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('jobId', '=', jobId)
+    .executeTakeFirstOrThrow();
   const row = await db
     .insertInto('checklistItems')
-    .values({ jobId, key, label, origin, mandatory: toFlag(mandatory), position: FIRST_ADDED_POSITION + count })
+    .values({
+      jobId,
+      key,
+      label,
+      origin,
+      mandatory: toFlag(mandatory),
+      position: FIRST_ADDED_POSITION + count,
+    })
     .onConflict((existing) => existing.columns(['jobId', 'key']).doUpdateSet({ removed: 0 }))
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -37,8 +55,16 @@ export async function addChecklistItem({ db }: Work, item: Pick<ChecklistItem, '
 }
 
 /** Says whether there was such an item. */
-export async function removeChecklistItem({ db }: Work, item: Pick<ChecklistItem, 'jobId' | 'key' | 'origin'>) {
-  const removed = await db.updateTable('checklistItems').set({ removed: 1 }).where((row) => row.and(item)).returning('key').execute();
+export async function removeChecklistItem(
+  { db }: Work,
+  item: Pick<ChecklistItem, 'jobId' | 'key' | 'origin'>,
+) {
+  const removed = await db
+    .updateTable('checklistItems')
+    .set({ removed: 1 })
+    .where((row) => row.and(item))
+    .returning('key')
+    .execute();
   return removed.length > 0;
 }
 
@@ -47,7 +73,11 @@ export async function tickChecklistItem(
   item: Pick<ChecklistItem, 'jobId' | 'key'>,
   edit: Partial<Pick<ChecklistItem, 'done' | 'note'>>,
 ) {
-  const row = await db.selectFrom('checklistItems').selectAll().where((each) => each.and(item)).executeTakeFirst();
+  const row = await db
+    .selectFrom('checklistItems')
+    .selectAll()
+    .where((each) => each.and(item))
+    .executeTakeFirst();
   if (!row) throw notFound('That checklist item');
   const { changes, taps } = laterTapWins({ done: edit.done, note: edit.note }, fromJson(row.taps), tappedAt);
   const changed = await db

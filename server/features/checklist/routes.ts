@@ -12,7 +12,9 @@ import { loadTemplates, saveTemplate } from './templates';
 const jobComplete = () => conflict('job_complete', 'This job is complete. A controller can reopen it.');
 
 export function checklistRoutes(app: FastifyInstance) {
-  implement(app, 'getChecklist', async (work, { params }) => loadChecklist(work, (await findJob(work, params.id)).id));
+  implement(app, 'getChecklist', async (work, { params }) =>
+    loadChecklist(work, (await findJob(work, params.id)).id),
+  );
 
   implement(app, 'tickChecklistItem', async (work, { params, body }) => {
     const job = await lockJob(work, params.id);
@@ -29,7 +31,8 @@ export function checklistRoutes(app: FastifyInstance) {
 
   implement(app, 'removeChecklistItem', async (work, { params }) => {
     const job = await lockJob(work, params.id);
-    if (!(await removeChecklistItem(work, { jobId: job.id, key: params.key, origin: 'job' }))) throw notFound('That added item');
+    if (!(await removeChecklistItem(work, { jobId: job.id, key: params.key, origin: 'job' })))
+      throw notFound('That added item');
     return { ok: true };
   });
 
@@ -37,22 +40,33 @@ export function checklistRoutes(app: FastifyInstance) {
     const job = await lockJob(work, params.id);
     if (job.status === 'complete') throw jobComplete();
     const templates = await loadTemplates(work);
-    if (checklistTemplateId && !templates.some(({ id }) => id === checklistTemplateId)) throw notFound('That checklist');
+    if (checklistTemplateId && !templates.some(({ id }) => id === checklistTemplateId))
+      throw notFound('That checklist');
     return presentJob(work, await changeJob(work, job, { checklistTemplateId }));
   });
 
-  implement(app, 'completeJob', async (work, { params }) => presentJob(work, await completeJob(work, await lockJob(work, params.id))));
+  implement(app, 'completeJob', async (work, { params }) =>
+    presentJob(work, await completeJob(work, await lockJob(work, params.id))),
+  );
 
-  implement(app, 'reopenJob', async (work, { params }) => presentJob(work, await reopenJob(work, await lockJob(work, params.id))));
+  implement(app, 'reopenJob', async (work, { params }) =>
+    presentJob(work, await reopenJob(work, await lockJob(work, params.id))),
+  );
 
   implement(app, 'listChecklistTemplates', loadTemplates);
 
-  implement(app, 'saveChecklistTemplate', (work, { params: { id }, body }) => changeTemplate(work, id, () => saveTemplate(work, { id, ...body })));
+  implement(app, 'saveChecklistTemplate', (work, { params: { id }, body }) =>
+    changeTemplate(work, id, () => saveTemplate(work, { id, ...body })),
+  );
 
   implement(app, 'deleteChecklistTemplate', (work, { params: { id } }) =>
     changeTemplate(work, id, async () => {
       const template = { id, dealershipId: work.dealership.id };
-      const deleted = await work.db.deleteFrom('checklistTemplates').where((row) => row.and(template)).returning('id').execute();
+      const deleted = await work.db
+        .deleteFrom('checklistTemplates')
+        .where((row) => row.and(template))
+        .returning('id')
+        .execute();
       if (deleted.length === 0) throw notFound('That checklist');
       work.changed('settings');
       return { ok: true } as const;

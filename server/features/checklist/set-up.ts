@@ -19,7 +19,16 @@ export async function fitChecklist(work: Work, job: JobRow, templates?: Checklis
   if (items.length === 0) return;
   await db
     .insertInto('checklistItems')
-    .values(items.map(({ key, label, mandatory }, position) => ({ jobId: job.id, key, label, mandatory: toFlag(mandatory), origin: 'template', position })))
+    .values(
+      items.map(({ key, label, mandatory }, position) => ({
+        jobId: job.id,
+        key,
+        label,
+        mandatory: toFlag(mandatory),
+        origin: 'template',
+        position,
+      })),
+    )
     .onConflict((existing) =>
       existing.columns(['jobId', 'key']).doUpdateSet(({ ref }) => ({
         label: ref('excluded.label'),
@@ -38,17 +47,29 @@ const jobsNotBegun = ({ db, dealership }: Work) =>
     .where('dealershipId', '=', dealership.id)
     .where('status', '=', 'allocated')
     .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('checklistItems').select('key').whereRef('jobId', '=', 'jobs.id').where('at', 'is not', null))),
+      not(
+        exists(
+          selectFrom('checklistItems')
+            .select('key')
+            .whereRef('jobId', '=', 'jobs.id')
+            .where('at', 'is not', null),
+        ),
+      ),
     );
 
 /** After the planner has changed a job. A new job type reaches only a job that has not begun; the controller's choice always does. */
 export async function refitChecklist(work: Work, before: JobRow, job: JobRow) {
-  const retyped = job.jobType !== before.jobType && (await jobsNotBegun(work).where('id', '=', job.id).executeTakeFirst());
+  const retyped =
+    job.jobType !== before.jobType && (await jobsNotBegun(work).where('id', '=', job.id).executeTakeFirst());
   if (retyped || job.checklistTemplateId !== before.checklistTemplateId) await fitChecklist(work, job);
 }
 
 /** Makes a change to a template, and passes it on to the jobs that use it and have not begun. */
-export async function changeTemplate<Result>(work: Work, id: string, change: () => Promise<Result>): Promise<Result> {
+export async function changeTemplate<Result>(
+  work: Work,
+  id: string,
+  change: () => Promise<Result>,
+): Promise<Result> {
   const before = await loadTemplates(work);
   const result = await change();
   const after = await loadTemplates(work);

@@ -6,6 +6,8 @@ import { toUser } from '../../platform/http/caller';
 import { invalidField } from '../../platform/refusals';
 import type { Services } from '../../platform/services';
 import { transact, type Work } from '../../platform/work';
+import { defaultChecklistTemplates } from '../checklist/default-templates';
+import { saveTemplate } from '../checklist/templates';
 import { addTemplateVersion } from '../vhc/template';
 
 /** Makes a dealership with its default templates. `fill` runs in the same transaction, to add its first staff. */
@@ -38,6 +40,7 @@ export function createDealership<Result>(
       })
       .execute();
     await addTemplateVersion(work, defaultVhcTemplate);
+    for (const template of defaultChecklistTemplates) await saveTemplate(work, template);
     return fill(work);
   });
 }

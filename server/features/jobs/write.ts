@@ -4,6 +4,7 @@ import { normaliseRegistration } from '@workshop/core/registration';
 import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
+import { fitChecklist, refitChecklist } from '../checklist/set-up';
 import { refitVhcs, setUpVhc } from '../vhc/set-up';
 
 export type VehicleFields = Pick<Vehicle, 'registration'> & Partial<Omit<Vehicle, 'id'>>;
@@ -81,6 +82,7 @@ export async function createJob(work: Work, fields: JobFields): Promise<JobRow> 
   if (!job) throw conflict('job_exists', `There is already a job ${fields.plannerRef}.`);
   await recordAllocation(work, job);
   await setUpVhc(work, job);
+  await fitChecklist(work, job);
   work.jobChanged(job);
   return job;
 }
@@ -105,6 +107,7 @@ export async function changeJob(
     .executeTakeFirstOrThrow();
   await recordAllocation(work, changed);
   if (changed.vehicleId !== job.vehicleId) await refitVhcs(work, changed);
+  await refitChecklist(work, job, changed);
   work.jobChanged(changed, job.allocatedTechId);
   return changed;
 }

@@ -11,7 +11,12 @@ export async function addApprovedWork(work: Work, { id, jobId, description }: Ap
   await work.db
     .insertInto('partsRequests')
     .values({ id, jobId, description, status: 'open', at: work.now })
-    .onConflict((existing) => existing.column('id').doUpdateSet({ status: 'open', at: work.now }).where('partsRequests.status', '=', 'cancelled'))
+    .onConflict((existing) =>
+      existing
+        .column('id')
+        .doUpdateSet({ status: 'open', at: work.now })
+        .where('partsRequests.status', '=', 'cancelled'),
+    )
     .execute();
 }
 

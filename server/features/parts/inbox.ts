@@ -5,7 +5,8 @@ import { jobsOn, presentJobs } from '../jobs/read';
 
 const MOST_FROM_OTHER_DAYS = 200;
 
-const holdsUpTechnician = ({ job }: InboxEntry) => job.status === 'paused' && job.pauseReason === 'awaiting_parts';
+const holdsUpTechnician = ({ job }: InboxEntry) =>
+  job.status === 'paused' && job.pauseReason === 'awaiting_parts';
 
 function urgency(entry: InboxEntry) {
   if (holdsUpTechnician(entry)) return 0;
@@ -20,7 +21,9 @@ const byUrgency = (a: InboxEntry, b: InboxEntry) =>
 /** Today's unfinished jobs, so that parts can be prepared ahead, and any other with an unread note or an open request. */
 export async function loadInbox(work: Work): Promise<InboxEntry[]> {
   const { db, dealership, now } = work;
-  const today = (await jobsOn(work, dayAt(now, dealership.timeZone))).filter(({ status }) => status !== 'complete');
+  const today = (await jobsOn(work, dayAt(now, dealership.timeZone))).filter(
+    ({ status }) => status !== 'complete',
+  );
   const wanting = db
     .selectFrom('partsNotes')
     .select('jobId')
@@ -35,18 +38,38 @@ export async function loadInbox(work: Work): Promise<InboxEntry[]> {
     .orderBy('plannedDate', 'desc')
     .limit(MOST_FROM_OTHER_DAYS)
     .execute();
-  const jobs = await presentJobs(work, [...new Map([...today, ...others].map((job) => [job.id, job])).values()]);
+  const jobs = await presentJobs(work, [
+    ...new Map([...today, ...others].map((job) => [job.id, job])).values(),
+  ]);
   if (jobs.length === 0) return [];
 
   const ids = jobs.map(({ id }) => id);
-  const notes = await db.selectFrom('partsNotes').selectAll().where('jobId', 'in', ids).orderBy('position').execute();
-  const requests = await db.selectFrom('partsRequests').selectAll().where('jobId', 'in', ids).where('status', '=', 'open').orderBy('at').execute();
-  const staff = await db.selectFrom('users').select(['id', 'displayName']).where('dealershipId', '=', dealership.id).execute();
+  const notes = await db
+    .selectFrom('partsNotes')
+    .selectAll()
+    .where('jobId', 'in', ids)
+    .orderBy('position')
+    .execute();
+  const requests = await db
+    .selectFrom('partsRequests')
+    .selectAll()
+    .where('jobId', 'in', ids)
+    .where('status', '=', 'open')
+    .orderBy('at')
+    .execute();
+  const staff = await db
+    .selectFrom('users')
+    .select(['id', 'displayName'])
+    .where('dealershipId', '=', dealership.id)
+    .execute();
 
   const entries = jobs.map((job): InboxEntry => {
     const thread = notes.filter(({ jobId }) => jobId === job.id);
     const open = requests.filter(({ jobId }) => jobId === job.id);
-    const messages = [...thread, ...open.map(({ at, description }) => ({ at, text: `Approved: ${description}` }))];
+    const messages = [
+      ...thread,
+      ...open.map(({ at, description }) => ({ at, text: `Approved: ${description}` })),
+    ];
     const last = messages.sort((a, b) => a.at - b.at).at(-1);
     return {
       job,

@@ -36,7 +36,10 @@ export async function addNote(work: Work | UserWork, jobId: string, text: string
       id,
       jobId,
       text,
-      position: db.selectFrom('partsNotes').select(({ fn }) => fn.countAll<number>().as('count')).where('jobId', '=', jobId),
+      position: db
+        .selectFrom('partsNotes')
+        .select(({ fn }) => fn.countAll<number>().as('count'))
+        .where('jobId', '=', jobId),
       authorId: author?.id,
       at: 'tappedAt' in work ? work.tappedAt : work.now,
       fromParts,

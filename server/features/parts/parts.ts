@@ -18,7 +18,9 @@ type PartRow = Tables['parts'];
 export async function loadParts({ db, dealership }: Work, jobId: string): Promise<Part[]> {
   const rows = await db
     .selectFrom('parts')
-    .leftJoin('stockItems', (stock) => stock.on('dealershipId', '=', dealership.id).onRef('stockItems.partKey', '=', 'parts.partKey'))
+    .leftJoin('stockItems', (stock) =>
+      stock.on('dealershipId', '=', dealership.id).onRef('stockItems.partKey', '=', 'parts.partKey'),
+    )
     .selectAll('parts')
     .select('onHand')
     .where('jobId', '=', jobId)
@@ -50,7 +52,11 @@ export const announceReadiness = (work: UserWork, jobId: string, status: Readine
   addNote(work, jobId, `${status === 'prepared' ? 'Prepared' : 'Not in stock'}: ${what}`);
 
 /** Takes a locked job. */
-export async function addPart(work: UserWork, jobId: string, given: { id: string; partNumber: string; qty: number; status?: Readiness }) {
+export async function addPart(
+  work: UserWork,
+  jobId: string,
+  given: { id: string; partNumber: string; qty: number; status?: Readiness },
+) {
   const { db, dealership, user } = work;
   const { id, qty, status = 'prepared' } = given;
   const item = await db
@@ -71,13 +77,25 @@ export async function addPart(work: UserWork, jobId: string, given: { id: string
 }
 
 /** Takes the row from `lockPart`. A part that is already issued is left as it is, so stock falls once. */
-export async function issuePart(work: UserWork, part: PartRow, { qty = part.qty, remainderId = randomUUID() }: { qty?: number; remainderId?: string }) {
+export async function issuePart(
+  work: UserWork,
+  part: PartRow,
+  { qty = part.qty, remainderId = randomUUID() }: { qty?: number; remainderId?: string },
+) {
   if (part.status === 'issued') return;
   const { db, dealership, user, tappedAt } = work;
-  await db.updateTable('parts').set({ qty, status: 'issued', issuedBy: user.id, issuedAt: tappedAt }).where('id', '=', part.id).execute();
+  await db
+    .updateTable('parts')
+    .set({ qty, status: 'issued', issuedBy: user.id, issuedAt: tappedAt })
+    .where('id', '=', part.id)
+    .execute();
   if (qty < part.qty) {
     const remainder = { ...part, id: remainderId, qty: roundQuantity(part.qty - qty) };
-    await db.insertInto('parts').values(remainder).onConflict((existing) => existing.doNothing()).execute();
+    await db
+      .insertInto('parts')
+      .values(remainder)
+      .onConflict((existing) => existing.doNothing())
+      .execute();
   }
   const stock = await db
     .updateTable('stockItems')
@@ -90,7 +108,18 @@ export async function issuePart(work: UserWork, part: PartRow, { qty = part.qty,
   const { id: partId, partNumber, description } = part;
   if (stock && stock.onHand < 0) {
     const had = roundQuantity(stock.onHand + qty);
-    await addNote(work, part.jobId, `Issued ${describePart({ qty, description })} (${partNumber}) with ${had} on hand. Please check the stock.`);
+    await addNote(
+      work,
+      part.jobId,
+      `Issued ${describePart({ qty, description })} (${partNumber}) with ${had} on hand. Please check the stock.`,
+    );
   }
-  await appendToFeed(work, part.jobId, 'issued_part', { partId, partNumber, description, qty, issuedBy: user.id, issuedAt: toIso(tappedAt) });
+  await appendToFeed(work, part.jobId, 'issued_part', {
+    partId,
+    partNumber,
+    description,
+    qty,
+    issuedBy: user.id,
+    issuedAt: toIso(tappedAt),
+  });
 }

@@ -10,14 +10,19 @@ import { addPart, announceReadiness, issuePart, loadPart, loadParts, lockPart } 
 
 async function lockUnissuedPart(work: UserWork, id: string) {
   const part = await lockPart(work, id);
-  if (part.status === 'issued') throw conflict('part_issued', 'This part has been issued, which cannot be undone here.');
+  if (part.status === 'issued')
+    throw conflict('part_issued', 'This part has been issued, which cannot be undone here.');
   return part;
 }
 
 export function partsRoutes(app: FastifyInstance) {
-  implement(app, 'listParts', async (work, { params }) => loadParts(work, (await findJob(work, params.id)).id));
+  implement(app, 'listParts', async (work, { params }) =>
+    loadParts(work, (await findJob(work, params.id)).id),
+  );
 
-  implement(app, 'addPart', async (work, { params, body }) => addPart(work, (await lockJob(work, params.id)).id, body));
+  implement(app, 'addPart', async (work, { params, body }) =>
+    addPart(work, (await lockJob(work, params.id)).id, body),
+  );
 
   implement(app, 'issuePart', async (work, { params, body }) => {
     const part = await lockPart(work, params.id);
@@ -35,14 +40,21 @@ export function partsRoutes(app: FastifyInstance) {
   });
 
   implement(app, 'removePart', async (work, { params }) => {
-    await work.db.deleteFrom('parts').where('id', '=', (await lockUnissuedPart(work, params.id)).id).execute();
+    await work.db
+      .deleteFrom('parts')
+      .where('id', '=', (await lockUnissuedPart(work, params.id)).id)
+      .execute();
     return { ok: true };
   });
 
   implement(app, 'listPartsRequests', async (work, { params }) => {
     const job = await findJob(work, params.id);
     const ofJob = work.db.selectFrom('partsRequests').selectAll().where('jobId', '=', job.id);
-    const rows = await ofJob.where('status', '!=', 'cancelled').orderBy('at').orderBy('description').execute();
+    const rows = await ofJob
+      .where('status', '!=', 'cancelled')
+      .orderBy('at')
+      .orderBy('description')
+      .execute();
     return rows.map((row) => ({ ...row, at: toIso(row.at) }));
   });
 
@@ -52,7 +64,8 @@ export function partsRoutes(app: FastifyInstance) {
     if (!found) throw notFound('That request');
     await lockJob(work, found.jobId);
     const request = await query.executeTakeFirstOrThrow();
-    if (request.status === 'cancelled') throw conflict('request_cancelled', 'This work is no longer going ahead.');
+    if (request.status === 'cancelled')
+      throw conflict('request_cancelled', 'This work is no longer going ahead.');
     if (request.status !== status) {
       await work.db.updateTable('partsRequests').set({ status }).where('id', '=', id).execute();
       await announceReadiness(work, request.jobId, status, `parts for ${request.description}`);
@@ -60,9 +73,13 @@ export function partsRoutes(app: FastifyInstance) {
     return { ...request, status, at: toIso(request.at) };
   });
 
-  implement(app, 'listPartsNotes', async (work, { query }) => loadNotes(work, (await findJob(work, query.jobId)).id));
+  implement(app, 'listPartsNotes', async (work, { query }) =>
+    loadNotes(work, (await findJob(work, query.jobId)).id),
+  );
 
-  implement(app, 'addPartsNote', async (work, { body }) => addNote(work, (await lockJob(work, body.jobId)).id, body.text, body.id));
+  implement(app, 'addPartsNote', async (work, { body }) =>
+    addNote(work, (await lockJob(work, body.jobId)).id, body.text, body.id),
+  );
 
   implement(app, 'markPartsNotesRead', async (work, { body }) => {
     const job = await lockJob(work, body.jobId);

@@ -13,7 +13,10 @@ export function stockRoutes(app: FastifyInstance) {
   implement(app, 'findStockItem', async ({ db, dealership }, { query }) => {
     const ours = db.selectFrom('stockItems').selectAll().where('dealershipId', '=', dealership.id);
     for (const { by, key } of readingsOf(query.barcode).slice(0, MOST_READINGS)) {
-      const item = await ours.where(by === 'barcode' ? 'barcodeKey' : 'partKey', '=', key).limit(1).executeTakeFirst();
+      const item = await ours
+        .where(by === 'barcode' ? 'barcodeKey' : 'partKey', '=', key)
+        .limit(1)
+        .executeTakeFirst();
       if (item) return item;
     }
     throw partNotFound();
@@ -25,7 +28,12 @@ export function stockRoutes(app: FastifyInstance) {
     const dealershipId = http.caller.dealership.id;
     const keys = await search(dealershipId, query.q, MOST_RESULTS);
     if (keys.length === 0) return [];
-    const items = await db.selectFrom('stockItems').selectAll().where('dealershipId', '=', dealershipId).where('partKey', 'in', keys).execute();
+    const items = await db
+      .selectFrom('stockItems')
+      .selectAll()
+      .where('dealershipId', '=', dealershipId)
+      .where('partKey', 'in', keys)
+      .execute();
     return items.sort((a, b) => keys.indexOf(a.partKey) - keys.indexOf(b.partKey));
   });
 }

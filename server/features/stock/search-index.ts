@@ -22,7 +22,9 @@ async function loadPages(db: Database, dealershipId: string): Promise<string[]> 
       .orderBy('partKey')
       .limit(ROWS_PER_PAGE)
       .execute();
-    pages.push(rows.map((row) => `\n${row.partKey}\t${searchable(row.description).join(' ')}`).join('') + '\n');
+    pages.push(
+      rows.map((row) => `\n${row.partKey}\t${searchable(row.description).join(' ')}`).join('') + '\n',
+    );
     after = rows[ROWS_PER_PAGE - 1]?.partKey;
     await setImmediate();
   }
@@ -31,7 +33,7 @@ async function loadPages(db: Database, dealershipId: string): Promise<string[]> 
 
 function* linesWith(pages: string[], needle: string) {
   for (const page of pages) {
-    for (let at = page.indexOf(needle); at !== -1; ) {
+    for (let at = page.indexOf(needle); at !== -1;) {
       const end = page.indexOf('\n', at + 1);
       yield page.slice(page.lastIndexOf('\n', at) + 1, end);
       at = page.indexOf(needle, end);
@@ -63,9 +65,18 @@ export function createStockSearch(db: Database) {
     fetchMethod: (_, __, { context: dealershipId }) => loadPages(db, dealershipId),
   });
   return async (dealershipId: string, typed: string, most: number) => {
-    const stamp = await db.selectFrom('installation').select('value').where('name', '=', stockVersionName(dealershipId)).executeTakeFirst();
+    const stamp = await db
+      .selectFrom('installation')
+      .select('value')
+      .where('name', '=', stockVersionName(dealershipId))
+      .executeTakeFirst();
     if (!stamp) return [];
-    for (const key of indexes.keys()) if (key.startsWith(dealershipId) && !key.endsWith(stamp.value)) indexes.delete(key);
-    return keysMatching((await indexes.fetch(`${dealershipId} ${stamp.value}`, { context: dealershipId })) ?? [], typed, most);
+    for (const key of indexes.keys())
+      if (key.startsWith(dealershipId) && !key.endsWith(stamp.value)) indexes.delete(key);
+    return keysMatching(
+      (await indexes.fetch(`${dealershipId} ${stamp.value}`, { context: dealershipId })) ?? [],
+      typed,
+      most,
+    );
   };
 }

@@ -18,12 +18,27 @@ export async function saveStockItems(
 ) {
   if (items.length === 0) return;
   const { db, dealership } = work;
-  const columns = [...fields, ...(fields.includes('barcode') ? (['barcodeKey'] as const) : []), 'partKey' as const];
+  const columns = [
+    ...fields,
+    ...(fields.includes('barcode') ? (['barcodeKey'] as const) : []),
+    'partKey' as const,
+  ];
   await db
     .insertInto('stockItems')
-    .values(items.map((item) => ({ ...item, dealershipId: dealership.id, partKey: partKey(item.partNumber), barcodeKey: barcodeKey(item.barcode) })))
+    .values(
+      items.map((item) => ({
+        ...item,
+        dealershipId: dealership.id,
+        partKey: partKey(item.partNumber),
+        barcodeKey: barcodeKey(item.barcode),
+      })),
+    )
     .onConflict((existing) =>
-      existing.columns(['dealershipId', 'partKey']).doUpdateSet((row) => Object.fromEntries(columns.map((column) => [column, row.ref(`excluded.${column}`)]))),
+      existing
+        .columns(['dealershipId', 'partKey'])
+        .doUpdateSet((row) =>
+          Object.fromEntries(columns.map((column) => [column, row.ref(`excluded.${column}`)])),
+        ),
     )
     .execute();
   // Every server keeps a search index, and builds it again when it finds this changed.

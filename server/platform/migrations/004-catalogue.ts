@@ -28,7 +28,6 @@ export async function catalogue(db: Schema) {
       barcode: 'text not null',
       barcodeKey: 'text not null',
       description: 'text not null',
-      searchText: 'text not null',
       onHand: 'double precision not null',
     },
     { primary: ['dealershipId', 'partKey'], indexes: [['dealershipId', 'barcodeKey']] },

@@ -6,6 +6,8 @@ import { jobs } from './003-jobs';
 import { catalogue } from './004-catalogue';
 import { media } from './005-media';
 import { vhc } from './006-vhc';
+import { checklists } from './007-checklists';
+import { parts } from './008-parts';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -16,6 +18,8 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   catalogue,
   media,
   vhc,
+  checklists,
+  parts,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -21,9 +21,8 @@ export interface CatalogueTables {
     barcode: string;
     description: string;
     onHand: number;
-    /** These three come from `stockKeys`. */
+    /** The forms that scans are matched in, from `core/barcode`. */
     partKey: string;
     barcodeKey: string;
-    searchText: string;
   };
 }

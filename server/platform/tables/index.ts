@@ -1,8 +1,17 @@
 import type { AccountTables } from './accounts';
 import type { CatalogueTables } from './catalogue';
+import type { ChecklistTables } from './checklists';
 import type { JobTables } from './jobs';
 import type { MediaTables } from './media';
+import type { PartsTables } from './parts';
 import type { PlatformTables } from './platform';
 import type { VhcTables } from './vhc';
 
-export type Tables = AccountTables & CatalogueTables & JobTables & MediaTables & PlatformTables & VhcTables;
+export type Tables = AccountTables &
+  CatalogueTables &
+  ChecklistTables &
+  PartsTables &
+  JobTables &
+  MediaTables &
+  PlatformTables &
+  VhcTables;

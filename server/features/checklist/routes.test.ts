@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE, toIso } from '@workshop/core/calendar';
+import { expect } from 'vitest';
+import { test } from '../../testing/fixtures';
+
+async function open(device, plannerRef) {
+  const { id } = await device.job(plannerRef);
+  return {
+    id,
+    items: () => device.call('getChecklist', { params: { id } }),
+    labels: async () => (await device.call('getChecklist', { params: { id } })).map((item) => item.label),
+    tick: (key, body = { done: true }) => device.call('tickChecklistItem', { params: { id, key }, body }),
+    complete: (body) => device.call('completeJob', { params: { id }, body }),
+  };
+}
+const oneStep = (label, jobTypes = ['service']) => ({
+  name: 'Short',
+  jobTypes,
+  items: [{ key: 'only', label, mandatory: true }],
+});
+
+test('a job gets the checklist of its type, and a PUT changes only what it carries', async ({ tech }) => {
+  const job = await open(tech, '1042');
+  expect(await job.labels()).toContain('Torque wheel nuts');
+  await job.tick('oil', { done: true, note: '5W-30 <b>&' });
+  expect(await job.tick('oil', { done: false })).toMatchObject({
+    done: false,
+    note: '5W-30 <b>&',
+    by: tech.user.id,
+  });
+});
+
+test('the later tap wins, and a repeated action changes nothing', async ({ server, tech }) => {
+  const job = await open(tech, '1042');
+  const tap = (minutesAgo) => ({
+    actionId: randomUUID(),
+    deviceTime: toIso(server.clock.now() - minutesAgo * MINUTE),
+    clockOffset: 0,
+  });
+  const first = { done: true, ...tap(5) };
+  await job.tick('oil', first);
+  expect(await job.tick('oil', { done: false, note: 'Early', ...tap(9) })).toMatchObject({
+    done: true,
+    note: 'Early',
+  });
+  await job.tick('oil', { done: false, ...tap(1) });
+  expect(await job.tick('oil', first)).toMatchObject({ done: true, note: null });
+  expect((await job.items()).find((item) => item.key === 'oil').done).toBe(false);
+});
+
+test('editing a template changes jobs that have not begun, and no others', async ({ tech, controller }) => {
+  const [begun, fresh] = [await open(tech, '1042'), await open(tech, '1044')];
+  await begun.tick('covers');
+  const before = await begun.labels();
+  await controller.call('saveChecklistTemplate', { params: { id: 'service' }, body: oneStep('Everything') });
+  expect(await begun.labels()).toEqual(before);
+  expect(await fresh.labels()).toEqual(['Everything']);
+  await fresh.tick('oil');
+  expect(await fresh.labels()).toEqual(['Everything', 'Drain oil, replace filter']);
+});
+
+test('two templates cannot claim one job type, and another dealership’s are its own', async ({
+  controller,
+  other,
+  tech,
+}) => {
+  await expect(
+    controller.call('saveChecklistTemplate', { params: { id: 'second' }, body: oneStep('x', ['Service']) }),
+  ).rejects.toMatchObject({
+    fields: { jobTypes: '“Service” is already the checklist for service' },
+  });
+  await other.call('deleteChecklistTemplate', { params: { id: 'service' } });
+  expect(await (await open(tech, '1042')).items()).toHaveLength(8);
+});
+
+test('the controller’s choice replaces untouched items, and keeps ticked and added ones', async ({
+  tech,
+  controller,
+}) => {
+  const job = await open(tech, '1042');
+  const params = { id: job.id };
+  const key = randomUUID();
+  await job.tick('oil');
+  await tech.call('addChecklistItem', { params, body: { key, label: 'Refit roof bars', mandatory: false } });
+  await controller.call('chooseChecklist', { params, body: { checklistTemplateId: 'mot' } });
+  expect((await job.items()).map((item) => item.key)).toEqual([
+    'identity',
+    'oil',
+    'result',
+    'advisories',
+    key,
+  ]);
+  await controller.call('removeChecklistItem', { params: { ...params, key } });
+  expect(await job.labels()).not.toContain('Refit roof bars');
+  await expect(
+    controller.call('removeChecklistItem', { params: { ...params, key: 'result' } }),
+  ).rejects.toMatchObject({ status: 404 });
+});
+
+test('a job is completed only with its mandatory items done and the clock off, and can be reopened', async ({
+  server,
+  tech,
+  controller,
+}) => {
+  const job = await open(tech, '1042');
+  const clock = (type) =>
+    tech.call('recordClockEvent', {
+      body: { id: randomUUID(), jobId: job.id, type, source: 'tap', deviceTime: toIso(server.clock.now()) },
+    });
+  await clock('on');
+  await job.tick('oil');
+  await expect(job.complete()).rejects.toMatchObject({
+    status: 409,
+    message: 'Tick “Torque wheel nuts” first.',
+  });
+  await job.tick('wheel-nuts');
+  await expect(job.complete()).rejects.toMatchObject({ status: 409, code: 'still_clocked_on' });
+  server.clock.advance(MINUTE);
+  await clock('off');
+  expect(await job.complete()).toMatchObject({ status: 'complete', workedSeconds: 60 });
+  await job.complete();
+  await expect(job.tick('oil', { done: false })).rejects.toMatchObject({ code: 'job_complete' });
+  expect(await controller.call('reopenJob', { params: { id: job.id } })).toMatchObject({
+    status: 'paused',
+    completedAt: null,
+  });
+  expect(
+    await server.db.selectFrom('feedEntries').select('id').where('kind', '=', 'completion').execute(),
+  ).toHaveLength(2);
+});
