@@ -4,6 +4,7 @@ import { checklistRoutes } from './checklist';
 import { jobRoutes } from './jobs';
 import { partsRoutes } from './parts';
 import { menuRoutes } from './menu';
+import { privacyRoutes } from './privacy';
 import type { InputOf, ResponseOf } from './route';
 import { staffRoutes } from './staff';
 import { vhcRoutes } from './vhc';
@@ -13,6 +14,7 @@ export const api = {
   ...accountRoutes,
   ...dealershipRoutes,
   ...staffRoutes,
+  ...privacyRoutes,
   ...jobRoutes,
   ...checklistRoutes,
   ...partsRoutes,

@@ -1,5 +1,47 @@
-import { BackHeader, Screen } from '../components';
+import type { User } from '@workshop/core/api/accounts';
+import { roleNames } from '@workshop/core/roles';
+import { useState } from 'react';
+import { BackHeader, Badge, Button, ListRow, Loaded, Screen, SectionHeading, Stack } from '../components';
+import { useServerData } from '../contexts/serverData';
+import { AddStaffSheet } from '../features/admin/AddStaffSheet';
+import { MemberSheet } from '../features/admin/MemberSheet';
 
 export function AdminStaffScreen() {
-  return <Screen header={<BackHeader title="Staff" />}>{null}</Screen>;
+  const staff = useServerData('listStaff', {});
+  const [adding, setAdding] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+  const open = staff.data?.find(({ id }) => id === openId);
+
+  const rows = (members: User[]) =>
+    members.map(({ id, displayName, email, role, active }) => (
+      <ListRow
+        key={id}
+        title={displayName}
+        detail={email}
+        right={<Badge label={roleNames[role]} tone={active ? 'action' : 'quiet'} />}
+        onPress={() => setOpenId(id)}
+      />
+    ));
+
+  return (
+    <Screen
+      header={<BackHeader title="Staff" />}
+      footer={<Button icon="person-add-outline" label="Add a person" onPress={() => setAdding(true)} />}
+    >
+      <Loaded query={staff}>
+        {(members) => {
+          const deactivated = members.filter(({ active }) => !active);
+          return (
+            <>
+              <Stack gap="none">{rows(members.filter(({ active }) => active))}</Stack>
+              {deactivated.length > 0 && <SectionHeading minor title="Deactivated" />}
+              <Stack gap="none">{rows(deactivated)}</Stack>
+            </>
+          );
+        }}
+      </Loaded>
+      {adding && <AddStaffSheet onClose={() => setAdding(false)} />}
+      {open && <MemberSheet member={open} onClose={() => setOpenId(undefined)} />}
+    </Screen>
+  );
 }

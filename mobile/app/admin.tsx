@@ -1,5 +1,26 @@
-import { Header, Screen } from '../components';
+import { Grid, Header, Screen, SectionHeading, SettingsCard, Stack } from '../components';
+import { useProfile } from '../contexts/serverData';
+import { adminSections } from '../features/admin/sections';
+import type { ScreenProps } from './routes';
 
-export function AdminScreen() {
-  return <Screen header={<Header title="Admin" />}>{null}</Screen>;
+export function AdminScreen({ navigation }: ScreenProps<'Admin'>) {
+  const { dealership } = useProfile();
+  return (
+    <Screen width="wide" header={<Header caption={dealership.name} title="Admin" />}>
+      {adminSections.map(({ heading, pages }) => (
+        <Stack key={heading}>
+          <SectionHeading minor title={heading} />
+          <Grid columns={3}>
+            {pages.map(({ screen, action, ...card }) => (
+              <SettingsCard
+                key={screen}
+                {...card}
+                button={{ label: action, onPress: () => navigation.navigate(screen) }}
+              />
+            ))}
+          </Grid>
+        </Stack>
+      ))}
+    </Screen>
+  );
 }

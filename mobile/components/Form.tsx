@@ -22,7 +22,8 @@ export function useSchemaForm<Input extends FieldValues, Output>(
 }
 
 interface Bound<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
+  /** Can be left out under a `FormProvider`. */
+  control?: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
 

@@ -20,6 +20,7 @@ export { Segmented, type Option } from './Segmented';
 export { Select } from './Select';
 export { PermissionCard, SettingsCard } from './SettingsCard';
 export { Sheet, sheetListProps } from './Sheet';
+export { showRefusal } from './showRefusal';
 export { EmptyState, ErrorState, Loaded, LoadingState, messageOf } from './States';
 export { TabStrip } from './TabStrip';
 export { Text } from './Text';

@@ -6,6 +6,7 @@ import { jobRoutes } from './jobs/routes';
 import { menuRoutes } from './menu/routes';
 import { partsRoutes } from './parts/routes';
 import { quoteRoutes } from './quote/routes';
+import { privacyRoutes } from './privacy/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
 import { vhcRoutes } from './vhc/routes';
@@ -14,6 +15,7 @@ export const features: Feature[] = [
   authRoutes,
   dealershipRoutes,
   staffRoutes,
+  privacyRoutes,
   jobRoutes,
   vhcRoutes,
   menuRoutes,

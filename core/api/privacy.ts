@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { day, done, id, text } from './fields';
+import { roles, route } from './route';
+
+const customer = z.object({
+  firstName: z.string(),
+  contact: z.string(),
+  jobs: z.array(z.object({ id, plannerRef: z.string(), registration: z.string(), plannedDate: day })),
+});
+export type Customer = z.infer<typeof customer>;
+
+export const customerSearch = z.object({ search: text(254).min(2, 'Enter at least 2 characters') });
+
+export const privacyRoutes = {
+  deleteAccount: route({
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete your account and personal details. Clock events stay, anonymised',
+    access: roles,
+    response: done,
+  }),
+  deleteStaff: route({
+    method: 'DELETE',
+    path: '/staff/:id',
+    summary: 'Delete the account of someone who has been deactivated, as they could have themselves',
+    access: ['controller'],
+    response: done,
+  }),
+  // A POST, so that a customer's contact never appears in an address or a proxy's log.
+  findCustomers: route({
+    method: 'POST',
+    path: '/customers/search',
+    summary: 'Find customers by first name, phone, e-mail, registration or job number',
+    access: ['controller'],
+    body: customerSearch,
+    response: z.array(customer),
+  }),
+  eraseCustomer: route({
+    method: 'POST',
+    path: '/customers/erase',
+    summary: "Erase the customer's personal data from these jobs, for good",
+    access: ['controller'],
+    body: z.object({ jobIds: z.array(id).min(1).max(500) }),
+    response: done,
+  }),
+};

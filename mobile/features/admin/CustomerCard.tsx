@@ -1,0 +1,53 @@
+import type { Customer } from '@workshop/core/api/privacy';
+import { format, parseISO } from 'date-fns';
+import { Button, Card, confirm, Plate, Row, Text, toast } from '../../components';
+import { useCommand } from '../../contexts/serverData';
+
+export function CustomerCard({ customer, onErased }: { customer: Customer; onErased: () => void }) {
+  const { firstName, contact, jobs } = customer;
+  const name = firstName || 'this customer';
+  const erase = useCommand((call) => call('eraseCustomer', { body: { jobIds: jobs.map(({ id }) => id) } }), {
+    onSuccess() {
+      toast('The customer’s details are erased');
+      onErased();
+    },
+  });
+
+  async function askToErase() {
+    const sure = await confirm({
+      title: `Erase ${name}?`,
+      message: `Their details go from ${jobs.length === 1 ? 'one job' : `${jobs.length} jobs`}, and their links stop working. This cannot be undone.`,
+      confirmLabel: 'Erase for good',
+      danger: true,
+    });
+    if (sure) erase.mutate();
+  }
+
+  return (
+    <Card
+      aria-label={firstName || 'No name'}
+      actions={
+        <Button
+          compact
+          variant="danger"
+          label={`Erase ${name}`}
+          busy={erase.isPending}
+          onPress={askToErase}
+        />
+      }
+    >
+      <Text variant="strong">{firstName || 'No name'}</Text>
+      <Text variant="small" tone="quiet">
+        {contact || 'No contact details'}
+      </Text>
+      {jobs.map(({ id, plannerRef, registration, plannedDate }) => (
+        <Row key={id}>
+          <Plate registration={registration} />
+          <Text variant="small" tone="quiet" grow>
+            Job {plannerRef} · {format(parseISO(plannedDate), 'd MMM yyyy')}
+          </Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Customer } from '@workshop/core/api/privacy';
+import { readContact } from '@workshop/core/contact';
+import { normaliseRegistration } from '@workshop/core/registration';
+import type { Work } from '../../platform/work';
+
+const MOST_CUSTOMERS = 50;
+
+const nationalNumber = (phone: string | null) => phone?.replace(/^(\+44|0)/, '');
+
+/** There is no customer record: jobs are one customer's if they share a first name and a contact, or failing that a vehicle. */
+export async function findCustomers({ db, dealership }: Work, search: string): Promise<Customer[]> {
+  const jobs = await db
+    .selectFrom('jobs')
+    .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
+    .select(['jobs.id', 'plannerRef', 'registration', 'plannedDate', 'customerFirstName', 'customerContact'])
+    .where('jobs.dealershipId', '=', dealership.id)
+    .where('customerErasedAt', 'is', null)
+    .orderBy('plannedDate', 'desc')
+    .execute();
+
+  const wanted = search.toLowerCase();
+  const digits = /^[\d\s()+.-]+$/.test(search) ? nationalNumber(readContact(search).phone) : undefined;
+  const registration = normaliseRegistration(search);
+  const matches = (job: (typeof jobs)[number]) =>
+    job.registration === registration ||
+    [job.plannerRef, job.customerFirstName].some((field) => field.toLowerCase() === wanted) ||
+    (wanted.includes('@') && job.customerContact.toLowerCase().includes(wanted)) ||
+    (digits && job.customerContact.replace(/\D/g, '').includes(digits));
+
+  const customerOf = ({ customerFirstName, customerContact, registration: vehicle }: (typeof jobs)[number]) =>
+    `${customerFirstName} ${customerContact.replace(/\s/g, '') || vehicle}`.toLowerCase();
+
+  const found = new Map<string, Customer>();
+  for (const job of jobs.filter(matches)) {
+    if (found.size === MOST_CUSTOMERS) break;
+    found.set(customerOf(job), { firstName: job.customerFirstName, contact: job.customerContact, jobs: [] });
+  }
+  for (const job of jobs) found.get(customerOf(job))?.jobs.push(job);
+  return [...found.values()];
+}
