@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { understand } from './phrase.ts';
-import { waysToSay } from './spoken-number.ts';
+import { understand } from './phrase';
+import { waysToSay } from './spoken-number';
 
 const job = (plannerRef, status = 'allocated') => ({ plannerRef, status });
 const today = [job('1042', 'paused'), job('1043'), job('WIP-20417')];

@@ -1,5 +1,5 @@
 /** Turns what a technician said into something to do with one of today's jobs. */
-import { readNumber } from './spoken-number.ts';
+import { readNumber } from './spoken-number';
 
 type SpokenReason = 'awaiting_parts' | 'awaiting_authority' | 'break';
 

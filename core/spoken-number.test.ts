@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readNumber, waysToSay } from './spoken-number.ts';
+import { readNumber, waysToSay } from './spoken-number';
 
 test.each([
   ['one oh four two', '1042'],

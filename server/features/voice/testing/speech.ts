@@ -4,6 +4,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import type { Random } from '../../../testing/random';
 
 const run = promisify(execFile);
 export const RATE = 16_000;
@@ -15,7 +16,6 @@ export interface Speaker {
   /** Above 1 is slower. */
   stretch?: number;
 }
-export type Random = () => number;
 
 async function inScratchFolder<T>(work: (folder: string) => Promise<T>): Promise<T> {
   const folder = await mkdtemp(join(tmpdir(), 'speech-'));
@@ -89,3 +89,7 @@ export function encode(sound: Float32Array, format: keyof typeof CODECS): Promis
     return readFile(file);
   });
 }
+
+/** A recording of the words in a quiet room, with a breath before and after. */
+export const recordingOf = async (words: string, format: keyof typeof CODECS = 'm4a', silenceAfter = 0.5) =>
+  encode(withSilence(await speak(words, { voice: 'rms' }), 0.4, silenceAfter), format);

@@ -1,7 +1,8 @@
 /** Seeded trials for the recogniser: a job list, something said, and what should come of it. */
 import { jobNumber, type PhraseJob } from '@workshop/core/phrase';
 import { waysToSay } from '@workshop/core/spoken-number';
-import { RATE, speak, withNoise, withSilence, workshopNoise, type Random, type Speaker } from './speech.ts';
+import { between, pick, type Random } from '../../../testing/random';
+import { RATE, speak, withNoise, withSilence, workshopNoise, type Speaker } from './speech';
 
 export type TrialKind = 'command' | 'unlisted job' | 'other speech' | 'noise';
 
@@ -71,12 +72,6 @@ export const HELD_OUT: Material = {
   ],
 };
 
-const between = (random: Random, low: number, high: number) => low + random() * (high - low);
-
-function pick<T>(random: Random, options: ArrayLike<T>): T {
-  return options[Math.floor(random() * options.length)] as T;
-}
-
 /** Six jobs with neighbouring numbers, as a planner issues them: the hardest kind to tell apart. */
 function jobList(random: Random, { leadingDigits }: Material): PhraseJob[] {
   const scale = random() < 0.7 ? 1000 : 10_000;
@@ -134,5 +129,7 @@ export async function makeTrial(
   }[kind]();
   const speaker = { voice: pick(random, material.voices), stretch: between(random, 0.85, 1.2) };
   const speech = withSilence(await speak(said, speaker), between(random, 0.2, 0.9), 0.4);
-  return { kind, jobs, said, sound: snrDb === 'clean' ? speech : withNoise(speech, snrDb, random) };
+  const sound = snrDb === 'clean' ? speech : withNoise(speech, snrDb, random);
+  const loudness = between(random, 0.25, 1);
+  return { kind, jobs, said, sound: sound.map((sample) => sample * loudness) };
 }

@@ -1,0 +1,89 @@
+/** Runs ffmpeg and pocketsphinx on one recording, in a folder that lasts as long as the request. */
+import { execFile } from 'node:child_process';
+import { mkdtemp, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { Refusal } from '@workshop/core/api/answer';
+import { MAX_RECORDING_SECONDS } from '@workshop/core/api/voice';
+import { DICTIONARY } from './lexicon';
+
+const RATE = 16_000;
+const BYTES_PER_SECOND = RATE * 2;
+const SHORTEST_COMMAND_SECONDS = 0.3;
+const TIME_LIMIT_MS = 10_000;
+/** pocketsphinx names the scores that it logs by a counter, so the recording takes the same name. */
+const UTTERANCE = '000000000';
+
+export interface Match {
+  text: string;
+  /** A log likelihood: higher is better, and comparable between grammars on one recording. */
+  score: number;
+  /** The hundredths of a second that the words take up. */
+  spokenFrames: number;
+}
+
+const run = (program: string, args: string[], cwd: string) =>
+  promisify(execFile)(program, args, { cwd, timeout: TIME_LIMIT_MS, killSignal: 'SIGKILL' });
+
+const flags = (options: Record<string, string | number>) =>
+  Object.entries(options).flatMap(([name, value]) => [`-${name}`, String(value)]);
+
+/** Returns the length in seconds. Playlists and other containers that name further files are not opened. */
+async function toSamples(folder: string): Promise<number> {
+  const input = { v: 'error', format_whitelist: 'mov,matroska,ogg,wav', protocol_whitelist: 'file' };
+  const cleanUp = `aformat=channel_layouts=mono,aresample=${RATE},afftdn=nr=15:nf=-35:tn=1`;
+  const output = { map: '0:a:0', t: MAX_RECORDING_SECONDS + 1, af: cleanUp, f: 's16le' };
+  const file = `${UTTERANCE}.raw`;
+  await run('ffmpeg', ['-nostdin', ...flags({ ...input, i: 'upload', ...output }), file], folder).catch(
+    (error: { code?: unknown }) => {
+      if (typeof error.code !== 'number') throw error;
+      throw new Refusal(422, 'unreadable', 'That recording could not be read. Send M4A, WebM, Ogg or WAV.');
+    },
+  );
+  return (await stat(path.join(folder, file))).size / BYTES_PER_SECOND;
+}
+
+/** A line is `id S n T score A n L n`, then `start acoustic language word` for each word, then the end. */
+function readMatch(line: string): Match | undefined {
+  const segments = [...line.matchAll(/(\d+) -?\d+ -?\d+ ([a-z_]\w*)\S* (?=(\d+))/g)];
+  if (segments.length === 0) return undefined;
+  return {
+    text: segments.map(([, , word]) => word).join(' '),
+    score: Number(/ T (-?\d+)/.exec(line)?.[1]),
+    spokenFrames: segments.reduce((sum, [, start, , end]) => sum + Number(end) - Number(start), 0),
+  };
+}
+
+/** The best match in each grammar, in order. */
+export async function matchGrammars(recording: Buffer, modelDir: string, [first, ...others]: string[]) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'workshop-voice-'));
+  const write = (name: string, content: string | Buffer) => writeFile(path.join(folder, name), content);
+
+  async function search(name: string, grammar: string, source: Record<string, string>) {
+    await write(`${name}.gram`, grammar);
+    const files = { hmm: modelDir, dict: 'words', ctl: 'list', cepdir: '.', logfn: `${name}.log` };
+    // Scoring every sound in every frame is what makes the grammars' scores comparable.
+    const scoring = { compallsen: 'yes', bestpath: 'no', remove_silence: 'no', silprob: 0.3 };
+    const beams = { beam: 1e-60, pbeam: 1e-60, wbeam: 1e-40 };
+    const options = { ...files, ...scoring, ...beams, ...source, jsgf: `${name}.gram`, hypseg: name };
+    await run('pocketsphinx_batch', flags(options), folder);
+    return readMatch(await readFile(path.join(folder, name), 'utf8'));
+  }
+
+  try {
+    await Promise.all([write('upload', recording), write('words', DICTIONARY), write('list', UTTERANCE)]);
+    const seconds = await toSamples(folder);
+    if (seconds > MAX_RECORDING_SECONDS) {
+      throw new Refusal(413, 'too_long', `A voice command can last up to ${MAX_RECORDING_SECONDS} seconds.`);
+    }
+    if (seconds < SHORTEST_COMMAND_SECONDS || !first) return [];
+    // Scoring the sounds is most of the work, so the first search logs its scores and the others reuse them.
+    const match = await search('first', first, { adcin: 'yes', cepext: '.raw', senlogdir: '.' });
+    const reuse = { senin: 'yes', cepext: '.sen' };
+    const rest = await Promise.all(others.map((grammar, index) => search(`other${index}`, grammar, reuse)));
+    return [match, ...rest];
+  } finally {
+    await rm(folder, { recursive: true, force: true, maxRetries: 3 });
+  }
+}

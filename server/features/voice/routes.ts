@@ -1,0 +1,60 @@
+import { availableParallelism } from 'node:os';
+import multipart from '@fastify/multipart';
+import { Refusal } from '@workshop/core/api/answer';
+import { errorBody } from '@workshop/core/api/fields';
+import { MAX_RECORDING_BYTES, TRANSCRIBE_PATH, transcript } from '@workshop/core/api/voice';
+import { dayAt } from '@workshop/core/calendar';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
+import { requireRole } from '../../platform/http/caller';
+import { implementBare, transactAs } from '../../platform/http/implement';
+import { invalidField } from '../../platform/refusals';
+import { jobsOn } from '../jobs/read';
+import { recognise } from './recognise';
+import { missingSpeechTools } from './tools';
+
+/** Beyond this a technician would wait longer than a tap takes, so they are told at once. */
+const MOST_WAITING = 16;
+
+async function readRecording(http: FastifyRequest): Promise<Buffer> {
+  const part = http.isMultipart() ? await http.file() : undefined;
+  if (!part) throw invalidField('file', 'Send the recording as a multipart field named "file".');
+  const recording = await part.toBuffer();
+  if (part.file.truncated) {
+    throw new Refusal(413, 'too_large', `A voice command can be up to ${MAX_RECORDING_BYTES / 2 ** 20} MB.`);
+  }
+  return recording;
+}
+
+export async function voiceRoutes(app: FastifyInstance) {
+  const { speechModelDir } = app.services.settings;
+  const available = () => missingSpeechTools(speechModelDir).length === 0;
+  const inTurn = pLimit(Math.max(1, availableParallelism() - 1));
+  await app.register(multipart, {
+    throwFileSizeLimit: false,
+    limits: { fileSize: MAX_RECORDING_BYTES, files: 1, parts: 10 },
+  });
+
+  implementBare(app, 'getVoiceStatus', async () => ({ available: available() }));
+
+  const schema = {
+    operationId: 'transcribe',
+    summary: "Hear a clock command in a recording (multipart field `file`), given the caller's jobs for today",
+    security: [{ bearer: [] }],
+    consumes: ['multipart/form-data'],
+    response: { 200: transcript, '4xx': errorBody },
+  };
+  app.post(TRANSCRIBE_PATH, { schema, onRequest: requireRole(['technician']) }, async (http) => {
+    const recording = await readRecording(http);
+    if (!available()) {
+      throw new Refusal(503, 'no_recogniser', 'Speech recognition is not installed on the server.');
+    }
+    const jobs = await transactAs(http, (work) =>
+      jobsOn(work, dayAt(work.now, work.dealership.timeZone), work.user.id),
+    );
+    if (inTurn.pendingCount >= MOST_WAITING) {
+      throw new Refusal(429, 'busy', 'The server is busy listening to others. Try again in a moment.');
+    }
+    return inTurn(() => recognise(recording, jobs, speechModelDir));
+  });
+}
