@@ -1,6 +1,6 @@
 /** Runs ffmpeg and pocketsphinx on one recording, in a folder that lasts as long as the request. */
 import { execFile } from 'node:child_process';
-import { mkdtemp, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -9,8 +9,9 @@ import { MAX_RECORDING_SECONDS } from '@workshop/core/api/voice';
 import { DICTIONARY } from './lexicon';
 
 const RATE = 16_000;
-const BYTES_PER_SECOND = RATE * 2;
 const SHORTEST_COMMAND_SECONDS = 0.3;
+/** A muted microphone stays under this. pocketsphinx scales any input up, and finds words in it. */
+const QUIETEST_PEAK = 50;
 const TIME_LIMIT_MS = 10_000;
 /** pocketsphinx names the scores that it logs by a counter, so the recording takes the same name. */
 const UTTERANCE = '000000000';
@@ -29,8 +30,8 @@ const run = (program: string, args: string[], cwd: string) =>
 const flags = (options: Record<string, string | number>) =>
   Object.entries(options).flatMap(([name, value]) => [`-${name}`, String(value)]);
 
-/** Returns the length in seconds. Playlists and other containers that name further files are not opened. */
-async function toSamples(folder: string): Promise<number> {
+/** Playlists and other containers that name further files are not opened. */
+async function toSamples(folder: string): Promise<Int16Array> {
   const input = { v: 'error', format_whitelist: 'mov,matroska,ogg,wav', protocol_whitelist: 'file' };
   const cleanUp = `aformat=channel_layouts=mono,aresample=${RATE},afftdn=nr=15:nf=-35:tn=1`;
   const output = { map: '0:a:0', t: MAX_RECORDING_SECONDS + 1, af: cleanUp, f: 's16le' };
@@ -41,7 +42,7 @@ async function toSamples(folder: string): Promise<number> {
       throw new Refusal(422, 'unreadable', 'That recording could not be read. Send M4A, WebM, Ogg or WAV.');
     },
   );
-  return (await stat(path.join(folder, file))).size / BYTES_PER_SECOND;
+  return new Int16Array(new Uint8Array(await readFile(path.join(folder, file))).buffer);
 }
 
 /** A line is `id S n T score A n L n`, then `start acoustic language word` for each word, then the end. */
@@ -56,7 +57,11 @@ function readMatch(line: string): Match | undefined {
 }
 
 /** The best match in each grammar, in order. */
-export async function matchGrammars(recording: Buffer, modelDir: string, [first, ...others]: string[]) {
+export async function matchGrammars(
+  recording: Buffer,
+  modelDir: string,
+  [first, ...others]: readonly [string, ...string[]],
+) {
   const folder = await mkdtemp(path.join(tmpdir(), 'workshop-voice-'));
   const write = (name: string, content: string | Buffer) => writeFile(path.join(folder, name), content);
 
@@ -73,11 +78,12 @@ export async function matchGrammars(recording: Buffer, modelDir: string, [first,
 
   try {
     await Promise.all([write('upload', recording), write('words', DICTIONARY), write('list', UTTERANCE)]);
-    const seconds = await toSamples(folder);
+    const samples = await toSamples(folder);
+    const seconds = samples.length / RATE;
     if (seconds > MAX_RECORDING_SECONDS) {
       throw new Refusal(413, 'too_long', `A voice command can last up to ${MAX_RECORDING_SECONDS} seconds.`);
     }
-    if (seconds < SHORTEST_COMMAND_SECONDS || !first) return [];
+    if (seconds < SHORTEST_COMMAND_SECONDS || samples.every((sample) => sample < QUIETEST_PEAK)) return [];
     // Scoring the sounds is most of the work, so the first search logs its scores and the others reuse them.
     const match = await search('first', first, { adcin: 'yes', cepext: '.raw', senlogdir: '.' });
     const reuse = { senin: 'yes', cepext: '.sen' };

@@ -9,6 +9,8 @@ import { narrowGrammar, SOUNDS_GRAMMAR, STRICT_GRAMMAR } from './grammar';
  * quiet come out near +15, commands in noise near -4, and other speech near -33.
  */
 const FIT_TO_ACT = 2;
+/** "Clock off" is too short to outscore loose sounds, and it has no job to get wrong. */
+const FIT_TO_CLOCK_OFF = -8;
 const FIT_TO_SUGGEST = -18;
 
 /* How far a number that is not on the list must outscore the nearest that is, before it is believed. */
@@ -18,7 +20,7 @@ const LEAD_IN_NOISE = 1000;
 const NOTHING: Transcript = { text: '', sure: false };
 
 /** The narrow grammar may suggest. Acting needs the strict one to have heard the same, and clearly. */
-export function judge(
+function judge(
   { narrow, strict, sounds }: Partial<Record<'narrow' | 'strict' | 'sounds', Match>>,
   jobs: readonly PhraseJob[],
 ): Transcript {
@@ -32,11 +34,12 @@ export function judge(
   }
   if (!narrow || fit(narrow) < FIT_TO_SUGGEST) return NOTHING;
   const agreed = !!strict && isDeepStrictEqual(parsePhrase(strict.text), parsePhrase(narrow.text));
-  return { text: narrow.text, sure: agreed && fit(narrow) >= FIT_TO_ACT };
+  const needed = narrow.text === 'clock off' ? FIT_TO_CLOCK_OFF : FIT_TO_ACT;
+  return { text: narrow.text, sure: agreed && fit(narrow) >= needed };
 }
 
 export async function recognise(recording: Buffer, jobs: readonly PhraseJob[], modelDir: string) {
-  const grammars = [narrowGrammar(jobs), STRICT_GRAMMAR, SOUNDS_GRAMMAR];
+  const grammars = [narrowGrammar(jobs), STRICT_GRAMMAR, SOUNDS_GRAMMAR] as const;
   const [narrow, strict, sounds] = await matchGrammars(recording, modelDir, grammars);
   return judge({ narrow, strict, sounds }, jobs);
 }

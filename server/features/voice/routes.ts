@@ -39,7 +39,8 @@ export async function voiceRoutes(app: FastifyInstance) {
 
   const schema = {
     operationId: 'transcribe',
-    summary: "Hear a clock command in a recording (multipart field `file`), given the caller's jobs for today",
+    summary:
+      "Hear a clock command in a recording (multipart field `file`), given the caller's jobs for today",
     security: [{ bearer: [] }],
     consumes: ['multipart/form-data'],
     response: { 200: transcript, '4xx': errorBody },
