@@ -24,6 +24,7 @@ const environment = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().default(''),
   S3_SECRET_ACCESS_KEY: z.string().default(''),
+  SPEECH_MODEL_DIR: z.string().default('/usr/share/pocketsphinx/model/en-us/en-us'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -65,6 +66,7 @@ export function readSettings(variables: NodeJS.ProcessEnv, defaultDataDir = 'dat
             secretAccessKey: env.S3_SECRET_ACCESS_KEY,
           }
         : undefined,
+    speechModelDir: path.resolve(env.SPEECH_MODEL_DIR),
     logLevel: env.LOG_LEVEL,
   };
 }
