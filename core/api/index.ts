@@ -8,6 +8,7 @@ import { privacyRoutes } from './privacy';
 import type { InputOf, ResponseOf } from './route';
 import { staffRoutes } from './staff';
 import { vhcRoutes } from './vhc';
+import { voiceRoutes } from './voice';
 
 /** Every JSON route, by name. The phone stores the names of queued writes, so a released one is never renamed. */
 export const api = {
@@ -20,6 +21,7 @@ export const api = {
   ...partsRoutes,
   ...menuRoutes,
   ...vhcRoutes,
+  ...voiceRoutes,
 };
 
 export type Api = typeof api;

@@ -10,6 +10,7 @@ import { privacyRoutes } from './privacy/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
 import { vhcRoutes } from './vhc/routes';
+import { voiceRoutes } from './voice/routes';
 
 export const features: Feature[] = [
   authRoutes,
@@ -23,4 +24,5 @@ export const features: Feature[] = [
   checklistRoutes,
   stockRoutes,
   partsRoutes,
+  voiceRoutes,
 ];
