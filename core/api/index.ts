@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts';
 import { dealershipRoutes } from './dealership';
 import { checklistRoutes } from './checklist';
 import { jobRoutes } from './jobs';
+import { mediaRoutes } from './media';
 import { partsRoutes } from './parts';
 import { menuRoutes } from './menu';
 import { privacyRoutes } from './privacy';
@@ -19,6 +20,7 @@ export const api = {
   ...jobRoutes,
   ...checklistRoutes,
   ...partsRoutes,
+  ...mediaRoutes,
   ...menuRoutes,
   ...vhcRoutes,
   ...voiceRoutes,

@@ -3,6 +3,7 @@ import { authRoutes } from './auth/routes';
 import { checklistRoutes } from './checklist/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { jobRoutes } from './jobs/routes';
+import { mediaRoutes } from './media/routes';
 import { menuRoutes } from './menu/routes';
 import { partsRoutes } from './parts/routes';
 import { quoteRoutes } from './quote/routes';
@@ -11,6 +12,7 @@ import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
 import { vhcRoutes } from './vhc/routes';
 import { voiceRoutes } from './voice/routes';
+import { videoRoutes } from './video/routes';
 
 export const features: Feature[] = [
   authRoutes,
@@ -19,6 +21,8 @@ export const features: Feature[] = [
   privacyRoutes,
   jobRoutes,
   vhcRoutes,
+  mediaRoutes,
+  videoRoutes,
   menuRoutes,
   quoteRoutes,
   checklistRoutes,

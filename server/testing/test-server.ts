@@ -94,6 +94,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   }
 
   async function close() {
+    // A download that is just ending would hold its connection open until the keep-alive timeout.
+    app.server.closeAllConnections();
     await app.close();
     await services.close();
     await rm(dataDir, { recursive: true, force: true });

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { newToken } from '../tokens';
 import { createTable, mayReference, references, type Schema } from './schema';
 
 export async function media(db: Schema) {
@@ -15,10 +17,14 @@ export async function media(db: Schema) {
       sizeBytes: 'bigint not null',
       storageRef: 'text not null',
       processing: 'text not null',
+      failure: 'text',
+      durationSeconds: 'double precision',
       uploadedBy: mayReference('users'),
       at: 'bigint not null',
       removedAt: 'bigint',
     },
-    { indexes: [['jobId']] },
+    { indexes: [['jobId'], ['storageRef']] },
   );
+  // Signs the addresses of files. Every server of an installation must use the same one.
+  await sql`insert into installation (name, value) values ('mediaKey', ${newToken()})`.execute(db);
 }

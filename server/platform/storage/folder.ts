@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { constants } from 'node:fs';
 import { copyFile, mkdir, open, readdir, rename, rm, rmdir, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { checkedKey, MissingFileError, type Storage, type StoredFile } from './storage.ts';
+import { checkedKey, MissingFileError, type Storage, type StoredFile } from './storage';
 
 const ABANDONED_AFTER_MS = 3_600_000;
 

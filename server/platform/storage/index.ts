@@ -1,9 +1,9 @@
 import { join } from 'node:path';
-import { folderStorage } from './folder.ts';
-import type { S3Settings, Storage } from './storage.ts';
+import { folderStorage } from './folder';
+import type { S3Settings, Storage } from './storage';
 
-export type { ByteRange, S3Settings, Storage, StoredFile } from './storage.ts';
-export { MissingFileError } from './storage.ts';
+export type { ByteRange, S3Settings, Storage, StoredFile } from './storage';
+export { MissingFileError } from './storage';
 
 /** Opens the S3 store where one is configured, and otherwise the `media` folder of the data directory. */
 export function openStorage({ dataDir, s3 }: { dataDir: string; s3?: S3Settings | undefined }): Storage {
@@ -11,7 +11,7 @@ export function openStorage({ dataDir, s3 }: { dataDir: string; s3?: S3Settings 
 
   // The S3 client is slow to load and most installations never need it.
   let loading: Promise<Storage> | undefined;
-  const driver = () => (loading ??= import('./s3.ts').then(({ s3Storage }) => s3Storage(s3)));
+  const driver = () => (loading ??= import('./s3').then(({ s3Storage }) => s3Storage(s3)));
   return {
     put: async (key, path) => (await driver()).put(key, path),
     read: async (key, range) => (await driver()).read(key, range),

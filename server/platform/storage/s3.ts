@@ -9,7 +9,7 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
-import { checkedKey, MissingFileError, type S3Settings, type Storage } from './storage.ts';
+import { checkedKey, MissingFileError, type S3Settings, type Storage } from './storage';
 
 export function s3Storage({ endpoint, bucket, region, accessKeyId, secretAccessKey }: S3Settings): Storage {
   const client = new S3Client({

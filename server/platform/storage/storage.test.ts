@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { afterAll, describe, expect, it } from 'vitest';
-import { MissingFileError, openStorage } from './index.ts';
+import { MissingFileError, openStorage } from '.';
 
 const { env } = process;
 const dataDir = await mkdtemp(join(tmpdir(), 'storage-'));

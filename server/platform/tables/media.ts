@@ -1,3 +1,5 @@
+import type { MediaKind } from '@workshop/core/media';
+
 export interface MediaTables {
   media: {
     id: string;
@@ -5,15 +7,19 @@ export interface MediaTables {
     /** Null for the dealership's own logo and branding clips. */
     jobId: string | null;
     vhcItemId: string | null;
-    kind: 'photo' | 'video' | 'document' | 'logo' | 'intro' | 'outro';
+    kind: MediaKind;
     fileName: string;
     mime: string;
     sizeBytes: number;
     storageRef: string;
     processing: 'uploading' | 'processing' | 'ready' | 'failed';
+    failure: string | null;
+    durationSeconds: number | null;
     uploadedBy: string | null;
     at: number;
-    /** A removed photo is kept, because a report that was already sent may show it. */
+    /** A removed photo or video is kept, because a report that was already sent may show it. */
     removedAt: number | null;
   };
 }
+
+export type MediaRow = MediaTables['media'];

@@ -4,11 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
-import { describeVideo, ffmpeg, H264, makeClip, makePortraitClip, scenesOf } from '../testing/clips.ts';
-import { drawPoster, encodeSegment, joinSegments } from './pipeline.ts';
-import { checkLength, probeClip, UnusableClip } from './probe.ts';
-import { run } from './run.ts';
-import { findVideoTools } from './tools.ts';
+import { describeVideo, ffmpeg, H264, makeClip, makePortraitClip, scenesOf } from '../testing/clips';
+import { drawPoster, encodeSegment, joinSegments } from './pipeline';
+import { checkLength, probeClip, UnusableClip } from './probe';
+import { run } from './run';
+import { findVideoTools } from './tools';
 
 const folder = await mkdtemp(join(tmpdir(), "it's a clip-"));
 afterAll(() => rm(folder, { recursive: true }));

@@ -9,9 +9,9 @@ import {
   segmentSeconds,
   type Clip,
   type Orientation,
-} from './arguments.ts';
-import { checkLength } from './probe.ts';
-import { run } from './run.ts';
+} from './arguments';
+import { checkLength } from './probe';
+import { run } from './run';
 
 /** A file in the one format that can be joined by stream copy. */
 export interface Segment {

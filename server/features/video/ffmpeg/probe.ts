@@ -1,9 +1,19 @@
 import { z } from 'zod';
-import { probeArguments, type Clip, type Container } from './arguments.ts';
-import { ProgramFailed, run } from './run.ts';
+import { probeArguments, type Clip, type Container } from './arguments';
+import { ProgramFailed, run } from './run';
 
 /** The clip itself is at fault, so trying again cannot help. The message is for the person who sent it. */
 export class UnusableClip extends Error {}
+
+/** By the type that a file's bytes show. */
+export const CONTAINERS: Partial<Record<string, Container>> = {
+  'video/mp4': 'mov',
+  'video/quicktime': 'mov',
+  'video/x-m4v': 'mov',
+  'video/3gpp': 'mov',
+  'video/webm': 'matroska',
+  'video/matroska': 'matroska',
+};
 
 const VIDEO_CODECS = new Set(['h264', 'hevc', 'vp8', 'vp9', 'av1', 'mpeg4', 'prores']);
 // An iPhone's spatial sound track is not among these; the same file has an AAC track too.

@@ -9,6 +9,8 @@ export interface RunLimits {
 /** The program ran and turned its input down, as opposed to being absent, too slow or stopped. */
 export class ProgramFailed extends Error {}
 
+export class ProgramTimedOut extends Error {}
+
 /** Runs ffmpeg or ffprobe, with no shell, on whatever processor time the rest of the server leaves. */
 export function run(
   program: 'ffmpeg' | 'ffprobe',
@@ -21,7 +23,8 @@ export function run(
       if (!error) resolve({ stdout, stderr });
       else if (typeof error.code === 'number')
         reject(new ProgramFailed(`${program}: ${stderr.slice(-2000)}`));
-      else if (error.killed) reject(new Error(`${program} was stopped after ${timeoutMs / 1000} s.`));
+      else if (error.killed)
+        reject(new ProgramTimedOut(`${program} was stopped after ${timeoutMs / 1000} s.`));
       else reject(error);
     });
     child.stdin?.end();

@@ -1,4 +1,4 @@
-import { run } from './run.ts';
+import { run } from './run';
 
 export type VideoTools =
   { available: true; version: string; toneMaps: boolean } | { available: false; reason: string };

@@ -1,0 +1,57 @@
+import { isBranding, isClip } from '@workshop/core/media';
+import type { UserWork } from '../../platform/http/implement';
+import { forbidden } from '../../platform/refusals';
+import type { MediaRow } from '../../platform/tables/media';
+import { addTask } from '../../platform/tasks';
+import type { Work } from '../../platform/work';
+import { processClip } from '../video/process';
+import { eraseMedia } from './store';
+
+const BRANDING_COLUMNS = { logo: 'logoId', intro: 'introClipId', outro: 'outroClipId' } as const;
+
+async function withdraw(work: Work, row: MediaRow) {
+  if (row.kind === 'photo' || row.kind === 'video') {
+    await work.db.updateTable('media').set({ removedAt: work.now }).where('id', '=', row.id).execute();
+  } else {
+    await eraseMedia(work, [row]);
+  }
+}
+
+/** A job has one video, and a dealership one logo, intro and outro, so a new one takes the place of the last. */
+async function withdrawEarlier(work: Work, { id, kind, jobId }: MediaRow) {
+  const earlier = await work.db
+    .selectFrom('media')
+    .selectAll()
+    .where('dealershipId', '=', work.dealership.id)
+    .where('jobId', jobId ? '=' : 'is', jobId)
+    .where('kind', '=', kind)
+    .where('id', '!=', id)
+    .where('removedAt', 'is', null)
+    .execute();
+  for (const row of earlier) await withdraw(work, row);
+}
+
+async function pointBranding({ db, dealership }: Work, { kind }: MediaRow, id: string | null) {
+  if (!isBranding(kind)) return;
+  await db
+    .updateTable('dealerships')
+    .set({ [BRANDING_COLUMNS[kind]]: id })
+    .where('id', '=', dealership.id)
+    .execute();
+}
+
+/** Everything that follows from a new record. */
+export async function mediaAdded(work: Work, row: MediaRow) {
+  await pointBranding(work, row, row.id);
+  if (row.kind === 'video' || isBranding(row.kind)) await withdrawEarlier(work, row);
+  if (isClip(row.kind)) await addTask(work, processClip, row.id);
+}
+
+export async function removeMedia(work: UserWork, row: MediaRow) {
+  if (row.removedAt !== null) return;
+  if (row.kind === 'document' && work.user.role !== 'controller' && row.uploadedBy !== work.user.id) {
+    throw forbidden('Only a controller can remove a document that someone else added.');
+  }
+  await pointBranding(work, row, null);
+  await withdraw(work, row);
+}
