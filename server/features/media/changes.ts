@@ -4,6 +4,8 @@ import { forbidden } from '../../platform/refusals';
 import type { MediaRow } from '../../platform/tables/media';
 import { addTask } from '../../platform/tasks';
 import type { Work } from '../../platform/work';
+import { findJob } from '../jobs/access';
+import { vhcEdited } from '../vhc/edited';
 import { processClip } from '../video/process';
 import { eraseMedia } from './store';
 
@@ -40,11 +42,17 @@ async function pointBranding({ db, dealership }: Work, { kind }: MediaRow, id: s
     .execute();
 }
 
+/** A photo of a finding and the video are part of what the customer is shown. */
+async function offerChanged(work: Work, { jobId, kind, vhcItemId }: MediaRow) {
+  if (jobId && (vhcItemId || kind === 'video')) await vhcEdited(work, await findJob(work, jobId));
+}
+
 /** Everything that follows from a new record. */
 export async function mediaAdded(work: Work, row: MediaRow) {
   await pointBranding(work, row, row.id);
   if (row.kind === 'video' || isBranding(row.kind)) await withdrawEarlier(work, row);
   if (isClip(row.kind)) await addTask(work, processClip, row.id);
+  await offerChanged(work, row);
 }
 
 export async function removeMedia(work: UserWork, row: MediaRow) {
@@ -54,4 +62,5 @@ export async function removeMedia(work: UserWork, row: MediaRow) {
   }
   await pointBranding(work, row, null);
   await withdraw(work, row);
+  await offerChanged(work, row);
 }

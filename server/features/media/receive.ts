@@ -44,7 +44,9 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
   }
 
   const given = Object.entries(part.fields).flatMap(([name, field]) =>
-    field && 'value' in field && field.value !== '' ? [[name, field.value] as const] : [],
+    field && 'value' in field && field.value !== ''
+      ? [[name, String(field.value).replaceAll('\0', '')] as const]
+      : [],
   );
   return {
     fields: Object.fromEntries(given),

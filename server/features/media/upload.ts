@@ -6,7 +6,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { requireRole } from '../../platform/http/caller';
 import { transactAs } from '../../platform/http/implement';
-import { invalidField } from '../../platform/refusals';
+import { invalidField, notFound } from '../../platform/refusals';
+import type { Work } from '../../platform/work';
 import { findJob } from '../jobs/access';
 import { checkMayBrand, lockOwner } from './access';
 import { mediaAdded } from './changes';
@@ -29,6 +30,11 @@ function checkedFields(fields: Record<string, unknown>): UploadFields {
   return data;
 }
 
+async function checkItem({ db }: Work, jobId: string | null, id: string) {
+  const item = await db.selectFrom('vhcItems').select('jobId').where('id', '=', id).executeTakeFirst();
+  if (item?.jobId !== jobId) throw notFound('That health check item');
+}
+
 async function upload(http: FastifyRequest): Promise<Media> {
   const { services } = http.server;
   const { user, dealership } = http.caller;
@@ -40,6 +46,7 @@ async function upload(http: FastifyRequest): Promise<Media> {
     if (jobId) await findJob(work, jobId);
     else checkMayBrand(work);
     const row = await findRepeat(work, { id, jobId, kind });
+    if (!row && vhcItemId) await checkItem(work, jobId, vhcItemId);
     return row && (await mediaPresenter(work, http.caller))(row);
   });
   if (repeat) return repeat;
