@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import type { ConfirmationMethod, ReportFinding } from './api/vhc-records';
+import type { ConfirmationMethod, HandOver, ReportFinding } from './api/vhc-records';
 import { type Day, timeOn } from './calendar';
 import { isPriced } from './offer';
 import type { Tone } from './palette';
@@ -21,6 +21,14 @@ export const methodWords: Record<ConfirmationMethod, string> = {
   link: 'online',
   phone: 'by phone',
   in_person: 'in person',
+};
+
+/** What is known to have happened, which is never that the customer received it. */
+export const handOverWords: Record<HandOver, string> = {
+  text: 'Put in a text message',
+  share: 'Handed to the share sheet',
+  copy: 'Link copied',
+  qr: 'QR code shown',
 };
 
 /** How a finding of a confirmed report stands, in the same words for staff and customer. */

@@ -6,6 +6,7 @@ import { mediaRoutes } from './media';
 import { partsRoutes } from './parts';
 import { menuRoutes } from './menu';
 import { privacyRoutes } from './privacy';
+import { reportRoutes } from './reports';
 import type { InputOf, ResponseOf } from './route';
 import { staffRoutes } from './staff';
 import { vhcRoutes } from './vhc';
@@ -23,6 +24,7 @@ export const api = {
   ...mediaRoutes,
   ...menuRoutes,
   ...vhcRoutes,
+  ...reportRoutes,
   ...voiceRoutes,
 };
 

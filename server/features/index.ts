@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/http/app';
 import { authRoutes } from './auth/routes';
 import { checklistRoutes } from './checklist/routes';
+import { customerRoutes } from './customer/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { jobRoutes } from './jobs/routes';
 import { mediaRoutes } from './media/routes';
@@ -8,6 +9,7 @@ import { menuRoutes } from './menu/routes';
 import { partsRoutes } from './parts/routes';
 import { quoteRoutes } from './quote/routes';
 import { privacyRoutes } from './privacy/routes';
+import { reportRoutes } from './reports/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
 import { vhcRoutes } from './vhc/routes';
@@ -25,6 +27,8 @@ export const features: Feature[] = [
   videoRoutes,
   menuRoutes,
   quoteRoutes,
+  reportRoutes,
+  customerRoutes,
   checklistRoutes,
   stockRoutes,
   partsRoutes,

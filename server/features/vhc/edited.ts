@@ -1,6 +1,7 @@
 import { allSet, stateAfterEdit } from '@workshop/core/review';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
+import { reconcileReports } from '../reports/after-edit';
 
 /** Call after any change that the customer would see: to an item, its lines or its photos. The job must be locked. */
 export async function vhcEdited(work: Work, job: JobRow) {
@@ -16,4 +17,5 @@ export async function vhcEdited(work: Work, job: JobRow) {
     const state = stateAfterEdit(report.state, allSet(items));
     await db.updateTable('vhcReports').set({ state }).where('id', '=', report.id).execute();
   }
+  await reconcileReports(work, job.id);
 }

@@ -1,4 +1,4 @@
-import type { QuoteLine, Vhc, VhcItem, VhcReport } from '@workshop/core/api/vhc-records';
+import type { QuoteLine, Vhc, VhcItem } from '@workshop/core/api/vhc-records';
 import type { TemplateItem } from '@workshop/core/api/vhc-template';
 import { toDecimal } from '@workshop/core/money';
 import { fromJson } from '../../platform/database/columns';
@@ -6,6 +6,7 @@ import type { Database } from '../../platform/database/open';
 import { notFound } from '../../platform/refusals';
 import type { QuoteLineRow, VhcItemRow } from '../../platform/tables/vhc';
 import type { Work } from '../../platform/work';
+import { loadReports } from '../reports/queries';
 
 export const toQuoteLine = (row: QuoteLineRow): QuoteLine => ({
   ...row,
@@ -93,35 +94,6 @@ export async function loadItem(db: Database, id: string): Promise<{ row: VhcItem
   const [item] = row ? await presentItems(db, row.jobId, [row]) : [];
   if (!row || !item) throw notFound('That item');
   return { row, item };
-}
-
-async function loadReports({ db }: Work, jobId: string): Promise<VhcReport[]> {
-  const rows = await db
-    .selectFrom('vhcReports')
-    .selectAll()
-    .where('jobId', '=', jobId)
-    .orderBy('sequence')
-    .execute();
-  return rows.map((row) => ({
-    ...row,
-    videoId: null,
-    linkToken: null,
-    link: null,
-    revision: null,
-    sentAt: null,
-    expiresAt: null,
-    waitingForVideo: false,
-    setback: null,
-    email: null,
-    handedOver: null,
-    remindedAt: null,
-    openedAt: null,
-    callRequestedAt: null,
-    confirmedName: null,
-    confirmedAt: null,
-    confirmedMethod: null,
-    findings: [],
-  }));
 }
 
 export async function loadVhc(work: Work, jobId: string): Promise<Vhc> {

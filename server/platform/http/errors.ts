@@ -21,12 +21,17 @@ function asRefusal(error: FastifyError): Refusal | undefined {
   return new Refusal(statusCode, statusCode === 413 ? 'too_large' : 'bad_request', error.message);
 }
 
-export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+/** What to tell the caller. Anything that is our fault is logged. */
+export function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   const refusal = asRefusal(error);
-  if (!refusal) request.log.error({ err: error }, 'A request failed');
-  const { status, code, message, fields } =
-    refusal ??
-    outageBehind(error) ??
-    new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
+  if (refusal) return refusal;
+  request.log.error({ err: error }, 'A request failed');
+  return (
+    outageBehind(error) ?? new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.')
+  );
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message, fields } = refusalFor(error, request);
   return reply.code(status).type('application/json').send({ error: { code, message, fields } });
 }

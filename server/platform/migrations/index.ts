@@ -8,6 +8,7 @@ import { media } from './005-media';
 import { vhc } from './006-vhc';
 import { checklists } from './007-checklists';
 import { parts } from './008-parts';
+import { offers } from './009-offers';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -20,6 +21,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   vhc,
   checklists,
   parts,
+  offers,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -3,6 +3,7 @@ import type { CatalogueTables } from './catalogue';
 import type { ChecklistTables } from './checklists';
 import type { JobTables } from './jobs';
 import type { MediaTables } from './media';
+import type { OfferTables } from './offers';
 import type { PartsTables } from './parts';
 import type { PlatformTables } from './platform';
 import type { VhcTables } from './vhc';
@@ -13,5 +14,6 @@ export type Tables = AccountTables &
   PartsTables &
   JobTables &
   MediaTables &
+  OfferTables &
   PlatformTables &
   VhcTables;

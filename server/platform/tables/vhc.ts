@@ -51,6 +51,10 @@ export interface VhcTables {
     sendBackNote: string | null;
     /** When it joined the review queue. */
     readyAt: number | null;
+    /** What was previewed, and by whom, while a send waits for the video. */
+    heldRevision: number | null;
+    heldBy: string | null;
+    setback: string | null;
     createdAt: number;
   };
 }

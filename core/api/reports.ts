@@ -1,0 +1,163 @@
+import { z } from 'zod';
+import { readContact } from '../contact';
+import { day, id, instant, money, requiredText, text } from './fields';
+import { decisionList } from './offer-records';
+import { route } from './route';
+import { amendmentKind, handOver, vhcReport } from './vhc-records';
+
+const workshop = ['technician', 'controller'] as const;
+
+export const contactForm = z.object({
+  contact: requiredText(200, 'Enter an e-mail address or a phone number').refine(
+    (typed) => Object.values(readContact(typed)).some(Boolean),
+    'Enter an e-mail address or a phone number',
+  ),
+});
+
+export const spokenDecisionForm = z.object({
+  name: requiredText(100, 'Enter the name of the person who decided'),
+  method: z.enum(['phone', 'in_person']),
+});
+
+export const spokenDecision = spokenDecisionForm.extend({
+  decisions: decisionList,
+  revision: z.number().int().optional(),
+  /** When it was said, if not just now. */
+  at: instant.optional(),
+});
+
+export const amendmentForm = z
+  .object({
+    kind: amendmentKind,
+    reason: requiredText(500, 'Say why, for the record'),
+    /** Who asked for it, where the change is the customer's. */
+    name: text(100).optional(),
+    until: day.optional(),
+  })
+  .refine(({ kind, name }) => kind !== 'approve' || name, {
+    path: ['name'],
+    message: 'Enter the name of the person who approved it',
+  });
+
+const jobHeading = z.object({ reportId: id, jobId: id, registration: z.string(), firstName: z.string() });
+
+const waitingReport = jobHeading.extend({
+  /** When it first went out. Sending it again does not restart the wait. */
+  waitingSince: instant,
+  total: money,
+  ...vhcReport.pick({
+    state: true,
+    linkToken: true,
+    sentAt: true,
+    email: true,
+    handedOver: true,
+    openedAt: true,
+    callRequestedAt: true,
+  }).shape,
+});
+export type WaitingReport = z.infer<typeof waitingReport>;
+
+const answer = jobHeading.extend({
+  confirmedAt: instant,
+  approvedCount: z.number(),
+  approved: money,
+  minutes: z.number(),
+  pausedForAuthority: z.boolean(),
+});
+export type CustomerAnswer = z.infer<typeof answer>;
+
+const overview = z.object({
+  /** Offered today, approved today, and with customers now. A finding counts once, at its latest offer. */
+  totals: z.object({ quoted: money, approved: money, waiting: money }),
+  /** Longest wait first. */
+  waiting: z.array(waitingReport),
+  /** Confirmed today, newest first. */
+  answers: z.array(answer),
+});
+export type ReportOverview = z.infer<typeof overview>;
+
+export const reportRoutes = {
+  sendReport: route({
+    method: 'POST',
+    path: '/vhc-reports/:id/send',
+    summary:
+      'Freeze the offer and make its link. An offer that is already out keeps its link, unless `resend`',
+    access: workshop,
+    body: z.object({
+      revision: z.number().int().optional(),
+      resend: z.boolean().optional(),
+      waitForVideo: z.boolean().optional(),
+    }),
+    response: vhcReport,
+    lane: 'edits',
+  }),
+  cancelHeldSend: route({
+    method: 'DELETE',
+    path: '/vhc-reports/:id/send',
+    summary: 'Cancel a send that is waiting for its video',
+    access: workshop,
+    response: vhcReport,
+  }),
+  correctContact: route({
+    method: 'PUT',
+    path: '/vhc-reports/:id/contact',
+    summary: "Correct the customer's contact. An open link is withdrawn, and a new one goes out",
+    access: workshop,
+    body: contactForm,
+    response: vhcReport,
+  }),
+  remindCustomer: route({
+    method: 'POST',
+    path: '/vhc-reports/:id/remind',
+    summary: 'E-mail the open link again',
+    access: workshop,
+    response: vhcReport,
+  }),
+  noteHandOver: route({
+    method: 'POST',
+    path: '/vhc-reports/:id/hand-over',
+    summary: 'Note that staff passed the link on themselves',
+    access: workshop,
+    body: z.object({ way: handOver }),
+    response: vhcReport,
+  }),
+  noteCallMade: route({
+    method: 'POST',
+    path: '/vhc-reports/:id/called',
+    summary: "Clear the customer's request for a call",
+    access: workshop,
+    response: vhcReport,
+  }),
+  recordDecision: route({
+    method: 'POST',
+    path: '/vhc-reports/:id/decision',
+    summary: 'Confirm a report on a decision given by phone or in person',
+    access: ['controller'],
+    body: spokenDecision,
+    response: vhcReport,
+  }),
+  amendDecision: route({
+    method: 'POST',
+    path: '/vhc-reports/:id/items/:itemId/amend',
+    summary: 'Approve, cancel or defer one item of a confirmed report',
+    access: ['controller'],
+    body: amendmentForm,
+    response: vhcReport,
+  }),
+  getAuthorityRecord: route({
+    method: 'GET',
+    path: '/vhc-reports/:id/record',
+    summary: 'What was shown, decided and amended, as a self-contained page to print',
+    access: workshop,
+    response: z.object({ title: z.string(), html: z.string() }),
+  }),
+  getReportOverview: route({
+    method: 'GET',
+    path: '/vhc-reports/overview',
+    summary:
+      "Today's totals, who is being waited for, and who has answered: a technician's own, or everyone's",
+    access: workshop,
+    response: overview,
+    stored: true,
+  }),
+};

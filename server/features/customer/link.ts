@@ -1,0 +1,123 @@
+import type { Dealership } from '@workshop/core/api/accounts';
+import { Refusal } from '@workshop/core/api/answer';
+import type { Offer } from '@workshop/core/api/offer-records';
+import { isClosed } from '@workshop/core/report-progress';
+import { spendAttempt } from '../../platform/attempts';
+import { fromJson } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/open';
+import { loadDealership } from '../../platform/http/caller';
+import type { Services } from '../../platform/services';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { OfferRow } from '../../platform/tables/offers';
+import { transact, type Work } from '../../platform/work';
+import { lockJob } from '../jobs/access';
+import type { PageView } from './page/view';
+
+const WRONG_LINKS = { most: 30, minutes: 15 };
+const CHANGES = { most: 300, minutes: 15 };
+
+export interface Link {
+  token: string;
+  row: OfferRow;
+  offer: Offer;
+  dealership: Dealership;
+  job: PageView['job'] & { contact: string };
+}
+
+/** A link that does not work, and what to tell its holder. */
+export class DeadLink extends Refusal {
+  constructor(
+    status: number,
+    code: string,
+    readonly title: string,
+    readonly advice: string,
+    readonly dealership?: Dealership,
+  ) {
+    super(status, code, `${title}. ${advice}${dealership?.phone ? ` Ring ${dealership.phone}.` : ''}`);
+  }
+}
+
+const expired = () =>
+  new DeadLink(
+    404,
+    'link_expired',
+    'This link has expired',
+    'Links work for 7 days. Check that you have the whole link, or ask the workshop for a new one.',
+  );
+
+const withdrawn = (dealership: Dealership) =>
+  new DeadLink(
+    410,
+    'link_withdrawn',
+    'This link has been withdrawn',
+    'The workshop has updated your health check or already has your decision. Look for a newer link from us.',
+    dealership,
+  );
+
+/** The report behind a working link. */
+export async function readLink(db: Database, token: string, now: number): Promise<Link | undefined> {
+  const found = await db
+    .selectFrom('offers')
+    .innerJoin('jobs', 'jobs.id', 'offers.jobId')
+    .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
+    .selectAll('offers')
+    .select(['customerFirstName', 'customerContact', 'status', 'registration', 'make', 'model'])
+    .where('token', '=', token)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (!found) return undefined;
+  const {
+    customerFirstName: firstName,
+    customerContact: contact,
+    status,
+    registration,
+    make,
+    model,
+    ...row
+  } = found;
+  return {
+    token,
+    row,
+    offer: fromJson(row.content),
+    dealership: await loadDealership(db, row.dealershipId),
+    job: { registration, make, model, firstName, contact, closed: isClosed({ status }) },
+  };
+}
+
+/** Only wrong links count against an address, since a waiting room of customers shares one. */
+export async function openLink(services: Services, token: string, address: string): Promise<Link> {
+  const { db, now } = services;
+  const wellFormed = /^[\w-]{32}$/.test(token);
+  const link = wellFormed && (await readLink(db, token, now()));
+  if (link) return link;
+  const old =
+    wellFormed &&
+    (await db
+      .selectFrom('withdrawnLinks')
+      .select('dealershipId')
+      .where('token', '=', token)
+      .where('expiresAt', '>', now())
+      .executeTakeFirst());
+  if (old) throw withdrawn(await loadDealership(db, old.dealershipId));
+  await spendAttempt(services, { key: `link from ${address}`, ...WRONG_LINKS });
+  throw expired();
+}
+
+/** Runs a customer's change under the job's lock, on the link as it stands once the lock is held. */
+export async function changeThrough(
+  services: Services,
+  { token, dealership, row }: Link,
+  change: (work: Work, link: Link, job: JobRow) => Promise<void>,
+): Promise<Link> {
+  await spendAttempt(services, { key: `changes on ${token}`, ...CHANGES });
+  return transact(services, { dealership }, async (work) => {
+    const job = await lockJob(work, row.jobId);
+    const current = async () => {
+      const link = await readLink(work.db, token, work.now);
+      if (!link) throw row.expiresAt <= work.now ? expired() : withdrawn(dealership);
+      return link;
+    };
+    await change(work, await current(), job);
+    return current();
+  });
+}

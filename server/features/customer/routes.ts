@@ -1,0 +1,136 @@
+import { Refusal } from '@workshop/core/api/answer';
+import { bookingBody, confirmBody, customerReport, decisionsBody } from '@workshop/core/api/customer-link';
+import { errorBody } from '@workshop/core/api/fields';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Feature } from '../../platform/http/app';
+import { answerError, refusalFor } from '../../platform/http/errors';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { Work } from '../../platform/work';
+import { linkPath } from '../reports/queries';
+import { confirm, markOpened, requestBooking, requestCall, saveChoices } from './actions';
+import { readForm } from './forms';
+import { changeThrough, DeadLink, type Link, openLink } from './link';
+import { contentPolicy } from './page/frame';
+import { noticePage } from './page/notices';
+import { reportPage } from './page/report-page';
+import { toCustomerReport, viewOf } from './present';
+
+const FORM = 'application/x-www-form-urlencoded';
+
+const params = z.object({ token: z.string() });
+const response = { 200: customerReport, '4xx': errorBody };
+
+const linkOf = (request: FastifyRequest) =>
+  openLink(request.server.services, params.parse(request.params).token, request.ip);
+
+const wantsPage = ({ method, headers }: FastifyRequest) =>
+  method === 'POST'
+    ? headers['content-type']?.startsWith(FORM)
+    : !headers.accept?.includes('application/json');
+
+const sendPage = (reply: FastifyReply, page: string) =>
+  reply.type('text/html; charset=utf-8').header('content-security-policy', contentPolicy).send(page);
+
+/** A refused form gets the report as it now stands, with the reason and the typed name. */
+async function answerWithPage(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  if (!wantsPage(request)) return answerError(error, request, reply);
+  let refusal = refusalFor(error, request);
+  if (request.method === 'POST' && [400, 404, 409].includes(refusal.status) && !(error instanceof DeadLink)) {
+    try {
+      const view = await viewOf(request.server.services.db, await linkOf(request));
+      const problem = Object.values(refusal.fields ?? {})[0] ?? refusal.message;
+      const name = z.object({ name: z.string() }).safeParse(request.body).data?.name ?? '';
+      return sendPage(reply.code(refusal.status), reportPage(view, { problem, name }));
+    } catch (next) {
+      if (!(next instanceof Refusal)) throw next;
+      refusal = next;
+    }
+  }
+  const page =
+    refusal instanceof DeadLink
+      ? noticePage(refusal.title, refusal.advice, refusal.dealership)
+      : noticePage('We could not show this page', refusal.message);
+  return sendPage(reply.code(refusal.status), page);
+}
+
+interface Action<Body> {
+  summary: string;
+  body: z.ZodType<Body>;
+  run?(work: Work, link: Link, body: Body, job: JobRow): Promise<void>;
+  /** Where on the page a plain form lands afterwards. */
+  landing(body: Body): string;
+}
+
+function serveAction<Body>(
+  app: FastifyInstance,
+  name: string,
+  { summary, body, run, landing }: Action<Body>,
+) {
+  app.post(
+    `/v/:token/${name}`,
+    {
+      schema: { summary, params, body, response },
+      preValidation: async (request) => void (request.body ??= {}),
+    },
+    async (request, reply) => {
+      const given = request.body as Body;
+      const link = await linkOf(request);
+      const changed = await changeThrough(app.services, link, async (work, locked, job) => {
+        // Anything that a person does shows that they have opened it.
+        await markOpened(work, locked);
+        await run?.(work, locked, given, job);
+      });
+      if (wantsPage(request)) return reply.redirect(linkPath(link.token) + landing(given), 303);
+      return toCustomerReport(await viewOf(app.services.db, changed));
+    },
+  );
+}
+
+export const customerRoutes: Feature = (app) => {
+  app.addContentTypeParser<string>(FORM, { parseAs: 'string' }, (_, text, parsed) =>
+    parsed(null, readForm(text)),
+  );
+  app.setErrorHandler(answerWithPage);
+  // Nothing may outlive the link in a cache, or be found by a search.
+  app.addHook('onSend', (_, reply, payload, send) => {
+    reply.headers({ 'cache-control': 'private, no-store', 'x-robots-tag': 'noindex, nofollow' });
+    send(null, payload);
+  });
+
+  const summary = "The customer's page, or its report with Accept: application/json. It changes nothing";
+  app.get('/v/:token', { schema: { summary, params, response } }, async (request, reply) => {
+    const view = await viewOf(app.services.db, await linkOf(request));
+    return wantsPage(request) ? sendPage(reply, reportPage(view)) : toCustomerReport(view);
+  });
+
+  serveAction(app, 'decisions', {
+    summary: 'Save choices. They bind nobody until they are confirmed',
+    body: decisionsBody,
+    run: (work, link, { decisions }) => saveChoices(work, link, decisions),
+    landing: ({ decisions }) => `#item-${decisions[0]?.itemId}`,
+  });
+  serveAction(app, 'confirm', {
+    summary: 'Confirm the decisions with a typed name. Undecided work is declined',
+    body: confirmBody,
+    run: confirm,
+    landing: () => '#top',
+  });
+  serveAction(app, 'call', {
+    summary: 'Ask the workshop to call',
+    body: z.object({}),
+    run: requestCall,
+    landing: () => '#call',
+  });
+  serveAction(app, 'book', {
+    summary: 'Ask for a booking for one item, once the visit has ended',
+    body: bookingBody,
+    run: (work, link, { itemId }) => requestBooking(work, link, itemId),
+    landing: ({ itemId }) => `#item-${itemId}`,
+  });
+  serveAction(app, 'opened', {
+    summary: 'Say that a person has the page open',
+    body: z.object({}),
+    landing: () => '',
+  });
+};

@@ -1,0 +1,54 @@
+import { buffer } from 'node:stream/consumers';
+import { fromJson } from '../../platform/database/columns';
+import { conflict } from '../../platform/refusals';
+import type { Services } from '../../platform/services';
+import type { Work } from '../../platform/work';
+import { recordPage, recordTitle, type RecordView } from '../customer/page/record-page';
+import { presentJob } from '../jobs/read';
+import { findOffer, findReport } from './queries';
+
+interface Gathered {
+  view: RecordView;
+  photos: { id: string; storageRef: string }[];
+}
+
+export async function gatherRecord(work: Work, reportId: string): Promise<Gathered> {
+  const { db, dealership } = work;
+  const { job, report, reports } = await findReport(work, reportId);
+  const frozen = await findOffer(db, reportId);
+  if (!frozen) throw conflict('not_sent', 'This report has not been sent, so there is no record yet.');
+  const offer = fromJson(frozen.content);
+  const events = await db
+    .selectFrom('reportEvents')
+    .leftJoin('users', 'users.id', 'reportEvents.userId')
+    .selectAll('reportEvents')
+    .select('displayName as staffName')
+    .where('reportId', '=', reportId)
+    .orderBy('position')
+    .execute();
+  const shown = new Set(offer.findings.flatMap(({ photoIds }) => photoIds));
+  const media = await db.selectFrom('media').selectAll().where('jobId', '=', job.id).execute();
+  const { vehicle } = await presentJob(work, job);
+  return {
+    view: {
+      dealership,
+      job: { ...vehicle, plannerRef: job.plannerRef },
+      offer,
+      report,
+      reportId,
+      sequence: reports.indexOf(report) + 1,
+      events,
+      madeAt: work.now,
+    },
+    photos: media.filter(({ id }) => shown.has(id)),
+  };
+}
+
+export async function renderRecord({ storage }: Services, { view, photos }: Gathered) {
+  const embedded = new Map<string, string>();
+  for (const photo of photos) {
+    const bytes = await buffer(await storage.read(`${photo.storageRef}/preview`));
+    embedded.set(photo.id, `data:image/jpeg;base64,${bytes.toString('base64')}`);
+  }
+  return { title: recordTitle(view), html: recordPage(view, embedded) };
+}

@@ -1,0 +1,106 @@
+import type { ReportOverview } from '@workshop/core/api/reports';
+import { dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/calendar';
+import { sum, toDecimal } from '@workshop/core/money';
+import { isClosed } from '@workshop/core/report-progress';
+import type { UserWork } from '../../platform/http/implement';
+import { stateAt } from './queries';
+
+const OPEN_STATUSES = ['allocated', 'in_progress', 'paused'] as const;
+
+function offersInView({ db, dealership, user }: UserWork) {
+  return db
+    .selectFrom('offers')
+    .innerJoin('vhcReports', 'vhcReports.id', 'offers.reportId')
+    .innerJoin('jobs', 'jobs.id', 'offers.jobId')
+    .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
+    .select(['reportId', 'offers.jobId', 'registration', 'customerFirstName as firstName', 'jobs.status'])
+    .select(['pauseReason', 'state', 'token', 'firstSentAt', 'sentAt', 'expiresAt', 'email', 'handedOver'])
+    .select(['openedAt', 'callRequestedAt', 'confirmedAt'])
+    .where('offers.dealershipId', '=', dealership.id)
+    .$if(user.role === 'technician', (query) => query.where('allocatedTechId', '=', user.id));
+}
+
+function latestFindings({ db, dealership }: UserWork) {
+  return db
+    .selectFrom('offeredFindings')
+    .where('dealershipId', '=', dealership.id)
+    .where('priced', '=', 1)
+    .where('supersededBy', 'is', null);
+}
+
+async function totalsSince(work: UserWork, since: number) {
+  const total = latestFindings(work)
+    .$if(work.user.role === 'technician', (query) => query.where('techId', '=', work.user.id))
+    .select((findings) => findings.fn.sum<number | null>('price').as('price'));
+  const quoted = await total.where('offeredAt', '>=', since).executeTakeFirstOrThrow();
+  const approved = await total
+    .where('decidedAt', '>=', since)
+    .where('decision', '=', 'approved')
+    .executeTakeFirstOrThrow();
+  return { quoted: toDecimal(quoted.price ?? 0), approved: toDecimal(approved.price ?? 0) };
+}
+
+export async function reportOverview(work: UserWork): Promise<ReportOverview> {
+  const { timeZone } = work.dealership;
+  const today = timeOn(dayAt(work.now, timeZone), timeZone);
+  const offers = await offersInView(work)
+    .where('confirmedAt', 'is', null)
+    .where('jobs.status', 'in', OPEN_STATUSES)
+    .union(offersInView(work).where('callRequestedAt', '>', 0))
+    .union(offersInView(work).where('confirmedAt', '>=', today))
+    .execute();
+  const reportIds = offers.map(({ reportId }) => reportId);
+  const findings = reportIds.length
+    ? await latestFindings(work)
+        .select(['reportId', 'decision', 'price', 'minutes'])
+        .where('reportId', 'in', reportIds)
+        .execute()
+    : [];
+  const reports = offers.map((offer) => {
+    const own = findings.filter(({ reportId }) => reportId === offer.reportId);
+    const pending = isClosed(offer) ? [] : own.filter(({ decision }) => decision === 'pending');
+    return { ...offer, pending, approved: own.filter(({ decision }) => decision === 'approved') };
+  });
+  const priceOf = (rows: typeof findings) => toDecimal(sum(rows.map(({ price }) => price)));
+
+  // A report with nothing to decide holds no car up. One that was taken back does, until it goes out again.
+  const waiting = reports
+    .filter(
+      (report) => report.callRequestedAt || report.pending.length || (!report.token && !report.confirmedAt),
+    )
+    .map((report) => ({
+      ...report,
+      since: report.confirmedAt ? (report.callRequestedAt ?? 0) : report.firstSentAt,
+    }))
+    .sort((one, other) => one.since - other.since);
+  const answered = reports
+    .flatMap(({ confirmedAt, ...report }) =>
+      confirmedAt && confirmedAt >= today ? { ...report, confirmedAt } : [],
+    )
+    .sort((one, other) => other.confirmedAt - one.confirmedAt);
+
+  return {
+    totals: {
+      ...(await totalsSince(work, today)),
+      waiting: priceOf(waiting.flatMap(({ pending }) => pending)),
+    },
+    waiting: waiting.map((report) => ({
+      ...report,
+      state: stateAt(work.now, report.state, report.expiresAt),
+      linkToken: report.expiresAt > work.now ? report.token : null,
+      total: priceOf(report.pending),
+      waitingSince: toIso(report.since),
+      sentAt: toIso(report.sentAt),
+      openedAt: toIsoOrNull(report.openedAt),
+      callRequestedAt: toIsoOrNull(report.callRequestedAt),
+    })),
+    answers: answered.map((report) => ({
+      ...report,
+      confirmedAt: toIso(report.confirmedAt),
+      approvedCount: report.approved.length,
+      approved: priceOf(report.approved),
+      minutes: sum(report.approved.map(({ minutes }) => minutes)),
+      pausedForAuthority: report.status === 'paused' && report.pauseReason === 'awaiting_authority',
+    })),
+  };
+}

@@ -1,0 +1,118 @@
+import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
+import { toIsoOrNull } from '@workshop/core/calendar';
+import { fromJson } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/open';
+import { notFound } from '../../platform/refusals';
+import type { Settings } from '../../platform/settings';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { OfferedFindingRow, OfferRow } from '../../platform/tables/offers';
+import type { Work } from '../../platform/work';
+import { findJob, lockJob } from '../jobs/access';
+
+export const linkPath = (token: string) => `/v/${token}`;
+export const linkUrl = ({ publicUrl = '' }: Settings, token: string) => publicUrl + linkPath(token);
+
+export const toFinding = (row: OfferedFindingRow): ReportFinding => ({
+  itemId: row.itemId,
+  label: row.label,
+  status: row.status,
+  lines: fromJson(row.lines),
+  decision: row.decision,
+  amendment: row.amendment,
+  deferredUntil: row.deferredUntil,
+  bookingRequestedAt: toIsoOrNull(row.bookingRequestedAt),
+  superseded: row.supersededBy !== null,
+});
+
+export const findingRows = (db: Database, reportId: string) =>
+  db.selectFrom('offeredFindings').selectAll().where('reportId', '=', reportId).orderBy('position').execute();
+
+export const findOffer = (db: Database, reportId: string) =>
+  db.selectFrom('offers').selectAll().where('reportId', '=', reportId).executeTakeFirst();
+
+export const changeOffer = (db: Database, reportId: string, changes: Partial<OfferRow>) =>
+  db.updateTable('offers').set(changes).where('reportId', '=', reportId).execute();
+
+/** Expiry is worked out on reading, so that it needs no timer and is never late. */
+export const stateAt = (now: number, state: VhcReport['state'], expiresAt = Infinity): VhcReport['state'] =>
+  state === 'sent' && expiresAt <= now ? 'expired' : state;
+
+/** A job's reports, oldest first. */
+export async function loadReports({ db, now, services }: Work, jobId: string): Promise<VhcReport[]> {
+  const reports = await db
+    .selectFrom('vhcReports')
+    .selectAll()
+    .where('jobId', '=', jobId)
+    .orderBy('sequence')
+    .execute();
+  const offers = await db.selectFrom('offers').selectAll().where('jobId', '=', jobId).execute();
+  const findings = offers.length
+    ? await db
+        .selectFrom('offeredFindings')
+        .selectAll()
+        .where('jobId', '=', jobId)
+        .orderBy('position')
+        .execute()
+    : [];
+
+  return reports.map(({ id, state, sendBackNote, setback, heldRevision }) => {
+    const offer = offers.find(({ reportId }) => reportId === id);
+    const standing = offer?.token || offer?.confirmedAt ? offer : undefined;
+    const linked = offer?.token ? offer : undefined;
+    const working = linked && linked.expiresAt > now ? linked.token : null;
+    return {
+      id,
+      jobId,
+      state: stateAt(now, state, linked?.expiresAt),
+      sendBackNote,
+      setback,
+      waitingForVideo: heldRevision !== null,
+      videoId: standing?.videoId ?? null,
+      revision: standing?.revision ?? null,
+      linkToken: working,
+      link: working && linkUrl(services.settings, working),
+      sentAt: toIsoOrNull(linked?.sentAt ?? null),
+      expiresAt: toIsoOrNull(linked?.expiresAt ?? null),
+      email: linked?.email ?? null,
+      handedOver: linked?.handedOver ?? null,
+      remindedAt: toIsoOrNull(linked?.remindedAt ?? null),
+      openedAt: toIsoOrNull(linked?.openedAt ?? null),
+      callRequestedAt: toIsoOrNull(offer?.callRequestedAt ?? null),
+      confirmedName: offer?.confirmedName ?? null,
+      confirmedAt: toIsoOrNull(offer?.confirmedAt ?? null),
+      confirmedMethod: offer?.confirmedMethod ?? null,
+      findings: findings.filter(({ reportId }) => reportId === id).map(toFinding),
+    };
+  });
+}
+
+export interface JobReport {
+  job: JobRow;
+  report: VhcReport;
+  reports: VhcReport[];
+}
+
+export async function reportOf(work: Work, job: JobRow, id: string): Promise<JobReport> {
+  const reports = await loadReports(work, job.id);
+  const report = reports.find((each) => each.id === id);
+  if (!report) throw notFound('That report');
+  return { job, report, reports };
+}
+
+async function jobIdOf({ db, dealership }: Work, id: string): Promise<string> {
+  const row = await db
+    .selectFrom('vhcReports')
+    .select('jobId')
+    .where('id', '=', id)
+    .where('dealershipId', '=', dealership.id)
+    .executeTakeFirst();
+  if (!row) throw notFound('That report');
+  return row.jobId;
+}
+
+export const findReport = async (work: Work, id: string) =>
+  reportOf(work, await findJob(work, await jobIdOf(work, id)), id);
+
+/** Every change to a report, an item or a link first locks the job, which is what settles their races. */
+export const lockReport = async (work: Work, id: string) =>
+  reportOf(work, await lockJob(work, await jobIdOf(work, id)), id);

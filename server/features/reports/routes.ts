@@ -1,0 +1,104 @@
+import type { VhcReport } from '@workshop/core/api/vhc-records';
+import { isOut } from '@workshop/core/report-progress';
+import { handOverWords } from '@workshop/core/report-words';
+import { fromJson } from '../../platform/database/columns';
+import type { Feature } from '../../platform/http/app';
+import { implement, implementBare, transactAs, type UserWork } from '../../platform/http/implement';
+import { conflict } from '../../platform/refusals';
+import { changeJob } from '../jobs/write';
+import { gatherRecord, renderRecord } from './authority-record';
+import { amendDecision, recordSpokenDecision } from './decide';
+import { emailLink, linkEmail } from './email';
+import { recordEvent } from './events';
+import { publish } from './freeze';
+import { reportOverview } from './overview';
+import { changeOffer, findOffer, type JobReport, lockReport, reportOf } from './queries';
+import { NO_HOLD, sendReport, setHold } from './send';
+
+/** Makes a change under the job's lock, and answers with the report as it then stands. */
+async function changeReport(work: UserWork, id: string, change: (subject: JobReport) => Promise<unknown>) {
+  const subject = await lockReport(work, id);
+  await change(subject);
+  return (await reportOf(work, subject.job, id)).report;
+}
+
+function openToken(report: VhcReport): string {
+  if (!report.linkToken) throw conflict('no_link', 'This report has no working link. Send it again.');
+  return report.linkToken;
+}
+
+export const reportRoutes: Feature = (app) => {
+  app.runTasks(linkEmail);
+  // With no PUBLIC_URL, links start with an address that is known only once the server listens.
+  app.server.once('listening', () => (app.services.settings.publicUrl = app.publicUrl()));
+
+  implement(app, 'sendReport', async (work, { params, body }) => {
+    const { report, reports } = await lockReport(work, params.id);
+    // Offline, a phone cannot learn the id of a further report. The revision says exactly what it means.
+    const meant =
+      body.revision !== undefined && body.revision !== report.revision ? reports.at(-1) : undefined;
+    return changeReport(work, (meant ?? report).id, (subject) => sendReport(work, subject, body));
+  });
+
+  implement(app, 'cancelHeldSend', (work, { params }) =>
+    changeReport(work, params.id, ({ report }) => {
+      if (!report.waitingForVideo) throw conflict('not_waiting', 'It is no longer waiting for the video.');
+      return setHold(work, report.id, NO_HOLD);
+    }),
+  );
+
+  implement(app, 'correctContact', (work, { params, body }) =>
+    changeReport(work, params.id, async ({ job, report }) => {
+      if (body.contact === job.customerContact) return;
+      const corrected = await changeJob(work, job, { customerContact: body.contact });
+      const sent = isOut(report) && (await findOffer(work.db, report.id));
+      if (!sent) return;
+      const frozen = { offer: fromJson(sent.content), videoId: sent.videoId };
+      await emailLink(work, corrected, report.id, await publish(work, corrected, report.id, frozen));
+    }),
+  );
+
+  implement(app, 'remindCustomer', (work, { params }) =>
+    changeReport(work, params.id, async ({ job, report }) => {
+      if (report.state === 'confirmed')
+        throw conflict('already_confirmed', 'The customer has already answered.');
+      if (report.email === 'queued') return;
+      if (await emailLink(work, job, report.id, openToken(report), report.email === 'sent')) return;
+      throw conflict(
+        'no_email',
+        'E-mail needs an address, and a mail server set up. Text or share the link instead.',
+      );
+    }),
+  );
+
+  implement(app, 'noteHandOver', (work, { params, body }) =>
+    changeReport(work, params.id, async ({ report }) => {
+      openToken(report);
+      await changeOffer(work.db, report.id, { handedOver: body.way });
+      await recordEvent(work, report.id, 'handed_over', { detail: `${handOverWords[body.way]}.` });
+    }),
+  );
+
+  implement(app, 'noteCallMade', (work, { params }) =>
+    changeReport(work, params.id, async ({ report }) => {
+      if (!report.callRequestedAt) return;
+      await changeOffer(work.db, report.id, { callRequestedAt: null });
+      await recordEvent(work, report.id, 'called');
+    }),
+  );
+
+  implement(app, 'recordDecision', (work, { params, body }) =>
+    changeReport(work, params.id, (subject) => recordSpokenDecision(work, subject, body)),
+  );
+
+  implement(app, 'amendDecision', (work, { params, body }) =>
+    changeReport(work, params.id, (subject) => amendDecision(work, subject, params.itemId, body)),
+  );
+
+  // Photos are read from the store, which is too slow for a transaction.
+  implementBare(app, 'getAuthorityRecord', async ({ params, http }) =>
+    renderRecord(app.services, await transactAs(http, (work) => gatherRecord(work, params.id))),
+  );
+
+  implement(app, 'getReportOverview', reportOverview);
+};

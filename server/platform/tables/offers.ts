@@ -1,0 +1,92 @@
+import type { Choices, Offer, OfferedFinding, OfferedLine } from '@workshop/core/api/offer-records';
+import type {
+  AmendmentKind,
+  ConfirmationMethod,
+  CustomerDecision,
+  HandOver,
+  VhcReport,
+} from '@workshop/core/api/vhc-records';
+import type { Flag, Json } from '../database/columns';
+
+export type ReportEventKind =
+  | 'sent'
+  | 'emailed'
+  | 'email_failed'
+  | 'handed_over'
+  | 'opened'
+  | 'call_requested'
+  | 'called'
+  | 'withdrawn'
+  | 'confirmed'
+  | 'amended'
+  | 'booking_requested';
+
+export interface OfferTables {
+  /** A report's frozen offer and its link. Sending again replaces it; a confirmation fixes it for good. */
+  offers: {
+    reportId: string;
+    dealershipId: string;
+    jobId: string;
+    content: Json<Offer>;
+    revision: number;
+    videoId: string | null;
+    /** Null once the link is withdrawn, and for a decision that was spoken. */
+    token: string | null;
+    /** What the customer has chosen so far, and then what they confirmed. Amendments never touch it. */
+    choices: Json<Choices>;
+    firstSentAt: number;
+    sentAt: number;
+    expiresAt: number;
+    email: VhcReport['email'];
+    handedOver: HandOver | null;
+    remindedAt: number | null;
+    openedAt: number | null;
+    callRequestedAt: number | null;
+    confirmedName: string | null;
+    confirmedAt: number | null;
+    confirmedMethod: ConfirmationMethod | null;
+  };
+  /** Kept so that an old link can say that it was withdrawn. */
+  withdrawnLinks: { token: string; dealershipId: string; expiresAt: number };
+  /** One row for each finding of a report that is out or confirmed. Sum the rows where `supersededBy` is null. */
+  offeredFindings: {
+    reportId: string;
+    itemId: string;
+    dealershipId: string;
+    jobId: string;
+    /** Who had the job when the finding was offered. */
+    techId: string | null;
+    position: number;
+    label: string;
+    status: OfferedFinding['status'];
+    lines: Json<OfferedLine[]>;
+    /** 0 for advice, which is never decided. */
+    priced: Flag;
+    price: number;
+    vat: number;
+    minutes: number;
+    offeredAt: number;
+    /** As amended. Cancelled and deferred work is `declined`. */
+    decision: CustomerDecision;
+    decidedAt: number | null;
+    amendment: AmendmentKind | null;
+    deferredUntil: string | null;
+    /** The later report that offered this finding again. */
+    supersededBy: string | null;
+    bookingRequestedAt: number | null;
+  };
+  /** The authority record's history. Rows are only ever added. */
+  reportEvents: {
+    reportId: string;
+    position: number;
+    at: number;
+    kind: ReportEventKind;
+    userId: string | null;
+    /** The customer's name or address, kept apart so that it can be erased. */
+    person: string | null;
+    detail: string;
+  };
+}
+
+export type OfferRow = OfferTables['offers'];
+export type OfferedFindingRow = OfferTables['offeredFindings'];
