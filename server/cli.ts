@@ -2,6 +2,7 @@
 import { program } from 'commander';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
+import { importCommand } from './commands/import';
 import { serveCommand } from './commands/serve';
 import { initCommand } from './commands/init';
 import { resetPasswordCommand } from './commands/reset-password';
@@ -12,6 +13,7 @@ program.addCommand(serveCommand);
 program.addCommand(backupCommand);
 program.addCommand(restoreCommand);
 program.addCommand(initCommand);
+program.addCommand(importCommand);
 program.addCommand(resetPasswordCommand);
 
 try {

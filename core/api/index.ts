@@ -1,10 +1,12 @@
 import { accountRoutes } from './accounts';
 import { dealershipRoutes } from './dealership';
 import { checklistRoutes } from './checklist';
+import { importRoutes } from './imports';
 import { jobRoutes } from './jobs';
 import { mediaRoutes } from './media';
 import { partsRoutes } from './parts';
 import { menuRoutes } from './menu';
+import { plannerRoutes } from './planner';
 import { privacyRoutes } from './privacy';
 import { reportRoutes } from './reports';
 import type { InputOf, ResponseOf } from './route';
@@ -26,6 +28,8 @@ export const api = {
   ...vhcRoutes,
   ...reportRoutes,
   ...voiceRoutes,
+  ...importRoutes,
+  ...plannerRoutes,
 };
 
 export type Api = typeof api;

@@ -3,10 +3,12 @@ import { authRoutes } from './auth/routes';
 import { checklistRoutes } from './checklist/routes';
 import { customerRoutes } from './customer/routes';
 import { dealershipRoutes } from './dealerships/routes';
+import { importRoutes } from './imports/routes';
 import { jobRoutes } from './jobs/routes';
 import { mediaRoutes } from './media/routes';
 import { menuRoutes } from './menu/routes';
 import { partsRoutes } from './parts/routes';
+import { plannerRoutes } from './planner/routes';
 import { quoteRoutes } from './quote/routes';
 import { privacyRoutes } from './privacy/routes';
 import { reportRoutes } from './reports/routes';
@@ -33,4 +35,6 @@ export const features: Feature[] = [
   stockRoutes,
   partsRoutes,
   voiceRoutes,
+  importRoutes,
+  plannerRoutes,
 ];

@@ -4,6 +4,8 @@ import type { Work } from '../../platform/work';
 
 export type FeedKind = 'clocking' | 'approved_work' | 'issued_part' | 'completion';
 
+let written = 0;
+
 /** Records something that the DMS needs to know. `data` names people by id alone, so deleting an account leaves it whole. */
 export async function appendToFeed(
   { db, dealership, now }: Work,
@@ -13,6 +15,14 @@ export async function appendToFeed(
 ) {
   await db
     .insertInto('feedEntries')
-    .values({ id: randomUUID(), dealershipId: dealership.id, jobId, kind, data: toJson(data), at: now })
+    .values({
+      id: randomUUID(),
+      dealershipId: dealership.id,
+      jobId,
+      kind,
+      data: toJson(data),
+      at: now,
+      sequence: ++written,
+    })
     .execute();
 }

@@ -68,6 +68,7 @@ export async function jobs(db: Schema) {
       kind: 'text not null',
       data: 'text not null',
       at: 'bigint not null',
+      sequence: 'bigint not null',
       position: 'bigint',
     },
     { indexes: [['dealershipId', 'position']] },

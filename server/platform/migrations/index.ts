@@ -9,6 +9,7 @@ import { vhc } from './006-vhc';
 import { checklists } from './007-checklists';
 import { parts } from './008-parts';
 import { offers } from './009-offers';
+import { imports } from './010-imports';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -22,6 +23,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   checklists,
   parts,
   offers,
+  imports,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { CatalogueTables } from './catalogue';
 import type { ChecklistTables } from './checklists';
+import type { ImportTables } from './imports';
 import type { JobTables } from './jobs';
 import type { MediaTables } from './media';
 import type { OfferTables } from './offers';
@@ -12,6 +13,7 @@ export type Tables = AccountTables &
   CatalogueTables &
   ChecklistTables &
   PartsTables &
+  ImportTables &
   JobTables &
   MediaTables &
   OfferTables &

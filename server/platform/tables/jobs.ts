@@ -39,6 +39,8 @@ export interface JobTables {
     kind: string;
     data: Json<object>;
     at: number;
+    /** Orders the entries that one server wrote in the same millisecond. */
+    sequence: number;
     /** Given when the feed is read, so that the order is the order in which entries became visible. */
     position: number | null;
   };

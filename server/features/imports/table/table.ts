@@ -6,8 +6,8 @@ export interface Column {
   field: string | null;
 }
 
-/** A row's number as a spreadsheet shows it, then its cells. */
-export type NumberedRow = [number: number, cells: Cell[]];
+/** A row's number as a spreadsheet shows it, then its cells. Null is a property that a JSON row left out. */
+export type NumberedRow = [number: number, cells: (Cell | null)[]];
 
 export interface Table {
   columns: Column[];

@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { clientId, done, id, instant, requiredText, text } from './fields';
+import { route } from './route';
+
+export const importKinds = ['jobs', 'menu', 'stock', 'vehicles', 'history'] as const;
+export const importKind = z.enum(importKinds, `Use one of: ${importKinds.join(', ')}`);
+export type ImportKind = z.infer<typeof importKind>;
+
+export const MAX_IMPORT_MB = 64;
+
+export const rejection = z.object({ row: z.number(), column: z.string(), message: z.string() });
+export type Rejection = z.infer<typeof rejection>;
+
+export const importResult = z.object({
+  created: z.number(),
+  updated: z.number(),
+  unchanged: z.number(),
+  /** The first thousand problems. A row may have several. */
+  rejected: z.array(rejection),
+  rejectedRows: z.number(),
+  /** Headings that matched no field, so that their columns were not imported. */
+  ignoredColumns: z.array(z.string()),
+});
+export type ImportResult = z.infer<typeof importResult>;
+
+export const importPreview = z.object({
+  columns: z.array(
+    z.object({
+      heading: z.string(),
+      field: z.string().nullable(),
+      /** The column's first value, and what it is taken to mean where that is not plain. */
+      example: z.string(),
+      readAs: z.string().nullable(),
+    }),
+  ),
+  /** What must be put right in the headings before any row can be read. */
+  problem: z.string().nullable(),
+  result: importResult.nullable(),
+});
+export type ImportPreview = z.infer<typeof importPreview>;
+
+export const importQuery = z.object({
+  dryRun: z.stringbool().default(false),
+  /** Given by a client that wants to follow the progress. */
+  runId: clientId.optional(),
+  fileName: text(255).default(''),
+});
+
+export const importFormat = z.object({
+  kind: importKind,
+  fields: z.array(
+    z.object({ name: z.string(), label: z.string(), example: z.string(), required: z.boolean() }),
+  ),
+  /** A CSV file with every heading and no rows. */
+  template: z.string(),
+});
+export type ImportFormat = z.infer<typeof importFormat>;
+
+export const importRun = z.object({
+  id,
+  kind: importKind,
+  source: z.enum(['upload', 'command', 'api', 'folder']),
+  fileName: z.string(),
+  startedAt: instant,
+  rowsDone: z.number(),
+  /** Null while the file is being read. */
+  rowCount: z.number().nullable(),
+  result: importResult.nullable(),
+  /** Why the file as a whole was refused, or the import stopped. */
+  failure: z.string().nullable(),
+});
+export type ImportRun = z.infer<typeof importRun>;
+
+const access = ['controller'] as const;
+
+/** The routes that take a file as their body are `POST /imports/{kind}` and `POST /imports/{kind}/preview`. */
+export const importRoutes = {
+  listImportFormats: route({
+    method: 'GET',
+    path: '/import-formats',
+    summary: 'The columns of each kind of import, with a template',
+    access,
+    response: z.array(importFormat),
+    follows: 'settings',
+  }),
+  chooseImportHeading: route({
+    method: 'PUT',
+    path: '/import-headings',
+    summary:
+      'Say which field a heading holds, or that its column is left out. Every later import remembers it.',
+    access,
+    body: z.object({ kind: importKind, heading: requiredText(200), field: text(100).nullable() }),
+    response: done,
+  }),
+  getImportRun: route({
+    method: 'GET',
+    path: '/import-runs/:id',
+    summary: 'How far an import has got, and its result',
+    access,
+    response: importRun,
+    follows: 'settings',
+  }),
+};

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { done, id, instant, requiredText } from './fields';
+import { importRun } from './imports';
+import { route } from './route';
+
+export const plannerKey = z.object({
+  id,
+  name: z.string(),
+  /** The key's last four characters. The rest is shown only once, when it is made. */
+  ending: z.string(),
+  createdAt: instant,
+  lastUsedAt: instant.nullable(),
+});
+export type PlannerKey = z.infer<typeof plannerKey>;
+
+export const plannerKeyFields = z.object({
+  name: requiredText(60, 'Name the system that will use this key'),
+});
+
+export const plannerStatus = z.object({
+  keys: z.array(plannerKey),
+  /** On the server. It has a folder inside for each kind of file. */
+  folder: z.string(),
+  /** What came in by the API or the folder, newest first. */
+  syncs: z.array(importRun),
+  /** How many entries of the outgoing feed have never been fetched. */
+  feedWaiting: z.number(),
+});
+export type PlannerStatus = z.infer<typeof plannerStatus>;
+
+const access = ['controller'] as const;
+
+/** Admin's side of the planner link. The DMS's own routes take a key, and are in `server/features/planner/`. */
+export const plannerRoutes = {
+  getPlannerStatus: route({
+    method: 'GET',
+    path: '/planner-link',
+    summary: "The planner's keys, watched folder and latest syncs",
+    access,
+    response: plannerStatus,
+    follows: 'settings',
+  }),
+  addPlannerKey: route({
+    method: 'POST',
+    path: '/planner-link/keys',
+    summary: 'Make a key for a DMS. Only this answer holds the key itself.',
+    access,
+    body: plannerKeyFields,
+    response: plannerKey.extend({ key: z.string() }),
+  }),
+  revokePlannerKey: route({
+    method: 'DELETE',
+    path: '/planner-link/keys/:id',
+    summary: 'Revoke a key at once',
+    access,
+    response: done,
+  }),
+};

@@ -1,0 +1,26 @@
+import { Refusal } from '@workshop/core/api/answer';
+import { MAX_IMPORT_MB } from '@workshop/core/api/imports';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { MB, TOO_LARGE } from './table/file';
+
+/** Takes the body as bytes whatever its label, since browsers and scripts label a CSV file in many ways. */
+export function acceptFileBodies(scope: FastifyInstance) {
+  scope.removeContentTypeParser(['text/plain', 'application/x-www-form-urlencoded']);
+  scope.addContentTypeParser('*', { parseAs: 'buffer', bodyLimit: MAX_IMPORT_MB * MB }, (_, bytes, parsed) =>
+    parsed(null, bytes),
+  );
+  scope.setErrorHandler((error: { code?: string }, http) => {
+    const tooLarge =
+      error.code === 'FST_ERR_CTP_BODY_TOO_LARGE' && !http.headers['content-type']?.includes('json');
+    throw tooLarge ? new Refusal(413, 'too_large', TOO_LARGE) : error;
+  });
+}
+
+export function fileIn({ body = Buffer.alloc(0), headers }: FastifyRequest): Buffer {
+  if (Buffer.isBuffer(body) && !headers['content-type']?.startsWith('multipart/')) return body;
+  throw new Refusal(
+    415,
+    'not_a_file',
+    'Send the CSV file or workbook itself as the body, not JSON or a form.',
+  );
+}

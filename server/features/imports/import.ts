@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@workshop/core/api/answer';
+import type { ImportKind, ImportPreview, ImportResult, ImportRun } from '@workshop/core/api/imports';
+import { transact, type Work } from '../../platform/work';
+import { applyTable, type Target } from './apply';
+import { kinds } from './kinds';
+import { lockSubject } from './memory';
+import { describeColumns } from './preview';
+import { headingProblem } from './rows';
+import { closeRun, discardRun, openRun, updateRun } from './runs';
+import { UnreadableFile } from './table/file';
+import type { FieldHeadings } from './table/headings';
+import { readTable } from './table/read-table';
+import type { Table } from './table/table';
+
+export interface ImportRequest extends Target {
+  source: ImportRun['source'];
+  fileName?: string;
+  runId?: string;
+  /** Called after each batch, and awaited. Throwing from it stops the import. */
+  onProgress?(rowsDone: number, rowCount: number): Promise<void> | void;
+}
+
+const RECORD_PROGRESS_EVERY = 250;
+
+const inWork = <Result>({ services, dealership }: Target, run: (work: Work) => Promise<Result>) =>
+  transact(services, { dealership }, run);
+
+export const fieldHeadings = (kind: ImportKind): FieldHeadings[] =>
+  Object.entries(kinds[kind].fields).map(([field, { label, headings, read }]) => ({
+    field,
+    headings: [label, ...headings],
+    shows: read.shows,
+  }));
+
+async function tableIn(request: Target, bytes: Buffer): Promise<Table> {
+  const chosen = await inWork(request, (work) => lockSubject(work, request.kind));
+  return readTable({ bytes, chosen, fields: fieldHeadings(request.kind) });
+}
+
+type Apply = (table: Table) => Promise<ImportResult>;
+
+/** Keeps a record of the import for Admin and for whoever follows its progress. A dry run's is removed at the end. */
+async function recorded<Answer>(
+  request: ImportRequest,
+  run: (apply: Apply) => Promise<Answer>,
+): Promise<Answer> {
+  const { kind, source, fileName = '', runId: id = randomUUID() } = request;
+  const name = { id, kind, source, fileName };
+  let end: ImportResult | string = 'The import stopped part of the way through. Import the file again.';
+  let recordedAt = performance.now();
+
+  const apply: Apply = async (table) => {
+    const { rowCount } = table;
+    end = await applyTable(request, table, async (rowsDone) => {
+      await request.onProgress?.(rowsDone, rowCount);
+      if (rowsDone < rowCount && performance.now() - recordedAt < RECORD_PROGRESS_EVERY) return;
+      recordedAt = performance.now();
+      await inWork(request, (work) => updateRun(work, id, { rowsDone, rowCount }));
+    });
+    return end;
+  };
+
+  await inWork(request, (work) => openRun(work, name));
+  try {
+    return await run(apply);
+  } catch (error) {
+    if (!(error instanceof UnreadableFile)) throw error;
+    end = error.message;
+    throw new Refusal(422, 'unreadable_file', error.message);
+  } finally {
+    await inWork(request, async (work) => {
+      if (request.dryRun) return void (await discardRun(work, id));
+      await closeRun(work, name, end);
+      if (kind === 'menu') work.changed('menu');
+    });
+  }
+}
+
+/** The one path for every import, whether from the screen, the command, the planner's API or the watched folder. */
+export const importFile = (request: ImportRequest, read: Buffer | (() => Promise<Buffer>)) =>
+  recorded(request, async (apply) => {
+    const table = await tableIn(request, typeof read === 'function' ? await read() : read);
+    const problem = headingProblem(kinds[request.kind].fields, table.columns);
+    if (problem) throw new UnreadableFile(problem);
+    return apply(table);
+  });
+
+/** Rows that came as JSON, each of which may give as few fields as it likes. */
+export const importTable = (request: ImportRequest, table: Table) =>
+  recorded(request, (apply) => apply(table));
+
+/** A dry run that also says how each column was understood, even when the headings are not yet enough to import. */
+export const previewFile = (request: ImportRequest, bytes: Buffer): Promise<ImportPreview> =>
+  recorded({ ...request, dryRun: true }, async (apply) => {
+    const { fields } = kinds[request.kind];
+    const table = await tableIn(request, bytes);
+    const problem = headingProblem(fields, table.columns);
+    return {
+      columns: describeColumns(fields, table, request.dealership),
+      problem,
+      result: problem ? null : await apply(table),
+    };
+  });

@@ -1,0 +1,69 @@
+import type { Work } from '../../platform/work';
+import type { CellContext, CellReader } from './cells/cell';
+
+export interface Field<Value = unknown> {
+  label: string;
+  read: CellReader<Value>;
+  /** The usual DMS headings for it, best first. Its own name and its label always match. */
+  headings: string[];
+  example: string;
+  /** A file must have the column, and a new record the value. Blank, it leaves an existing record's value alone. */
+  required?: true;
+  /** Names the record, so it may never be blank. */
+  identifies?: true;
+  /** Another way to give that field, as hours are for minutes. */
+  insteadOf?: string;
+  /** Spells out a value in the preview, so that a misread date or amount is seen. */
+  describe?(value: Value, context: CellContext): string;
+}
+
+export type Fields = Record<string, Field>;
+
+type ValueOf<F extends Field> = ReturnType<F['read']>;
+
+/** A row's values. One that was not given is undefined, and one that was left blank is null. */
+export type Row<Of extends Fields> = {
+  [Name in keyof Of as Of[Name] extends { identifies: true } ? Name : never]: ValueOf<Of[Name]>;
+} & {
+  [Name in keyof Of as Of[Name] extends { identifies: true } | { insteadOf: string } ? never : Name]?:
+    ValueOf<Of[Name]> | (Of[Name] extends { required: true } ? never : null);
+};
+
+/** Why a row cannot be taken. */
+export class Problem {
+  constructor(
+    readonly field: string,
+    readonly message: string,
+  ) {}
+}
+
+export interface Keyed<Values> {
+  key: string;
+  values: Values;
+}
+
+export interface Entry<Values> {
+  key: string;
+  /** Everything that the DMS has said about the record, this row included. */
+  values: Values;
+  /** What this row says differently from the record's last import. Only this is applied to a record that exists. */
+  changed: Partial<Values>;
+  /** Set when the row lacks something that a new record needs. */
+  incomplete?: Problem;
+}
+
+export type Outcome = 'created' | 'updated' | 'unchanged' | Problem;
+
+/** One import's use of a kind. */
+export interface Importer<Of extends Fields, Values> {
+  identify(row: Row<Of>): Keyed<Values> | Problem;
+  /** Returns an outcome for each entry, in order. */
+  save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]>;
+}
+
+export interface Kind<Of extends Fields = Fields, Values extends object = object> {
+  fields: Of;
+  /** As many rows as can be saved in about 20 ms, because a clocking may be waiting behind the transaction. */
+  batchRows: number;
+  begin(work: Work): Promise<Importer<Of, Values>> | Importer<Of, Values>;
+}

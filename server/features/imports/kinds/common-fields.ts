@@ -1,0 +1,91 @@
+import { formatMoney } from '@workshop/core/money';
+import { format, parseISO } from 'date-fns';
+import type { CellContext } from '../cells/cell';
+import { day } from '../cells/dates';
+import { hours, minutes } from '../cells/durations';
+import { mileage, money, year } from '../cells/numbers';
+import { registration, text } from '../cells/words';
+import type { Fields } from '../kind';
+
+export const dayField = {
+  read: day,
+  example: '03/02/2027',
+  describe: (value: string) => format(parseISO(value), 'd MMMM yyyy'),
+};
+
+const describeMinutes = (value: number) => `${value} minutes`;
+export const minutesField = { read: minutes, example: '90', describe: describeMinutes };
+export const hoursField = { read: hours, example: '1.5', describe: describeMinutes };
+
+export const moneyField = {
+  read: money,
+  example: '93.00',
+  describe: (value: number, { currency }: CellContext) => formatMoney(value, currency),
+};
+
+export const JOB_NUMBER_HEADINGS = [
+  ...[
+    'WIP No',
+    'WIP',
+    'Job No',
+    'Job Card No',
+    'Job Card',
+    'Job Ref',
+    'Job ID',
+    'RO No',
+    'RO',
+    'Repair Order',
+  ],
+  ...['Booking Ref', 'Booking No', 'Order No', 'Reference', 'Ref', 'Job'],
+];
+
+export const registrationField = {
+  label: 'Registration',
+  read: registration,
+  headings: [
+    'Reg No',
+    'Registration No',
+    'Vehicle Registration',
+    'Vehicle Reg',
+    'Reg',
+    'VRM',
+    'VRN',
+    'Number Plate',
+    'Plate',
+  ],
+  example: 'AB12 CDE',
+};
+
+export const vehicleFields = {
+  make: {
+    label: 'Make',
+    read: text(60),
+    headings: ['Vehicle Make', 'Manufacturer', 'Marque'],
+    example: 'Ford',
+  },
+  model: {
+    label: 'Model',
+    read: text(100),
+    headings: ['Vehicle Model', 'Model Description'],
+    example: 'Focus',
+  },
+  colour: { label: 'Colour', read: text(60), headings: ['Color', 'Vehicle Colour'], example: 'Blue' },
+  year: {
+    label: 'Year',
+    read: year,
+    headings: ['Year of Manufacture', 'Model Year', 'Reg Year'],
+    example: '2019',
+  },
+  fuelType: { label: 'Fuel type', read: text(40), headings: ['Fuel'], example: 'Petrol' },
+  motExpiry: {
+    ...dayField,
+    label: 'MOT expiry',
+    headings: ['MOT Expiry Date', 'MOT Due', 'MOT Due Date', 'Next MOT'],
+  },
+  mileage: {
+    label: 'Mileage',
+    read: mileage,
+    headings: ['Current Mileage', 'Last Mileage', 'Odometer', 'Odometer Reading', 'Miles'],
+    example: '48250',
+  },
+} satisfies Fields;

@@ -1,0 +1,60 @@
+import type { Work } from '../../../platform/work';
+import { lockJob } from '../../jobs/access';
+import { changeJob } from '../../jobs/write';
+import { recall, remember } from '../memory';
+
+/** One technician's jobs for one day. */
+export interface DayList {
+  plannedDate: string;
+  allocatedTechId: string | null;
+}
+
+export const listKey = ({ plannedDate, allocatedTechId }: DayList) =>
+  `${plannedDate} ${allocatedTechId ?? ''}`;
+
+/** Puts the members of `order` in that order, in the places that they hold in `list`. The rest stay where they are. */
+export function rearrange(list: string[], order: string[]): string[] {
+  const [listed, ordered] = [new Set(list), new Set(order)];
+  const queue = order.filter((member) => listed.has(member)).values();
+  return list.map((member) => (ordered.has(member) ? (queue.next().value ?? member) : member));
+}
+
+/**
+ * Applies the order of an import's rows to a day's list, and returns the job numbers that moved. An order that the
+ * planner has sent before is not applied again, so it does not undo the board. Jobs new to the list join its end.
+ */
+export async function followPlannerOrder(work: Work, list: DayList, rowOrder: string[]): Promise<string[]> {
+  const key = listKey(list);
+  const known = (await recall<string[]>(work, 'order', [key])).get(key) ?? [];
+  const seen = new Set(known);
+  const arrivals = rowOrder.filter((ref) => !seen.has(ref));
+  const extended = [...known, ...arrivals];
+  const planners = rearrange(extended, rowOrder);
+  const reordered = planners.some((ref, at) => ref !== extended[at]);
+  if (!reordered && arrivals.length === 0) return [];
+  await remember(work, 'order', [{ key, values: planners }]);
+
+  const jobs = await work.db
+    .selectFrom('jobs')
+    .select(['id', 'plannerRef', 'position'])
+    .where('dealershipId', '=', work.dealership.id)
+    .where('plannedDate', '=', list.plannedDate)
+    .where('allocatedTechId', list.allocatedTechId ? '=' : 'is', list.allocatedTechId)
+    .orderBy('position')
+    .orderBy('plannerRef')
+    .execute();
+  const byRef = new Map(jobs.map((job) => [job.plannerRef, job]));
+  const settled = [...byRef.keys()].filter((ref) => !arrivals.includes(ref));
+  const joined = [...settled, ...arrivals.filter((ref) => byRef.has(ref))];
+
+  const moved = [];
+  let position = -Infinity;
+  for (const [at, ref] of (reordered ? rearrange(joined, rowOrder) : joined).entries()) {
+    position = Math.max(position + 1, jobs[at]?.position ?? 0);
+    const job = byRef.get(ref);
+    if (!job || job.position === position) continue;
+    await changeJob(work, await lockJob(work, job.id), { position });
+    moved.push(ref);
+  }
+  return moved;
+}

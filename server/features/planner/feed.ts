@@ -1,0 +1,104 @@
+import { id, instant } from '@workshop/core/api/fields';
+import { toIso } from '@workshop/core/calendar';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { fromJson } from '../../platform/database/columns';
+import { conflict } from '../../platform/refusals';
+import type { Work } from '../../platform/work';
+import { lockSubject } from '../imports/memory';
+
+export const feedQuery = z.object({
+  after: z.coerce.number().int().min(0).default(0),
+  limit: z.coerce.number().int().min(1).max(1000).default(200),
+});
+
+export const feedPage = z.object({
+  entries: z.array(
+    z.object({
+      cursor: z.number(),
+      id,
+      kind: z.string(),
+      at: instant,
+      plannerRef: z.string(),
+      registration: z.string(),
+      /** Whoever clocked, issued or completed. A deleted account keeps its id and loses the rest. */
+      person: z.object({ id, name: z.string(), email: z.string().nullable() }).nullable(),
+      data: z.record(z.string(), z.unknown()),
+    }),
+  ),
+  cursor: z.number(),
+  more: z.boolean(),
+});
+
+const entriesOf = ({ db, dealership }: Work) =>
+  db.selectFrom('feedEntries').where('feedEntries.dealershipId', '=', dealership.id);
+
+export async function countUnfetched(work: Work): Promise<number> {
+  const { count } = await entriesOf(work)
+    .select((entry) => entry.fn.countAll<number>().as('count'))
+    .where('position', 'is', null)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/**
+ * Numbers given at writing could commit out of order, and a reader would step over the late one. So a reader gives
+ * them, under a lock, to entries that have already committed: whatever commits later gets a later number.
+ */
+async function numberEntries(work: Work, { after, limit }: z.output<typeof feedQuery>) {
+  await lockSubject(work, 'feed');
+  const { highest } = await entriesOf(work)
+    .select((entry) => entry.fn.max('position').as('highest'))
+    .executeTakeFirstOrThrow();
+  const last = highest ?? 0;
+  if (after > last) {
+    throw conflict(
+      'cursor_ahead',
+      `The feed ends at ${last}. If a backup was restored, read it again from 0 and skip the ids that you have.`,
+    );
+  }
+  const wanted = after + limit - last;
+  if (wanted <= 0) return;
+  const next = entriesOf(work)
+    .select(['id', sql<number>`row_number() over (order by "at", "sequence", "id")`.as('place')])
+    .where('position', 'is', null)
+    .orderBy('place')
+    .limit(wanted);
+  await work.db
+    .updateTable('feedEntries')
+    .from(next.as('next'))
+    .set({ position: sql`${last} + "next"."place"` })
+    .whereRef('feedEntries.id', '=', 'next.id')
+    .execute();
+}
+
+const personIdIn = ({ techId, issuedBy, completedBy }: Record<string, unknown>) =>
+  techId ?? issuedBy ?? completedBy;
+
+export async function readFeed(
+  work: Work,
+  query: z.output<typeof feedQuery>,
+): Promise<z.infer<typeof feedPage>> {
+  // One more than a page shows whether there is another.
+  await numberEntries(work, { ...query, limit: query.limit + 1 });
+  const rows = await entriesOf(work)
+    .innerJoin('jobs', 'jobs.id', 'feedEntries.jobId')
+    .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
+    .select(['feedEntries.id', 'feedEntries.position', 'kind', 'at', 'data', 'plannerRef', 'registration'])
+    .where('feedEntries.position', '>', query.after)
+    .orderBy('feedEntries.position')
+    .limit(query.limit + 1)
+    .execute();
+  const staff = await work.db
+    .selectFrom('users')
+    .select(['id', 'displayName as name', 'email'])
+    .where('dealershipId', '=', work.dealership.id)
+    .execute();
+
+  const entries = rows.slice(0, query.limit).map(({ position, at, data: stored, ...entry }) => {
+    const data = fromJson(stored) as Record<string, unknown>;
+    const person = staff.find((each) => each.id === personIdIn(data)) ?? null;
+    return { ...entry, cursor: position ?? 0, at: toIso(at), person, data };
+  });
+  return { entries, cursor: entries.at(-1)?.cursor ?? query.after, more: rows.length > query.limit };
+}

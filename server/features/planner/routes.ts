@@ -1,0 +1,54 @@
+import { SECOND } from '@workshop/core/calendar';
+import type { FastifyInstance } from 'fastify';
+import { implement } from '../../platform/http/implement';
+import { presentRun, runsOf } from '../imports/runs';
+import { dmsRoutes } from './dms-routes';
+import { folderOf, importDroppedFiles } from './dropped-files';
+import { countUnfetched } from './feed';
+import { addKey, listKeys, revokeKey } from './keys';
+import { folderWatcher } from './watched-folder';
+
+/** Polled, because a network share sends no change events. */
+const LOOK_EVERY = 5 * SECOND;
+
+export async function plannerRoutes(app: FastifyInstance) {
+  implement(app, 'getPlannerStatus', async (work) => ({
+    keys: await listKeys(work),
+    folder: folderOf(work.services, work.dealership.id),
+    syncs: (
+      await runsOf(work)
+        .selectAll()
+        .where('source', 'in', ['api', 'folder'])
+        .where('state', '!=', 'running')
+        .orderBy('number', 'desc')
+        .execute()
+    ).map(presentRun),
+    feedWaiting: await countUnfetched(work),
+  }));
+
+  implement(app, 'addPlannerKey', (work, { body }) => addKey(work, body.name));
+
+  implement(app, 'revokePlannerKey', async (work, { params }) => {
+    await revokeKey(work, params.id);
+    return { ok: true };
+  });
+
+  await app.register(dmsRoutes);
+  watchFolders(app);
+}
+
+function watchFolders(app: FastifyInstance) {
+  const { services } = app;
+  const look = folderWatcher(services);
+  let looking: Promise<void> | undefined;
+  const timer = setInterval(() => {
+    looking ??= look()
+      .catch((err: unknown) => services.log.warn({ err }, 'The watched folders could not be read'))
+      .finally(() => (looking = undefined));
+  }, LOOK_EVERY).unref();
+  app.addHook('preClose', async () => {
+    clearInterval(timer);
+    await looking;
+  });
+  app.runTasks(importDroppedFiles);
+}

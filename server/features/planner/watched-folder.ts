@@ -1,0 +1,112 @@
+import { mkdir, open, readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { importKinds } from '@workshop/core/api/imports';
+import { MINUTE, SECOND } from '@workshop/core/calendar';
+import { loadDealership } from '../../platform/http/caller';
+import type { Services } from '../../platform/services';
+import { addTask } from '../../platform/tasks';
+import { transact } from '../../platform/work';
+import { lockSubject } from '../imports/memory';
+import { folderOf, importDroppedFiles, look, pathOf, type Dropped } from './dropped-files';
+
+/** A file is taken once it has stopped changing for this long. */
+const SETTLE_TIME = 10 * SECOND;
+/** A file that ends in the middle of a line may only have stalled, and `1.5` cut to `1` would still import. */
+const UNFINISHED_SETTLE_TIME = 2 * MINUTE;
+const EXPORT_NAME = /^[^.~].*\.(csv|tsv|txt|xlsx)$/i;
+
+/** A folder that is missing is made, so that whoever sets up the export finds it ready. */
+const namesIn = (folder: string) =>
+  readdir(folder).catch(async (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ENOENT') throw error;
+    // A read-only share may lack the folders for files that its DMS does not export.
+    await mkdir(folder, { recursive: true }).catch(() => undefined);
+    return [];
+  });
+
+async function listExports(folder: string) {
+  const files = [];
+  for (const kind of importKinds) {
+    const names = await namesIn(path.join(folder, kind));
+    for (const name of names.filter((each) => EXPORT_NAME.test(each))) {
+      const found = await look(path.join(folder, kind, name));
+      if (found?.size) files.push({ kind, name, ...found });
+    }
+  }
+  return files.sort((one, other) => one.time - other.time || one.name.localeCompare(other.name));
+}
+
+async function looksFinished(file: string, size: number): Promise<boolean> {
+  // A workbook that is cut short cannot be read at all, so it can do no harm.
+  if (/\.xlsx$/i.test(file)) return true;
+  const handle = await open(file).catch(() => undefined);
+  if (!handle) return false;
+  const { buffer } = await handle
+    .read(Buffer.alloc(2), 0, 2, Math.max(size - 2, 0))
+    .finally(() => handle.close());
+  return /[\r\n]\0?$/.test(buffer.toString('latin1'));
+}
+
+/**
+ * Returns a function that takes one look at every dealership's folder. Files are only ever read, so the folder can be
+ * a read-only share, and the database decides which of several servers imports each.
+ */
+export function folderWatcher(services: Services): () => Promise<void> {
+  let seen = new Map<string, { since: number; queued?: boolean }>();
+
+  return async () => {
+    const before = seen;
+    seen = new Map();
+    for (const { id } of await services.db.selectFrom('dealerships').select('id').execute()) {
+      const folder = folderOf(services, id);
+      const files = await listExports(folder).catch((err: unknown) => {
+        services.log.warn({ err }, 'A watched folder could not be read');
+        return [];
+      });
+      const ready = [];
+      for (const { kind, name, version, size } of files) {
+        const file = path.join(folder, kind, name);
+        const sighting = before.get(`${file} ${version}`) ?? { since: services.now() };
+        seen.set(`${file} ${version}`, sighting);
+        const still = services.now() - sighting.since;
+        if (sighting.queued || still < SETTLE_TIME) continue;
+        if (still >= UNFINISHED_SETTLE_TIME || (await looksFinished(file, size)))
+          ready.push({ sighting, file: { kind, name, version } });
+      }
+      if (
+        ready.length > 0 &&
+        (await queue(
+          services,
+          id,
+          ready.map(({ file }) => file),
+        ))
+      ) {
+        for (const { sighting } of ready) sighting.queued = true;
+      }
+    }
+  };
+}
+
+/** Refuses while earlier files are waiting, so that an older export never lands on top of a newer one. */
+async function queue(services: Services, dealershipId: string, dropped: Dropped[]): Promise<boolean> {
+  const dealership = await loadDealership(services.db, dealershipId);
+  return transact(services, { dealership }, async (work) => {
+    await lockSubject(work, 'folder');
+    const ours = work.db.selectFrom('watchedFiles').select(['path', 'version', 'waiting']);
+    const known = await ours.where('dealershipId', '=', dealershipId).execute();
+    if (known.some(({ waiting }) => waiting)) return false;
+
+    const versions = new Map(known.map((file) => [file.path, file.version]));
+    const files = dropped.filter((file) => versions.get(pathOf(file)) !== file.version);
+    for (const file of files) {
+      const state = { version: file.version, waiting: 1 } as const;
+      await work.db
+        .insertInto('watchedFiles')
+        .values({ dealershipId, path: pathOf(file), ...state })
+        .onConflict((existing) => existing.columns(['dealershipId', 'path']).doUpdateSet(state))
+        .execute();
+    }
+    if (files.length > 0) await addTask(work, importDroppedFiles, { dealershipId, files });
+    return true;
+  });
+}

@@ -1,0 +1,35 @@
+import type { ImportResult, ImportRun } from '@workshop/core/api/imports';
+import type { Generated } from 'kysely';
+import type { Flag, Json } from '../database/columns';
+
+export interface ImportTables {
+  /** A row for each kind of import, and for the feed and the watched folder. It is also that subject's lock. */
+  importSettings: {
+    dealershipId: string;
+    subject: string;
+    headings: Generated<Json<[heading: string, field: string | null][]>>;
+  };
+  /** What the DMS last said about each record. */
+  importedRecords: { dealershipId: string; kind: string; key: string; fields: Json<object> };
+  importRuns: Omit<ImportRun, 'startedAt' | 'result'> & {
+    dealershipId: string;
+    startedAt: number;
+    /** Orders the runs of one kind. */
+    number: number;
+    state: 'running' | 'clean' | 'troubled';
+    result: Json<ImportResult> | null;
+  };
+  plannerKeys: {
+    id: string;
+    dealershipId: string;
+    name: string;
+    hash: string;
+    ending: string;
+    createdAt: number;
+    lastUsedAt: number | null;
+  };
+  /** `version` is the size and time of the file when it was taken. */
+  watchedFiles: { dealershipId: string; path: string; version: string; waiting: Flag };
+  /** Marks a job as imported history. Such a job is complete, with no `completedAt`, so no figure counts it. */
+  pastJobs: { jobId: string; reference: string; findings: string };
+}
