@@ -115,7 +115,7 @@ export const reportRoutes = {
   }),
   noteHandOver: route({
     method: 'POST',
-    path: '/vhc-reports/:id/hand-over',
+    path: '/vhc-reports/:id/passed-on',
     summary: 'Note that staff passed the link on themselves',
     access: workshop,
     body: z.object({ way: handOver }),

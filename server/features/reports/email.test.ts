@@ -13,6 +13,7 @@ async function workshopWithMail(refusals = []) {
   const inbox = [];
   const smtp = new SMTPServer({
     authOptional: true,
+    disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     onRcptTo(_address, _session, done) {
       const responseCode = refusals.shift();
