@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { clockTypes, flags, stops } from '../clock/intervals';
+import { actionFields, clientId, id, instant, requiredText } from './fields';
+import { job, pauseReason } from './jobs';
+import { roles, route } from './route';
+
+export const clockSource = z.enum(['tap', 'voice']);
+export type ClockSource = z.infer<typeof clockSource>;
+
+const clockEventInput = actionFields.extend({
+  id: clientId,
+  jobId: id,
+  type: z.enum(clockTypes),
+  source: clockSource,
+  deviceTime: instant,
+  reason: pauseReason.nullish(),
+  leavesJobId: id.optional().describe('With "on": the job that the device showed as running'),
+  stoppedAt: instant.optional().describe('With "off": when work really stopped, if the clock was left on'),
+});
+export type ClockEventInput = z.infer<typeof clockEventInput>;
+
+export const clockEvent = z.object({
+  id,
+  jobId: id,
+  techId: id,
+  type: z.enum(clockTypes),
+  reason: z.enum(stops).nullable(),
+  at: instant,
+  source: z.enum([...clockSource.options, 'controller', 'planner']),
+  deviceTime: instant,
+  received: instant,
+  flags: z.array(z.enum(flags)),
+});
+export type ClockEvent = z.infer<typeof clockEvent>;
+
+export const workedInterval = z.object({
+  id,
+  jobId: id,
+  techId: id,
+  techName: z.string(),
+  startedAt: instant,
+  endedAt: instant.nullable(),
+  stop: z.enum(stops).nullable(),
+  flags: z.array(z.enum(flags)),
+  corrected: z.boolean(),
+});
+export type WorkedInterval = z.infer<typeof workedInterval>;
+
+const span = z.object({ startedAt: instant, endedAt: instant });
+
+/** Something that a controller did to a technician's time, and why. */
+export const clockChange = z.object({
+  id,
+  kind: z.enum(['correction', 'clock_off']),
+  authorName: z.string(),
+  reason: z.string(),
+  madeAt: instant,
+  was: span.nullable(),
+  ...span.shape,
+});
+export type ClockChange = z.infer<typeof clockChange>;
+
+export const timeline = z.object({
+  intervals: z.array(workedInterval),
+  changes: z.array(clockChange),
+  recentEventIds: z.array(id),
+});
+export type Timeline = z.infer<typeof timeline>;
+
+export const changeReason = requiredText(300, 'Say why');
+
+export const clockRoutes = {
+  recordClockEvent: route({
+    method: 'POST',
+    path: '/clock-events',
+    summary: 'Clock on, pause or clock off. Repeating an id returns the first answer.',
+    access: ['technician'],
+    body: clockEventInput,
+    response: clockEvent,
+    lane: 'clock',
+    handlesRepeats: true,
+  }),
+  getTimeline: route({
+    method: 'GET',
+    path: '/jobs/:id/timeline',
+    summary: "A job's worked intervals, and what controllers changed",
+    access: roles,
+    response: timeline,
+    stored: true,
+  }),
+  clockOffTechnician: route({
+    method: 'POST',
+    path: '/jobs/:id/clock-off',
+    summary: 'Clock off the technician who is on a job, now or at an earlier time',
+    access: ['controller'],
+    body: z.object({ id: clientId, stoppedAt: instant.optional(), reason: changeReason }),
+    response: job,
+  }),
+  correctInterval: route({
+    method: 'POST',
+    path: '/jobs/:id/clock-corrections',
+    summary: "Replace an interval's times, or add one with no intervalId. Equal times remove it.",
+    access: ['controller'],
+    body: span.extend({ id: clientId, techId: id, intervalId: id.optional(), reason: changeReason }),
+    response: timeline,
+  }),
+};

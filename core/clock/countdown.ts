@@ -1,0 +1,86 @@
+import type { Job } from '../api/jobs';
+import { dayAt, HOUR, MINUTE, SECOND } from '../calendar';
+
+export type Timed = Pick<Job, 'allottedMinutes' | 'workedSeconds' | 'runningSince'>;
+
+export function workedAt({ workedSeconds, runningSince }: Omit<Timed, 'allottedMinutes'>, now: number): number {
+  const running = runningSince === null ? 0 : Math.max(0, now - Date.parse(runningSince));
+  return Math.round(workedSeconds * SECOND) + running;
+}
+
+export const remainingAt = (job: Timed, now: number): number =>
+  job.allottedMinutes * MINUTE - workedAt(job, now);
+
+/** `58:00`, or `1:30:00` from an hour. */
+export function formatSeconds(seconds: number): string {
+  const hours = Math.floor(seconds / 3600);
+  const rest = [Math.floor(seconds / 60) % 60, seconds % 60].map((part) => String(part).padStart(2, '0'));
+  return (hours ? [hours, ...rest] : rest).join(':');
+}
+
+/** Hours as the trade sells them: `1.0 h`, `0.75 h`. */
+export const formatHours = (minutes: number): string => `${(minutes / 60).toFixed(2).replace(/0$/, '')} h`;
+
+const counted = (count: number, unit: string) => (count ? [`${count} ${unit}${count === 1 ? '' : 's'}`] : []);
+
+/** For speech and screen readers: `1 hour 30 minutes`. */
+export function spokenDuration(ms: number): string {
+  const minutes = Math.floor(ms / MINUTE);
+  const parts = [...counted(Math.floor(minutes / 60), 'hour'), ...counted(minutes % 60, 'minute')];
+  return parts.join(' ') || 'less than a minute';
+}
+
+export interface Countdown {
+  /** `58:00`, or `+04:10` in overrun. */
+  text: string;
+  /** `58 minutes left`, or `4 minutes over`. */
+  spoken: string;
+  /** `closing` is the last tenth of the allotted time. */
+  phase: 'ample' | 'closing' | 'overrun';
+  /** The share of the allotted time that is left, from 1 to 0. */
+  shareLeft: number;
+  /** The worked time, which adds up with `text` to the allotted time. */
+  workedText: string;
+}
+
+export function countdownAt(job: Timed, now: number): Countdown {
+  const allotted = job.allottedMinutes * 60;
+  const worked = Math.floor(workedAt(job, now) / SECOND);
+  const left = allotted - worked;
+  const over = left < 0;
+  return {
+    text: `${over ? '+' : ''}${formatSeconds(Math.abs(left))}`,
+    spoken: `${spokenDuration(Math.abs(left) * SECOND)} ${over ? 'over' : 'left'}`,
+    phase: over ? 'overrun' : left * 10 <= allotted ? 'closing' : 'ample',
+    shareLeft: left > 0 ? left / allotted : 0,
+    workedText: formatSeconds(worked),
+  };
+}
+
+/** A late shift can cross midnight, so a new day alone does not mean that a clock was left on. */
+const LONGEST_STINT_PAST_MIDNIGHT = 4 * HOUR;
+
+export const ranOvernight = (startedAt: number, until: number, timeZone: string): boolean =>
+  until - startedAt > LONGEST_STINT_PAST_MIDNIGHT && dayAt(startedAt, timeZone) !== dayAt(until, timeZone);
+
+/** Whether the job's clock looks to have been left running since an earlier day. */
+export const isForgotten = ({ runningSince }: Pick<Job, 'runningSince'>, now: number, timeZone: string) =>
+  runningSince !== null && ranOvernight(Date.parse(runningSince), now, timeZone);
+
+const WARNING_LEAD = 10 * MINUTE;
+
+export interface Reminder {
+  kind: 'warning' | 'overrun';
+  inMs: number;
+}
+
+/** The reminders still to come for a job. One that is not running has none. */
+export function remindersFor(job: Timed, now: number): Reminder[] {
+  if (job.runningSince === null) return [];
+  const remaining = remainingAt(job, now);
+  const reminders: Reminder[] = [
+    { kind: 'warning', inMs: remaining - WARNING_LEAD },
+    { kind: 'overrun', inMs: remaining },
+  ];
+  return reminders.filter(({ inMs }) => inMs >= SECOND);
+}

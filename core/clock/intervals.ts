@@ -1,0 +1,90 @@
+export const clockTypes = ['on', 'pause', 'off'] as const;
+export type ClockType = (typeof clockTypes)[number];
+
+export const pauseReasons = ['awaiting_parts', 'awaiting_authority', 'break'] as const;
+
+/** Pauses that the server makes when a job is taken away. The technician's own late events overrule them. */
+export const holds = ['moved', 'cancelled', 'completed'] as const;
+export type Hold = (typeof holds)[number];
+
+/** How an interval ended. `pause` is a pause with no reason given; `controller` is a clock-off by one. */
+export const stops = ['off', 'pause', 'switched', 'controller', ...pauseReasons, ...holds] as const;
+export type Stop = (typeof stops)[number];
+
+/** Why the controller should look at an interval. */
+export const flags = ['clock_changed', 'overnight', 'stated', ...holds] as const;
+export type Flag = (typeof flags)[number];
+
+export interface Clocking {
+  id: string;
+  /** The order of arrival, which settles events stamped in the same millisecond. */
+  sequence: number;
+  jobId: string;
+  type: ClockType;
+  at: number;
+  reason: Stop | null;
+  /** For `on`: the job that the phone showed as running, and so paused. */
+  leavesJobId: string | null;
+  flags: Flag[];
+}
+
+export interface Interval {
+  /** The id of the event that opened it, or of the correction that set it. */
+  id: string;
+  sequence: number;
+  jobId: string;
+  startedAt: number;
+  endedAt: number | null;
+  stop: Stop | null;
+  flags: Flag[];
+  corrected: boolean;
+}
+
+const isHold = (stop: Stop | null): stop is Hold => holds.some((hold) => hold === stop);
+
+export const withFlags = (interval: Interval, added: Flag[]): Interval => ({
+  ...interval,
+  flags: flags.filter((flag) => interval.flags.includes(flag) || added.includes(flag)),
+});
+
+export const closedMs = ({ startedAt, endedAt }: Pick<Interval, 'startedAt' | 'endedAt'>): number =>
+  endedAt === null ? 0 : endedAt - startedAt;
+
+function end(interval: Interval, at: number, stop: Stop, added: Flag[]): Interval {
+  const overruled = isHold(interval.stop) ? [interval.stop] : [];
+  return withFlags({ ...interval, endedAt: at, stop }, [...added, ...overruled]);
+}
+
+function afterOn(last: Interval | undefined, event: Clocking): Interval[] {
+  const { id, sequence, jobId, at } = event;
+  const opened = { id, sequence, jobId, startedAt: at, endedAt: null, stop: null, flags: [], corrected: false };
+  const next = withFlags(opened, event.flags);
+  if (!last) return [next];
+  if (last.endedAt === null && last.jobId === jobId) return [last];
+  const workedUntilNow = last.endedAt === null || (isHold(last.stop) && event.leavesJobId === last.jobId);
+  if (!workedUntilNow) return [last, next];
+  const aboutTheTime = event.flags.filter((flag) => flag === 'clock_changed');
+  return [end(last, at, 'switched', aboutTheTime), next];
+}
+
+function afterStop(last: Interval, event: Clocking): Interval {
+  const stop = event.reason ?? (event.type === 'off' ? 'off' : 'pause');
+  if (last.jobId !== event.jobId) return last;
+  if (last.endedAt === null) return end(last, event.at, stop, event.flags);
+  if (isHold(stop) || stop === 'controller' || last.stop === 'controller') return last;
+  return isHold(last.stop) ? end(last, event.at, stop, event.flags) : { ...last, stop };
+}
+
+/**
+ * One technician's intervals, from their events in any order. Each event looks only at the latest
+ * interval, so `last` can stand in for all of the history before the events.
+ */
+export function deriveIntervals(events: readonly Clocking[], last?: Interval): Interval[] {
+  const intervals = last ? [last] : [];
+  for (const event of [...events].sort((a, b) => a.at - b.at || a.sequence - b.sequence)) {
+    const latest = intervals.pop();
+    if (event.type === 'on') intervals.push(...afterOn(latest, event));
+    else if (latest) intervals.push(afterStop(latest, event));
+  }
+  return intervals;
+}

@@ -1,0 +1,81 @@
+import type { Job, PauseReason } from '@workshop/core/api/jobs';
+import { assign, fromPromise, not, setup } from 'xstate';
+
+export type ClockRequest =
+  { type: 'on' } | { type: 'pause'; reason: PauseReason } | { type: 'off'; stoppedAt?: number };
+
+type MachineEvent =
+  | { type: 'statusChanged'; status: Job['status'] }
+  | { type: 'clockOn' | 'pause' | 'clockOff' | 'askWhenStopped' | 'dismiss' }
+  | { type: 'reasonChosen'; reason: PauseReason }
+  | { type: 'stopStated'; stoppedAt?: number };
+
+/** The buttons change places after a tap, so the second half of a gloved double tap must miss them. */
+export const DOUBLE_TAP_MS = 400;
+
+function requestOf(event: MachineEvent): ClockRequest {
+  if (event.type === 'clockOn') return { type: 'on' };
+  if (event.type === 'reasonChosen') return { type: 'pause', reason: event.reason };
+  return { type: 'off', stoppedAt: event.type === 'stopStated' ? event.stoppedAt : undefined };
+}
+
+/**
+ * What a technician can do to one job's clock, and what they are being asked. The job's status is
+ * the truth, so a change made elsewhere closes a question that no longer applies.
+ */
+export const clockMachine = setup({
+  types: {
+    input: {} as { status: Job['status'] },
+    context: {} as { status: Job['status'] },
+    events: {} as MachineEvent,
+  },
+  actors: { save: fromPromise<unknown, ClockRequest>(() => Promise.resolve()) },
+  guards: {
+    isRunning: ({ context }) => context.status === 'in_progress',
+    isStopped: ({ context }) => context.status === 'allocated' || context.status === 'paused',
+    wasLeftOn: () => false,
+  },
+}).createMachine({
+  id: 'clock',
+  context: ({ input }) => input,
+  initial: 'following',
+  on: { statusChanged: { actions: assign({ status: ({ event }) => event.status }) } },
+  states: {
+    following: {
+      always: [
+        { guard: 'isRunning', target: 'running' },
+        { guard: 'isStopped', target: 'stopped' },
+      ],
+    },
+    stopped: {
+      always: { guard: not('isStopped'), target: 'following' },
+      on: { clockOn: 'saving' },
+    },
+    running: {
+      always: { guard: not('isRunning'), target: 'following' },
+      initial: 'working',
+      on: { dismiss: '.working' },
+      states: {
+        working: {
+          on: {
+            pause: [{ guard: 'wasLeftOn', target: 'askingWhenStopped' }, 'askingReason'],
+            clockOff: [{ guard: 'wasLeftOn', target: 'askingWhenStopped' }, '#clock.saving'],
+            askWhenStopped: 'askingWhenStopped',
+          },
+        },
+        askingReason: { on: { reasonChosen: '#clock.saving' } },
+        askingWhenStopped: { on: { stopStated: '#clock.saving' } },
+      },
+    },
+    saving: {
+      tags: 'busy',
+      invoke: {
+        src: 'save',
+        input: ({ event }) => requestOf(event),
+        onDone: 'settling',
+        onError: 'following',
+      },
+    },
+    settling: { tags: 'busy', after: { [DOUBLE_TAP_MS]: 'following' } },
+  },
+});

@@ -1,0 +1,70 @@
+import type { ClockEvent, ClockEventInput } from '@workshop/core/api/clock';
+import type { Flag, Hold } from '@workshop/core/clock/intervals';
+import { isTimed, stampTap } from '@workshop/core/clock/stamp';
+import { fromJson, toJson } from '../../platform/database/columns';
+import type { UserWork } from '../../platform/http/implement';
+import { conflict } from '../../platform/refusals';
+import type { JobRow } from '../../platform/tables/jobs';
+import { lockJob } from '../jobs/access';
+import { holdOn, pauseNow } from './holds';
+import { addEvent, lockClock, type TechnicianClock } from './ledger';
+import { presentEvent } from './rows';
+
+const REMEMBERED_DEVICES = 4;
+
+const NO_LONGER_OPEN: Record<Hold, string> = {
+  moved: 'is no longer allocated to you',
+  cancelled: 'has been cancelled',
+  completed: 'is already complete',
+};
+
+/** The first answer to an event with this id, if there was one. */
+export async function firstAnswer({ db }: UserWork, id: string, techId: string) {
+  const row = await db.selectFrom('clockEvents').selectAll().where('id', '=', id).executeTakeFirst();
+  if (row && row.techId !== techId) throw conflict('id_used', 'That id has already been used. Use a new one.');
+  return row && presentEvent(row);
+}
+
+function stamp(work: UserWork, clock: TechnicianClock, job: JobRow, tap: ClockEventInput, device: string) {
+  const { [device]: previous, ...others } = fromJson(clock.lastTaps);
+  // A device that has just signed in again has no earlier tap, but its stop still follows the start.
+  const start = tap.type === 'on' || job.runningSince === null ? undefined : { at: job.runningSince, deviceTime: Infinity };
+  const { at, doubtful } = stampTap(tap, work.now, previous ?? start);
+  const deviceTime = Date.parse(tap.deviceTime);
+  const kept = Object.fromEntries(Object.entries(others).slice(1 - REMEMBERED_DEVICES));
+  return { at, doubtful, deviceTime, lastTaps: toJson({ ...kept, [device]: { at, deviceTime } }) };
+}
+
+/**
+ * A technician's clock on, pause or clock off. Work done is a fact, so a tap on a job that has since
+ * been taken away is kept and flagged; but that job is not left running.
+ */
+export async function recordTap(work: UserWork, tap: ClockEventInput, device: string): Promise<ClockEvent> {
+  const clock = await lockClock(work, work.user.id);
+  const repeated = await firstAnswer(work, tap.id, work.user.id);
+  if (repeated) return repeated;
+
+  const job = await lockJob(work, tap.jobId);
+  const hold = holdOn(job, work.user.id);
+  if (hold && tap.type === 'on' && !isTimed(tap)) {
+    throw conflict(`job_${hold}`, `Job ${job.plannerRef} ${NO_LONGER_OPEN[hold]}.`);
+  }
+
+  const { at, doubtful, deviceTime, lastTaps } = stamp(work, clock, job, tap, device);
+  const stated = tap.type === 'off' && tap.stoppedAt ? Date.parse(tap.stoppedAt) : undefined;
+  const flags: (Flag | false | undefined)[] = [doubtful && 'clock_changed', stated !== undefined && 'stated', hold];
+  const added = await addEvent(work, { ...clock, lastTaps }, job, {
+    id: tap.id,
+    type: tap.type,
+    reason: tap.type === 'pause' ? (tap.reason ?? null) : null,
+    leavesJobId: tap.leavesJobId ?? null,
+    at: Math.min(stated ?? at, at),
+    deviceTime,
+    source: tap.source,
+    flags: toJson(flags.flatMap((flag) => flag || [])),
+    authorId: null,
+    note: null,
+  });
+  if (hold && tap.type === 'on') await addEvent(work, added.clock, added.job, pauseNow(work, added.clock, hold));
+  return added.event;
+}

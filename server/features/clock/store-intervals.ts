@@ -1,0 +1,77 @@
+import { isDeepStrictEqual } from 'node:util';
+import { pauseReason } from '@workshop/core/api/jobs';
+import { ranOvernight } from '@workshop/core/clock/countdown';
+import { closedMs, withFlags, type Interval } from '@workshop/core/clock/intervals';
+import { isOpen } from '@workshop/core/clock/overlay';
+import { toFlag, toJson } from '../../platform/database/columns';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { Work } from '../../platform/work';
+import { lockJob } from '../jobs/access';
+import type { Rewrite } from './replay';
+
+const total = (intervals: Interval[]) => intervals.reduce((sum, interval) => sum + closedMs(interval), 0);
+
+/** A job's status follows its own technician. Late work by an earlier one only adds to its time. */
+function clockState(job: JobRow, techId: string, latest: Interval | undefined): Partial<JobRow> {
+  if (!isOpen(job)) return {};
+  if (job.allocatedTechId !== techId) return job.status === 'allocated' ? { status: 'paused' } : {};
+  if (!latest) return { status: 'paused', runningSince: null };
+  const { startedAt, endedAt, stop } = latest;
+  return {
+    status: endedAt === null ? 'in_progress' : 'paused',
+    runningSince: endedAt === null ? startedAt : null,
+    pauseReason: pauseReason.options.find((reason) => reason === stop) ?? null,
+    clockedOff: toFlag(stop === 'off' || stop === 'controller'),
+  };
+}
+
+function summary(job: JobRow, techId: string, { before, after }: Rewrite): Partial<JobRow> {
+  const onJob = (intervals: Interval[]) => intervals.filter(({ jobId }) => jobId === job.id);
+  const workedMs = job.workedMs + total(onJob(after)) - total(onJob(before));
+  return { workedMs, ...clockState(job, techId, onJob(after).at(-1)) };
+}
+
+function flagOvernight({ dealership }: Work, interval: Interval): Interval {
+  const { startedAt, endedAt, corrected } = interval;
+  const suspect = !corrected && endedAt !== null && ranOvernight(startedAt, endedAt, dealership.timeZone);
+  return suspect ? withFlags(interval, ['overnight']) : interval;
+}
+
+/**
+ * Writes the intervals that differ, and moves each job's summary by the difference, so the cost
+ * follows the change and not the history. Returns `job`, which also takes `alsoSet`.
+ */
+export async function storeIntervals(
+  work: Work,
+  techId: string,
+  rewrite: Rewrite,
+  job: JobRow,
+  alsoSet: Partial<JobRow> = {},
+): Promise<JobRow> {
+  const { db, dealership } = work;
+  const stale = new Map(rewrite.before.map((interval) => [interval.id, interval]));
+  const touched = new Set<string>();
+  for (const derived of rewrite.after) {
+    const interval = flagOvernight(work, derived);
+    const stored = stale.get(interval.id);
+    stale.delete(interval.id);
+    if (isDeepStrictEqual(stored, interval)) continue;
+    touched.add(interval.jobId).add(stored?.jobId ?? interval.jobId);
+    const flags = interval.flags.length ? toJson(interval.flags) : null;
+    const row = { ...interval, flags, corrected: toFlag(interval.corrected) };
+    if (stored) await db.updateTable('clockIntervals').set(row).where('id', '=', row.id).execute();
+    else await db.insertInto('clockIntervals').values({ ...row, techId, dealershipId: dealership.id }).execute();
+  }
+  for (const { id, jobId } of stale.values()) {
+    touched.add(jobId);
+    await db.deleteFrom('clockIntervals').where('id', '=', id).execute();
+  }
+
+  const update = async (row: JobRow, more: Partial<JobRow> = {}) => {
+    const changes = { ...(touched.has(row.id) && summary(row, techId, rewrite)), ...more };
+    if (Object.keys(changes).length) await db.updateTable('jobs').set(changes).where('id', '=', row.id).execute();
+    return { ...row, ...changes };
+  };
+  for (const id of touched) if (id !== job.id) await update(await lockJob(work, id));
+  return update(job, alsoSet);
+}

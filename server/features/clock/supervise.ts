@@ -1,0 +1,104 @@
+import { format } from 'date-fns';
+import { tz } from '@date-fns/tz';
+import { DAY } from '@workshop/core/calendar';
+import { overlaps, type Span } from '@workshop/core/clock/corrections';
+import { toJson } from '../../platform/database/columns';
+import type { Request, UserWork } from '../../platform/http/implement';
+import { conflict, invalidField } from '../../platform/refusals';
+import type { JobRow } from '../../platform/tables/jobs';
+import { findJob, lockJob } from '../jobs/access';
+import { addCorrection, addEvent, lockClock } from './ledger';
+import { firstAnswer } from './record-tap';
+import { lastIntervalBefore } from './replay';
+
+const clockTime = ({ dealership }: UserWork, time: number) => format(time, 'HH:mm', { in: tz(dealership.timeZone) });
+
+const NOT_YET = 'That time has not come yet';
+
+export async function clockOffTechnician(work: UserWork, { params, body }: Request<'clockOffTechnician'>) {
+  const { allocatedTechId: techId } = await findJob(work, params.id);
+  const clock = techId === null ? undefined : await lockClock(work, techId);
+  const job = await lockJob(work, params.id);
+  if (clock && (await firstAnswer(work, body.id, clock.techId))) return job;
+  if (!clock || job.allocatedTechId !== techId || job.runningSince === null) {
+    throw conflict('not_running', `Nobody is clocked on to job ${job.plannerRef}.`);
+  }
+
+  const at = body.stoppedAt ? Date.parse(body.stoppedAt) : Math.max(work.now, job.runningSince);
+  if (body.stoppedAt && at > work.now) throw invalidField('stoppedAt', NOT_YET);
+  if (at < job.runningSince) {
+    throw invalidField('stoppedAt', `Work started at ${clockTime(work, job.runningSince)}, so it stopped after that`);
+  }
+  const added = await addEvent(work, clock, job, {
+    id: body.id,
+    type: 'off',
+    reason: 'controller',
+    leavesJobId: null,
+    at,
+    deviceTime: work.now,
+    source: 'controller',
+    flags: toJson([]),
+    authorId: work.user.id,
+    note: body.reason,
+  });
+  return added.job;
+}
+
+async function refuseOverlap(work: UserWork, techId: string, span: Span, exceptId: string | undefined) {
+  const { db } = work;
+  const startingWithin = await db
+    .selectFrom('clockIntervals')
+    .selectAll()
+    .where('techId', '=', techId)
+    .where('startedAt', '>=', span.startedAt)
+    .where('startedAt', '<', span.endedAt)
+    .execute();
+  const earlier = await lastIntervalBefore(work, techId, span.startedAt);
+  const clash = [earlier, ...startingWithin].find((other) => other && other.id !== exceptId && overlaps(other, span));
+  if (!clash) return;
+  const { plannerRef } = await findJob(work, clash.jobId);
+  const until = clash.endedAt === null ? 'now' : clockTime(work, clash.endedAt);
+  throw conflict(
+    'overlap',
+    `That overlaps job ${plannerRef}, from ${clockTime(work, clash.startedAt)} to ${until}. Correct that time first.`,
+  );
+}
+
+async function intervalToReplace({ db }: UserWork, job: JobRow, techId: string, id: string) {
+  const row = await db.selectFrom('clockIntervals').selectAll().where('id', '=', id).executeTakeFirst();
+  if (row?.jobId !== job.id || row.techId !== techId) {
+    throw conflict('interval_changed', 'That time has changed since you opened it. Close this and look again.');
+  }
+  if (row.endedAt === null) throw conflict('still_running', 'Clock the technician off before correcting this time.');
+  return row;
+}
+
+export async function correctInterval(work: UserWork, { params, body }: Request<'correctInterval'>) {
+  const { db, now } = work;
+  const { id, techId, intervalId } = body;
+  await findJob(work, params.id);
+  const allocation = db.selectFrom('allocations').select('techId').where('jobId', '=', params.id);
+  if (!(await allocation.where('techId', '=', techId).executeTakeFirst())) {
+    throw invalidField('techId', 'This job was never allocated to that technician');
+  }
+  const clock = await lockClock(work, techId);
+  const job = await lockJob(work, params.id);
+  if (await db.selectFrom('clockCorrections').select('id').where('id', '=', id).executeTakeFirst()) return job;
+
+  const was = intervalId === undefined ? undefined : await intervalToReplace(work, job, techId, intervalId);
+  const span = { startedAt: Date.parse(body.startedAt), endedAt: Date.parse(body.endedAt) };
+  const length = span.endedAt - span.startedAt;
+  if (length < 0 || (length === 0 && !was)) throw invalidField('endedAt', 'The end must be after the start');
+  if (length > DAY) throw invalidField('endedAt', 'One stretch of work can be 24 hours at most');
+  if (span.endedAt > now) throw invalidField('endedAt', NOT_YET);
+  await refuseOverlap(work, techId, span, intervalId);
+  return addCorrection(work, clock, job, {
+    id,
+    ...span,
+    wasStartedAt: was?.startedAt ?? null,
+    wasEndedAt: was?.endedAt ?? null,
+    stop: was?.stop ?? 'off',
+    authorId: work.user.id,
+    note: body.reason,
+  });
+}
