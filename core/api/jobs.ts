@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pauseReasons } from '../clock/intervals';
 import { day, id, instant } from './fields';
 import { roles, route } from './route';
 
@@ -15,7 +16,7 @@ export const vehicle = z.object({
 });
 export type Vehicle = z.infer<typeof vehicle>;
 
-export const pauseReason = z.enum(['awaiting_parts', 'awaiting_authority', 'break']);
+export const pauseReason = z.enum(pauseReasons);
 export type PauseReason = z.infer<typeof pauseReason>;
 
 export const job = z.object({
@@ -38,13 +39,19 @@ export const job = z.object({
   allottedMinutes: z.number(),
   status: z.enum(['allocated', 'in_progress', 'paused', 'complete', 'cancelled']),
   pauseReason: pauseReason.nullable(),
+  clockedOff: z.boolean().describe('Paused by a clock-off, and not by a pause'),
   workedSeconds: z.number(),
   runningSince: instant.nullable(),
+  recentEventIds: z.array(id).describe('Tells a device which of its waiting clock events are counted here'),
   completedAt: instant.nullable(),
   checklistTemplateId: id.nullable(),
   mileage: z.number().nullable(),
 });
 export type Job = z.infer<typeof job>;
+
+export const dayQuery = z.object({
+  date: z.union([z.literal('today'), day], 'Use today or YYYY-MM-DD').default('today'),
+});
 
 export const jobRoutes = {
   listJobs: route({
@@ -52,7 +59,7 @@ export const jobRoutes = {
     path: '/jobs',
     summary: "A day's jobs in planner order: a technician's own, or everyone's for other roles",
     access: roles,
-    query: z.object({ date: z.union([z.literal('today'), day], 'Use today or YYYY-MM-DD').default('today') }),
+    query: dayQuery,
     response: z.array(job),
     stored: true,
   }),

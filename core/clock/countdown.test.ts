@@ -2,8 +2,16 @@ import { expect, test } from 'vitest';
 import { MINUTE, SECOND, toIso } from '../calendar';
 import { countdownAt, formatHours, isForgotten, remindersFor } from './countdown';
 
-const paused = (allottedMinutes, workedMs) => ({ allottedMinutes, workedSeconds: workedMs / 1000, runningSince: null });
-const running = (allottedMinutes, since) => ({ allottedMinutes, workedSeconds: 0, runningSince: toIso(since) });
+const paused = (allottedMinutes, workedMs) => ({
+  allottedMinutes,
+  workedSeconds: workedMs / 1000,
+  runningSince: null,
+});
+const running = (allottedMinutes, since) => ({
+  allottedMinutes,
+  workedSeconds: 0,
+  runningSince: toIso(since),
+});
 
 test.each([
   [60, 120_400, '58:00', 'ample', '58 minutes left'],

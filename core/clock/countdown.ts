@@ -3,7 +3,10 @@ import { dayAt, HOUR, MINUTE, SECOND } from '../calendar';
 
 export type Timed = Pick<Job, 'allottedMinutes' | 'workedSeconds' | 'runningSince'>;
 
-export function workedAt({ workedSeconds, runningSince }: Omit<Timed, 'allottedMinutes'>, now: number): number {
+export function workedAt(
+  { workedSeconds, runningSince }: Omit<Timed, 'allottedMinutes'>,
+  now: number,
+): number {
   const running = runningSince === null ? 0 : Math.max(0, now - Date.parse(runningSince));
   return Math.round(workedSeconds * SECOND) + running;
 }

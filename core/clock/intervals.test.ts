@@ -114,18 +114,16 @@ describe('whatever happens', () => {
   const span = fc
     .tuple(time, fc.nat(20))
     .map(([startedAt, length]) => ({ startedAt, endedAt: startedAt + length }));
-  const anyCorrections = fc
-    .array(fc.tuple(jobId, fc.option(span), span), { maxLength: 4 })
-    .map((rows) =>
-      rows.map(([jobId, was, times], n) => ({
-        id: `fix${n}`,
-        sequence: 100 + n,
-        jobId,
-        was,
-        stop: 'off',
-        ...times,
-      })),
-    );
+  const anyCorrections = fc.array(fc.tuple(jobId, fc.option(span), span), { maxLength: 4 }).map((rows) =>
+    rows.map(([jobId, was, times], n) => ({
+      id: `fix${n}`,
+      sequence: 100 + n,
+      jobId,
+      was,
+      stop: 'off',
+      ...times,
+    })),
+  );
   const holds = (property) => fc.assert(property, { seed: 1, numRuns: 500 });
 
   test('the order of arrival makes no difference', () => {

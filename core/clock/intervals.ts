@@ -57,7 +57,16 @@ function end(interval: Interval, at: number, stop: Stop, added: Flag[]): Interva
 
 function afterOn(last: Interval | undefined, event: Clocking): Interval[] {
   const { id, sequence, jobId, at } = event;
-  const opened = { id, sequence, jobId, startedAt: at, endedAt: null, stop: null, flags: [], corrected: false };
+  const opened = {
+    id,
+    sequence,
+    jobId,
+    startedAt: at,
+    endedAt: null,
+    stop: null,
+    flags: [],
+    corrected: false,
+  };
   const next = withFlags(opened, event.flags);
   if (!last) return [next];
   if (last.endedAt === null && last.jobId === jobId) return [last];

@@ -21,7 +21,9 @@ export function lockClock({ db }: Work, techId: string): Promise<TechnicianClock
   return db
     .insertInto('technicianClocks')
     .values({ techId, sequence: 0, newestAt: 0, correctedUntil: 0, lastTaps: toJson({}) })
-    .onConflict((existing) => existing.column('techId').doUpdateSet((row) => ({ sequence: row.ref('technicianClocks.sequence') })))
+    .onConflict((existing) =>
+      existing.column('techId').doUpdateSet((row) => ({ sequence: row.ref('technicianClocks.sequence') })),
+    )
     .returningAll()
     .executeTakeFirstOrThrow();
 }
@@ -46,7 +48,9 @@ export async function addEvent(work: Work, clock: TechnicianClock, job: JobRow, 
   const event = { ...given, techId, jobId: job.id, sequence: clock.sequence + 1, received: work.now };
   await work.db.insertInto('clockEvents').values(event).execute();
   const recentEventIds = toJson([...fromJson(job.recentEventIds), event.id].slice(-RECENT_EVENTS));
-  const updated = await storeIntervals(work, techId, await rewriteFor(work, clock, event), job, { recentEventIds });
+  const updated = await storeIntervals(work, techId, await rewriteFor(work, clock, event), job, {
+    recentEventIds,
+  });
   const moved = { ...clock, sequence: event.sequence, newestAt: Math.max(clock.newestAt, event.at) };
   await saveClock(work, moved);
   const presented = presentEvent(event);

@@ -21,14 +21,18 @@ const NO_LONGER_OPEN: Record<Hold, string> = {
 /** The first answer to an event with this id, if there was one. */
 export async function firstAnswer({ db }: UserWork, id: string, techId: string) {
   const row = await db.selectFrom('clockEvents').selectAll().where('id', '=', id).executeTakeFirst();
-  if (row && row.techId !== techId) throw conflict('id_used', 'That id has already been used. Use a new one.');
+  if (row && row.techId !== techId)
+    throw conflict('id_used', 'That id has already been used. Use a new one.');
   return row && presentEvent(row);
 }
 
 function stamp(work: UserWork, clock: TechnicianClock, job: JobRow, tap: ClockEventInput, device: string) {
   const { [device]: previous, ...others } = fromJson(clock.lastTaps);
   // A device that has just signed in again has no earlier tap, but its stop still follows the start.
-  const start = tap.type === 'on' || job.runningSince === null ? undefined : { at: job.runningSince, deviceTime: Infinity };
+  const start =
+    tap.type === 'on' || job.runningSince === null
+      ? undefined
+      : { at: job.runningSince, deviceTime: Infinity };
   const { at, doubtful } = stampTap(tap, work.now, previous ?? start);
   const deviceTime = Date.parse(tap.deviceTime);
   const kept = Object.fromEntries(Object.entries(others).slice(1 - REMEMBERED_DEVICES));
@@ -52,7 +56,11 @@ export async function recordTap(work: UserWork, tap: ClockEventInput, device: st
 
   const { at, doubtful, deviceTime, lastTaps } = stamp(work, clock, job, tap, device);
   const stated = tap.type === 'off' && tap.stoppedAt ? Date.parse(tap.stoppedAt) : undefined;
-  const flags: (Flag | false | undefined)[] = [doubtful && 'clock_changed', stated !== undefined && 'stated', hold];
+  const flags: (Flag | false | undefined)[] = [
+    doubtful && 'clock_changed',
+    stated !== undefined && 'stated',
+    hold,
+  ];
   const added = await addEvent(work, { ...clock, lastTaps }, job, {
     id: tap.id,
     type: tap.type,
@@ -65,6 +73,7 @@ export async function recordTap(work: UserWork, tap: ClockEventInput, device: st
     authorId: null,
     note: null,
   });
-  if (hold && tap.type === 'on') await addEvent(work, added.clock, added.job, pauseNow(work, added.clock, hold));
+  if (hold && tap.type === 'on')
+    await addEvent(work, added.clock, added.job, pauseNow(work, added.clock, hold));
   return added.event;
 }

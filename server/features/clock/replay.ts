@@ -36,7 +36,9 @@ export async function replayFrom(work: Work, techId: string, time: number): Prom
     .where('reachesTo', '>=', from)
     .execute();
   const corrections = correctionRows.map(toCorrection);
-  const reach = Math.min(...corrections.flatMap(({ was, startedAt }) => [startedAt, was?.startedAt ?? Infinity]));
+  const reach = Math.min(
+    ...corrections.flatMap(({ was, startedAt }) => [startedAt, was?.startedAt ?? Infinity]),
+  );
   if (reach <= from) return replayFrom(work, techId, reach);
 
   const events = await work.db

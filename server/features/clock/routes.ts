@@ -11,7 +11,11 @@ export function clockRoutes(app: FastifyInstance) {
 
   implement(app, 'getTimeline', async (work, { params }) => timelineOf(work, await findJob(work, params.id)));
 
-  implement(app, 'clockOffTechnician', async (work, request) => presentJob(work, await clockOffTechnician(work, request)));
+  implement(app, 'clockOffTechnician', async (work, request) =>
+    presentJob(work, await clockOffTechnician(work, request)),
+  );
 
-  implement(app, 'correctInterval', async (work, request) => timelineOf(work, await correctInterval(work, request)));
+  implement(app, 'correctInterval', async (work, request) =>
+    timelineOf(work, await correctInterval(work, request)),
+  );
 }

@@ -60,7 +60,11 @@ export async function storeIntervals(
     const flags = interval.flags.length ? toJson(interval.flags) : null;
     const row = { ...interval, flags, corrected: toFlag(interval.corrected) };
     if (stored) await db.updateTable('clockIntervals').set(row).where('id', '=', row.id).execute();
-    else await db.insertInto('clockIntervals').values({ ...row, techId, dealershipId: dealership.id }).execute();
+    else
+      await db
+        .insertInto('clockIntervals')
+        .values({ ...row, techId, dealershipId: dealership.id })
+        .execute();
   }
   for (const { id, jobId } of stale.values()) {
     touched.add(jobId);
@@ -69,7 +73,8 @@ export async function storeIntervals(
 
   const update = async (row: JobRow, more: Partial<JobRow> = {}) => {
     const changes = { ...(touched.has(row.id) && summary(row, techId, rewrite)), ...more };
-    if (Object.keys(changes).length) await db.updateTable('jobs').set(changes).where('id', '=', row.id).execute();
+    if (Object.keys(changes).length)
+      await db.updateTable('jobs').set(changes).where('id', '=', row.id).execute();
     return { ...row, ...changes };
   };
   for (const id of touched) if (id !== job.id) await update(await lockJob(work, id));

@@ -11,7 +11,8 @@ import { addCorrection, addEvent, lockClock } from './ledger';
 import { firstAnswer } from './record-tap';
 import { lastIntervalBefore } from './replay';
 
-const clockTime = ({ dealership }: UserWork, time: number) => format(time, 'HH:mm', { in: tz(dealership.timeZone) });
+const clockTime = ({ dealership }: UserWork, time: number) =>
+  format(time, 'HH:mm', { in: tz(dealership.timeZone) });
 
 const NOT_YET = 'That time has not come yet';
 
@@ -27,7 +28,10 @@ export async function clockOffTechnician(work: UserWork, { params, body }: Reque
   const at = body.stoppedAt ? Date.parse(body.stoppedAt) : Math.max(work.now, job.runningSince);
   if (body.stoppedAt && at > work.now) throw invalidField('stoppedAt', NOT_YET);
   if (at < job.runningSince) {
-    throw invalidField('stoppedAt', `Work started at ${clockTime(work, job.runningSince)}, so it stopped after that`);
+    throw invalidField(
+      'stoppedAt',
+      `Work started at ${clockTime(work, job.runningSince)}, so it stopped after that`,
+    );
   }
   const added = await addEvent(work, clock, job, {
     id: body.id,
@@ -54,7 +58,9 @@ async function refuseOverlap(work: UserWork, techId: string, span: Span, exceptI
     .where('startedAt', '<', span.endedAt)
     .execute();
   const earlier = await lastIntervalBefore(work, techId, span.startedAt);
-  const clash = [earlier, ...startingWithin].find((other) => other && other.id !== exceptId && overlaps(other, span));
+  const clash = [earlier, ...startingWithin].find(
+    (other) => other && other.id !== exceptId && overlaps(other, span),
+  );
   if (!clash) return;
   const { plannerRef } = await findJob(work, clash.jobId);
   const until = clash.endedAt === null ? 'now' : clockTime(work, clash.endedAt);
@@ -67,9 +73,13 @@ async function refuseOverlap(work: UserWork, techId: string, span: Span, exceptI
 async function intervalToReplace({ db }: UserWork, job: JobRow, techId: string, id: string) {
   const row = await db.selectFrom('clockIntervals').selectAll().where('id', '=', id).executeTakeFirst();
   if (row?.jobId !== job.id || row.techId !== techId) {
-    throw conflict('interval_changed', 'That time has changed since you opened it. Close this and look again.');
+    throw conflict(
+      'interval_changed',
+      'That time has changed since you opened it. Close this and look again.',
+    );
   }
-  if (row.endedAt === null) throw conflict('still_running', 'Clock the technician off before correcting this time.');
+  if (row.endedAt === null)
+    throw conflict('still_running', 'Clock the technician off before correcting this time.');
   return row;
 }
 
@@ -83,7 +93,8 @@ export async function correctInterval(work: UserWork, { params, body }: Request<
   }
   const clock = await lockClock(work, techId);
   const job = await lockJob(work, params.id);
-  if (await db.selectFrom('clockCorrections').select('id').where('id', '=', id).executeTakeFirst()) return job;
+  if (await db.selectFrom('clockCorrections').select('id').where('id', '=', id).executeTakeFirst())
+    return job;
 
   const was = intervalId === undefined ? undefined : await intervalToReplace(work, job, techId, intervalId);
   const span = { startedAt: Date.parse(body.startedAt), endedAt: Date.parse(body.endedAt) };

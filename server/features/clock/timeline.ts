@@ -21,7 +21,10 @@ export const presentInterval = (row: IntervalRow & { techName: string }): Worked
   endedAt: toIsoOrNull(row.endedAt),
 });
 
-const presentSpan = ({ startedAt, endedAt }: Span) => ({ startedAt: toIso(startedAt), endedAt: toIso(endedAt) });
+const presentSpan = ({ startedAt, endedAt }: Span) => ({
+  startedAt: toIso(startedAt),
+  endedAt: toIso(endedAt),
+});
 
 async function changesTo({ db }: Work, jobId: string): Promise<ClockChange[]> {
   const corrections = await db
@@ -41,7 +44,10 @@ async function changesTo({ db }: Work, jobId: string): Promise<ClockChange[]> {
     .execute();
   const changes: ClockChange[] = [
     ...clockOffs.map(({ id, authorName, note, at, received }) => ({
-      id, authorName, reason: note ?? '', madeAt: toIso(received),
+      id,
+      authorName,
+      reason: note ?? '',
+      madeAt: toIso(received),
       kind: 'clock_off' as const,
       was: null,
       ...presentSpan({ startedAt: at, endedAt: at }),
@@ -56,7 +62,11 @@ async function changesTo({ db }: Work, jobId: string): Promise<ClockChange[]> {
 }
 
 export async function timelineOf(work: Work, job: JobRow): Promise<Timeline> {
-  const rows = await namedIntervals(work).where('jobId', '=', job.id).orderBy('startedAt').orderBy('sequence').execute();
+  const rows = await namedIntervals(work)
+    .where('jobId', '=', job.id)
+    .orderBy('startedAt')
+    .orderBy('sequence')
+    .execute();
   return {
     intervals: rows.map(presentInterval),
     changes: await changesTo(work, job.id),

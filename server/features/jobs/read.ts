@@ -1,5 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { dayAt, toIsoOrNull, type Day } from '@workshop/core/calendar';
+import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 
@@ -20,6 +21,8 @@ export async function presentJobs({ db, dealership, now }: Work, rows: JobRow[])
       customerWaiting: row.customerWaiting === 1,
       carriedOver: row.plannedDate < today && isStarted(row),
       allottedMinutes: row.plannedMinutes + row.approvedMinutes,
+      clockedOff: row.clockedOff === 1,
+      recentEventIds: fromJson(row.recentEventIds),
       workedSeconds: row.workedMs / 1000,
       runningSince: toIsoOrNull(row.runningSince),
       completedAt: toIsoOrNull(row.completedAt),
@@ -28,6 +31,9 @@ export async function presentJobs({ db, dealership, now }: Work, rows: JobRow[])
 }
 
 export const presentJob = async (work: Work, row: JobRow) => (await presentJobs(work, [row]))[0] as Job;
+
+export const dayAsked = ({ now, dealership }: Work, date: string): Day =>
+  date === 'today' ? dayAt(now, dealership.timeZone) : date;
 
 /** The day's jobs in planner order. Today's also has every started, unfinished job from another day. */
 export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: string): Promise<JobRow[]> {

@@ -6,6 +6,7 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { fitChecklist, refitChecklist } from '../checklist/set-up';
 import { contactChanged } from '../reports/after-edit';
+import { holdJob } from '../clock/holds';
 import { refitVhcs, setUpVhc } from '../vhc/set-up';
 
 export type VehicleFields = Pick<Vehicle, 'registration'> & Partial<Omit<Vehicle, 'id'>>;
@@ -53,7 +54,7 @@ async function recordAllocation({ db }: Work, job: JobRow) {
     .execute();
 }
 
-async function nextPosition({ db, dealership }: Work, plannedDate: string) {
+export async function nextPosition({ db, dealership }: Work, plannedDate: string) {
   const { last } = await db
     .selectFrom('jobs')
     .select((job) => job.fn.max('position').as('last'))
@@ -94,12 +95,15 @@ function statusAfter(job: JobRow, cancelled: boolean | undefined): JobRow['statu
   return job.status;
 }
 
-/** The one way that a job's plan changes. Pass the row from `lockJob`. */
+/** The one way that a job's plan changes. Pass the row from `lockJob`. Reassigning or cancelling pauses it. */
 export async function changeJob(
   work: Work,
-  job: JobRow,
+  locked: JobRow,
   { cancelled, ...fields }: JobChanges,
 ): Promise<JobRow> {
+  const { allocatedTechId = locked.allocatedTechId } = fields;
+  const takenAway = cancelled || allocatedTechId !== locked.allocatedTechId;
+  const job = takenAway ? await holdJob(work, locked, cancelled ? 'cancelled' : 'moved') : locked;
   const changed = await work.db
     .updateTable('jobs')
     .set({ ...fields, status: statusAfter(job, cancelled) })

@@ -40,6 +40,8 @@ export async function jobs(db: Schema) {
       approvedMinutes: 'integer not null default 0',
       status: "text not null default 'allocated'",
       pauseReason: 'text',
+      clockedOff: 'integer not null default 0',
+      recentEventIds: "text not null default '[]'",
       workedMs: 'bigint not null default 0',
       runningSince: 'bigint',
       completedAt: 'bigint',

@@ -23,6 +23,8 @@ export interface JobTables {
     approvedMinutes: Generated<number>;
     status: Generated<Job['status']>;
     pauseReason: PauseReason | null;
+    clockedOff: Generated<Flag>;
+    recentEventIds: Generated<Json<string[]>>;
     workedMs: Generated<number>;
     runningSince: number | null;
     completedAt: number | null;

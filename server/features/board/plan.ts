@@ -1,0 +1,54 @@
+import { toFlag } from '../../platform/database/columns';
+import type { Request } from '../../platform/http/implement';
+import { conflict, invalidField } from '../../platform/refusals';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { Work } from '../../platform/work';
+import { lockJob } from '../jobs/access';
+import { changeJob, createJob, nextPosition, saveVehicle } from '../jobs/write';
+
+async function requireTechnician({ db, dealership }: Work, id: string | null | undefined) {
+  if (!id) return;
+  const technician = await db
+    .selectFrom('users')
+    .select('id')
+    .where((user) => user.and({ id, dealershipId: dealership.id, role: 'technician', active: 1 }))
+    .executeTakeFirst();
+  if (!technician) throw invalidField('allocatedTechId', 'Choose an active technician');
+}
+
+export async function addJob(work: Work, body: Request<'addJob'>['body']): Promise<JobRow> {
+  const { registration, make, model, customerWaiting = false, ...fields } = body;
+  await requireTechnician(work, fields.allocatedTechId);
+  // Blanks must not wipe what is already known about the vehicle.
+  const vehicle = await saveVehicle(work, { registration, ...(make && { make }), ...(model && { model }) });
+  return createJob(work, { ...fields, vehicleId: vehicle.id, customerWaiting: toFlag(customerWaiting) });
+}
+
+/** A job that moves to another technician or day joins the end of that list. */
+export async function replanJob(work: Work, { params, body }: Request<'changeJob'>): Promise<JobRow> {
+  const job = await lockJob(work, params.id);
+  if (job.status === 'complete') {
+    throw conflict('job_completed', `Job ${job.plannerRef} is complete. Reopen it to change it.`);
+  }
+  const { customerWaiting, ...changes } = body;
+  const { allocatedTechId = job.allocatedTechId, plannedDate = job.plannedDate } = changes;
+  await requireTechnician(work, changes.allocatedTechId);
+  const moves = allocatedTechId !== job.allocatedTechId || plannedDate !== job.plannedDate;
+  return changeJob(work, job, {
+    ...changes,
+    ...(customerWaiting !== undefined && { customerWaiting: toFlag(customerWaiting) }),
+    ...(moves && { position: await nextPosition(work, plannedDate) }),
+  });
+}
+
+export async function orderJobs(work: Work, jobIds: string[]) {
+  const jobs: JobRow[] = [];
+  for (const id of new Set(jobIds)) jobs.push(await lockJob(work, id));
+  const places = jobs.map(({ position }) => position).sort((a, b) => a - b);
+  let position = -Infinity;
+  for (const job of jobs) {
+    // Two files can give two jobs the same place.
+    position = Math.max(position + 1, places.shift() ?? 0);
+    if (position !== job.position) await changeJob(work, job, { position });
+  }
+}

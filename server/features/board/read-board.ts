@@ -1,0 +1,67 @@
+import type { Board } from '@workshop/core/api/board';
+import { dayAt, toIsoOrNull, type Day } from '@workshop/core/calendar';
+import type { Work } from '../../platform/work';
+import { namedIntervals, presentInterval } from '../clock/timeline';
+import { jobsOn, presentJobs } from '../jobs/read';
+
+const LONGEST_LIST = 100;
+
+async function technicians({ db, dealership }: Work): Promise<Board['technicians']> {
+  const rows = await db
+    .selectFrom('users')
+    .select(({ selectFrom }) => [
+      'id',
+      'displayName',
+      selectFrom('clockIntervals')
+        .select('endedAt')
+        .whereRef('techId', '=', 'users.id')
+        .orderBy('startedAt', 'desc')
+        .orderBy('sequence', 'desc')
+        .limit(1)
+        .as('lastStoppedAt'),
+    ])
+    .where('dealershipId', '=', dealership.id)
+    .where('role', '=', 'technician')
+    .where('active', '=', 1)
+    .orderBy('displayName')
+    .execute();
+  return rows.map((row) => ({ ...row, lastStoppedAt: toIsoOrNull(row.lastStoppedAt) }));
+}
+
+async function flagged(work: Work): Promise<Board['flagged']> {
+  const rows = await namedIntervals(work)
+    .innerJoin('jobs', 'jobs.id', 'jobId')
+    .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
+    .select(['plannerRef', 'registration'])
+    .where('clockIntervals.dealershipId', '=', work.dealership.id)
+    .where('flags', 'is not', null)
+    .orderBy('startedAt', 'desc')
+    .limit(LONGEST_LIST)
+    .execute();
+  return rows.map((row) => ({ ...row, ...presentInterval(row) }));
+}
+
+export async function readBoard(work: Work, day: Day): Promise<Board> {
+  const { db, dealership, now } = work;
+  const ours = db.selectFrom('jobs').selectAll().where('dealershipId', '=', dealership.id);
+  const notStarted = await ours
+    .where('status', '=', 'allocated')
+    .where('plannedDate', '<', dayAt(now, dealership.timeZone))
+    .orderBy('plannedDate', 'desc')
+    .orderBy('position')
+    .limit(LONGEST_LIST)
+    .execute();
+  const cancelled = await ours
+    .where('plannedDate', '=', day)
+    .where('status', '=', 'cancelled')
+    .orderBy('position')
+    .execute();
+  return {
+    day,
+    technicians: await technicians(work),
+    jobs: await presentJobs(work, await jobsOn(work, day)),
+    notStarted: await presentJobs(work, notStarted),
+    cancelled: await presentJobs(work, cancelled),
+    flagged: await flagged(work),
+  };
+}

@@ -1,0 +1,18 @@
+import type { FastifyInstance } from 'fastify';
+import { implement } from '../../platform/http/implement';
+import { dayAsked, presentJob } from '../jobs/read';
+import { addJob, orderJobs, replanJob } from './plan';
+import { readBoard } from './read-board';
+
+export function boardRoutes(app: FastifyInstance) {
+  implement(app, 'getBoard', (work, { query }) => readBoard(work, dayAsked(work, query.date)));
+
+  implement(app, 'addJob', async (work, { body }) => presentJob(work, await addJob(work, body)));
+
+  implement(app, 'changeJob', async (work, request) => presentJob(work, await replanJob(work, request)));
+
+  implement(app, 'orderJobs', async (work, { body }) => {
+    await orderJobs(work, body.jobIds);
+    return { ok: true };
+  });
+}
