@@ -1,8 +1,6 @@
 import type { Job, PauseReason } from '@workshop/core/api/jobs';
 import { assign, fromPromise, not, setup } from 'xstate';
-
-export type ClockRequest =
-  { type: 'on' } | { type: 'pause'; reason: PauseReason } | { type: 'off'; stoppedAt?: number };
+import type { ClockRequest } from './intents';
 
 type MachineEvent =
   | { type: 'statusChanged'; status: Job['status'] }
@@ -63,12 +61,11 @@ export const clockMachine = setup({
             askWhenStopped: 'askingWhenStopped',
           },
         },
-        askingReason: { on: { reasonChosen: '#clock.saving' } },
+        askingReason: { on: { reasonChosen: '#clock.saving', clockOff: '#clock.saving' } },
         askingWhenStopped: { on: { stopStated: '#clock.saving' } },
       },
     },
     saving: {
-      tags: 'busy',
       invoke: {
         src: 'save',
         input: ({ event }) => requestOf(event),
@@ -76,6 +73,6 @@ export const clockMachine = setup({
         onError: 'following',
       },
     },
-    settling: { tags: 'busy', after: { [DOUBLE_TAP_MS]: 'following' } },
+    settling: { after: { [DOUBLE_TAP_MS]: 'following' } },
   },
 });

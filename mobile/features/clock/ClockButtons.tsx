@@ -1,0 +1,43 @@
+import type { Job } from '@workshop/core/api/jobs';
+import { Button, IconButton, Row } from '../../components';
+import { useIsSettling, type JobClock } from './useJobClock';
+
+interface Props {
+  job: Job;
+  clock: JobClock;
+}
+
+/** The one thing to do next. It keeps its place as the job starts and stops, so nothing moves under the thumb. */
+function useMainAction({ job, clock }: Props) {
+  const disabled = useIsSettling(clock);
+  return job.runningSince
+    ? ({ disabled, label: 'Pause', icon: 'pause', onPress: () => clock.send({ type: 'pause' }) } as const)
+    : ({ disabled, label: 'Clock on', icon: 'play', onPress: () => clock.send({ type: 'clockOn' }) } as const);
+}
+
+export function CardClockButton(props: Props) {
+  const action = useMainAction(props);
+  const label = `${action.label}${props.job.runningSince ? '' : ' to'} job ${props.job.plannerRef}`;
+  return <Button {...action} aria-label={label} variant="plain" compact />;
+}
+
+export const RoundClockButton = (props: Props) => <IconButton {...useMainAction(props)} variant="filled" />;
+
+export function ClockButtons(props: Props) {
+  const action = useMainAction(props);
+  return (
+    <Row>
+      <Button {...action} grow />
+      {props.job.runningSince && (
+        <Button
+          label="Clock off"
+          icon="stop"
+          variant="plain"
+          grow
+          disabled={action.disabled}
+          onPress={() => props.clock.send({ type: 'clockOff' })}
+        />
+      )}
+    </Row>
+  );
+}

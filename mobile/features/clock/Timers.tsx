@@ -1,0 +1,83 @@
+import type { Job } from '@workshop/core/api/jobs';
+import { formatHours, type Countdown } from '@workshop/core/clock/countdown';
+import { isOpen } from '@workshop/core/clock/overlay';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar, Ring, Stack, Text } from '../../components';
+import type { Tone } from '../../styles';
+import { useCountdown } from './useTick';
+
+// Only these leaves follow the ticking clock, so a tick draws nothing else again.
+
+interface Props {
+  job: Job;
+}
+
+function toneOf(job: Job, { phase }: Countdown): Tone {
+  if (phase === 'overrun') return 'urgent';
+  if (job.status === 'complete') return 'ok';
+  if (phase === 'closing') return 'recommended';
+  return job.runningSince ? 'action' : 'quiet';
+}
+
+/** A still clock's digits are plain, where its bar or ring is grey. */
+const inkOf = (tone: Tone) => (tone === 'quiet' ? 'text' : tone);
+
+function wordFor(job: Job, { phase }: Countdown, [within, over]: readonly [string, string]) {
+  if (phase === 'overrun') return over;
+  return isOpen(job) ? within : 'unused';
+}
+
+/** `42:18 left`, or with `bare` the digits alone. */
+export function TimeLeft({ job, bare }: Props & { bare?: boolean }) {
+  const countdown = useCountdown(job);
+  return (
+    <Text
+      role="timer"
+      aria-label={countdown.spoken}
+      variant={bare ? 'heading' : 'figure'}
+      tone={inkOf(toneOf(job, countdown))}
+      tabular
+      maxFontSizeMultiplier={bare ? 1.2 : 2}
+    >
+      {bare ? countdown.text : `${countdown.text} ${wordFor(job, countdown, ['left', 'over'])}`}
+    </Text>
+  );
+}
+
+export function TimeBar({ job }: Props) {
+  const countdown = useCountdown(job);
+  return <ProgressBar label="Allotted time used" value={1 - countdown.shareLeft} tone={toneOf(job, countdown)} />;
+}
+
+const RING_SIZE = 168;
+
+/** The largest type in which the digits clear the ring. */
+const digitSize = (text: string) => (text.length <= 5 ? 40 : Math.floor(222 / text.length));
+
+export function CountdownRing({ job }: Props) {
+  const countdown = useCountdown(job);
+  const { text, phase, shareLeft, workedText, spoken } = countdown;
+  const tone = toneOf(job, countdown);
+  const allotted = job.approvedMinutes
+    ? `${formatHours(job.plannedMinutes)} planned + ${formatHours(job.approvedMinutes)} approved`
+    : formatHours(job.allottedMinutes);
+  return (
+    <Stack gap="sm">
+      <Ring size={RING_SIZE} value={phase === 'overrun' ? 1 : shareLeft} tone={tone}>
+        <View accessible role="timer" aria-label={spoken} style={styles.face}>
+          <Text variant="display" tone={inkOf(tone)} tabular allowFontScaling={false} style={{ fontSize: digitSize(text) }}>
+            {text}
+          </Text>
+          <Text variant="small" tone="quiet" maxFontSizeMultiplier={1.4}>
+            {wordFor(job, countdown, ['remaining', 'overrun'])}
+          </Text>
+        </View>
+      </Ring>
+      <Text variant="small" tone="quiet" tabular centred>
+        {workedText} worked of {allotted}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ face: { alignItems: 'center' } });

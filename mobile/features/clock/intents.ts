@@ -1,0 +1,49 @@
+import type { ClockSource } from '@workshop/core/api/clock';
+import type { Job, PauseReason } from '@workshop/core/api/jobs';
+import { toIso } from '@workshop/core/calendar';
+import type { WaitingTap } from '@workshop/core/clock/overlay';
+import { tappedAt, type ActionOf, type Intent } from '../../services/outbox/action';
+import { PAUSE_WORDS } from './words';
+
+export type ClockRequest =
+  { type: 'on' } | { type: 'pause'; reason?: PauseReason } | { type: 'off'; stoppedAt?: number };
+
+interface Tap {
+  id: string;
+  source: ClockSource;
+  /** The job that is shown as running, which clocking on to another pauses. */
+  running?: Pick<Job, 'id'>;
+}
+
+function describe(request: ClockRequest, { plannerRef }: Pick<Job, 'plannerRef'>): string {
+  if (request.type === 'on') return `Clock on to job ${plannerRef}`;
+  if (request.type === 'off') return `Clock off job ${plannerRef}`;
+  return `Pause job ${plannerRef}${request.reason ? `: ${PAUSE_WORDS[request.reason]}` : ''}`;
+}
+
+export const clockIntent = (
+  job: Pick<Job, 'id' | 'plannerRef'>,
+  request: ClockRequest,
+  { id, source, running }: Tap,
+): Intent<'recordClockEvent'> => ({
+  route: 'recordClockEvent',
+  jobId: job.id,
+  summary: describe(request, job),
+  input: {
+    body: {
+      id,
+      jobId: job.id,
+      source,
+      type: request.type,
+      ...(request.type === 'on' && { leavesJobId: running?.id }),
+      ...(request.type === 'pause' && { reason: request.reason }),
+      ...(request.type === 'off' && request.stoppedAt && { stoppedAt: toIso(request.stoppedAt) }),
+    },
+  },
+});
+
+export function waitingTap(action: ActionOf<'recordClockEvent'>): WaitingTap {
+  const { id, jobId, type, reason, stoppedAt } = action.input.body;
+  const at = action.answer?.at ?? stoppedAt;
+  return { id, jobId, type, reason, at: at ? Date.parse(at) : tappedAt(action) };
+}

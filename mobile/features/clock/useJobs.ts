@@ -1,0 +1,14 @@
+import { useProfile, useServerData } from '../../contexts/serverData';
+import { jobOverlay, jobsOverlay } from './overlay';
+
+/** Today's jobs in planner order, with the phone's waiting taps already counted. */
+export const useJobs = () => useServerData('listJobs', {}, { overlay: jobsOverlay });
+
+/** Any job. A technician's own come from today's stored list, so they open offline, and only those can be clocked. */
+export function useJob(jobId: string) {
+  const isTechnician = useProfile().user.role === 'technician';
+  const today = useServerData('listJobs', {}, { overlay: jobsOverlay, enabled: isTechnician });
+  const own = isTechnician ? today.data?.find(({ id }) => id === jobId) : undefined;
+  const single = useServerData('getJob', { params: { id: jobId } }, { overlay: jobOverlay, enabled: !own });
+  return own ? { ...today, data: own, canClock: true } : { ...single, canClock: false };
+}

@@ -1,0 +1,42 @@
+import { MINUTE, SECOND } from '@workshop/core/calendar';
+import { countdownAt, workedAt, type Timed } from '@workshop/core/clock/countdown';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useSession } from '../../contexts/session';
+import { onReturn } from '../../services/wake';
+
+/**
+ * Whole steps since `origin`, in server time; 0 with no origin. Time is read, never counted, so a timer
+ * that stopped in the background loses nothing. Call it in a leaf: a tick renders the caller again.
+ */
+function useStepsSince(origin: number | null, step: number): number {
+  const { connection } = useSession();
+  const subscribe = useCallback(
+    (changed: () => void) => {
+      if (origin === null) return () => undefined;
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const tick = () => {
+        clearTimeout(timer);
+        changed();
+        timer = setTimeout(tick, step - (Math.abs(connection.serverNow() - origin) % step));
+      };
+      tick();
+      const stops = [connection.state.subscribe(tick), onReturn(tick), () => clearTimeout(timer)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [connection, origin, step],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    origin === null ? 0 : Math.floor((connection.serverNow() - origin) / step),
+  );
+}
+
+/** The server's time, to the minute. */
+export const useMinute = () => useStepsSince(0, MINUTE) * MINUTE;
+
+/** Ticks on the job's own second, and only while it runs. */
+export function useCountdown(job: Timed) {
+  const since = job.runningSince === null ? null : Date.parse(job.runningSince);
+  const origin = since === null ? null : since - workedAt(job, since);
+  const seconds = useStepsSince(origin, SECOND);
+  return countdownAt(job, (origin ?? 0) + seconds * SECOND);
+}

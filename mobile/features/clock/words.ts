@@ -1,0 +1,28 @@
+import type { PauseReason } from '@workshop/core/api/jobs';
+import type { Flag, Stop } from '@workshop/core/clock/intervals';
+
+export const PAUSE_WORDS: Record<PauseReason, string> = {
+  awaiting_parts: 'Awaiting parts',
+  awaiting_authority: 'Awaiting authority',
+  break: 'Break',
+};
+
+export const STOP_WORDS: Record<Stop, string> = {
+  ...PAUSE_WORDS,
+  off: 'Clocked off',
+  pause: 'Paused',
+  switched: 'Went to another job',
+  controller: 'Clocked off by a controller',
+  moved: 'Paused when the job was reallocated',
+  cancelled: 'Paused when the job was cancelled',
+  completed: 'Paused as the job was complete',
+};
+
+export const FLAG_WORDS: Record<Flag, string> = {
+  clock_changed: "The phone's clock was changed",
+  overnight: 'Left running overnight',
+  stated: 'Finish time given afterwards',
+  moved: 'The job had been reallocated',
+  cancelled: 'The job had been cancelled',
+  completed: 'The job had been completed',
+};

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Job } from '@workshop/core/api/jobs';
+import { formatHours } from '@workshop/core/clock/countdown';
+import { isOpen } from '@workshop/core/clock/overlay';
+import { memo } from 'react';
+import { Card, Plate, Row, Stack, Text } from '../../components';
+import { CardClockButton } from '../clock/ClockButtons';
+import { ClockQuestions } from '../clock/ClockQuestions';
+import { JobFlags, StatusBadge, statusLook } from '../clock/JobBadges';
+import { TimeBar, TimeLeft } from '../clock/Timers';
+import { useJobClock } from '../clock/useJobClock';
+import { vehicleName } from './words';
+
+export const JobCard = memo(function JobCard({ job }: { job: Job }) {
+  const navigation = useNavigation();
+  const clock = useJobClock(job);
+  return (
+    <>
+      <Card
+        testID={`job-${job.plannerRef}`}
+        stripe={statusLook(job).tone}
+        onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+        actions={isOpen(job) && <CardClockButton job={job} clock={clock} />}
+      >
+        <Row spread wrap>
+          <Row wrap>
+            <Plate registration={job.vehicle.registration} />
+            <Text variant="small" tone="quiet">
+              Job {job.plannerRef}
+            </Text>
+          </Row>
+          <StatusBadge job={job} />
+        </Row>
+        <Stack gap="none">
+          {vehicleName(job) ? <Text variant="strong">{vehicleName(job)}</Text> : null}
+          <Text variant="small" tone="quiet" numberOfLines={2}>
+            {job.description}
+          </Text>
+        </Stack>
+        <Row spread wrap>
+          <Text variant="small" tone="quiet">
+            {formatHours(job.allottedMinutes)} allotted
+          </Text>
+          <TimeLeft job={job} />
+        </Row>
+        {job.status !== 'allocated' && isOpen(job) && <TimeBar job={job} />}
+        <JobFlags job={job} />
+      </Card>
+      <ClockQuestions job={job} clock={clock} />
+    </>
+  );
+});

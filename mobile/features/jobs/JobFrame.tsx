@@ -1,0 +1,91 @@
+import type { Job } from '@workshop/core/api/jobs';
+import { isOpen } from '@workshop/core/clock/overlay';
+import { Pressable, ScrollView, View } from 'react-native';
+import type { JobTab } from '../../app/routes';
+import { BackHeader, IconButton, Plate, Screen, useColumn, useIsWide } from '../../components';
+import { useProfile } from '../../contexts/serverData';
+import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { ClockButtons, RoundClockButton } from '../clock/ClockButtons';
+import { ClockQuestions } from '../clock/ClockQuestions';
+import { TimeLeft } from '../clock/Timers';
+import { useJobClock } from '../clock/useJobClock';
+import { ClockCard } from './ClockCard';
+import { JobTabs, tabFor } from './JobTabs';
+import { useRingRoom } from './useRingRoom';
+import { dotted, vehicleName } from './words';
+
+interface Props {
+  job: Job;
+  canClock: boolean;
+  tab: JobTab | undefined;
+  onSelectTab: (tab: JobTab) => void;
+}
+
+/** The clock and the tabs. At a desk they stand side by side; on a phone the ring gives way to a tab that needs the room. */
+export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
+  const styles = useStyles();
+  const { role } = useProfile().user;
+  const wide = useIsWide();
+  const tab = tabFor(role, tabKey);
+  const { showsRing, showRing } = useRingRoom(tab.key);
+  const clock = useJobClock(job);
+  const controls = canClock && isOpen(job) ? { job, clock } : undefined;
+
+  const headerClock = !wide && !showsRing && (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Show the clock"
+        onPress={() => showRing(true)}
+        style={({ pressed }) => [styles.headerTimer, pressed && pressedLook]}
+      >
+        <TimeLeft job={job} bare />
+      </Pressable>
+      {controls && <RoundClockButton {...controls} />}
+    </>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      width={wide ? 'wide' : 'page'}
+      header={
+        <BackHeader
+          title={<Plate registration={job.vehicle.registration} />}
+          caption={dotted(vehicleName(job), job.customerFirstName, `Job ${job.plannerRef}`)}
+          right={headerClock}
+        />
+      }
+    >
+      <Panes wide={wide}>
+        {(wide || showsRing) && (
+          <ScrollView style={wide ? styles.aside : styles.above} contentContainerStyle={wide ? styles.asideContent : styles.aboveContent}>
+            <ClockCard
+              job={job}
+              tools={!wide && <IconButton icon="chevron-up" tone="quiet" label="Shrink the clock" onPress={() => showRing(false)} />}
+            >
+              {controls && <ClockButtons {...controls} />}
+            </ClockCard>
+          </ScrollView>
+        )}
+        <JobTabs job={job} role={role} tab={tab} onSelect={onSelectTab} />
+      </Panes>
+      <ClockQuestions job={job} clock={clock} />
+    </Screen>
+  );
+}
+
+function Panes({ wide, children }: { wide: boolean; children: React.ReactNode }) {
+  const styles = useStyles();
+  return <View style={[styles.panes, wide && styles.sideBySide, useColumn()]}>{children}</View>;
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  headerTimer: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  panes: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  above: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
+  aboveContent: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
+  aside: { flexGrow: 0, flexShrink: 0, width: 400, borderRightWidth: 1, borderColor: colours.line },
+  asideContent: { padding: space.gutter, gap: space.md },
+}));

@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import type { JobTab } from '../../app/routes';
+
+/** Below this height, at ordinary text size, the ring would leave the checklist only a row or two. */
+const TALL_ENOUGH = 720;
+
+/** Whether the ring has the room, or has shrunk into the header. The user's choice holds for that tab. */
+export function useRingRoom(tab: JobTab) {
+  const { height, fontScale } = useWindowDimensions();
+  const [choices, setChoices] = useState<Partial<Record<JobTab, boolean>>>({});
+  const [typing, setTyping] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setTyping(true)),
+      Keyboard.addListener('keyboardDidHide', () => setTyping(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  const wanted = choices[tab] ?? (tab === 'checklist' && height / fontScale >= TALL_ENOUGH);
+  return { showsRing: wanted && !typing, showRing: (shown: boolean) => setChoices({ ...choices, [tab]: shown }) };
+}
