@@ -23,7 +23,7 @@ export type Board = z.infer<typeof board>;
 export const MOST_PLANNED_HOURS = 200;
 
 export const jobPlan = z.object({
-  description: requiredText(500, 'Say what the job is'),
+  description: requiredText(1000, 'Say what the job is'),
   allocatedTechId: id.nullable(),
   plannedDate: day,
   plannedMinutes: z
@@ -37,13 +37,13 @@ export const jobPlan = z.object({
 export const newJob = jobPlan
   .partial({ allocatedTechId: true, dueTime: true, customerWaiting: true })
   .extend({
-    plannerRef: requiredText(50, 'Enter the job number'),
+    plannerRef: requiredText(60, 'Enter the job number'),
     registration: text(20).regex(/[\p{L}\p{N}]/u, 'Enter the registration'),
     make: text(50).default(''),
     model: text(50).default(''),
     customerFirstName: text(100).default(''),
     customerContact: text(254).default(''),
-    jobType: text(50).toLowerCase().default(''),
+    jobType: text(60).toLowerCase().default(''),
   });
 
 const access = ['controller'] as const;

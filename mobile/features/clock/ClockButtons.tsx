@@ -12,7 +12,12 @@ function useMainAction({ job, clock }: Props) {
   const disabled = useIsSettling(clock);
   return job.runningSince
     ? ({ disabled, label: 'Pause', icon: 'pause', onPress: () => clock.send({ type: 'pause' }) } as const)
-    : ({ disabled, label: 'Clock on', icon: 'play', onPress: () => clock.send({ type: 'clockOn' }) } as const);
+    : ({
+        disabled,
+        label: 'Clock on',
+        icon: 'play',
+        onPress: () => clock.send({ type: 'clockOn' }),
+      } as const);
 }
 
 export function CardClockButton(props: Props) {

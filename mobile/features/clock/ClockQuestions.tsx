@@ -28,7 +28,12 @@ function PauseSheet({ job, clock }: Props) {
         />
       ))}
       <Divider />
-      <Button variant="link" icon="stop" label="Finished? Clock off" onPress={() => clock.send({ type: 'clockOff' })} />
+      <Button
+        variant="link"
+        icon="stop"
+        label="Finished? Clock off"
+        onPress={() => clock.send({ type: 'clockOff' })}
+      />
     </Sheet>
   );
 }

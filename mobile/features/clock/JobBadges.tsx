@@ -26,7 +26,8 @@ export const PAUSE_ICONS: Record<PauseReason, IconName> = {
 
 export function statusLook({ status, clockedOff, allocatedTechId }: Job): Look {
   if (status === 'paused' && clockedOff) return { label: 'Clocked off', tone: 'quiet', icon: 'stop' };
-  if (status === 'allocated' && !allocatedTechId) return { ...STATUS_LOOKS.allocated, label: 'Not allocated' };
+  if (status === 'allocated' && !allocatedTechId)
+    return { ...STATUS_LOOKS.allocated, label: 'Not allocated' };
   return STATUS_LOOKS[status];
 }
 
@@ -37,7 +38,11 @@ export function flagsOf(job: Job): Look[] {
   if (!isOpen(job)) return [];
   const { pauseReason, customerWaiting, dueTime, carriedOver } = job;
   const flags: (Look | false)[] = [
-    pauseReason !== null && { label: PAUSE_WORDS[pauseReason], tone: 'recommended', icon: PAUSE_ICONS[pauseReason] },
+    pauseReason !== null && {
+      label: PAUSE_WORDS[pauseReason],
+      tone: 'recommended',
+      icon: PAUSE_ICONS[pauseReason],
+    },
     customerWaiting && { label: 'Customer waiting', tone: 'recommended', icon: 'person' },
     dueTime !== null && { label: `Due ${dueTime}`, tone: 'quiet', icon: 'time-outline' },
     carriedOver && { label: 'Carried over', tone: 'quiet', icon: 'return-down-forward' },

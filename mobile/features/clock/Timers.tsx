@@ -46,7 +46,9 @@ export function TimeLeft({ job, bare }: Props & { bare?: boolean }) {
 
 export function TimeBar({ job }: Props) {
   const countdown = useCountdown(job);
-  return <ProgressBar label="Allotted time used" value={1 - countdown.shareLeft} tone={toneOf(job, countdown)} />;
+  return (
+    <ProgressBar label="Allotted time used" value={1 - countdown.shareLeft} tone={toneOf(job, countdown)} />
+  );
 }
 
 const RING_SIZE = 168;
@@ -65,7 +67,13 @@ export function CountdownRing({ job }: Props) {
     <Stack gap="sm">
       <Ring size={RING_SIZE} value={phase === 'overrun' ? 1 : shareLeft} tone={tone}>
         <View accessible role="timer" aria-label={spoken} style={styles.face}>
-          <Text variant="display" tone={inkOf(tone)} tabular allowFontScaling={false} style={{ fontSize: digitSize(text) }}>
+          <Text
+            variant="display"
+            tone={inkOf(tone)}
+            tabular
+            allowFontScaling={false}
+            style={{ fontSize: digitSize(text) }}
+          >
             {text}
           </Text>
           <Text variant="small" tone="quiet" maxFontSizeMultiplier={1.4}>

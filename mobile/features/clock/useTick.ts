@@ -1,8 +1,8 @@
 import { MINUTE, SECOND } from '@workshop/core/calendar';
 import { countdownAt, workedAt, type Timed } from '@workshop/core/clock/countdown';
 import { useCallback, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 import { useSession } from '../../contexts/session';
-import { onReturn } from '../../services/wake';
 
 /**
  * Whole steps since `origin`, in server time; 0 with no origin. Time is read, never counted, so a timer
@@ -20,8 +20,13 @@ function useStepsSince(origin: number | null, step: number): number {
         timer = setTimeout(tick, step - (Math.abs(connection.serverNow() - origin) % step));
       };
       tick();
-      const stops = [connection.state.subscribe(tick), onReturn(tick), () => clearTimeout(timer)];
-      return () => stops.forEach((stop) => stop());
+      const stopFollowingOffset = connection.state.subscribe(tick);
+      const appState = AppState.addEventListener('change', tick);
+      return () => {
+        clearTimeout(timer);
+        stopFollowingOffset();
+        appState.remove();
+      };
     },
     [connection, origin, step],
   );

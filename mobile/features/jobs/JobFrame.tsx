@@ -1,5 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { isOpen } from '@workshop/core/clock/overlay';
+import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import type { JobTab } from '../../app/routes';
 import { BackHeader, IconButton, Plate, Screen, useColumn, useIsWide } from '../../components';
@@ -59,10 +60,22 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
     >
       <Panes wide={wide}>
         {(wide || showsRing) && (
-          <ScrollView style={wide ? styles.aside : styles.above} contentContainerStyle={wide ? styles.asideContent : styles.aboveContent}>
+          <ScrollView
+            style={wide ? styles.aside : styles.above}
+            contentContainerStyle={wide ? styles.asideContent : styles.aboveContent}
+          >
             <ClockCard
               job={job}
-              tools={!wide && <IconButton icon="chevron-up" tone="quiet" label="Shrink the clock" onPress={() => showRing(false)} />}
+              tools={
+                !wide && (
+                  <IconButton
+                    icon="chevron-up"
+                    tone="quiet"
+                    label="Shrink the clock"
+                    onPress={() => showRing(false)}
+                  />
+                )
+              }
             >
               {controls && <ClockButtons {...controls} />}
             </ClockCard>
@@ -75,7 +88,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
   );
 }
 
-function Panes({ wide, children }: { wide: boolean; children: React.ReactNode }) {
+function Panes({ wide, children }: { wide: boolean; children: ReactNode }) {
   const styles = useStyles();
   return <View style={[styles.panes, wide && styles.sideBySide, useColumn()]}>{children}</View>;
 }

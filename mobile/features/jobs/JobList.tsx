@@ -30,7 +30,9 @@ export function JobList({ jobs }: { jobs: Job[] }) {
       data={jobs}
       renderItem={renderJob}
       contentContainerStyle={useListStyle()}
-      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colours.quiet} />}
+      refreshControl={
+        <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colours.quiet} />
+      }
       ListEmptyComponent={
         <EmptyState
           icon="car-outline"

@@ -18,5 +18,8 @@ export function useRingRoom(tab: JobTab) {
     return () => listeners.forEach((listener) => listener.remove());
   }, []);
   const wanted = choices[tab] ?? (tab === 'checklist' && height / fontScale >= TALL_ENOUGH);
-  return { showsRing: wanted && !typing, showRing: (shown: boolean) => setChoices({ ...choices, [tab]: shown }) };
+  return {
+    showsRing: wanted && !typing,
+    showRing: (shown: boolean) => setChoices({ ...choices, [tab]: shown }),
+  };
 }
