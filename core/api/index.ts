@@ -1,4 +1,6 @@
 import { accountRoutes } from './accounts';
+import { boardRoutes } from './board';
+import { clockRoutes } from './clock';
 import { dealershipRoutes } from './dealership';
 import { checklistRoutes } from './checklist';
 import { importRoutes } from './imports';
@@ -21,6 +23,8 @@ export const api = {
   ...staffRoutes,
   ...privacyRoutes,
   ...jobRoutes,
+  ...clockRoutes,
+  ...boardRoutes,
   ...checklistRoutes,
   ...partsRoutes,
   ...mediaRoutes,

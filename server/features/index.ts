@@ -2,6 +2,8 @@ import type { Feature } from '../platform/http/app';
 import { authRoutes } from './auth/routes';
 import { checklistRoutes } from './checklist/routes';
 import { customerRoutes } from './customer/routes';
+import { boardRoutes } from './board/routes';
+import { clockRoutes } from './clock/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { importRoutes } from './imports/routes';
 import { jobRoutes } from './jobs/routes';
@@ -24,6 +26,8 @@ export const features: Feature[] = [
   staffRoutes,
   privacyRoutes,
   jobRoutes,
+  clockRoutes,
+  boardRoutes,
   vhcRoutes,
   mediaRoutes,
   videoRoutes,

@@ -10,6 +10,7 @@ import { checklists } from './007-checklists';
 import { parts } from './008-parts';
 import { offers } from './009-offers';
 import { imports } from './010-imports';
+import { clock } from './011-clock';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -24,6 +25,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   parts,
   offers,
   imports,
+  clock,
 };
 
 const MIGRATION_LOCK = 7_420_001;

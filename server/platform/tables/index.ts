@@ -2,6 +2,7 @@ import type { AccountTables } from './accounts';
 import type { CatalogueTables } from './catalogue';
 import type { ChecklistTables } from './checklists';
 import type { ImportTables } from './imports';
+import type { ClockTables } from './clock';
 import type { JobTables } from './jobs';
 import type { MediaTables } from './media';
 import type { OfferTables } from './offers';
@@ -11,6 +12,7 @@ import type { VhcTables } from './vhc';
 
 export type Tables = AccountTables &
   CatalogueTables &
+  ClockTables &
   ChecklistTables &
   PartsTables &
   ImportTables &

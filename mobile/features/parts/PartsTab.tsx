@@ -1,0 +1,5 @@
+import type { Job } from '@workshop/core/api/jobs';
+
+export function PartsTab(_: { job: Job }) {
+  return null;
+}
