@@ -1,4 +1,4 @@
-import type { ItemChanges, NewFinding } from './api/vhc';
+import { notCheckedReason, type ItemChanges, type NewFinding } from './api/vhc';
 import type { QuoteLine, VhcItem } from './api/vhc-records';
 import { lowestReading, readingError } from './measurement';
 import { hasApprovedWork, isFinding } from './vhc';
@@ -34,7 +34,8 @@ export function editErrors(item: VhcItem, changes: ItemChanges): Record<string, 
   if (changes.status && !isFinding(status) && hasApprovedWork(item)) {
     errors.status = 'The customer has approved work on this item. Ask a controller to cancel that first';
   }
-  if (status === 'not_checked' && !note) errors.note = 'Say why it could not be checked';
+  const reason = status === 'not_checked' && notCheckedReason.safeParse(note ?? '').error?.issues[0];
+  if (reason) errors.note = reason.message;
   return errors;
 }
 

@@ -40,3 +40,10 @@ export function countByStatus(items: readonly Pick<VhcItem, 'status'>[]): Record
 /** The work for which a price is still wanted. */
 export const openPriceRequests = (items: readonly VhcItem[]): string[] =>
   items.flatMap((item) => (isFinding(item.status) && item.priceRequest) || []);
+
+/** Groups in the order in which they first appear. */
+export function groupsOf<Item extends { group: string }>(items: readonly Item[]) {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) groups.set(item.group, [...(groups.get(item.group) ?? []), item]);
+  return [...groups].map(([name, members]) => ({ name, items: members }));
+}

@@ -11,6 +11,7 @@ const controllers = ['controller'] as const;
 
 export const findingLabel = requiredText(100, 'Say what you found');
 export const itemNote = text(MAX_NOTE);
+export const notCheckedReason = requiredText(MAX_NOTE, 'Say why it could not be checked');
 export const priceRequest = requiredText(200, 'Say what work needs a price');
 
 export const itemChanges = z

@@ -1,5 +1,25 @@
-import { BackHeader, Screen } from '../components';
+import type { MenuItem } from '@workshop/core/api/menu';
+import { useState } from 'react';
+import { BackHeader, IconButton, Loaded, Screen } from '../components';
+import { useServerData } from '../contexts/serverData';
+import { MenuItemSheet } from '../features/menu/MenuItemSheet';
+import { MenuList } from '../features/menu/MenuList';
 
 export function AdminMenuScreen() {
-  return <Screen header={<BackHeader title="Menu items" />}>{null}</Screen>;
+  const menu = useServerData('listMenuItems', {});
+  const [editing, setEditing] = useState<{ item?: MenuItem }>();
+  const add = (
+    <IconButton variant="filled" icon="add" label="Add a menu item" onPress={() => setEditing({})} />
+  );
+  return (
+    <Screen
+      scroll={false}
+      header={<BackHeader title="Menu items" caption="Prices as the customer sees them" right={add} />}
+    >
+      <Loaded query={menu}>
+        {(items) => <MenuList menu={items} onOpen={(item) => setEditing({ item })} />}
+      </Loaded>
+      {editing && <MenuItemSheet item={editing.item} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
 }

@@ -1,5 +1,12 @@
-import { BackHeader, Screen } from '../components';
+import { BackHeader, Loaded, Screen } from '../components';
+import { useServerData } from '../contexts/serverData';
+import { TemplateEditor } from '../features/vhc-template/TemplateEditor';
 
 export function AdminVhcTemplateScreen() {
-  return <Screen header={<BackHeader title="VHC template" />}>{null}</Screen>;
+  const template = useServerData('getVhcTemplate', {});
+  return (
+    <Screen header={<BackHeader title="VHC template" />}>
+      <Loaded query={template}>{({ items }) => <TemplateEditor items={items} />}</Loaded>
+    </Screen>
+  );
 }

@@ -7,6 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  /** Marks the field as wrong when its error is shown elsewhere, as for a field too narrow to hold it. */
+  invalid?: boolean;
   unit?: string;
   icon?: IconName;
   /** A button inside the box, at its end. */
@@ -21,6 +23,7 @@ export function TextField({
   hideLabel,
   hint,
   error,
+  invalid = Boolean(error),
   style,
   unit,
   icon,
@@ -40,15 +43,15 @@ export function TextField({
       <View
         style={[
           boxes.box,
-          error ? boxes.invalid : null,
-          focused && boxes.focused,
+          focused && !invalid && boxes.focused,
+          invalid && boxes.invalid,
           input.editable === false && boxes.locked,
         ]}
       >
         {icon && <Icon name={icon} tone="quiet" />}
         <TextInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          aria-invalid={invalid}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colours.quiet}
           keyboardAppearance={dark ? 'dark' : 'light'}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { MenuItem } from '@workshop/core/api/menu';
+import { MenuIndex } from '@workshop/core/menu';
+import { priceMenuItem } from '@workshop/core/quote';
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { Badge, Button, EmptyState, ListRow, SearchField, Text, useListStyle } from '../../components';
+import { useProfile } from '../../contexts/serverData';
+import { space } from '../../styles';
+import { dotted } from '../jobs/words';
+import { SEARCH_PAUSE_MS } from '../quote/useMenu';
+import { useMoney } from '../quote/useMoney';
+
+const fitment = ({ makes, models }: MenuItem) => dotted(makes.join(', ') || 'Every make', models.join(', '));
+
+export function MenuList({ menu, onOpen }: { menu: MenuItem[]; onOpen: (item: MenuItem) => void }) {
+  const navigation = useNavigation();
+  const { dealership } = useProfile();
+  const money = useMoney();
+  const listStyle = useListStyle();
+  const [typed, setTyped] = useState('');
+  const [search] = useDebounce(typed.trim(), SEARCH_PAUSE_MS);
+  // Here a make or model is searched for as well as a name.
+  const index = useMemo(
+    () =>
+      new MenuIndex(
+        menu.map((item) => ({ item, name: [item.name, ...item.makes, ...item.models].join(' ') })),
+      ),
+    [menu],
+  );
+  const shown = useMemo(() => (search ? index.search(search) : index.items), [index, search]);
+
+  if (menu.length === 0) {
+    return (
+      <EmptyState
+        icon="pricetags-outline"
+        title="No menu items yet"
+        message="Add one with the + button, or import your price list."
+      >
+        <Button label="Import a menu" variant="plain" onPress={() => navigation.navigate('AdminImports')} />
+      </EmptyState>
+    );
+  }
+  return (
+    <FlatList
+      data={shown}
+      keyExtractor={({ item }) => item.id}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[listStyle, styles.list]}
+      ListHeaderComponent={
+        <SearchField label="Search by name, make or model" value={typed} onChangeText={setTyped} />
+      }
+      ListHeaderComponentStyle={styles.search}
+      ListEmptyComponent={<EmptyState icon="search" title="Nothing matches" message="Try other words." />}
+      renderItem={({ item: { item } }) => (
+        <ListRow
+          title={item.name}
+          detail={`${item.labourMinutes} min · ${fitment(item)}`}
+          onPress={() => onOpen(item)}
+          right={
+            item.active ? (
+              <Text variant="strong" tabular>
+                {money(priceMenuItem(item, dealership).priceTotal)}
+              </Text>
+            ) : (
+              <Badge label="Off the menu" />
+            )
+          }
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: 0 }, search: { marginBottom: space.sm } });

@@ -1,0 +1,34 @@
+import type { MenuItem } from '@workshop/core/api/menu';
+import { formatMoney, toMinor } from '@workshop/core/money';
+import { describeWork, priceMenuItem } from '@workshop/core/quote';
+import type { Dealership } from '@workshop/core/api/accounts';
+import { memo } from 'react';
+import { Icon, ListRow, Text } from '../../components';
+
+interface Props {
+  work: MenuItem;
+  dealership: Dealership;
+  onPick: (work: MenuItem) => void;
+}
+
+export const MenuRow = memo(function MenuRow({ work, dealership, onPick }: Props) {
+  const priced = priceMenuItem(work, dealership);
+  const price = formatMoney(toMinor(priced.priceTotal), dealership.currency);
+  const detail = describeWork(priced);
+  return (
+    <ListRow
+      title={work.name}
+      detail={detail}
+      aria-label={`${work.name}, ${price}. ${detail}`}
+      onPress={() => onPick(work)}
+      right={
+        <>
+          <Text variant="strong" tabular>
+            {price}
+          </Text>
+          <Icon name="add-circle" size={30} tone="action" />
+        </>
+      }
+    />
+  );
+});

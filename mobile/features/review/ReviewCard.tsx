@@ -1,0 +1,46 @@
+import type { ReviewEntry } from '@workshop/core/api/vhc';
+import { waitInWords } from '@workshop/core/report-progress';
+import { statusWords } from '@workshop/core/vhc';
+import { Badge, Card, Plate, Row, Text } from '../../components';
+import { dotted, vehicleName } from '../jobs/words';
+import { useMoney } from '../quote/useMoney';
+import { statusLook } from '../vhc/statusLook';
+
+interface Props {
+  entry: ReviewEntry;
+  now: number;
+  onPress: () => void;
+}
+
+export function ReviewCard({ entry, now, onPress }: Props) {
+  const money = useMoney();
+  const { job, technicianName, priceRequests } = entry;
+  const findings = (['urgent', 'recommended'] as const).filter((status) => entry[status] > 0);
+  return (
+    <Card stripe={findings[0] ?? 'ok'} onPress={onPress}>
+      <Row spread wrap>
+        <Plate registration={job.vehicle.registration} />
+        <Text variant="figure">{money(entry.quoted)}</Text>
+      </Row>
+      <Text variant="small" tone="quiet">
+        {dotted(vehicleName(job), `Job ${job.plannerRef}`, technicianName)}
+      </Text>
+      {priceRequests.map((work, index) => (
+        <Text key={index} variant="label">
+          Price for “{work}”
+        </Text>
+      ))}
+      <Row wrap gap="xs">
+        <Badge icon="time-outline" label={`Waiting ${waitInWords(now - Date.parse(entry.waitingSince))}`} />
+        {findings.map((status) => (
+          <Badge
+            key={status}
+            label={`${entry[status]} ${statusWords[status].toLowerCase()}`}
+            {...statusLook[status]}
+          />
+        ))}
+        {job.customerWaiting && <Badge tone="action" icon="person" label="Customer waiting" />}
+      </Row>
+    </Card>
+  );
+}

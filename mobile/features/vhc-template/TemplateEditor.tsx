@@ -1,0 +1,93 @@
+import type { TemplateItem } from '@workshop/core/api/vhc-template';
+import { groupsOf } from '@workshop/core/vhc';
+import { useState } from 'react';
+import { Button, IconButton, ListRow, SectionHeading, Stack, Text } from '../../components';
+import { useCommand } from '../../contexts/serverData';
+import { useSession } from '../../contexts/session';
+import { dotted } from '../jobs/words';
+import { withGroupUp, withItem, withItemUp, withoutItem } from './arrange';
+import { TemplateItemSheet } from './TemplateItemSheet';
+
+function describe({ gauge, fuels }: TemplateItem) {
+  const limits =
+    gauge && `Urgent below ${gauge.urgentBelow} ${gauge.unit}, recommended below ${gauge.recommendedBelow}`;
+  return dotted(limits, fuels.length > 0 && `Only ${fuels.join(', ')}`);
+}
+
+/** Each change is saved as it is made. */
+export function TemplateEditor({ items }: { items: TemplateItem[] }) {
+  const { device } = useSession();
+  const [editing, setEditing] = useState<TemplateItem>();
+  const close = () => setEditing(undefined);
+  const save = useCommand(
+    (call, next: TemplateItem[]) => call('saveVhcTemplate', { body: { items: next } }),
+    {
+      onSuccess: close,
+    },
+  );
+
+  const addTo = (group: string) =>
+    setEditing({
+      key: device.newId(),
+      group,
+      label: '',
+      gauge: null,
+      fuels: [],
+      readyNotes: [],
+      workKeywords: [],
+    });
+  const moveUp = (name: string, index: number, arranged: () => TemplateItem[]) =>
+    index > 0 && (
+      <IconButton
+        icon="arrow-up"
+        tone="quiet"
+        label={`Move ${name} up`}
+        disabled={save.isPending}
+        onPress={() => save.mutate(arranged())}
+      />
+    );
+
+  return (
+    <>
+      <Text tone="quiet">Changes reach new jobs, and health checks that nobody has begun.</Text>
+      {groupsOf(items).map((group, groupIndex) => (
+        <Stack key={group.name} gap="none">
+          <SectionHeading
+            title={group.name}
+            right={moveUp(`the group ${group.name}`, groupIndex, () => withGroupUp(items, group.name))}
+          />
+          {group.items.map((item, index) => (
+            <ListRow
+              key={item.key}
+              title={item.label}
+              detail={describe(item)}
+              onPress={() => setEditing(item)}
+              actions={moveUp(item.label, index, () => withItemUp(items, item.key)) || <></>}
+            />
+          ))}
+          <Button
+            compact
+            variant="link"
+            icon="add"
+            label={`Add to ${group.name}`}
+            onPress={() => addTo(group.name)}
+          />
+        </Stack>
+      ))}
+      <Button variant="plain" icon="add" label="Add an item in a new group" onPress={() => addTo('')} />
+      {editing && (
+        <TemplateItemSheet
+          item={editing}
+          busy={save.isPending}
+          onSave={(item) => save.mutate(withItem(items, item))}
+          onRemove={
+            items.some(({ key }) => key === editing.key)
+              ? () => save.mutate(withoutItem(items, editing.key))
+              : undefined
+          }
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

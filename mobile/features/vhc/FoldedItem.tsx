@@ -1,0 +1,51 @@
+import type { VhcItem } from '@workshop/core/api/vhc-records';
+import { memo } from 'react';
+import { Pressable } from 'react-native';
+import { Icon, Text } from '../../components';
+import { pressedLook, radius, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { dotted } from '../jobs/words';
+import type { CardActions } from './cardActions';
+import { measured } from './itemWords';
+import { statusLook } from './statusLook';
+
+/** An item that is OK, as one line that opens its card again. */
+export const FoldedItem = memo(function FoldedItem({
+  item,
+  actions,
+}: {
+  item: VhcItem;
+  actions: CardActions;
+}) {
+  const styles = useStyles();
+  const state = dotted('OK', measured(item));
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${item.label}: ${state}`}
+      aria-expanded={false}
+      onPress={() => actions.holdOpen(item, true)}
+      style={({ pressed }) => [styles.row, pressed && pressedLook]}
+    >
+      <Icon name={statusLook.ok.icon} tone="ok" />
+      <Text variant="small" grow>
+        {item.label}
+      </Text>
+      <Text variant="label" tone="ok" tabular>
+        {state}
+      </Text>
+    </Pressable>
+  );
+});
+
+const useStyles = themedStyles(({ colours }) => ({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colours.okTint,
+  },
+}));

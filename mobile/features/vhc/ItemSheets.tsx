@@ -1,0 +1,91 @@
+import type { Job } from '@workshop/core/api/jobs';
+import { findingLabel, itemNote, notCheckedReason, priceRequest } from '@workshop/core/api/vhc';
+import type { VhcItem } from '@workshop/core/api/vhc-records';
+import { notCheckedReasons } from '@workshop/core/vhc-edits';
+import { MenuSheet } from '../quote/MenuSheet';
+import { OneOffLineSheet } from '../quote/OneOffLineSheet';
+import type { CardActions, ItemSheet } from './cardActions';
+import { TextSheet } from './TextSheet';
+import { useSimilarItems } from './useSimilarItems';
+
+const RECENT_NOTES = 3;
+
+interface Props {
+  sheet: ItemSheet;
+  /** Wording carried over from the sheet before, such as a search that found nothing. */
+  draft?: string;
+  job: Job;
+  item: VhcItem;
+  items: VhcItem[];
+  actions: CardActions;
+  onClose: () => void;
+}
+
+/** The sheet that an item's card has opened. */
+export function ItemSheets({ sheet, draft, job, item, items, actions, onClose }: Props) {
+  const similar = useSimilarItems(item, items);
+  const common = { caption: item.label, onClose };
+  switch (sheet) {
+    case 'menu':
+      return <MenuSheet {...{ job, item, items, similar, actions, onClose }} />;
+    case 'oneOffLine':
+      return <OneOffLineSheet item={item} name={draft || item.priceRequest} onClose={onClose} />;
+    case 'priceRequest':
+      return (
+        <TextSheet
+          {...common}
+          title="Ask for a price"
+          label="Work needed"
+          hint="The controller adds the price to this item."
+          saveLabel="Ask the controller"
+          schema={priceRequest}
+          initial={item.priceRequest ?? draft}
+          onSave={(work) => actions.edit(item, { priceRequest: work })}
+        />
+      );
+    case 'rename':
+      return (
+        <TextSheet
+          {...common}
+          title="Rename"
+          label="What you found"
+          schema={findingLabel}
+          initial={item.label}
+          onSave={(label) => actions.edit(item, { label })}
+        />
+      );
+    case 'notChecked':
+      return (
+        <TextSheet
+          {...common}
+          title="Not checked"
+          label="Reason"
+          hint="The customer is told that it was not checked, and why."
+          schema={notCheckedReason}
+          initial={item.status === 'not_checked' ? item.note : null}
+          suggestions={{ 'Usual reasons': notCheckedReasons }}
+          onSave={(note) => actions.edit(item, { status: 'not_checked', note })}
+        />
+      );
+    case 'note': {
+      const typedBefore = similar.flatMap(({ note }) =>
+        note && !item.readyNotes.includes(note) ? note : [],
+      );
+      return (
+        <TextSheet
+          {...common}
+          multiline
+          title="Note"
+          label="Note for the customer"
+          schema={itemNote}
+          initial={item.note}
+          suggestions={{
+            'Ready-made': [...new Set(item.readyNotes)],
+            Recent: [...new Set(typedBefore)].slice(0, RECENT_NOTES),
+          }}
+          onSave={(note) => actions.edit(item, { note })}
+        />
+      );
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+import { Button, Icon, ListRow, SectionHeading, Sheet, Stack, TextField } from '../../components';
+
+interface Props {
+  title: string;
+  caption: string;
+  label: string;
+  hint?: string;
+  schema: z.ZodString;
+  initial?: string | null;
+  /** Ready-made wording, under headings. One tap saves it if nothing is typed, and adds to the text otherwise. */
+  suggestions?: Record<string, string[]>;
+  multiline?: boolean;
+  saveLabel?: string;
+  /** Resolves to something truthy once the text is safe. */
+  onSave: (text: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** A sheet that asks for one piece of text. */
+export function TextSheet(props: Props) {
+  const {
+    title,
+    caption,
+    label,
+    hint,
+    schema,
+    suggestions = {},
+    multiline,
+    saveLabel = 'Save',
+    onSave,
+    onClose,
+  } = props;
+  const [initial] = useState(props.initial ?? '');
+  const [text, setText] = useState(initial);
+  const [error, setError] = useState<string>();
+  const [saving, setSaving] = useState(false);
+  const offered = Object.entries(suggestions).filter(([, phrases]) => phrases.length > 0);
+
+  async function save(given: string) {
+    const parsed = schema.safeParse(given);
+    if (!parsed.success) return setError(parsed.error.issues[0]?.message);
+    setSaving(true);
+    if (await onSave(parsed.data)) onClose();
+    else setSaving(false);
+  }
+
+  function change(next: string) {
+    setText(next);
+    setError(undefined);
+  }
+
+  return (
+    <Sheet
+      title={title}
+      caption={caption}
+      dirty={text.trim() !== initial}
+      onClose={onClose}
+      footer={<Button label={saveLabel} busy={saving} onPress={() => save(text)} />}
+    >
+      <TextField
+        label={label}
+        hint={hint}
+        error={error}
+        multiline={multiline}
+        counter={multiline ? (schema.maxLength ?? undefined) : undefined}
+        autoFocus={offered.length === 0}
+        value={text}
+        onChangeText={change}
+        onSubmitEditing={multiline ? undefined : () => save(text)}
+      />
+      {offered.map(([heading, phrases]) => (
+        <Stack key={heading} gap="none">
+          <SectionHeading minor title={heading} />
+          {phrases.map((phrase, index) => (
+            <ListRow
+              key={phrase}
+              role="button"
+              title={phrase}
+              disabled={saving || text.includes(phrase)}
+              right={<Icon name={text.includes(phrase) ? 'checkmark' : 'add'} tone="action" />}
+              last={index === phrases.length - 1}
+              onPress={() => (text.trim() ? change(`${text.trim()} ${phrase}`) : save(phrase))}
+            />
+          ))}
+        </Stack>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Vhc } from '@workshop/core/api/vhc-records';
+import { SET_ALL_ITEMS } from '@workshop/core/review';
+import { quotedTotals } from '@workshop/core/vhc';
+import { Pressable, StyleSheet } from 'react-native';
+import { Button, Footer, Row, Text } from '../../components';
+import { useProfile } from '../../contexts/serverData';
+import { pressedLook, space, TOUCH_TARGET } from '../../styles';
+import { useMoney } from '../quote/useMoney';
+import { HandOverButton, MarkReviewedButton, SendBackButton } from '../review/ReviewButtons';
+import { nextStep, type NextStep } from './nextStep';
+import { useKeyboardShown } from './useKeyboardShown';
+
+interface Props {
+  vhc: Vhc;
+  onGoTo: (itemId: string) => void;
+}
+
+export function VhcFooter({ vhc, onGoTo }: Props) {
+  const money = useMoney();
+  const { user, dealership } = useProfile();
+  const keyboardShown = useKeyboardShown();
+  // Above a keyboard there is room for the card or the footer, but not both.
+  if (keyboardShown) return null;
+
+  const { report, items } = vhc;
+  const step = nextStep(vhc, user.role, dealership.requireReview);
+  const unset = items.filter(({ status }) => status === 'unset');
+  const inReview = report.state === 'ready' || report.state === 'reviewed';
+  const controller = user.role === 'controller';
+  return (
+    <Footer>
+      <Row spread wrap gap="none" style={styles.status}>
+        {unset[0] ? (
+          <SetAllItems left={unset.length} onPress={() => unset[0] && onGoTo(unset[0].id)} />
+        ) : step === 'send' && !controller && !inReview ? (
+          <HandOverButton report={report} style={styles.flush} />
+        ) : (
+          <Text variant="small" tone="quiet">
+            {step === 'nothing' ? 'Nothing new to send' : `All ${items.length} set`}
+          </Text>
+        )}
+        <Text variant="small" tone="quiet">
+          Quoted{' '}
+          <Text variant="figure" tabular>
+            {money(quotedTotals(items).total)}
+          </Text>
+        </Text>
+      </Row>
+      <Row wrap align="stretch">
+        {controller && inReview ? <SendBackButton report={report} /> : null}
+        <MainAction step={step} vhc={vhc} />
+      </Row>
+    </Footer>
+  );
+}
+
+function SetAllItems({ left, onPress }: { left: number; onPress: () => void }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${SET_ALL_ITEMS}, ${left} left`}
+      accessibilityHint="Goes to the first item that is not set"
+      onPress={onPress}
+      style={({ pressed }) => [styles.setAll, pressed && pressedLook]}
+    >
+      <Text variant="small" tone="quiet">
+        {SET_ALL_ITEMS}
+      </Text>
+      <Text variant="label" tone="action">
+        {` · ${left} left`}
+      </Text>
+    </Pressable>
+  );
+}
+
+function MainAction({ step, vhc }: { step: NextStep; vhc: Vhc }) {
+  const navigation = useNavigation();
+  const openSend = () => navigation.navigate('Send', { jobId: vhc.report.jobId });
+  switch (step) {
+    case 'review':
+      return <MarkReviewedButton vhc={vhc} />;
+    case 'handOver':
+      return <HandOverButton prominent report={vhc.report} />;
+    case 'awaitReview':
+      return <Button grow disabled label="Waiting for review" onPress={openSend} />;
+    default:
+      return <Button grow disabled={step !== 'send'} label="Send to customer" onPress={openSend} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  // The line is a full-size target, and takes the footer's padding to be so.
+  status: { minHeight: TOUCH_TARGET, marginTop: -space.md, marginBottom: -space.sm },
+  setAll: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+  flush: { marginLeft: -space.md },
+});
