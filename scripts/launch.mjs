@@ -48,8 +48,22 @@ function install() {
 /** npm runs `prepare` after every install in a checkout too. Only an install from a git URL, begun elsewhere, needs it. */
 const startedInCheckout = () => !path.relative(root, process.env.INIT_CWD ?? root).startsWith('..');
 
+/** Without the flag, npm links the global folder to a temporary clone, deletes the clone, and reports success. */
+function requireInstallLinks() {
+  const {
+    _PACOTE_NO_PREPARE_: inClone,
+    npm_config_global: global,
+    npm_config_install_links: flag,
+  } = process.env;
+  if (inClone && global && !flag)
+    stop('To install globally from git, run: npm install --global --install-links <URL>');
+}
+
 const [name] = process.argv.splice(2, 1);
-if (name === 'prepare' && startedInCheckout()) process.exit(0);
+if (name === 'prepare' && startedInCheckout()) {
+  requireInstallLinks();
+  process.exit(0);
+}
 
 requireNode();
 if (!isInstalled()) install();
