@@ -1,5 +1,24 @@
-import { BackHeader, Screen } from '../components';
+import { BackHeader, Button, Screen } from '../components';
+import { useSession } from '../contexts/session';
+import { UnsentList } from '../features/sync/UnsentList';
+import { changesText, useUnsentActions } from '../features/sync/useUnsentWork';
 
 export function OutboxScreen() {
-  return <Screen header={<BackHeader title="Waiting to sync" />}>{null}</Screen>;
+  const { outbox } = useSession();
+  const unsent = useUnsentActions();
+  const canSend = unsent.some(({ standing }) => standing === 'ready');
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <BackHeader
+          title="Waiting to sync"
+          caption={unsent.length > 0 ? changesText(unsent.length) : undefined}
+        />
+      }
+      footer={canSend && <Button variant="plain" icon="sync" label="Sync now" onPress={outbox.flush} />}
+    >
+      <UnsentList unsent={unsent} />
+    </Screen>
+  );
 }

@@ -5,7 +5,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { messageOf, toast } from '../components';
-import type { Action, Intent, QueuedRoute } from '../services/outbox/action';
+import { expectedActions, type Action, type Intent, type QueuedRoute } from '../services/outbox/action';
 import {
   applyOverlay,
   isMissingFrom,
@@ -56,8 +56,15 @@ export function useServerData<Name extends ReadRoute>(
     refetchInterval: pollEvery,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
-  const actions = useActions((action) =>
-    Boolean(overlay?.[action.route] && snapshot && isMissingFrom(key, snapshot, action)),
+  const actions = useStore(
+    useSession().outbox.state,
+    useShallow((state) =>
+      overlay && snapshot
+        ? expectedActions(state.actions).filter(
+            (each) => overlay[each.route] && isMissingFrom(key, snapshot, each),
+          )
+        : [],
+    ),
   );
   const value = (snapshot as Snapshot<Output<Name>> | undefined)?.value;
   const [share] = useState(createSharer);

@@ -61,7 +61,7 @@ export async function openSession(
   });
 
   function catchUp() {
-    outbox.flush();
+    outbox.resume();
     refresh().catch(console.warn);
   }
 

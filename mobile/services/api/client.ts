@@ -65,7 +65,10 @@ export class ApiClient {
     }
     if (this.accessToken === usedToken)
       await (this.renewing ??= this.renew().finally(() => (this.renewing = undefined)));
-    return attempt();
+    return attempt().catch((error: unknown) => {
+      if (isSignedOut(error)) this.events.expired();
+      throw error;
+    });
   }
 
   private async renew() {

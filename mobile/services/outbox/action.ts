@@ -23,16 +23,21 @@ export interface ActionOf<Name extends QueuedRoute> extends Intent<Name> {
   /** A sent action stays until every snapshot that it touches has caught up. */
   state: 'waiting' | 'rejected' | 'sent';
   rejection?: { code: string; message: string };
+  /** A try got no clear answer, so the server may have it already. */
+  unanswered?: boolean;
   answer?: Output<Name>;
 }
 
 export type Action = { [Name in QueuedRoute]: ActionOf<Name> }[QueuedRoute];
 
-export const laneOf = (action: Action) => (api[action.route] as Route).lane as Lane;
+export const laneOf = (action: Pick<Intent, 'route'>) => (api[action.route] as Route).lane as Lane;
 
 /** When the user tapped, in server time. */
 export const tappedAt = (action: Pick<Action, 'deviceTime' | 'clockOffset'>) =>
   Date.parse(action.deviceTime) + (action.clockOffset ?? 0);
+
+export const needsAction = (action: Action, needed: Action) =>
+  action.needs?.some((id) => id === needed.id || id === needed.creates) ?? false;
 
 export type Standing = 'ready' | 'waiting' | 'held' | 'rejected';
 
@@ -52,4 +57,14 @@ export function* standings(actions: readonly Action[]): Generator<[Action, Stand
     ids.add(action.id);
     if (action.creates) ids.add(action.creates);
   }
+}
+
+/** The actions that a screen shows as done: all but the rejected, and those that they hold up. */
+export function expectedActions(actions: readonly Action[]): readonly Action[] {
+  if (!actions.some(({ state }) => state === 'rejected')) return actions;
+  const stuck = new Set<Action>();
+  for (const [action, standing] of standings(actions)) {
+    if (standing === 'rejected' || standing === 'held') stuck.add(action);
+  }
+  return actions.filter((action) => !stuck.has(action));
 }

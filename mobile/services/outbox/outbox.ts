@@ -6,10 +6,13 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import { backoff } from '../backoff';
 import type { Device } from '../device';
-import { laneOf, standings, tappedAt, type Action, type Intent, type QueuedRoute } from './action';
+import { laneOf, needsAction, standings, type Action, type Intent, type QueuedRoute } from './action';
+import { TapClock } from './tap-clock';
 
 const LONGEST_RETRY_GAP = 30 * SECOND;
-const OFFSET_JITTER = 2 * SECOND;
+/** One failure is ordinary on workshop Wi-Fi, and not worth a word to the user. */
+const FAILURES_WORTH_TELLING = 2;
+const STOPPED = { code: 'stopped', message: 'Stopped, because a change that it depends on was discarded.' };
 
 const isFinal = (error: unknown): error is Refusal =>
   error instanceof Refusal &&
@@ -23,23 +26,31 @@ interface LaneState {
   retry?: ReturnType<typeof setTimeout>;
 }
 
+interface OutboxState {
+  actions: readonly Action[];
+  /** For each lane that keeps failing, the action at its head and the last cause. */
+  troubles: Partial<Record<Lane, { id: string; message: string }>>;
+}
+
 /** One user's writes to one server: saved before they are shown, sent in order in each lane, and never dropped. */
 export class Outbox {
-  readonly state = createStore<{ actions: readonly Action[] }>(() => ({ actions: [] }));
+  readonly state = createStore<OutboxState>(() => ({ actions: [], troubles: {} }));
   private readonly lanes: Record<Lane, LaneState> = {
     clock: { failures: 0 },
     edits: { failures: 0 },
     files: { failures: 0 },
   };
   private readonly listeners = new Set<(action: Action) => void>();
-  private lastTap = -Infinity;
+  private readonly taps: TapClock;
   private stopped = false;
 
   constructor(
     private readonly device: Device,
     private readonly client: ApiClient,
     private readonly owner: string,
-  ) {}
+  ) {
+    this.taps = new TapClock(device, client.connection, owner);
+  }
 
   get actions() {
     return this.state.getState().actions;
@@ -49,11 +60,13 @@ export class Outbox {
     const sql = 'select action from actions where owner = ? order by position';
     const rows = await this.device.store.query<{ action: string }>(sql, this.owner);
     this.state.setState({ actions: rows.map((row) => JSON.parse(row.action) as Action) });
+    await this.taps.load(this.actions);
   }
 
   /** Resolves with the action's id once it is safe on the phone. */
   async add<Name extends QueuedRoute>(intent: Intent<Name>): Promise<string> {
-    const action = { ...intent, ...this.timeTap(), id: this.device.newId(), state: 'waiting' } as Action;
+    const tap = this.taps.time(laneOf(intent));
+    const action = { ...intent, ...tap, id: this.device.newId(), state: 'waiting' } as Action;
     const sql = 'insert into actions (id, owner, action) values (?, ?, ?)';
     await this.device.store.query(sql, action.id, this.owner, JSON.stringify(action));
     this.state.setState({ actions: [...this.actions, action] });
@@ -76,15 +89,24 @@ export class Outbox {
 
   async retry(id: string) {
     const action = this.actions.find((each) => each.id === id && each.state === 'rejected');
-    if (action) await this.replace({ ...action, state: 'waiting', rejection: undefined });
+    if (action) await this.replace({ ...action, state: 'waiting', rejection: undefined, unanswered: false });
     this.advance();
   }
 
-  /** Removes an action for good. Returns false if it is on its way, and so too late to stop. */
+  /**
+   * Removes an action for good. Those that needed it stop as rejected, so that nothing goes out without it unless
+   * the user says so. Returns false if it is on its way, and so too late to stop.
+   */
   async discard(id: string): Promise<boolean> {
     const action = this.actions.find((each) => each.id === id && each.state !== 'sent');
     if (!action || this.lanes[laneOf(action)].sending?.id === id) return false;
-    await this.remove([action]);
+    const dependants = this.actions.filter((each) => each.state === 'waiting' && needsAction(each, action));
+    await Promise.all([
+      ...dependants.map((each) => this.replaceAtOnce({ ...each, state: 'rejected', rejection: STOPPED })),
+      this.remove([action]),
+    ]);
+    const lane = laneOf(action);
+    if (this.state.getState().troubles[lane]?.id === id) this.recovered(lane);
     this.advance();
     return true;
   }
@@ -93,6 +115,7 @@ export class Outbox {
     if (actions.length === 0) return;
     const ids = new Set(actions.map(({ id }) => id));
     this.state.setState({ actions: this.actions.filter(({ id }) => !ids.has(id)) });
+    await this.taps.forget(actions);
     await this.device.store.query(
       'delete from actions where id in (select value from json_each(?))',
       JSON.stringify([...ids]),
@@ -100,10 +123,13 @@ export class Outbox {
     for (const action of actions) if (laneOf(action) === 'files') await this.device.files?.release(action);
   }
 
-  /** Tries every lane now, without waiting out its backoff. */
+  /** Carries on once the server answers again. A lane that fails while it does answer still keeps to its backoff. */
+  resume = () => this.advance();
+
+  /** Tries every lane now, even if the server seemed to be away. */
   flush = () => {
     this.cancelRetries();
-    this.advance();
+    this.advance(true);
   };
 
   stop() {
@@ -118,46 +144,58 @@ export class Outbox {
     }
   }
 
-  private timeTap() {
-    const tap = {
-      deviceTime: toIso(this.device.now()),
-      clockOffset: this.client.connection.state.getState().clockOffset,
-    };
-    // A freshly measured offset must not put this tap at or before the one that it followed.
-    const behind = this.lastTap + 1 - tappedAt(tap);
-    if (tap.clockOffset !== undefined && behind > 0 && behind < OFFSET_JITTER) tap.clockOffset += behind;
-    this.lastTap = tappedAt(tap);
-    return tap;
-  }
-
-  private advance() {
+  /** Nothing leaves while the server is known to be away, so what was queued offline can safely be cancelled. */
+  private advance(online = this.client.connection.state.getState().online) {
+    if (this.stopped || !online) return;
     for (const name of lanes) {
       const lane = this.lanes[name];
-      if (this.stopped || lane.sending || lane.retry) continue;
+      if (lane.sending || lane.retry) continue;
       for (const [action, standing] of standings(this.actions)) {
         if (standing !== 'ready' || laneOf(action) !== name) continue;
-        void this.send(lane, action);
+        void this.send(name, action);
         break;
       }
     }
   }
 
-  private async send(lane: LaneState, action: Action) {
+  private async send(name: Lane, action: Action) {
+    const lane = this.lanes[name];
     lane.sending = action;
     try {
       const settled = await this.deliver(action);
       await this.replace(settled);
-      lane.failures = 0;
+      this.taps.settled(settled);
+      this.recovered(name);
       for (const listener of this.listeners) listener(settled);
-    } catch {
-      const again = () => {
-        lane.retry = undefined;
-        this.advance();
-      };
-      if (!this.stopped) lane.retry = setTimeout(again, backoff(++lane.failures, LONGEST_RETRY_GAP));
+    } catch (error) {
+      await this.failed(name, action, error);
     }
     lane.sending = undefined;
     this.advance();
+  }
+
+  private recovered(name: Lane) {
+    const lane = this.lanes[name];
+    clearTimeout(lane.retry);
+    lane.retry = undefined;
+    lane.failures = 0;
+    const { [name]: trouble, ...others } = this.state.getState().troubles;
+    if (trouble) this.state.setState({ troubles: others });
+  }
+
+  private async failed(name: Lane, action: Action, error: unknown) {
+    // Once stopped, the stored action may belong to a newer session.
+    if (this.stopped) return;
+    const lane = this.lanes[name];
+    const again = () => {
+      lane.retry = undefined;
+      this.advance();
+    };
+    if (!action.unanswered) await this.replace({ ...action, unanswered: true }).catch(console.warn);
+    lane.retry = setTimeout(again, backoff(++lane.failures, LONGEST_RETRY_GAP));
+    if (lane.failures < FAILURES_WORTH_TELLING) return;
+    const trouble = { id: action.id, message: error instanceof Error ? error.message : String(error) };
+    this.state.setState(({ troubles }) => ({ troubles: { ...troubles, [name]: trouble } }));
   }
 
   private async deliver(action: Action): Promise<Action> {
@@ -178,11 +216,22 @@ export class Outbox {
   }
 
   private async replace(action: Action) {
-    await this.device.store.query(
-      'update actions set action = ? where id = ?',
-      JSON.stringify(action),
-      action.id,
-    );
+    await this.save(action);
+    this.show(action);
+  }
+
+  /** Shown before it is saved, so that no lane picks up the old copy meanwhile. */
+  private async replaceAtOnce(action: Action) {
+    this.show(action);
+    await this.save(action);
+  }
+
+  private save(action: Action) {
+    const sql = 'update actions set action = ? where id = ?';
+    return this.device.store.query(sql, JSON.stringify(action), action.id);
+  }
+
+  private show(action: Action) {
     this.state.setState({ actions: this.actions.map((each) => (each.id === action.id ? action : each)) });
   }
 }

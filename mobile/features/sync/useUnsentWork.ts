@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useActions } from '../../contexts/serverData';
+import { useSession } from '../../contexts/session';
+import { laneOf, standings, type Action, type Standing } from '../../services/outbox/action';
+
+export interface UnsentAction {
+  action: Action;
+  standing: Standing;
+  /** Why it keeps failing, if it does. */
+  trouble?: string;
+}
+
+export const changesText = (count: number) => `${count} ${count === 1 ? 'change' : 'changes'}`;
+
+/** Counts only, so that the banner renders again only when its words change. */
+export const useUnsentCounts = () =>
+  useStore(
+    useSession().outbox.state,
+    useShallow(({ actions, troubles }) => ({
+      waiting: actions.filter(({ state }) => state === 'waiting').length,
+      rejected: actions.filter(({ state }) => state === 'rejected').length,
+      struggling: Object.keys(troubles).length > 0,
+    })),
+  );
+
+/** Everything that has not reached the server: the rejected first, and otherwise in the order of the taps. */
+export function useUnsentActions(): UnsentAction[] {
+  const actions = useActions(({ state }) => state !== 'sent');
+  const troubles = useStore(useSession().outbox.state, (state) => state.troubles);
+  return useMemo(() => {
+    const all = [...standings(actions)].map(([action, standing]) => {
+      const trouble = troubles[laneOf(action)];
+      return { action, standing, trouble: trouble?.id === action.id ? trouble.message : undefined };
+    });
+    return [
+      ...all.filter(({ standing }) => standing === 'rejected'),
+      ...all.filter(({ standing }) => standing !== 'rejected'),
+    ];
+  }, [actions, troubles]);
+}
