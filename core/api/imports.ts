@@ -6,7 +6,8 @@ export const importKinds = ['jobs', 'menu', 'stock', 'vehicles', 'history'] as c
 export const importKind = z.enum(importKinds, `Use one of: ${importKinds.join(', ')}`);
 export type ImportKind = z.infer<typeof importKind>;
 
-export const MAX_IMPORT_MB = 64;
+export const MAX_IMPORT_BYTES = 64 * 1024 * 1024;
+export const IMPORT_TOO_LARGE = 'The file is larger than 64 MB. Split it up.';
 
 export const rejection = z.object({ row: z.number(), column: z.string(), message: z.string() });
 export type Rejection = z.infer<typeof rejection>;

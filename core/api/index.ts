@@ -13,6 +13,7 @@ import { privacyRoutes } from './privacy';
 import { reportRoutes } from './reports';
 import type { InputOf, ResponseOf } from './route';
 import { staffRoutes } from './staff';
+import { vehicleRoutes } from './vehicles';
 import { vhcRoutes } from './vhc';
 import { voiceRoutes } from './voice';
 
@@ -34,6 +35,7 @@ export const api = {
   ...voiceRoutes,
   ...importRoutes,
   ...plannerRoutes,
+  ...vehicleRoutes,
 };
 
 export type Api = typeof api;

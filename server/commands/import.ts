@@ -1,13 +1,18 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as rest } from 'node:timers/promises';
-import { importKinds, MAX_IMPORT_MB, type ImportKind, type ImportResult } from '@workshop/core/api/imports';
+import {
+  importKinds,
+  IMPORT_TOO_LARGE,
+  MAX_IMPORT_BYTES,
+  type ImportKind,
+  type ImportResult,
+} from '@workshop/core/api/imports';
 import { summariseImport } from '@workshop/core/import-summary';
 import { Argument, Command } from 'commander';
 import { readDemoMarker } from '../demo/seed';
 import { importFile } from '../features/imports/import';
 import { formatOf } from '../features/imports/kinds';
-import { MB, TOO_LARGE } from '../features/imports/table/file';
 import { toDealership } from '../platform/http/caller';
 import { openServices, type Services } from '../platform/services';
 import { readSettings } from '../platform/settings';
@@ -36,7 +41,7 @@ async function chooseDealership(services: Services, given: string | undefined) {
 async function readBytes(file: string) {
   const found = await stat(file).catch(() => undefined);
   if (!found?.isFile()) throw new Error(`There is no file at ${file}.`);
-  if (found.size > MAX_IMPORT_MB * MB) throw new Error(TOO_LARGE);
+  if (found.size > MAX_IMPORT_BYTES) throw new Error(IMPORT_TOO_LARGE);
   return readFile(file);
 }
 

@@ -16,6 +16,7 @@ import { privacyRoutes } from './privacy/routes';
 import { reportRoutes } from './reports/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
+import { vehicleRoutes } from './vehicles/routes';
 import { vhcRoutes } from './vhc/routes';
 import { voiceRoutes } from './voice/routes';
 import { videoRoutes } from './video/routes';
@@ -41,4 +42,5 @@ export const features: Feature[] = [
   voiceRoutes,
   importRoutes,
   plannerRoutes,
+  vehicleRoutes,
 ];

@@ -7,6 +7,7 @@ import { toFlag, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
+import { appendToFeed } from '../planner/append-to-feed';
 import type { Rewrite } from './replay';
 
 const total = (intervals: Interval[]) => intervals.reduce((sum, interval) => sum + closedMs(interval), 0);
@@ -77,6 +78,17 @@ export async function storeIntervals(
       await db.updateTable('jobs').set(changes).where('id', '=', row.id).execute();
     return { ...row, ...changes };
   };
-  for (const id of touched) if (id !== job.id) await update(await lockJob(work, id));
+  touched.delete(job.id);
+  for (const jobId of touched) {
+    // These jobs get no event of their own, so this is how the planner learns that their time moved.
+    const { status, workedMs } = await update(await lockJob(work, jobId));
+    await appendToFeed(work, jobId, 'clocking', {
+      jobId,
+      techId,
+      type: 'adjusted',
+      status,
+      workedSeconds: workedMs / 1000,
+    });
+  }
   return update(job, alsoSet);
 }

@@ -39,7 +39,11 @@ export const dayAsked = ({ now, dealership }: Work, date: string): Day =>
 export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: string): Promise<JobRow[]> {
   let ours = db.selectFrom('jobs').selectAll().where('dealershipId', '=', dealership.id);
   if (techId) ours = ours.where('allocatedTechId', '=', techId);
-  let jobs = ours.where('plannedDate', '=', day).where('status', '!=', 'cancelled');
+  let jobs = ours
+    .where('plannedDate', '=', day)
+    .where('status', '!=', 'cancelled')
+    // Imported history was never on the planner.
+    .where((job) => job.or([job('status', '!=', 'complete'), job('completedAt', 'is not', null)]));
   if (day === dayAt(now, dealership.timeZone)) {
     jobs = jobs.unionAll(
       ours.where('status', 'in', ['in_progress', 'paused']).where('plannedDate', '!=', day),

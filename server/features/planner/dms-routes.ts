@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { transact } from '../../platform/work';
 import { acceptFileBodies, fileIn } from '../imports/file-body';
 import { importFile, importTable } from '../imports/import';
+import { documentRoute } from './documents';
 import { feedPage, feedQuery, readFeed } from './feed';
 import { jsonRows, tableFromJson } from './json-rows';
 import { requireKey } from './keys';
@@ -18,6 +19,7 @@ export async function dmsRoutes(scope: FastifyInstance) {
   const { services } = app;
   app.decorateRequest('plannerOf');
   app.addHook('onRequest', requireKey);
+  await app.register(documentRoute);
   acceptFileBodies(app);
 
   app.post(

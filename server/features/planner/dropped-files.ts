@@ -1,12 +1,12 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { Refusal } from '@workshop/core/api/answer';
-import { MAX_IMPORT_MB, type ImportKind } from '@workshop/core/api/imports';
+import { IMPORT_TOO_LARGE, MAX_IMPORT_BYTES, type ImportKind } from '@workshop/core/api/imports';
 import { loadDealership } from '../../platform/http/caller';
 import type { Services } from '../../platform/services';
 import type { Task } from '../../platform/tasks';
 import { importFile } from '../imports/import';
-import { MB, TOO_LARGE, UnreadableFile } from '../imports/table/file';
+import { UnreadableFile } from '../imports/table/file';
 
 export interface Dropped {
   kind: ImportKind;
@@ -27,7 +27,7 @@ export async function look(file: string) {
 }
 
 async function readDropped(file: string, { version }: Dropped): Promise<Buffer> {
-  if (((await look(file))?.size ?? 0) > MAX_IMPORT_MB * MB) throw new UnreadableFile(TOO_LARGE);
+  if (((await look(file))?.size ?? 0) > MAX_IMPORT_BYTES) throw new UnreadableFile(IMPORT_TOO_LARGE);
   const bytes = await readFile(file).catch((error: NodeJS.ErrnoException) => {
     throw new UnreadableFile(
       `The server could not open this file (${error.code}). Check its permissions, then export it again.`,

@@ -72,8 +72,7 @@ async function numberEntries(work: Work, { after, limit }: z.output<typeof feedQ
     .execute();
 }
 
-const personIdIn = ({ techId, issuedBy, completedBy }: Record<string, unknown>) =>
-  techId ?? issuedBy ?? completedBy;
+const personIdIn = ({ techId, issuedBy, by }: Record<string, unknown>) => techId ?? issuedBy ?? by;
 
 export async function readFeed(
   work: Work,

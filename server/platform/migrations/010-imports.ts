@@ -53,6 +53,10 @@ export async function imports(db: Schema) {
     { dealershipId, path: 'text not null', version: 'text not null', waiting: 'integer not null' },
     { primary: ['dealershipId', 'path'] },
   );
+  await createTable(db, 'vehicleTaps', {
+    vehicleId: 'text primary key references vehicles (id)',
+    taps: 'text not null',
+  });
   await createTable(db, 'pastJobs', {
     jobId: 'text primary key references jobs (id)',
     reference: 'text not null',

@@ -1,4 +1,5 @@
 import type { ImportResult, ImportRun } from '@workshop/core/api/imports';
+import type { FieldTaps } from '@workshop/core/taps';
 import type { Generated } from 'kysely';
 import type { Flag, Json } from '../database/columns';
 
@@ -30,6 +31,7 @@ export interface ImportTables {
   };
   /** `version` is the size and time of the file when it was taken. */
   watchedFiles: { dealershipId: string; path: string; version: string; waiting: Flag };
+  vehicleTaps: { vehicleId: string; taps: Json<FieldTaps> };
   /** Marks a job as imported history. Such a job is complete, with no `completedAt`, so no figure counts it. */
   pastJobs: { jobId: string; reference: string; findings: string };
 }

@@ -1,3 +1,4 @@
+import { MAX_MILEAGE, YEARS } from '@workshop/core/api/vehicles';
 import { toMinor, type Minor } from '@workshop/core/money';
 import { CellError, plain, quoted, showing, type Cell, type CellContext, type CellReader } from './cell';
 
@@ -73,12 +74,12 @@ const wholeNumber =
     return value;
   };
 
-export const year = wholeNumber({ expected: 'a year, such as 2019', min: 1885, max: 2100 });
+export const year = wholeNumber({ expected: 'a year, such as 2019', ...YEARS });
 
 export const mileage = wholeNumber({
   expected: 'a whole number of miles, such as 48250',
   units: /(miles|mls|mi)$/,
-  max: 2_000_000,
+  max: MAX_MILEAGE,
 });
 
 /** A DMS shows negative stock when parts were issued before they were booked in. */

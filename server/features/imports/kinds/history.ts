@@ -123,6 +123,13 @@ async function save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]> {
   return ofJobs.map((outcome, at) => (ofDetails[at] === 'updated' ? 'updated' : outcome));
 }
 
+/** For callers that hold a transaction already, such as the demo. */
+export const addPastJobs = (work: Work, jobs: Values[]) =>
+  save(
+    work,
+    jobs.map((values) => ({ key: keyOf(values), values, changed: values })),
+  );
+
 export const history: Kind<typeof fields, Values> = {
   fields,
   batchRows: 100,

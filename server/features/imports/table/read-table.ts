@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
-import { MAX_IMPORT_MB } from '@workshop/core/api/imports';
-import { isWorkbook, MB, TOO_LARGE, UnreadableFile } from './file';
+import { IMPORT_TOO_LARGE, MAX_IMPORT_BYTES } from '@workshop/core/api/imports';
+import { isWorkbook, UnreadableFile } from './file';
 import type { ReaderAnswer } from './table-reader.worker';
 import type { Table, TableRequest } from './table';
 
@@ -13,8 +13,8 @@ const READER_TIME_LIMIT = 180_000;
 /** Reads a CSV file or workbook without holding up the server's other requests. */
 export async function readTable(request: TableRequest): Promise<Table> {
   const { bytes } = request;
-  if (bytes.length > MAX_IMPORT_MB * MB) {
-    throw new UnreadableFile(TOO_LARGE);
+  if (bytes.length > MAX_IMPORT_BYTES) {
+    throw new UnreadableFile(IMPORT_TOO_LARGE);
   }
   // The readers are slow to load, and most starts of the program need none of them.
   if (bytes.length <= QUICK_BYTES && !isWorkbook(bytes))

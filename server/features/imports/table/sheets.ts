@@ -4,7 +4,7 @@ import { decode } from 'iconv-lite';
 import { chardet } from 'jschardet';
 import readWorkbook from 'read-excel-file/universal';
 import type { Cell } from '../cells/cell';
-import { isWorkbook, MAX_ROWS, MAX_UNPACKED_MB, MB, UnreadableFile } from './file';
+import { isWorkbook, MAX_ROWS, MAX_UNPACKED_MB, UnreadableFile } from './file';
 
 /** The heading row must be among this many. */
 export const TOP_ROWS = 30;
@@ -83,7 +83,7 @@ function checkUnpackedSize(bytes: Buffer) {
       return false;
     },
   });
-  if (size > MAX_UNPACKED_MB * MB) {
+  if (size > MAX_UNPACKED_MB * 1024 * 1024) {
     throw new UnreadableFile(
       `This workbook unpacks to more than ${MAX_UNPACKED_MB} MB. Save it as CSV instead.`,
     );

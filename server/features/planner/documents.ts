@@ -1,0 +1,81 @@
+import { clientId, day, errorBody, id, requiredText, text } from '@workshop/core/api/fields';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { conflict, invalidField, notFound } from '../../platform/refusals';
+import { transact, type Work } from '../../platform/work';
+import { lockJob } from '../jobs/access';
+import { acceptUploads, readUpload } from '../media/receive';
+import { findRepeat, recordMedia, stageFile } from '../media/store';
+import { findVehicle } from '../vehicles/register';
+
+const documentFields = z.object({
+  id: clientId,
+  registration: requiredText(40),
+  plannerRef: text(60).optional(),
+  date: day.optional(),
+});
+const stored = z.object({ id, fileName: z.string(), mime: z.string(), sizeBytes: z.number() });
+
+async function findJobId(work: Work, { registration, plannerRef, date }: z.infer<typeof documentFields>) {
+  const vehicle = await findVehicle(work, registration);
+  const jobs = await work.db
+    .selectFrom('jobs')
+    .leftJoin('pastJobs', 'pastJobs.jobId', 'jobs.id')
+    .select(['id', 'plannerRef', 'reference', 'plannedDate'])
+    .where('vehicleId', '=', vehicle?.id ?? '')
+    .execute();
+  const [first, second] = jobs.filter(
+    (job) =>
+      (!plannerRef || plannerRef === (job.reference ?? job.plannerRef)) &&
+      (!date || date === job.plannedDate),
+  );
+  if (!first) throw notFound('A job with that registration, number and date');
+  if (second) throw conflict('several_jobs', 'Several jobs match. Give both plannerRef and date.');
+  return first.id;
+}
+
+async function upload(http: FastifyRequest) {
+  const { services } = http.server;
+  const dealership = http.plannerOf;
+  const sent = await readUpload(http);
+  const { data: fields, error } = documentFields.safeParse(sent.fields);
+  if (error) {
+    const field = String(error.issues[0]?.path[0]);
+    throw invalidField(
+      field,
+      `${field}: ${field in sent.fields ? error.issues[0]?.message : 'Send this field before the file'}`,
+    );
+  }
+  if (!fields.plannerRef && !fields.date) throw invalidField('plannerRef', 'Give plannerRef, date or both.');
+
+  const jobId = await transact(services, { dealership }, (work) => findJobId(work, fields));
+  const owner = { services, db: services.db, dealership };
+  const repeat = await findRepeat(owner, { id: fields.id, jobId, kind: 'document' });
+  if (repeat) return repeat;
+
+  const staged = await stageFile(owner, 'document', sent.contentAs('document'));
+  return transact(services, { dealership }, async (work) => {
+    await lockJob(work, jobId);
+    return (
+      await recordMedia(work, { id: fields.id, jobId, fileName: sent.fileName, uploadedBy: null }, staged)
+    ).row;
+  });
+}
+
+export async function documentRoute(app: FastifyInstance) {
+  await acceptUploads(app);
+  app.post('/planner/documents', {
+    schema: {
+      tags: ['planner'],
+      security: [{ bearer: [] }],
+      operationId: 'sendPlannerDocument',
+      summary: 'Attach a PDF or image to a past or current job: these fields, then `file`',
+      consumes: ['multipart/form-data'],
+      body: documentFields.extend({ file: z.file() }),
+      response: { 200: stored, '4xx': errorBody },
+    },
+    // The body is a stream, checked as it arrives. Its schema is here for the reference alone.
+    validatorCompiler: () => () => true,
+    handler: upload,
+  });
+}

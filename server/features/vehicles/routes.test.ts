@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished } from 'vitest';
+import { samplePdf } from '../../demo/sample-pdf';
+import { test } from '../../testing/fixtures';
+import { startTestServer } from '../../testing/test-server';
+import { sendFile } from '../imports/testing/send-file';
+
+const lookUp = (device, registration) => device.call('lookUpVehicle', { query: { registration } });
+const historyOf = async (device, plannerRef) =>
+  device.call('getJobHistory', { params: { id: (await device.job(plannerRef)).id } });
+
+test("the lookup answers from the dealership's own register, and invents nothing", async ({
+  server,
+  controller,
+  tech,
+  other,
+}) => {
+  await sendFile(
+    server,
+    controller,
+    'vehicles',
+    'VRM,Manufacturer,Color,MOT Due,Odometer\nzz70 abc,Kia,Green,14-Mar-27,"48,250"\nZZ1,,,,',
+  );
+  expect(await lookUp(tech, 'zz70-abc')).toEqual({
+    registration: 'ZZ70ABC',
+    make: 'Kia',
+    model: '',
+    colour: 'Green',
+    year: null,
+    fuelType: null,
+    motExpiry: '2027-03-14',
+    mileage: 48250,
+  });
+  for (const [device, registration] of [
+    [other, 'ZZ70ABC'],
+    [tech, 'ZZ1'],
+    [tech, 'ZZ2'],
+  ]) {
+    await expect(lookUp(device, registration)).rejects.toMatchObject({ status: 404 });
+  }
+});
+
+test('typed details and mileage stand, against an earlier tap and a repeated export', async ({
+  server,
+  controller,
+  tech,
+  tech2,
+}) => {
+  const file = 'Reg,Colour,Mileage,Year\nAB12CDE,Navy,80000,';
+  await sendFile(server, controller, 'vehicles', file);
+  const params = { id: (await tech.job('1042')).id };
+  await tech.call('saveJobVehicle', { params, body: { colour: 'Teal', mileage: 84300 } });
+  const earlier = { deviceTime: '2027-02-03T08:00:00Z', clockOffset: 0 };
+  await controller.call('saveJobVehicle', {
+    params,
+    body: { colour: 'Pink', mileage: 1, model: 'Focus ST', ...earlier },
+  });
+  expect(await sendFile(server, controller, 'vehicles', file)).toMatchObject({ unchanged: 1 });
+  expect(await tech.job('1042')).toMatchObject({
+    mileage: 84300,
+    vehicle: { colour: 'Teal', model: 'Focus ST', mileage: 84300, year: 2012 },
+  });
+  await expect(tech.call('saveJobVehicle', { params, body: { mileage: -1 } })).rejects.toMatchObject({
+    status: 400,
+  });
+  await expect(tech2.call('saveJobVehicle', { params, body: { mileage: 1 } })).rejects.toMatchObject({
+    status: 404,
+  });
+});
+
+test('imported history shows latest first with the documents that the DMS sends, and stays off the board', async ({
+  server,
+  controller,
+  tech,
+  other,
+}) => {
+  const file = [
+    'Reg,Invoice Date,WIP,Work Done,Mileage,Advisories',
+    'AB12 CDE,01/03/2025,1043,Service,60000,Tyres low',
+    'AB12 CDE,02/03/2026,1043,Two tyres,70000,',
+    'AB12 CDE,03/02/2027,1042,Full service,,',
+    'AB12 CDE,04/02/2027,,Not yet,,',
+  ].join('\n');
+  expect(await sendFile(server, controller, 'history', file)).toMatchObject({
+    created: 2,
+    unchanged: 1,
+    rejected: [{ row: 5, column: 'Invoice Date' }],
+  });
+  expect(await sendFile(server, controller, 'history', file.replace('low', 'worn'))).toMatchObject({
+    created: 0,
+    updated: 1,
+    unchanged: 2,
+  });
+
+  const { key } = await controller.call('addPlannerKey', { body: { name: 'DMS' } });
+  const attach = async (fields) => {
+    const body = new FormData();
+    for (const [name, value] of Object.entries({ registration: 'AB12CDE', ...fields })) body.set(name, value);
+    body.set('file', new Blob([samplePdf(['Invoice'])]), 'Invoice.pdf');
+    return (
+      await fetch(`${server.url}/planner/documents`, {
+        method: 'POST',
+        headers: { authorization: `Bearer ${key}` },
+        body,
+      })
+    ).status;
+  };
+  const document = { id: randomUUID(), plannerRef: '1043', date: '2025-03-01' };
+  expect([await attach(document), await attach(document)]).toEqual([200, 200]);
+  expect(await attach({ id: randomUUID(), plannerRef: '1043' })).toBe(409);
+  expect(await attach({ id: randomUUID(), plannerRef: '9' })).toBe(404);
+
+  const visits = await historyOf(tech, '1042');
+  expect(visits).toMatchObject([
+    { date: '2026-03-02', plannerRef: '1043', description: 'Two tyres', mileage: 70000, documents: [] },
+    { date: '2025-03-01', importedFindings: 'Tyres worn', documents: [{ fileName: 'Invoice.pdf' }] },
+  ]);
+  expect((await fetch(server.url + visits[1].documents[0].url)).headers.get('content-type')).toBe(
+    'application/pdf',
+  );
+  expect(await controller.call('listJobs', { query: { date: '2026-03-02' } })).toEqual([]);
+  expect(await other.call('getVehicleHistory', { query: { registration: 'AB12CDE' } })).toEqual([]);
+});
+
+test("the demo's history has another technician's findings, readings and documents", async () => {
+  const server = await startTestServer({ seed: 'full' });
+  onTestFinished(server.close);
+  const visits = await historyOf(await server.signIn('tech'), '1042');
+  expect(visits.find(({ mileage }) => mileage === 75640)).toMatchObject({
+    findings: [{ label: 'Front brake pads', status: 'recommended', value: 4.5, unit: 'mm' }],
+    documents: [{ mime: 'application/pdf' }],
+  });
+});
