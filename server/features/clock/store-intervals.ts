@@ -78,8 +78,8 @@ export async function storeIntervals(
       await db.updateTable('jobs').set(changes).where('id', '=', row.id).execute();
     return { ...row, ...changes };
   };
-  touched.delete(job.id);
   for (const jobId of touched) {
+    if (jobId === job.id) continue;
     // These jobs get no event of their own, so this is how the planner learns that their time moved.
     const { status, workedMs } = await update(await lockJob(work, jobId));
     await appendToFeed(work, jobId, 'clocking', {
