@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { Command } from 'commander';
-import { backUp } from '../platform/backup/back-up';
-import type { Manifest } from '../platform/backup/manifest';
-import { restore } from '../platform/backup/restore';
+import { backUp } from '../features/backup/back-up';
+import type { Manifest } from '../features/backup/manifest';
+import { restore } from '../features/backup/restore';
 import { openLog } from '../platform/log';
 import { readSettings } from '../platform/settings';
 

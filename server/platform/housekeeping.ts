@@ -3,10 +3,11 @@ import type { Services } from './services';
 
 async function removeLapsed({ db, now }: Services) {
   await db.deleteFrom('attempts').where('resetAt', '<', now()).execute();
+  await db.deleteFrom('withdrawnLinks').where('expiresAt', '<', now()).execute();
   await db.deleteFrom('sessions').where('expiresAt', '<', now()).execute();
 }
 
-/** Clears out lapsed counters and sessions each hour, until the returned function is called. */
+/** Clears out lapsed counters, links and sessions each hour, until the returned function is called. */
 export function startHousekeeping(services: Services): () => Promise<void> {
   let running: Promise<void> | undefined;
   const timer = setInterval(() => {

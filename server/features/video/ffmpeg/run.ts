@@ -20,7 +20,10 @@ export function run(
   return new Promise((resolve, reject) => {
     const options = { timeout: timeoutMs, killSignal: 'SIGKILL', maxBuffer: 32 * 2 ** 20, signal } as const;
     const child = execFile(program, args, options, (error, stdout, stderr) => {
-      if (!error) resolve({ stdout, stderr });
+      // A full disk says nothing about the clip, and ffmpeg may report it and still exit with 0.
+      if (stderr.includes('No space left on device'))
+        reject(new Error(`${program}: No space left on device`));
+      else if (!error) resolve({ stdout, stderr });
       else if (typeof error.code === 'number')
         reject(new ProgramFailed(`${program}: ${stderr.slice(-2000)}`));
       else if (error.killed)

@@ -7,10 +7,10 @@ import { expect, onTestFinished, test } from 'vitest';
 import { seedDemo } from '../../demo/seed';
 import { scratchFolder } from '../../testing/scratch';
 import { createTestDatabase } from '../../testing/test-database';
-import { sqliteFileIn } from '../database/open';
-import { openLog } from '../log';
-import { openServices } from '../services';
-import { readSettings } from '../settings';
+import { sqliteFileIn } from '../../platform/database/open';
+import { openLog } from '../../platform/log';
+import { openServices } from '../../platform/services';
+import { readSettings } from '../../platform/settings';
 import { backUp } from './back-up';
 import { restore } from './restore';
 
@@ -34,9 +34,9 @@ async function open(settings) {
 async function storeFile({ db, storage }, content) {
   const [id, file] = [randomUUID(), path.join(scratchFolder(), 'file')];
   const { id: dealershipId } = await db.selectFrom('dealerships').select('id').executeTakeFirstOrThrow();
-  const storageRef = `${dealershipId}/${id}.pdf`;
+  const storageRef = `${dealershipId}/${id}`;
   await writeFile(file, content);
-  await storage.put(storageRef, file);
+  await storage.put(`${storageRef}/file`, file);
   const row = {
     kind: 'document',
     fileName: content,
@@ -49,7 +49,7 @@ async function storeFile({ db, storage }, content) {
     .insertInto('media')
     .values({ ...row, id, dealershipId, storageRef })
     .execute();
-  return storageRef;
+  return `${storageRef}/file`;
 }
 
 async function demoSite() {
@@ -104,7 +104,8 @@ test('a backup taken while files are added holds every file that its database na
 
   const rows = await restored.db.selectFrom('media').selectAll().where('at', '=', 0).execute();
   expect(rows.length).toBeGreaterThan(20);
-  for (const row of rows) expect(await text(await restored.storage.read(row.storageRef))).toBe(row.fileName);
+  for (const row of rows)
+    expect(await text(await restored.storage.read(`${row.storageRef}/file`))).toBe(row.fileName);
 });
 
 test('nothing is overwritten, and a damaged backup or a lost file is named', async () => {

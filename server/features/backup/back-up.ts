@@ -4,10 +4,11 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import Sqlite from 'better-sqlite3';
 import type { Logger } from 'pino';
-import { openPostgres, openSqlite, sqliteFileIn } from '../database/open';
-import { appliedMigrations, migrate } from '../migrations';
-import type { Settings } from '../settings';
-import { MissingFileError, openStorage, type Storage } from '../storage';
+import { keyOf } from '../media/files';
+import { openPostgres, openSqlite, sqliteFileIn } from '../../platform/database/open';
+import { appliedMigrations, migrate } from '../../platform/migrations';
+import type { Settings } from '../../platform/settings';
+import { MissingFileError, openStorage, type Storage } from '../../platform/storage';
 import { checksum, manifestFileIn, mediaFileIn, type Manifest } from './manifest';
 import { copyTables } from './tables';
 
@@ -61,9 +62,12 @@ async function copyNewMedia(storage: Storage, folder: string, copied: Manifest['
 
 async function mediaInUse(file: string): Promise<string[]> {
   const db = openSqlite(file);
-  const query = db.selectFrom('media').select('storageRef').where('removedAt', 'is', null);
+  const query = db
+    .selectFrom('media')
+    .select(['storageRef', 'processing'])
+    .where('processing', 'in', ['ready', 'processing']);
   const rows = await query.execute().finally(() => db.destroy());
-  return rows.map(({ storageRef }) => storageRef);
+  return rows.map((row) => keyOf(row, row.processing === 'ready' ? 'file' : 'source'));
 }
 
 /** Copies the database and media into a new folder while servers carry on. Returns the keys of files that the site has lost. */

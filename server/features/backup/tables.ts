@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import type { Database } from '../database/open';
+import type { Database } from '../../platform/database/open';
 
 type Row = Record<string, unknown>;
 type AnyDatabase = Kysely<Record<string, Row>>;

@@ -3,10 +3,10 @@ import { chmod, copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
-import { openDatabase, openSqlite, sqliteFileIn, type Database } from '../database/open';
-import { migrate } from '../migrations';
-import type { Settings } from '../settings';
-import { openStorage, type Storage } from '../storage';
+import { openDatabase, openSqlite, sqliteFileIn, type Database } from '../../platform/database/open';
+import { migrate } from '../../platform/migrations';
+import type { Settings } from '../../platform/settings';
+import { openStorage, type Storage } from '../../platform/storage';
 import { checksum, mediaFileIn, readManifest, type Manifest } from './manifest';
 import { copyTables } from './tables';
 
