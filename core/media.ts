@@ -1,3 +1,5 @@
+import type { Role } from './api/route';
+
 export const jobMediaKinds = ['photo', 'video', 'document'] as const;
 export const brandingKinds = ['logo', 'intro', 'outro'] as const;
 export const mediaKinds = [...jobMediaKinds, ...brandingKinds] as const;
@@ -43,3 +45,13 @@ export function tidyFileName(name: string): string {
   if (characters.length <= NAME_LENGTH) return characters.join('');
   return [...characters.slice(0, NAME_LENGTH - 11), '…', ...characters.slice(-10)].join('');
 }
+
+export function formatClipLength(seconds: number): string {
+  const whole = Math.round(seconds);
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}
+
+export const mayRemoveDocument = (
+  user: { id: string; role: Role },
+  { uploadedBy }: { uploadedBy: string | null },
+) => user.role === 'controller' || uploadedBy === user.id;

@@ -1,5 +1,17 @@
-import { BackHeader, Screen } from '../components';
+import { BackHeader, Loaded, Notice, Screen } from '../components';
+import { useServerData } from '../contexts/serverData';
+import { BrandingCard } from '../features/branding/BrandingCard';
+
+const kinds = ['intro', 'outro', 'logo'] as const;
 
 export function AdminBrandingScreen() {
-  return <Screen header={<BackHeader title="Branding" />}>{null}</Screen>;
+  const unavailable = useServerData('getVideoSupport', {}).data?.unavailable;
+  return (
+    <Screen header={<BackHeader title="Branding" caption="What customers see of the dealership" />}>
+      {unavailable && <Notice tone="recommended" message={unavailable} />}
+      <Loaded query={useServerData('getBranding', {})}>
+        {(branding) => kinds.map((kind) => <BrandingCard key={kind} kind={kind} media={branding[kind]} />)}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Device } from './device';
+import { filesLane } from './files/upload';
 import { openLocalStore } from './store/local-store';
 
 /** Call at start-up. In a browser it fails if another tab has the app open. */
@@ -11,5 +12,6 @@ export async function openPhone(): Promise<Device> {
     now: () => Date.now(),
     newId: () => randomUUID(),
     openSocket: (url) => new WebSocket(url),
+    files: filesLane,
   };
 }

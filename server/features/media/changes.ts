@@ -1,4 +1,4 @@
-import { isBranding, isClip } from '@workshop/core/media';
+import { isBranding, isClip, mayRemoveDocument } from '@workshop/core/media';
 import type { UserWork } from '../../platform/http/implement';
 import { forbidden } from '../../platform/refusals';
 import type { MediaRow } from '../../platform/tables/media';
@@ -57,7 +57,7 @@ export async function mediaAdded(work: Work, row: MediaRow) {
 
 export async function removeMedia(work: UserWork, row: MediaRow) {
   if (row.removedAt !== null) return;
-  if (row.kind === 'document' && work.user.role !== 'controller' && row.uploadedBy !== work.user.id) {
+  if (row.kind === 'document' && !mayRemoveDocument(work.user, row)) {
     throw forbidden('Only a controller can remove a document that someone else added.');
   }
   await pointBranding(work, row, null);

@@ -1,0 +1,38 @@
+import { Button } from '../../components';
+import { pickDocuments, pickPhotos } from '../../services/files/pickers';
+import { useAttachmentEdits } from '../attachments/useAttachmentEdits';
+
+/** Enough to read the small print of an A4 page. */
+const PAGE_PIXELS = 2400;
+
+async function photographPage() {
+  // The camera's own name for a photo is a long run of letters and digits.
+  return (await pickPhotos('camera', PAGE_PIXELS)).map(({ uri }) => ({ uri, name: 'Photo.jpg' }));
+}
+
+const sources = {
+  file: { icon: 'document-attach-outline', words: 'Choose a file', pick: pickDocuments },
+  camera: { icon: 'camera-outline', words: 'Take a photo', pick: photographPage },
+} as const;
+
+interface Props {
+  jobId: string;
+  source?: keyof typeof sources;
+  label?: string;
+  grow?: boolean;
+}
+
+export function AddDocumentButton({ jobId, source = 'file', label, grow }: Props) {
+  const { add } = useAttachmentEdits(jobId);
+  const { icon, words, pick } = sources[source];
+  return (
+    <Button
+      variant="plain"
+      grow={grow}
+      compact={!grow}
+      icon={icon}
+      label={label ?? words}
+      onPress={() => add(pick(), { kind: 'document' }, (name) => `Document: ${name}`)}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { Media } from '@workshop/core/api/media';
+import { useState } from 'react';
+import { ErrorState } from '../../components';
+import { useIsOnline, useSession } from '../../contexts/session';
+import { EmbeddedPage } from '../../services/EmbeddedPage';
+import { useTheme } from '../../styles';
+
+/** Android's web view cannot show a PDF, so every platform uses the server's own viewer page. */
+export function DocumentPage({ media }: { media: Media }) {
+  const { serverUrl } = useSession().connection;
+  const { scheme } = useTheme();
+  const online = useIsOnline();
+  // A document that is open stays open when the signal goes, or when its address is renewed.
+  const [opened, setOpened] = useState(online ? media.url : null);
+  if (!opened) {
+    return (
+      <ErrorState
+        error="Documents open only with a connection."
+        onRetry={() => setOpened(online ? media.url : null)}
+      />
+    );
+  }
+  const page = new URLSearchParams({ file: opened, type: media.mime, scheme });
+  return (
+    <EmbeddedPage
+      url={`${serverUrl}/viewer/#${page}`}
+      title={media.fileName}
+      onError={() => setOpened(null)}
+    />
+  );
+}

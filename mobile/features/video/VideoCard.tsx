@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { Card, confirm, IconButton, Row, Text } from '../../components';
+import { space } from '../../styles';
+import { useAttachmentEdits } from '../attachments/useAttachmentEdits';
+import { ClipStatus } from './ClipStatus';
+import { useJobVideo } from './useJobVideo';
+
+/** The job's video and where it has got to. Draws nothing until there is one. */
+export function VideoCard({ jobId, editable }: { jobId: string; editable?: boolean }) {
+  const video = useJobVideo(jobId);
+  const edits = useAttachmentEdits(jobId);
+  if (video.stage === 'none') return null;
+
+  const remove = async () => {
+    const message = 'A health check that was already sent keeps it.';
+    if (await confirm({ title: 'Remove this video?', message, confirmLabel: 'Remove', danger: true })) {
+      await edits.remove(video, 'Remove the video');
+    }
+  };
+
+  return (
+    <Card aria-label="Video">
+      <Row>
+        <Text variant="strong" grow>
+          Video for the customer
+        </Text>
+        {editable && (
+          <IconButton
+            icon="trash-outline"
+            label="Remove the video"
+            tone="quiet"
+            onPress={remove}
+            style={styles.remove}
+          />
+        )}
+      </Row>
+      <ClipStatus clip={video} name="video" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ remove: { margin: -space.md, marginBottom: -space.sm } });
