@@ -8,7 +8,7 @@ import { useTheme } from '../../styles';
 /** Android's web view cannot show a PDF, so every platform uses the server's own viewer page. */
 export function DocumentPage({ media }: { media: Media }) {
   const { serverUrl } = useSession().connection;
-  const { scheme } = useTheme();
+  const scheme = useTheme().dark ? 'dark' : 'light';
   const online = useIsOnline();
   // A document that is open stays open when the signal goes, or when its address is renewed.
   const [opened, setOpened] = useState(online ? media.url : null);
