@@ -1,5 +1,22 @@
-import { BackHeader, Screen } from '../components';
+import { BackHeader, Loaded, Plate, Row, Screen } from '../components';
+import { useJob } from '../features/jobs/useJobs';
+import { PartsTab } from '../features/parts/PartsTab';
+import type { ScreenProps } from './routes';
 
-export function PartsThreadScreen() {
-  return <Screen header={<BackHeader title="Parts" />}>{null}</Screen>;
+export function PartsThreadScreen({ route }: ScreenProps<'PartsThread'>) {
+  const query = useJob(route.params.jobId);
+  const job = query.data;
+  const header = job ? (
+    <BackHeader
+      title={<Row><Plate registration={job.vehicle.registration} /></Row>}
+      caption={`${job.vehicle.make} ${job.vehicle.model} · Job ${job.plannerRef} · ${job.description}`}
+    />
+  ) : (
+    <BackHeader title="Parts" />
+  );
+  return (
+    <Screen header={header} scroll={false} width="wide">
+      <Loaded query={query}>{(loaded) => <PartsTab job={loaded} />}</Loaded>
+    </Screen>
+  );
 }

@@ -1,5 +1,75 @@
+import type { ChecklistItem } from '@workshop/core/api/checklist';
 import type { Job } from '@workshop/core/api/jobs';
+import { missingItems, percentDone } from '@workshop/core/checklist';
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button, Loaded, Notice, ProgressBar, Row, Stack, Text, useListStyle } from '../../components';
+import { useProfile } from '../../contexts/serverData';
+import { AddItemSheet } from './AddItemSheet';
+import { ChecklistRow } from './ChecklistRow';
+import { CompletionFooter } from './CompletionFooter';
+import { ItemNoteSheet } from './ItemNoteSheet';
+import { TemplateChoice } from './TemplateChoice';
+import { useChecklist, useChecklistEdits } from './useChecklist';
 
-export function ChecklistTab(_: { job: Job }) {
-  return null;
+export function ChecklistTab({ job }: { job: Job }) {
+  return <Loaded query={useChecklist(job.id)}>{(items) => <Checklist job={job} items={items} />}</Loaded>;
+}
+
+function Progress({ title, items }: { title: string; items: ChecklistItem[] }) {
+  if (items.length === 0) return <Notice tone="quiet" message="There is no checklist for this type of job." />;
+  const percent = percentDone(items);
+  return (
+    <Stack gap="sm">
+      <Row spread align="baseline">
+        <Text variant="strong" grow numberOfLines={2}>{title}</Text>
+        <Text variant="small" tone="quiet" tabular>{`${percent}% complete`}</Text>
+      </Row>
+      <ProgressBar value={percent / 100} tone="ok" label="Checklist progress" />
+    </Stack>
+  );
+}
+
+function Checklist({ job, items }: { job: Job; items: ChecklistItem[] }) {
+  const { role } = useProfile().user;
+  const edits = useChecklistEdits(job.id);
+  const [sheet, setSheet] = useState<ChecklistItem | 'add'>();
+  const [stopped, setStopped] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+  const rows = useRef<View>(null);
+  const firstMissingRow = useRef<View>(null);
+  const missing = missingItems(items);
+  const readOnly = role === 'parts' || job.status === 'complete';
+  const closeSheet = () => setSheet(undefined);
+
+  function showMissing() {
+    setStopped(true);
+    if (rows.current) firstMissingRow.current?.measureLayout(rows.current, (_, y) => scroller.current?.scrollTo({ y }));
+  }
+
+  return (
+    <>
+      <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={useListStyle()}>
+        <Progress title={job.description} items={items} />
+        <View ref={rows} collapsable={false}>
+          {items.map((item) => (
+            <ChecklistRow
+              key={item.key}
+              ref={item === missing[0] ? firstMissingRow : undefined}
+              item={item}
+              blocking={stopped && missing.includes(item)}
+              readOnly={readOnly}
+              onTick={edits.tick}
+              onOpen={setSheet}
+            />
+          ))}
+        </View>
+        {!readOnly && <Button variant="plain" compact icon="add" label="Add an item" onPress={() => setSheet('add')} />}
+        {!readOnly && role === 'controller' && <TemplateChoice job={job} />}
+      </ScrollView>
+      {role !== 'parts' && <CompletionFooter job={job} items={items} stopped={stopped} onMissing={showMissing} />}
+      {sheet === 'add' && <AddItemSheet jobId={job.id} onClose={closeSheet} />}
+      {typeof sheet === 'object' && <ItemNoteSheet item={sheet} onClose={closeSheet} />}
+    </>
+  );
 }

@@ -30,6 +30,7 @@ test('a scan or a typed number finds its item, in this dealership alone', async 
 test('search takes words in any order and part numbers in any spacing', async ({ tech, other }) => {
   expect(await search(tech, 'pad front')).toEqual(['1K0 698 151 A']);
   expect(await search(tech, '1k0-6')).toEqual(['1K0 615 301 AA', '1K0 698 151 A']);
+  expect(await search(tech, '036000291452')).toEqual(['OF-1001']);
   expect(await search(tech, '5w30')).toEqual(['OIL-5W30']);
   expect(await search(tech, 'oil')).toEqual(['OIL-0W20', 'OIL-5W30', 'OF-1001']);
   for (const q of ['', ' % ', 'flux']) expect(await search(tech, q)).toEqual([]);

@@ -1,6 +1,7 @@
 import { Refusal } from '@workshop/core/api/answer';
 import { readingsOf } from '@workshop/core/barcode';
 import type { FastifyInstance } from 'fastify';
+import type { Database } from '../../platform/database/open';
 import { implement, implementBare } from '../../platform/http/implement';
 import { createStockSearch } from './search-index';
 
@@ -9,31 +10,33 @@ const MOST_READINGS = 8;
 
 export const partNotFound = () => new Refusal(404, 'part_not_found', 'Part not found');
 
+const stockOf = (db: Database, dealershipId: string) => db.selectFrom('stockItems').selectAll().where('dealershipId', '=', dealershipId);
+
+async function findByCode(db: Database, dealershipId: string, code: string) {
+  for (const { by, key } of readingsOf(code).slice(0, MOST_READINGS)) {
+    const item = await stockOf(db, dealershipId).where(by === 'barcode' ? 'barcodeKey' : 'partKey', '=', key).limit(1).executeTakeFirst();
+    if (item) return item;
+  }
+  return undefined;
+}
+
 export function stockRoutes(app: FastifyInstance) {
   implement(app, 'findStockItem', async ({ db, dealership }, { query }) => {
-    const ours = db.selectFrom('stockItems').selectAll().where('dealershipId', '=', dealership.id);
-    for (const { by, key } of readingsOf(query.barcode).slice(0, MOST_READINGS)) {
-      const item = await ours
-        .where(by === 'barcode' ? 'barcodeKey' : 'partKey', '=', key)
-        .limit(1)
-        .executeTakeFirst();
-      if (item) return item;
-    }
-    throw partNotFound();
+    const item = await findByCode(db, dealership.id, query.barcode);
+    if (!item) throw partNotFound();
+    return item;
   });
 
   const { db } = app.services;
   const search = createStockSearch(db);
   implementBare(app, 'searchStock', async ({ query, http }) => {
     const dealershipId = http.caller.dealership.id;
-    const keys = await search(dealershipId, query.q, MOST_RESULTS);
+    // A desk scanner types into the search box.
+    const scanned = await findByCode(db, dealershipId, query.q);
+    const found = await search(dealershipId, query.q, MOST_RESULTS);
+    const keys = (scanned ? [scanned.partKey, ...found] : found).slice(0, MOST_RESULTS);
     if (keys.length === 0) return [];
-    const items = await db
-      .selectFrom('stockItems')
-      .selectAll()
-      .where('dealershipId', '=', dealershipId)
-      .where('partKey', 'in', keys)
-      .execute();
+    const items = await stockOf(db, dealershipId).where('partKey', 'in', keys).execute();
     return items.sort((a, b) => keys.indexOf(a.partKey) - keys.indexOf(b.partKey));
   });
 }

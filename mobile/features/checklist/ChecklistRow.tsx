@@ -1,0 +1,43 @@
+import type { ChecklistItem } from '@workshop/core/api/checklist';
+import { memo, type Ref } from 'react';
+import { View } from 'react-native';
+import { Badge, CheckRow, IconButton, Row } from '../../components';
+import { radius, space, themedStyles } from '../../styles';
+
+interface Props {
+  item: ChecklistItem;
+  /** It is what stops the job from being completed. */
+  blocking: boolean;
+  readOnly: boolean;
+  onTick: (item: ChecklistItem, done: boolean) => void;
+  onOpen: (item: ChecklistItem) => void;
+  ref?: Ref<View>;
+}
+
+function Requirement({ item, blocking }: Pick<Props, 'item' | 'blocking'>) {
+  if (blocking) return <Badge label="Still to do" tone="urgent" icon="warning" />;
+  if (item.origin === 'approved') return <Badge label="Approved" tone="ok" icon="checkmark-circle" />;
+  return item.mandatory ? <Badge label="Mandatory" tone="quiet" /> : null;
+}
+
+export const ChecklistRow = memo(function ChecklistRow({ item, blocking, readOnly, onTick, onOpen, ref }: Props) {
+  const styles = useStyles();
+  return (
+    <View ref={ref} collapsable={false} style={[styles.row, blocking && styles.blocking]}>
+      <CheckRow
+        label={item.label}
+        detail={item.note}
+        value={item.done}
+        disabled={readOnly}
+        onChange={(done) => onTick(item, done)}
+        right={<Row><Requirement item={item} blocking={blocking} /></Row>}
+        actions={!readOnly && <IconButton icon="create-outline" tone="quiet" label={`Note on ${item.label}`} onPress={() => onOpen(item)} />}
+      />
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colours }) => ({
+  row: { marginHorizontal: -space.sm, paddingLeft: space.sm, borderRadius: radius.control },
+  blocking: { backgroundColor: colours.urgentTint },
+}));

@@ -1,0 +1,40 @@
+import type { ChecklistItem } from '@workshop/core/api/checklist';
+import type { Job } from '@workshop/core/api/jobs';
+import { completionBlock } from '@workshop/core/checklist';
+import { Button, Footer, Text } from '../../components';
+import { useCommand, useProfile } from '../../contexts/serverData';
+import { useCompleteJob } from './useCompleteJob';
+
+interface Props {
+  job: Job;
+  items: ChecklistItem[];
+  /** Whether the user has been stopped by a missing item, and so should be told which. */
+  stopped: boolean;
+  onMissing: () => void;
+}
+
+export function CompletionFooter({ job, items, stopped, onMissing }: Props) {
+  const { role } = useProfile().user;
+  const complete = useCompleteJob(job, items, onMissing);
+  const reopen = useCommand((call) => call('reopenJob', { params: { id: job.id } }));
+  if (job.status === 'cancelled') return null;
+  if (job.status === 'complete') {
+    return (
+      <Footer>
+        {role === 'controller' ? (
+          <Button variant="plain" label="Reopen job" busy={reopen.isPending} onPress={reopen.mutate} />
+        ) : (
+          <Text variant="small" tone="quiet" centred>This job is complete. A controller can reopen it.</Text>
+        )}
+      </Footer>
+    );
+  }
+  const block = completionBlock(job, items);
+  const incomplete = block?.code === 'checklist_incomplete';
+  return (
+    <Footer>
+      {stopped && incomplete && <Text role="alert" variant="label" tone="urgent">{block.message}</Text>}
+      <Button variant={incomplete ? 'plain' : 'filled'} label="Complete job" onPress={complete} />
+    </Footer>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Part, PartsRequest, Readiness } from '@workshop/core/api/parts';
+import { describePart } from '@workshop/core/quantity';
+import type { ComponentProps } from 'react';
+import { ask, Badge, ListRow, Row, SectionHeading, Stack, Text } from '../../components';
+import { useCommand, useProfile, useServerData } from '../../contexts/serverData';
+
+const badges = {
+  open: { label: 'Requested', tone: 'recommended', icon: 'hourglass' },
+  prepared: { label: 'Prepared', tone: 'action', icon: 'cube' },
+  not_in_stock: { label: 'Not in stock', tone: 'urgent', icon: 'close-circle' },
+  issued: { label: 'Issued', tone: 'ok', icon: 'checkmark-circle' },
+  cancelled: { label: 'Cancelled', tone: 'quiet', icon: 'ban' },
+} satisfies Record<Part['status'] | PartsRequest['status'], ComponentProps<typeof Badge>>;
+
+const Status = ({ status }: { status: keyof typeof badges }) => <Row><Badge {...badges[status]} /></Row>;
+
+const readinessChoices = (current: string) =>
+  ([{ value: 'prepared', label: 'Mark prepared', variant: 'filled' }, { value: 'not_in_stock', label: 'Mark not in stock', variant: 'plain' }] as const).filter(({ value }) => value !== current);
+
+export function RequestsList({ jobId }: { jobId: string }) {
+  const requests = useServerData('listPartsRequests', { params: { id: jobId } }).data ?? [];
+  const canMark = useProfile().user.role !== 'technician';
+  const mark = useCommand((call, { id, status }: { id: string; status: Readiness }) => call('markPartsRequest', { params: { id }, body: { status } }));
+  async function offerChoices({ id, description, status: current }: PartsRequest) {
+    const status = await ask({ title: description, message: 'The technician is told.', choices: readinessChoices(current) });
+    if (status) mark.mutate({ id, status });
+  }
+  if (requests.length === 0) return null;
+  return (
+    <Stack gap="none">
+      <SectionHeading title="Needed for approved work" />
+      {requests.map((request) => (
+        <ListRow key={request.id} title={request.description} right={<Status status={request.status} />} onPress={canMark ? () => offerChoices(request) : undefined} />
+      ))}
+    </Stack>
+  );
+}
+
+export function PartsList({ parts, onIssue }: { parts: Part[]; onIssue: (part: Part) => void }) {
+  const isTechnician = useProfile().user.role === 'technician';
+  const change = useCommand((call, { id, choice }: { id: string; choice: Readiness | 'remove' }): Promise<unknown> =>
+    choice === 'remove' ? call('removePart', { params: { id } }) : call('markPart', { params: { id }, body: { status: choice } }),
+  );
+  async function offerChoices(part: Part) {
+    const choice = await ask<Readiness | 'issue' | 'remove'>({
+      title: describePart(part),
+      message: part.partNumber,
+      choices: [...readinessChoices(part.status), { value: 'issue', label: 'Issue', variant: 'plain' }, { value: 'remove', label: 'Take off this job', variant: 'danger' }],
+    });
+    if (choice === 'issue') onIssue(part);
+    else if (choice) change.mutate({ id: part.id, choice });
+  }
+  const open = isTechnician ? onIssue : offerChoices;
+  const hint = isTechnician ? 'Tap a prepared part to issue it.' : 'Tap a part to change it.';
+  return (
+    <Stack gap="none">
+      <SectionHeading title="Parts" />
+      {parts.length === 0 && <Text variant="small" tone="quiet">No parts have been prepared for this job yet.</Text>}
+      {parts.some(({ status }) => status !== 'issued') && <Text variant="small" tone="quiet">{hint}</Text>}
+      {parts.map((part) => (
+        <ListRow
+          key={part.id}
+          title={part.description}
+          detail={`${part.partNumber} · Qty ${part.qty}`}
+          right={<Status status={part.status} />}
+          onPress={part.status === 'issued' ? undefined : () => open(part)}
+        />
+      ))}
+    </Stack>
+  );
+}

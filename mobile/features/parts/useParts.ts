@@ -1,0 +1,51 @@
+import type { Part, StockItem } from '@workshop/core/api/parts';
+import { describePart, roundQuantity } from '@workshop/core/quantity';
+import { useEnqueue, useServerData } from '../../contexts/serverData';
+import { useSession } from '../../contexts/session';
+import type { Overlay } from '../../services/snapshots/snapshot';
+
+const overlay: Overlay<'listParts'> = {
+  addPart(parts, { jobId, input: { body }, shown }) {
+    if (parts.some(({ id }) => id === body.id)) return parts;
+    const { id, partNumber, qty, status = 'prepared' } = body;
+    return [...parts, { id, jobId, partNumber, qty, status, description: shown ?? partNumber, barcode: null, issuedBy: null, issuedAt: null, onHand: null }];
+  },
+  issuePart: (parts, { input: { params, body = {} } }) =>
+    parts.flatMap((part): Part[] => {
+      if (part.id !== params.id || part.status === 'issued') return [part];
+      const { qty = part.qty, remainderId } = body;
+      const remainder = remainderId && qty < part.qty ? [{ ...part, id: remainderId, qty: roundQuantity(part.qty - qty) }] : [];
+      return [{ ...part, qty, status: 'issued' }, ...remainder];
+    }),
+};
+
+export const useParts = (jobId: string) => useServerData('listParts', { params: { id: jobId } }, { overlay });
+
+/** A row that is already on the job, or a stock item that is not. */
+export type PickedPart = Part | StockItem;
+
+/** A stock item that was prepared for this job is issued from that row first. */
+export const preferPrepared = (item: StockItem, parts: readonly Part[]): PickedPart =>
+  parts.find(({ partNumber, status }) => partNumber === item.partNumber && status !== 'issued') ?? item;
+
+export function usePartEdits(jobId: string) {
+  const enqueue = useEnqueue();
+  const { device } = useSession();
+
+  async function add({ partNumber, description }: StockItem, qty: number, status?: 'not_in_stock') {
+    const id = device.newId();
+    const input = { params: { id: jobId }, body: { id, partNumber, qty, status } };
+    const summary = `Add ${describePart({ qty, description })}`;
+    return (await enqueue({ route: 'addPart', input, jobId, summary, shown: description, creates: id })) && id;
+  }
+
+  async function issue(picked: PickedPart, qty: number) {
+    const id = 'id' in picked ? picked.id : await add(picked, qty);
+    if (!id) return undefined;
+    const remainderId = device.newId();
+    const summary = `Issue ${describePart({ ...picked, qty })}`;
+    return enqueue({ route: 'issuePart', input: { params: { id }, body: { qty, remainderId } }, jobId, summary, needs: [id], creates: remainderId });
+  }
+
+  return { add, issue };
+}
