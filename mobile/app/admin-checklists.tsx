@@ -12,18 +12,38 @@ export function AdminChecklistsScreen() {
   const { device } = useSession();
   const templates = useServerData('listChecklistTemplates', {});
   const [open, setOpen] = useState<Omit<ChecklistTemplate, 'dealershipId'>>();
-  const startNew = () => setOpen({ id: device.newId(), name: '', jobTypes: [], items: [{ key: device.newId(), label: '', mandatory: false }] });
+  const startNew = () =>
+    setOpen({
+      id: device.newId(),
+      name: '',
+      jobTypes: [],
+      items: [{ key: device.newId(), label: '', mandatory: false }],
+    });
   return (
-    <Screen header={<BackHeader title="Checklists" />} footer={<Button icon="add" label="New checklist" onPress={startNew} />}>
-      <Text variant="small" tone="quiet">A job gets the checklist for its job type. Your changes reach only jobs that have not begun.</Text>
+    <Screen
+      header={<BackHeader title="Checklists" />}
+      footer={<Button icon="add" label="New checklist" onPress={startNew} />}
+    >
+      <Text variant="small" tone="quiet">
+        A job gets the checklist for its job type. Your changes reach only jobs that have not begun.
+      </Text>
       <Loaded query={templates}>
         {(all) =>
           all.length === 0 ? (
-            <EmptyState icon="list-outline" title="No checklists" message="Make one for each type of job that your planner sends." />
+            <EmptyState
+              icon="list-outline"
+              title="No checklists"
+              message="Make one for each type of job that your planner sends."
+            />
           ) : (
             <Stack gap="none">
               {all.map((template) => (
-                <ListRow key={template.id} title={template.name} detail={describe(template)} onPress={() => setOpen(template)} />
+                <ListRow
+                  key={template.id}
+                  title={template.name}
+                  detail={describe(template)}
+                  onPress={() => setOpen(template)}
+                />
               ))}
             </Stack>
           )

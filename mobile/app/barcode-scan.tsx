@@ -15,9 +15,16 @@ export function BarcodeScanScreen({ route, navigation }: ScreenProps<'BarcodeSca
   const lookup = useCodeLookup(jobId);
   const header = <BackHeader title="Scan a part" />;
   const issued = () => navigation.popTo('JobDetail', { jobId, tab: 'parts' });
-  const sheet = lookup.data && <IssueSheet jobId={jobId} picked={lookup.data} onClose={lookup.reset} onIssued={issued} />;
+  const sheet = lookup.data && (
+    <IssueSheet jobId={jobId} picked={lookup.data} onClose={lookup.reset} onIssued={issued} />
+  );
 
-  if (!permission) return <Screen header={header}><LoadingState /></Screen>;
+  if (!permission)
+    return (
+      <Screen header={header}>
+        <LoadingState />
+      </Screen>
+    );
 
   function switchTo(next: typeof mode) {
     lookup.reset();
@@ -27,10 +34,20 @@ export function BarcodeScanScreen({ route, navigation }: ScreenProps<'BarcodeSca
   if (!permission.granted || mode !== 'camera') {
     return (
       <Screen header={header} width="form">
-        {!permission.granted && <PermissionCard icon="camera-outline" title="The camera is off" sentence="Scanning needs the camera. You can type the code instead." />}
-        {mode === 'broken' && <Notice tone="recommended" message="The camera could not start. Type the code instead." />}
+        {!permission.granted && (
+          <PermissionCard
+            icon="camera-outline"
+            title="The camera is off"
+            sentence="Scanning needs the camera. You can type the code instead."
+          />
+        )}
+        {mode === 'broken' && (
+          <Notice tone="recommended" message="The camera could not start. Type the code instead." />
+        )}
         <CodeEntry error={lookup.error?.message} busy={lookup.isPending} onFind={lookup.mutate} />
-        {permission.granted && <Button variant="link" label="Use the camera" onPress={() => switchTo('camera')} />}
+        {permission.granted && (
+          <Button variant="link" label="Use the camera" onPress={() => switchTo('camera')} />
+        )}
         {sheet}
       </Screen>
     );
@@ -41,14 +58,24 @@ export function BarcodeScanScreen({ route, navigation }: ScreenProps<'BarcodeSca
       {lookup.error ? (
         <Notice tone="urgent" title={lookup.error.message} message={`Scanned: ${lookup.variables}`} />
       ) : (
-        <Text variant="small" tone="quiet" centred>Hold the barcode between the brackets</Text>
+        <Text variant="small" tone="quiet" centred>
+          Hold the barcode between the brackets
+        </Text>
       )}
-      <Button variant="plain" icon="keypad-outline" label="Type the code" onPress={() => switchTo('typing')} />
+      <Button
+        variant="plain"
+        icon="keypad-outline"
+        label="Type the code"
+        onPress={() => switchTo('typing')}
+      />
     </>
   );
   return (
     <Screen header={header} footer={footer} scroll={false}>
-      <ScannerView onScan={(code) => !lookup.data && !lookup.isPending && lookup.mutate(code)} onFailure={cameraFailed} />
+      <ScannerView
+        onScan={(code) => !lookup.data && !lookup.isPending && lookup.mutate(code)}
+        onFailure={cameraFailed}
+      />
       {sheet}
     </Screen>
   );

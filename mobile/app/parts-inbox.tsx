@@ -10,20 +10,41 @@ export function PartsInboxScreen({ navigation }: ScreenProps<'PartsInbox'>) {
   const cards = (entries: InboxEntry[]) => (
     <Grid columns={3}>
       {entries.map((entry) => (
-        <InboxCard key={entry.job.id} entry={entry} onPress={() => navigation.navigate('PartsThread', { jobId: entry.job.id })} />
+        <InboxCard
+          key={entry.job.id}
+          entry={entry}
+          onPress={() => navigation.navigate('PartsThread', { jobId: entry.job.id })}
+        />
       ))}
     </Grid>
   );
   return (
-    <Screen header={<Header caption={dealership.name} title="Parts Inbox" />} width="wide" onRefresh={inbox.refetch}>
+    <Screen
+      header={<Header caption={dealership.name} title="Parts Inbox" />}
+      width="wide"
+      onRefresh={inbox.refetch}
+    >
       <Loaded query={inbox}>
         {(entries) => {
-          if (entries.length === 0) return <EmptyState icon="file-tray-outline" title="Nothing for parts" message="Today’s jobs, technicians’ notes and approved work appear here." />;
+          if (entries.length === 0)
+            return (
+              <EmptyState
+                icon="file-tray-outline"
+                title="Nothing for parts"
+                message="Today’s jobs, technicians’ notes and approved work appear here."
+              />
+            );
           const others = entries.filter((entry) => !needsAnswer(entry));
           return (
             <>
               <SectionHeading title="Waiting on parts" />
-              {others.length === entries.length ? <Text variant="small" tone="quiet">Nobody is waiting on you.</Text> : cards(entries.filter(needsAnswer))}
+              {others.length === entries.length ? (
+                <Text variant="small" tone="quiet">
+                  Nobody is waiting on you.
+                </Text>
+              ) : (
+                cards(entries.filter(needsAnswer))
+              )}
               {others.length > 0 && <SectionHeading title="Today’s other jobs" />}
               {cards(others)}
             </>

@@ -1,5 +1,6 @@
 import { BackHeader, Loaded, Plate, Row, Screen } from '../components';
-import { useJob } from '../features/jobs/useJobs';
+import { useJob } from '../features/clock/useJobs';
+import { dotted, vehicleName } from '../features/jobs/words';
 import { PartsTab } from '../features/parts/PartsTab';
 import type { ScreenProps } from './routes';
 
@@ -8,8 +9,12 @@ export function PartsThreadScreen({ route }: ScreenProps<'PartsThread'>) {
   const job = query.data;
   const header = job ? (
     <BackHeader
-      title={<Row><Plate registration={job.vehicle.registration} /></Row>}
-      caption={`${job.vehicle.make} ${job.vehicle.model} · Job ${job.plannerRef} · ${job.description}`}
+      title={
+        <Row>
+          <Plate registration={job.vehicle.registration} />
+        </Row>
+      }
+      caption={dotted(vehicleName(job), `Job ${job.plannerRef}`, job.description)}
     />
   ) : (
     <BackHeader title="Parts" />

@@ -1,10 +1,11 @@
 import type { Role } from '@workshop/core/api/route';
 import type { ComponentType } from 'react';
+import { PartsNewsWatcher } from '../features/parts/UnreadNotes';
 import { PriceChangeWatcher } from '../features/quote/PriceChangeWatcher';
 
 /** Components that draw nothing and run whichever screen is open, such as reminders and toasts for news. */
 const watchers: Record<Role, ComponentType[]> = {
-  technician: [PriceChangeWatcher],
+  technician: [PartsNewsWatcher, PriceChangeWatcher],
   controller: [PriceChangeWatcher],
   parts: [],
 };

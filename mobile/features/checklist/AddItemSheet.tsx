@@ -15,7 +15,13 @@ export function AddItemSheet({ jobId, onClose }: { jobId: string; onClose: () =>
       footer={<Button label="Add to checklist" busy={formState.isSubmitting} onPress={add} />}
     >
       <FormText control={control} name="label" label="What is to be done" autoFocus />
-      <FormSwitch control={control} name="mandatory" label="Mandatory" detail="The job cannot be completed without it" last />
+      <FormSwitch
+        control={control}
+        name="mandatory"
+        label="Mandatory"
+        detail="The job cannot be completed without it"
+        last
+      />
     </Sheet>
   );
 }

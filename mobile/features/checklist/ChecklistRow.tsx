@@ -20,7 +20,14 @@ function Requirement({ item, blocking }: Pick<Props, 'item' | 'blocking'>) {
   return item.mandatory ? <Badge label="Mandatory" tone="quiet" /> : null;
 }
 
-export const ChecklistRow = memo(function ChecklistRow({ item, blocking, readOnly, onTick, onOpen, ref }: Props) {
+export const ChecklistRow = memo(function ChecklistRow({
+  item,
+  blocking,
+  readOnly,
+  onTick,
+  onOpen,
+  ref,
+}: Props) {
   const styles = useStyles();
   return (
     <View ref={ref} collapsable={false} style={[styles.row, blocking && styles.blocking]}>
@@ -30,8 +37,21 @@ export const ChecklistRow = memo(function ChecklistRow({ item, blocking, readOnl
         value={item.done}
         disabled={readOnly}
         onChange={(done) => onTick(item, done)}
-        right={<Row><Requirement item={item} blocking={blocking} /></Row>}
-        actions={!readOnly && <IconButton icon="create-outline" tone="quiet" label={`Note on ${item.label}`} onPress={() => onOpen(item)} />}
+        right={
+          <Row>
+            <Requirement item={item} blocking={blocking} />
+          </Row>
+        }
+        actions={
+          !readOnly && (
+            <IconButton
+              icon="create-outline"
+              tone="quiet"
+              label={`Note on ${item.label}`}
+              onPress={() => onOpen(item)}
+            />
+          )
+        }
       />
     </View>
   );

@@ -17,12 +17,15 @@ export function ChecklistTab({ job }: { job: Job }) {
 }
 
 function Progress({ title, items }: { title: string; items: ChecklistItem[] }) {
-  if (items.length === 0) return <Notice tone="quiet" message="There is no checklist for this type of job." />;
+  if (items.length === 0)
+    return <Notice tone="quiet" message="There is no checklist for this type of job." />;
   const percent = percentDone(items);
   return (
     <Stack gap="sm">
       <Row spread align="baseline">
-        <Text variant="strong" grow numberOfLines={2}>{title}</Text>
+        <Text variant="strong" grow numberOfLines={2}>
+          {title}
+        </Text>
         <Text variant="small" tone="quiet" tabular>{`${percent}% complete`}</Text>
       </Row>
       <ProgressBar value={percent / 100} tone="ok" label="Checklist progress" />
@@ -44,7 +47,8 @@ function Checklist({ job, items }: { job: Job; items: ChecklistItem[] }) {
 
   function showMissing() {
     setStopped(true);
-    if (rows.current) firstMissingRow.current?.measureLayout(rows.current, (_, y) => scroller.current?.scrollTo({ y }));
+    if (rows.current)
+      firstMissingRow.current?.measureLayout(rows.current, (_, y) => scroller.current?.scrollTo({ y }));
   }
 
   return (
@@ -64,10 +68,14 @@ function Checklist({ job, items }: { job: Job; items: ChecklistItem[] }) {
             />
           ))}
         </View>
-        {!readOnly && <Button variant="plain" compact icon="add" label="Add an item" onPress={() => setSheet('add')} />}
+        {!readOnly && (
+          <Button variant="plain" compact icon="add" label="Add an item" onPress={() => setSheet('add')} />
+        )}
         {!readOnly && role === 'controller' && <TemplateChoice job={job} />}
       </ScrollView>
-      {role !== 'parts' && <CompletionFooter job={job} items={items} stopped={stopped} onMissing={showMissing} />}
+      {role !== 'parts' && (
+        <CompletionFooter job={job} items={items} stopped={stopped} onMissing={showMissing} />
+      )}
       {sheet === 'add' && <AddItemSheet jobId={job.id} onClose={closeSheet} />}
       {typeof sheet === 'object' && <ItemNoteSheet item={sheet} onClose={closeSheet} />}
     </>

@@ -24,7 +24,9 @@ export function CompletionFooter({ job, items, stopped, onMissing }: Props) {
         {role === 'controller' ? (
           <Button variant="plain" label="Reopen job" busy={reopen.isPending} onPress={reopen.mutate} />
         ) : (
-          <Text variant="small" tone="quiet" centred>This job is complete. A controller can reopen it.</Text>
+          <Text variant="small" tone="quiet" centred>
+            This job is complete. A controller can reopen it.
+          </Text>
         )}
       </Footer>
     );
@@ -33,7 +35,11 @@ export function CompletionFooter({ job, items, stopped, onMissing }: Props) {
   const incomplete = block?.code === 'checklist_incomplete';
   return (
     <Footer>
-      {stopped && incomplete && <Text role="alert" variant="label" tone="urgent">{block.message}</Text>}
+      {stopped && incomplete && (
+        <Text role="alert" variant="label" tone="urgent">
+          {block.message}
+        </Text>
+      )}
       <Button variant={incomplete ? 'plain' : 'filled'} label="Complete job" onPress={complete} />
     </Footer>
   );

@@ -11,12 +11,35 @@ export function ItemNoteSheet({ item, onClose }: { item: ChecklistItem; onClose:
   const edits = useChecklistEdits(item.jobId);
   const { control, handleSubmit, formState } = useSchemaForm(noteForm, { note: item.note ?? '' });
   const save = handleSubmit(async ({ note }) => (await edits.note(item, note)) && onClose());
-  const remove = useCommand((call) => call('removeChecklistItem', { params: { id: item.jobId, key: item.key } }), { onSuccess: onClose });
+  const remove = useCommand(
+    (call) => call('removeChecklistItem', { params: { id: item.jobId, key: item.key } }),
+    { onSuccess: onClose },
+  );
   const removable = useProfile().user.role === 'controller' && item.origin === 'job';
   return (
-    <Sheet title={item.label} onClose={onClose} dirty={formState.isDirty} footer={<Button label="Save note" onPress={save} />}>
-      <FormText control={control} name="note" label="Note" multiline autoFocus counter={CHECKLIST_NOTE_LIMIT} />
-      {removable && <Button variant="link" tone="urgent" label="Remove this item" busy={remove.isPending} onPress={remove.mutate} />}
+    <Sheet
+      title={item.label}
+      onClose={onClose}
+      dirty={formState.isDirty}
+      footer={<Button label="Save note" onPress={save} />}
+    >
+      <FormText
+        control={control}
+        name="note"
+        label="Note"
+        multiline
+        autoFocus
+        counter={CHECKLIST_NOTE_LIMIT}
+      />
+      {removable && (
+        <Button
+          variant="link"
+          tone="urgent"
+          label="Remove this item"
+          busy={remove.isPending}
+          onPress={remove.mutate}
+        />
+      )}
     </Sheet>
   );
 }

@@ -7,11 +7,16 @@ const BY_JOB_TYPE = '';
 /** Lets the controller give one job a different checklist from that of its job type. */
 export function TemplateChoice({ job }: { job: Job }) {
   const templates = useServerData('listChecklistTemplates', {}).data ?? [];
-  const choose = useCommand((call, id: string) => call('chooseChecklist', { params: { id: job.id }, body: { checklistTemplateId: id || null } }));
+  const choose = useCommand((call, id: string) =>
+    call('chooseChecklist', { params: { id: job.id }, body: { checklistTemplateId: id || null } }),
+  );
   return (
     <Select
       label="Checklist"
-      options={[{ value: BY_JOB_TYPE, label: 'The one for this job type' }, ...templates.map(({ id, name }) => ({ value: id, label: name }))]}
+      options={[
+        { value: BY_JOB_TYPE, label: 'The one for this job type' },
+        ...templates.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
       value={templates.find(({ id }) => id === job.checklistTemplateId)?.id ?? BY_JOB_TYPE}
       onChange={choose.mutate}
     />

@@ -1,12 +1,27 @@
 import { checklistTemplateFields, type ChecklistTemplate } from '@workshop/core/api/checklist';
 import { useFieldArray } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, Card, confirm, FormSwitch, FormText, IconButton, Notice, Row, Sheet, showRefusal, Stack, useSchemaForm } from '../../components';
+import {
+  Button,
+  Card,
+  confirm,
+  FormSwitch,
+  FormText,
+  IconButton,
+  Notice,
+  Row,
+  Sheet,
+  showRefusal,
+  Stack,
+  useSchemaForm,
+} from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 
 const commaList = z.string().transform((typed) => typed.split(',').filter((type) => type.trim()));
-const templateForm = checklistTemplateFields.extend({ jobTypes: commaList.pipe(checklistTemplateFields.shape.jobTypes) });
+const templateForm = checklistTemplateFields.extend({
+  jobTypes: commaList.pipe(checklistTemplateFields.shape.jobTypes),
+});
 
 interface Props {
   template: Omit<ChecklistTemplate, 'dealershipId'>;
@@ -19,14 +34,20 @@ export function TemplateSheet({ template: { id, name, jobTypes, items }, isNew, 
   const form = useSchemaForm(templateForm, { name, jobTypes: jobTypes.join(', '), items });
   const { control, formState } = form;
   const steps = useFieldArray({ control, name: 'items' });
-  const save = useCommand((call, body: z.output<typeof templateForm>) => call('saveChecklistTemplate', { params: { id }, body }), {
+  const save = useCommand(
+    (call, body: z.output<typeof templateForm>) => call('saveChecklistTemplate', { params: { id }, body }),
+    {
+      onSuccess: onClose,
+      onError: showRefusal(form),
+    },
+  );
+  const remove = useCommand((call) => call('deleteChecklistTemplate', { params: { id } }), {
     onSuccess: onClose,
-    onError: showRefusal(form),
   });
-  const remove = useCommand((call) => call('deleteChecklistTemplate', { params: { id } }), { onSuccess: onClose });
   const askToRemove = async () => {
     const message = 'Jobs that have begun keep their items.';
-    if (await confirm({ title: `Delete “${name}”?`, message, confirmLabel: 'Delete', danger: true })) remove.mutate();
+    if (await confirm({ title: `Delete “${name}”?`, message, confirmLabel: 'Delete', danger: true }))
+      remove.mutate();
   };
   const listError = formState.errors.items?.root?.message ?? formState.errors.items?.message;
 
@@ -35,10 +56,22 @@ export function TemplateSheet({ template: { id, name, jobTypes, items }, isNew, 
       title={isNew ? 'New checklist' : name}
       onClose={onClose}
       dirty={formState.isDirty}
-      footer={<Button label="Save checklist" busy={save.isPending} onPress={form.handleSubmit((body) => save.mutate(body))} />}
+      footer={
+        <Button
+          label="Save checklist"
+          busy={save.isPending}
+          onPress={form.handleSubmit((body) => save.mutate(body))}
+        />
+      }
     >
       <FormText control={control} name="name" label="Name" />
-      <FormText control={control} name="jobTypes" label="Job types" hint="As your planner names them, with commas between" autoCapitalize="none" />
+      <FormText
+        control={control}
+        name="jobTypes"
+        label="Job types"
+        hint="As your planner names them, with commas between"
+        autoCapitalize="none"
+      />
       {steps.fields.map((step, index) => (
         <Card key={step.id}>
           <FormText control={control} name={`items.${index}.label`} label={`Item ${index + 1}`} />
@@ -46,14 +79,37 @@ export function TemplateSheet({ template: { id, name, jobTypes, items }, isNew, 
             <Stack grow>
               <FormSwitch control={control} name={`items.${index}.mandatory`} label="Mandatory" last />
             </Stack>
-            <IconButton icon="arrow-up" label={`Move item ${index + 1} up`} disabled={index === 0} onPress={() => steps.move(index, index - 1)} />
-            <IconButton icon="trash-outline" tone="urgent" label={`Remove item ${index + 1}`} onPress={() => steps.remove(index)} />
+            <IconButton
+              icon="arrow-up"
+              label={`Move item ${index + 1} up`}
+              disabled={index === 0}
+              onPress={() => steps.move(index, index - 1)}
+            />
+            <IconButton
+              icon="trash-outline"
+              tone="urgent"
+              label={`Remove item ${index + 1}`}
+              onPress={() => steps.remove(index)}
+            />
           </Row>
         </Card>
       ))}
       {listError && <Notice tone="urgent" message={listError} />}
-      <Button variant="plain" icon="add" label="Add an item" onPress={() => steps.append({ key: device.newId(), label: '', mandatory: false })} />
-      {!isNew && <Button variant="link" tone="urgent" label="Delete checklist" busy={remove.isPending} onPress={askToRemove} />}
+      <Button
+        variant="plain"
+        icon="add"
+        label="Add an item"
+        onPress={() => steps.append({ key: device.newId(), label: '', mandatory: false })}
+      />
+      {!isNew && (
+        <Button
+          variant="link"
+          tone="urgent"
+          label="Delete checklist"
+          busy={remove.isPending}
+          onPress={askToRemove}
+        />
+      )}
     </Sheet>
   );
 }

@@ -8,7 +8,11 @@ const overlay: Overlay<'getChecklist'> = {
   tickChecklistItem: (items, { input: { params, body = {} } }) =>
     items.map((item) =>
       item.key === params.key
-        ? { ...item, done: body.done ?? item.done, note: body.note === undefined ? item.note : body.note || null }
+        ? {
+            ...item,
+            done: body.done ?? item.done,
+            note: body.note === undefined ? item.note : body.note || null,
+          }
         : item,
     ),
   addChecklistItem: (items, { jobId, input: { body } }) =>
@@ -17,21 +21,36 @@ const overlay: Overlay<'getChecklist'> = {
       : [...items, { ...body, jobId, origin: 'job', done: false, note: null, by: null, at: null }],
 };
 
-export const useChecklist = (jobId: string) => useServerData('getChecklist', { params: { id: jobId } }, { overlay });
+export const useChecklist = (jobId: string) =>
+  useServerData('getChecklist', { params: { id: jobId } }, { overlay });
 
 export function useChecklistEdits(jobId: string) {
   const enqueue = useEnqueue();
   const { device } = useSession();
   return useMemo(() => {
     const edit = ({ key }: ChecklistItem, body: { done: boolean } | { note: string }, summary: string) =>
-      enqueue({ route: 'tickChecklistItem', input: { params: { id: jobId, key }, body }, jobId, summary, needs: [key] });
+      enqueue({
+        route: 'tickChecklistItem',
+        input: { params: { id: jobId, key }, body },
+        jobId,
+        summary,
+        needs: [key],
+      });
     return {
-      tick: (item: ChecklistItem, done: boolean) => edit(item, { done }, `${done ? 'Ticked' : 'Unticked'} “${item.label}”`),
-      note: (item: ChecklistItem, note: string) => edit(item, { note }, `Note on “${item.label}”: ${note || 'cleared'}`),
+      tick: (item: ChecklistItem, done: boolean) =>
+        edit(item, { done }, `${done ? 'Ticked' : 'Unticked'} “${item.label}”`),
+      note: (item: ChecklistItem, note: string) =>
+        edit(item, { note }, `Note on “${item.label}”: ${note || 'cleared'}`),
       add(step: Pick<ChecklistItem, 'label' | 'mandatory'>) {
         const key = device.newId();
         const input = { params: { id: jobId }, body: { ...step, key } };
-        return enqueue({ route: 'addChecklistItem', input, jobId, summary: `Added “${step.label}” to the checklist`, creates: key });
+        return enqueue({
+          route: 'addChecklistItem',
+          input,
+          jobId,
+          summary: `Added “${step.label}” to the checklist`,
+          creates: key,
+        });
       },
     };
   }, [jobId, enqueue, device]);

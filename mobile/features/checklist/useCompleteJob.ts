@@ -12,7 +12,7 @@ import { useVhc } from '../vhc/useVhc';
 /** Returns the handler for "Complete job", which calls `onMissing` if mandatory items stand in the way. */
 export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () => void) {
   const enqueue = useEnqueue();
-  const clocking = useClocking();
+  const clock = useClocking();
   const navigation = useNavigation();
   const { outbox } = useSession();
   const isOwn = useProfile().user.id === job.allocatedTechId;
@@ -22,11 +22,13 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
     const block = completionBlock(job, items);
     const running = block?.code === 'still_clocked_on';
     if (block?.code === 'checklist_incomplete') return onMissing();
-    if (block && !(running && isOwn)) return toast(running ? 'The technician is still clocked on.' : block.message, { tone: 'urgent' });
+    if (block && !(running && isOwn))
+      return toast(running ? 'The technician is still clocked on.' : block.message, { tone: 'urgent' });
 
     const warnings = [
       running && 'You are still clocked on, and must clock off first.',
-      unanswered && 'The customer has not answered the health check. Once the job is complete, they can only ask for a booking.',
+      unanswered &&
+        'The customer has not answered the health check. Once the job is complete, they can only ask for a booking.',
       'Only a controller can reopen it.',
     ];
     const agreed = await confirm({
@@ -35,10 +37,19 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
       confirmLabel: running ? 'Clock off and complete' : 'Complete',
     });
     if (!agreed) return;
-    if (running) await clocking.clockOff(job);
+    if (running && !(await clock(job, { type: 'off' }))) return;
     const needs = outbox.unsentIds(job.id, (action) => laneOf(action) !== 'files');
     const summary = `Complete job ${job.plannerRef}`;
-    if (!(await enqueue({ route: 'completeJob', input: { params: { id: job.id } }, jobId: job.id, summary, needs }))) return;
+    if (
+      !(await enqueue({
+        route: 'completeJob',
+        input: { params: { id: job.id } },
+        jobId: job.id,
+        summary,
+        needs,
+      }))
+    )
+      return;
     toast(`Job ${job.plannerRef} is complete`, { tone: 'ok' });
     if (isOwn && navigation.canGoBack()) navigation.goBack();
   };

@@ -9,6 +9,7 @@ import { ClockQuestions } from '../clock/ClockQuestions';
 import { JobFlags, StatusBadge, statusLook } from '../clock/JobBadges';
 import { TimeBar, TimeLeft } from '../clock/Timers';
 import { useJobClock } from '../clock/useJobClock';
+import { UnreadNotesBadge } from '../parts/UnreadNotes';
 import { vehicleName } from './words';
 
 export const JobCard = memo(function JobCard({ job }: { job: Job }) {
@@ -45,6 +46,7 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }) {
         </Row>
         {job.status !== 'allocated' && isOpen(job) && <TimeBar job={job} />}
         <JobFlags job={job} />
+        <UnreadNotesBadge jobId={job.id} />
       </Card>
       <ClockQuestions job={job} clock={clock} />
     </>

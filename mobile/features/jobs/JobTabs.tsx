@@ -7,6 +7,7 @@ import { ChecklistTab } from '../checklist/ChecklistTab';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { HistoryTab } from '../history/HistoryTab';
 import { PartsTab } from '../parts/PartsTab';
+import { useUnreadNotes } from '../parts/UnreadNotes';
 import { VhcTab } from '../vhc/VhcTab';
 
 interface Tab {
@@ -36,9 +37,14 @@ interface Props {
 }
 
 export const JobTabs = memo(function JobTabs({ job, role, tab, onSelect }: Props) {
+  const hasNews = useUnreadNotes(job.id).length > 0;
   return (
     <Stack grow gap="none">
-      <TabStrip tabs={tabsFor(role)} current={tab.key} onSelect={onSelect} />
+      <TabStrip
+        tabs={tabsFor(role).map((each) => ({ ...each, dot: each === PARTS && hasNews }))}
+        current={tab.key}
+        onSelect={onSelect}
+      />
       <Stack grow gap="none" role="tabpanel" aria-label={tab.label}>
         <tab.Content job={job} />
       </Stack>

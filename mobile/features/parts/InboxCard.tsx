@@ -1,9 +1,11 @@
 import type { InboxEntry } from '@workshop/core/api/parts';
 import { format } from 'date-fns';
 import { Badge, Card, Plate, Row, Text } from '../../components';
+import { dotted, vehicleName } from '../jobs/words';
 
 export const holdsUpTechnician = ({ job }: InboxEntry) => job.pauseReason === 'awaiting_parts';
-export const needsAnswer = (entry: InboxEntry) => holdsUpTechnician(entry) || entry.unreadNotes + entry.openRequests > 0;
+export const needsAnswer = (entry: InboxEntry) =>
+  holdsUpTechnician(entry) || entry.unreadNotes + entry.openRequests > 0;
 
 export function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress: () => void }) {
   const { job, technicianName, unreadNotes, openRequests, lastMessage, lastAt } = entry;
@@ -13,15 +15,23 @@ export function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress: () =
       <Row>
         <Plate registration={job.vehicle.registration} />
         <Text variant="small" tone="quiet" grow>{`Job ${job.plannerRef}`}</Text>
-        {lastAt && <Text variant="small" tone="quiet" tabular>{format(lastAt, 'EEE HH:mm')}</Text>}
+        {lastAt && (
+          <Text variant="small" tone="quiet" tabular>
+            {format(lastAt, 'EEE HH:mm')}
+          </Text>
+        )}
       </Row>
-      <Text variant="strong">{`${job.vehicle.make} ${job.vehicle.model} · ${technicianName ?? 'Not allocated'}`}</Text>
-      <Text variant="small" tone={lastMessage ? 'text' : 'quiet'} numberOfLines={2}>{lastMessage || job.description}</Text>
+      <Text variant="strong">{dotted(vehicleName(job), technicianName ?? 'Not allocated')}</Text>
+      <Text variant="small" tone={lastMessage ? 'text' : 'quiet'} numberOfLines={2}>
+        {lastMessage || job.description}
+      </Text>
       {needsAnswer(entry) && (
         <Row wrap>
           {holdsUp && <Badge label="Technician waiting" tone="urgent" icon="pause" />}
           {unreadNotes > 0 && <Badge label={`${unreadNotes} unread`} tone="action" icon="chatbubble" />}
-          {openRequests > 0 && <Badge label={`${openRequests} to prepare`} tone="recommended" icon="hourglass" />}
+          {openRequests > 0 && (
+            <Badge label={`${openRequests} to prepare`} tone="recommended" icon="hourglass" />
+          )}
         </Row>
       )}
     </Card>

@@ -2,7 +2,18 @@ import { PARTS_NOTE_LIMIT, partsRoutes, type PartsNote } from '@workshop/core/ap
 import { useIsFocused } from '@react-navigation/native';
 import { format } from 'date-fns';
 import { useEffect, useState } from 'react';
-import { Badge, Button, Card, FormText, Row, SectionHeading, Sheet, Stack, Text, useSchemaForm } from '../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  FormText,
+  Row,
+  SectionHeading,
+  Sheet,
+  Stack,
+  Text,
+  useSchemaForm,
+} from '../../components';
 import { useEnqueue, useProfile } from '../../contexts/serverData';
 import { useIsOnline, useSession } from '../../contexts/session';
 import { useUnreadNotes } from './UnreadNotes';
@@ -32,7 +43,11 @@ function Receipt({ note, isNew }: { note: PartsNote; isNew: boolean }) {
   if (note.authorId === UNSENT) return <Badge label="Waiting to send" tone="quiet" icon="time-outline" />;
   if (note.authorId !== user.id) return null;
   const read = note.fromParts ? note.readByTechnician : note.readByParts;
-  return read ? <Badge label="Read" tone="ok" icon="checkmark-done" /> : <Badge label="Sent" tone="quiet" icon="checkmark" />;
+  return read ? (
+    <Badge label="Read" tone="ok" icon="checkmark-done" />
+  ) : (
+    <Badge label="Sent" tone="quiet" icon="checkmark" />
+  );
 }
 
 export function NotesThread({ jobId }: { jobId: string }) {
@@ -41,11 +56,19 @@ export function NotesThread({ jobId }: { jobId: string }) {
   return (
     <Stack>
       <SectionHeading title="Notes" />
-      {notes.length === 0 && <Text variant="small" tone="quiet">Notes between the technician and the parts team appear here.</Text>}
+      {notes.length === 0 && (
+        <Text variant="small" tone="quiet">
+          Notes between the technician and the parts team appear here.
+        </Text>
+      )}
       {[...notes].reverse().map((note) => (
         <Card key={note.id} stripe={note.fromParts ? 'action' : 'quiet'}>
           <Row spread>
-            <Text variant="small" tone="quiet" grow>{`${note.authorName} · ${format(note.at, 'EEE HH:mm')}`}</Text>
+            <Text
+              variant="small"
+              tone="quiet"
+              grow
+            >{`${note.authorName} · ${format(note.at, 'EEE HH:mm')}`}</Text>
             <Receipt note={note} isNew={fresh.includes(note.id)} />
           </Row>
           <Text selectable>{note.text}</Text>
@@ -63,10 +86,16 @@ export function NoteSheet({ jobId, title, onClose }: { jobId: string; title: str
   const { control, handleSubmit, formState } = useSchemaForm(noteForm, { text: '' });
   const send = handleSubmit(async ({ text }) => {
     const body = { id: device.newId(), jobId, text };
-    if (await enqueue({ route: 'addPartsNote', input: { body }, jobId, summary: `${title}: ${text}` })) onClose();
+    if (await enqueue({ route: 'addPartsNote', input: { body }, jobId, summary: `${title}: ${text}` }))
+      onClose();
   });
   return (
-    <Sheet title={title} onClose={onClose} dirty={formState.isDirty} footer={<Button icon="send" label="Send note" busy={formState.isSubmitting} onPress={send} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      dirty={formState.isDirty}
+      footer={<Button icon="send" label="Send note" busy={formState.isSubmitting} onPress={send} />}
+    >
       <FormText control={control} name="text" label="Note" multiline autoFocus counter={PARTS_NOTE_LIMIT} />
     </Sheet>
   );

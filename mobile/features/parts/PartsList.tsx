@@ -12,17 +12,32 @@ const badges = {
   cancelled: { label: 'Cancelled', tone: 'quiet', icon: 'ban' },
 } satisfies Record<Part['status'] | PartsRequest['status'], ComponentProps<typeof Badge>>;
 
-const Status = ({ status }: { status: keyof typeof badges }) => <Row><Badge {...badges[status]} /></Row>;
+const Status = ({ status }: { status: keyof typeof badges }) => (
+  <Row>
+    <Badge {...badges[status]} />
+  </Row>
+);
 
 const readinessChoices = (current: string) =>
-  ([{ value: 'prepared', label: 'Mark prepared', variant: 'filled' }, { value: 'not_in_stock', label: 'Mark not in stock', variant: 'plain' }] as const).filter(({ value }) => value !== current);
+  (
+    [
+      { value: 'prepared', label: 'Mark prepared', variant: 'filled' },
+      { value: 'not_in_stock', label: 'Mark not in stock', variant: 'plain' },
+    ] as const
+  ).filter(({ value }) => value !== current);
 
 export function RequestsList({ jobId }: { jobId: string }) {
   const requests = useServerData('listPartsRequests', { params: { id: jobId } }).data ?? [];
   const canMark = useProfile().user.role !== 'technician';
-  const mark = useCommand((call, { id, status }: { id: string; status: Readiness }) => call('markPartsRequest', { params: { id }, body: { status } }));
+  const mark = useCommand((call, { id, status }: { id: string; status: Readiness }) =>
+    call('markPartsRequest', { params: { id }, body: { status } }),
+  );
   async function offerChoices({ id, description, status: current }: PartsRequest) {
-    const status = await ask({ title: description, message: 'The technician is told.', choices: readinessChoices(current) });
+    const status = await ask({
+      title: description,
+      message: 'The technician is told.',
+      choices: readinessChoices(current),
+    });
     if (status) mark.mutate({ id, status });
   }
   if (requests.length === 0) return null;
@@ -30,7 +45,12 @@ export function RequestsList({ jobId }: { jobId: string }) {
     <Stack gap="none">
       <SectionHeading title="Needed for approved work" />
       {requests.map((request) => (
-        <ListRow key={request.id} title={request.description} right={<Status status={request.status} />} onPress={canMark ? () => offerChoices(request) : undefined} />
+        <ListRow
+          key={request.id}
+          title={request.description}
+          right={<Status status={request.status} />}
+          onPress={canMark ? () => offerChoices(request) : undefined}
+        />
       ))}
     </Stack>
   );
@@ -38,14 +58,21 @@ export function RequestsList({ jobId }: { jobId: string }) {
 
 export function PartsList({ parts, onIssue }: { parts: Part[]; onIssue: (part: Part) => void }) {
   const isTechnician = useProfile().user.role === 'technician';
-  const change = useCommand((call, { id, choice }: { id: string; choice: Readiness | 'remove' }): Promise<unknown> =>
-    choice === 'remove' ? call('removePart', { params: { id } }) : call('markPart', { params: { id }, body: { status: choice } }),
+  const change = useCommand(
+    (call, { id, choice }: { id: string; choice: Readiness | 'remove' }): Promise<unknown> =>
+      choice === 'remove'
+        ? call('removePart', { params: { id } })
+        : call('markPart', { params: { id }, body: { status: choice } }),
   );
   async function offerChoices(part: Part) {
     const choice = await ask<Readiness | 'issue' | 'remove'>({
       title: describePart(part),
       message: part.partNumber,
-      choices: [...readinessChoices(part.status), { value: 'issue', label: 'Issue', variant: 'plain' }, { value: 'remove', label: 'Take off this job', variant: 'danger' }],
+      choices: [
+        ...readinessChoices(part.status),
+        { value: 'issue', label: 'Issue', variant: 'plain' },
+        { value: 'remove', label: 'Take off this job', variant: 'danger' },
+      ],
     });
     if (choice === 'issue') onIssue(part);
     else if (choice) change.mutate({ id: part.id, choice });
@@ -55,8 +82,16 @@ export function PartsList({ parts, onIssue }: { parts: Part[]; onIssue: (part: P
   return (
     <Stack gap="none">
       <SectionHeading title="Parts" />
-      {parts.length === 0 && <Text variant="small" tone="quiet">No parts have been prepared for this job yet.</Text>}
-      {parts.some(({ status }) => status !== 'issued') && <Text variant="small" tone="quiet">{hint}</Text>}
+      {parts.length === 0 && (
+        <Text variant="small" tone="quiet">
+          No parts have been prepared for this job yet.
+        </Text>
+      )}
+      {parts.some(({ status }) => status !== 'issued') && (
+        <Text variant="small" tone="quiet">
+          {hint}
+        </Text>
+      )}
       {parts.map((part) => (
         <ListRow
           key={part.id}

@@ -10,7 +10,10 @@ import { IssueSheet, PrepareSheet } from './QuantitySheet';
 import { StockSearchSheet } from './StockSearchSheet';
 import { preferPrepared, useParts, type PickedPart } from './useParts';
 
-type OpenSheet = { kind: 'note' | 'search' } | { kind: 'issue'; picked: PickedPart } | { kind: 'prepare'; picked: StockItem };
+type OpenSheet =
+  | { kind: 'note' | 'search' }
+  | { kind: 'issue'; picked: PickedPart }
+  | { kind: 'prepare'; picked: StockItem };
 
 /** The same view for both sides: a technician issues parts, and the parts team prepares them. */
 export function PartsTab({ job: { id: jobId } }: { job: Job }) {
@@ -23,7 +26,12 @@ export function PartsTab({ job: { id: jobId } }: { job: Job }) {
   const findLabel = issuing ? 'Issue part' : 'Add part';
   const noteLabel = role === 'parts' ? 'Reply' : 'Note to parts';
 
-  const pick = (item: StockItem) => setSheet(issuing ? { kind: 'issue', picked: preferPrepared(item, parts.data ?? []) } : { kind: 'prepare', picked: item });
+  const pick = (item: StockItem) =>
+    setSheet(
+      issuing
+        ? { kind: 'issue', picked: preferPrepared(item, parts.data ?? []) }
+        : { kind: 'prepare', picked: item },
+    );
   function scan() {
     close();
     navigation.navigate('BarcodeScan', { jobId });
@@ -35,19 +43,39 @@ export function PartsTab({ job: { id: jobId } }: { job: Job }) {
         <Grid>
           <Stack gap="lg">
             <RequestsList jobId={jobId} />
-            <Loaded query={parts}>{(rows) => <PartsList parts={rows} onIssue={(picked) => setSheet({ kind: 'issue', picked })} />}</Loaded>
+            <Loaded query={parts}>
+              {(rows) => <PartsList parts={rows} onIssue={(picked) => setSheet({ kind: 'issue', picked })} />}
+            </Loaded>
           </Stack>
           <NotesThread jobId={jobId} />
         </Grid>
       </ScrollBody>
       <Footer>
         <Row>
-          <Button grow variant="plain" icon="chatbubble-outline" label={noteLabel} onPress={() => setSheet({ kind: 'note' })} />
-          <Button grow icon={issuing ? 'barcode-outline' : 'add'} label={findLabel} onPress={() => setSheet({ kind: 'search' })} />
+          <Button
+            grow
+            variant="plain"
+            icon="chatbubble-outline"
+            label={noteLabel}
+            onPress={() => setSheet({ kind: 'note' })}
+          />
+          <Button
+            grow
+            icon={issuing ? 'barcode-outline' : 'add'}
+            label={findLabel}
+            onPress={() => setSheet({ kind: 'search' })}
+          />
         </Row>
       </Footer>
       {sheet?.kind === 'note' && <NoteSheet jobId={jobId} title={noteLabel} onClose={close} />}
-      {sheet?.kind === 'search' && <StockSearchSheet title={findLabel} onPick={pick} onScan={issuing ? scan : undefined} onClose={close} />}
+      {sheet?.kind === 'search' && (
+        <StockSearchSheet
+          title={findLabel}
+          onPick={pick}
+          onScan={issuing ? scan : undefined}
+          onClose={close}
+        />
+      )}
       {sheet?.kind === 'issue' && <IssueSheet jobId={jobId} picked={sheet.picked} onClose={close} />}
       {sheet?.kind === 'prepare' && <PrepareSheet jobId={jobId} picked={sheet.picked} onClose={close} />}
     </>

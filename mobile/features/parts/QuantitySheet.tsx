@@ -2,6 +2,7 @@ import type { StockItem } from '@workshop/core/api/parts';
 import { describePart, readQuantity } from '@workshop/core/quantity';
 import { useState, type ReactNode } from 'react';
 import { Button, Notice, Row, Sheet, TextField, toast } from '../../components';
+import { dotted } from '../jobs/words';
 import { usePartEdits, type PickedPart } from './useParts';
 
 interface Props<Picked> {
@@ -18,7 +19,17 @@ function useQuantity(picked: PickedPart) {
   return {
     qty,
     busy,
-    field: <TextField label="Quantity" hint="Fluids take decimals, such as 4.3" inputMode="decimal" selectTextOnFocus value={typed} onChangeText={setTyped} error={tried ? error : undefined} />,
+    field: (
+      <TextField
+        label="Quantity"
+        hint="Fluids take decimals, such as 4.3"
+        inputMode="decimal"
+        selectTextOnFocus
+        value={typed}
+        onChangeText={setTyped}
+        error={tried ? error : undefined}
+      />
+    ),
     /** Makes a button's handler, which cannot run twice at once: an issue cannot be undone. */
     submit: (save: (qty: number) => Promise<unknown>) => async () => {
       setTried(true);
@@ -30,12 +41,29 @@ function useQuantity(picked: PickedPart) {
   };
 }
 
-function PartSheet({ picked, ...sheet }: { picked: PickedPart; onClose: () => void; footer: ReactNode; children: ReactNode }) {
-  const facts = [picked.partNumber, 'qty' in picked && `${picked.qty} on this job`, picked.onHand !== null && `${picked.onHand} on hand`];
-  return <Sheet title={picked.description} caption={facts.filter(Boolean).join(' · ')} {...sheet} />;
+function PartSheet({
+  picked,
+  ...sheet
+}: {
+  picked: PickedPart;
+  onClose: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+}) {
+  const facts = [
+    picked.partNumber,
+    'qty' in picked && `${picked.qty} on this job`,
+    picked.onHand !== null && `${picked.onHand} on hand`,
+  ];
+  return <Sheet title={picked.description} caption={dotted(...facts)} {...sheet} />;
 }
 
-export function IssueSheet({ jobId, picked, onClose, onIssued = onClose }: Props<PickedPart> & { onIssued?: () => void }) {
+export function IssueSheet({
+  jobId,
+  picked,
+  onClose,
+  onIssued = onClose,
+}: Props<PickedPart> & { onIssued?: () => void }) {
   const edits = usePartEdits(jobId);
   const { qty, busy, field, submit } = useQuantity(picked);
   const short = qty !== undefined && picked.onHand !== null && qty > picked.onHand;
@@ -45,9 +73,18 @@ export function IssueSheet({ jobId, picked, onClose, onIssued = onClose }: Props
     onIssued();
   });
   return (
-    <PartSheet picked={picked} onClose={onClose} footer={<Button label={short ? 'Issue anyway' : 'Issue'} busy={busy} onPress={issue} />}>
+    <PartSheet
+      picked={picked}
+      onClose={onClose}
+      footer={<Button label={short ? 'Issue anyway' : 'Issue'} busy={busy} onPress={issue} />}
+    >
       {field}
-      {short && <Notice tone="recommended" message={`Only ${picked.onHand} on hand. You can still issue it, and the parts team gets a note.`} />}
+      {short && (
+        <Notice
+          tone="recommended"
+          message={`Only ${picked.onHand} on hand. You can still issue it, and the parts team gets a note.`}
+        />
+      )}
     </PartSheet>
   );
 }
@@ -56,12 +93,17 @@ export function IssueSheet({ jobId, picked, onClose, onIssued = onClose }: Props
 export function PrepareSheet({ jobId, picked, onClose }: Props<StockItem>) {
   const edits = usePartEdits(jobId);
   const { busy, field, submit } = useQuantity(picked);
-  const add = (status?: 'not_in_stock') => submit(async (qty) => (await edits.add(picked, qty, status)) && onClose());
+  const add = (status?: 'not_in_stock') =>
+    submit(async (qty) => (await edits.add(picked, qty, status)) && onClose());
   const footer = (
     <Row>
       <Button grow variant="plain" label="Not in stock" disabled={busy} onPress={add('not_in_stock')} />
       <Button grow label="Prepared" busy={busy} onPress={add()} />
     </Row>
   );
-  return <PartSheet picked={picked} onClose={onClose} footer={footer}>{field}</PartSheet>;
+  return (
+    <PartSheet picked={picked} onClose={onClose} footer={footer}>
+      {field}
+    </PartSheet>
+  );
 }

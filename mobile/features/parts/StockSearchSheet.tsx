@@ -2,7 +2,17 @@ import type { StockItem } from '@workshop/core/api/parts';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import { EmptyState, IconButton, ListRow, Loaded, Row, SearchField, Sheet, sheetListProps, Stack } from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  ListRow,
+  Loaded,
+  Row,
+  SearchField,
+  Sheet,
+  sheetListProps,
+  Stack,
+} from '../../components';
 import { useServerData } from '../../contexts/serverData';
 
 const TYPING_PAUSE = 200;
@@ -24,13 +34,19 @@ export function StockSearchSheet({ title, onPick, onScan, onClose }: Props) {
       <Stack grow>
         <SearchField label="Search stock" value={typed} onChangeText={setTyped} />
       </Stack>
-      {onScan && <IconButton variant="filled" icon="barcode-outline" label="Scan a barcode" onPress={onScan} />}
+      {onScan && (
+        <IconButton variant="filled" icon="barcode-outline" label="Scan a barcode" onPress={onScan} />
+      )}
     </Row>
   );
   return (
     <Sheet title={title} header={header} scroll={false} onClose={onClose}>
       {q === '' ? (
-        <EmptyState icon="cube-outline" title="Find a part" message="Type a part number, a barcode or a few words of its description." />
+        <EmptyState
+          icon="cube-outline"
+          title="Find a part"
+          message="Type a part number, a barcode or a few words of its description."
+        />
       ) : (
         <Loaded query={results}>
           {(items) => (
@@ -38,8 +54,20 @@ export function StockSearchSheet({ title, onPick, onScan, onClose }: Props) {
               {...sheetListProps}
               data={items}
               keyExtractor={({ partNumber }) => partNumber}
-              ListEmptyComponent={<EmptyState icon="search" title="Part not found" message="Try fewer words, or ask the parts team in a note." />}
-              renderItem={({ item }) => <ListRow title={item.description} detail={`${item.partNumber} · ${item.onHand} on hand`} onPress={() => onPick(item)} />}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="search"
+                  title="Part not found"
+                  message="Try fewer words, or ask the parts team in a note."
+                />
+              }
+              renderItem={({ item }) => (
+                <ListRow
+                  title={item.description}
+                  detail={`${item.partNumber} · ${item.onHand} on hand`}
+                  onPress={() => onPick(item)}
+                />
+              )}
             />
           )}
         </Loaded>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import { useEffect, useRef } from 'react';
-import { Badge, toast } from '../../components';
+import { Badge, Row, toast } from '../../components';
 import { useProfile } from '../../contexts/serverData';
-import { useJobs } from '../jobs/useJobs';
+import { useJobs } from '../clock/useJobs';
 import { isUnreadBy, useNotes } from './useNotes';
 
 export function useUnreadNotes(jobId: string) {
@@ -12,7 +12,11 @@ export function useUnreadNotes(jobId: string) {
 }
 
 export function UnreadNotesBadge({ jobId }: { jobId: string }) {
-  return useUnreadNotes(jobId).length > 0 ? <Badge label="News from parts" tone="action" icon="chatbubble" /> : null;
+  return useUnreadNotes(jobId).length > 0 ? (
+    <Row>
+      <Badge label="News from parts" tone="action" icon="chatbubble" />
+    </Row>
+  ) : null;
 }
 
 function JobWatcher({ job }: { job: Job }) {

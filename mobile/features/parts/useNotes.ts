@@ -12,7 +12,15 @@ const overlay: Overlay<'listPartsNotes'> = {
   addPartsNote(notes, action) {
     const { body } = action.input;
     if (notes.some(({ id }) => id === body.id)) return notes;
-    const unsent = { ...body, authorId: UNSENT, authorName: 'You', fromParts: false, at: toIso(tappedAt(action)), readByParts: true, readByTechnician: true };
+    const unsent = {
+      ...body,
+      authorId: UNSENT,
+      authorName: 'You',
+      fromParts: false,
+      at: toIso(tappedAt(action)),
+      readByParts: true,
+      readByTechnician: true,
+    };
     return [...notes, action.answer ?? unsent];
   },
 };

@@ -8,13 +8,30 @@ const overlay: Overlay<'listParts'> = {
   addPart(parts, { jobId, input: { body }, shown }) {
     if (parts.some(({ id }) => id === body.id)) return parts;
     const { id, partNumber, qty, status = 'prepared' } = body;
-    return [...parts, { id, jobId, partNumber, qty, status, description: shown ?? partNumber, barcode: null, issuedBy: null, issuedAt: null, onHand: null }];
+    return [
+      ...parts,
+      {
+        id,
+        jobId,
+        partNumber,
+        qty,
+        status,
+        description: shown ?? partNumber,
+        barcode: null,
+        issuedBy: null,
+        issuedAt: null,
+        onHand: null,
+      },
+    ];
   },
   issuePart: (parts, { input: { params, body = {} } }) =>
     parts.flatMap((part): Part[] => {
       if (part.id !== params.id || part.status === 'issued') return [part];
       const { qty = part.qty, remainderId } = body;
-      const remainder = remainderId && qty < part.qty ? [{ ...part, id: remainderId, qty: roundQuantity(part.qty - qty) }] : [];
+      const remainder =
+        remainderId && qty < part.qty
+          ? [{ ...part, id: remainderId, qty: roundQuantity(part.qty - qty) }]
+          : [];
       return [{ ...part, qty, status: 'issued' }, ...remainder];
     }),
 };
@@ -36,7 +53,9 @@ export function usePartEdits(jobId: string) {
     const id = device.newId();
     const input = { params: { id: jobId }, body: { id, partNumber, qty, status } };
     const summary = `Add ${describePart({ qty, description })}`;
-    return (await enqueue({ route: 'addPart', input, jobId, summary, shown: description, creates: id })) && id;
+    return (
+      (await enqueue({ route: 'addPart', input, jobId, summary, shown: description, creates: id })) && id
+    );
   }
 
   async function issue(picked: PickedPart, qty: number) {
@@ -44,7 +63,14 @@ export function usePartEdits(jobId: string) {
     if (!id) return undefined;
     const remainderId = device.newId();
     const summary = `Issue ${describePart({ ...picked, qty })}`;
-    return enqueue({ route: 'issuePart', input: { params: { id }, body: { qty, remainderId } }, jobId, summary, needs: [id], creates: remainderId });
+    return enqueue({
+      route: 'issuePart',
+      input: { params: { id }, body: { qty, remainderId } },
+      jobId,
+      summary,
+      needs: [id],
+      creates: remainderId,
+    });
   }
 
   return { add, issue };

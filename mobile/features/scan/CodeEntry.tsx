@@ -12,7 +12,16 @@ export function CodeEntry({ error, busy, onFind }: Props) {
   const find = () => code.trim() && onFind(code);
   return (
     <>
-      <TextField label="Barcode or part number" autoCapitalize="characters" autoCorrect={false} autoFocus value={code} onChangeText={setCode} onSubmitEditing={find} error={error} />
+      <TextField
+        label="Barcode or part number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus
+        value={code}
+        onChangeText={setCode}
+        onSubmitEditing={find}
+        error={error}
+      />
       <Button label="Find part" busy={busy} disabled={!code.trim()} onPress={find} />
     </>
   );

@@ -6,7 +6,9 @@ import { IconButton } from '../../components';
 import { prepareBarcodeDecoder } from '../../services/barcode-decoder';
 import { radius, space } from '../../styles';
 
-const settings: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code39', 'code128', 'datamatrix', 'qr'] };
+const settings: BarcodeSettings = {
+  barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code39', 'code128', 'datamatrix', 'qr'],
+};
 
 interface Props {
   onScan: (code: string) => void;
@@ -21,13 +23,25 @@ export function ScannerView({ onScan, onFailure }: Props) {
   // The browser's scanner keeps the first handler that it is given.
   const latest = useRef(onScan);
   useEffect(() => void (latest.current = onScan));
-  const sighted = useCallback(({ data }: BarcodeScanningResult) => isNewScan(data, Date.now()) && latest.current(data), [isNewScan]);
+  const sighted = useCallback(
+    ({ data }: BarcodeScanningResult) => isNewScan(data, Date.now()) && latest.current(data),
+    [isNewScan],
+  );
 
   return (
     <View style={styles.view}>
-      <CameraView style={StyleSheet.absoluteFill} facing="back" enableTorch={torch} barcodeScannerSettings={settings} onBarcodeScanned={decoderReady ? sighted : undefined} onMountError={onFailure} />
+      <CameraView
+        style={StyleSheet.absoluteFill}
+        facing="back"
+        enableTorch={torch}
+        barcodeScannerSettings={settings}
+        onBarcodeScanned={decoderReady ? sighted : undefined}
+        onMountError={onFailure}
+      />
       <View aria-hidden style={styles.target}>
-        {corners.map((corner, index) => <View key={index} style={[styles.bracket, corner]} />)}
+        {corners.map((corner, index) => (
+          <View key={index} style={[styles.bracket, corner]} />
+        ))}
       </View>
       <IconButton
         variant="filled"
@@ -45,7 +59,13 @@ const corners = [
   { top: 0, left: 0, borderTopWidth: LINE, borderLeftWidth: LINE, borderTopLeftRadius: radius.card },
   { top: 0, right: 0, borderTopWidth: LINE, borderRightWidth: LINE, borderTopRightRadius: radius.card },
   { bottom: 0, left: 0, borderBottomWidth: LINE, borderLeftWidth: LINE, borderBottomLeftRadius: radius.card },
-  { bottom: 0, right: 0, borderBottomWidth: LINE, borderRightWidth: LINE, borderBottomRightRadius: radius.card },
+  {
+    bottom: 0,
+    right: 0,
+    borderBottomWidth: LINE,
+    borderRightWidth: LINE,
+    borderBottomRightRadius: radius.card,
+  },
 ];
 
 const styles = StyleSheet.create({

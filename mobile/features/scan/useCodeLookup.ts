@@ -5,7 +5,8 @@ import * as Haptics from 'expo-haptics';
 import { useSession } from '../../contexts/session';
 import { preferPrepared, useParts, type PickedPart } from '../parts/useParts';
 
-const signal = (type: Haptics.NotificationFeedbackType) => void Haptics.notificationAsync(type).catch(() => undefined);
+const signal = (type: Haptics.NotificationFeedbackType) =>
+  void Haptics.notificationAsync(type).catch(() => undefined);
 
 /** Finds the part that a code means. Without a connection, only the job's prepared parts can be matched. */
 export function useCodeLookup(jobId: string) {
@@ -19,7 +20,8 @@ export function useCodeLookup(jobId: string) {
         return preferPrepared(await client.call('findStockItem', { query: { barcode } }), unissued);
       } catch (error) {
         if (prepared) return prepared;
-        if (error instanceof Refusal && error.status < 500) throw new Error('Part not found', { cause: error });
+        if (error instanceof Refusal && error.status < 500)
+          throw new Error('Part not found', { cause: error });
         throw new Error('Not prepared for this job, and the stock list needs a connection', { cause: error });
       }
     },

@@ -10,6 +10,8 @@ export interface Intent<Name extends QueuedRoute = QueuedRoute> {
   jobId: string;
   /** For the list of waiting and rejected actions. Include what was typed. */
   summary: string;
+  /** A name that the overlay shows, which the server looks up for itself. */
+  shown?: string;
   /** The client id of a record that this makes. */
   creates?: string;
   /** Ids of records or earlier actions. This waits while one of them is unsent, and is held if one was rejected. */

@@ -10,11 +10,15 @@ const MOST_READINGS = 8;
 
 export const partNotFound = () => new Refusal(404, 'part_not_found', 'Part not found');
 
-const stockOf = (db: Database, dealershipId: string) => db.selectFrom('stockItems').selectAll().where('dealershipId', '=', dealershipId);
+const stockOf = (db: Database, dealershipId: string) =>
+  db.selectFrom('stockItems').selectAll().where('dealershipId', '=', dealershipId);
 
 async function findByCode(db: Database, dealershipId: string, code: string) {
   for (const { by, key } of readingsOf(code).slice(0, MOST_READINGS)) {
-    const item = await stockOf(db, dealershipId).where(by === 'barcode' ? 'barcodeKey' : 'partKey', '=', key).limit(1).executeTakeFirst();
+    const item = await stockOf(db, dealershipId)
+      .where(by === 'barcode' ? 'barcodeKey' : 'partKey', '=', key)
+      .limit(1)
+      .executeTakeFirst();
     if (item) return item;
   }
   return undefined;

@@ -1,0 +1,123 @@
+import { tap } from '../server/features/clock/testing/tap';
+import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+import { photographBarcode } from './support/barcode';
+
+const OIL_FILTER = '036000291452';
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const onHand = async (tech, barcode) => (await tech.call('findStockItem', { query: { barcode } })).onHand;
+
+async function openScanner(phone) {
+  await button(phone, 'Issue part').click();
+  await button(phone, 'Scan a barcode').click();
+}
+
+test('Acceptance 9: a scanned part is listed as issued, and stock falls by one', async ({
+  api,
+  device,
+}, testInfo) => {
+  const tech = await api('tech');
+  const job = await tech.job('1042');
+  const body = { id: crypto.randomUUID(), partNumber: 'OF-1001', qty: 2 };
+  await (await api('controller')).call('addPart', { params: { id: job.id }, body });
+  const camera = await photographBarcode(testInfo.outputPath('label.mjpeg'), OIL_FILTER, 'UPCA');
+  const phone = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=parts`, camera });
+  await openScanner(phone);
+
+  const quantity = phone
+    .getByRole('dialog', { name: 'Oil filter' })
+    .getByRole('textbox', { name: 'Quantity' });
+  await expect(quantity).toHaveValue('2');
+  await screenshot(phone, 'scan');
+  for (const [typed, error] of [
+    ['0', 'Enter more than 0'],
+    ['some', 'Enter a number, such as 1 or 4.3'],
+    ['-1', 'Enter more than 0'],
+  ]) {
+    await quantity.fill(typed);
+    await button(phone, 'Issue').click();
+    await expect(phone.getByText(error)).toBeVisible();
+  }
+  await quantity.fill('1');
+  await button(phone, 'Issue').click();
+
+  await expect(phone.getByRole('tabpanel')).toContainText(/OF-1001 · Qty 1\W*Issued/);
+  await expect(phone.getByRole('tabpanel')).toContainText(/OF-1001 · Qty 1\W*Prepared/);
+  await expect.poll(() => onHand(tech, OIL_FILTER)).toBe(11);
+});
+
+test('a denied camera offers manual entry, and more than is on hand warns and tells parts', async ({
+  api,
+  device,
+}) => {
+  const tech = await api('tech');
+  const phone = await device({
+    as: 'tech',
+    at: `/app/jobs/${(await tech.job('1042')).id}?tab=parts`,
+    permissions: [],
+  });
+  await openScanner(phone);
+  await expect(phone.getByText('Scanning needs the camera.')).toBeVisible();
+  const code = phone.getByRole('textbox', { name: 'Barcode or part number' });
+  await code.fill('5012345678900');
+  await button(phone, 'Find part').click();
+  await expect(phone.getByText('Part not found')).toBeVisible();
+  await screenshot(phone, 'scan-denied');
+  await code.fill('bt 096');
+  await button(phone, 'Find part').click();
+  await phone.getByRole('textbox', { name: 'Quantity' }).fill('2');
+  await expect(phone.getByText('Only 1 on hand.')).toBeVisible();
+  await button(phone, 'Issue anyway').click();
+  await expect(phone.getByText('with 1 on hand. Please check the stock.')).toBeVisible();
+
+  await button(phone, 'Issue part').click();
+  await phone.getByRole('searchbox', { name: 'Search stock' }).fill('oil 5w30');
+  await phone.getByRole('button', { name: /Engine oil 5W-30/ }).click();
+  await phone.getByRole('textbox', { name: 'Quantity' }).fill('4,3');
+  await button(phone, 'Issue').click();
+  await expect.poll(() => onHand(tech, 'OIL-5W30')).toBe(175.7);
+});
+
+test('a note written offline reaches the Parts Inbox, and the technician hears when the part is ready', async ({
+  api,
+  device,
+  clock,
+}) => {
+  const tech = await api('tech');
+  const job = await tech.job('1043');
+  await tap(tech, job, 'on');
+  await clock.advance(60_000);
+  await tap(tech, job, 'pause', { reason: 'awaiting_parts' });
+  const desk = await device({ as: 'parts', size: 'desk' });
+  const phone = await device({ as: 'tech' });
+  await phone.getByTestId('job-1043').getByText('Volkswagen Golf').click();
+  await phone.getByRole('tab', { name: 'Parts' }).click();
+  await expect(phone.getByText('No parts have been prepared')).toBeVisible();
+
+  await goOffline(phone);
+  await button(phone, 'Note to parts').click();
+  await phone.getByRole('textbox', { name: 'Note' }).fill('Front discs are warped. Have we a pair?');
+  await button(phone, 'Send note').click();
+  await expect(phone.getByText('Waiting to send')).toBeVisible();
+  await button(phone, 'Back').click();
+  await goOnline(phone);
+
+  const card = desk.getByRole('button', { name: /Job 1043/ });
+  await expect(card).toContainText(/Have we a pair\?.*Technician waiting.*1 unread/);
+  await screenshot(desk, 'parts-inbox');
+  await expectAccessible(desk);
+  await card.click();
+  await button(desk, 'Add part').click();
+  await desk.getByRole('searchbox', { name: 'Search stock' }).fill('disc');
+  await desk.getByRole('button', { name: /Front brake disc/ }).click();
+  await desk.getByRole('textbox', { name: 'Quantity' }).fill('2');
+  await button(desk, 'Prepared').click();
+
+  await expect(phone.getByText('Parts, job 1043: Prepared: 2 × Front brake disc, vented')).toBeVisible();
+  await expect(phone.getByTestId('job-1043')).toContainText('News from parts');
+  await button(phone, 'Open').click();
+  await expect(phone.getByText('New', { exact: true })).toBeVisible();
+  await expect(desk.getByText('Read', { exact: true })).toBeVisible();
+  await screenshot(phone, 'parts-tab');
+  await screenshot(desk, 'parts-thread');
+  await expectAccessible(phone);
+});
