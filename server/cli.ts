@@ -4,6 +4,7 @@ import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { importCommand } from './commands/import';
 import { serveCommand } from './commands/serve';
+import { doctorCommand } from './commands/doctor';
 import { initCommand } from './commands/init';
 import { resetPasswordCommand } from './commands/reset-password';
 
@@ -15,6 +16,7 @@ program.addCommand(restoreCommand);
 program.addCommand(initCommand);
 program.addCommand(importCommand);
 program.addCommand(resetPasswordCommand);
+program.addCommand(doctorCommand);
 
 try {
   await program.parseAsync();
