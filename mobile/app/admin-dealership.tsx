@@ -49,11 +49,19 @@ export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealersh
     <Screen
       header={<BackHeader title="Dealership" />}
       footer={
-        <Button
-          label="Save"
-          busy={save.isPending}
-          onPress={form.handleSubmit((values) => save.mutate(values))}
-        />
+        <>
+          {repriced && (
+            <Notice
+              tone="recommended"
+              message="Menu prices are not converted, so check them after saving. Reports that were already sent do not change."
+            />
+          )}
+          <Button
+            label="Save"
+            busy={save.isPending}
+            onPress={form.handleSubmit((values) => save.mutate(values))}
+          />
+        </>
       }
     >
       <FormProvider {...form}>
@@ -79,12 +87,6 @@ export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealersh
           />
         </Stack>
       </FormProvider>
-      {repriced && (
-        <Notice
-          tone="recommended"
-          message="Menu prices are not converted, so check them after saving. Reports that were already sent do not change."
-        />
-      )}
     </Screen>
   );
 }

@@ -78,7 +78,7 @@ export function SignInScreen() {
         {refusal && <Notice tone="urgent" message={refusal} />}
         <Button label="Sign in" busy={formState.isSubmitting} onPress={submit} />
         <Text variant="small" tone="quiet" centred>
-          Your workshop controller can reset a forgotten password.
+          Your controller can reset a forgotten password.
         </Text>
       </Stack>
     </Screen>

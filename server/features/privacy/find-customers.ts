@@ -14,7 +14,21 @@ export async function findCustomers({ db, dealership }: Work, search: string): P
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
     .select(['jobs.id', 'plannerRef', 'registration', 'plannedDate', 'customerFirstName', 'customerContact'])
     .where('jobs.dealershipId', '=', dealership.id)
-    .where('customerErasedAt', 'is', null)
+    // An erased job comes up again if details were given for it afterwards.
+    .where((job) =>
+      job.or([
+        job('customerErasedAt', 'is', null),
+        job('customerFirstName', '!=', ''),
+        job('customerContact', '!=', ''),
+        job.exists(
+          job
+            .selectFrom('offers')
+            .select('reportId')
+            .whereRef('jobId', '=', 'jobs.id')
+            .whereRef('confirmedAt', '>', 'customerErasedAt'),
+        ),
+      ]),
+    )
     .orderBy('plannedDate', 'desc')
     .execute();
 
@@ -23,7 +37,8 @@ export async function findCustomers({ db, dealership }: Work, search: string): P
   const registration = normaliseRegistration(search);
   const matches = (job: (typeof jobs)[number]) =>
     job.registration === registration ||
-    [job.plannerRef, job.customerFirstName].some((field) => field.toLowerCase() === wanted) ||
+    job.plannerRef.toLowerCase() === wanted ||
+    `${wanted} `.startsWith(`${job.customerFirstName.toLowerCase()} `) ||
     (wanted.includes('@') && job.customerContact.toLowerCase().includes(wanted)) ||
     (digits && job.customerContact.replace(/\D/g, '').includes(digits));
 

@@ -7,7 +7,7 @@ type Columns<Table extends keyof Tables> = (keyof Tables[Table] & string)[];
 
 interface Place<Table extends keyof Tables> {
   /** How a row is tied to a job. Rows with no tie are searched across the dealership. */
-  by: 'id' | 'jobId' | 'reportId' | 'dealershipId' | 'answer';
+  by: 'id' | 'jobId' | 'reportId' | 'dealershipId' | 'key' | 'answer';
   text?: Columns<Table>;
   json?: Columns<Table>;
 }
@@ -16,7 +16,19 @@ interface Place<Table extends keyof Tables> {
 const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   jobs: { by: 'id', text: ['description'] },
   vhcItems: { by: 'jobId', text: ['label', 'note', 'priceRequest'] },
+  quoteLines: { by: 'jobId', text: ['name'] },
   vhcReports: { by: 'jobId', text: ['sendBackNote'] },
+  offers: { by: 'jobId', json: ['content'] },
+  offeredFindings: { by: 'jobId', text: ['label'], json: ['lines'] },
+  reportEvents: { by: 'reportId', text: ['detail'] },
+  clockEvents: { by: 'jobId', text: ['note'] },
+  clockCorrections: { by: 'jobId', text: ['note'] },
+  checklistItems: { by: 'jobId', text: ['label', 'note'] },
+  parts: { by: 'jobId', text: ['description'] },
+  partsNotes: { by: 'jobId', text: ['text'] },
+  pastJobs: { by: 'jobId', text: ['findings'] },
+  importedRecords: { by: 'key', json: ['fields'] },
+  importRuns: { by: 'dealershipId', json: ['result'] },
   media: { by: 'jobId', text: ['fileName'] },
   feedEntries: { by: 'jobId', json: ['data'] },
   actions: { by: 'answer', json: ['answer'] },
@@ -31,6 +43,8 @@ function rowsOf({ dealership }: Work, by: Place<never>['by'], jobIds?: string[])
       return sql`"dealershipId" = ${dealership.id}`;
     case 'reportId':
       return sql`"reportId" in (select id from "vhcReports" where "jobId" in (${jobs}))`;
+    case 'key':
+      return sql`"dealershipId" = ${dealership.id} and key in (select "plannerRef" from jobs where id in (${jobs}))`;
     case 'answer': {
       const ours = sql`"userId" in (select id from users where "dealershipId" = ${dealership.id})`;
       return jobIds ? sql`${ours} and ${anyOf(jobIds.map((id) => sql`answer like ${`%${id}%`}`))}` : ours;

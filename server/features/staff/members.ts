@@ -78,7 +78,10 @@ export async function changeMember(
 }
 
 /** Whoever knew the old password is signed out, apart from the device in `keepSession`. */
-export async function setPassword({ db }: Work, userId: string, passwordHash: string, keepSession = '') {
+export async function setPassword(work: Work, userId: string, passwordHash: string, keepSession = '') {
+  const { db } = work;
+  // Their devices ask for the profile again, and so learn at once that they are signed out.
+  work.changed('settings');
   await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
   await db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keepSession).execute();
 }

@@ -71,7 +71,7 @@ async function save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]> {
   const found = await work.db
     .selectFrom('jobs')
     .leftJoin('pastJobs', 'pastJobs.jobId', 'jobs.id')
-    .select(['id', 'plannerRef', 'vehicleId', 'description', 'mileage', 'findings'])
+    .select(['id', 'plannerRef', 'vehicleId', 'description', 'mileage', 'findings', 'customerErasedAt'])
     .where('dealershipId', '=', work.dealership.id)
     .where(
       'plannerRef',
@@ -84,6 +84,8 @@ async function save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]> {
   const plans = entries.map(({ key, values }) => {
     const vehicleId = register.get(values.registration)?.id;
     const before = jobs.get(key);
+    // What is remembered of an erased job must not name its customer again.
+    if (before?.customerErasedAt) Object.assign(values, { description: '', findings: '' });
     const jobId = before?.id ?? randomUUID();
     const job = {
       id: jobId,
@@ -103,8 +105,10 @@ async function save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]> {
     };
     const details = { jobId, reference: values.plannerRef ?? '', findings: values.findings ?? '' };
     return {
-      // The app's own record of a job is fuller than the DMS's line for it.
-      doneHere: !before && jobs.get(details.reference)?.vehicleId === vehicleId,
+      // The app's own record of a job is fuller than the DMS's line for it, and an erased one stays redacted.
+      leftAlone: before
+        ? before.customerErasedAt !== null
+        : jobs.get(details.reference)?.vehicleId === vehicleId,
       job: {
         row: job,
         existing: before && { ...job, description: before.description, mileage: before.mileage },
@@ -113,11 +117,11 @@ async function save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]> {
     };
   });
   const ofJobs = await saveAll(
-    plans.map(({ doneHere, job }) => (doneHere ? 'unchanged' : job)),
+    plans.map(({ leftAlone, job }) => (leftAlone ? 'unchanged' : job)),
     into(work, 'jobs', ['id']),
   );
   const ofDetails = await saveAll(
-    plans.map(({ doneHere, details }) => (doneHere ? 'unchanged' : details)),
+    plans.map(({ leftAlone, details }) => (leftAlone ? 'unchanged' : details)),
     into(work, 'pastJobs', ['jobId']),
   );
   return ofJobs.map((outcome, at) => (ofDetails[at] === 'updated' ? 'updated' : outcome));

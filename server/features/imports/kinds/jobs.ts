@@ -117,6 +117,8 @@ function dropCustomer({ values, changed }: Entry<Values>) {
   for (const each of [values, changed]) {
     delete each.customerFirstName;
     delete each.customerContact;
+    // It may name them, and has been redacted.
+    delete each.description;
   }
 }
 

@@ -1,0 +1,107 @@
+import { expect, expectAccessible, goOffline, goOnline, screenshot, signIn, test } from './support';
+
+const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+
+async function look(page, name) {
+  await expectAccessible(page);
+  await screenshot(page, name);
+}
+
+test('a controller runs the staff and the dealership’s settings, and erases a customer', async ({
+  device,
+  api,
+}) => {
+  const page = await device({ as: 'controller', at: '/app/admin' });
+  const tech = await device({ as: 'tech' });
+  await look(page, 'admin');
+
+  await press(page, 'Manage staff');
+  await page.getByRole('button', { name: /Dan Whitlock/ }).waitFor();
+  await look(page, 'staff');
+  await page.getByRole('button', { name: /Dan Whitlock/ }).click();
+  await page.getByRole('radio', { name: 'Parts advisor' }).click();
+  await look(page, 'staff-member');
+  await press(page, 'Save');
+  await press(page, 'Change role');
+  await expect(tech.getByRole('heading', { name: 'Parts Inbox' })).toBeVisible();
+
+  await page.getByRole('button', { name: /Dan Whitlock/ }).click();
+  await press(page, 'Reset password');
+  await page.getByLabel('New password').fill('a fresh start');
+  await press(page, 'Set password');
+  await signIn(tech, { email: 'tech@demo.example', password: 'a fresh start' });
+  await press(page, 'Deactivate');
+  await press(page.getByRole('dialog', { name: 'Deactivate Dan Whitlock?' }), 'Deactivate');
+  await expect(page.getByRole('heading', { name: 'Deactivated' })).toBeVisible();
+  await expect(tech.getByText('You were signed out.')).toBeVisible();
+  await press(page, 'Back');
+
+  await press(page, 'Edit dealership');
+  await page.getByRole('button', { name: /^Currency/ }).click();
+  await page.getByRole('searchbox').fill('eur');
+  await page.getByRole('radio', { name: 'Euro EUR' }).click();
+  await page.getByLabel('VAT rate').fill('23');
+  await look(page, 'dealership');
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  await press(page, 'Save');
+  await expect(page.getByText('Dealership saved')).toBeVisible();
+  const controller = await api('controller');
+  expect(controller.dealership).toMatchObject({ currency: 'EUR', vatPercent: 23 });
+
+  await press(page, 'Find a customer');
+  const job = await controller.job('1042');
+  await page.getByLabel('Customer', { exact: true }).fill(job.vehicle.registration.toLowerCase());
+  await press(page, 'Find');
+  await page.getByText('Job 1042').last().waitFor();
+  await look(page, 'erasure');
+  await press(page, `Erase ${job.customerFirstName}`);
+  await press(page, 'Erase for good');
+  await expect(page.getByText('No customer details found')).toBeVisible();
+});
+
+test('a technician keeps a theme, changes their password, and deletes their account once their work is in', async ({
+  device,
+  api,
+}) => {
+  const job = await (await api('tech')).job('1042');
+  const page = await device({ as: 'tech', at: '/app/settings', permissions: ['camera'] });
+  await expect(page.getByText('Denied')).toBeVisible();
+  await look(page, 'settings');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await press(page, 'Change password');
+  await page.getByLabel('Current password').fill('demo-workshop');
+  await page.getByLabel('New password').fill('a fresh start');
+  await press(page, 'Save');
+  await expect(page.getByText('Your password is changed')).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(17, 24, 39)');
+  await press(page, 'Sign out');
+  const account = { email: 'tech@demo.example', password: 'a fresh start' };
+  await signIn(page, account);
+
+  const clockOn = page.getByRole('button', { name: 'Clock on to job 1042' });
+  await clockOn.waitFor();
+  await goOffline(page);
+  await clockOn.click();
+  await expect(page.getByRole('button', { name: 'Pause job 1042' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await press(page, 'Delete my account');
+  await expect(page.getByText('One change has not reached the server')).toBeVisible();
+  await press(page, 'Cancel');
+  const sent = page.waitForResponse((response) => response.url().endsWith('/clock-events') && response.ok());
+  await goOnline(page);
+  await sent;
+
+  await press(page, 'Delete my account');
+  await press(page, 'Delete for good');
+  await expect(page.getByText('Your account is deleted')).toBeVisible();
+  await page.getByLabel('E-mail').fill(account.email);
+  await page.getByLabel('Password', { exact: true }).fill(account.password);
+  await press(page, 'Sign in');
+  await expect(page.getByText('Wrong e-mail or password.')).toBeVisible();
+  expect(await (await api('controller')).job(job.plannerRef)).toMatchObject({
+    status: 'paused',
+    allocatedTechId: null,
+  });
+});

@@ -1,0 +1,192 @@
+import { randomUUID } from 'node:crypto';
+import { dayAt, MINUTE } from '@workshop/core/calendar';
+import getPort from 'get-port';
+import { expect, onTestFinished, vi } from 'vitest';
+import { DEMO_PASSWORD } from '../../demo/accounts';
+import { test } from '../../testing/fixtures';
+import { startTestServer } from '../../testing/test-server';
+import { tap } from '../clock/testing/tap';
+import { sendFile } from '../imports/testing/send-file';
+import { drawImage, filesOnDisk, upload } from '../media/testing/uploads';
+import { PADS, quotedCheck } from '../reports/testing/sent-report';
+
+/** Each `table.column` in the whole database that holds a match. */
+async function search({ db }, pattern) {
+  const found = new Set();
+  for (const name of new Set((await db.introspection.getTables()).map((table) => table.name))) {
+    for (const row of await db.selectFrom(name).selectAll().execute()) {
+      for (const [column, value] of Object.entries(row))
+        if (pattern.test(String(value))) found.add(`${name}.${column}`);
+    }
+  }
+  return [...found].sort();
+}
+
+const plannerFile = (server, description) =>
+  [
+    'plannerRef,plannedDate,technician,registration,make,model,description,jobType,allottedHours,customerFirstName,customerContact',
+    `7001,${dayAt(server.clock.now(), 'Europe/London')},Dan Whitlock,ZZ19ZZZ,Ford,Focus,${description},service,1,Zoë,zoe.quill@mail.example 07700 900555`,
+  ].join('\n');
+
+/** One job from the planner's file to an amended confirmation, with `words` typed wherever anyone can type. */
+async function journey(server, words) {
+  const [tech, controller, parts] = await Promise.all(['tech', 'controller', 'parts'].map(server.signIn));
+  const queued = () => ({ actionId: randomUUID() });
+  expect(
+    await sendFile(server, controller, 'jobs', plannerFile(server, `Service for ${words}`)),
+  ).toMatchObject({ created: 1 });
+  const job = await quotedCheck(tech, '7001');
+  const params = { id: job.id };
+
+  await tap(tech, job, 'on');
+  server.clock.advance(20 * MINUTE);
+  await controller.call('clockOffTechnician', {
+    params,
+    body: { id: randomUUID(), reason: `Asked by ${words}` },
+  });
+  await job.edit(PADS, { note: `Shown to ${words}`, ...queued() });
+  const key = randomUUID();
+  await tech.call('addChecklistItem', {
+    params,
+    body: { key, label: `Ring ${words}`, mandatory: false, ...queued() },
+  });
+  await tech.call('tickChecklistItem', {
+    params: { ...params, key },
+    body: { done: true, note: words, ...queued() },
+  });
+  for (const author of [tech, parts]) {
+    await author.call('addPartsNote', {
+      body: { id: randomUUID(), jobId: job.id, text: `Tell ${words}`, ...queued() },
+    });
+  }
+  const image = await drawImage().png().toBuffer();
+  await upload(server, tech, { jobId: job.id, kind: 'photo', vhcItemId: job.padsId }, image, `${words}.png`);
+  const invoice = await upload(server, tech, { jobId: job.id, kind: 'document' }, image, `${words}.png`);
+
+  const customer = await job.send(queued());
+  await customer.post('confirm', { name: 'Zoë Quill', decisions: job.approvePads });
+  await controller.call('amendDecision', {
+    params: { ...job.params, itemId: job.tyreId },
+    body: { kind: 'approve', reason: `Agreed with ${words}`, name: 'Zoë Quill' },
+  });
+  const costs = async () => {
+    const { workedSeconds, allottedMinutes } = await controller.call('getJob', { params });
+    const { totals } = await controller.call('getReportOverview');
+    return { workedSeconds, allottedMinutes, approved: totals.approved };
+  };
+  return { tech, controller, job, customer, invoice, costs };
+}
+
+test('after DELETE /me no table holds the name or e-mail address, and the job costs the same', async ({
+  server,
+}) => {
+  const { tech, controller, job, costs } = await journey(server, 'dan whitlock (Tech@demo.example)');
+  await sendFile(
+    server,
+    controller,
+    'jobs',
+    plannerFile(server, 'Service').replace('Dan Whitlock', 'Dan Whitlock Jr'),
+  );
+  const dan = /whitlock|tech@demo/i;
+  expect((await search(server, dan)).length).toBeGreaterThan(10);
+  const before = await costs();
+  const events = await server.db
+    .selectFrom('clockEvents')
+    .select(['id', 'techId', 'at'])
+    .orderBy('id')
+    .execute();
+
+  await tech.call('deleteAccount');
+
+  expect(await search(server, dan)).toEqual([]);
+  expect(await costs()).toEqual(before);
+  expect(before).toMatchObject({ workedSeconds: 1200, approved: '307.50' });
+  expect(
+    await server.db.selectFrom('clockEvents').select(['id', 'techId', 'at']).orderBy('id').execute(),
+  ).toEqual(events);
+  expect(JSON.stringify(await controller.call('getTimeline', { params: { id: job.id } }))).toContain(
+    'Former staff',
+  );
+  expect((await controller.call('listStaff')).map(({ id }) => id)).not.toContain(tech.user.id);
+  for (const attempt of [
+    () => tech.call('getProfile'),
+    () => server.call('refreshToken', { body: { refreshToken: tech.refreshToken } }),
+    () => server.call('signIn', { body: { email: tech.user.email, password: DEMO_PASSWORD } }),
+  ]) {
+    await expect(attempt()).rejects.toMatchObject({ status: 401 });
+  }
+});
+
+test('the last controller cannot delete their account, and a colleague’s must be deactivated first', async ({
+  server,
+  controller,
+  parts,
+  other,
+}) => {
+  await expect(controller.call('deleteAccount')).rejects.toMatchObject({ code: 'last_controller' });
+  const params = { id: parts.user.id };
+  await expect(controller.call('deleteStaff', { params })).rejects.toMatchObject({ code: 'still_active' });
+  await controller.call('changeStaff', { params, body: { active: false } });
+  await expect(other.call('deleteStaff', { params })).rejects.toMatchObject({ status: 404 });
+  await controller.call('deleteStaff', { params });
+  expect(await search(server, /pryce|parts@demo/i)).toEqual([]);
+  await expect(controller.call('changeStaff', { params, body: { active: true } })).rejects.toMatchObject({
+    status: 404,
+  });
+});
+
+test('an erased customer is in no table, gets no queued mail, and is not brought back by the planner', async () => {
+  // Nothing listens on this port, so the link's e-mail stays queued.
+  const env = { SMTP_URL: `smtp://127.0.0.1:${await getPort({ host: '127.0.0.1' })}` };
+  const server = await startTestServer({ env });
+  onTestFinished(server.close);
+  const { controller, job, customer, invoice, costs } = await journey(server, 'Zoë Quill on 07700900555');
+  const zoe = /zoë|quill|900 ?555/i;
+  expect((await search(server, zoe)).length).toBeGreaterThan(12);
+  const mail = () => server.db.selectFrom('tasks').select('id').where('kind', '=', 'link-email').execute();
+  expect(await mail()).toHaveLength(1);
+  const before = await costs();
+
+  for (const search of [
+    'ZOË',
+    'Zoë Quill',
+    '+44 7700 900555',
+    'Zoe.Quill@mail.example',
+    'zz19 zzz',
+    '7001',
+  ]) {
+    expect(await controller.call('findCustomers', { body: { search } })).toMatchObject([
+      { jobs: [{ id: job.id }] },
+    ]);
+  }
+  const other = await server.signIn('other');
+  expect(await other.call('findCustomers', { body: { search: '7001' } })).toEqual([]);
+  await expect(other.call('eraseCustomer', { body: { jobIds: [job.id] } })).rejects.toMatchObject({
+    status: 404,
+  });
+  await controller.call('eraseCustomer', { body: { jobIds: [job.id] } });
+
+  expect(await search(server, zoe)).toEqual([]);
+  expect(await costs()).toEqual(before);
+  expect(await job.report()).toMatchObject({ state: 'confirmed', confirmedName: '[erased]' });
+  await expect(customer.read()).rejects.toMatchObject({ status: 410 });
+  expect(await mail()).toEqual([]);
+  await vi.waitFor(async () => {
+    expect((await filesOnDisk(server)).filter((file) => file.includes(invoice.storageRef))).toEqual([]);
+  }, 10_000);
+
+  await sendFile(server, controller, 'jobs', plannerFile(server, 'Service for Zoë Quill on 07700900555'));
+  expect(await search(server, zoe)).toEqual([]);
+});
+
+test('an erased past job stays erased when its history is imported again', async ({ server, controller }) => {
+  const history = 'registration,date,description\nZZ19ZZZ,2025-03-01,Service for Zoë Quill';
+  await sendFile(server, controller, 'jobs', plannerFile(server, 'Service'));
+  expect(await sendFile(server, controller, 'history', history)).toMatchObject({ created: 1 });
+  const found = await controller.call('findCustomers', { body: { search: 'ZZ19ZZZ' } });
+  const jobIds = found.flatMap(({ jobs }) => jobs.map(({ id }) => id));
+  expect(jobIds).toHaveLength(2);
+  await controller.call('eraseCustomer', { body: { jobIds } });
+  expect(await sendFile(server, controller, 'history', history)).toMatchObject({ unchanged: 1 });
+  expect(await search(server, /zoë/i)).toEqual([]);
+});
