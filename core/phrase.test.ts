@@ -46,6 +46,10 @@ describe('clocking on', () => {
     expect(understand('clock on job seventeen', today).kind).toBe('not_listed');
   });
 
+  test('doubtful words are only a hint', () => {
+    expect(understand('clock on job 1042?', today)).toMatchObject(clocksOn('1042', false));
+  });
+
   test('a whole number wins over an ending', () => {
     expect(understand('clock on job 417', [job('20417'), job('417')])).toMatchObject(clocksOn('417'));
   });

@@ -1,13 +1,12 @@
 /** Turns what a technician said into something to do with one of today's jobs. */
+import type { PauseReason } from './api/jobs';
 import { readNumber } from './spoken-number';
-
-type SpokenReason = 'awaiting_parts' | 'awaiting_authority' | 'break';
 
 /** What was said, before it is held against the job list. */
 export type Phrase =
   | { type: 'on'; target: 'next' | 'unsaid' }
   | { type: 'on'; target: 'number'; number: string }
-  | { type: 'pause'; reason?: SpokenReason }
+  | { type: 'pause'; reason?: PauseReason }
   | { type: 'off'; number?: string };
 
 export interface PhraseJob {
@@ -18,7 +17,7 @@ export interface PhraseJob {
 export type Command<Job> =
   | { type: 'on' | 'off'; job: Job }
   /** Without a reason, the technician still has to pick one. */
-  | { type: 'pause'; job: Job; reason?: SpokenReason };
+  | { type: 'pause'; job: Job; reason?: PauseReason };
 
 export type Understanding<Job> =
   /** `exact` is false when the words only hint at the job, so the technician must be asked. */
@@ -29,7 +28,7 @@ export type Understanding<Job> =
   | { kind: 'no_next_job' | 'nothing_running' | 'not_understood' };
 
 const FILLERS = new Set('please me the to onto my this of for number now wip'.split(' '));
-const REASONS = new Map<string, SpokenReason>([
+const REASONS = new Map<string, PauseReason>([
   ['parts', 'awaiting_parts'],
   ['authority', 'awaiting_authority'],
   ['authorisation', 'awaiting_authority'],
@@ -86,8 +85,7 @@ function clockOnByNumber<Job extends PhraseJob>(number: string, jobs: readonly J
   return job ? clockOn(job, whole.length > 0) : { kind: 'not_listed', number };
 }
 
-/** `jobs` is the technician's own list for today, in planner order. No other job can be named. */
-export function understand<Job extends PhraseJob>(text: string, jobs: readonly Job[]): Understanding<Job> {
+function resolve<Job extends PhraseJob>(text: string, jobs: readonly Job[]): Understanding<Job> {
   const phrase = parsePhrase(text);
   if (!phrase) return { kind: 'not_understood' };
   const listed = jobs.filter((job) => job.status !== 'cancelled');
@@ -105,4 +103,13 @@ export function understand<Job extends PhraseJob>(text: string, jobs: readonly J
   }
   const exact = phrase.number === undefined || jobNumber(phrase.number) === jobNumber(job.plannerRef);
   return { kind: 'command', command: { type: 'off', job }, exact };
+}
+
+/**
+ * `jobs` is the technician's own list for today, in planner order. No other job can be named.
+ * Words that end in a question mark were doubtfully heard, and are never exact.
+ */
+export function understand<Job extends PhraseJob>(text: string, jobs: readonly Job[]): Understanding<Job> {
+  const meaning = resolve(text, jobs);
+  return meaning.kind === 'command' && text.endsWith('?') ? { ...meaning, exact: false } : meaning;
 }

@@ -6,12 +6,12 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { Refusal } from '@workshop/core/api/answer';
 import { MAX_RECORDING_SECONDS } from '@workshop/core/api/voice';
+import { LEVEL_STEP, speechSpan } from '@workshop/core/speech-span';
 import { DICTIONARY } from './lexicon';
 
 const RATE = 16_000;
-const SHORTEST_COMMAND_SECONDS = 0.3;
-/** A muted microphone stays under this. pocketsphinx scales any input up, and finds words in it. */
-const QUIETEST_PEAK = 50;
+const SAMPLES_PER_STEP = (RATE * LEVEL_STEP) / 1000;
+const STEPS_AROUND_SPEECH = 8;
 const TIME_LIMIT_MS = 10_000;
 /** pocketsphinx names the scores that it logs by a counter, so the recording takes the same name. */
 const UTTERANCE = '000000000';
@@ -35,7 +35,7 @@ async function toSamples(folder: string): Promise<Int16Array> {
   const input = { v: 'error', format_whitelist: 'mov,matroska,ogg,wav', protocol_whitelist: 'file' };
   const cleanUp = `aformat=channel_layouts=mono,aresample=${RATE},afftdn=nr=15:nf=-35:tn=1`;
   const output = { map: '0:a:0', t: MAX_RECORDING_SECONDS + 1, af: cleanUp, f: 's16le' };
-  const file = `${UTTERANCE}.raw`;
+  const file = 'samples';
   await run('ffmpeg', ['-nostdin', ...flags({ ...input, i: 'upload', ...output }), file], folder).catch(
     (error: { code?: unknown }) => {
       if (typeof error.code !== 'number') throw error;
@@ -43,6 +43,18 @@ async function toSamples(folder: string): Promise<Int16Array> {
     },
   );
   return new Int16Array(new Uint8Array(await readFile(path.join(folder, file))).buffer);
+}
+
+/** Silence costs as much to search as speech does, and pocketsphinx finds words even in a muted microphone. */
+function trimToSpeech(samples: Int16Array): Int16Array | undefined {
+  const steps = (from: number, to: number) =>
+    samples.subarray(Math.max(0, from) * SAMPLES_PER_STEP, to * SAMPLES_PER_STEP);
+  const levels = Array.from({ length: samples.length / SAMPLES_PER_STEP }, (_, step) => {
+    const energy = steps(step, step + 1).reduce((sum, sample) => sum + (sample / 32768) ** 2, 0);
+    return Math.max(-160, 10 * Math.log10(energy / SAMPLES_PER_STEP));
+  });
+  const span = speechSpan(levels);
+  return span && steps(span.start - STEPS_AROUND_SPEECH, span.end + STEPS_AROUND_SPEECH);
 }
 
 /** A line is `id S n T score A n L n`, then `start acoustic language word` for each word, then the end. */
@@ -63,7 +75,8 @@ export async function matchGrammars(
   [first, ...others]: readonly [string, ...string[]],
 ) {
   const folder = await mkdtemp(path.join(tmpdir(), 'workshop-voice-'));
-  const write = (name: string, content: string | Buffer) => writeFile(path.join(folder, name), content);
+  const write = (name: string, content: string | Buffer | Int16Array) =>
+    writeFile(path.join(folder, name), content);
 
   async function search(name: string, grammar: string, source: Record<string, string>) {
     await write(`${name}.gram`, grammar);
@@ -79,11 +92,12 @@ export async function matchGrammars(
   try {
     await Promise.all([write('upload', recording), write('words', DICTIONARY), write('list', UTTERANCE)]);
     const samples = await toSamples(folder);
-    const seconds = samples.length / RATE;
-    if (seconds > MAX_RECORDING_SECONDS) {
+    if (samples.length > MAX_RECORDING_SECONDS * RATE) {
       throw new Refusal(413, 'too_long', `A voice command can last up to ${MAX_RECORDING_SECONDS} seconds.`);
     }
-    if (seconds < SHORTEST_COMMAND_SECONDS || samples.every((sample) => sample < QUIETEST_PEAK)) return [];
+    const speech = trimToSpeech(samples);
+    if (!speech) return [];
+    await write(`${UTTERANCE}.raw`, speech);
     // Scoring the sounds is most of the work, so the first search logs its scores and the others reuse them.
     const match = await search('first', first, { adcin: 'yes', cepext: '.raw', senlogdir: '.' });
     const reuse = { senin: 'yes', cepext: '.sen' };

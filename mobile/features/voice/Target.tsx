@@ -1,0 +1,48 @@
+import type { Job } from '@workshop/core/api/jobs';
+import { countdownAt } from '@workshop/core/clock/countdown';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Card, Plate, Row, Stack, Text } from '../../components';
+import { useSession } from '../../contexts/session';
+import { say } from '../../services/audio/speaker';
+import { vehicleName } from '../jobs/words';
+import { aloud } from './words';
+
+/** The answer to a command, shown and said once. */
+export function Headline({ children, spoken = aloud(children) }: { children: string; spoken?: string }) {
+  const speak = useEffectEvent(() => say(spoken));
+  useEffect(() => speak(), [children]);
+  return (
+    <Text role="alert" variant="heading">
+      {children}
+    </Text>
+  );
+}
+
+/** Enough of a job to see at a glance that it is the right car. */
+export function Target({ job, onPress, children }: { job: Job; onPress?: () => void; children?: ReactNode }) {
+  const { text, phase, spoken } = countdownAt(job, useSession().connection.serverNow());
+  const over = phase === 'overrun';
+  const label = `Clock on to job ${job.plannerRef}, ${vehicleName(job)}, ${spoken}`;
+  return (
+    <Card stripe="action" onPress={onPress} aria-label={onPress && label}>
+      <Row spread wrap>
+        <Row wrap>
+          <Plate registration={job.vehicle.registration} />
+          <Text variant="small" tone="quiet">
+            Job {job.plannerRef}
+          </Text>
+        </Row>
+        <Text variant="strong" tabular tone={over ? 'urgent' : 'action'}>
+          {text} {over ? 'over' : 'left'}
+        </Text>
+      </Row>
+      <Stack gap="none">
+        <Text variant="strong">{vehicleName(job)}</Text>
+        <Text variant="small" tone="quiet" numberOfLines={2}>
+          {job.description}
+        </Text>
+      </Stack>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,8 @@
+import * as Speech from 'expo-speech';
+
+export const stopSpeaking = () => Speech.stop().catch(() => undefined);
+
+/** Replaces whatever is being said. Nothing waits for it: a device may have no voice at all. */
+export function say(words: string): void {
+  void stopSpeaking().then(() => Speech.speak(words, { language: 'en-GB' }));
+}
