@@ -27,6 +27,8 @@ export interface DeviceOptions extends FakeHardware {
   /** How many milliseconds the device's clock is ahead of the server's. */
   clockWrongBy?: number;
   javaScript?: boolean;
+  /** Lets the service worker keep the app's files, for a start without a connection. */
+  keepsAppFiles?: boolean;
   /** The address of a server that the test started itself. The device then keeps the real time. */
   origin?: string;
   /** Runs before the first page loads. */
@@ -83,6 +85,7 @@ export const test = base.extend<Fixtures>({
         locale: 'en-GB',
         timezoneId: 'Europe/London',
         javaScriptEnabled: options.javaScript ?? true,
+        serviceWorkers: options.keepsAppFiles ? 'allow' : 'block',
         // The TLS test's certificate is self-signed.
         ignoreHTTPSErrors: true,
       });

@@ -2,6 +2,7 @@ import { loadAsync } from 'expo-font';
 import type { ThemeChoice } from '../contexts/theme';
 import { fontFiles } from '../styles/fontFiles';
 import { openAccounts } from './accounts';
+import { keepAppFiles } from './app-files';
 import { openPhone } from './phone';
 
 const THEME = 'theme';
@@ -20,5 +21,6 @@ async function openStoredState() {
 /** All that the first screen needs. None of it waits for the server, and the system font will do if Inter fails. */
 export async function startUp() {
   const [stored] = await Promise.allSettled([openStoredState(), loadAsync(fontFiles)]);
+  keepAppFiles();
   return stored;
 }

@@ -85,10 +85,22 @@ async function precompress(file: string) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
 }
 
+/** Tells the service worker which files to keep. Its text changes with them, which makes browsers update it. */
+async function listFilesForWorker(folder: string) {
+  const worker = 'service-worker.js';
+  const files = (await glob('**', { cwd: folder, ignore: [worker, 'metadata.json'] })).sort();
+  const hash = createHash('sha1');
+  for (const file of files) hash.update(file).update(await readFile(`${folder}/${file}`));
+  const build = JSON.stringify({ id: hash.digest('hex'), files });
+  const code = await readFile(`${folder}/${worker}`, 'utf8');
+  await writeFile(`${folder}/${worker}`, `const APP_BUILD = ${build};\n${code}`);
+}
+
 export const buildWeb = () =>
   whenStale('web app', ['core', 'mobile'], inProject('dist/web/index.html'), async () => {
     const exported = inProject('mobile/dist/web');
     await expoExport(exported, ['--platform', 'web']);
+    await listFilesForWorker(exported);
     const compressible = await glob('**/*.{js,mjs,css,wasm,ttf}', { cwd: exported, absolute: true });
     await Promise.all(compressible.map(precompress));
     await rm(inProject('dist/web'), { recursive: true, force: true });
