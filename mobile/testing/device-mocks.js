@@ -33,3 +33,18 @@ jest.mock('expo-audio', () => {
     useAudioRecorder: jest.fn(() => ({})),
   };
 });
+
+jest.mock('expo-notifications', () => {
+  const granted = async () => ({ granted: true, status: 'granted', canAskAgain: true });
+  return {
+    ...jest.requireActual('expo-notifications/build/Notifications.types'),
+    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+    getPermissionsAsync: jest.fn(granted),
+    requestPermissionsAsync: jest.fn(granted),
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    scheduleNotificationAsync: jest.fn(async () => 'scheduled'),
+    cancelScheduledNotificationAsync: jest.fn(async () => {}),
+    cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+  };
+});
