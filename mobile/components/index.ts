@@ -26,4 +26,5 @@ export { TabStrip } from './TabStrip';
 export { Text } from './Text';
 export { PasswordField, SearchField, TextField } from './TextField';
 export { TotalsStrip, type Total } from './TotalsStrip';
+export { useKeyboardShown } from './useKeyboardShown';
 export { useLeaveGuard } from './useLeaveGuard';

@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { JobTab } from '../../app/routes';
+import { useKeyboardShown } from '../../components';
 
 /** Below this height, at ordinary text size, the ring would leave the checklist only a row or two. */
 const TALL_ENOUGH = 720;
@@ -9,14 +10,7 @@ const TALL_ENOUGH = 720;
 export function useRingRoom(tab: JobTab) {
   const { height, fontScale } = useWindowDimensions();
   const [choices, setChoices] = useState<Partial<Record<JobTab, boolean>>>({});
-  const [typing, setTyping] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setTyping(true)),
-      Keyboard.addListener('keyboardDidHide', () => setTyping(false)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
+  const typing = useKeyboardShown();
   const wanted = choices[tab] ?? (tab === 'checklist' && height / fontScale >= TALL_ENOUGH);
   return {
     showsRing: wanted && !typing,

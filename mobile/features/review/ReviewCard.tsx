@@ -39,7 +39,7 @@ export function ReviewCard({ entry, now, onPress }: Props) {
             {...statusLook[status]}
           />
         ))}
-        {job.customerWaiting && <Badge tone="action" icon="person" label="Customer waiting" />}
+        {job.customerWaiting && <Badge tone="recommended" icon="person" label="Customer waiting" />}
       </Row>
     </Card>
   );

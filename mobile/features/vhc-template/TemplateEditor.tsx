@@ -1,16 +1,16 @@
-import type { TemplateItem } from '@workshop/core/api/vhc-template';
+import { templateItem, type TemplateItem } from '@workshop/core/api/vhc-template';
 import { groupsOf } from '@workshop/core/vhc';
 import { useState } from 'react';
 import { Button, IconButton, ListRow, SectionHeading, Stack, Text } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { dotted } from '../jobs/words';
-import { withGroupUp, withItem, withItemUp, withoutItem } from './arrange';
+import { TextSheet } from '../vhc/TextSheet';
+import { withGroupRenamed, withGroupUp, withItem, withItemUp, withoutItem } from './arrange';
 import { TemplateItemSheet } from './TemplateItemSheet';
 
 function describe({ gauge, fuels }: TemplateItem) {
-  const limits =
-    gauge && `Urgent below ${gauge.urgentBelow} ${gauge.unit}, recommended below ${gauge.recommendedBelow}`;
+  const limits = gauge && `Limits ${gauge.urgentBelow} and ${gauge.recommendedBelow} ${gauge.unit}`;
   return dotted(limits, fuels.length > 0 && `Only ${fuels.join(', ')}`);
 }
 
@@ -18,6 +18,7 @@ function describe({ gauge, fuels }: TemplateItem) {
 export function TemplateEditor({ items }: { items: TemplateItem[] }) {
   const { device } = useSession();
   const [editing, setEditing] = useState<TemplateItem>();
+  const [renaming, setRenaming] = useState<string>();
   const close = () => setEditing(undefined);
   const save = useCommand(
     (call, next: TemplateItem[]) => call('saveVhcTemplate', { body: { items: next } }),
@@ -54,7 +55,17 @@ export function TemplateEditor({ items }: { items: TemplateItem[] }) {
         <Stack key={group.name} gap="none">
           <SectionHeading
             title={group.name}
-            right={moveUp(`the group ${group.name}`, groupIndex, () => withGroupUp(items, group.name))}
+            right={
+              <>
+                <IconButton
+                  icon="create-outline"
+                  tone="quiet"
+                  label={`Rename ${group.name}`}
+                  onPress={() => setRenaming(group.name)}
+                />
+                {moveUp(`the group ${group.name}`, groupIndex, () => withGroupUp(items, group.name))}
+              </>
+            }
           />
           {group.items.map((item, index) => (
             <ListRow
@@ -75,6 +86,17 @@ export function TemplateEditor({ items }: { items: TemplateItem[] }) {
         </Stack>
       ))}
       <Button variant="plain" icon="add" label="Add an item in a new group" onPress={() => addTo('')} />
+      {renaming && (
+        <TextSheet
+          title="Rename the group"
+          caption="The name of another group merges the two."
+          label="Name"
+          schema={templateItem.shape.group}
+          initial={renaming}
+          onSave={(name) => save.mutateAsync(withGroupRenamed(items, renaming, name)).catch(() => false)}
+          onClose={() => setRenaming(undefined)}
+        />
+      )}
       {editing && (
         <TemplateItemSheet
           item={editing}

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { withGroupUp, withItem, withItemUp } from './arrange';
+import { withGroupRenamed, withGroupUp, withItem, withItemUp } from './arrange';
 
 const item = (name) => ({ key: name[1], group: name[0] });
 const items = ['Aa', 'Ab', 'Bc', 'Bd'].map(item);
@@ -16,4 +16,8 @@ it('keeps an edited item in its place, and puts a new or regrouped one at the en
   expect(order(withItem(items, item('ae')))).toBe('Aa Ab Ae Bc Bd');
   expect(order(withItem(items, item('Ba')))).toBe('Ab Bc Bd Ba');
   expect(order(withItem(items, item('Ce')))).toBe('Aa Ab Bc Bd Ce');
+});
+
+it('merges a group into another whose name it is given', () => {
+  expect(order(withGroupRenamed([...items, item('Ce')], 'C', 'A'))).toBe('Aa Ab Ae Bc Bd');
 });

@@ -23,6 +23,9 @@ export function withGroupUp(items: TemplateItem[], name: string): TemplateItem[]
   return movedUp(groups, index).flatMap((group) => group.items);
 }
 
+export const withGroupRenamed = (items: TemplateItem[], from: string, to: string) =>
+  inGroupOrder(items.map((item) => (item.group === from ? { ...item, group: to } : item)));
+
 export const withoutItem = (items: TemplateItem[], key: string) => items.filter((item) => item.key !== key);
 
 /** An item keeps its place, unless it is new to its group: then it goes to that group's end. */

@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { Button, Text } from '../../components';
-import { space, themedStyles } from '../../styles';
+import { Pressable, View } from 'react-native';
+import { Badge, Button, Icon, Text } from '../../components';
+import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { statusLook } from './statusLook';
 import type { GroupActions } from './useGroups';
 
 export const HEADING_HEIGHT = 60;
@@ -45,17 +46,16 @@ export const GroupHeading = memo(function GroupHeading(props: Props) {
         />
       ) : (
         okCount > 0 && (
-          <Button
-            compact
-            variant="link"
-            tone="ok"
-            icon={folded ? 'chevron-down' : 'chevron-up'}
-            label={`${okCount} OK`}
+          <Pressable
+            role="button"
             aria-label={`${okCount} OK, ${name}`}
             aria-expanded={!folded}
             onPress={() => actions.fold(name, !folded)}
-            style={styles.finished}
-          />
+            style={({ pressed }) => [styles.finished, pressed && pressedLook]}
+          >
+            <Badge label={`${okCount} OK`} {...statusLook.ok} />
+            <Icon name={folded ? 'chevron-down' : 'chevron-up'} tone="quiet" />
+          </Pressable>
         )
       )}
     </View>
@@ -72,5 +72,5 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingVertical: space.xs,
     backgroundColor: colours.page,
   },
-  finished: { backgroundColor: colours.okTint },
+  finished: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

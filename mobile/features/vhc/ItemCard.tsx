@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Badge, Card, Icon, IconButton, Row, Segmented, Text, toast } from '../../components';
 import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { PhotoStrip } from '../photos/PhotoStrip';
 import { QuotedWork } from '../quote/QuotedWork';
 import { askForMore } from './askForMore';
 import type { CardActions } from './cardActions';
@@ -114,6 +115,7 @@ function Evidence({ item, actions }: Omit<Props, 'pointedOut'>) {
           {item.note ?? 'Add a note'}
         </Text>
       </Pressable>
+      {!skipped && <PhotoStrip item={item} editable />}
     </Row>
   );
 }

@@ -14,7 +14,6 @@ interface Props {
 const keypad = {
   hideLabel: true,
   inputMode: 'decimal',
-  selectTextOnFocus: true,
   autoComplete: 'off',
 } as const;
 
@@ -28,6 +27,7 @@ export function OneReading({ label, unit, readings: { fields, commit }, onFocus 
       label={`${label}, ${unit}`}
       unit={unit}
       value={field?.text}
+      selectTextOnFocus={Boolean(field?.text)}
       invalid={Boolean(field?.error)}
       onChangeText={field?.onChangeText}
       onFocus={onFocus}
@@ -55,6 +55,7 @@ export function ThreeReadings({ label, unit, readings: { fields, commit }, onFoc
               label={`${label}, ${readingNames[index]?.toLowerCase()}, ${unit}`}
               unit={unit}
               value={field.text}
+              selectTextOnFocus={Boolean(field.text)}
               invalid={Boolean(field.error)}
               onChangeText={field.onChangeText}
               onFocus={onFocus}

@@ -33,7 +33,7 @@ export function SummaryBar({ items }: { items: VhcItem[] }) {
           tone="quiet"
           tabular
         >
-          {items.length - counts.unset}/{items.length}
+          {items.length - counts.unset} of {items.length}
         </Text>
       )}
     </Row>

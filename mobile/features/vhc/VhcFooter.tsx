@@ -3,13 +3,13 @@ import type { Vhc } from '@workshop/core/api/vhc-records';
 import { SET_ALL_ITEMS } from '@workshop/core/review';
 import { quotedTotals } from '@workshop/core/vhc';
 import { Pressable, StyleSheet } from 'react-native';
-import { Button, Footer, Row, Text } from '../../components';
+import { Button, Footer, Row, Text, useKeyboardShown } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { pressedLook, space, TOUCH_TARGET } from '../../styles';
 import { useMoney } from '../quote/useMoney';
 import { HandOverButton, MarkReviewedButton, SendBackButton } from '../review/ReviewButtons';
+import { RecordVideoButton } from '../video/RecordVideoButton';
 import { nextStep, type NextStep } from './nextStep';
-import { useKeyboardShown } from './useKeyboardShown';
 
 interface Props {
   vhc: Vhc;
@@ -48,7 +48,11 @@ export function VhcFooter({ vhc, onGoTo }: Props) {
         </Text>
       </Row>
       <Row wrap align="stretch">
-        {controller && inReview ? <SendBackButton report={report} /> : null}
+        {controller && inReview ? (
+          <SendBackButton report={report} />
+        ) : (
+          <RecordVideoButton jobId={report.jobId} />
+        )}
         <MainAction step={step} vhc={vhc} />
       </Row>
     </Footer>
@@ -91,7 +95,7 @@ function MainAction({ step, vhc }: { step: NextStep; vhc: Vhc }) {
 
 const styles = StyleSheet.create({
   // The line is a full-size target, and takes the footer's padding to be so.
-  status: { minHeight: TOUCH_TARGET, marginTop: -space.md, marginBottom: -space.sm },
+  status: { minHeight: TOUCH_TARGET, alignContent: 'center', marginTop: -space.md, marginBottom: -space.sm },
   setAll: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
   flush: { marginLeft: -space.md },
 });

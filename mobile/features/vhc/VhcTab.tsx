@@ -6,6 +6,7 @@ import { Button, Loaded, Stack } from '../../components';
 import { useEnqueue } from '../../contexts/serverData';
 import { space } from '../../styles';
 import { ReviewNotice } from '../review/ReviewNotice';
+import { VideoCard } from '../video/VideoCard';
 import type { CardActions, ItemSheet } from './cardActions';
 import { FindingSheet } from './FindingSheet';
 import { HEADING_HEIGHT } from './GroupHeading';
@@ -69,6 +70,7 @@ function Inspection({ job, vhc }: { job: Job; vhc: Vhc }) {
         before={
           <Stack gap="sm" style={styles.before}>
             <ReviewNotice report={vhc.report} />
+            <VideoCard jobId={job.id} editable />
           </Stack>
         }
         after={

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Job } from '@workshop/core/api/jobs';
+import { spacePlate } from '@workshop/core/plate';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { toast } from '../../components';
+import { useServerData } from '../../contexts/serverData';
+import { newsForController, newsForTechnician, type News } from './news';
+
+/** Compares each snapshot with the one before it, and toasts any news with a way to the health check. */
+function useNews<Value>(
+  value: Value | undefined,
+  compare: (before: Value, after: Value) => (Partial<News> & { jobId: string }) | undefined,
+) {
+  const navigation = useNavigation();
+  const last = useRef(value);
+  const onChange = useEffectEvent((before: Value, after: Value) => {
+    const news = compare(before, after);
+    if (!news?.message) return;
+    const open = () => navigation.navigate('JobDetail', { jobId: news.jobId, tab: 'vhc' });
+    toast(news.message, { tone: news.tone ?? 'recommended', action: { label: 'Open', onPress: open } });
+  });
+  useEffect(() => {
+    if (last.current && value && last.current !== value) onChange(last.current, value);
+    last.current = value;
+  }, [value]);
+}
+
+function JobWatcher({ job }: { job: Job }) {
+  useNews(useServerData('getVhc', { params: { id: job.id } }).data, (before, after) => ({
+    ...newsForTechnician(before, after, spacePlate(job.vehicle.registration)),
+    jobId: job.id,
+  }));
+  return null;
+}
+
+/** Tells a technician when a check is sent back, reviewed or priced, whichever screen they are on. */
+export function ReviewNewsWatcher() {
+  return useServerData('listJobs', {}).data?.map((job) => <JobWatcher key={job.id} job={job} />);
+}
+
+/** A car waits on the ramp for the controller, so they hear of it on any screen. */
+export function ReviewQueueWatcher() {
+  useNews(useServerData('listReviewQueue', {}).data, newsForController);
+  return null;
+}
