@@ -24,6 +24,13 @@ export function formatSeconds(seconds: number): string {
 /** Hours as the trade sells them: `1.0 h`, `0.75 h`. */
 export const formatHours = (minutes: number): string => `${(minutes / 60).toFixed(2).replace(/0$/, '')} h`;
 
+/** A length of time to the minute: `40 min`, `1 h 5 min`. */
+export function formatLength(ms: number): string {
+  const minutes = Math.floor(ms / MINUTE);
+  const parts = [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`];
+  return parts.filter(Boolean).join(' ') || 'under 1 min';
+}
+
 const counted = (count: number, unit: string) => (count ? [`${count} ${unit}${count === 1 ? '' : 's'}`] : []);
 
 /** For speech and screen readers: `1 hour 30 minutes`. */
@@ -61,7 +68,7 @@ export function countdownAt(job: Timed, now: number): Countdown {
 }
 
 /** A late shift can cross midnight, so a new day alone does not mean that a clock was left on. */
-const LONGEST_STINT_PAST_MIDNIGHT = 4 * HOUR;
+const LONGEST_STINT_PAST_MIDNIGHT = 6 * HOUR;
 
 export const ranOvernight = (startedAt: number, until: number, timeZone: string): boolean =>
   until - startedAt > LONGEST_STINT_PAST_MIDNIGHT && dayAt(startedAt, timeZone) !== dayAt(until, timeZone);

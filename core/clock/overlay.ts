@@ -1,7 +1,8 @@
-import type { ClockEventInput } from '../api/clock';
+import type { ClockEventInput, Timeline, WorkedInterval } from '../api/clock';
 import type { Job } from '../api/jobs';
-import { SECOND, toIso } from '../calendar';
+import { SECOND, toIso, toIsoOrNull } from '../calendar';
 import { workedAt } from './countdown';
+import { deriveIntervals } from './intervals';
 
 /** A tap that is still on the phone, with its time in server time. */
 export type WaitingTap = Pick<ClockEventInput, 'id' | 'jobId' | 'type' | 'reason'> & { at: number };
@@ -29,3 +30,28 @@ function afterTap(job: Job, { jobId, type, reason = null, at }: WaitingTap): Job
  */
 export const withTap = (jobs: Job[], tap: WaitingTap): Job[] =>
   jobs.some((job) => job.recentEventIds.includes(tap.id)) ? jobs : jobs.map((job) => afterTap(job, tap));
+
+/** A job's intervals with the technician's waiting taps, on this job or another, added at the end. */
+export function intervalsWithTaps(
+  { intervals, recentEventIds }: Timeline,
+  taps: readonly WaitingTap[],
+  { jobId, techId, techName }: Pick<WorkedInterval, 'jobId' | 'techId' | 'techName'>,
+): WorkedInterval[] {
+  const last = intervals.filter((interval) => interval.techId === techId).at(-1);
+  const countedUntil = last ? Date.parse(last.endedAt ?? last.startedAt) : -Infinity;
+  const events = taps
+    .filter(({ id, at }) => at >= countedUntil && !recentEventIds.includes(id))
+    .map((tap, sequence) => ({ ...tap, sequence, reason: tap.reason ?? null, leavesJobId: null, flags: [] }));
+  const open =
+    last?.endedAt === null ? { ...last, sequence: 0, startedAt: countedUntil, endedAt: null } : undefined;
+  const added = deriveIntervals(events, open)
+    .filter((interval) => interval.jobId === jobId)
+    .map((one) => ({
+      ...one,
+      techId,
+      techName,
+      startedAt: toIso(one.startedAt),
+      endedAt: toIsoOrNull(one.endedAt),
+    }));
+  return [...intervals.filter(({ id }) => id !== open?.id), ...added];
+}

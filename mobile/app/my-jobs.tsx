@@ -1,12 +1,14 @@
-import { Header, Loaded, Screen } from '../components';
+import { sum } from '@workshop/core/money';
+import { Loaded, Screen } from '../components';
 import { useJobs } from '../features/clock/useJobs';
+import { DayHeader } from '../features/jobs/DayHeader';
 import { JobList } from '../features/jobs/JobList';
-import { VoiceButton } from '../features/voice/VoiceButton';
 
 export function MyJobsScreen() {
   const jobs = useJobs();
+  const minutes = jobs.data && sum(jobs.data.map((job) => job.allottedMinutes));
   return (
-    <Screen scroll={false} header={<Header title="My Jobs" right={<VoiceButton />} />}>
+    <Screen scroll={false} header={<DayHeader count={jobs.data?.length} minutes={minutes} />}>
       <Loaded query={jobs}>{(data) => <JobList jobs={data} />}</Loaded>
     </Screen>
   );

@@ -1,5 +1,45 @@
-import { Header, Screen } from '../components';
+import type { Day } from '@workshop/core/calendar';
+import { useState } from 'react';
+import { Header, IconButton, Loaded, Screen, TotalsStrip } from '../components';
+import { useProfile, useServerData } from '../contexts/serverData';
+import { AddJobSheet } from '../features/board/AddJobSheet';
+import { BoardView } from '../features/board/BoardView';
+import { useToday } from '../features/clock/useTick';
+import { useRefresh } from '../features/jobs/useRefresh';
+import { useSales } from '../features/jobs/useSales';
 
 export function WorkshopScreen() {
-  return <Screen header={<Header title="Workshop" />}>{null}</Screen>;
+  const { dealership } = useProfile();
+  const today = useToday();
+  const [day, setDay] = useState<Day>();
+  const [adding, setAdding] = useState(false);
+  const board = useServerData('getBoard', { query: { date: day ?? 'today' } }, { keepPrevious: true });
+  const { quoted, approved, waiting } = useSales();
+  return (
+    <Screen
+      width="wide"
+      {...useRefresh()}
+      header={
+        <>
+          <Header
+            title="Workshop"
+            caption={dealership.name}
+            right={
+              <IconButton icon="add" variant="filled" label="Add a job" onPress={() => setAdding(true)} />
+            }
+          />
+          <TotalsStrip
+            totals={[
+              { label: 'Quoted', value: quoted },
+              { label: 'Approved', value: approved },
+              { label: 'Waiting', value: waiting },
+            ]}
+          />
+        </>
+      }
+    >
+      <Loaded query={board}>{(data) => <BoardView board={data} onShowDay={setDay} />}</Loaded>
+      {adding && <AddJobSheet day={day ?? today} onClose={() => setAdding(false)} />}
+    </Screen>
+  );
 }

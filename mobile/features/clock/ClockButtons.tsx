@@ -1,14 +1,8 @@
-import type { Job } from '@workshop/core/api/jobs';
 import { Button, IconButton, Row } from '../../components';
-import { useIsSettling, type JobClock } from './useJobClock';
-
-interface Props {
-  job: Job;
-  clock: JobClock;
-}
+import { useIsSettling, type ClockProps } from './useJobClock';
 
 /** The one thing to do next. It keeps its place as the job starts and stops, so nothing moves under the thumb. */
-function useMainAction({ job, clock }: Props) {
+function useMainAction({ job, clock }: ClockProps) {
   const disabled = useIsSettling(clock);
   return job.runningSince
     ? ({ disabled, label: 'Pause', icon: 'pause', onPress: () => clock.send({ type: 'pause' }) } as const)
@@ -20,15 +14,17 @@ function useMainAction({ job, clock }: Props) {
       } as const);
 }
 
-export function CardClockButton(props: Props) {
+export function CardClockButton(props: ClockProps) {
   const action = useMainAction(props);
   const label = `${action.label}${props.job.runningSince ? '' : ' to'} job ${props.job.plannerRef}`;
   return <Button {...action} aria-label={label} variant="plain" compact />;
 }
 
-export const RoundClockButton = (props: Props) => <IconButton {...useMainAction(props)} variant="filled" />;
+export const RoundClockButton = (props: ClockProps) => (
+  <IconButton {...useMainAction(props)} variant="filled" />
+);
 
-export function ClockButtons(props: Props) {
+export function ClockButtons(props: ClockProps) {
   const action = useMainAction(props);
   return (
     <Row>

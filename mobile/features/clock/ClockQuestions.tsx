@@ -1,17 +1,12 @@
 import { useSelector } from '@xstate/react';
-import type { Job } from '@workshop/core/api/jobs';
 import { pauseReasons } from '@workshop/core/clock/intervals';
 import { Button, Divider, Sheet } from '../../components';
+import { FinishTimeSheet } from './FinishTimeSheet';
 import { PAUSE_ICONS } from './JobBadges';
-import type { JobClock } from './useJobClock';
+import type { ClockProps } from './useJobClock';
 import { PAUSE_WORDS } from './words';
 
-interface Props {
-  job: Job;
-  clock: JobClock;
-}
-
-function PauseSheet({ job, clock }: Props) {
+function PauseSheet({ job, clock }: ClockProps) {
   return (
     <Sheet
       title={`Pause job ${job.plannerRef}`}
@@ -39,7 +34,9 @@ function PauseSheet({ job, clock }: Props) {
 }
 
 /** Whatever the clock machine is asking the technician. */
-export function ClockQuestions(props: Props) {
+export function ClockQuestions(props: ClockProps) {
   const askingReason = useSelector(props.clock, (state) => state.matches({ running: 'askingReason' }));
-  return askingReason ? <PauseSheet {...props} /> : null;
+  const askingWhen = useSelector(props.clock, (state) => state.matches({ running: 'askingWhenStopped' }));
+  if (askingReason) return <PauseSheet {...props} />;
+  return askingWhen ? <FinishTimeSheet {...props} /> : null;
 }

@@ -28,13 +28,17 @@ function wordFor(job: Job, { phase }: Countdown, [within, over]: readonly [strin
 }
 
 /** `42:18 left`, or with `bare` the digits alone. */
-export function TimeLeft({ job, bare }: Props & { bare?: boolean }) {
+export function TimeLeft({
+  job,
+  size = 'figure',
+  bare,
+}: Props & { size?: 'heading' | 'figure' | 'label'; bare?: boolean }) {
   const countdown = useCountdown(job);
   return (
     <Text
       role="timer"
       aria-label={countdown.spoken}
-      variant={bare ? 'heading' : 'figure'}
+      variant={size}
       tone={inkOf(toneOf(job, countdown))}
       tabular
       maxFontSizeMultiplier={bare ? 1.2 : 2}

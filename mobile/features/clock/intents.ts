@@ -28,6 +28,7 @@ export const clockIntent = (
 ): Intent<'recordClockEvent'> => ({
   route: 'recordClockEvent',
   jobId: job.id,
+  ...(request.type === 'on' && { alsoChanges: running?.id }),
   summary: describe(request, job),
   input: {
     body: {

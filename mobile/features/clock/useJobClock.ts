@@ -28,4 +28,9 @@ export function useJobClock(job: Job) {
 
 export type JobClock = ReturnType<typeof useJobClock>;
 
+export interface ClockProps {
+  job: Job;
+  clock: JobClock;
+}
+
 export const useIsSettling = (clock: JobClock) => useSelector(clock, (state) => state.matches('settling'));

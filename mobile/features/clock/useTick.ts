@@ -1,14 +1,15 @@
-import { MINUTE, SECOND } from '@workshop/core/calendar';
+import { dayAt, MINUTE, SECOND, type Day } from '@workshop/core/calendar';
 import { countdownAt, workedAt, type Timed } from '@workshop/core/clock/countdown';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 
 /**
- * Whole steps since `origin`, in server time; 0 with no origin. Time is read, never counted, so a timer
- * that stopped in the background loses nothing. Call it in a leaf: a tick renders the caller again.
+ * Reads a plain value from the server's time at each `step` after `origin`, and renders the caller again
+ * when it differs. Time is read, never counted, so a timer that stopped in the background loses nothing.
  */
-function useStepsSince(origin: number | null, step: number): number {
+function useReading<Value>(origin: number | null, step: number, read: (now: number) => Value): Value {
   const { connection } = useSession();
   const subscribe = useCallback(
     (changed: () => void) => {
@@ -30,18 +31,27 @@ function useStepsSince(origin: number | null, step: number): number {
     },
     [connection, origin, step],
   );
-  return useSyncExternalStore(subscribe, () =>
-    origin === null ? 0 : Math.floor((connection.serverNow() - origin) / step),
-  );
+  return useSyncExternalStore(subscribe, () => read(connection.serverNow()));
 }
 
-/** The server's time, to the minute. */
-export const useMinute = () => useStepsSince(0, MINUTE) * MINUTE;
+export const useEachMinute = <Value extends string | number | boolean | undefined>(
+  read: (now: number) => Value,
+) => useReading(0, MINUTE, read);
 
-/** Ticks on the job's own second, and only while it runs. */
+/** The server's time, to the minute. */
+export const useMinute = () => useEachMinute((now) => now - (now % MINUTE));
+
+export function useToday(): Day {
+  const { timeZone } = useProfile().dealership;
+  return useEachMinute((now) => dayAt(now, timeZone));
+}
+
+/** Ticks on the job's own second, and only while it runs. Call it in a leaf, as each tick renders the caller. */
 export function useCountdown(job: Timed) {
   const since = job.runningSince === null ? null : Date.parse(job.runningSince);
   const origin = since === null ? null : since - workedAt(job, since);
-  const seconds = useStepsSince(origin, SECOND);
-  return countdownAt(job, (origin ?? 0) + seconds * SECOND);
+  const lastTick = useReading(origin, SECOND, (now) =>
+    origin === null ? 0 : now - ((now - origin) % SECOND),
+  );
+  return countdownAt(job, lastTick);
 }

@@ -3,13 +3,15 @@ import { isOpen } from '@workshop/core/clock/overlay';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import type { JobTab } from '../../app/routes';
-import { BackHeader, IconButton, Plate, Screen, useColumn, useIsWide } from '../../components';
+import { BackHeader, Plate, Screen, useColumn, useIsWide } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { ControllerButtons } from '../board/ControllerButtons';
 import { ClockButtons, RoundClockButton } from '../clock/ClockButtons';
 import { ClockQuestions } from '../clock/ClockQuestions';
 import { TimeLeft } from '../clock/Timers';
 import { useJobClock } from '../clock/useJobClock';
+import { Timeline } from '../timeline/Timeline';
 import { ClockCard } from './ClockCard';
 import { JobTabs, tabFor } from './JobTabs';
 import { useRingRoom } from './useRingRoom';
@@ -40,7 +42,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
         onPress={() => showRing(true)}
         style={({ pressed }) => [styles.headerTimer, pressed && pressedLook]}
       >
-        <TimeLeft job={job} bare />
+        <TimeLeft job={job} size="heading" bare />
       </Pressable>
       {controls && <RoundClockButton {...controls} />}
     </>
@@ -64,21 +66,11 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
             style={wide ? styles.aside : styles.above}
             contentContainerStyle={wide ? styles.asideContent : styles.aboveContent}
           >
-            <ClockCard
-              job={job}
-              tools={
-                !wide && (
-                  <IconButton
-                    icon="chevron-up"
-                    tone="quiet"
-                    label="Shrink the clock"
-                    onPress={() => showRing(false)}
-                  />
-                )
-              }
-            >
+            <ClockCard job={job} onShrink={wide ? undefined : () => showRing(false)}>
               {controls && <ClockButtons {...controls} />}
+              {role === 'controller' && isOpen(job) && <ControllerButtons job={job} />}
             </ClockCard>
+            {wide && <Timeline job={job} />}
           </ScrollView>
         )}
         <JobTabs job={job} role={role} tab={tab} onSelect={onSelectTab} />

@@ -1,7 +1,6 @@
-import { format } from 'date-fns';
-import { tz } from '@date-fns/tz';
-import { DAY } from '@workshop/core/calendar';
+import { DAY, MINUTE } from '@workshop/core/calendar';
 import { overlaps, type Span } from '@workshop/core/clock/corrections';
+import { clockTimeAt, NOT_YET } from '@workshop/core/clock/typed-times';
 import { toJson } from '../../platform/database/columns';
 import type { Request, UserWork } from '../../platform/http/implement';
 import { conflict, invalidField } from '../../platform/refusals';
@@ -11,10 +10,7 @@ import { addCorrection, addEvent, lockClock } from './ledger';
 import { firstAnswer } from './record-tap';
 import { lastIntervalBefore } from './replay';
 
-const clockTime = ({ dealership }: UserWork, time: number) =>
-  format(time, 'HH:mm', { in: tz(dealership.timeZone) });
-
-const NOT_YET = 'That time has not come yet';
+const clockTime = ({ dealership }: UserWork, time: number) => clockTimeAt(time, dealership.timeZone);
 
 export async function clockOffTechnician(work: UserWork, { params, body }: Request<'clockOffTechnician'>) {
   const { allocatedTechId: techId } = await findJob(work, params.id);
@@ -48,26 +44,30 @@ export async function clockOffTechnician(work: UserWork, { params, body }: Reque
   return added.job;
 }
 
-async function refuseOverlap(work: UserWork, techId: string, span: Span, exceptId: string | undefined) {
-  const { db } = work;
-  const startingWithin = await db
+/** Times are typed to the minute, so a span that overlaps a neighbour by less is trimmed to meet it. */
+async function fitBetweenOthers(work: UserWork, techId: string, typed: Span, exceptId: string | undefined) {
+  const startingWithin = await work.db
     .selectFrom('clockIntervals')
     .selectAll()
     .where('techId', '=', techId)
-    .where('startedAt', '>=', span.startedAt)
-    .where('startedAt', '<', span.endedAt)
+    .where('startedAt', '>=', typed.startedAt)
+    .where('startedAt', '<', typed.endedAt)
+    .orderBy('startedAt')
     .execute();
-  const earlier = await lastIntervalBefore(work, techId, span.startedAt);
-  const clash = [earlier, ...startingWithin].find(
-    (other) => other && other.id !== exceptId && overlaps(other, span),
-  );
-  if (!clash) return;
-  const { plannerRef } = await findJob(work, clash.jobId);
-  const until = clash.endedAt === null ? 'now' : clockTime(work, clash.endedAt);
-  throw conflict(
-    'overlap',
-    `That overlaps job ${plannerRef}, from ${clockTime(work, clash.startedAt)} to ${until}. Correct that time first.`,
-  );
+  const span = { ...typed };
+  for (const other of [await lastIntervalBefore(work, techId, typed.startedAt), ...startingWithin]) {
+    if (!other || other.id === exceptId || !overlaps(other, span)) continue;
+    const { startedAt, endedAt } = other;
+    if (endedAt !== null && endedAt < Math.min(typed.startedAt + MINUTE, span.endedAt))
+      span.startedAt = endedAt;
+    else if (startedAt > Math.max(typed.endedAt - MINUTE, span.startedAt)) span.endedAt = startedAt;
+    else {
+      const { plannerRef } = await findJob(work, other.jobId);
+      const times = `${clockTime(work, startedAt)} to ${endedAt === null ? 'now' : clockTime(work, endedAt)}`;
+      throw conflict('overlap', `That overlaps job ${plannerRef}, from ${times}. Correct that time first.`);
+    }
+  }
+  return span;
 }
 
 async function intervalToReplace({ db }: UserWork, job: JobRow, techId: string, id: string) {
@@ -102,10 +102,9 @@ export async function correctInterval(work: UserWork, { params, body }: Request<
   if (length < 0 || (length === 0 && !was)) throw invalidField('endedAt', 'The end must be after the start');
   if (length > DAY) throw invalidField('endedAt', 'One stretch of work can be 24 hours at most');
   if (span.endedAt > now) throw invalidField('endedAt', NOT_YET);
-  await refuseOverlap(work, techId, span, intervalId);
   return addCorrection(work, clock, job, {
     id,
-    ...span,
+    ...(await fitBetweenOthers(work, techId, span, intervalId)),
     wasStartedAt: was?.startedAt ?? null,
     wasEndedAt: was?.endedAt ?? null,
     stop: was?.stop ?? 'off',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { Refusal } from '@workshop/core/api/answer';
 import type { Vehicle } from '@workshop/core/api/jobs';
 import { normaliseRegistration } from '@workshop/core/registration';
-import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { fitChecklist, refitChecklist } from '../checklist/set-up';
@@ -81,7 +81,10 @@ export async function createJob(work: Work, fields: JobFields): Promise<JobRow> 
     .onConflict((existing) => existing.columns(['dealershipId', 'plannerRef']).doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!job) throw conflict('job_exists', `There is already a job ${fields.plannerRef}.`);
+  if (!job) {
+    const message = `There is already a job ${fields.plannerRef}.`;
+    throw new Refusal(409, 'job_exists', message, { plannerRef: message });
+  }
   await recordAllocation(work, job);
   await setUpVhc(work, job);
   await fitChecklist(work, job);

@@ -1,0 +1,59 @@
+import type { Job } from '@workshop/core/api/jobs';
+import { formatHours } from '@workshop/core/clock/countdown';
+import { spacePlate } from '@workshop/core/plate';
+import { memo, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Row, Text } from '../../components';
+import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { JobFlags } from '../clock/JobBadges';
+import { TimeBar, TimeLeft } from '../clock/Timers';
+import { dotted } from '../jobs/words';
+
+interface Props {
+  job: Job;
+  onOpen: (jobId: string) => void;
+  first?: boolean;
+  detail?: string;
+  /** A button of the row's own, outside its pressable part. */
+  action?: ReactNode;
+}
+
+export const BoardJobRow = memo(function BoardJobRow({ job, onOpen, first, detail, action }: Props) {
+  const styles = useStyles();
+  const started = job.status !== 'allocated' && job.status !== 'cancelled';
+  return (
+    <View style={[styles.row, !first && styles.lined]}>
+      <Pressable
+        role="button"
+        testID={`job-${job.plannerRef}`}
+        onPress={() => onOpen(job.id)}
+        style={({ pressed }) => [styles.main, pressed && pressedLook]}
+      >
+        <Row spread wrap>
+          <Text variant="label">{dotted(spacePlate(job.vehicle.registration), `Job ${job.plannerRef}`)}</Text>
+          {started ? (
+            <TimeLeft job={job} size={job.runningSince ? 'figure' : 'label'} />
+          ) : (
+            !action && (
+              <Text variant="small" tone="quiet" tabular>
+                {formatHours(job.allottedMinutes)}
+              </Text>
+            )
+          )}
+        </Row>
+        <Text variant="small" tone="quiet" numberOfLines={action ? 2 : 1}>
+          {dotted(detail, job.description)}
+        </Text>
+        {job.runningSince && <TimeBar job={job} />}
+        <JobFlags job={job} withStatus={started} />
+      </Pressable>
+      {action}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colours }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  lined: { borderTopWidth: 1, borderColor: colours.line },
+  main: { flex: 1, minHeight: TOUCH_TARGET, gap: 6, paddingVertical: 10 },
+}));

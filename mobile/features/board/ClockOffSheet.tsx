@@ -1,0 +1,62 @@
+import { changeReason } from '@workshop/core/api/clock';
+import type { Job } from '@workshop/core/api/jobs';
+import { toIso } from '@workshop/core/calendar';
+import { isForgotten } from '@workshop/core/clock/countdown';
+import { typedEnd } from '@workshop/core/clock/typed-times';
+import { useState } from 'react';
+import { z } from 'zod';
+import { Button, FormText, Sheet, showRefusal, toast, useSchemaForm } from '../../components';
+import { useCommand, useProfile } from '../../contexts/serverData';
+import { useSession } from '../../contexts/session';
+import { useTimeWords } from '../clock/useTimeWords';
+
+/** A controller clocks off whoever is on the job. */
+export function ClockOffSheet({ job, onClose }: { job: Job; onClose: () => void }) {
+  const { connection, device } = useSession();
+  const { timeZone } = useProfile().dealership;
+  const words = useTimeWords();
+  const [since] = useState(job.runningSince ?? toIso(0));
+  // "Now" is seldom the answer for a clock that was left on, so then a time must be typed.
+  const needsTime = isForgotten(job, connection.serverNow(), timeZone);
+  const finish = typedEnd(Date.parse(since), connection.serverNow, timeZone).transform(toIso);
+  const stoppedAt = z
+    .string()
+    .transform((typed) => (typed.trim() || needsTime ? typed : undefined))
+    .pipe(finish.optional());
+  const form = useSchemaForm(z.object({ stoppedAt, reason: changeReason }), { stoppedAt: '', reason: '' });
+  const clockOff = useCommand(
+    (call, body: { stoppedAt?: string; reason: string }) =>
+      call('clockOffTechnician', { params: { id: job.id }, body: { ...body, id: device.newId() } }),
+    {
+      onError: showRefusal(form),
+      onSuccess() {
+        onClose();
+        toast(`Job ${job.plannerRef} is clocked off`);
+      },
+    },
+  );
+  return (
+    <Sheet
+      title={`Clock off job ${job.plannerRef}`}
+      caption={`Clocked on ${words.moment(since)}`}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label="Clock off"
+          busy={clockOff.isPending}
+          onPress={form.handleSubmit((body) => clockOff.mutate(body))}
+        />
+      }
+    >
+      <FormText
+        control={form.control}
+        name="stoppedAt"
+        label="Finish time"
+        inputMode="decimal"
+        hint={needsTime ? 'When work really stopped, such as 17:15' : 'Leave empty to clock off now'}
+      />
+      <FormText control={form.control} name="reason" label="Reason" hint="The technician sees this." />
+    </Sheet>
+  );
+}

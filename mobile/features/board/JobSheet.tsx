@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Job } from '@workshop/core/api/jobs';
+import { formatHours } from '@workshop/core/clock/countdown';
+import { isOpen } from '@workshop/core/clock/overlay';
+import { Button, confirm, Divider, Plate, Row, Sheet, Text } from '../../components';
+import { useCommand } from '../../contexts/serverData';
+import { JobFlags } from '../clock/JobBadges';
+import { TimeLeft } from '../clock/Timers';
+import { dotted, vehicleName } from '../jobs/words';
+import { Timeline } from '../timeline/Timeline';
+import { ControllerButtons } from './ControllerButtons';
+import { useJobChange } from './useJobChange';
+
+/** Moves a job up or down among its technician's unfinished jobs for the day. */
+function Order({ job, jobs }: { job: Job; jobs: Job[] }) {
+  const queue = jobs
+    .filter(
+      (other) =>
+        isOpen(other) &&
+        other.allocatedTechId === job.allocatedTechId &&
+        other.plannedDate === job.plannedDate,
+    )
+    .map(({ id }) => id);
+  const place = queue.indexOf(job.id);
+  const move = useCommand((call, by: number) => {
+    const jobIds = queue.filter((id) => id !== job.id);
+    jobIds.splice(place + by, 0, job.id);
+    return call('orderJobs', { body: { jobIds } });
+  });
+  if (place < 0 || queue.length < 2) return null;
+  const button = { variant: 'plain', compact: true } as const;
+  return (
+    <Row wrap>
+      <Text variant="small" grow aria-live="polite">
+        Order: {place + 1} of {queue.length}
+      </Text>
+      <Button
+        {...button}
+        label="Earlier"
+        icon="arrow-up"
+        disabled={move.isPending || place === 0}
+        onPress={() => move.mutate(-1)}
+      />
+      <Button
+        {...button}
+        label="Later"
+        icon="arrow-down"
+        disabled={move.isPending || place === queue.length - 1}
+        onPress={() => move.mutate(1)}
+      />
+    </Row>
+  );
+}
+
+function CancelButton({ job }: { job: Job }) {
+  const cancel = useJobChange(job.id, { cancelled: true }, `Job ${job.plannerRef} is cancelled`);
+  async function ask() {
+    const sure = await confirm({
+      title: `Cancel job ${job.plannerRef}?`,
+      message: `${job.runningSince ? 'Its clock stops. ' : ''}Clocked time and findings are kept, and you can restore it from the board.`,
+      confirmLabel: 'Cancel the job',
+      cancelLabel: 'Keep it',
+      danger: true,
+    });
+    if (sure) cancel.mutate();
+  }
+  return <Button label="Cancel job" variant="plain" tone="urgent" busy={cancel.isPending} onPress={ask} />;
+}
+
+interface Props {
+  job: Job;
+  /** The day's jobs, in order. */
+  jobs: Job[];
+  onClose: () => void;
+}
+
+/** Everything that the board can do to one job. */
+export function JobSheet({ job, jobs, onClose }: Props) {
+  const navigation = useNavigation();
+  function open() {
+    onClose();
+    navigation.navigate('JobDetail', { jobId: job.id });
+  }
+  return (
+    <Sheet
+      title={`Job ${job.plannerRef}`}
+      caption={dotted(
+        vehicleName(job),
+        job.customerFirstName,
+        `${formatHours(job.allottedMinutes)} allotted`,
+      )}
+      onClose={onClose}
+      footer={
+        <Row>
+          {isOpen(job) && <CancelButton job={job} />}
+          <Button label="Open job" grow onPress={open} />
+        </Row>
+      }
+    >
+      <Row spread wrap>
+        <Plate registration={job.vehicle.registration} />
+        <TimeLeft job={job} />
+      </Row>
+      <Text>{job.description}</Text>
+      <JobFlags job={job} withStatus />
+      {isOpen(job) && <ControllerButtons job={job} />}
+      <Order job={job} jobs={jobs} />
+      <Divider />
+      <Timeline job={job} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import type { BoardTechnician } from '@workshop/core/api/board';
+import type { Job } from '@workshop/core/api/jobs';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Card, Row, Stack, Text } from '../../components';
+import { useProfile } from '../../contexts/serverData';
+import { space } from '../../styles';
+import { useEachMinute } from '../clock/useTick';
+import { dotted } from '../jobs/words';
+import { BoardJobRow } from './BoardJobRow';
+import { offTheClock, standingOf, STANDINGS, workload } from './standing';
+
+interface Props {
+  technician: BoardTechnician;
+  jobs: Job[];
+  /** Another day's board is a plan, and says nothing of what people are doing now. */
+  isToday: boolean;
+  onOpen: (jobId: string) => void;
+}
+
+export function TechnicianCard({ technician, jobs, isToday, onOpen }: Props) {
+  const { timeZone } = useProfile().dealership;
+  const standing = STANDINGS[useEachMinute((now) => standingOf(jobs, now, timeZone))];
+  const stopped = isToday && jobs.every(({ runningSince }) => runningSince === null);
+  const summary = useEachMinute((now) =>
+    dotted(stopped && offTheClock(technician, now, timeZone), workload(jobs, now)),
+  );
+  return (
+    <Card aria-label={technician.displayName} stripe={isToday ? standing.tone : 'quiet'}>
+      <Stack gap="none">
+        <Row>
+          <Text role="heading" aria-level={3} variant="strong" grow>
+            {technician.displayName}
+          </Text>
+          {isToday && <Badge {...standing} />}
+        </Row>
+        <Text variant="small" tone="quiet">
+          {summary}
+        </Text>
+      </Stack>
+      {jobs.length > 0 && (
+        <View style={styles.jobs}>
+          {jobs.map((job) => (
+            <BoardJobRow key={job.id} job={job} onOpen={onOpen} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ jobs: { marginBottom: -space.sm } });

@@ -1,0 +1,118 @@
+import type { Board, FlaggedInterval } from '@workshop/core/api/board';
+import type { Job } from '@workshop/core/api/jobs';
+import { formatLength, isForgotten } from '@workshop/core/clock/countdown';
+import { useState } from 'react';
+import { Badge, Button, Card, Row, SectionHeading, Stack, Text, toast } from '../../components';
+import { useCommand, useProfile } from '../../contexts/serverData';
+import { useSession } from '../../contexts/session';
+import { useMinute } from '../clock/useTick';
+import { useTimeWords } from '../clock/useTimeWords';
+import { FLAG_WORDS } from '../clock/words';
+import { dotted } from '../jobs/words';
+import { CorrectionSheet } from '../timeline/CorrectionSheet';
+import { IntervalFlags } from '../timeline/IntervalRow';
+import { ClockOffSheet } from './ClockOffSheet';
+
+const SHOWN_AT_ONCE = 5;
+const button = { variant: 'plain', compact: true, grow: true } as const;
+
+function Heading({ title, detail }: { title: string; detail: string }) {
+  return (
+    <Stack gap="none">
+      <Text variant="strong">{title}</Text>
+      <Text variant="small" tone="quiet">
+        {detail}
+      </Text>
+    </Stack>
+  );
+}
+
+function LeftRunning({ job, name }: { job: Job; name: string | undefined }) {
+  const words = useTimeWords();
+  const [asking, setAsking] = useState(false);
+  return (
+    <Card stripe="urgent" aria-label={`Job ${job.plannerRef} left running`}>
+      <Heading
+        title={dotted(name, `Job ${job.plannerRef}`)}
+        detail={`Clocked on ${words.moment(job.runningSince ?? '')}`}
+      />
+      <Row>
+        <Badge label={FLAG_WORDS.overnight} tone="urgent" icon="moon" />
+      </Row>
+      <Button {...button} label="Clock off" icon="stop" onPress={() => setAsking(true)} />
+      {asking && <ClockOffSheet job={job} onClose={() => setAsking(false)} />}
+    </Card>
+  );
+}
+
+function Flagged({ interval }: { interval: FlaggedInterval }) {
+  const { device } = useSession();
+  const words = useTimeWords();
+  const [correcting, setCorrecting] = useState(false);
+  const { id, jobId, plannerRef, techId, techName, startedAt, endedAt } = interval;
+  const accept = useCommand(
+    (call, end: string) =>
+      call('correctInterval', {
+        params: { id: jobId },
+        body: { id: device.newId(), techId, intervalId: id, startedAt, endedAt: end, reason: 'Checked' },
+      }),
+    { onSuccess: () => toast(`The time on job ${plannerRef} is accepted`) },
+  );
+  const length = endedAt && formatLength(Date.parse(endedAt) - Date.parse(startedAt));
+  return (
+    <Card stripe="recommended" aria-label={`Time to check on job ${plannerRef}`}>
+      <Heading
+        title={dotted(techName, `Job ${plannerRef}`)}
+        detail={dotted(words.day(words.dayOf(startedAt)), words.span(interval), length)}
+      />
+      <IntervalFlags interval={interval} />
+      {endedAt && (
+        <Row>
+          <Button
+            {...button}
+            label="Accept"
+            icon="checkmark"
+            busy={accept.isPending}
+            onPress={() => accept.mutate(endedAt)}
+          />
+          <Button {...button} label="Correct" icon="create-outline" onPress={() => setCorrecting(true)} />
+        </Row>
+      )}
+      {correcting && (
+        <CorrectionSheet
+          job={{ id: jobId, plannerRef }}
+          techId={techId}
+          interval={interval}
+          onClose={() => setCorrecting(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** Clocks left running, and intervals that were flagged, until the controller has dealt with each. */
+export function TimeToCheck({ board: { jobs, technicians, flagged } }: { board: Board }) {
+  const { timeZone } = useProfile().dealership;
+  const now = useMinute();
+  const [shown, setShown] = useState(SHOWN_AT_ONCE);
+  const leftRunning = jobs.filter((job) => isForgotten(job, now, timeZone));
+  if (leftRunning.length + flagged.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Time to check" />
+      {leftRunning.map((job) => (
+        <LeftRunning
+          key={job.id}
+          job={job}
+          name={technicians.find(({ id }) => id === job.allocatedTechId)?.displayName}
+        />
+      ))}
+      {flagged.slice(0, shown).map((interval) => (
+        <Flagged key={interval.id} interval={interval} />
+      ))}
+      {flagged.length > shown && (
+        <Button label="Show more" variant="link" onPress={() => setShown(shown * 2)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { remindersFor } from '@workshop/core/clock/countdown';
+import { spacePlate } from '@workshop/core/plate';
+import { useEffect } from 'react';
+import { useSession } from '../../contexts/session';
+import { setReminders } from '../../services/reminders';
+import { dotted } from '../jobs/words';
+import { useJobs } from './useJobs';
+
+/** Keeps the phone's reminders in step with the running job, wherever it was started, paused or given more time. */
+export function TimeReminders() {
+  const { connection } = useSession();
+  const job = useJobs().data?.find(({ runningSince }) => runningSince !== null);
+  useEffect(() => {
+    const reminders = job
+      ? remindersFor(job, connection.serverNow()).map((reminder) => ({
+          ...reminder,
+          title:
+            reminder.kind === 'warning'
+              ? `10 minutes left on job ${job.plannerRef}`
+              : `Job ${job.plannerRef} is now over its time`,
+          body: dotted(spacePlate(job.vehicle.registration), job.description),
+        }))
+      : [];
+    void setReminders(reminders);
+  }, [job, connection]);
+  // Signing out leaves none behind for the phone's next user.
+  useEffect(() => () => void setReminders([]), []);
+  return null;
+}

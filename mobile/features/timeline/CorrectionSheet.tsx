@@ -1,0 +1,124 @@
+import { changeReason, type WorkedInterval } from '@workshop/core/api/clock';
+import type { Job } from '@workshop/core/api/jobs';
+import { addDays } from '@workshop/core/calendar';
+import {
+  Button,
+  FormSelect,
+  FormText,
+  Row,
+  Sheet,
+  showRefusal,
+  Stack,
+  toast,
+  useSchemaForm,
+} from '../../components';
+import { useCommand, useProfile } from '../../contexts/serverData';
+import { useSession } from '../../contexts/session';
+import { useTimeWords } from '../clock/useTimeWords';
+import { dotted } from '../jobs/words';
+import { correctionForm } from './correctionForm';
+import { IntervalFlags } from './IntervalRow';
+
+interface Props {
+  job: Pick<Job, 'id' | 'plannerRef'>;
+  techId: string;
+  /** Leave out to add time that was never clocked. */
+  interval?: WorkedInterval;
+  onClose: () => void;
+}
+
+const DAYS_BACK = 12;
+
+export function CorrectionSheet({ job, techId, interval, onClose }: Props) {
+  const { connection, device } = useSession();
+  const { timeZone } = useProfile().dealership;
+  const words = useTimeWords();
+  const day = interval ? words.dayOf(interval.startedAt) : words.today;
+  const form = useSchemaForm(correctionForm(interval, connection.serverNow, timeZone), {
+    day,
+    startedAt: interval ? words.time(interval.startedAt) : '',
+    endedAt: interval?.endedAt ? words.time(interval.endedAt) : '',
+    reason: '',
+  });
+  const { control } = form;
+  const save = useCommand(
+    (call, change: { startedAt: string; endedAt: string; reason: string }) =>
+      call('correctInterval', {
+        params: { id: job.id },
+        body: { ...change, id: device.newId(), techId, intervalId: interval?.id },
+      }),
+    {
+      onError: showRefusal(form),
+      onSuccess() {
+        onClose();
+        toast(`The time on job ${job.plannerRef} is updated`);
+      },
+    },
+  );
+
+  function remove({ startedAt }: WorkedInterval) {
+    const { data: reason, error } = changeReason.safeParse(form.getValues('reason'));
+    if (reason) save.mutate({ startedAt, endedAt: startedAt, reason });
+    else form.setError('reason', { message: error?.issues[0]?.message }, { shouldFocus: true });
+  }
+
+  const recentDays = Array.from({ length: DAYS_BACK }, (_, back) => addDays(words.today, -back));
+  return (
+    <Sheet
+      title={interval ? 'Correct the time' : 'Add missed time'}
+      caption={dotted(`Job ${job.plannerRef}`, interval?.techName, interval && words.day(day))}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Row>
+          {interval && (
+            <Button
+              label="Remove"
+              variant="plain"
+              tone="urgent"
+              disabled={save.isPending}
+              onPress={() => remove(interval)}
+            />
+          )}
+          <Button
+            label="Save"
+            grow
+            busy={save.isPending}
+            onPress={form.handleSubmit((change) => save.mutate(change))}
+          />
+        </Row>
+      }
+    >
+      {interval ? (
+        <IntervalFlags interval={interval} />
+      ) : (
+        <FormSelect
+          control={control}
+          name="day"
+          label="Day"
+          options={recentDays.map((value) => ({ value, label: words.day(value) }))}
+        />
+      )}
+      <Row align="flex-start" gap="md">
+        <Stack grow>
+          <FormText
+            control={control}
+            name="startedAt"
+            label="Start"
+            inputMode="decimal"
+            hint="Such as 09:15"
+          />
+        </Stack>
+        <Stack grow>
+          <FormText control={control} name="endedAt" label="End" inputMode="decimal" />
+        </Stack>
+      </Row>
+      <FormText
+        control={control}
+        name="reason"
+        label="Reason"
+        hint="The technician sees this. The original clocking is kept."
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,105 @@
+import type { ClockChange, WorkedInterval } from '@workshop/core/api/clock';
+import type { Job } from '@workshop/core/api/jobs';
+import { Fragment, useState } from 'react';
+import { View } from 'react-native';
+import { Button, ListRow, Loaded, SectionHeading, Sheet, Stack, Text } from '../../components';
+import { useProfile } from '../../contexts/serverData';
+import { useTimeWords } from '../clock/useTimeWords';
+import { CorrectionSheet } from './CorrectionSheet';
+import { IntervalRow } from './IntervalRow';
+import { useTimeline } from './useTimeline';
+
+function Intervals({
+  intervals,
+  onCorrect,
+}: {
+  intervals: WorkedInterval[];
+  onCorrect?: (interval: WorkedInterval) => void;
+}) {
+  const { user } = useProfile();
+  const words = useTimeWords();
+  if (intervals.length === 0) return <Text tone="quiet">No time has been clocked on this job yet.</Text>;
+  const showsNames = intervals.some(({ techId }) => techId !== user.id);
+  const days = [...new Set(intervals.map(({ startedAt }) => words.dayOf(startedAt)))];
+  return days.map((day) => (
+    <Fragment key={day}>
+      <SectionHeading minor title={words.day(day)} />
+      <View role="list">
+        {intervals.map(
+          (interval, index) =>
+            words.dayOf(interval.startedAt) === day && (
+              <IntervalRow
+                key={interval.id}
+                interval={interval}
+                resumedAt={intervals[index + 1]?.startedAt}
+                showsName={showsNames}
+                onCorrect={onCorrect && (() => onCorrect(interval))}
+              />
+            ),
+        )}
+      </View>
+    </Fragment>
+  ));
+}
+
+function Changes({ changes }: { changes: ClockChange[] }) {
+  const words = useTimeWords();
+  function describe({ kind, was, ...span }: ClockChange) {
+    if (kind === 'clock_off') return `Clocked off at ${words.time(span.endedAt)}`;
+    if (!was) return `Added ${words.span(span)}`;
+    if (span.startedAt === span.endedAt) return `Removed ${words.span(was)}`;
+    if (words.span(was) === words.span(span)) return `Accepted ${words.span(was)}`;
+    return `Changed ${words.span(was)} to ${words.span(span)}`;
+  }
+  if (changes.length === 0) return null;
+  return (
+    <View>
+      <SectionHeading minor title="Changes by controllers" />
+      {changes.map((change, index) => (
+        <ListRow
+          key={change.id}
+          title={describe(change)}
+          detail={`${change.authorName}, ${words.moment(change.madeAt)}: ${change.reason}`}
+          last={index === changes.length - 1}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** A job's intervals and pause reasons. A controller can correct them here. */
+export function Timeline({ job }: { job: Job }) {
+  const isController = useProfile().user.role === 'controller';
+  const timeline = useTimeline(job.id);
+  const [editing, setEditing] = useState<{ techId: string; interval?: WorkedInterval }>();
+  const { allocatedTechId: techId } = job;
+  const correct = (interval: WorkedInterval) => setEditing({ techId: interval.techId, interval });
+  return (
+    <Stack gap="sm">
+      <Loaded query={timeline}>
+        {({ intervals, changes }) => (
+          <>
+            <Intervals intervals={intervals} onCorrect={isController ? correct : undefined} />
+            <Changes changes={changes} />
+          </>
+        )}
+      </Loaded>
+      {isController && techId && (
+        <Button
+          label="Add missed time"
+          icon="add"
+          variant="plain"
+          compact
+          onPress={() => setEditing({ techId })}
+        />
+      )}
+      {editing && <CorrectionSheet {...editing} job={job} onClose={() => setEditing(undefined)} />}
+    </Stack>
+  );
+}
+
+export const TimelineSheet = ({ job, onClose }: { job: Job; onClose: () => void }) => (
+  <Sheet title="Timeline" caption={`Job ${job.plannerRef}`} onClose={onClose}>
+    <Timeline job={job} />
+  </Sheet>
+);

@@ -1,0 +1,22 @@
+import { changeReason, type WorkedInterval } from '@workshop/core/api/clock';
+import { day } from '@workshop/core/api/fields';
+import { timeOn, toIso } from '@workshop/core/calendar';
+import { clockTimeAt, endAfter, typedTime } from '@workshop/core/clock/typed-times';
+import { z } from 'zod';
+
+/** Times are typed to the minute, so one that was left as it was keeps its seconds and its day. */
+export function correctionForm(interval: WorkedInterval | undefined, now: () => number, timeZone: string) {
+  const untouched = (typed: string, was: string | null | undefined) =>
+    was && clockTimeAt(was, timeZone) === typed ? Date.parse(was) : undefined;
+  return z
+    .object({ day, startedAt: typedTime, endedAt: typedTime, reason: changeReason })
+    .transform((typed, context) => {
+      const start =
+        untouched(typed.startedAt, interval?.startedAt) ?? timeOn(typed.day, timeZone, typed.startedAt);
+      const sameEnd = untouched(typed.endedAt, interval?.endedAt);
+      const end = sameEnd === undefined ? endAfter(start, typed.endedAt, now(), timeZone) : { at: sameEnd };
+      if ('at' in end) return { startedAt: toIso(start), endedAt: toIso(end.at), reason: typed.reason };
+      context.addIssue({ code: 'custom', path: ['endedAt'], message: end.error });
+      return z.NEVER;
+    });
+}
