@@ -20,6 +20,8 @@ const config: ExpoConfig = {
     package: IDENTIFIER,
     // The local database holds sign-in tokens and customers' details, which must not reach a cloud backup.
     allowBackup: false,
+    // Without it, Android 12 and later may deliver a job's reminders minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

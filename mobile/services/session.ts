@@ -54,8 +54,9 @@ export async function openSession(
   const markStale = (change: Change) => stale.set(change.jobId ?? change.topic, change);
 
   let settling: ReturnType<typeof setTimeout> | undefined;
-  const stopSettling = outbox.onSettled(({ jobId }) => {
+  const stopSettling = outbox.onSettled(({ jobId, alsoChanges }) => {
     markStale({ topic: 'job', jobId });
+    if (alsoChanges) markStale({ topic: 'job', jobId: alsoChanges });
     clearTimeout(settling);
     settling = setTimeout(refreshStale, SETTLE_TIME);
   });

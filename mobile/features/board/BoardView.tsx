@@ -3,7 +3,6 @@ import type { Day } from '@workshop/core/calendar';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, Stack, useIsWide } from '../../components';
-import { WaitingOnCustomers } from '../report/WaitingOnCustomers';
 import { SetAside, Unallocated } from './JobPiles';
 import { JobSheet } from './JobSheet';
 import { Technicians } from './Technicians';
@@ -21,7 +20,6 @@ export function BoardView({ board, onShowDay }: { board: Board; onShowDay: (day?
   const pressing = (
     <>
       <TimeToCheck board={board} />
-      <WaitingOnCustomers />
       <Unallocated board={board} onOpen={setOpenId} />
     </>
   );

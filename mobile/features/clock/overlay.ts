@@ -1,7 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { toIso } from '@workshop/core/calendar';
 import { isOpen, withTap } from '@workshop/core/clock/overlay';
-import { tappedAt, type ActionOf } from '../../services/outbox/action';
+import { expectedActions, tappedAt, type ActionOf } from '../../services/outbox/action';
 import type { Session } from '../../services/session';
 import {
   applyOverlay,
@@ -29,6 +29,6 @@ export function shownJobs({ snapshots, outbox }: Pick<Session, 'snapshots' | 'ou
   const key: SnapshotKey = ['listJobs', {}];
   const snapshot = snapshots.queries.getQueryData<Snapshot<Job[]>>(key);
   if (!snapshot) return [];
-  const missing = outbox.actions.filter((action) => isMissingFrom(key, snapshot, action));
+  const missing = expectedActions(outbox.actions).filter((action) => isMissingFrom(key, snapshot, action));
   return applyOverlay(jobsOverlay, snapshot.value, missing);
 }

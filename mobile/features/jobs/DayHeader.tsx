@@ -2,6 +2,7 @@ import { formatHours } from '@workshop/core/clock/countdown';
 import { memo } from 'react';
 import { Header, TotalsStrip } from '../../components';
 import { useTimeWords } from '../clock/useTimeWords';
+import { VoiceButton } from '../voice/VoiceButton';
 import { useSales } from './useSales';
 
 /** Takes figures and not the jobs, so that a clocking does not draw it again. */
@@ -10,7 +11,7 @@ export const DayHeader = memo(function DayHeader({ count, minutes }: { count?: n
   const { approved } = useSales();
   return (
     <>
-      <Header title="My Jobs" caption={words.date(words.today)} />
+      <Header title="My Jobs" caption={words.date(words.today)} right={<VoiceButton />} />
       <TotalsStrip
         totals={[
           { label: count === 1 ? 'Job' : 'Jobs', value: count ?? '–' },

@@ -8,6 +8,8 @@ export interface Intent<Name extends QueuedRoute = QueuedRoute> {
   route: Name;
   input: Input<Name>;
   jobId: string;
+  /** Another job to fetch again afterwards, such as the one that a clock-on pauses. */
+  alsoChanges?: string;
   /** For the list of waiting and rejected actions. Include what was typed. */
   summary: string;
   /** A name that the overlay shows, which the server looks up for itself. */
