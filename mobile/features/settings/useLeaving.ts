@@ -11,6 +11,24 @@ function unsentWork({ actions }: Outbox): string | undefined {
   return `${count === 1 ? 'One change has' : `${count} changes have`} not reached the server`;
 }
 
+const DRAIN_PATIENCE_MS = 5000;
+
+/** Gives work that is on its way a moment to arrive. */
+function drain(outbox: Outbox): Promise<void> {
+  return new Promise((resolve) => {
+    const finish = () => {
+      clearTimeout(timer);
+      stopWatching();
+      resolve();
+    };
+    const check = () => outbox.actions.some(({ state }) => state === 'waiting') || finish();
+    const timer = setTimeout(finish, DRAIN_PATIENCE_MS);
+    const stopWatching = outbox.state.subscribe(check);
+    outbox.flush();
+    check();
+  });
+}
+
 export function useSignOut() {
   const accounts = useAccounts();
   const { outbox } = useSession();
@@ -26,7 +44,8 @@ export function useSignOut() {
 export function useDeleteAccount() {
   const accounts = useAccounts();
   const navigation = useNavigation();
-  const { outbox, client } = useSession();
+  const { outbox, client, connection } = useSession();
+  const draining = useMutation({ mutationFn: () => drain(outbox) });
   // Not `useCommand`, whose refresh afterwards would be refused and look like an expired session.
   const deletion = useMutation({
     async mutationFn() {
@@ -38,9 +57,9 @@ export function useDeleteAccount() {
   });
 
   async function onPress() {
+    if (connection.state.getState().online) await draining.mutateAsync();
     const unsent = unsentWork(outbox);
     if (unsent) {
-      outbox.flush();
       const message = 'Let your work sync, or discard it, before you delete your account.';
       if (await confirm({ title: unsent, message, confirmLabel: 'Show unsent work' }))
         navigation.navigate('Outbox');
@@ -55,5 +74,5 @@ export function useDeleteAccount() {
     if (sure) deletion.mutate();
   }
 
-  return { onPress, busy: deletion.isPending };
+  return { onPress, busy: draining.isPending || deletion.isPending };
 }
