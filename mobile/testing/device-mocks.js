@@ -45,6 +45,6 @@ jest.mock('expo-notifications', () => {
     setNotificationChannelAsync: jest.fn(async () => null),
     scheduleNotificationAsync: jest.fn(async () => 'scheduled'),
     cancelScheduledNotificationAsync: jest.fn(async () => {}),
-    cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+    dismissNotificationAsync: jest.fn(async () => {}),
   };
 });
