@@ -1,12 +1,14 @@
 import type { Measurement } from './api/offer-records';
+import { readingText } from './measurement';
 
 type Limits = NonNullable<Measurement['limits']>;
 
 /** The bar ends at twice the recommended limit, which keeps the three bands readable whatever the unit. */
 const SCALE = 2;
 
-export const formatReading = (value: number, unit: string | null): string =>
-  !unit || unit === '%' ? `${value}${unit ?? ''}` : `${value} ${unit}`;
+export function formatReading(value: number, unit: string | null): string {
+  return unit === '%' ? `${value}%` : `${readingText(value)} ${unit ?? ''}`.trim();
+}
 
 /** Where the urgent band ends, the recommended band ends, and the reading stands: percentages of the bar. */
 export function gaugeLayout(value: number, { urgentBelow, recommendedBelow }: Limits) {

@@ -139,7 +139,7 @@ it('calls only the tread limit legal, and keeps the marker on the bar', () => {
   const tyre = measured({ urgentBelow: 1.6, recommendedBelow: 3, threeReadings: true });
   expect(limitSentence(tyre)).toBe('The legal limit is 1.6 mm.');
   expect(limitSentence(measured({ urgentBelow: 2, recommendedBelow: 3, threeReadings: true }))).toBe(
-    'Below 2 mm is urgent.',
+    'Below 2.0 mm is urgent.',
   );
   expect(gaugeLayout(9, tyre.limits)).toEqual({ urgentEnd: 27, recommendedEnd: 50, marker: 99 });
 });

@@ -1,13 +1,14 @@
 import type { Job } from './api/jobs';
 import type { Vhc, VhcReport } from './api/vhc-records';
 import { DAY, HOUR, MINUTE } from './calendar';
+import { isOpen } from './clock/overlay';
 import { buildOffer, revisionOf } from './offer';
+import { isUnsent } from './review';
 
 export const LINK_LIFETIME = 7 * DAY;
 
 /** Once the visit has ended, no work can be approved for it. */
-export const isClosed = (job: Pick<Job, 'status'>): boolean =>
-  job.status === 'complete' || job.status === 'cancelled';
+export const isClosed = (job: Pick<Job, 'status'>): boolean => !isOpen(job);
 
 /** The customer has a link on which they can still decide. */
 export const isOut = (report: Pick<VhcReport, 'state' | 'linkToken'>): boolean =>
@@ -20,13 +21,12 @@ export function hasUnsentChanges({ report, reports, items }: Vhc): boolean {
   return !isOut(report) || report.revision !== revisionOf(offer);
 }
 
-/** The state that the review rules go by: an edit makes a draft again of a report that is out. */
+/** The state that the review rules go by: an edit makes a draft again of a report that has been sent. */
 export function stateForReview(
   report: Pick<VhcReport, 'state' | 'revision'>,
   revision: number,
 ): VhcReport['state'] {
-  const sent = report.state === 'sent' || report.state === 'expired';
-  return sent && report.revision !== revision ? 'draft' : report.state;
+  return !isUnsent(report.state) && report.revision !== revision ? 'draft' : report.state;
 }
 
 /** The video that belongs with the next report: the newest, unless a confirmed report has already shown it. */

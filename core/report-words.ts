@@ -29,6 +29,7 @@ export const handOverWords: Record<HandOver, string> = {
   share: 'Handed to the share sheet',
   copy: 'Link copied',
   qr: 'QR code shown',
+  device: 'Opened on a staff device',
 };
 
 /** How a finding of a confirmed report stands, in the same words for staff and customer. */

@@ -58,6 +58,7 @@ const waitingReport = jobHeading.extend({
 export type WaitingReport = z.infer<typeof waitingReport>;
 
 const answer = jobHeading.extend({
+  plannerRef: z.string(),
   confirmedAt: instant,
   approvedCount: z.number(),
   approved: money,
@@ -71,7 +72,7 @@ const overview = z.object({
   totals: z.object({ quoted: money, approved: money, waiting: money }),
   /** Longest wait first. */
   waiting: z.array(waitingReport),
-  /** Confirmed today, newest first. */
+  /** Confirmed today or yesterday, newest first. */
   answers: z.array(answer),
 });
 export type ReportOverview = z.infer<typeof overview>;

@@ -1,5 +1,96 @@
-import { BackHeader, Screen } from '../components';
+import type { Job } from '@workshop/core/api/jobs';
+import type { Vhc } from '@workshop/core/api/vhc-records';
+import { spacePlate } from '@workshop/core/plate';
+import { isClosed, isOut } from '@workshop/core/report-progress';
+import { BackHeader, Loaded, Notice, Screen } from '../components';
+import { useJob } from '../features/clock/useJobs';
+import { CallRequests } from '../features/report/CallRequests';
+import { ChaseButtons } from '../features/report/ChaseButtons';
+import { ContactRow } from '../features/report/ContactRow';
+import { Decisions } from '../features/report/Decisions';
+import { DeliveryCard } from '../features/report/DeliveryCard';
+import { OfferGaps } from '../features/report/OfferGaps';
+import { OfferPreview } from '../features/report/OfferPreview';
+import { PassOnButtons } from '../features/report/PassOnButtons';
+import { SendFooter } from '../features/report/SendFooter';
+import { SendProgress } from '../features/report/SendProgress';
+import { SpokenDecision } from '../features/report/SpokenDecision';
+import { useSendPlan } from '../features/report/useSendPlan';
+import { useVhc } from '../features/vhc/useVhc';
+import type { ScreenProps } from './routes';
 
-export function SendScreen() {
-  return <Screen header={<BackHeader title="Send to customer" />}>{null}</Screen>;
+const TITLE = 'Send to customer';
+
+export function SendScreen({ route }: ScreenProps<'Send'>) {
+  const job = useJob(route.params.jobId);
+  const vhc = useVhc(route.params.jobId);
+  if (job.data && vhc.data) return <Sending job={job.data} vhc={vhc.data} />;
+  return (
+    <Screen header={<BackHeader title={TITLE} />}>
+      <Loaded<unknown> query={job.data ? vhc : job}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
+  const { report, reports } = vhc;
+  const { offer, queued, send, changed, canSend, ...plan } = useSendPlan(vhc);
+  const { registration, make, model } = job.vehicle;
+  const awaited = report.sentAt !== null && !report.confirmedAt;
+  const settled = report.confirmedAt ? "Customer's decision" : 'Waiting on the customer';
+  return (
+    <Screen
+      // What happens after the tap is told at the top, so the page starts there again.
+      key={String(canSend)}
+      width="form"
+      header={
+        <BackHeader
+          title={changed ? TITLE : settled}
+          caption={`${spacePlate(registration)} · ${make} ${model}`}
+        />
+      }
+      footer={
+        canSend && (
+          <SendFooter
+            offer={offer}
+            label={isOut(report) ? 'Send the new version' : 'Send now'}
+            blocker={plan.blocker}
+            videoOnItsWay={plan.videoOnItsWay}
+            onSend={send}
+          />
+        )
+      }
+    >
+      <SendProgress report={report} queued={queued} />
+      <CallRequests job={job} reports={reports} />
+      {awaited && (
+        <DeliveryCard job={job} report={report}>
+          {report.link ? <PassOnButtons job={job} report={report} link={report.link} /> : null}
+          <ChaseButtons report={report} onResend={changed ? undefined : () => send({ resend: true })} />
+        </DeliveryCard>
+      )}
+      <ContactRow job={job} report={report} />
+      <SpokenDecision job={job} vhc={vhc} />
+      {canSend && isOut(report) && (
+        <Notice
+          tone="recommended"
+          title="Changed since it was sent"
+          message="The new version gets a new link, and the old link stops working."
+        />
+      )}
+      {canSend && isClosed(job) && (
+        <Notice message="This visit has ended, so the customer can only ask for a booking." />
+      )}
+      {canSend && plan.videoFailed && (
+        <Notice
+          tone="recommended"
+          title="No video"
+          message="It could not be prepared. Retry it on the VHC tab, or send without it."
+        />
+      )}
+      {canSend && <OfferGaps offer={offer} />}
+      {(changed || awaited) && <OfferPreview job={job} offer={offer} withVideo={plan.withVideo} />}
+      <Decisions job={job} reports={reports} />
+    </Screen>
+  );
 }

@@ -2,6 +2,7 @@ import type { Dealership } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
 import type { Offer } from '@workshop/core/api/offer-records';
 import { isClosed } from '@workshop/core/report-progress';
+import type { FastifyRequest } from 'fastify';
 import { spendAttempt } from '../../platform/attempts';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
@@ -85,7 +86,8 @@ export async function readLink(db: Database, token: string, now: number): Promis
 }
 
 /** Only wrong links count against an address, since a waiting room of customers shares one. */
-export async function openLink(services: Services, token: string, address: string): Promise<Link> {
+export async function linkOf({ server: { services }, params, ip }: FastifyRequest): Promise<Link> {
+  const { token } = params as { token: string };
   const { db, now } = services;
   const wellFormed = /^[\w-]{32}$/.test(token);
   const link = wellFormed && (await readLink(db, token, now()));
@@ -99,7 +101,7 @@ export async function openLink(services: Services, token: string, address: strin
       .where('expiresAt', '>', now())
       .executeTakeFirst());
   if (old) throw withdrawn(await loadDealership(db, old.dealershipId));
-  await spendAttempt(services, { key: `link from ${address}`, ...WRONG_LINKS });
+  await spendAttempt(services, { key: `link from ${ip}`, ...WRONG_LINKS });
   throw expired();
 }
 

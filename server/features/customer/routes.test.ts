@@ -96,8 +96,8 @@ describe('confirming', () => {
 
   test('takes what the page displays, and refuses a wrong total, item or name', async ({ tech }) => {
     const job = await quotedCheck(tech);
-    await job.edit('Battery', { status: 'recommended' });
-    const advice = [{ itemId: (await job.item('Battery')).id, decision: 'approved' }];
+    await job.edit('12-volt battery', { status: 'recommended' });
+    const advice = [{ itemId: (await job.item('12-volt battery')).id, decision: 'approved' }];
     const customer = await job.send();
     await customer.post('decisions', { decisions: [{ itemId: job.tyreId, decision: 'approved' }] });
 

@@ -9,8 +9,9 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { linkPath } from '../reports/queries';
 import { confirm, markOpened, requestBooking, requestCall, saveChoices } from './actions';
+import { serveLinkFiles } from './files';
 import { readForm } from './forms';
-import { changeThrough, DeadLink, type Link, openLink } from './link';
+import { changeThrough, DeadLink, type Link, linkOf } from './link';
 import { contentPolicy } from './page/frame';
 import { noticePage } from './page/notices';
 import { reportPage } from './page/report-page';
@@ -20,9 +21,6 @@ const FORM = 'application/x-www-form-urlencoded';
 
 const params = z.object({ token: z.string() });
 const response = { 200: customerReport, '4xx': errorBody };
-
-const linkOf = (request: FastifyRequest) =>
-  openLink(request.server.services, params.parse(request.params).token, request.ip);
 
 const wantsPage = ({ method, headers }: FastifyRequest) =>
   method === 'POST'
@@ -133,4 +131,5 @@ export const customerRoutes: Feature = (app) => {
     body: z.object({}),
     landing: () => '',
   });
+  serveLinkFiles(app);
 };

@@ -2,14 +2,16 @@ import { buffer } from 'node:stream/consumers';
 import { fromJson } from '../../platform/database/columns';
 import { conflict } from '../../platform/refusals';
 import type { Services } from '../../platform/services';
+import type { MediaRow } from '../../platform/tables/media';
 import type { Work } from '../../platform/work';
 import { recordPage, recordTitle, type RecordView } from '../customer/page/record-page';
 import { presentJob } from '../jobs/read';
+import { keyOf } from '../media/files';
 import { findOffer, findReport } from './queries';
 
 interface Gathered {
   view: RecordView;
-  photos: { id: string; storageRef: string }[];
+  photos: MediaRow[];
 }
 
 export async function gatherRecord(work: Work, reportId: string): Promise<Gathered> {
@@ -47,7 +49,7 @@ export async function gatherRecord(work: Work, reportId: string): Promise<Gather
 export async function renderRecord({ storage }: Services, { view, photos }: Gathered) {
   const embedded = new Map<string, string>();
   for (const photo of photos) {
-    const bytes = await buffer(await storage.read(`${photo.storageRef}/preview`));
+    const bytes = await buffer(await storage.read(keyOf(photo, 'preview')));
     embedded.set(photo.id, `data:image/jpeg;base64,${bytes.toString('base64')}`);
   }
   return { title: recordTitle(view), html: recordPage(view, embedded) };

@@ -1,5 +1,5 @@
 import type { ReportOverview } from '@workshop/core/api/reports';
-import { dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/calendar';
+import { DAY, dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/calendar';
 import { sum, toDecimal } from '@workshop/core/money';
 import { isClosed } from '@workshop/core/report-progress';
 import type { UserWork } from '../../platform/http/implement';
@@ -15,7 +15,7 @@ function offersInView({ db, dealership, user }: UserWork) {
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
     .select(['reportId', 'offers.jobId', 'registration', 'customerFirstName as firstName', 'jobs.status'])
     .select(['pauseReason', 'state', 'token', 'firstSentAt', 'sentAt', 'expiresAt', 'email', 'handedOver'])
-    .select(['openedAt', 'callRequestedAt', 'confirmedAt'])
+    .select(['openedAt', 'callRequestedAt', 'confirmedAt', 'plannerRef'])
     .where('offers.dealershipId', '=', dealership.id)
     .$if(user.role === 'technician', (query) => query.where('allocatedTechId', '=', user.id));
 }
@@ -47,7 +47,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     .where('confirmedAt', 'is', null)
     .where('jobs.status', 'in', OPEN_STATUSES)
     .union(offersInView(work).where('callRequestedAt', '>', 0))
-    .union(offersInView(work).where('confirmedAt', '>=', today))
+    .union(offersInView(work).where('confirmedAt', '>=', today - DAY))
     .execute();
   const reportIds = offers.map(({ reportId }) => reportId);
   const findings = reportIds.length
@@ -75,7 +75,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     .sort((one, other) => one.since - other.since);
   const answered = reports
     .flatMap(({ confirmedAt, ...report }) =>
-      confirmedAt && confirmedAt >= today ? { ...report, confirmedAt } : [],
+      confirmedAt && confirmedAt >= today - DAY ? { ...report, confirmedAt } : [],
     )
     .sort((one, other) => other.confirmedAt - one.confirmedAt);
 

@@ -21,9 +21,9 @@ describe('sending', () => {
   }) => {
     const job = await quotedCheck(tech);
     const previewed = await revisionNow(job);
-    await job.edit('Battery', { status: 'unset' });
+    await job.edit('12-volt battery', { status: 'unset' });
     await expect(job.send()).rejects.toMatchObject({ status: 409, message: 'Set all items' });
-    await job.edit('Battery', { status: 'urgent' });
+    await job.edit('12-volt battery', { status: 'urgent' });
     await expect(job.send({ revision: previewed })).rejects.toMatchObject({ code: 'stale_revision' });
     await expect(job.send({}, tech2)).rejects.toMatchObject({ status: 404 });
     await expect(job.send({}, other)).rejects.toMatchObject({ status: 404 });
@@ -208,9 +208,9 @@ test('the page, the record and the board agree through resends, amendments and a
 test('a further report exists only while there is something new to send', async ({ tech }) => {
   const job = await quotedCheck(tech);
   const customer = await job.send();
-  await job.edit('Battery', { status: 'urgent' });
+  await job.edit('12-volt battery', { status: 'urgent' });
   await customer.post('confirm', { name: NAME });
   expect((await job.vhc()).reports).toHaveLength(2);
-  await job.edit('Battery', { status: 'ok' });
+  await job.edit('12-volt battery', { status: 'ok' });
   expect((await job.vhc()).reports).toHaveLength(1);
 });

@@ -58,10 +58,12 @@ export function htmlDocument(title: string, body: SafeHtml, base?: string): stri
   );
 }
 
+export const LOGO_BOX = { width: 64, height: 40 };
+
 export function masthead(dealership: Letterhead, registration?: string, logoUrl?: string): SafeHtml {
   return html`<header class="row">
     <p class="brand">
-      ${logoUrl ? html`<img src="${logoUrl}" alt="" width="40" height="40" />` : null}${dealership.name}
+      ${logoUrl ? html`<img src="${logoUrl}" alt="" width="${LOGO_BOX.width}" height="${LOGO_BOX.height}" />` : null}${dealership.name}
     </p>
     ${registration ? html`<p class="plate">${spacePlate(registration)}</p>` : null}
   </header>`;

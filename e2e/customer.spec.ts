@@ -1,0 +1,183 @@
+import type { Page } from '@playwright/test';
+import { DAY } from '@workshop/core/calendar';
+import { tap } from '../server/features/clock/testing/tap';
+import { drawImage, upload } from '../server/features/media/testing/uploads';
+import { customerAt, PADS, quotedCheck, TYRE } from '../server/features/reports/testing/sent-report';
+import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+
+const NAME = "Zoë O'Neill-Łukasz";
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true }).first();
+const overflow = (page: Page) => page.evaluate('document.documentElement.scrollWidth - innerWidth');
+
+test('Acceptance 7: the customer approves one item and confirms, and the technician sees it read-only', async ({
+  server,
+  api,
+  device,
+}) => {
+  const tech = await api('tech');
+  const job = await quotedCheck(tech);
+  const photo = await drawImage(800, 600).jpeg().toBuffer();
+  await upload(server, tech, { jobId: job.id, kind: 'photo', vhcItemId: job.padsId }, photo);
+  await tap(tech, job, 'on');
+  await tap(tech, job, 'pause', { reason: 'awaiting_authority' });
+
+  const phone = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc` });
+  await button(phone, 'Send to customer').click();
+  await expect(text(phone, 'Sam, 2 things need your decision')).toBeVisible();
+  await expect(text(phone, `${TYRE}. A photo shows`)).toBeVisible();
+  await screenshot(phone, 'send-preview');
+  await button(phone, 'Send now').click();
+  await expect(text(phone, 'Not with the customer yet')).toBeVisible();
+  await screenshot(phone, 'send-ready');
+  await expectAccessible(phone);
+  await button(phone, 'QR code').click();
+  const link = await text(phone, /\/v\/[\w-]{32}$/).innerText();
+  await screenshot(phone, 'send-qr');
+  await button(phone, 'Close').click();
+
+  const page = await device({ at: link });
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sam, 2 things need your decision');
+  await expect(text(phone, 'Not opened')).toBeVisible();
+  await screenshot(page, 'page-top');
+  await page.getByRole('link', { name: `${PADS}, photo 1` }).click();
+  await expect(page.getByRole('dialog').getByRole('img')).toHaveJSProperty('naturalWidth', 800);
+  await button(page, 'Close').click();
+  await expect(text(phone, 'Opened just now')).toBeVisible();
+
+  await Promise.all([page.waitForResponse(/decisions/), button(page, `Approve ${PADS}`).click()]);
+  await page.reload();
+  await expect(button(page, `Approve ${PADS}`)).toHaveAttribute('aria-pressed', 'true');
+  await expect(page.getByRole('listitem').filter({ hasText: 'Mid-range tyre' })).toContainText(
+    'Not approved',
+  );
+  await page.getByLabel('Your full name').fill(NAME);
+  await screenshot(page, 'page-whole', { fullPage: true });
+  await expectAccessible(page);
+
+  await goOffline(page);
+  await button(page, 'Confirm and agree to pay £189.00').click();
+  await expect(page.getByRole('alert')).toContainText('Check your signal');
+  await goOnline(page);
+  await button(phone, 'Back').click();
+  await button(page, 'Confirm and agree to pay £189.00').click();
+  await expect(text(page, `Confirmed by ${NAME}, online`)).toBeVisible();
+  await expect(page.getByRole('button', { name: /Approve|Decline|Confirm/ })).toHaveCount(0);
+
+  await expect(text(phone, 'AB12 CDE: Sam approved £189.00, adding 48 min')).toBeVisible();
+  const decisions = phone.getByRole('group', { name: "Customer's decisions" });
+  await expect(decisions).toContainText(/Confirmed by Zoë.+£189.00.+Approved.+£118.50.+Declined/);
+  await expect(decisions.getByRole('button')).toHaveCount(0);
+  await screenshot(phone, 'confirmed');
+  await button(phone, 'Resume: the customer has answered').click();
+  await expect.poll(() => tech.job('1042')).toMatchObject({ status: 'in_progress', allottedMinutes: 138 });
+
+  await screenshot(page, 'page-record', { fullPage: true });
+  await expectAccessible(page);
+  await page.emulateMedia({ media: 'print' });
+  await expect(page.getByRole('button')).toHaveCount(0);
+  await expect(text(page, /Wiper/i)).toBeVisible();
+});
+
+test('the page works with no JavaScript, by keyboard, at 320 px and at 200% text', async ({
+  api,
+  device,
+  clock,
+}) => {
+  const job = await quotedCheck(await api('tech'));
+  await job.edit('12-volt battery', { status: 'not_checked', note: 'The cover is seized.' });
+  const { link } = await job.send();
+
+  const small = await device({ at: link, size: { width: 320, height: 568 }, dark: true });
+  await screenshot(small, 'page-320');
+  expect(await overflow(small)).toBe(0);
+  await small.evaluate("document.documentElement.style.fontSize = '200%'");
+  for (let presses = 0; presses < 4; presses++) await small.keyboard.press('Tab');
+  await Promise.all([small.waitForResponse(/decisions/), small.keyboard.press('Space')]);
+  await expect(button(small, `Decline ${TYRE}`)).toHaveAttribute('aria-pressed', 'true');
+  await screenshot(small, 'page-320-large', { fullPage: true });
+  expect(await overflow(small)).toBe(0);
+  await expectAccessible(small);
+
+  const plain = await device({ at: link, javaScript: false });
+  await button(plain, `Approve ${PADS}`).click();
+  await button(plain, 'Ask us to call you').click();
+  await expect(text(plain, 'We will call you')).toBeVisible();
+  await plain.getByLabel('Your full name').fill(NAME);
+  await plain.keyboard.press('Enter');
+  await expect(text(plain, `Confirmed by ${NAME}`)).toBeVisible();
+  expect((await job.report()).findings.map(({ decision }) => decision)).toEqual(['approved', 'declined']);
+
+  await clock.advance(7 * DAY);
+  await small.getByLabel('Your full name').fill('Sam');
+  await small.keyboard.press('Enter');
+  await expect(small.getByRole('heading')).toHaveText('This link has expired');
+  await screenshot(small, 'page-expired');
+  await expectAccessible(small);
+});
+
+test('Send waits for a connection, can be cancelled, and stops if the report has changed', async ({
+  api,
+  device,
+}) => {
+  const job = await quotedCheck(await api('tech'));
+  const phone = await device({ as: 'tech', at: `/app/jobs/${job.id}/send` });
+  await expect(button(phone, 'Send now')).toBeVisible();
+  await goOffline(phone);
+  await button(phone, 'Send now').click();
+  await expect(text(phone, 'It goes as soon as this phone has a connection.')).toBeVisible();
+  await screenshot(phone, 'send-waiting');
+  await button(phone, 'Cancel sending').click();
+
+  await button(phone, 'Send now').click();
+  await job.edit(PADS, { note: 'Reworded at the desk.' });
+  await goOnline(phone);
+  await expect(text(phone, 'The health check has changed since you looked')).toBeVisible();
+  await expect(text(phone, 'Reworded at the desk.')).toBeVisible();
+  expect((await job.report()).state).toBe('draft');
+
+  await button(phone, 'Send now').click();
+  await expect(button(phone, 'QR code')).toBeVisible();
+  expect((await customerAt((await job.report()).link).read()).items[0].note).toBe('Reworded at the desk.');
+});
+
+test('a controller answers a call, records the decision, amends it and opens the record', async ({
+  api,
+  device,
+}) => {
+  const job = await quotedCheck(await api('tech'), '1043');
+  const customer = await job.send();
+  const desk = await device({ as: 'controller' });
+  await customer.post('call');
+  await expect(text(desk, 'Wants a call')).toBeVisible();
+  await screenshot(desk, 'board');
+  await text(desk, 'Wants a call').click();
+  await expect(button(desk, 'Ring 07700900123')).toBeVisible();
+  await screenshot(desk, 'wants-call');
+
+  await button(desk, 'Record a decision').click();
+  const choose = (label: string, name: string) =>
+    desk.getByRole('radiogroup', { name: label }).getByRole('radio', { name }).click();
+  await choose(PADS, 'Approved');
+  await desk.getByLabel('Who decided').fill('Jo Example');
+  await button(desk, 'Record £189.00 approved').click();
+  await expect(text(desk, 'Choose what they said')).toBeVisible();
+  await screenshot(desk, 'record-decision');
+  await choose(TYRE, 'Declined');
+  await button(desk, 'Record £189.00 approved').click();
+
+  await button(desk, `Amend ${TYRE}`).click();
+  await desk.getByLabel('Who approved it').fill('Jo Example');
+  await desk.getByLabel('Reason').fill('Rang back');
+  await screenshot(desk, 'amend');
+  await button(desk, 'Save the amendment').click();
+  await expect(text(desk, 'Adds 66 min to the job')).toBeVisible();
+  await screenshot(desk, 'amended');
+
+  await button(desk, 'Authority record').click();
+  const record = desk.frameLocator('iframe').locator('main');
+  await expect(record).toContainText('Confirmed by Jo Example, by phone');
+  await expect(record).toContainText('Amended by Helen Marsh at the request of Jo Example');
+  await screenshot(desk, 'authority-record');
+});

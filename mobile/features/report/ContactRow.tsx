@@ -1,0 +1,65 @@
+import type { Job } from '@workshop/core/api/jobs';
+import { contactForm } from '@workshop/core/api/reports';
+import type { VhcReport } from '@workshop/core/api/vhc-records';
+import { isOut } from '@workshop/core/report-progress';
+import { useState } from 'react';
+import { Button, FormText, ListRow, Sheet, showRefusal, useSchemaForm } from '../../components';
+import { useCommand } from '../../contexts/serverData';
+
+interface Props {
+  job: Job;
+  report: VhcReport;
+}
+
+function ContactSheet({ job, report, onClose }: Props & { onClose: () => void }) {
+  const form = useSchemaForm(contactForm, { contact: job.customerContact });
+  const save = useCommand(
+    (call, body: { contact: string }) => call('correctContact', { params: { id: report.id }, body }),
+    { onError: showRefusal(form), onSuccess: onClose },
+  );
+  const submit = form.handleSubmit((body) => save.mutate(body));
+  return (
+    <Sheet
+      title="Customer's contact"
+      caption={isOut(report) ? 'The link that is out stops working, and a new one is made.' : undefined}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label="Save" busy={save.isPending} onPress={submit} />}
+    >
+      <FormText
+        control={form.control}
+        name="contact"
+        label="E-mail address or phone number"
+        hint="Give both if you have them."
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}
+
+export function ContactRow({ job, report }: Props) {
+  const [editing, setEditing] = useState(false);
+  return (
+    <>
+      <ListRow
+        last
+        icon="person-circle-outline"
+        title={job.customerFirstName || 'The customer'}
+        detail={job.customerContact || 'No contact yet'}
+        actions={
+          <Button
+            compact
+            variant="link"
+            label="Change"
+            aria-label="Change the contact"
+            onPress={() => setEditing(true)}
+          />
+        }
+      />
+      {editing && <ContactSheet job={job} report={report} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

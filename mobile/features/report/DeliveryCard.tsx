@@ -1,0 +1,36 @@
+import type { Job } from '@workshop/core/api/jobs';
+import type { VhcReport } from '@workshop/core/api/vhc-records';
+import { chargeOf } from '@workshop/core/offer';
+import { stageOf } from '@workshop/core/report-progress';
+import type { ReactNode } from 'react';
+import { Badge, Card, Row, Text } from '../../components';
+import { useMinute } from '../clock/useTick';
+import { useMoney } from '../quote/useMoney';
+import { deliveryLines } from './deliveryWords';
+import { stageLook } from './stageLook';
+
+interface Props {
+  job: Job;
+  report: VhcReport;
+  /** Buttons. */
+  children: ReactNode;
+}
+
+/** How far a report that is out has got. */
+export function DeliveryCard({ job, report, children }: Props) {
+  const money = useMoney();
+  const now = useMinute();
+  const look = stageLook[stageOf(report)];
+  return (
+    <Card stripe={look.tone} aria-label="With the customer">
+      <Row spread wrap>
+        <Badge {...look} />
+        <Text variant="figure" tabular>
+          {money(chargeOf(report.findings).total)}
+        </Text>
+      </Row>
+      <Text aria-live="polite">{deliveryLines(report, job.customerContact, now).join(' ')}</Text>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,87 @@
+import type { Job } from '@workshop/core/api/jobs';
+import type { Offer, OfferedFinding, OtherItem } from '@workshop/core/api/offer-records';
+import { ADVICE_ONLY, counted, headline, isPriced } from '@workshop/core/offer';
+import { statusWords } from '@workshop/core/vhc';
+import { useState } from 'react';
+import { Badge, Card, Icon, Row, SectionHeading, Stack, Text } from '../../components';
+import { PhotoStrip } from '../photos/PhotoStrip';
+import { useMoney } from '../quote/useMoney';
+import { statusLook } from '../vhc/statusLook';
+import { VideoCard } from '../video/VideoCard';
+import { Gauge } from './Gauge';
+
+function FindingCard({ finding, jobId }: { finding: OfferedFinding; jobId: string }) {
+  const money = useMoney();
+  const { itemId, label, status, note, measurement, photoIds, lines } = finding;
+  return (
+    <Card stripe={status} aria-label={label}>
+      <Row>
+        <Text variant="figure" grow>
+          {label}
+        </Text>
+        <Badge label={statusWords[status]} {...statusLook[status]} />
+      </Row>
+      {photoIds.length > 0 && <PhotoStrip item={{ id: itemId, jobId, label }} />}
+      {note ? <Text>{note}</Text> : null}
+      {measurement && <Gauge measurement={measurement} />}
+      {lines.map((line) => (
+        <Row key={line.id}>
+          <Text grow>{line.name}</Text>
+          <Text variant="strong" tabular>
+            {money(line.priceTotal)}
+          </Text>
+        </Row>
+      ))}
+      {!isPriced(finding) && (
+        <Text variant="small" tone="quiet">
+          {ADVICE_ONLY}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function ItemLines({ items }: { items: OtherItem[] }) {
+  return items.map(({ label, detail }, index) => (
+    <Text key={index}>
+      {label}
+      {detail ? <Text tone="quiet"> · {detail}</Text> : null}
+    </Text>
+  ));
+}
+
+function OkItems({ items }: { items: OtherItem[] }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <Card onPress={() => setOpen(!open)} actions={open && <ItemLines items={items} />}>
+      <Row>
+        <Icon name={statusLook.ok.icon} tone="ok" />
+        <Text variant="strong" grow>
+          {counted(items.length, 'item')} checked and OK
+        </Text>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} />
+      </Row>
+    </Card>
+  );
+}
+
+/** The customer's page in the app's own parts, built from the same offer, so that it can be seen with no signal. */
+export function OfferPreview({ job, offer, withVideo }: { job: Job; offer: Offer; withVideo: boolean }) {
+  return (
+    <Stack>
+      <SectionHeading minor title="What the customer sees" />
+      <Text variant="heading">{headline(offer, job.customerFirstName)}</Text>
+      {withVideo && <VideoCard jobId={job.id} />}
+      {offer.findings.map((finding) => (
+        <FindingCard key={finding.itemId} finding={finding} jobId={job.id} />
+      ))}
+      {offer.notChecked.length > 0 && (
+        <Card>
+          <Text variant="figure">We could not check</Text>
+          <ItemLines items={offer.notChecked} />
+        </Card>
+      )}
+      {offer.ok.length > 0 && <OkItems items={offer.ok} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,85 @@
+import type { Job } from '@workshop/core/api/jobs';
+import type { HandOver, VhcReport } from '@workshop/core/api/vhc-records';
+import { readContact } from '@workshop/core/contact';
+import { spacePlate } from '@workshop/core/plate';
+import { linkMessage } from '@workshop/core/report-words';
+import { useState } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Button, Row, Sheet, Stack, Text, toast, type IconName } from '../../components';
+import { useCommand, useProfile } from '../../contexts/serverData';
+import { canShare, composeText, copyText, shareMessage } from '../../services/pass-on';
+
+interface Way {
+  way: HandOver;
+  label: string;
+  icon: IconName;
+  /** Resolves to false if it did not happen. */
+  open: () => Promise<unknown>;
+}
+
+export function PassOnButtons({ job, report, link }: { job: Job; report: VhcReport; link: string }) {
+  const { dealership } = useProfile();
+  const [showingCode, setShowingCode] = useState(false);
+  const note = useCommand(
+    (call, way: HandOver) => call('noteHandOver', { params: { id: report.id }, body: { way } }),
+    {
+      onError: () =>
+        toast('The board could not be told that you passed the link on.', { tone: 'recommended' }),
+    },
+  );
+  const { phone } = readContact(job.customerContact);
+  const plate = spacePlate(job.vehicle.registration);
+  const message = linkMessage({ firstName: job.customerFirstName, plate, dealership: dealership.name, link });
+
+  const ways: Way[] = [
+    { way: 'text', label: 'Text', icon: 'chatbubble-outline', open: () => composeText(phone ?? '', message) },
+    { way: 'share', label: 'Share', icon: 'share-outline', open: () => shareMessage(message) },
+    { way: 'qr', label: 'QR code', icon: 'qr-code-outline', open: async () => setShowingCode(true) },
+    { way: 'copy', label: 'Copy link', icon: 'copy-outline', open: () => copyText(link) },
+    { way: 'device', label: 'Open here', icon: 'open-outline', open: () => Linking.openURL(link) },
+  ];
+  const offered = ways.filter(({ way }) => (way === 'text' ? phone : way !== 'share' || canShare));
+  const unsent = !report.handedOver && !report.openedAt && (report.email ?? 'failed') === 'failed';
+
+  async function passOn({ way, open }: Way) {
+    try {
+      if ((await open()) === false) return;
+    } catch {
+      return toast('This device cannot do that. Try another way.', { tone: 'urgent' });
+    }
+    if (way === 'copy') toast('Link copied');
+    note.mutate(way);
+  }
+
+  return (
+    <Row wrap align="stretch">
+      {offered.map((each, index) => (
+        <Button
+          key={each.way}
+          compact
+          variant={unsent && index === 0 ? 'filled' : 'plain'}
+          label={each.label}
+          icon={each.icon}
+          style={styles.way}
+          onPress={() => passOn(each)}
+        />
+      ))}
+      <Sheet open={showingCode} title="Scan to open" caption={plate} onClose={() => setShowingCode(false)}>
+        <Stack align="center">
+          <Stack role="img" aria-label="QR code of the link">
+            <QRCode value={link} size={260} quietZone={24} />
+          </Stack>
+          <Text selectable centred variant="small" tone="quiet" style={styles.link}>
+            {link}
+          </Text>
+        </Stack>
+      </Sheet>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  way: { flexGrow: 1, flexBasis: '40%' },
+  link: { width: '100%' },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { WaitingReport } from '@workshop/core/api/reports';
+import { stageOf, waitInWords } from '@workshop/core/report-progress';
+import { Badge, Card, Grid, Plate, Row, SectionHeading, Text } from '../../components';
+import { useServerData } from '../../contexts/serverData';
+import { useMinute } from '../clock/useTick';
+import { useMoney } from '../quote/useMoney';
+import { stageLook } from './stageLook';
+
+function WaitingCard({ report }: { report: WaitingReport }) {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const wait = waitInWords(useMinute() - Date.parse(report.waitingSince));
+  return (
+    <Card onPress={() => navigation.navigate('Send', { jobId: report.jobId })}>
+      <Row spread wrap>
+        <Plate registration={report.registration} />
+        <Text variant="strong" tabular>
+          {report.state === 'confirmed' ? 'Confirmed' : money(report.total)}
+        </Text>
+      </Row>
+      <Row spread wrap>
+        <Text variant="small" tone="quiet">
+          {[report.firstName, `waiting ${wait}`].filter(Boolean).join(' · ')}
+        </Text>
+        <Badge {...stageLook[stageOf(report)]} />
+      </Row>
+    </Card>
+  );
+}
+
+/** The cars that are held up for an answer, longest wait first. Nothing when there are none. */
+export function WaitingOnCustomers() {
+  const waiting = useServerData('getReportOverview', {}).data?.waiting ?? [];
+  if (waiting.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Waiting on customers" />
+      <Grid columns={3}>
+        {waiting.map((report) => (
+          <WaitingCard key={report.reportId} report={report} />
+        ))}
+      </Grid>
+    </>
+  );
+}

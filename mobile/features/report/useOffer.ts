@@ -1,0 +1,29 @@
+import type { Vhc, VhcItem } from '@workshop/core/api/vhc-records';
+import { buildOffer, revisionOf } from '@workshop/core/offer';
+import { useMemo } from 'react';
+import { useActions } from '../../contexts/serverData';
+import type { Action } from '../../services/outbox/action';
+
+export const isPhotoChange = (action: Action) =>
+  action.route === 'removeMedia' || (action.route === 'uploadMedia' && action.input.body.kind === 'photo');
+
+function withPhotoChanges(item: VhcItem, changes: readonly Action[]): VhcItem {
+  const ids = new Set(item.photoIds);
+  for (const { route, input } of changes) {
+    if (route === 'uploadMedia' && input.body.vhcItemId === item.id) ids.add(input.body.id);
+    if (route === 'removeMedia') ids.delete(input.params.id);
+  }
+  return { ...item, photoIds: [...ids] };
+}
+
+/** The offer as the server will build it once this phone's waiting edits and photos have arrived. */
+export function useOffer({ report, reports, items }: Vhc) {
+  const changes = useActions(
+    (action) => action.jobId === report.jobId && action.state !== 'rejected' && isPhotoChange(action),
+  );
+  return useMemo(() => {
+    const vhc = { report, reports, items: items.map((item) => withPhotoChanges(item, changes)) };
+    const offer = buildOffer(vhc.items, reports);
+    return { vhc, offer, revision: revisionOf(offer) };
+  }, [report, reports, items, changes]);
+}

@@ -1,0 +1,36 @@
+import type { Vhc } from '@workshop/core/api/vhc-records';
+import { hasUnsentChanges, isOut, stateForReview, videoToSend } from '@workshop/core/report-progress';
+import { sendBlocker } from '@workshop/core/review';
+import { useProfile } from '../../contexts/serverData';
+import { useJobVideo } from '../video/useJobVideo';
+import { useOffer } from './useOffer';
+import { useQueuedSend, useSend } from './useSend';
+
+/** Everything that decides what the Send screen offers. */
+export function useSendPlan(loaded: Vhc) {
+  const { user, dealership } = useProfile();
+  const { vhc, offer, revision } = useOffer(loaded);
+  const { report, reports, items } = vhc;
+  const queued = useQueuedSend(report);
+  const send = useSend(report, revision);
+
+  const { stage, media } = useJobVideo(report.jobId);
+  const readyVideo = stage === 'ready' && media ? videoToSend([media], reports) : undefined;
+  const videoOnItsWay = stage === 'waiting' || stage === 'processing';
+  const changed =
+    hasUnsentChanges(vhc) || (isOut(report) && (readyVideo?.id ?? null) !== report.videoId && !videoOnItsWay);
+  const underWay = report.waitingForVideo || (queued !== undefined && queued.standing !== 'rejected');
+  const state = stateForReview(report, revision);
+
+  return {
+    offer,
+    queued,
+    send,
+    changed,
+    canSend: changed && !underWay,
+    blocker: sendBlocker({ items, state, role: user.role, requireReview: dealership.requireReview }),
+    withVideo: readyVideo !== undefined || (changed && videoOnItsWay),
+    videoOnItsWay,
+    videoFailed: stage === 'failed' || stage === 'rejected',
+  };
+}

@@ -1,0 +1,13 @@
+export const PDF_ACTION = 'Print or save as PDF';
+
+/** A browser makes its PDF in the print dialog. */
+export async function sharePdf(title: string, html: string) {
+  const frame = Object.assign(document.createElement('iframe'), { title, srcdoc: html, hidden: true });
+  frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
+  await new Promise((loaded) => {
+    frame.onload = loaded;
+    document.body.append(frame);
+  });
+  frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
+  frame.contentWindow?.print();
+}
