@@ -2,11 +2,12 @@ import type { Role } from '@workshop/core/api/route';
 import type { ComponentType } from 'react';
 import { PartsNewsWatcher } from '../features/parts/UnreadNotes';
 import { PriceChangeWatcher } from '../features/quote/PriceChangeWatcher';
+import { AnswerWatcher } from '../features/report/AnswerWatcher';
 import { ReviewNewsWatcher, ReviewQueueWatcher } from '../features/review/ReviewWatchers';
 
 /** Components that draw nothing and run whichever screen is open, such as reminders and toasts for news. */
 const watchers: Record<Role, ComponentType[]> = {
-  technician: [PartsNewsWatcher, PriceChangeWatcher, ReviewNewsWatcher],
+  technician: [AnswerWatcher, PartsNewsWatcher, PriceChangeWatcher, ReviewNewsWatcher],
   controller: [PriceChangeWatcher, ReviewQueueWatcher],
   parts: [],
 };

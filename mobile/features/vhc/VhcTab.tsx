@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Loaded, Stack } from '../../components';
 import { useEnqueue } from '../../contexts/serverData';
 import { space } from '../../styles';
+import { ReportStatus } from '../report/ReportStatus';
 import { ReviewNotice } from '../review/ReviewNotice';
 import { VideoCard } from '../video/VideoCard';
 import type { CardActions, ItemSheet } from './cardActions';
@@ -70,6 +71,7 @@ function Inspection({ job, vhc }: { job: Job; vhc: Vhc }) {
         before={
           <Stack gap="sm" style={styles.before}>
             <ReviewNotice report={vhc.report} />
+            <ReportStatus job={job} vhc={vhc} />
             <VideoCard jobId={job.id} editable />
           </Stack>
         }
