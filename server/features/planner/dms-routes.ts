@@ -1,7 +1,7 @@
 import { errorBody } from '@workshop/core/api/fields';
 import { importKind, importQuery, importResult } from '@workshop/core/api/imports';
 import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { transact } from '../../platform/work';
 import { acceptFileBodies, fileIn } from '../imports/file-body';
@@ -33,6 +33,11 @@ export async function dmsRoutes(scope: FastifyInstance) {
         querystring: importQuery.omit({ runId: true }),
         body: { content: { 'application/json': { schema: jsonRows } } },
         response: { 200: importResult, '4xx': errorBody },
+      },
+      // The reference's generator cannot read a body schema that is given by content type.
+      config: {
+        swaggerTransform: (route) =>
+          jsonSchemaTransform({ ...route, schema: { ...route.schema, body: jsonRows } }),
       },
     },
     (http) => {
