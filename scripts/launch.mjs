@@ -30,12 +30,16 @@ function isInstalled() {
   );
 }
 
-function install() {
+function install(moreFlags) {
   console.log('Installing packages. The first time takes a few minutes.');
   const command = existsSync(path.join(root, 'node_modules')) ? 'install --no-save' : 'ci';
   // A global install from git passes its own settings down to us, hence the last flags.
   const flags = '--include=dev --no-audit --no-fund --loglevel=error --global=false --location=project';
-  const { status } = spawnSync(`npm ${command} ${flags}`, { cwd: root, shell: true, stdio: 'inherit' });
+  const { status } = spawnSync(`npm ${command} ${flags} ${moreFlags}`, {
+    cwd: root,
+    shell: true,
+    stdio: 'inherit',
+  });
   if (status !== 0) {
     stop(
       'The packages did not install. If better-sqlite3 had to be compiled, it needs Python, make and a C++ compiler:\n' +
@@ -66,7 +70,8 @@ if (name === 'prepare' && startedInCheckout()) {
 }
 
 requireNode();
-if (!isInstalled()) install();
+// Building needs no compiled module, and compiling SQLite takes minutes.
+if (!isInstalled()) install(name === 'prepare' ? '--ignore-scripts' : '');
 process.chdir(root);
 (await import('tsx/esm/api')).register();
 try {
