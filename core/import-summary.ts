@@ -8,11 +8,12 @@ export const importNames: Record<ImportKind, string> = {
   history: 'History',
 };
 
+export const counted = (count: number) => count.toLocaleString('en-GB');
+export const rowsInWords = (count: number) => `${counted(count)} ${count === 1 ? 'row' : 'rows'}`;
+
 /** `"3 new, 1 changed, 2 rejected"` */
 export function summariseImport({ created, updated, unchanged, rejectedRows }: ImportResult): string {
   const counts = Object.entries({ new: created, changed: updated, unchanged, rejected: rejectedRows });
-  const parts = counts
-    .filter(([, count]) => count > 0)
-    .map(([word, count]) => `${count.toLocaleString('en-GB')} ${word}`);
+  const parts = counts.filter(([, count]) => count > 0).map(([word, count]) => `${counted(count)} ${word}`);
   return parts.join(', ') || 'No rows';
 }

@@ -1,5 +1,43 @@
-import { BackHeader, Screen } from '../components';
+import { importKinds } from '@workshop/core/api/imports';
+import { SECOND } from '@workshop/core/calendar';
+import { counted } from '@workshop/core/import-summary';
+import { BackHeader, Grid, Loaded, Screen, SectionHeading, SettingsCard, Text } from '../components';
+import { useServerData } from '../contexts/serverData';
+import { copy } from '../features/planner/copy';
+import { KeysCard } from '../features/planner/KeysCard';
+import { EarlierProblems, LastSyncs } from '../features/planner/Syncs';
 
 export function AdminPlannerScreen() {
-  return <Screen header={<BackHeader title="Planner sync" />}>{null}</Screen>;
+  const status = useServerData('getPlannerStatus', {}, { pollEvery: 5 * SECOND });
+  return (
+    <Screen header={<BackHeader title="Planner sync" />}>
+      <Loaded query={status}>
+        {({ syncs, keys, folder, feedWaiting }) => (
+          <>
+            <LastSyncs syncs={syncs} />
+            {keys.length > 0 && (
+              <Text variant="small" tone="quiet">
+                Updates waiting for your DMS to fetch: {counted(feedWaiting)}
+              </Text>
+            )}
+            <SectionHeading title="Connect your DMS" />
+            <Grid>
+              <KeysCard keys={keys} />
+              <SettingsCard
+                icon="folder-open-outline"
+                title="Watched folder"
+                sentence={`For a DMS that can only export files. This folder on the server has one inside for each of ${importKinds.join(', ')}. A file saved there is imported within a minute.`}
+                button={{ label: 'Copy path', icon: 'copy-outline', onPress: () => copy(folder) }}
+              >
+                <Text selectable variant="label">
+                  {folder}
+                </Text>
+              </SettingsCard>
+            </Grid>
+            <EarlierProblems syncs={syncs} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

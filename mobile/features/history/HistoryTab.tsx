@@ -1,5 +1,66 @@
 import type { Job } from '@workshop/core/api/jobs';
+import { useState } from 'react';
+import { Button, Divider, Notice, Row, ScrollBody, SectionHeading, Stack, Text } from '../../components';
+import { useProfile, useServerData } from '../../contexts/serverData';
+import { DetailsSheet } from './DetailsSheet';
+import { detailNames, inMiles } from './forms';
+import { MileageSheet } from './MileageSheet';
+import { useJobVehicle } from './useJobVehicle';
+import { VehicleCard } from './VehicleCard';
+import { Visits } from './Visits';
 
-export function HistoryTab(_: { job: Job }) {
-  return null;
+export function HistoryTab({ job }: { job: Job }) {
+  const canEdit = useProfile().user.role !== 'parts';
+  const visits = useServerData('getJobHistory', { params: { id: job.id } });
+  const jobVehicle = useJobVehicle(job);
+  const { vehicle, todaysMileage } = jobVehicle;
+  const [editing, setEditing] = useState<'details' | 'mileage'>();
+  const close = () => setEditing(undefined);
+
+  const unknown = detailNames.every((name) => !vehicle[name]);
+  // Once today's reading is in, it is also the register's.
+  const previous =
+    (todaysMileage === null ? vehicle.mileage : null) ??
+    visits.data?.find(({ mileage }) => mileage !== null)?.mileage ??
+    null;
+  const mileage = todaysMileage ?? previous;
+
+  return (
+    <ScrollBody>
+      <VehicleCard vehicle={vehicle}>
+        {unknown && <Notice message="The register has no details for this registration." />}
+        <Divider />
+        <Stack gap="none" accessible>
+          <Text variant="caption" tone="quiet">
+            {todaysMileage === null ? 'Last recorded mileage' : 'Mileage at this visit'}
+          </Text>
+          <Text variant="strong" tabular>
+            {mileage === null ? '–' : inMiles(mileage)}
+          </Text>
+        </Stack>
+        {canEdit && (
+          <Row wrap>
+            <Button
+              compact
+              grow
+              variant={todaysMileage === null ? 'filled' : 'plain'}
+              label={todaysMileage === null ? 'Record mileage' : 'Edit mileage'}
+              onPress={() => setEditing('mileage')}
+            />
+            <Button
+              compact
+              grow
+              variant="plain"
+              label={unknown ? 'Enter details' : 'Edit details'}
+              onPress={() => setEditing('details')}
+            />
+          </Row>
+        )}
+      </VehicleCard>
+      <SectionHeading title="Earlier jobs" />
+      <Visits query={visits} />
+      {editing === 'details' && <DetailsSheet {...jobVehicle} onClose={close} />}
+      {editing === 'mileage' && <MileageSheet {...jobVehicle} previous={previous} onClose={close} />}
+    </ScrollBody>
+  );
 }

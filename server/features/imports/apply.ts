@@ -83,7 +83,8 @@ async function inTransaction(
 ) {
   try {
     return await transact(services, { dealership }, async (work) => {
-      const outcomes = await run(work);
+      // Phones hear of a new menu or stock once, at the end, not at every batch.
+      const outcomes = await run({ ...work, changed: () => undefined });
       if (dryRun) throw new Rehearsal(outcomes);
       return outcomes;
     });

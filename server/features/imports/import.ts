@@ -72,7 +72,7 @@ async function recorded<Answer>(
     await inWork(request, async (work) => {
       if (request.dryRun) return void (await discardRun(work, id));
       await closeRun(work, name, end);
-      if (kind === 'menu') work.changed('menu');
+      if (kind === 'menu' || kind === 'stock') work.changed(kind);
     });
   }
 }

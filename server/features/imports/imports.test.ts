@@ -155,7 +155,7 @@ test('an unknown heading is named, can be matched, and is remembered for that de
   expect(result).toBeNull();
   expect(columns.slice(0, 2)).toEqual([
     { heading: 'Auftrag', field: null, example: '77', readAs: null },
-    { heading: 'Date', field: 'plannedDate', example: '3/2/27', readAs: '3 February 2027' },
+    { heading: 'Date', field: 'plannedDate', example: '3/2/27', readAs: '3 Feb 2027' },
   ]);
 
   await controller.call('chooseImportHeading', {

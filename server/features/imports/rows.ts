@@ -17,7 +17,7 @@ export function headingProblem(fields: Fields, columns: Column[]): string | null
   const missing = Object.entries(fields).filter(([name, field]) => isEssential(field) && !given.has(name));
   if (missing.length === 0) return null;
   const labels = missing.map(([, { label }]) => label).join(', ');
-  return `No column was found for: ${labels}. Add it to the file, or match its heading in Admin, under Imports.`;
+  return `No column was found for: ${labels}. Add it to the file, or match its heading in the preview under Admin, Imports.`;
 }
 
 /** Returns a function that turns a row's cells into values, or into every problem that they have. */

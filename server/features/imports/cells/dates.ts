@@ -1,17 +1,14 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, type Day } from '@workshop/core/calendar';
-import { format, parse } from 'date-fns';
+import { readWrittenDay } from '@workshop/core/written-day';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { LRUCache } from 'lru-cache';
 import { CellError, plain, quoted, showing, type Cell, type CellReader } from './cell';
 
-const DAY_FORMATS = [
-  ...['d M', 'd MMM', 'd MMMM', 'MMM d', 'MMMM d'].flatMap((start) => [`${start} yy`, `${start} yyyy`]),
-  ...['yyyy M d', 'yyyy MMM d', 'yyyyMMdd', 'ddMMMyy', 'ddMMMyyyy'],
-];
 const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'h:mma', 'h:mm:ssa', 'ha', 'HHmm'];
 
-/** Two-digit years fall within 50 years of this. */
-const CENTURY_PIVOT = new Date(2020, 0, 1);
+const ANY_DAY = new Date(2020, 0, 1);
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
@@ -30,15 +27,7 @@ function inLocalTime(cell: Cell, timeZone: string): string {
 
 function parseDay(text: string): Day | false {
   if (/^[2-7]\d{4}(\.\d+)?$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, Math.floor(Number(text)));
-  const words = text
-    .replace(/(?<=\d)(st|nd|rd|th)\b/, '')
-    .replace('sept ', 'sep ')
-    .replace(/[./, -]+/g, ' ');
-  for (const spelling of DAY_FORMATS) {
-    const date = parse(words, spelling, CENTURY_PIVOT);
-    if (date.getFullYear() >= 1950 && date.getFullYear() <= 2100) return format(date, 'yyyy-MM-dd');
-  }
-  return false;
+  return readWrittenDay(text) ?? false;
 }
 
 // Trying each spelling is slow, and a large file repeats the same few thousand dates.
@@ -76,7 +65,7 @@ export const timeOfDay: CellReader<string> = (cell, { timeZone }) => {
     .replace(/[ .]/g, '')
     .replace(/^\d{3}$/, '0$&');
   for (const spelling of /^\d{4}$|:\d\d|m$/.test(time) ? TIME_FORMATS : []) {
-    const date = parse(time, spelling, CENTURY_PIVOT);
+    const date = parse(time, spelling, ANY_DAY);
     if (!Number.isNaN(date.getTime())) return format(date, 'HH:mm');
   }
   throw new CellError(`${quoted(cell)} is not a time of day, such as 11:30.`);

@@ -1,5 +1,5 @@
 import { formatMoney } from '@workshop/core/money';
-import { format, parseISO } from 'date-fns';
+import { briefDay } from '@workshop/core/report-words';
 import type { CellContext } from '../cells/cell';
 import { day } from '../cells/dates';
 import { hours, minutes } from '../cells/durations';
@@ -10,7 +10,7 @@ import type { Fields } from '../kind';
 export const dayField = {
   read: day,
   example: '03/02/2027',
-  describe: (value: string) => format(parseISO(value), 'd MMMM yyyy'),
+  describe: briefDay,
 };
 
 const describeMinutes = (value: number) => `${value} minutes`;

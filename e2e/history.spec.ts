@@ -1,0 +1,100 @@
+import { samplePdf } from '../server/demo/sample-pdf';
+import { sendFile } from '../server/features/imports/testing/send-file';
+import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+
+const booking = (registration) =>
+  `WIP,Date,Tech,Reg,Work,Hours\n7001,03/02/2027,Dan Whitlock,${registration},Service,1`;
+
+test('Acceptance 12: History fills in a new registration from the vehicle lookup', async ({
+  device,
+  api,
+  server,
+}) => {
+  const controller = await api('controller');
+  await sendFile(
+    server,
+    controller,
+    'vehicles',
+    'Reg,Make,Model,Colour,MOT Due\nHK70 RZU,Mazda,CX-5,Red,14/03/2027',
+  );
+  await sendFile(server, controller, 'jobs', booking('hk70rzu'));
+  const page = await device({ as: 'tech', at: `/app/jobs/${(await controller.job('7001')).id}` });
+
+  const lookup = page.waitForResponse(/\/vehicles\/lookup\?registration=HK70RZU/);
+  await page.getByRole('tab', { name: 'History' }).click();
+  expect((await lookup).status()).toBe(200);
+  await expect(page.getByTestId('vehicle-make')).toContainText('Mazda');
+  await expect(page.getByTestId('vehicle-colour')).toContainText('Red');
+  await expect(page.getByTestId('vehicle-motExpiry')).toContainText('14 Mar 2027');
+  await expect(page.getByText('No earlier jobs')).toBeVisible();
+});
+
+test('a vehicle that the register lacks is left blank, and is entered by hand while offline', async ({
+  device,
+  api,
+  server,
+}) => {
+  const controller = await api('controller');
+  await sendFile(server, controller, 'jobs', booking('NEW 1'));
+  const page = await device({ as: 'tech', at: `/app/jobs/${(await controller.job('7001')).id}?tab=history` });
+  await expect(page.getByTestId('vehicle-make')).toHaveText('Make–');
+  await screenshot(page, 'history-unknown');
+  await goOffline(page);
+
+  await page.getByRole('button', { name: 'Enter details' }).click();
+  await page.getByRole('textbox', { name: 'Make' }).fill('Škoda');
+  await page.getByRole('textbox', { name: 'MOT expiry' }).fill('31/2/27');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Enter a date, such as 14/03/2027')).toBeVisible();
+  await screenshot(page, 'history-details');
+  await page.getByRole('textbox', { name: 'MOT expiry' }).fill('1/3/27');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Record mileage' }).click();
+  await page.getByRole('textbox', { name: 'Odometer reading' }).fill('48,250');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('48,250 miles')).toBeVisible();
+  await expect(page.getByTestId('vehicle-make')).toContainText('Škoda');
+
+  await goOnline(page);
+  await expect
+    .poll(() => controller.job('7001'))
+    .toMatchObject({ mileage: 48250, vehicle: { make: 'Škoda', motExpiry: '2027-03-01', colour: null } });
+});
+
+test.describe('with the demo’s history', () => {
+  test.use({ serverOptions: { seed: 'full' } });
+
+  test('a controller attaches a document to a past job, and the technician opens it from History', async ({
+    device,
+    api,
+  }) => {
+    const desk = await device({ as: 'controller', at: '/app/admin/vehicles', size: 'desk' });
+    await desk.getByLabel('Registration').fill('ab12 cde');
+    const oldest = (page) =>
+      page.getByRole('group', { name: /^Visit on/ }).filter({ hasText: 'battery replaced' });
+    const chooser = desk.waitForEvent('filechooser');
+    await oldest(desk).getByRole('button', { name: 'Attach a document' }).click();
+    await (
+      await chooser
+    ).setFiles({
+      name: 'Battery warranty.pdf',
+      mimeType: 'application/pdf',
+      buffer: samplePdf(['Warranty']),
+    });
+    await expect(oldest(desk).getByText('Battery warranty.pdf')).toBeVisible();
+    await screenshot(desk, 'vehicles-desk');
+
+    const page = await device({
+      as: 'tech',
+      at: `/app/jobs/${(await (await api('tech')).job('1042')).id}?tab=history`,
+    });
+    await expect(page.getByText('Recommended · 4.5 mm')).toBeVisible();
+    await expectAccessible(page);
+    await screenshot(page, 'history');
+    await page.getByText('Front discs lipped').scrollIntoViewIfNeeded();
+    await screenshot(page, 'history-visits');
+
+    await oldest(page).getByText('Battery warranty.pdf').click();
+    await expect(page.getByRole('heading', { name: 'Battery warranty.pdf' })).toBeVisible();
+  });
+});

@@ -1,0 +1,24 @@
+import type { Visit } from '@workshop/core/api/vehicles';
+import type { ComponentProps } from 'react';
+import { EmptyState, Loaded } from '../../components';
+import { VisitCard } from './VisitCard';
+
+type Query = ComponentProps<typeof Loaded<Visit[]>>['query'];
+
+export function Visits({ query }: { query: Query }) {
+  return (
+    <Loaded query={query}>
+      {(visits) =>
+        visits.length === 0 ? (
+          <EmptyState
+            icon="time-outline"
+            title="No earlier jobs"
+            message="Work on this vehicle will show here. A controller can bring in older jobs under Admin, Imports."
+          />
+        ) : (
+          visits.map((visit) => <VisitCard key={visit.jobId} visit={visit} />)
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ImportRun } from '@workshop/core/api/imports';
+import { counted } from '@workshop/core/import-summary';
+import { LoadingState, ProgressBar, Stack, Text } from '../../components';
+
+export function ImportProgress({
+  run,
+  doing,
+}: {
+  run: ImportRun | undefined;
+  doing: 'Checking' | 'Importing';
+}) {
+  if (!run?.rowCount) return <LoadingState label={run ? 'Reading the file' : 'Sending the file'} />;
+  return (
+    <Stack gap="sm">
+      <Text variant="heading">{doing}…</Text>
+      <ProgressBar label={doing} value={run.rowsDone / run.rowCount} />
+      <Text tone="quiet" tabular>
+        {counted(run.rowsDone)} of {counted(run.rowCount)} rows. The workshop can carry on meanwhile.
+      </Text>
+    </Stack>
+  );
+}

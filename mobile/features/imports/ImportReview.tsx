@@ -1,0 +1,116 @@
+import { Refusal } from '@workshop/core/api/answer';
+import type { ImportFormat, ImportResult } from '@workshop/core/api/imports';
+import { rowsInWords } from '@workshop/core/import-summary';
+import {
+  BackHeader,
+  Button,
+  ErrorState,
+  messageOf,
+  Notice,
+  Screen,
+  SectionHeading,
+  Text,
+} from '../../components';
+import { ColumnMatches } from './ColumnMatches';
+import { ImportProgress } from './ImportProgress';
+import { RejectedRows, ResultTotals } from './ResultDetails';
+import type { ImportFlow, Upload } from './useImport';
+
+interface Props {
+  flow: ImportFlow;
+  file: Upload;
+  format: ImportFormat;
+}
+
+const goodRows = ({ created, updated, unchanged }: ImportResult) => created + updated + unchanged;
+
+export function ImportReview(props: Props) {
+  const { flow, file } = props;
+  return (
+    <Screen
+      header={<BackHeader title={`Import ${file.kind}`} caption={file.name} onBack={flow.close} />}
+      footer={!flow.busy && <NextStep {...props} />}
+    >
+      <Stage {...props} />
+    </Screen>
+  );
+}
+
+function NextStep({ flow: { preview, save, pick, close }, file }: Props) {
+  if (save.data) return <Button label="Done" onPress={close} />;
+  const rows = preview.data?.result ? goodRows(preview.data.result) : 0;
+  if (rows > 0)
+    return (
+      <Button
+        label={`Import ${rowsInWords(rows)}`}
+        icon="cloud-upload-outline"
+        onPress={() => save.mutate(file)}
+      />
+    );
+  return <Button variant="plain" label="Choose another file" onPress={() => pick(file.kind)} />;
+}
+
+function Stage({ flow: { preview, save, busy, progress }, file, format }: Props) {
+  if (busy) return <ImportProgress run={progress} doing={save.isPending ? 'Importing' : 'Checking'} />;
+  if (save.data) {
+    return (
+      <Outcome
+        title="Imported"
+        result={save.data}
+        advice="Correct these and import the file again. Rows that are already in will not be doubled."
+      />
+    );
+  }
+  if (!preview.data) {
+    const retry = preview.error instanceof Refusal ? undefined : () => preview.mutate({ file });
+    return <ErrorState title="This file could not be read" error={preview.error} onRetry={retry} />;
+  }
+  const { problem, result, columns } = preview.data;
+  return (
+    <>
+      {save.error && (
+        <Notice
+          tone="urgent"
+          title="The import may not have finished"
+          message={`${messageOf(save.error)} Importing again is safe.`}
+        />
+      )}
+      {problem && <Notice tone="recommended" title="Match the columns below" message={problem} />}
+      {result && (
+        <Outcome
+          title="Preview: nothing is saved yet"
+          result={result}
+          advice="These will be left out. The other rows can still be imported."
+        />
+      )}
+      <SectionHeading title="Columns" />
+      <Text variant="small" tone="quiet">
+        A match that you change is remembered for every later file.
+      </Text>
+      <ColumnMatches
+        format={format}
+        columns={columns}
+        onMatch={(heading, field) => preview.mutate({ file, match: { heading, field } })}
+      />
+    </>
+  );
+}
+
+function Outcome({ title, result, advice }: { title: string; result: ImportResult; advice: string }) {
+  return (
+    <>
+      <SectionHeading title={title} />
+      <ResultTotals result={result} />
+      {result.rejectedRows > 0 && (
+        <>
+          <Notice
+            tone="recommended"
+            title={`${rowsInWords(result.rejectedRows)} rejected`}
+            message={advice}
+          />
+          <RejectedRows result={result} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ImportResult, Rejection } from '@workshop/core/api/imports';
+import { counted } from '@workshop/core/import-summary';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { Button, ListRow, Sheet, sheetListProps, Stack, TotalsStrip } from '../../components';
+
+export function ResultTotals({ result }: { result: ImportResult }) {
+  return (
+    <TotalsStrip
+      totals={[
+        { label: 'New', value: counted(result.created) },
+        { label: 'Changed', value: counted(result.updated) },
+        { label: 'Same', value: counted(result.unchanged), tone: 'quiet' },
+        {
+          label: 'Rejected',
+          value: counted(result.rejectedRows),
+          tone: result.rejectedRows ? 'urgent' : 'quiet',
+        },
+      ]}
+    />
+  );
+}
+
+const SHOWN_IN_PLACE = 5;
+
+const RejectedRow = ({ row, column, message, last }: Rejection & { last?: boolean }) => (
+  <ListRow
+    icon="close-circle"
+    iconTone="urgent"
+    title={`Row ${row} · ${column}`}
+    detail={message}
+    last={last}
+  />
+);
+
+export function RejectedRows({ result: { rejected, rejectedRows } }: { result: ImportResult }) {
+  const [showingAll, setShowingAll] = useState(false);
+  const first = rejected.slice(0, SHOWN_IN_PLACE);
+  const listedRows = new Set(rejected.map(({ row }) => row)).size;
+  return (
+    <Stack gap="none">
+      {first.map((each, at) => (
+        <RejectedRow key={at} {...each} last={at === first.length - 1} />
+      ))}
+      {rejected.length > SHOWN_IN_PLACE && (
+        <Button
+          compact
+          variant="plain"
+          label={`Show ${counted(rejected.length - SHOWN_IN_PLACE)} more`}
+          onPress={() => setShowingAll(true)}
+        />
+      )}
+      <Sheet
+        open={showingAll}
+        title="Rejected rows"
+        caption={
+          listedRows < rejectedRows
+            ? `The first ${counted(listedRows)} of ${counted(rejectedRows)}`
+            : undefined
+        }
+        scroll={false}
+        onClose={() => setShowingAll(false)}
+      >
+        <FlatList
+          {...sheetListProps}
+          tabIndex={0}
+          data={rejected}
+          renderItem={({ item }) => <RejectedRow {...item} />}
+        />
+      </Sheet>
+    </Stack>
+  );
+}
