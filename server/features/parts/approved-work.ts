@@ -6,8 +6,13 @@ import { addNote } from './notes';
 type ApprovedLine = Pick<PartsRequest, 'id' | 'jobId' | 'description'>;
 
 /** An approved quote line joins a locked job's checklist as mandatory, and the parts team is asked for its parts. Safe to repeat. */
-export async function addApprovedWork(work: Work, { id, jobId, description }: ApprovedLine) {
+export async function addApprovedWork(
+  work: Work,
+  { id, jobId, description }: ApprovedLine,
+  needsParts = true,
+) {
   await addChecklistItem(work, { jobId, key: id, label: description, mandatory: true, origin: 'approved' });
+  if (!needsParts) return;
   await work.db
     .insertInto('partsRequests')
     .values({ id, jobId, description, status: 'open', at: work.now })

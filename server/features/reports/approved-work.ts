@@ -15,9 +15,9 @@ async function moveWork(work: Work, job: JobRow, row: OfferedFindingRow, sign: 1
     .where('id', '=', job.id)
     .returning('approvedMinutes')
     .executeTakeFirstOrThrow();
-  for (const { id, name } of fromJson(row.lines)) {
+  for (const { id, name, needsParts } of fromJson(row.lines)) {
     const line = { id, jobId: job.id, description: `${name} (${row.label})` };
-    await (sign > 0 ? addApprovedWork(work, line) : removeApprovedWork(work, line));
+    await (sign > 0 ? addApprovedWork(work, line, needsParts) : removeApprovedWork(work, line));
   }
   await appendToFeed(work, job.id, 'approved_work', {
     change: sign > 0 ? 'approved' : 'cancelled',
