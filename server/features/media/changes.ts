@@ -1,18 +1,28 @@
 import { isBranding, isClip, mayRemoveDocument } from '@workshop/core/media';
+import { fromJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { forbidden } from '../../platform/refusals';
 import type { MediaRow } from '../../platform/tables/media';
 import { addTask } from '../../platform/tasks';
 import type { Work } from '../../platform/work';
 import { findJob } from '../jobs/access';
+import { releaseHeldSend } from '../reports/send';
 import { vhcEdited } from '../vhc/edited';
 import { processClip } from '../video/process';
 import { eraseMedia } from './store';
 
 const BRANDING_COLUMNS = { logo: 'logoId', intro: 'introClipId', outro: 'outroClipId' } as const;
 
+async function wasSent({ db }: Work, { id, jobId }: MediaRow): Promise<boolean> {
+  const offers = await db.selectFrom('offers').select(['content', 'videoId']).where('jobId', '=', jobId).execute();
+  return offers.some(
+    ({ content, videoId }) => videoId === id || fromJson(content).findings.some(({ photoIds }) => photoIds.includes(id)),
+  );
+}
+
+/** What a customer has been shown is part of the record, so it is only taken off the job. */
 async function withdraw(work: Work, row: MediaRow) {
-  if (row.kind === 'photo' || row.kind === 'video') {
+  if (await wasSent(work, row)) {
     await work.db.updateTable('media').set({ removedAt: work.now }).where('id', '=', row.id).execute();
   } else {
     await eraseMedia(work, [row]);
@@ -63,4 +73,5 @@ export async function removeMedia(work: UserWork, row: MediaRow) {
   await pointBranding(work, row, null);
   await withdraw(work, row);
   await offerChanged(work, row);
+  if (row.kind === 'video' && row.jobId) await releaseHeldSend(work, row.jobId);
 }

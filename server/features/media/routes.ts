@@ -8,10 +8,12 @@ import { sweepFiles } from './files';
 import { findByPass, mediaPresenter } from './links';
 import { sendMedia } from './send';
 import { uploadRoute } from './upload';
+import { documentViewer } from './viewer';
 
 export async function mediaRoutes(app: FastifyInstance) {
   app.runTasks(sweepFiles);
   await app.register(uploadRoute);
+  await app.register(documentViewer);
 
   implement(app, 'getMedia', async (work, { params, http }) => {
     const present = await mediaPresenter(work, http.caller);

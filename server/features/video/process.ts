@@ -6,6 +6,7 @@ import { addTask, type Task } from '../../platform/tasks';
 import { transact } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { keyOf, sweepFiles, withScratch } from '../media/files';
+import { releaseHeldSend } from '../reports/send';
 import { UnusableClip } from './ffmpeg/probe';
 import { ProgramFailed, ProgramTimedOut } from './ffmpeg/run';
 import { renderBranding, renderRecording } from './render';
@@ -34,6 +35,7 @@ async function settle(services: Services, row: MediaRow, outcome: Partial<MediaR
         .executeTakeFirstOrThrow();
       // If the record was deleted meanwhile, nothing else knows of the files just written.
       if (!numUpdatedRows) await addTask(work, sweepFiles, row.storageRef);
+      else if (row.jobId) await releaseHeldSend(work, row.jobId);
     },
   );
 }

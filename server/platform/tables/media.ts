@@ -17,7 +17,7 @@ export interface MediaTables {
     durationSeconds: number | null;
     uploadedBy: string | null;
     at: number;
-    /** A removed photo or video is kept, because a report that was already sent may show it. */
+    /** A removed photo or video is kept while a report that was sent shows it. */
     removedAt: number | null;
   };
 }

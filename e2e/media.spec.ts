@@ -1,0 +1,163 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { samplePdf } from '../server/demo/sample-pdf';
+import { drawImage, upload } from '../server/features/media/testing/uploads';
+import { quotedCheck } from '../server/features/reports/testing/sent-report';
+import { describeVideo, ffmpeg, makeClip, makePortraitClip, scenesOf } from '../server/features/video/testing/clips';
+import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+
+const PROCESSING = { timeout: 60_000 };
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function choose(page, name, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, name).click();
+  await (await chooser).setFiles(files);
+}
+
+/** The app's own files cannot load offline in a browser, so a restart keeps only uploads from getting through. */
+async function restartWithoutUploading(page) {
+  await page.route('**/media', (route) => route.abort());
+  await page.goto('about:blank');
+  await goOnline(page);
+  await page.goBack();
+  return () => page.unroute('**/media');
+}
+
+test('Acceptance 11: a submitted video goes from processing to ready and starts with the intro', async ({ device, api, server }, info) => {
+  const folder = info.outputPath();
+  const camera = info.outputPath('camera.y4m');
+  const [intro, outro] = await Promise.all(['red', 'blue'].map((colour) => makeClip(folder, { colour, seconds: 0.6 })));
+  await ffmpeg('-f', 'lavfi', '-i', 'color=lime:s=320x180:d=0.2', '-pix_fmt', 'yuv420p', camera);
+
+  const desk = await device({ as: 'controller', at: '/app/admin/branding', size: 'desk' });
+  await choose(desk, 'Upload intro', { name: 'intro.mp4', mimeType: 'video/mp4', buffer: samplePdf(['Not a clip']) });
+  await expect(desk.getByRole('alert')).toContainText('Choose an MP4, MOV or WebM file');
+  await choose(desk, 'Upload intro', intro);
+  await choose(desk, 'Upload outro', outro);
+  await choose(desk, 'Upload logo', { name: 'logo.png', mimeType: 'image/png', buffer: await drawImage(200, 60).png().toBuffer() });
+  await expect(desk.getByText('Ready')).toHaveCount(2, PROCESSING);
+  await screenshot(desk, 'branding');
+  await expectAccessible(desk);
+  await button(desk, 'Play the intro').click();
+  await expect(desk.locator('video')).toHaveJSProperty('ended', true);
+  await desk.close();
+
+  const tech = await api('tech');
+  const job = await quotedCheck(tech);
+  const page = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc`, camera });
+  await button(page, 'Record video').click();
+  await button(page, 'Start recording').click();
+  await expect(page.getByRole('timer').filter({ hasText: '/ 3:00' })).not.toHaveText('0:00 / 3:00');
+  await screenshot(page, 'recording');
+  await button(page, 'Stop recording').click();
+  await expect(page.getByLabel('Your recording')).toBeVisible();
+
+  // A recording outlives a restart both before and after it is submitted.
+  await page.reload();
+  await expect(page.getByLabel('Your recording')).toHaveJSProperty('videoWidth', 320);
+  await screenshot(page, 'preview');
+  await goOffline(page);
+  await button(page, 'Submit').click();
+  await expect(page.getByText('Waiting for a connection').last()).toBeVisible();
+  await screenshot(page, 'submitted');
+  await button(page, 'Back to the health check').click();
+  const allowUploads = await restartWithoutUploading(page);
+  await expect(page.getByRole('group', { name: 'Video' })).toContainText(/Waiting|Uploading/);
+  await allowUploads();
+  await expect(page.getByText('Processing')).toBeVisible(PROCESSING);
+  await expect(page.getByText('Ready', { exact: true })).toBeVisible(PROCESSING);
+  await screenshot(page, 'video-ready');
+
+  await button(page, 'Play the video').click();
+  await expect(page.locator('video')).toHaveJSProperty('ended', true, PROCESSING);
+  const [red, green] = await page.locator('video').evaluate(async (video) => {
+    await new Promise((resolve) => Object.assign(video, { onseeked: resolve, currentTime: 0 }));
+    const canvas = new OffscreenCanvas(1, 1).getContext('2d');
+    canvas.drawImage(video, 0, 0, 1, 1);
+    return [...canvas.getImageData(0, 0, 1, 1).data];
+  });
+  expect([red > 200, green < 60]).toEqual([true, true]);
+  await screenshot(page, 'playing');
+
+  const finished = info.outputPath('finished.mp4');
+  const save = async (url) => writeFile(finished, await (await page.request.get(url)).body());
+  await save(await page.locator('video').getAttribute('src'));
+  expect(await scenesOf(finished)).toEqual(['red', 'lime', 'blue']);
+  expect((await describeVideo(finished)).seconds).toBeGreaterThan(2);
+
+  // A phone's portrait clip takes its place, and reaches the customer upright.
+  const portrait = await readFile(await makePortraitClip(folder, 0.8));
+  await upload(server, tech, { jobId: job.id, kind: 'video' }, portrait);
+  await job.send({ waitForVideo: true });
+  await expect.poll(async () => (await job.report()).link, PROCESSING).not.toBeNull();
+  await page.goto((await job.report()).link);
+  await page.locator('video').evaluate((video) => video.play());
+  await save(await page.locator('video').evaluate((video) => video.currentSrc));
+  expect(await scenesOf(finished)).toEqual(['red', 'white/lime', 'blue']);
+  expect(await describeVideo(finished)).toMatchObject({ video: { width: 720, height: 1280 }, seconds: expect.closeTo(2, 1) });
+});
+
+test('photos outlive a restart, documents upload and open, and a denied camera explains itself', async ({ device, api, server }) => {
+  const tech = await api('tech');
+  const job = await quotedCheck(tech);
+  const stored = () => tech.call('listJobMedia', { params: { id: job.id } });
+  const page = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc`, permissions: [] });
+  const photo = { name: 'tyre.jpg', mimeType: 'image/jpeg', buffer: await drawImage(2000, 1000).jpeg().toBuffer() };
+
+  await expect(button(page, 'Take a photo of Nearside front tyre')).toBeVisible();
+  await goOffline(page);
+  await choose(page, 'Take a photo of Nearside front tyre', photo);
+  await expect(button(page, 'Photo 1 of Nearside front tyre, waiting to upload')).toBeVisible();
+  const allowUploads = await restartWithoutUploading(page);
+  await button(page, 'Photo 1 of Nearside front tyre, waiting to upload').click();
+  await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 1600);
+  await screenshot(page, 'photo');
+  await button(page, 'Close').click();
+  await screenshot(page, 'photo-waiting');
+  await allowUploads();
+  await button(page, 'Photo 1 of Nearside front tyre').click(PROCESSING);
+  const [{ url, vhcItemId }] = await stored();
+  expect(vhcItemId).toBe(job.tyreId);
+  expect((await sharp(await (await page.request.get(server.url + url)).body()).metadata()).width).toBe(1600);
+  await button(page, 'Remove photo').click();
+  await button(page, 'Remove').click();
+  await expect.poll(stored).toEqual([]);
+
+  await button(page, 'Record video').click();
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await screenshot(page, 'camera-denied');
+  await button(page, 'Back').last().click();
+
+  await page.getByRole('tab', { name: 'Documents' }).click();
+  await expect(page.getByText('No documents yet')).toBeVisible();
+  await screenshot(page, 'documents-empty');
+  const pdf = samplePdf(['Wiring diagram', 'Fuse 12 feeds the horn.'], ['Second page']);
+  const file = (name, buffer) => ({ name, mimeType: 'application/pdf', buffer });
+  await choose(page, 'Choose a file', [
+    file('Horn circuit – Ford Focus 2012 onwards, with the revised earth point.pdf', pdf),
+    file('Half.pdf', pdf.subarray(0, 300)),
+    file('Huge.pdf', Buffer.alloc(20 * 2 ** 20 + 1)),
+  ]);
+  await expect(page.getByText('Huge.pdf: This file is larger than 20 MB')).toBeVisible();
+  await expect(page.getByText('This PDF is damaged or was cut short').first()).toBeVisible();
+  await choose(page, 'Take a photo', photo);
+  await expect(button(page, 'Open Photo.jpg')).toBeVisible();
+  await screenshot(page, 'documents');
+  await expectAccessible(page);
+  await button(page, 'Remove Half.pdf').click();
+  await expect(page.getByText('Half.pdf')).toHaveCount(0);
+
+  const viewer = page.frameLocator('iframe');
+  await page.getByRole('button', { name: 'Open Horn circuit' }).click();
+  await expect(viewer.getByText('Fuse 12 feeds the horn.')).toBeVisible();
+  await expect(viewer.getByText('Page 1 of 2')).toBeVisible();
+  await screenshot(page, 'pdf');
+  const sheetWidth = async () => (await viewer.locator('.page').first().boundingBox()).width;
+  const fitted = await sheetWidth();
+  await button(viewer, 'Zoom in').click();
+  expect((await sheetWidth()) / fitted).toBeCloseTo(1.41, 1);
+  await button(page, 'Back').last().click();
+  await button(page, 'Open Photo.jpg').click();
+  await expect(viewer.getByRole('img')).toHaveJSProperty('naturalWidth', 2000);
+});

@@ -1,0 +1,47 @@
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import { palettes, type Palette } from '@workshop/core/palette';
+import type { FastifyInstance } from 'fastify';
+import { readAsset } from '../../assets';
+
+const POLICY = [
+  "default-src 'self'",
+  "script-src 'self' 'wasm-unsafe-eval'",
+  "img-src 'self' data: blob:",
+  "font-src 'self' data:",
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'self'",
+].join('; ');
+
+const PDFJS_FILES = /^\/(legacy\/(build|web)|cmaps|iccs|standard_fonts|wasm)\//;
+
+const variables = (palette: Palette) =>
+  Object.entries(palette)
+    .map(([name, colour]) => `--${name}:${colour};`)
+    .join('');
+
+/** The page in which the app shows a document, with the pdf.js that it needs. It holds no data, so it is public. */
+export async function documentViewer(app: FastifyInstance) {
+  app.addHook('onSend', async (_, reply) => {
+    reply.headers({ 'content-security-policy': POLICY, 'x-frame-options': 'SAMEORIGIN' });
+  });
+
+  const theme = `:root{${variables(palettes.light)}}:root.dark{color-scheme:dark;${variables(palettes.dark)}}`;
+  const files = [
+    ['', 'text/html', readAsset('viewer/index.html')],
+    ['viewer.css', 'text/css', theme + readAsset('viewer/viewer.css')],
+    ['viewer.js', 'text/javascript', readAsset('viewer/viewer.js')],
+  ];
+  for (const [name, type, content] of files) {
+    app.get(`/viewer/${name}`, { schema: { hide: true } }, (_, reply) => reply.type(`${type}; charset=utf-8`).send(content));
+  }
+
+  await app.register(fastifyStatic, {
+    root: dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json')),
+    prefix: '/viewer/pdfjs/',
+    allowedPath: (path) => PDFJS_FILES.test(path),
+    decorateReply: false,
+  });
+}
