@@ -3,7 +3,13 @@ import sharp from 'sharp';
 import { samplePdf } from '../server/demo/sample-pdf';
 import { drawImage, upload } from '../server/features/media/testing/uploads';
 import { quotedCheck } from '../server/features/reports/testing/sent-report';
-import { describeVideo, ffmpeg, makeClip, makePortraitClip, scenesOf } from '../server/features/video/testing/clips';
+import {
+  describeVideo,
+  ffmpeg,
+  makeClip,
+  makePortraitClip,
+  scenesOf,
+} from '../server/features/video/testing/clips';
 import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
 
 const PROCESSING = { timeout: 60_000 };
@@ -24,18 +30,32 @@ async function restartWithoutUploading(page) {
   return () => page.unroute('**/media');
 }
 
-test('Acceptance 11: a submitted video goes from processing to ready and starts with the intro', async ({ device, api, server }, info) => {
+test('Acceptance 11: a submitted video goes from processing to ready and starts with the intro', async ({
+  device,
+  api,
+  server,
+}, info) => {
   const folder = info.outputPath();
   const camera = info.outputPath('camera.y4m');
-  const [intro, outro] = await Promise.all(['red', 'blue'].map((colour) => makeClip(folder, { colour, seconds: 0.6 })));
+  const [intro, outro] = await Promise.all(
+    ['red', 'blue'].map((colour) => makeClip(folder, { colour, seconds: 0.6 })),
+  );
   await ffmpeg('-f', 'lavfi', '-i', 'color=lime:s=320x180:d=0.2', '-pix_fmt', 'yuv420p', camera);
 
   const desk = await device({ as: 'controller', at: '/app/admin/branding', size: 'desk' });
-  await choose(desk, 'Upload intro', { name: 'intro.mp4', mimeType: 'video/mp4', buffer: samplePdf(['Not a clip']) });
+  await choose(desk, 'Upload intro', {
+    name: 'intro.mp4',
+    mimeType: 'video/mp4',
+    buffer: samplePdf(['Not a clip']),
+  });
   await expect(desk.getByRole('alert')).toContainText('Choose an MP4, MOV or WebM file');
   await choose(desk, 'Upload intro', intro);
   await choose(desk, 'Upload outro', outro);
-  await choose(desk, 'Upload logo', { name: 'logo.png', mimeType: 'image/png', buffer: await drawImage(200, 60).png().toBuffer() });
+  await choose(desk, 'Upload logo', {
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: await drawImage(200, 60).png().toBuffer(),
+  });
   await expect(desk.getByText('Ready')).toHaveCount(2, PROCESSING);
   await screenshot(desk, 'branding');
   await expectAccessible(desk);
@@ -95,15 +115,26 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   await page.locator('video').evaluate((video) => video.play());
   await save(await page.locator('video').evaluate((video) => video.currentSrc));
   expect(await scenesOf(finished)).toEqual(['red', 'white/lime', 'blue']);
-  expect(await describeVideo(finished)).toMatchObject({ video: { width: 720, height: 1280 }, seconds: expect.closeTo(2, 1) });
+  expect(await describeVideo(finished)).toMatchObject({
+    video: { width: 720, height: 1280 },
+    seconds: expect.closeTo(2, 1),
+  });
 });
 
-test('photos outlive a restart, documents upload and open, and a denied camera explains itself', async ({ device, api, server }) => {
+test('photos outlive a restart, documents upload and open, and a denied camera explains itself', async ({
+  device,
+  api,
+  server,
+}) => {
   const tech = await api('tech');
   const job = await quotedCheck(tech);
   const stored = () => tech.call('listJobMedia', { params: { id: job.id } });
   const page = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc`, permissions: [] });
-  const photo = { name: 'tyre.jpg', mimeType: 'image/jpeg', buffer: await drawImage(2000, 1000).jpeg().toBuffer() };
+  const photo = {
+    name: 'tyre.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await drawImage(2000, 1000).jpeg().toBuffer(),
+  };
 
   await expect(button(page, 'Take a photo of Nearside front tyre')).toBeVisible();
   await goOffline(page);

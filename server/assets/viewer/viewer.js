@@ -32,7 +32,7 @@ async function showPdf() {
   });
   const showPlace = () => (place.textContent = `Page ${viewer.currentPageNumber} of ${pdf.numPages}`);
   eventBus.on('pagechanging', showPlace);
-  const laidOut = new Promise((resolve) => eventBus.on("pagesinit", resolve));
+  const laidOut = new Promise((resolve) => eventBus.on('pagesinit', resolve));
   viewer.setDocument(pdf);
   await viewer.firstPagePromise;
   await laidOut;

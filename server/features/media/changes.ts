@@ -14,9 +14,14 @@ import { eraseMedia } from './store';
 const BRANDING_COLUMNS = { logo: 'logoId', intro: 'introClipId', outro: 'outroClipId' } as const;
 
 async function wasSent({ db }: Work, { id, jobId }: MediaRow): Promise<boolean> {
-  const offers = await db.selectFrom('offers').select(['content', 'videoId']).where('jobId', '=', jobId).execute();
+  const offers = await db
+    .selectFrom('offers')
+    .select(['content', 'videoId'])
+    .where('jobId', '=', jobId)
+    .execute();
   return offers.some(
-    ({ content, videoId }) => videoId === id || fromJson(content).findings.some(({ photoIds }) => photoIds.includes(id)),
+    ({ content, videoId }) =>
+      videoId === id || fromJson(content).findings.some(({ photoIds }) => photoIds.includes(id)),
   );
 }
 

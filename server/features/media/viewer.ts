@@ -35,7 +35,9 @@ export async function documentViewer(app: FastifyInstance) {
     ['viewer.js', 'text/javascript', readAsset('viewer/viewer.js')],
   ];
   for (const [name, type, content] of files) {
-    app.get(`/viewer/${name}`, { schema: { hide: true } }, (_, reply) => reply.type(`${type}; charset=utf-8`).send(content));
+    app.get(`/viewer/${name}`, { schema: { hide: true } }, (_, reply) =>
+      reply.type(`${type}; charset=utf-8`).send(content),
+    );
   }
 
   await app.register(fastifyStatic, {

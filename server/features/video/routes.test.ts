@@ -48,7 +48,11 @@ test('without ffmpeg the server runs, and says why there is no video', async ({ 
   expect(await tech.call('getVideoSupport')).toEqual({ unavailable: null });
 });
 
-test('the intro and outro are encoded once, and joined to each video', async ({ server, tech, controller }) => {
+test('the intro and outro are encoded once, and joined to each video', async ({
+  server,
+  tech,
+  controller,
+}) => {
   await upload(server, controller, { kind: 'intro' }, red);
   await settled(controller, await upload(server, controller, { kind: 'outro' }, blue));
 
@@ -56,13 +60,24 @@ test('the intro and outro are encoded once, and joined to each video', async ({ 
   const sent = await upload(server, tech, await videoOn(tech), lime);
   expect(sent).toMatchObject({ processing: 'processing', url: null });
   const video = await settled(tech, sent);
-  expect(put.mock.calls.map(([key]) => key)).toEqual(['source', 'file', 'preview'].map((part) => keyOf(video, part)));
-  expect(video).toMatchObject({ processing: 'ready', mime: 'video/mp4', durationSeconds: expect.closeTo(0.6) });
+  expect(put.mock.calls.map(([key]) => key)).toEqual(
+    ['source', 'file', 'preview'].map((part) => keyOf(video, part)),
+  );
+  expect(video).toMatchObject({
+    processing: 'ready',
+    mime: 'video/mp4',
+    durationSeconds: expect.closeTo(0.6),
+  });
   expect(await scenesOf(await download(server.url + video.url))).toEqual(['red', 'lime', 'blue']);
-  await expect.poll(() => server.services.storage.read(keyOf(video, 'source')).then((kept) => kept.destroy(), String)).toContain('no file');
+  await expect
+    .poll(() => server.services.storage.read(keyOf(video, 'source')).then((kept) => kept.destroy(), String))
+    .toContain('no file');
 });
 
-test('with no branding, a send that waited goes out with the recording alone, and keeps it', async ({ server, tech }) => {
+test('with no branding, a send that waited goes out with the recording alone, and keeps it', async ({
+  server,
+  tech,
+}) => {
   const job = await quotedCheck(tech);
   const release = holdNextRead(server);
   const video = await upload(server, tech, await videoOn(tech), lime);
@@ -83,12 +98,22 @@ test('a video that fails says so, and can be retried', async ({ server, tech }) 
   await server.services.storage.put('junk', join(folder, 'junk'));
   holdNextRead(server)('junk');
   const video = await settled(tech, await upload(server, tech, await videoOn(tech), lime));
-  expect(video).toMatchObject({ processing: 'failed', failure: expect.stringContaining('damaged'), url: null });
-  expect(await tech.call('retryMedia', { params: video })).toMatchObject({ processing: 'processing', failure: null });
+  expect(video).toMatchObject({
+    processing: 'failed',
+    failure: expect.stringContaining('damaged'),
+    url: null,
+  });
+  expect(await tech.call('retryMedia', { params: video })).toMatchObject({
+    processing: 'processing',
+    failure: null,
+  });
   expect(await settled(tech, video)).toMatchObject({ processing: 'ready' });
 });
 
-test('a video that is cut short is refused, and one that is replaced unsent is deleted', async ({ server, tech }) => {
+test('a video that is cut short is refused, and one that is replaced unsent is deleted', async ({
+  server,
+  tech,
+}) => {
   const fields = await videoOn(tech);
   await expect(upload(server, tech, fields, lime.subarray(0, lime.length / 2))).rejects.toMatchObject({
     status: 422,
@@ -101,6 +126,8 @@ test('a video that is cut short is refused, and one that is replaced unsent is d
   const second = await upload(server, tech, fields, lime);
   release();
   await settled(tech, second);
-  expect((await tech.call('listJobMedia', { params: { id: fields.jobId } })).map(({ id }) => id)).toEqual([second.id]);
+  expect((await tech.call('listJobMedia', { params: { id: fields.jobId } })).map(({ id }) => id)).toEqual([
+    second.id,
+  ]);
   await expect.poll(async () => (await filesOnDisk(server)).join()).not.toContain(first.storageRef);
 });
