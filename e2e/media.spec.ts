@@ -21,13 +21,9 @@ async function choose(page, name, files) {
   await (await chooser).setFiles(files);
 }
 
-/** The app's own files cannot load offline in a browser, so a restart keeps only uploads from getting through. */
-async function restartWithoutUploading(page) {
-  await page.route('**/media', (route) => route.abort());
-  await page.goto('about:blank');
-  await goOnline(page);
-  await page.goBack();
-  return () => page.unroute('**/media');
+async function restart(page) {
+  await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
+  await page.reload();
 }
 
 test('Acceptance 11: a submitted video goes from processing to ready and starts with the intro', async ({
@@ -65,7 +61,7 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
 
   const tech = await api('tech');
   const job = await quotedCheck(tech);
-  const page = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc`, camera });
+  const page = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc`, camera, keepsAppFiles: true });
   await button(page, 'Record video').click();
   await button(page, 'Start recording').click();
   await expect(page.getByRole('timer').filter({ hasText: '/ 3:00' })).not.toHaveText('0:00 / 3:00');
@@ -74,7 +70,7 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   await expect(page.getByLabel('Your recording')).toBeVisible();
 
   // A recording outlives a restart both before and after it is submitted.
-  await page.reload();
+  await restart(page);
   await expect(page.getByLabel('Your recording')).toHaveJSProperty('videoWidth', 320);
   await screenshot(page, 'preview');
   await goOffline(page);
@@ -82,9 +78,9 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   await expect(page.getByText('Waiting for a connection').last()).toBeVisible();
   await screenshot(page, 'submitted');
   await button(page, 'Back to the health check').click();
-  const allowUploads = await restartWithoutUploading(page);
-  await expect(page.getByRole('group', { name: 'Video' })).toContainText(/Waiting|Uploading/);
-  await allowUploads();
+  await restart(page);
+  await expect(page.getByRole('group', { name: 'Video' })).toContainText('Waiting for a connection');
+  await goOnline(page);
   await expect(page.getByText('Processing')).toBeVisible(PROCESSING);
   await expect(page.getByText('Ready', { exact: true })).toBeVisible(PROCESSING);
   await screenshot(page, 'video-ready');
@@ -129,7 +125,12 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
   const tech = await api('tech');
   const job = await quotedCheck(tech);
   const stored = () => tech.call('listJobMedia', { params: { id: job.id } });
-  const page = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc`, permissions: [] });
+  const page = await device({
+    as: 'tech',
+    at: `/app/jobs/${job.id}?tab=vhc`,
+    permissions: [],
+    keepsAppFiles: true,
+  });
   const photo = {
     name: 'tyre.jpg',
     mimeType: 'image/jpeg',
@@ -140,13 +141,13 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
   await goOffline(page);
   await choose(page, 'Take a photo of Nearside front tyre', photo);
   await expect(button(page, 'Photo 1 of Nearside front tyre, waiting to upload')).toBeVisible();
-  const allowUploads = await restartWithoutUploading(page);
+  await restart(page);
   await button(page, 'Photo 1 of Nearside front tyre, waiting to upload').click();
   await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 1600);
   await screenshot(page, 'photo');
   await button(page, 'Close').click();
   await screenshot(page, 'photo-waiting');
-  await allowUploads();
+  await goOnline(page);
   await button(page, 'Photo 1 of Nearside front tyre').click(PROCESSING);
   const [{ url, vhcItemId }] = await stored();
   expect(vhcItemId).toBe(job.tyreId);
