@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, pressedLook, space, themedStyles } from '../styles';
 import { Icon, type IconName } from './Icon';
@@ -10,9 +11,16 @@ interface Props<Key> {
   onSelect: (key: Key) => void;
 }
 
+function watchKeyboard(changed: () => void) {
+  const listeners = (['keyboardDidShow', 'keyboardDidHide'] as const).map((event) => Keyboard.addListener(event, changed));
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
 export function BottomBar<Key extends string>({ items, current, onSelect }: Props<Key>) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // It would ride above the keyboard, in the room that the typing needs.
+  if (useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible())) return null;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.row}>
