@@ -12,7 +12,9 @@ interface Props<Key> {
 }
 
 function watchKeyboard(changed: () => void) {
-  const listeners = (['keyboardDidShow', 'keyboardDidHide'] as const).map((event) => Keyboard.addListener(event, changed));
+  const listeners = (['keyboardDidShow', 'keyboardDidHide'] as const).map((event) =>
+    Keyboard.addListener(event, changed),
+  );
   return () => listeners.forEach((listener) => listener.remove());
 }
 
