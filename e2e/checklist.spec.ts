@@ -22,6 +22,7 @@ test('Acceptance 5: an unticked mandatory item blocks Complete job and is highli
   await expectAccessible(phone);
 
   await wheelNuts.click();
+  await expect(wheelNuts).toBeChecked();
   await button('Complete job').click();
   await button('Clock off and complete').click();
   await expect(phone.getByTestId('job-1042')).toContainText('Complete');

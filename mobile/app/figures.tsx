@@ -1,5 +1,48 @@
-import { Header, Screen } from '../components';
+import type { Period } from '@workshop/core/api/figures';
+import { useState } from 'react';
+import { Grid, Header, IconButton, Loaded, Screen, SectionHeading, Segmented } from '../components';
+import { useCommand, useProfile, useServerData } from '../contexts/serverData';
+import { HoursCard, SalesCard, TechnicianCard } from '../features/figures/FiguresCards';
+import { shareCsv } from '../services/share-file';
+
+const periods = [
+  { value: 'today', label: 'Today' },
+  { value: 'week', label: 'This week' },
+  { value: 'month', label: 'This month' },
+] as const;
 
 export function FiguresScreen() {
-  return <Screen header={<Header title="Figures" />}>{null}</Screen>;
+  const { user, dealership } = useProfile();
+  const isController = user.role === 'controller';
+  const [period, setPeriod] = useState<Period>('today');
+  const figures = useServerData('getFigures', { query: { period } });
+  const exporting = useCommand(async (call) => {
+    const { fileName, csv } = await call('exportFigures', { query: { period } });
+    await shareCsv(fileName, csv);
+  });
+  const exportButton = isController && <IconButton variant="filled" icon="download-outline" label="Export CSV" busy={exporting.isPending} onPress={exporting.mutate} />;
+
+  return (
+    <Screen header={<Header caption={isController ? dealership.name : user.displayName} title="Figures" right={exportButton} />} width="wide" onRefresh={figures.refetch}>
+      <Segmented label="Period" hideLabel options={periods} value={period} onChange={setPeriod} />
+      <Loaded query={figures}>
+        {({ total, technicians }) => (
+          <>
+            <Grid>
+              <HoursCard figures={total} />
+              <SalesCard figures={total} />
+            </Grid>
+            {isController && (
+              <>
+                <SectionHeading title="Technicians" />
+                <Grid columns={3}>
+                  {technicians.map((each) => <TechnicianCard key={each.techId} figures={each} />)}
+                </Grid>
+              </>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

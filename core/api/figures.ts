@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { day, id } from './fields';
+import { route } from './route';
+
+export const period = z.enum(['today', 'week', 'month']);
+export type Period = z.infer<typeof period>;
+
+const tally = z.object({ count: z.number(), total: z.string() });
+export type Tally = z.infer<typeof tally>;
+
+const sales = z.object({ quoted: tally, approved: tally, declined: tally });
+export type Sales = z.infer<typeof sales>;
+
+const figures = z.object({
+  jobsCompleted: z.number(),
+  allottedSeconds: z.number(),
+  workedSeconds: z.number(),
+  vhcsCompleted: z.number(),
+  urgent: sales,
+  recommended: sales,
+});
+export type Figures = z.infer<typeof figures>;
+
+const figuresReport = z.object({
+  from: day,
+  to: day,
+  /** The workshop's, or a technician's own. */
+  total: figures,
+  technicians: z.array(figures.extend({ techId: id.nullable(), name: z.string() })),
+});
+export type FiguresReport = z.infer<typeof figuresReport>;
+
+const query = z.object({ period: period.default('today') });
+
+export const figuresRoutes = {
+  getFigures: route({
+    method: 'GET',
+    path: '/figures',
+    summary: "Hours, health checks and extra work for today, this week or this month: a technician's own, or the workshop's",
+    access: ['technician', 'controller'],
+    query,
+    response: figuresReport,
+  }),
+  exportFigures: route({
+    method: 'GET',
+    path: '/figures/export',
+    summary: "The workshop's figures as the text of a CSV file",
+    access: ['controller'],
+    query,
+    response: z.object({ fileName: z.string(), csv: z.string() }),
+  }),
+};

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { day, done, id, instant, text } from './fields';
+import { route } from './route';
+
+/** A priced finding that the customer declined, deferred or never answered. */
+const declinedWork = z.object({
+  reportId: id,
+  itemId: id,
+  label: z.string(),
+  status: z.enum(['urgent', 'recommended']),
+  /** The names of its quote lines. */
+  work: z.array(z.string()),
+  /** As quoted then. */
+  price: z.string(),
+  answer: z.enum(['declined', 'deferred', 'unanswered']),
+  offeredAt: instant,
+});
+
+export const earlierWork = declinedWork.extend({
+  /** The template entry, which is the same from visit to visit. */
+  key: z.string().nullable(),
+  note: z.string().nullable(),
+  lines: z.array(z.object({ name: z.string(), menuItemId: id.nullable() })),
+});
+export type EarlierWork = z.infer<typeof earlierWork>;
+
+export const followUp = declinedWork.extend({
+  jobId: id,
+  plannerRef: z.string(),
+  registration: z.string(),
+  customerFirstName: z.string(),
+  customerContact: z.string(),
+  dueDate: day,
+  bookingRequestedAt: instant.nullable(),
+  note: z.string().nullable(),
+});
+export type FollowUp = z.infer<typeof followUp>;
+
+export const FOLLOW_UP_NOTE_LIMIT = 500;
+
+export const followUpChanges = z
+  .object({
+    dueDate: day,
+    note: text(FOLLOW_UP_NOTE_LIMIT),
+    /** Takes it off the list. Null puts it back. */
+    outcome: z.enum(['booked', 'not_wanted']).nullable(),
+  })
+  .partial();
+export type FollowUpChanges = z.infer<typeof followUpChanges>;
+
+export const followUpRoutes = {
+  listEarlierWork: route({
+    method: 'GET',
+    path: '/jobs/:id/declined-work',
+    summary: "Work that was not approved on this vehicle's earlier visits",
+    access: ['technician', 'controller'],
+    response: z.array(earlierWork),
+    stored: true,
+  }),
+  listFollowUps: route({
+    method: 'GET',
+    path: '/follow-ups',
+    summary: 'Declined work to follow up: booking requests first, then by due date; 200 at most',
+    access: ['controller'],
+    query: z.object({ only: z.literal('bookings').optional() }),
+    response: z.array(followUp),
+  }),
+  changeFollowUp: route({
+    method: 'PUT',
+    path: '/follow-ups/:reportId/:itemId',
+    summary: "Change a follow-up's due date or note, or close it",
+    access: ['controller'],
+    body: followUpChanges,
+    response: done,
+  }),
+};

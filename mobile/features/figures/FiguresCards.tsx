@@ -1,0 +1,98 @@
+import type { Figures, Sales } from '@workshop/core/api/figures';
+import { decimalHours, efficiency } from '@workshop/core/figures';
+import { statusWords, type Severity } from '@workshop/core/vhc';
+import { Badge, Card, Divider, Ring, Row, Stack, Text, TONE_ICONS } from '../../components';
+import { useMoney } from '../quote/useMoney';
+
+const hours = (seconds: number) => `${decimalHours(seconds)} h`;
+
+function Line({ label, value }: { label: string; value: string | number }) {
+  return (
+    <Row spread>
+      <Text variant="small" tone="quiet" grow>{label}</Text>
+      <Text variant="strong" tabular>{value}</Text>
+    </Row>
+  );
+}
+
+export function HoursCard({ figures }: { figures: Figures }) {
+  const percent = efficiency(figures);
+  const tone = percent === undefined ? 'quiet' : percent >= 100 ? 'ok' : 'recommended';
+  return (
+    <Card aria-label="Hours">
+      <Row gap="lg" wrap>
+        <Ring value={Math.min((percent ?? 0) / 100, 1)} tone={tone} size={116}>
+          <Text variant="heading" tone={tone} tabular>{percent === undefined ? '–' : `${percent}%`}</Text>
+          <Text variant="caption" tone="quiet">efficiency</Text>
+        </Ring>
+        <Stack gap="xs" grow style={{ minWidth: 150 }}>
+          <Line label="Allotted" value={hours(figures.allottedSeconds)} />
+          <Line label="Worked" value={hours(figures.workedSeconds)} />
+          <Line label="Jobs completed" value={figures.jobsCompleted} />
+          <Line label="VHCs completed" value={figures.vhcsCompleted} />
+        </Stack>
+      </Row>
+      <Text variant="caption" tone="quiet">
+        Efficiency = hours allotted ÷ hours worked. Hours count when a job is completed, shared by the minutes that each technician clocked.
+      </Text>
+    </Card>
+  );
+}
+
+const stages = { quoted: 'Quoted', approved: 'Approved', declined: 'Declined' } satisfies Record<keyof Sales, string>;
+
+function SalesRow({ severity, sales }: { severity: Severity; sales: Sales }) {
+  const money = useMoney();
+  return (
+    <Stack gap="sm" role="group" aria-label={`${statusWords[severity]} work`}>
+      <Row><Badge label={statusWords[severity]} tone={severity} icon={TONE_ICONS[severity]} /></Row>
+      <Row wrap>
+        {Object.entries(stages).map(([stage, label]) => {
+          const { count, total } = sales[stage as keyof Sales];
+          return (
+            <Stack key={stage} gap="none" style={{ flexGrow: 1, minWidth: '30%' }}>
+              <Text variant="strong" tabular>{money(total)}</Text>
+              <Text variant="caption" tone="quiet">{`${label} · ${count}`}</Text>
+            </Stack>
+          );
+        })}
+      </Row>
+    </Stack>
+  );
+}
+
+function SalesRows({ figures }: { figures: Figures }) {
+  return (
+    <>
+      <SalesRow severity="urgent" sales={figures.urgent} />
+      <Divider />
+      <SalesRow severity="recommended" sales={figures.recommended} />
+    </>
+  );
+}
+
+export function SalesCard({ figures }: { figures: Figures }) {
+  return (
+    <Card aria-label="Extra work">
+      <SalesRows figures={figures} />
+      <Text variant="caption" tone="quiet">With VAT. A finding counts once, at its latest offer.</Text>
+    </Card>
+  );
+}
+
+export function TechnicianCard({ figures }: { figures: Figures & { name: string } }) {
+  const percent = efficiency(figures);
+  const sold = [figures.urgent, figures.recommended].some((sales) => Object.values(sales).some(({ count }) => count > 0));
+  return (
+    <Card aria-label={figures.name}>
+      <Row spread>
+        <Text variant="strong" grow>{figures.name}</Text>
+        {percent !== undefined && <Text variant="figure" tone={percent >= 100 ? 'ok' : 'recommended'}>{`${percent}%`}</Text>}
+      </Row>
+      <Text variant="small" tone="quiet">
+        {`${hours(figures.allottedSeconds)} allotted · ${hours(figures.workedSeconds)} worked · ${figures.vhcsCompleted} ${figures.vhcsCompleted === 1 ? 'VHC' : 'VHCs'}`}
+      </Text>
+      {sold && <SalesRows figures={figures} />}
+    </Card>
+  );
+}

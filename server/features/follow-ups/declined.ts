@@ -1,0 +1,110 @@
+import type { EarlierWork, FollowUp } from '@workshop/core/api/follow-ups';
+import { DAY, dayAt, toIso, toIsoOrNull } from '@workshop/core/calendar';
+import { usualDueDate } from '@workshop/core/follow-ups';
+import { toDecimal } from '@workshop/core/money';
+import { fromJson } from '../../platform/database/columns';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { OfferedFindingRow } from '../../platform/tables/offers';
+import type { Work } from '../../platform/work';
+
+const FOLLOWED_FOR = 180 * DAY;
+const MOST_FOLLOW_UPS = 200;
+
+/**
+ * Priced findings that were not approved and still stand. One lapses when a later visit finds the same item OK or
+ * offers it again. The job `viewedFrom` is not counted as such a visit, since the phone knows its health check better.
+ */
+function standingFindings({ db }: Work, viewedFrom = '') {
+  return db
+    .selectFrom('jobs')
+    .innerJoin('offeredFindings as found', 'found.jobId', 'jobs.id')
+    .leftJoin('vhcItems as item', 'item.id', 'found.itemId')
+    .selectAll('found')
+    .where('found.priced', '=', 1)
+    .where('found.supersededBy', 'is', null)
+    .where(({ or, and, eb }) =>
+      or([eb('found.decision', '=', 'declined'), and([eb('found.decision', '=', 'pending'), eb('jobs.status', 'in', ['complete', 'cancelled'])])]),
+    )
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('jobs as later')
+            .innerJoin('vhcItems as again', 'again.jobId', 'later.id')
+            .select('again.id')
+            .whereRef('later.vehicleId', '=', 'jobs.vehicleId')
+            .whereRef('later.plannedDate', '>=', 'jobs.plannedDate')
+            .whereRef('later.id', '!=', 'jobs.id')
+            .where('later.id', '!=', viewedFrom)
+            .where(({ or, eb, ref }) => or([eb('again.key', '=', ref('item.key')), eb('again.label', '=', ref('found.label'))]))
+            .where(({ or, and, eb, ref, exists, selectFrom }) =>
+              or([
+                and([eb('again.status', '=', 'ok'), eb('later.plannedDate', '>', ref('jobs.plannedDate'))]),
+                exists(
+                  selectFrom('offeredFindings as offer')
+                    .select('offer.itemId')
+                    .whereRef('offer.jobId', '=', 'later.id')
+                    .whereRef('offer.itemId', '=', 'again.id')
+                    .where('offer.priced', '=', 1)
+                    .whereRef('offer.offeredAt', '>', 'found.offeredAt'),
+                ),
+              ]),
+            ),
+        ),
+      ),
+    );
+}
+
+const present = (row: OfferedFindingRow) => ({
+  ...row,
+  work: fromJson(row.lines).map(({ name }) => name),
+  price: toDecimal(row.price),
+  answer: row.decision === 'pending' ? ('unanswered' as const) : row.amendment === 'defer' ? ('deferred' as const) : ('declined' as const),
+  offeredAt: toIso(row.offeredAt),
+});
+
+export async function earlierWork(work: Work, job: JobRow): Promise<EarlierWork[]> {
+  const rows = await standingFindings(work, job.id)
+    .select(['item.key', 'item.note'])
+    .where('jobs.vehicleId', '=', job.vehicleId)
+    .where('jobs.id', '!=', job.id)
+    .where('jobs.plannedDate', '<=', job.plannedDate)
+    .orderBy('found.status', 'desc')
+    .orderBy('found.position')
+    .execute();
+  if (rows.length === 0) return [];
+  const jobIds = rows.map(({ jobId }) => jobId);
+  const quoted = await work.db.selectFrom('quoteLines').select(['id', 'menuItemId']).where('jobId', 'in', jobIds).execute();
+  return rows.map((row) => ({
+    ...present(row),
+    key: row.key,
+    note: row.note,
+    lines: fromJson(row.lines).map(({ id, name }) => ({ name, menuItemId: quoted.find((line) => line.id === id)?.menuItemId ?? null })),
+  }));
+}
+
+export async function followUps(work: Work, onlyBookings: boolean): Promise<FollowUp[]> {
+  const dayOf = (time: number) => dayAt(time, work.dealership.timeZone);
+  const open = standingFindings(work)
+    .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
+    .leftJoin('followUps', (own) => own.onRef('followUps.reportId', '=', 'found.reportId').onRef('followUps.itemId', '=', 'found.itemId'))
+    .select(['plannerRef', 'registration', 'customerFirstName', 'customerContact', 'dueDate', 'followUps.note', 'changedAt'])
+    .where('jobs.customerErasedAt', 'is', null)
+    .where('found.dealershipId', '=', work.dealership.id)
+    // A customer who asks for a booking reopens what the controller had closed.
+    .where(({ or, eb, ref }) => or([eb('outcome', 'is', null), eb('bookingRequestedAt', '>', ref('changedAt'))]));
+  const bookings = open.where('bookingRequestedAt', 'is not', null);
+  // Work that nobody has touched drops off in time. What was put off to a date stays until it is closed.
+  const all = bookings
+    .union(open.where('found.offeredAt', '>=', work.now - FOLLOWED_FOR))
+    .union(open.where('deferredUntil', 'is not', null))
+    .union(open.where('found.jobId', 'in', work.db.selectFrom('followUps').select('jobId').where('outcome', 'is', null)).where('dueDate', 'is not', null));
+  const rows = await (onlyBookings ? bookings : all).execute();
+  return rows
+    .map((row) => {
+      const newRequest = row.bookingRequestedAt !== null && (row.dueDate === null || row.bookingRequestedAt > (row.changedAt ?? 0));
+      const dueDate = newRequest ? dayOf(row.bookingRequestedAt ?? 0) : (row.dueDate ?? row.deferredUntil ?? usualDueDate(row.status, dayOf(row.offeredAt)));
+      return { ...row, ...present(row), dueDate, bookingRequestedAt: toIsoOrNull(row.bookingRequestedAt) };
+    })
+    .sort((a, b) => Number(!a.bookingRequestedAt) - Number(!b.bookingRequestedAt) || a.dueDate.localeCompare(b.dueDate) || a.plannerRef.localeCompare(b.plannerRef) || a.position - b.position)
+    .slice(0, MOST_FOLLOW_UPS);
+}
