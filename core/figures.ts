@@ -20,7 +20,10 @@ export function shareOut(amount: number, weights: readonly number[]): number[] {
 }
 
 /** Hours allotted ÷ hours worked, as a percentage. There is none until something has been worked. */
-export const efficiency = ({ allottedSeconds, workedSeconds }: Pick<Figures, 'allottedSeconds' | 'workedSeconds'>) =>
+export const efficiency = ({
+  allottedSeconds,
+  workedSeconds,
+}: Pick<Figures, 'allottedSeconds' | 'workedSeconds'>) =>
   workedSeconds > 0 ? Math.round((100 * allottedSeconds) / workedSeconds) : undefined;
 
 export const decimalHours = (seconds: number) => (seconds / 3600).toFixed(2);
@@ -30,6 +33,16 @@ const noSales = (): Sales => {
   return { quoted: none, approved: none, declined: none };
 };
 
-export const noFigures = (): Figures => ({ jobsCompleted: 0, allottedSeconds: 0, workedSeconds: 0, vhcsCompleted: 0, urgent: noSales(), recommended: noSales() });
+export const noFigures = (): Figures => ({
+  jobsCompleted: 0,
+  allottedSeconds: 0,
+  workedSeconds: 0,
+  vhcsCompleted: 0,
+  urgent: noSales(),
+  recommended: noSales(),
+});
 
-export const addTallies = (a: Tally, b: Tally): Tally => ({ count: a.count + b.count, total: toDecimal(toMinor(a.total) + toMinor(b.total)) });
+export const addTallies = (a: Tally, b: Tally): Tally => ({
+  count: a.count + b.count,
+  total: toDecimal(toMinor(a.total) + toMinor(b.total)),
+});

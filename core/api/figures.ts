@@ -36,7 +36,8 @@ export const figuresRoutes = {
   getFigures: route({
     method: 'GET',
     path: '/figures',
-    summary: "Hours, health checks and extra work for today, this week or this month: a technician's own, or the workshop's",
+    summary:
+      "Hours, health checks and extra work for today, this week or this month: a technician's own, or the workshop's",
     access: ['technician', 'controller'],
     query,
     response: figuresReport,

@@ -4,6 +4,8 @@ import { clockRoutes } from './clock';
 import { dealershipRoutes } from './dealership';
 import { checklistRoutes } from './checklist';
 import { importRoutes } from './imports';
+import { figuresRoutes } from './figures';
+import { followUpRoutes } from './follow-ups';
 import { jobRoutes } from './jobs';
 import { mediaRoutes } from './media';
 import { partsRoutes } from './parts';
@@ -28,6 +30,8 @@ export const api = {
   ...boardRoutes,
   ...checklistRoutes,
   ...partsRoutes,
+  ...figuresRoutes,
+  ...followUpRoutes,
   ...mediaRoutes,
   ...menuRoutes,
   ...vhcRoutes,

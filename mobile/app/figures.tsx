@@ -20,10 +20,28 @@ export function FiguresScreen() {
     const { fileName, csv } = await call('exportFigures', { query: { period } });
     await shareCsv(fileName, csv);
   });
-  const exportButton = isController && <IconButton variant="filled" icon="download-outline" label="Export CSV" busy={exporting.isPending} onPress={exporting.mutate} />;
+  const exportButton = isController && (
+    <IconButton
+      variant="filled"
+      icon="download-outline"
+      label="Export CSV"
+      busy={exporting.isPending}
+      onPress={exporting.mutate}
+    />
+  );
 
   return (
-    <Screen header={<Header caption={isController ? dealership.name : user.displayName} title="Figures" right={exportButton} />} width="wide" onRefresh={figures.refetch}>
+    <Screen
+      header={
+        <Header
+          caption={isController ? dealership.name : user.displayName}
+          title="Figures"
+          right={exportButton}
+        />
+      }
+      width="wide"
+      onRefresh={figures.refetch}
+    >
       <Segmented label="Period" hideLabel options={periods} value={period} onChange={setPeriod} />
       <Loaded query={figures}>
         {({ total, technicians }) => (
@@ -36,7 +54,9 @@ export function FiguresScreen() {
               <>
                 <SectionHeading title="Technicians" />
                 <Grid columns={3}>
-                  {technicians.map((each) => <TechnicianCard key={each.techId} figures={each} />)}
+                  {technicians.map((each) => (
+                    <TechnicianCard key={each.techId} figures={each} />
+                  ))}
                 </Grid>
               </>
             )}

@@ -6,6 +6,8 @@ import { boardRoutes } from './board/routes';
 import { clockRoutes } from './clock/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { importRoutes } from './imports/routes';
+import { figuresRoutes } from './figures/routes';
+import { followUpRoutes } from './follow-ups/routes';
 import { jobRoutes } from './jobs/routes';
 import { mediaRoutes } from './media/routes';
 import { menuRoutes } from './menu/routes';
@@ -39,6 +41,8 @@ export const features: Feature[] = [
   checklistRoutes,
   stockRoutes,
   partsRoutes,
+  figuresRoutes,
+  followUpRoutes,
   voiceRoutes,
   importRoutes,
   plannerRoutes,

@@ -3,6 +3,7 @@ import type { Day } from '@workshop/core/calendar';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, Stack, useIsWide } from '../../components';
+import { FollowUpsLink } from '../follow-ups/FollowUpsLink';
 import { SetAside, Unallocated } from './JobPiles';
 import { JobSheet } from './JobSheet';
 import { Technicians } from './Technicians';
@@ -26,7 +27,12 @@ export function BoardView({ board, onShowDay }: { board: Board; onShowDay: (day?
   const technicians = (
     <Technicians board={board} columns={columns} onShowDay={onShowDay} onOpen={setOpenId} />
   );
-  const setAside = <SetAside board={board} onOpen={setOpenId} />;
+  const setAside = (
+    <>
+      <FollowUpsLink />
+      <SetAside board={board} onOpen={setOpenId} />
+    </>
+  );
   return (
     <>
       {wide ? (

@@ -16,15 +16,15 @@ export function ChecklistTab({ job }: { job: Job }) {
   return <Loaded query={useChecklist(job.id)}>{(items) => <Checklist job={job} items={items} />}</Loaded>;
 }
 
-function Progress({ title, items }: { title: string; items: ChecklistItem[] }) {
+function Progress({ items }: { items: ChecklistItem[] }) {
   if (items.length === 0)
     return <Notice tone="quiet" message="There is no checklist for this type of job." />;
   const percent = percentDone(items);
   return (
     <Stack gap="sm">
       <Row spread align="baseline">
-        <Text variant="strong" grow numberOfLines={2}>
-          {title}
+        <Text variant="strong" grow tabular>
+          {`${items.filter(({ done }) => done).length} of ${items.length} done`}
         </Text>
         <Text variant="small" tone="quiet" tabular>{`${percent}% complete`}</Text>
       </Row>
@@ -54,7 +54,7 @@ function Checklist({ job, items }: { job: Job; items: ChecklistItem[] }) {
   return (
     <>
       <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={useListStyle()}>
-        <Progress title={job.description} items={items} />
+        <Progress items={items} />
         <View ref={rows} collapsable={false}>
           {items.map((item) => (
             <ChecklistRow

@@ -9,8 +9,12 @@ const hours = (seconds: number) => `${decimalHours(seconds)} h`;
 function Line({ label, value }: { label: string; value: string | number }) {
   return (
     <Row spread>
-      <Text variant="small" tone="quiet" grow>{label}</Text>
-      <Text variant="strong" tabular>{value}</Text>
+      <Text variant="small" tone="quiet" grow>
+        {label}
+      </Text>
+      <Text variant="strong" tabular>
+        {value}
+      </Text>
     </Row>
   );
 }
@@ -22,8 +26,12 @@ export function HoursCard({ figures }: { figures: Figures }) {
     <Card aria-label="Hours">
       <Row gap="lg" wrap>
         <Ring value={Math.min((percent ?? 0) / 100, 1)} tone={tone} size={116}>
-          <Text variant="heading" tone={tone} tabular>{percent === undefined ? '–' : `${percent}%`}</Text>
-          <Text variant="caption" tone="quiet">efficiency</Text>
+          <Text variant="heading" tone={tone} tabular>
+            {percent === undefined ? '–' : `${percent}%`}
+          </Text>
+          <Text variant="caption" tone="quiet">
+            efficiency
+          </Text>
         </Ring>
         <Stack gap="xs" grow style={{ minWidth: 150 }}>
           <Line label="Allotted" value={hours(figures.allottedSeconds)} />
@@ -33,25 +41,33 @@ export function HoursCard({ figures }: { figures: Figures }) {
         </Stack>
       </Row>
       <Text variant="caption" tone="quiet">
-        Efficiency = hours allotted ÷ hours worked. Hours count when a job is completed, shared by the minutes that each technician clocked.
+        Efficiency = hours allotted ÷ hours worked. Hours count when a job is completed, shared by the minutes
+        that each technician clocked.
       </Text>
     </Card>
   );
 }
 
-const stages = { quoted: 'Quoted', approved: 'Approved', declined: 'Declined' } satisfies Record<keyof Sales, string>;
+const stages = { quoted: 'Quoted', approved: 'Approved', declined: 'Declined' } satisfies Record<
+  keyof Sales,
+  string
+>;
 
 function SalesRow({ severity, sales }: { severity: Severity; sales: Sales }) {
   const money = useMoney();
   return (
     <Stack gap="sm" role="group" aria-label={`${statusWords[severity]} work`}>
-      <Row><Badge label={statusWords[severity]} tone={severity} icon={TONE_ICONS[severity]} /></Row>
+      <Row>
+        <Badge label={statusWords[severity]} tone={severity} icon={TONE_ICONS[severity]} />
+      </Row>
       <Row wrap>
         {Object.entries(stages).map(([stage, label]) => {
           const { count, total } = sales[stage as keyof Sales];
           return (
             <Stack key={stage} gap="none" style={{ flexGrow: 1, minWidth: '30%' }}>
-              <Text variant="strong" tabular>{money(total)}</Text>
+              <Text variant="strong" tabular>
+                {money(total)}
+              </Text>
               <Text variant="caption" tone="quiet">{`${label} · ${count}`}</Text>
             </Stack>
           );
@@ -75,19 +91,27 @@ export function SalesCard({ figures }: { figures: Figures }) {
   return (
     <Card aria-label="Extra work">
       <SalesRows figures={figures} />
-      <Text variant="caption" tone="quiet">With VAT. A finding counts once, at its latest offer.</Text>
+      <Text variant="caption" tone="quiet">
+        With VAT. A finding counts once, at its latest offer.
+      </Text>
     </Card>
   );
 }
 
 export function TechnicianCard({ figures }: { figures: Figures & { name: string } }) {
   const percent = efficiency(figures);
-  const sold = [figures.urgent, figures.recommended].some((sales) => Object.values(sales).some(({ count }) => count > 0));
+  const sold = [figures.urgent, figures.recommended].some((sales) =>
+    Object.values(sales).some(({ count }) => count > 0),
+  );
   return (
     <Card aria-label={figures.name}>
       <Row spread>
-        <Text variant="strong" grow>{figures.name}</Text>
-        {percent !== undefined && <Text variant="figure" tone={percent >= 100 ? 'ok' : 'recommended'}>{`${percent}%`}</Text>}
+        <Text variant="strong" grow>
+          {figures.name}
+        </Text>
+        {percent !== undefined && (
+          <Text variant="figure" tone={percent >= 100 ? 'ok' : 'recommended'}>{`${percent}%`}</Text>
+        )}
       </Row>
       <Text variant="small" tone="quiet">
         {`${hours(figures.allottedSeconds)} allotted · ${hours(figures.workedSeconds)} worked · ${figures.vhcsCompleted} ${figures.vhcsCompleted === 1 ? 'VHC' : 'VHCs'}`}

@@ -19,13 +19,21 @@ interface Props {
   onQuoted: (itemId: string) => void;
 }
 
-function EarlierCard({ job, earlier, item, onQuoted }: Omit<Props, 'items'> & { earlier: Earlier; item?: VhcItem }) {
+function EarlierCard({
+  job,
+  earlier,
+  item,
+  onQuoted,
+}: Omit<Props, 'items'> & { earlier: Earlier; item?: VhcItem }) {
   const { dealership } = useProfile();
   const money = useMoney();
   const menu = useServerData('listMenuItems', {}).data;
   const quoteAgain = useQuoteAgain(job.id);
   const [busy, setBusy] = useState(false);
-  const today = useMemo(() => menu && requote(earlier, menu.filter((each) => each.active).filter(fitsVehicle(job.vehicle))), [menu, earlier, job.vehicle]);
+  const today = useMemo(
+    () => menu && requote(earlier, menu.filter((each) => each.active).filter(fitsVehicle(job.vehicle))),
+    [menu, earlier, job.vehicle],
+  );
   if (!today) return null;
 
   const price = money(linesTotal(today.priced.map((work) => priceMenuItem(work, dealership))));
@@ -37,14 +45,20 @@ function EarlierCard({ job, earlier, item, onQuoted }: Omit<Props, 'items'> & { 
   };
   const label = today.offMenu.length > 0 ? 'Quote again and ask for a price' : `Quote again at ${price}`;
   return (
-    <Card stripe={earlier.status} aria-label={`Not approved last time: ${earlier.label}`} actions={<Button compact variant="plain" icon="refresh" label={label} busy={busy} onPress={press} />}>
+    <Card
+      stripe={earlier.status}
+      aria-label={`Not approved last time: ${earlier.label}`}
+      actions={<Button compact variant="plain" icon="refresh" label={label} busy={busy} onPress={press} />}
+    >
       <Row spread wrap>
         <Text variant="strong">{earlier.label}</Text>
         <Badge label="Earlier visit" tone={earlier.status} icon="time" />
       </Row>
       <Stack gap="none">
         <Text variant="small">{`${earlier.work.join(' and ')}, ${money(earlier.price)}`}</Text>
-        <Text variant="small" tone="quiet">{describeAnswer(earlier, dealership.timeZone)}</Text>
+        <Text variant="small" tone="quiet">
+          {describeAnswer(earlier, dealership.timeZone)}
+        </Text>
       </Stack>
     </Card>
   );
@@ -55,7 +69,13 @@ export function EarlierWork({ job, items, onQuoted }: Props) {
   const declined = useServerData('listEarlierWork', { params: { id: job.id } }).data ?? [];
   return declined.map((earlier) => {
     const item = items.find((each) => isSameItem(each, earlier));
-    const dealtWith = item && (item.status === 'ok' || item.priceRequest !== null || offeredLines(item).length > 0);
-    return !dealtWith && isOpen(job) && <EarlierCard key={earlier.reportId + earlier.itemId} {...{ job, earlier, item, onQuoted }} />;
+    const dealtWith =
+      item && (item.status === 'ok' || item.priceRequest !== null || offeredLines(item).length > 0);
+    return (
+      !dealtWith &&
+      isOpen(job) && (
+        <EarlierCard key={earlier.reportId + earlier.itemId} {...{ job, earlier, item, onQuoted }} />
+      )
+    );
   });
 }

@@ -1,18 +1,16 @@
 import type { FollowUp } from '@workshop/core/api/follow-ups';
-import { dayAt } from '@workshop/core/calendar';
 import { briefDay } from '@workshop/core/report-words';
 import { statusWords } from '@workshop/core/vhc';
 import { Badge, Card, Plate, Row, Stack, Text, TONE_ICONS } from '../../components';
 import { useProfile } from '../../contexts/serverData';
-import { useMinute } from '../clock/useTick';
+import { useToday } from '../clock/useTick';
 import { dotted } from '../jobs/words';
 import { useMoney } from '../quote/useMoney';
 import { describeAnswer } from './words';
 
-export const useToday = () => dayAt(useMinute(), useProfile().dealership.timeZone);
-
 export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPress: () => void }) {
-  const { registration, label, status, work, price, dueDate, customerFirstName, customerContact, note } = followUp;
+  const { registration, label, status, work, price, dueDate, customerFirstName, customerContact, note } =
+    followUp;
   const { timeZone } = useProfile().dealership;
   const money = useMoney();
   const today = useToday();
@@ -25,14 +23,22 @@ export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPres
       <Stack gap="none">
         <Text variant="strong">{label}</Text>
         <Text variant="small">{work.join(' and ')}</Text>
-        <Text variant="small" tone="quiet">{describeAnswer(followUp, timeZone)}</Text>
-        <Text variant="small" tone="quiet">{dotted(customerFirstName, customerContact)}</Text>
+        <Text variant="small" tone="quiet">
+          {describeAnswer(followUp, timeZone)}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {dotted(customerFirstName, customerContact)}
+        </Text>
       </Stack>
       {note ? <Text variant="small">{`“${note}”`}</Text> : null}
       <Row wrap>
         {followUp.bookingRequestedAt && <Badge label="Wants a booking" tone="ok" icon="calendar" />}
         <Badge label={statusWords[status]} tone={status} icon={TONE_ICONS[status]} />
-        <Badge label={dueDate === today ? 'Due today' : `Due ${briefDay(dueDate)}`} tone={dueDate <= today ? 'action' : 'quiet'} icon="time-outline" />
+        <Badge
+          label={dueDate === today ? 'Due today' : `Due ${briefDay(dueDate)}`}
+          tone={dueDate <= today ? 'action' : 'quiet'}
+          icon="time-outline"
+        />
       </Row>
     </Card>
   );

@@ -1,11 +1,16 @@
-import { FOLLOW_UP_NOTE_LIMIT, followUpChanges, type FollowUp, type FollowUpChanges } from '@workshop/core/api/follow-ups';
+import {
+  FOLLOW_UP_NOTE_LIMIT,
+  followUpChanges,
+  type FollowUp,
+  type FollowUpChanges,
+} from '@workshop/core/api/follow-ups';
 import { addDays } from '@workshop/core/calendar';
 import { briefDay } from '@workshop/core/report-words';
 import { Button, FormSelect, FormText, messageOf, Row, Sheet, toast, useSchemaForm } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
+import { useToday } from '../clock/useTick';
 import { dotted } from '../jobs/words';
-import { useToday } from './FollowUpCard';
 
 const delays = { Tomorrow: 1, 'In a week': 7, 'In a month': 30, 'In three months': 91, 'In six months': 182 };
 
@@ -27,16 +32,49 @@ export function FollowUpSheet({ followUp, onClose }: { followUp: FollowUp; onClo
     },
     { onSuccess: onClose },
   );
-  const save = (outcome: FollowUpChanges['outcome']) => handleSubmit((fields) => change.mutate({ ...fields, outcome }));
-  const later = Object.entries(delays).map(([words, days]) => ({ value: addDays(today, days), label: words, detail: briefDay(addDays(today, days)) }));
+  const save = (outcome: FollowUpChanges['outcome']) =>
+    handleSubmit((fields) => change.mutate({ ...fields, outcome }));
+  const later = Object.entries(delays).map(([words, days]) => ({
+    value: addDays(today, days),
+    label: words,
+    detail: briefDay(addDays(today, days)),
+  }));
 
   return (
-    <Sheet title={label} caption={dotted(customerFirstName, customerContact)} onClose={onClose} dirty={formState.isDirty} footer={<Button label="Save" busy={change.isPending} onPress={save(null)} />}>
-      <FormSelect control={control} name="dueDate" label="Follow up" options={[{ value: dueDate, label: briefDay(dueDate) }, ...later.filter(({ value }) => value !== dueDate)]} />
+    <Sheet
+      title={label}
+      caption={dotted(customerFirstName, customerContact)}
+      onClose={onClose}
+      dirty={formState.isDirty}
+      footer={<Button label="Save" busy={change.isPending} onPress={save(null)} />}
+    >
+      <FormSelect
+        control={control}
+        name="dueDate"
+        label="Follow up"
+        options={[
+          { value: dueDate, label: briefDay(dueDate) },
+          ...later.filter(({ value }) => value !== dueDate),
+        ]}
+      />
       <FormText control={control} name="note" label="Note" multiline counter={FOLLOW_UP_NOTE_LIMIT} />
       <Row>
-        <Button grow variant="plain" icon="checkmark" label="Booked in" disabled={change.isPending} onPress={save('booked')} />
-        <Button grow variant="plain" icon="close" label="Not wanted" disabled={change.isPending} onPress={save('not_wanted')} />
+        <Button
+          grow
+          variant="plain"
+          icon="checkmark"
+          label="Booked in"
+          disabled={change.isPending}
+          onPress={save('booked')}
+        />
+        <Button
+          grow
+          variant="plain"
+          icon="close"
+          label="Not wanted"
+          disabled={change.isPending}
+          onPress={save('not_wanted')}
+        />
       </Row>
     </Sheet>
   );

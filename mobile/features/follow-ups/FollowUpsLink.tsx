@@ -11,7 +11,13 @@ export function FollowUpsLink() {
       icon="calendar-outline"
       title="Follow-ups"
       detail="Declined work and booking requests"
-      right={customers > 0 ? <Row><Badge label={`${customers} to book`} tone="ok" icon="calendar" /></Row> : undefined}
+      right={
+        customers > 0 ? (
+          <Row>
+            <Badge label={`${customers} to book`} tone="ok" icon="calendar" />
+          </Row>
+        ) : undefined
+      }
       onPress={() => navigation.navigate('FollowUps')}
     />
   );

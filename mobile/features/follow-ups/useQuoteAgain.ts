@@ -23,14 +23,26 @@ export function useQuoteAgain(jobId: string) {
     return (await enqueue(addFinding(jobId, id, finding))) && oneOffItem(id, jobId, finding);
   }
 
-  return async (earlier: EarlierWork, existing: VhcItem | undefined, { priced, offMenu }: { priced: MenuItem[]; offMenu: string[] }) => {
+  return async (
+    earlier: EarlierWork,
+    existing: VhcItem | undefined,
+    { priced, offMenu }: { priced: MenuItem[]; offMenu: string[] },
+  ) => {
     const item = await raise(earlier, existing);
     if (!item) return undefined;
     const replaces = item.quoteLineIds;
     for (const work of priced) {
-      await enqueue(addLine(item, { id: device.newId(), menuItemId: work.id, shown: priceMenuItem(work, dealership), replaces }));
+      await enqueue(
+        addLine(item, {
+          id: device.newId(),
+          menuItemId: work.id,
+          shown: priceMenuItem(work, dealership),
+          replaces,
+        }),
+      );
     }
-    if (offMenu.length > 0) await enqueue(editItem(item, { priceRequest: offMenu.join(', ').slice(0, LONGEST_PRICE_REQUEST) }));
+    if (offMenu.length > 0)
+      await enqueue(editItem(item, { priceRequest: offMenu.join(', ').slice(0, LONGEST_PRICE_REQUEST) }));
     return item.id;
   };
 }

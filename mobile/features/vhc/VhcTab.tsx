@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Loaded, Stack } from '../../components';
 import { useEnqueue } from '../../contexts/serverData';
 import { space } from '../../styles';
+import { EarlierWork } from '../follow-ups/EarlierWork';
 import { ReportStatus } from '../report/ReportStatus';
 import { ReviewNotice } from '../review/ReviewNotice';
 import { VideoCard } from '../video/VideoCard';
@@ -73,6 +74,7 @@ function Inspection({ job, vhc }: { job: Job; vhc: Vhc }) {
             <ReviewNotice report={vhc.report} />
             <ReportStatus job={job} vhc={vhc} />
             <VideoCard jobId={job.id} editable />
+            <EarlierWork job={job} items={items} onQuoted={goTo} />
           </Stack>
         }
         after={

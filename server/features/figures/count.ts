@@ -14,7 +14,13 @@ async function countHours({ db, dealership }: UserWork, since: number, credit: C
   const rows = await db
     .selectFrom('jobs')
     .innerJoin('clockIntervals', 'clockIntervals.jobId', 'jobs.id')
-    .select(['jobs.id', 'techId', 'plannedMinutes', 'approvedMinutes', sql<number>`sum("endedAt" - "startedAt")`.as('workedMs')])
+    .select([
+      'jobs.id',
+      'techId',
+      'plannedMinutes',
+      'approvedMinutes',
+      sql<number>`sum("endedAt" - "startedAt")`.as('workedMs'),
+    ])
     .where('jobs.dealershipId', '=', dealership.id)
     .where('status', '=', 'complete')
     .where('completedAt', '>=', since)
@@ -45,17 +51,30 @@ async function countVhcs({ db, dealership }: UserWork, since: number, credit: Cr
     .where('offers.dealershipId', '=', dealership.id)
     .where('firstSentAt', '>=', since)
     .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('offers as earlier').select('earlier.jobId').whereRef('earlier.jobId', '=', 'offers.jobId').whereRef('earlier.firstSentAt', '<', 'offers.firstSentAt'))),
+      not(
+        exists(
+          selectFrom('offers as earlier')
+            .select('earlier.jobId')
+            .whereRef('earlier.jobId', '=', 'offers.jobId')
+            .whereRef('earlier.firstSentAt', '<', 'offers.firstSentAt'),
+        ),
+      ),
     )
     .groupBy('allocatedTechId')
     .execute();
-  for (const { allocatedTechId, count } of rows) credit(allocatedTechId, (figures) => (figures.vhcsCompleted += count));
+  for (const { allocatedTechId, count } of rows)
+    credit(allocatedTechId, (figures) => (figures.vhcsCompleted += count));
 }
 
 /** A finding counts once, at its latest offer: as quoted when it was offered, and as approved or declined when it was decided. */
 async function countSales(work: UserWork, since: number, credit: Credit) {
   const tallies = latestFindings(work)
-    .select(({ fn }) => ['techId', 'status', fn.countAll<number>().as('count'), fn.sum<number>('price').as('price')])
+    .select(({ fn }) => [
+      'techId',
+      'status',
+      fn.countAll<number>().as('count'),
+      fn.sum<number>('price').as('price'),
+    ])
     .groupBy(['techId', 'status']);
   const decided = tallies.where('decidedAt', '>=', since);
   const stages = [
@@ -65,7 +84,11 @@ async function countSales(work: UserWork, since: number, credit: Credit) {
   ] as const;
   for (const [stage, query] of stages) {
     for (const { techId, status, count, price } of await query.execute()) {
-      credit(techId, (figures) => (figures[status][stage] = addTallies(figures[status][stage], { count, total: toDecimal(price) })));
+      credit(
+        techId,
+        (figures) =>
+          (figures[status][stage] = addTallies(figures[status][stage], { count, total: toDecimal(price) })),
+      );
     }
   }
 }
@@ -77,7 +100,11 @@ export async function countFigures(work: UserWork, period: Period): Promise<Figu
   const since = timeOn(from, dealership.timeZone);
   const inView = (techId: string | null) => user.role !== 'technician' || techId === user.id;
 
-  const staff = await db.selectFrom('users').select(['id', 'displayName', 'role', 'active']).where('dealershipId', '=', dealership.id).execute();
+  const staff = await db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'role', 'active'])
+    .where('dealershipId', '=', dealership.id)
+    .execute();
   const working = staff.filter(({ id, role, active }) => role === 'technician' && active && inView(id));
   const each = new Map<string | null, Figures>(working.map(({ id }) => [id, noFigures()]));
   const total = noFigures();
@@ -95,6 +122,10 @@ export async function countFigures(work: UserWork, period: Period): Promise<Figu
   await countVhcs(work, since, credit);
   await countSales(work, since, credit);
 
-  const technicians = [...each].map(([techId, figures]) => ({ ...figures, techId, name: staff.find(({ id }) => id === techId)?.displayName ?? 'Not allocated' }));
+  const technicians = [...each].map(([techId, figures]) => ({
+    ...figures,
+    techId,
+    name: staff.find(({ id }) => id === techId)?.displayName ?? 'Not allocated',
+  }));
   return { from, to, total, technicians: technicians.sort((a, b) => a.name.localeCompare(b.name)) };
 }

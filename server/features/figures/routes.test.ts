@@ -21,7 +21,13 @@ async function complete(device, { id }) {
   await device.call('completeJob', { params: { id } });
 }
 
-test('hours count at completion, shared by minutes clocked, and a technician sees only their own', async ({ server, tech, tech2, controller, other }) => {
+test('hours count at completion, shared by minutes clocked, and a technician sees only their own', async ({
+  server,
+  tech,
+  tech2,
+  controller,
+  other,
+}) => {
   const job = await tech.job('1042');
   await work(server, tech, job, 20);
   await controller.call('changeJob', { params: { id: job.id }, body: { allocatedTechId: tech2.user.id } });
@@ -30,7 +36,11 @@ test('hours count at completion, shared by minutes clocked, and a technician see
 
   server.clock.advance(DAY);
   await complete(tech2, job);
-  expect((await figures(controller)).total).toMatchObject({ jobsCompleted: 1, allottedSeconds: 90 * 60, workedSeconds: 60 * 60 });
+  expect((await figures(controller)).total).toMatchObject({
+    jobsCompleted: 1,
+    allottedSeconds: 90 * 60,
+    workedSeconds: 60 * 60,
+  });
   const own = await figures(tech);
   expect(own.total).toMatchObject({ jobsCompleted: 1, allottedSeconds: 30 * 60, workedSeconds: 20 * 60 });
   expect(own.technicians.map((each) => each.name)).toEqual(['Dan Whitlock']);
@@ -41,13 +51,25 @@ test('hours count at completion, shared by minutes clocked, and a technician see
   expect(counts.map((each) => each.total.jobsCompleted)).toEqual([0, 0, 1]);
 });
 
-test('Figures, the board and the record agree through a resend, a further report and an amendment', async ({ server, tech, controller }) => {
+test('Figures, the board and the record agree through a resend, a further report and an amendment', async ({
+  server,
+  tech,
+  controller,
+}) => {
   async function expectTotals(quoted, approved, declined) {
     const { urgent, recommended, vhcsCompleted } = (await figures(controller)).total;
     const both = (stage) => toDecimal(toMinor(urgent[stage].total) + toMinor(recommended[stage].total));
-    expect([both('quoted'), both('approved'), both('declined'), vhcsCompleted]).toEqual([quoted, approved, declined, 1]);
+    expect([both('quoted'), both('approved'), both('declined'), vhcsCompleted]).toEqual([
+      quoted,
+      approved,
+      declined,
+      1,
+    ]);
     expect((await controller.call('getReportOverview')).totals).toMatchObject({ quoted, approved });
-    const lines = (await job.vhc()).reports.flatMap((report) => report.findings).filter((finding) => finding.decision === 'approved').flatMap((finding) => finding.lines);
+    const lines = (await job.vhc()).reports
+      .flatMap((report) => report.findings)
+      .filter((finding) => finding.decision === 'approved')
+      .flatMap((finding) => finding.lines);
     expect(toDecimal(lines.reduce((total, line) => total + toMinor(line.priceTotal), 0))).toBe(approved);
     server.clock.advance(MINUTE);
   }
@@ -61,19 +83,36 @@ test('Figures, the board and the record agree through a resend, a further report
   await job.edit('Rear brake pads', { status: 'urgent' });
   const rear = await job.quote('Rear brake pads', 'Rear brake pads, fitted');
   const plus = (amount) => toDecimal(toMinor(amount) + toMinor(rear.priceTotal));
-  await (await job.send()).post('confirm', { name: 'Sam Example', decisions: [{ itemId: rear.vhcItemId, decision: 'approved' }] });
+  await (
+    await job.send()
+  ).post('confirm', { name: 'Sam Example', decisions: [{ itemId: rear.vhcItemId, decision: 'approved' }] });
   await expectTotals(plus('307.50'), plus('189.00'), '118.50');
 
-  await controller.call('amendDecision', { params: { ...job.params, itemId: job.padsId }, body: { kind: 'cancel', reason: 'Part unavailable' } });
+  await controller.call('amendDecision', {
+    params: { ...job.params, itemId: job.padsId },
+    body: { kind: 'cancel', reason: 'Part unavailable' },
+  });
   await expectTotals(plus('307.50'), rear.priceTotal, '307.50');
 });
 
-test('the export has a row for each technician and the workshop, and no name can run as a formula', async ({ server, tech, controller }) => {
-  await server.db.updateTable('users').set({ displayName: '=SUM(A1), "Zoë"' }).where('id', '=', tech.user.id).execute();
+test('the export has a row for each technician and the workshop, and no name can run as a formula', async ({
+  server,
+  tech,
+  controller,
+}) => {
+  await server.db
+    .updateTable('users')
+    .set({ displayName: '=SUM(A1), "Zoë"' })
+    .where('id', '=', tech.user.id)
+    .execute();
   await (await quotedCheck(tech)).send();
   const { fileName, csv } = await controller.call('exportFigures', { query: { period: 'week' } });
   const rows = parse(csv, { columns: true, bom: true });
   expect(fileName).toBe('figures-2027-02-01-to-2027-02-03.csv');
   expect(rows[0]).toMatchObject({ Technician: `'=SUM(A1), "Zoë"`, 'Urgent quoted (GBP)': '189.00' });
-  expect(rows.at(-1)).toMatchObject({ Technician: 'Workshop', 'Recommended quoted (items)': '1', 'VHCs completed': '1' });
+  expect(rows.at(-1)).toMatchObject({
+    Technician: 'Workshop',
+    'Recommended quoted (items)': '1',
+    'VHCs completed': '1',
+  });
 });

@@ -8,10 +8,12 @@ import { countFigures } from './count';
 function toCsv({ from, to, total, technicians }: FiguresReport, currency: string) {
   const sales = (figures: Figures) =>
     (['Urgent', 'Recommended'] as const).flatMap((severity) =>
-      Object.entries(severity === 'Urgent' ? figures.urgent : figures.recommended).flatMap(([stage, { count, total }]) => [
-        [`${severity} ${stage} (items)`, count],
-        [`${severity} ${stage} (${currency})`, total],
-      ]),
+      Object.entries(severity === 'Urgent' ? figures.urgent : figures.recommended).flatMap(
+        ([stage, { count, total }]) => [
+          [`${severity} ${stage} (items)`, count],
+          [`${severity} ${stage} (${currency})`, total],
+        ],
+      ),
     );
   const rows = [...technicians, { ...total, name: 'Workshop' }].map((figures) => ({
     From: from,
@@ -33,6 +35,9 @@ export function figuresRoutes(app: FastifyInstance) {
 
   implement(app, 'exportFigures', async (work, { query }) => {
     const report = await countFigures(work, query.period);
-    return { fileName: `figures-${report.from}-to-${report.to}.csv`, csv: toCsv(report, work.dealership.currency) };
+    return {
+      fileName: `figures-${report.from}-to-${report.to}.csv`,
+      csv: toCsv(report, work.dealership.currency),
+    };
   });
 }

@@ -23,7 +23,10 @@ function standingFindings({ db }: Work, viewedFrom = '') {
     .where('found.priced', '=', 1)
     .where('found.supersededBy', 'is', null)
     .where(({ or, and, eb }) =>
-      or([eb('found.decision', '=', 'declined'), and([eb('found.decision', '=', 'pending'), eb('jobs.status', 'in', ['complete', 'cancelled'])])]),
+      or([
+        eb('found.decision', '=', 'declined'),
+        and([eb('found.decision', '=', 'pending'), eb('jobs.status', 'in', ['complete', 'cancelled'])]),
+      ]),
     )
     .where(({ not, exists, selectFrom }) =>
       not(
@@ -35,7 +38,9 @@ function standingFindings({ db }: Work, viewedFrom = '') {
             .whereRef('later.plannedDate', '>=', 'jobs.plannedDate')
             .whereRef('later.id', '!=', 'jobs.id')
             .where('later.id', '!=', viewedFrom)
-            .where(({ or, eb, ref }) => or([eb('again.key', '=', ref('item.key')), eb('again.label', '=', ref('found.label'))]))
+            .where(({ or, eb, ref }) =>
+              or([eb('again.key', '=', ref('item.key')), eb('again.label', '=', ref('found.label'))]),
+            )
             .where(({ or, and, eb, ref, exists, selectFrom }) =>
               or([
                 and([eb('again.status', '=', 'ok'), eb('later.plannedDate', '>', ref('jobs.plannedDate'))]),
@@ -58,7 +63,12 @@ const present = (row: OfferedFindingRow) => ({
   ...row,
   work: fromJson(row.lines).map(({ name }) => name),
   price: toDecimal(row.price),
-  answer: row.decision === 'pending' ? ('unanswered' as const) : row.amendment === 'defer' ? ('deferred' as const) : ('declined' as const),
+  answer:
+    row.decision === 'pending'
+      ? ('unanswered' as const)
+      : row.amendment === 'defer'
+        ? ('deferred' as const)
+        : ('declined' as const),
   offeredAt: toIso(row.offeredAt),
 });
 
@@ -73,12 +83,19 @@ export async function earlierWork(work: Work, job: JobRow): Promise<EarlierWork[
     .execute();
   if (rows.length === 0) return [];
   const jobIds = rows.map(({ jobId }) => jobId);
-  const quoted = await work.db.selectFrom('quoteLines').select(['id', 'menuItemId']).where('jobId', 'in', jobIds).execute();
+  const quoted = await work.db
+    .selectFrom('quoteLines')
+    .select(['id', 'menuItemId'])
+    .where('jobId', 'in', jobIds)
+    .execute();
   return rows.map((row) => ({
     ...present(row),
     key: row.key,
     note: row.note,
-    lines: fromJson(row.lines).map(({ id, name }) => ({ name, menuItemId: quoted.find((line) => line.id === id)?.menuItemId ?? null })),
+    lines: fromJson(row.lines).map(({ id, name }) => ({
+      name,
+      menuItemId: quoted.find((line) => line.id === id)?.menuItemId ?? null,
+    })),
   }));
 }
 
@@ -86,25 +103,55 @@ export async function followUps(work: Work, onlyBookings: boolean): Promise<Foll
   const dayOf = (time: number) => dayAt(time, work.dealership.timeZone);
   const open = standingFindings(work)
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
-    .leftJoin('followUps', (own) => own.onRef('followUps.reportId', '=', 'found.reportId').onRef('followUps.itemId', '=', 'found.itemId'))
-    .select(['plannerRef', 'registration', 'customerFirstName', 'customerContact', 'dueDate', 'followUps.note', 'changedAt'])
+    .leftJoin('followUps', (own) =>
+      own.onRef('followUps.reportId', '=', 'found.reportId').onRef('followUps.itemId', '=', 'found.itemId'),
+    )
+    .select([
+      'plannerRef',
+      'registration',
+      'customerFirstName',
+      'customerContact',
+      'dueDate',
+      'followUps.note',
+      'changedAt',
+    ])
     .where('jobs.customerErasedAt', 'is', null)
     .where('found.dealershipId', '=', work.dealership.id)
     // A customer who asks for a booking reopens what the controller had closed.
-    .where(({ or, eb, ref }) => or([eb('outcome', 'is', null), eb('bookingRequestedAt', '>', ref('changedAt'))]));
-  const bookings = open.where('bookingRequestedAt', 'is not', null);
+    .where(({ or, eb, ref }) =>
+      or([eb('outcome', 'is', null), eb('bookingRequestedAt', '>', ref('changedAt'))]),
+    );
+  const bookings = open.where('bookingRequestedAt', '>', 0);
   // Work that nobody has touched drops off in time. What was put off to a date stays until it is closed.
   const all = bookings
     .union(open.where('found.offeredAt', '>=', work.now - FOLLOWED_FOR))
-    .union(open.where('deferredUntil', 'is not', null))
-    .union(open.where('found.jobId', 'in', work.db.selectFrom('followUps').select('jobId').where('outcome', 'is', null)).where('dueDate', 'is not', null));
+    .union(open.where('deferredUntil', '>', ''))
+    .union(
+      open
+        .where(
+          'found.jobId',
+          'in',
+          work.db.selectFrom('followUps').select('jobId').where('outcome', 'is', null),
+        )
+        .where('dueDate', 'is not', null),
+    );
   const rows = await (onlyBookings ? bookings : all).execute();
   return rows
     .map((row) => {
-      const newRequest = row.bookingRequestedAt !== null && (row.dueDate === null || row.bookingRequestedAt > (row.changedAt ?? 0));
-      const dueDate = newRequest ? dayOf(row.bookingRequestedAt ?? 0) : (row.dueDate ?? row.deferredUntil ?? usualDueDate(row.status, dayOf(row.offeredAt)));
+      const newRequest =
+        row.bookingRequestedAt !== null &&
+        (row.dueDate === null || row.bookingRequestedAt > (row.changedAt ?? 0));
+      const dueDate = newRequest
+        ? dayOf(row.bookingRequestedAt ?? 0)
+        : (row.dueDate ?? row.deferredUntil ?? usualDueDate(row.status, dayOf(row.offeredAt)));
       return { ...row, ...present(row), dueDate, bookingRequestedAt: toIsoOrNull(row.bookingRequestedAt) };
     })
-    .sort((a, b) => Number(!a.bookingRequestedAt) - Number(!b.bookingRequestedAt) || a.dueDate.localeCompare(b.dueDate) || a.plannerRef.localeCompare(b.plannerRef) || a.position - b.position)
+    .sort(
+      (a, b) =>
+        Number(!a.bookingRequestedAt) - Number(!b.bookingRequestedAt) ||
+        a.dueDate.localeCompare(b.dueDate) ||
+        a.plannerRef.localeCompare(b.plannerRef) ||
+        a.position - b.position,
+    )
     .slice(0, MOST_FOLLOW_UPS);
 }

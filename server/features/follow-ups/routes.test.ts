@@ -5,7 +5,8 @@ import { test } from '../../testing/fixtures';
 import { quotedCheck, TYRE } from '../reports/testing/sent-report';
 import { inspect } from '../vhc/testing/inspect';
 
-const list = async (controller) => (await controller.call('listFollowUps')).map((each) => [each.label, each.answer, each.dueDate]);
+const list = async (controller) =>
+  (await controller.call('listFollowUps')).map((each) => [each.label, each.answer, each.dueDate]);
 const earlier = (device, { id }) => device.call('listEarlierWork', { params: { id } });
 
 async function declineTyre(tech) {
@@ -21,14 +22,20 @@ async function nextVisit(server, tech, plannerRef) {
   return inspect(tech, plannerRef);
 }
 
-test('declined work shows on the vehicle’s next job, until a visit offers it again or finds it OK', async ({ server, tech, controller }) => {
+test('declined work shows on the vehicle’s next job, until a visit offers it again or finds it OK', async ({
+  server,
+  tech,
+  controller,
+}) => {
   const first = await declineTyre(tech);
   expect(await earlier(tech, first)).toEqual([]);
   expect(await list(controller)).toEqual([[TYRE, 'declined', '2027-04-04']]);
 
   const second = await nextVisit(server, tech, '1142');
   const { id: menuItemId } = await second.menuItem('Mid-range tyre, fitted');
-  expect(await earlier(tech, second)).toMatchObject([{ label: TYRE, price: '118.50', lines: [{ menuItemId }] }]);
+  expect(await earlier(tech, second)).toMatchObject([
+    { label: TYRE, price: '118.50', lines: [{ menuItemId }] },
+  ]);
   expect(await earlier(tech, await tech.job('1143'))).toEqual([]);
   await (await (await quotedCheck(tech, '1142')).send()).post('confirm', { name: 'Sam Example' });
   expect((await controller.call('listFollowUps')).map((each) => each.plannerRef)).toEqual(['1142', '1142']);
@@ -39,25 +46,42 @@ test('declined work shows on the vehicle’s next job, until a visit offers it a
   expect(await list(controller)).toEqual([['Front brake pads', 'declined', '2027-03-12']]);
 });
 
-test('a follow-up can be moved, closed and put back, by this dealership alone', async ({ tech, controller, other }) => {
+test('a follow-up can be moved, closed and put back, by this dealership alone', async ({
+  tech,
+  controller,
+  other,
+}) => {
   const job = await declineTyre(tech);
-  const change = (body, device = controller) => device.call('changeFollowUp', { params: { reportId: job.params.id, itemId: job.tyreId }, body });
+  const change = (body, device = controller) =>
+    device.call('changeFollowUp', { params: { reportId: job.params.id, itemId: job.tyreId }, body });
   await change({ dueDate: '2027-02-10', note: 'After payday' });
   await change({ outcome: 'booked' });
   expect(await list(controller)).toEqual([]);
   await change({ outcome: null });
-  expect(await controller.call('listFollowUps')).toMatchObject([{ dueDate: '2027-02-10', note: 'After payday' }]);
+  expect(await controller.call('listFollowUps')).toMatchObject([
+    { dueDate: '2027-02-10', note: 'After payday' },
+  ]);
   await expect(change({ outcome: 'booked' }, other)).rejects.toMatchObject({ status: 404 });
   expect(await list(other)).toEqual([]);
 });
 
-test('unanswered work joins the list when the visit ends, and a booking request comes first, due that day', async ({ server, tech, controller }) => {
+test('unanswered work joins the list when the visit ends, and a booking request comes first, due that day', async ({
+  server,
+  tech,
+  controller,
+}) => {
   const job = await quotedCheck(tech);
   const customer = await job.send();
   expect(await list(controller)).toEqual([]);
   await controller.call('changeJob', { params: { id: job.id }, body: { cancelled: true } });
-  await controller.call('changeFollowUp', { params: { reportId: job.params.id, itemId: job.tyreId }, body: { outcome: 'not_wanted' } });
+  await controller.call('changeFollowUp', {
+    params: { reportId: job.params.id, itemId: job.tyreId },
+    body: { outcome: 'not_wanted' },
+  });
   server.clock.advance(MINUTE);
   await customer.post('book', { itemId: job.tyreId });
-  expect(await list(controller)).toEqual([[TYRE, 'unanswered', '2027-02-03'], ['Front brake pads', 'unanswered', '2027-02-10']]);
+  expect(await list(controller)).toEqual([
+    [TYRE, 'unanswered', '2027-02-03'],
+    ['Front brake pads', 'unanswered', '2027-02-10'],
+  ]);
 });

@@ -5,13 +5,19 @@ import { findJob, lockJob } from '../jobs/access';
 import { earlierWork, followUps } from './declined';
 
 export function followUpRoutes(app: FastifyInstance) {
-  implement(app, 'listEarlierWork', async (work, { params }) => earlierWork(work, await findJob(work, params.id)));
+  implement(app, 'listEarlierWork', async (work, { params }) =>
+    earlierWork(work, await findJob(work, params.id)),
+  );
 
   implement(app, 'listFollowUps', (work, { query }) => followUps(work, query.only === 'bookings'));
 
   implement(app, 'changeFollowUp', async (work, { params, body }) => {
     const { db, user, now } = work;
-    const finding = await db.selectFrom('offeredFindings').select('jobId').where((row) => row.and(params)).executeTakeFirst();
+    const finding = await db
+      .selectFrom('offeredFindings')
+      .select('jobId')
+      .where((row) => row.and(params))
+      .executeTakeFirst();
     if (!finding) throw notFound('That follow-up');
     await lockJob(work, finding.jobId);
     // Any other change to a closed follow-up means that the customer has reopened it.

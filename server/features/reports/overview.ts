@@ -20,7 +20,7 @@ function offersInView({ db, dealership, user }: UserWork) {
     .$if(user.role === 'technician', (query) => query.where('allocatedTechId', '=', user.id));
 }
 
-function latestFindings({ db, dealership }: UserWork) {
+export function latestFindings({ db, dealership }: UserWork) {
   return db
     .selectFrom('offeredFindings')
     .where('dealershipId', '=', dealership.id)

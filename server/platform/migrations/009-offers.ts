@@ -28,7 +28,12 @@ export async function offers(db: Schema) {
     {
       primary: ['reportId'],
       unique: [['token']],
-      indexes: [['jobId'], ['dealershipId', 'confirmedAt'], ['dealershipId', 'callRequestedAt']],
+      indexes: [
+        ['jobId'],
+        ['dealershipId', 'firstSentAt'],
+        ['dealershipId', 'confirmedAt'],
+        ['dealershipId', 'callRequestedAt'],
+      ],
     },
   );
   await createTable(db, 'withdrawnLinks', {
@@ -63,7 +68,13 @@ export async function offers(db: Schema) {
     },
     {
       primary: ['reportId', 'itemId'],
-      indexes: [['jobId'], ['dealershipId', 'offeredAt'], ['dealershipId', 'decidedAt']],
+      indexes: [
+        ['jobId'],
+        ['dealershipId', 'offeredAt'],
+        ['dealershipId', 'decidedAt'],
+        ['dealershipId', 'bookingRequestedAt'],
+        ['dealershipId', 'deferredUntil'],
+      ],
     },
   );
   await createTable(

@@ -11,6 +11,7 @@ import { parts } from './008-parts';
 import { offers } from './009-offers';
 import { imports } from './010-imports';
 import { clock } from './011-clock';
+import { followUps } from './012-follow-ups';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -26,6 +27,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   offers,
   imports,
   clock,
+  followUps,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -3,6 +3,7 @@ import type { CatalogueTables } from './catalogue';
 import type { ChecklistTables } from './checklists';
 import type { ImportTables } from './imports';
 import type { ClockTables } from './clock';
+import type { FollowUpTables } from './follow-ups';
 import type { JobTables } from './jobs';
 import type { MediaTables } from './media';
 import type { OfferTables } from './offers';
@@ -16,6 +17,7 @@ export type Tables = AccountTables &
   ChecklistTables &
   PartsTables &
   ImportTables &
+  FollowUpTables &
   JobTables &
   MediaTables &
   OfferTables &
