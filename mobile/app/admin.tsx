@@ -14,6 +14,7 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>) {
             {pages.map(({ screen, action, ...card }) => (
               <SettingsCard
                 key={screen}
+                grow
                 {...card}
                 button={{ label: action, onPress: () => navigation.navigate(screen) }}
               />

@@ -13,15 +13,17 @@ interface Props {
   icon?: IconName;
   button?: ComponentProps<typeof Button>;
   danger?: boolean;
+  /** Fills its cell of a `Grid`, so that cards side by side are equally tall. */
+  grow?: boolean;
   /** Shown between the sentence and the button. */
   children?: ReactNode;
 }
 
-export function SettingsCard({ title, sentence, icon, button, danger, children }: Props) {
+export function SettingsCard({ title, sentence, icon, button, danger, grow, children }: Props) {
   const { colours } = useTheme();
   return (
     <Card
-      style={danger && { borderColor: colours.urgent }}
+      style={[danger && { borderColor: colours.urgent }, grow && { flexGrow: 1 }]}
       actions={button && <Button compact variant={danger ? 'danger' : 'plain'} {...button} />}
     >
       <Row>
