@@ -26,7 +26,7 @@ export const formatHours = (minutes: number): string => `${(minutes / 60).toFixe
 
 /** A length of time to the minute: `40 min`, `1 h 5 min`. */
 export function formatLength(ms: number): string {
-  const minutes = Math.floor(ms / MINUTE);
+  const minutes = Math.round(ms / MINUTE);
   const parts = [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`];
   return parts.filter(Boolean).join(' ') || 'under 1 min';
 }

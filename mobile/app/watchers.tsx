@@ -1,5 +1,7 @@
 import type { Role } from '@workshop/core/api/route';
 import type { ComponentType } from 'react';
+import { TakenAwayNews } from '../features/clock/TakenAwayNews';
+import { TimeReminders } from '../features/clock/TimeReminders';
 import { PartsNewsWatcher } from '../features/parts/UnreadNotes';
 import { PriceChangeWatcher } from '../features/quote/PriceChangeWatcher';
 import { AnswerWatcher } from '../features/report/AnswerWatcher';
@@ -7,7 +9,14 @@ import { ReviewNewsWatcher, ReviewQueueWatcher } from '../features/review/Review
 
 /** Components that draw nothing and run whichever screen is open, such as reminders and toasts for news. */
 const watchers: Record<Role, ComponentType[]> = {
-  technician: [AnswerWatcher, PartsNewsWatcher, PriceChangeWatcher, ReviewNewsWatcher],
+  technician: [
+    TimeReminders,
+    TakenAwayNews,
+    AnswerWatcher,
+    PartsNewsWatcher,
+    PriceChangeWatcher,
+    ReviewNewsWatcher,
+  ],
   controller: [PriceChangeWatcher, ReviewQueueWatcher],
   parts: [],
 };

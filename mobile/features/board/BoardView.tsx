@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, Stack, useIsWide } from '../../components';
 import { FollowUpsLink } from '../follow-ups/FollowUpsLink';
+import { WaitingOnCustomers } from '../report/WaitingOnCustomers';
 import { SetAside, Unallocated } from './JobPiles';
 import { JobSheet } from './JobSheet';
 import { Technicians } from './Technicians';
@@ -21,7 +22,8 @@ export function BoardView({ board, onShowDay }: { board: Board; onShowDay: (day?
   const pressing = (
     <>
       <TimeToCheck board={board} />
-      <Unallocated board={board} onOpen={setOpenId} />
+      <WaitingOnCustomers />
+      <Unallocated board={board} saysWhenNone={wide} onOpen={setOpenId} />
     </>
   );
   const technicians = (

@@ -2,7 +2,7 @@ import type { Board } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
 import { useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, SectionHeading } from '../../components';
+import { Button, Card, SectionHeading, Text } from '../../components';
 import { space } from '../../styles';
 import { useToday } from '../clock/useTick';
 import { useTimeWords } from '../clock/useTimeWords';
@@ -84,8 +84,19 @@ interface Props extends Pick<PileProps, 'onOpen'> {
   board: Board;
 }
 
-export function Unallocated({ board: { jobs, technicians }, onOpen }: Props) {
+export function Unallocated({
+  board: { jobs, technicians },
+  onOpen,
+  saysWhenNone,
+}: Props & { saysWhenNone: boolean }) {
   const nobodys = jobs.filter((job) => !technicians.some(({ id }) => id === job.allocatedTechId));
+  if (nobodys.length === 0 && saysWhenNone)
+    return (
+      <>
+        <SectionHeading title="Not allocated" />
+        <Text tone="quiet">Every job has a technician.</Text>
+      </>
+    );
   return <Pile title="Not allocated" jobs={nobodys} onOpen={onOpen} />;
 }
 

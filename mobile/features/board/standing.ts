@@ -33,5 +33,6 @@ export function workload(jobs: Job[], now: number): string {
   const open = jobs.filter(isOpen);
   if (open.length === 0) return 'No jobs to do';
   const tenths = Math.round(sum(open.map((job) => Math.max(0, remainingAt(job, now)))) / (6 * MINUTE));
-  return `${open.length} ${open.length === 1 ? 'job' : 'jobs'} to do, ${formatHours(tenths * 6)}`;
+  const count = `${open.length} ${open.length === 1 ? 'job' : 'jobs'} to do`;
+  return tenths ? `${count}, ${formatHours(tenths * 6)}` : count;
 }

@@ -58,7 +58,7 @@ export function TimeBar({ job }: Props) {
 const RING_SIZE = 168;
 
 /** The largest type in which the digits clear the ring. */
-const digitSize = (text: string) => (text.length <= 5 ? 40 : Math.floor(222 / text.length));
+const digitSize = (text: string) => (text.length <= 5 ? 40 : Math.floor(208 / text.length));
 
 export function CountdownRing({ job }: Props) {
   const countdown = useCountdown(job);

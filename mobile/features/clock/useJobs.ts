@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useProfile, useServerData } from '../../contexts/serverData';
 import { jobOverlay, jobsOverlay } from './overlay';
 
@@ -10,5 +11,9 @@ export function useJob(jobId: string) {
   const today = useServerData('listJobs', {}, { overlay: jobsOverlay, enabled: isTechnician });
   const own = isTechnician ? today.data?.find(({ id }) => id === jobId) : undefined;
   const single = useServerData('getJob', { params: { id: jobId } }, { overlay: jobOverlay, enabled: !own });
-  return own ? { ...today, data: own, canClock: true } : { ...single, canClock: false };
+  // A job that leaves the list stays on screen while it is fetched alone, so that nothing being typed is lost.
+  const [lastOwn, setLastOwn] = useState(own);
+  if (own && own !== lastOwn) setLastOwn(own);
+  if (own) return { ...today, data: own, canClock: true };
+  return { ...single, data: single.data ?? (lastOwn?.id === jobId ? lastOwn : undefined), canClock: false };
 }

@@ -1,11 +1,26 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, IconButton, Row, Text } from '../../components';
-import { space } from '../../styles';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Card, Icon, Row, Text, type IconName } from '../../components';
+import { pressedLook, space, TOUCH_TARGET } from '../../styles';
 import { JobFlags } from '../clock/JobBadges';
 import { CountdownRing } from '../clock/Timers';
 import { TimelineSheet } from '../timeline/Timeline';
+
+function CornerButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.corner, pressed && pressedLook]}
+    >
+      <Icon name={icon} size={22} tone="quiet" />
+      <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
 
 interface Props {
   job: Job;
@@ -25,8 +40,8 @@ export function ClockCard({ job, onShrink, children }: Props) {
         <CountdownRing job={job} />
         {onShrink && (
           <Row spread style={styles.corners}>
-            <IconButton icon="list" tone="quiet" label="Timeline" onPress={() => setShowsTimeline(true)} />
-            <IconButton icon="chevron-up" tone="quiet" label="Shrink the clock" onPress={onShrink} />
+            <CornerButton icon="list" label="Timeline" onPress={() => setShowsTimeline(true)} />
+            <CornerButton icon="chevron-up" label="Shrink" onPress={onShrink} />
           </Row>
         )}
       </View>
@@ -37,5 +52,6 @@ export function ClockCard({ job, onShrink, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  corner: { minWidth: 56, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   corners: { position: 'absolute', top: 0, left: -space.sm, right: -space.sm, pointerEvents: 'box-none' },
 });

@@ -3,7 +3,7 @@ import { isOpen } from '@workshop/core/clock/overlay';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import type { JobTab } from '../../app/routes';
-import { BackHeader, Plate, Screen, useColumn, useIsWide } from '../../components';
+import { BackHeader, Notice, Plate, Row, Screen, Text, useColumn, useIsWide } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { ControllerButtons } from '../board/ControllerButtons';
@@ -54,8 +54,15 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
       width={wide ? 'wide' : 'page'}
       header={
         <BackHeader
-          title={<Plate registration={job.vehicle.registration} />}
-          caption={dotted(vehicleName(job), job.customerFirstName, `Job ${job.plannerRef}`)}
+          title={
+            <Row>
+              <Plate registration={job.vehicle.registration} />
+              <Text variant="small" tone="quiet" numberOfLines={1} grow>
+                Job {job.plannerRef}
+              </Text>
+            </Row>
+          }
+          caption={dotted(vehicleName(job), job.customerFirstName)}
           right={headerClock}
         />
       }
@@ -68,6 +75,12 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
           >
             <ClockCard job={job} onShrink={wide ? undefined : () => showRing(false)}>
               {controls && <ClockButtons {...controls} />}
+              {role === 'technician' && !canClock && isOpen(job) && (
+                <Notice
+                  tone="recommended"
+                  message="This job is not on your list today, so you can't clock on to it. Ask your controller if it should be."
+                />
+              )}
               {role === 'controller' && isOpen(job) && <ControllerButtons job={job} />}
             </ClockCard>
             {wide && <Timeline job={job} />}

@@ -1,5 +1,5 @@
 import type { Job } from '@workshop/core/api/jobs';
-import { dayAt, toIsoOrNull, type Day } from '@workshop/core/calendar';
+import { dayAt, timeOn, toIsoOrNull, type Day } from '@workshop/core/calendar';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
@@ -35,7 +35,7 @@ export const presentJob = async (work: Work, row: JobRow) => (await presentJobs(
 export const dayAsked = ({ now, dealership }: Work, date: string): Day =>
   date === 'today' ? dayAt(now, dealership.timeZone) : date;
 
-/** The day's jobs in planner order. Today's also has every started, unfinished job from another day. */
+/** The day's jobs in planner order. Today's also has other days' jobs that are started, or were finished today. */
 export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: string): Promise<JobRow[]> {
   let ours = db.selectFrom('jobs').selectAll().where('dealershipId', '=', dealership.id);
   if (techId) ours = ours.where('allocatedTechId', '=', techId);
@@ -45,9 +45,14 @@ export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: s
     // Imported history was never on the planner.
     .where((job) => job.or([job('status', '!=', 'complete'), job('completedAt', 'is not', null)]));
   if (day === dayAt(now, dealership.timeZone)) {
-    jobs = jobs.unionAll(
-      ours.where('status', 'in', ['in_progress', 'paused']).where('plannedDate', '!=', day),
-    );
+    const otherDays = ours.where('plannedDate', '!=', day);
+    jobs = jobs
+      .unionAll(otherDays.where('status', 'in', ['in_progress', 'paused']))
+      .unionAll(
+        otherDays
+          .where('status', '=', 'complete')
+          .where('completedAt', '>=', timeOn(day, dealership.timeZone)),
+      );
   }
   return jobs.orderBy('plannedDate').orderBy('position').orderBy('plannerRef').execute();
 }

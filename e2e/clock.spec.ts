@@ -1,0 +1,186 @@
+import { DAY, HOUR, MINUTE } from '@workshop/core/calendar';
+import { tap } from '../server/features/clock/testing/tap';
+import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const card = (page, plannerRef) => page.getByTestId(`job-${plannerRef}`);
+const change = (controller, { id }, body) => controller.call('changeJob', { params: { id }, body });
+
+test('Acceptance 1: My Jobs shows two cards in planner order with their allotted time, and follows the planner', async ({
+  device,
+  api,
+}) => {
+  const controller = await api('controller');
+  const page = await device({ as: 'tech2' });
+  const cards = page.getByTestId(/^job-/);
+  await expect(cards).toHaveText([
+    /PX70 HGF.*Nissan Qashqai.*4\.0 h allotted4:00:00 left/,
+    /EO72 WRN.*1\.0 h allotted1:00:00 left.*Due 17:00/,
+  ]);
+  await expectAccessible(page);
+
+  await change(controller, await controller.job('1045'), { plannedMinutes: 150 });
+  await change(controller, await controller.job('1046'), { allocatedTechId: null });
+  await expect(cards).toHaveText([/2\.5 h allotted/]);
+  await change(controller, await controller.job('1045'), { cancelled: true });
+  await expect(page.getByText('No jobs allocated today')).toBeVisible();
+  await screenshot(page, 'my-jobs-empty');
+});
+
+test('Acceptance 2: two minutes into an hour, a pause leaves 58:00; later the ring overruns and shrinks', async ({
+  device,
+  api,
+  clock,
+}) => {
+  const tech = await api('tech');
+  const page = await device({ as: 'tech', clockWrongBy: 3 * HOUR });
+  await card(page, '1043').getByText('Front brake judder').click();
+  const ring = page.getByRole('group', { name: 'Clock' });
+  await clock.freeze();
+  await button(ring, 'Clock on').click();
+  await expect.poll(async () => (await tech.job('1043')).status).toBe('in_progress');
+  await clock.advance(2 * MINUTE + 400);
+  await expect(ring.getByRole('timer')).toHaveText(/^58:00/);
+  await button(ring, 'Pause').click();
+  // The sheet cannot slide in while time stands still.
+  await button(page, 'Awaiting parts').dispatchEvent('click');
+  await expect(ring).toContainText('Paused');
+  await clock.resume();
+  await clock.advance(30 * MINUTE);
+  await expect(ring).toContainText(/Awaiting parts.*58:00remaining/);
+  await expect
+    .poll(() => tech.job('1043'))
+    .toMatchObject({ status: 'paused', pauseReason: 'awaiting_parts' });
+  await screenshot(page, 'job-paused');
+
+  await button(ring, 'Clock on').click();
+  await expect.poll(async () => (await tech.job('1043')).status).toBe('in_progress');
+  await clock.advance(62 * MINUTE + 10_000);
+  await expect(ring.getByRole('timer')).toHaveText(/^\+04:\d\doverrun/);
+  await expectAccessible(page);
+  await screenshot(page, 'job-overrun');
+
+  await button(ring, 'Timeline').click();
+  await expect(page.getByRole('listitem')).toHaveText([
+    /09:00 – 09:02.*Awaiting parts · 30 min/,
+    /09:32 – now1 h/,
+  ]);
+  await screenshot(page, 'timeline');
+  await button(page, 'Close').click();
+
+  await page.getByRole('tab', { name: 'VHC' }).click();
+  await expect(ring).toBeHidden();
+  await expect(button(page, 'Show the clock')).toHaveText(/^\+04:/);
+  await screenshot(page, 'job-shrunk');
+  await button(page, 'Pause').click();
+  await screenshot(page, 'pause');
+  await button(page, 'Finished? Clock off').click();
+  await expect.poll(() => tech.job('1043')).toMatchObject({ status: 'paused', clockedOff: true });
+});
+
+test('Acceptance 3: clocking on to B pauses A, offline too, and a clock left on is asked about next morning', async ({
+  device,
+  api,
+  clock,
+}) => {
+  const tech = await api('tech');
+  const page = await device({ as: 'tech' });
+  await button(page, 'Clock on to job 1042').click();
+  await expect(card(page, '1042')).toContainText('In progress');
+  await expect.poll(async () => (await tech.job('1042')).status).toBe('in_progress');
+
+  await goOffline(page);
+  await clock.advance(40 * MINUTE);
+  await button(page, 'Clock on to job 1043').click();
+  await expect(page.getByText('Job 1042 is paused.')).toBeVisible();
+  await expect(card(page, '1042')).toContainText(/Paused.*(49:\d\d|50:00) left/);
+  await expect(card(page, '1043')).toContainText('In progress');
+  await screenshot(page, 'my-jobs-offline');
+  await clock.advance(20 * MINUTE);
+  await goOnline(page);
+  const clocks = async () =>
+    (await tech.call('listJobs')).map((job) => [job.status, Math.floor(job.workedSeconds / 60)]);
+  await expect.poll(clocks).toEqual([
+    ['paused', 40],
+    ['in_progress', 0],
+    ['allocated', 0],
+  ]);
+
+  await clock.advance(DAY - 2 * HOUR);
+  await page.reload();
+  const question = page.getByRole('dialog', { name: 'When did you stop work?' });
+  await expect(question).toContainText('You clocked on yesterday at 09:40');
+  await question.getByLabel('Finish time').fill('5.15');
+  await button(question, 'Clock off').click();
+  await expect(question.getByRole('alert')).toContainText('Work started at 09:40');
+  await question.getByLabel('Finish time').fill('1030');
+  await screenshot(page, 'forgotten');
+  await button(question, 'Clock off at 10:30').click();
+  await expect(card(page, '1043')).toContainText(/Clocked off.*10:\d\d left.*Carried over/);
+  await expect(card(page, '1044')).toBeHidden();
+});
+
+test('a controller plans the day and puts time right from the board', async ({ device, api, clock }) => {
+  const [tech, tech2] = [await api('tech'), await api('tech2')];
+  const page = await device({ as: 'controller', size: 'desk' });
+  const sheet = (name) => page.getByRole('dialog', { name, exact: true });
+  const dan = page.getByRole('group', { name: 'Dan Whitlock' });
+  const refs = async (who) => (await who.call('listJobs')).map((job) => job.plannerRef);
+
+  await expect(dan).toContainText(/Idle.*Not clocked on today · 3 jobs to do, 4\.5 h/);
+  await tap(tech, await tech.job('1042'), 'on');
+  await expect(dan).toContainText(/Working.*Job 10421:(29|30):\d\d left/);
+
+  await button(page, 'Add a job').click();
+  await page.getByLabel('Job number').fill('1042');
+  await page.getByLabel('Registration').fill('yx23 abc');
+  await page.getByLabel('Work to do').fill('Puncture');
+  await page.getByLabel('Hours').fill('0,5');
+  await button(page, 'Add job').click();
+  await expect(page.getByRole('alert')).toHaveText('There is already a job 1042.');
+  await screenshot(page, 'add-job');
+  await page.getByLabel('Job number').fill('2001');
+  await button(page, 'Add job').click();
+
+  await page.getByRole('group', { name: 'Not allocated' }).getByText('Puncture').click();
+  await button(page, 'Allocate').click();
+  await page.getByLabel('Hours').fill('1:15');
+  await button(page, 'Technician: Not allocated').click();
+  await page.getByRole('radio', { name: 'Priya Nair' }).click();
+  await button(page, 'Save').click();
+  await button(page, 'Earlier').click();
+  await expect(sheet('Job 2001')).toContainText('Order: 2 of 3');
+  expect(await refs(tech2)).toEqual(['1045', '2001', '1046']);
+  expect((await tech2.job('2001')).allottedMinutes).toBe(75);
+  await button(page, 'Cancel job').click();
+  await button(page, 'Cancel the job').click();
+  await expect(sheet('Job 2001')).toContainText('Cancelled');
+  await button(page, 'Close').click();
+  await button(page, 'Restore job 2001').click();
+  await expect(page.getByRole('group', { name: 'Priya Nair' })).toContainText('Puncture');
+
+  await clock.advance(DAY);
+  await page.reload();
+  await expect(dan).toContainText('Left running');
+  await expectAccessible(page);
+  await screenshot(page, 'board-next-morning');
+  await button(page, 'Clock off').click();
+  await page.getByLabel('Finish time').fill('10:45');
+  await page.getByLabel('Reason').fill('Went home ill');
+  await button(sheet('Clock off job 1042'), 'Clock off').click();
+  await card(page, '1042').click();
+  await button(page, 'Correct 09:00 – 10:45').click();
+  await page.getByLabel('End').fill('10.20');
+  await page.getByLabel('Reason').fill('Left at 10:20');
+  await screenshot(page, 'correction');
+  await button(page, 'Save').click();
+  await expect(sheet('Job 1042')).toContainText(
+    /10:\d\d left.*Went home ill.*Changed 09:00 – 10:45 to 09:00 – 10:20Helen Marsh/,
+  );
+  await screenshot(page, 'board-job');
+  await button(page, 'Close').click();
+
+  await button(page, 'Bring job 1043 to today').click();
+  await expect(dan).toContainText('Front brake judder');
+  expect(await refs(tech)).toEqual(['1042', '1043']);
+});
