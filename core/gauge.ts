@@ -7,7 +7,7 @@ type Limits = NonNullable<Measurement['limits']>;
 const SCALE = 2;
 
 export function formatReading(value: number, unit: string | null): string {
-  return unit === '%' ? `${value}%` : `${readingText(value)} ${unit ?? ''}`.trim();
+  return unit === '%' ? `${value}%` : `${readingText(value)}\u00a0${unit ?? ''}`.trim();
 }
 
 /** Where the urgent band ends, the recommended band ends, and the reading stands: percentages of the bar. */

@@ -137,9 +137,9 @@ it('calls only the tread limit legal, and keeps the marker on the bar', () => {
   const measured = (gauge) =>
     buildOffer([item('a', 'urgent', [], { value: 1, unit: 'mm', gauge })], []).findings[0].measurement;
   const tyre = measured({ urgentBelow: 1.6, recommendedBelow: 3, threeReadings: true });
-  expect(limitSentence(tyre)).toBe('The legal limit is 1.6 mm.');
+  expect(limitSentence(tyre)).toBe('The legal limit is 1.6\u00a0mm.');
   expect(limitSentence(measured({ urgentBelow: 2, recommendedBelow: 3, threeReadings: true }))).toBe(
-    'Below 2.0 mm is urgent.',
+    'Below 2.0\u00a0mm is urgent.',
   );
   expect(gaugeLayout(9, tyre.limits)).toEqual({ urgentEnd: 27, recommendedEnd: 50, marker: 99 });
 });

@@ -26,6 +26,7 @@ export const methodWords: Record<ConfirmationMethod, string> = {
 /** What is known to have happened, which is never that the customer received it. */
 export const handOverWords: Record<HandOver, string> = {
   text: 'Put in a text message',
+  mail: 'Put in an e-mail on a staff device',
   share: 'Handed to the share sheet',
   copy: 'Link copied',
   qr: 'QR code shown',

@@ -78,7 +78,7 @@ export const confirmationMethod = z.enum(['link', 'phone', 'in_person']);
 export type ConfirmationMethod = z.infer<typeof confirmationMethod>;
 
 /** The ways in which staff pass a link on themselves. The server cannot know that one arrived. */
-export const handOver = z.enum(['text', 'share', 'copy', 'qr', 'device']);
+export const handOver = z.enum(['text', 'mail', 'share', 'copy', 'qr', 'device']);
 export type HandOver = z.infer<typeof handOver>;
 
 /** A finding as it was sent, with the decision as it now stands. */

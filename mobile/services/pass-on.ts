@@ -9,6 +9,14 @@ export async function composeText(phone: string, message: string): Promise<boole
   return true;
 }
 
+/** The same for the device's own mail program. */
+export async function composeMail(address: string, subject: string, message: string): Promise<boolean> {
+  await Linking.openURL(
+    `mailto:${address}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(message)}`,
+  );
+  return true;
+}
+
 /** Most desktop browsers have no share sheet. */
 export const canShare = Platform.OS !== 'web' || 'share' in navigator;
 

@@ -8,21 +8,24 @@ import { useServerData } from '../../contexts/serverData';
 import { useClocking } from '../clock/useClocking';
 import { useMoney } from '../quote/useMoney';
 
-/** Tells the technician of a customer's confirmation, whichever screen is open. */
+/** Tells the technician of a customer's confirmation, or an amendment to it, whichever screen is open. */
 export function AnswerWatcher() {
   const answers = useServerData('getReportOverview', {}).data?.answers;
   const navigation = useNavigation();
   const money = useMoney();
   const clock = useClocking();
-  const known = useRef<Set<string>>(undefined);
+  const known = useRef<CustomerAnswer[]>(undefined);
 
-  const announce = useEffectEvent((answer: CustomerAnswer) => {
+  const announce = useEffectEvent((answer: CustomerAnswer, amended: boolean) => {
     const { jobId, plannerRef, firstName, approvedCount, approved, minutes } = answer;
     const outcome = approvedCount
       ? `approved ${money(approved)}, adding ${minutes} min`
       : 'confirmed, with no extra work';
-    toast(`${spacePlate(answer.registration)}: ${firstName || 'The customer'} ${outcome}`, {
-      tone: 'ok',
+    const news = amended
+      ? `the approved work has changed to ${money(approved)}`
+      : `${firstName || 'The customer'} ${outcome}`;
+    toast(`${spacePlate(answer.registration)}: ${news}`, {
+      tone: amended ? 'recommended' : 'ok',
       action: answer.pausedForAuthority
         ? { label: 'Resume', onPress: () => void clock({ id: jobId, plannerRef }, { type: 'on' }) }
         : { label: 'View', onPress: () => navigation.navigate('JobDetail', { jobId, tab: 'vhc' }) },
@@ -31,10 +34,14 @@ export function AnswerWatcher() {
   });
 
   useEffect(() => {
-    if (!answers) return;
-    const news = answers.find(({ reportId }) => known.current?.has(reportId) === false);
-    known.current = new Set(answers.map(({ reportId }) => reportId));
-    if (news) announce(news);
+    const before = known.current;
+    known.current = answers;
+    if (!answers || !before) return;
+    for (const answer of [...answers].reverse()) {
+      const earlier = before.find(({ reportId }) => reportId === answer.reportId);
+      const same = earlier?.approved === answer.approved && earlier.approvedCount === answer.approvedCount;
+      if (!same) announce(answer, earlier !== undefined);
+    }
   }, [answers]);
 
   return null;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
 import { approvedIn, chargeOf, isPriced, minutesOf, workName } from '@workshop/core/offer';
-import { isClosed } from '@workshop/core/report-progress';
+import { isClosed, isOut } from '@workshop/core/report-progress';
 import { briefDay, briefMoment, methodWords, outcomeOf } from '@workshop/core/report-words';
 import { useState } from 'react';
 import { Badge, Button, Card, Divider, IconButton, Row, Stack, Text } from '../../components';
@@ -52,7 +52,7 @@ function ConfirmedReport({ job, report, further }: { job: Job; report: VhcReport
   return (
     <Card stripe="ok" aria-label={further ? "Customer's further decisions" : "Customer's decisions"}>
       <Stack gap="none">
-        <Text variant="strong">Confirmed by {confirmedName}</Text>
+        <Text variant="strong">Confirmed by {confirmedName ?? 'the customer'}</Text>
         <Text variant="small" tone="quiet">
           {further ? 'Further report · ' : ''}
           {briefMoment(confirmedAt, dealership.timeZone)}, {methodWords[confirmedMethod]}
@@ -96,7 +96,7 @@ export function Decisions({ job, reports }: { job: Job; reports: VhcReport[] }) 
   const { user } = useProfile();
   const clock = useClocking();
   if (!reports.some(({ confirmedAt }) => confirmedAt)) return null;
-  const answered = reports.at(-1)?.state === 'confirmed';
+  const answered = !reports.some(isOut);
   const paused = job.status === 'paused' && job.pauseReason === 'awaiting_authority';
   return (
     <>

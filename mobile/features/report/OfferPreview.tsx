@@ -69,7 +69,7 @@ function OkItems({ items }: { items: OtherItem[] }) {
 export function OfferPreview({ job, offer, withVideo }: { job: Job; offer: Offer; withVideo: boolean }) {
   return (
     <Stack>
-      <SectionHeading minor title="What the customer sees" />
+      <SectionHeading minor title="Preview of the customer's page" />
       <Text variant="heading">{headline(offer, job.customerFirstName)}</Text>
       {withVideo && <VideoCard jobId={job.id} />}
       {offer.findings.map((finding) => (

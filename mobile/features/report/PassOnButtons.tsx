@@ -8,7 +8,7 @@ import { Linking, StyleSheet } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button, Row, Sheet, Stack, Text, toast, type IconName } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
-import { canShare, composeText, copyText, shareMessage } from '../../services/pass-on';
+import { canShare, composeMail, composeText, copyText, shareMessage } from '../../services/pass-on';
 
 interface Way {
   way: HandOver;
@@ -28,7 +28,7 @@ export function PassOnButtons({ job, report, link }: { job: Job; report: VhcRepo
         toast('The board could not be told that you passed the link on.', { tone: 'recommended' }),
     },
   );
-  const { phone } = readContact(job.customerContact);
+  const { phone, email } = readContact(job.customerContact);
   const plate = spacePlate(job.vehicle.registration);
   const message = linkMessage({ firstName: job.customerFirstName, plate, dealership: dealership.name, link });
 
@@ -36,11 +36,23 @@ export function PassOnButtons({ job, report, link }: { job: Job; report: VhcRepo
     { way: 'text', label: 'Text', icon: 'chatbubble-outline', open: () => composeText(phone ?? '', message) },
     { way: 'share', label: 'Share', icon: 'share-outline', open: () => shareMessage(message) },
     { way: 'qr', label: 'QR code', icon: 'qr-code-outline', open: async () => setShowingCode(true) },
+    {
+      way: 'mail',
+      label: 'E-mail',
+      icon: 'mail-outline',
+      open: () => composeMail(email ?? '', `Your vehicle health check for ${plate}`, message),
+    },
     { way: 'copy', label: 'Copy link', icon: 'copy-outline', open: () => copyText(link) },
     { way: 'device', label: 'Open here', icon: 'open-outline', open: () => Linking.openURL(link) },
   ];
-  const offered = ways.filter(({ way }) => (way === 'text' ? phone : way !== 'share' || canShare));
-  const unsent = !report.handedOver && !report.openedAt && (report.email ?? 'failed') === 'failed';
+  const serverMails = report.email === 'queued' || report.email === 'sent';
+  const missing: Partial<Record<HandOver, boolean>> = {
+    text: !phone,
+    mail: !email || serverMails,
+    share: !canShare,
+  };
+  const offered = ways.filter(({ way }) => !missing[way]);
+  const unsent = !report.handedOver && !report.openedAt && !serverMails;
 
   async function passOn({ way, open }: Way) {
     try {

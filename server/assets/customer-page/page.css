@@ -10,8 +10,12 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    1rem/1.4 system-ui,
+    1rem/1.4 -apple-system,
+    Roboto,
+    'Segoe UI',
+    Arial,
     sans-serif;
+  container-type: inline-size;
   overflow-wrap: anywhere;
 }
 body > * {
@@ -98,6 +102,15 @@ ul {
   flex-wrap: wrap;
   gap: 6px;
 }
+.quiet b {
+  color: var(--text);
+}
+[href^='tel:'] {
+  display: inline-block;
+}
+.history li {
+  break-inside: avoid;
+}
 .centred {
   text-align: center;
 }
@@ -142,7 +155,7 @@ header {
   border-radius: 1em;
   background: var(--tint);
   color: var(--tone);
-  font-size: 0.8125rem;
+  font-size: 0.75rem;
   font-weight: 600;
 }
 .card,
@@ -325,7 +338,8 @@ input {
   flex: 1;
 }
 .bar .button {
-  flex: 0 0 8.5em;
+  flex: 0 0 9em;
+  white-space: nowrap;
 }
 .bar small {
   font-size: 0.75rem;
@@ -356,7 +370,12 @@ dialog img {
   display: none;
 }
 /* With large text or little height, the bar would cover what it is there to help with. */
-@media (max-width: 17em), (max-height: 26em) {
+@container (max-width: 18em) {
+  .bar {
+    display: none;
+  }
+}
+@media (max-height: 26em) {
   .bar {
     display: none;
   }
@@ -388,6 +407,9 @@ dialog img {
   }
   main > * {
     margin-bottom: 10px;
+  }
+  h2 {
+    break-after: avoid;
   }
   .card {
     box-shadow: none;

@@ -50,6 +50,16 @@ function enlargePhotos() {
   }
 }
 
+// Loading the page again would lose a typed name.
+function askForCall() {
+  const [form, thanks] = all('#call > *');
+  form.onsubmit = async (event) => {
+    event.preventDefault();
+    if ((await post('call')) !== 200) return form.closest('form')?.submit();
+    [form.hidden, thanks.hidden] = [true, false];
+  };
+}
+
 /** @param {HTMLFormElement} form */
 function takeDecisions(form) {
   const money = new Intl.NumberFormat('en-GB', {
@@ -153,6 +163,7 @@ function takeDecisions(form) {
 
 reportOpening();
 enlargePhotos();
+askForCall();
 for (const button of all('[data-print]')) Object.assign(button, { hidden: false, onclick: () => print() });
 const confirmation = document.getElementById('confirm');
 if (confirmation instanceof HTMLFormElement) takeDecisions(confirmation);

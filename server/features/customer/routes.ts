@@ -132,4 +132,9 @@ export const customerRoutes: Feature = (app) => {
     landing: () => '',
   });
   serveLinkFiles(app);
+
+  // A refused form leaves its own address in the browser's history.
+  app.get('/v/:token/*', { schema: { hide: true } }, async (request, reply) =>
+    reply.redirect(linkPath((await linkOf(request)).token)),
+  );
 };

@@ -33,6 +33,10 @@ export async function reconcileReports(work: Work, jobId: string) {
   } else if (offers.some(({ reportId }) => reportId === latest.id)) {
     if (hasLostWork(latest.findings, offer))
       await withdrawReport(work, jobId, latest.id, 'Offered work was removed.');
+    // A further report that was taken back keeps its record, but with nothing left on it, it need not go again.
+    if (reports.length > 1 && offer.findings.length === 0) {
+      await db.updateTable('vhcReports').set({ setback: null }).where('id', '=', latest.id).execute();
+    }
   } else if (offer.findings.length === 0) {
     await db.deleteFrom('vhcReports').where('id', '=', latest.id).execute();
   }

@@ -136,10 +136,16 @@ export async function freeze(
     .execute();
 }
 
+/** Letters and digits only: messaging apps cut a link short at a final dash, and read underscores as italics. */
+function newLinkToken(): string {
+  const token = newToken();
+  return /[-_]/.test(token) ? newLinkToken() : token;
+}
+
 /** Freezes the offer behind a new link, and returns the link's token. */
 export async function publish(work: Work, job: JobRow, reportId: string, frozen: Frozen): Promise<string> {
   await stopLink(work, reportId, 'A new link replaced it.');
-  const token = newToken();
+  const token = newLinkToken();
   await freeze(work, job, reportId, frozen, token);
   const prices = frozen.offer.findings
     .filter(isPriced)

@@ -15,7 +15,7 @@ function offersInView({ db, dealership, user }: UserWork) {
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
     .select(['reportId', 'offers.jobId', 'registration', 'customerFirstName as firstName', 'jobs.status'])
     .select(['pauseReason', 'state', 'token', 'firstSentAt', 'sentAt', 'expiresAt', 'email', 'handedOver'])
-    .select(['openedAt', 'callRequestedAt', 'confirmedAt', 'plannerRef'])
+    .select(['openedAt', 'callRequestedAt', 'confirmedAt', 'plannerRef', 'setback', 'heldRevision'])
     .where('offers.dealershipId', '=', dealership.id)
     .$if(user.role === 'technician', (query) => query.where('allocatedTechId', '=', user.id));
 }
@@ -66,7 +66,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
   // A report with nothing to decide holds no car up. One that was taken back does, until it goes out again.
   const waiting = reports
     .filter(
-      (report) => report.callRequestedAt || report.pending.length || (!report.token && !report.confirmedAt),
+      (report) => report.callRequestedAt || report.pending.length || report.setback || report.heldRevision,
     )
     .map((report) => ({
       ...report,

@@ -214,3 +214,59 @@ test('a further report exists only while there is something new to send', async 
   await job.edit('12-volt battery', { status: 'ok' });
   expect((await job.vhc()).reports).toHaveLength(1);
 });
+
+test('a further report that is taken back whole leaves the board', async ({ tech }) => {
+  const job = await quotedCheck(tech);
+  await (await job.send()).post('confirm', { name: NAME });
+  const line = await job.quote(PADS, 'Brake fluid change');
+  await job.send();
+  await tech.call('removeQuoteLine', { params: line });
+  expect(await tech.call('getReportOverview')).toMatchObject({ waiting: [], totals: { quoted: '307.50' } });
+  await expect(job.send()).rejects.toMatchObject({ code: 'nothing_new' });
+});
+
+test('the checklist, the parts team and the planner follow a confirmation and its amendments', async ({
+  server,
+  tech,
+  controller,
+}) => {
+  const job = await quotedCheck(tech);
+  await job.quote(TYRE, 'Four-wheel alignment');
+  const following = async () => ({
+    minutes: await job.allotted(),
+    mandatory: (await tech.call('getChecklist', { params: job }))
+      .filter(({ label, mandatory }) => mandatory && /fitted|alignment/.test(label))
+      .map(({ label }) => label),
+    requests: (await tech.call('listPartsRequests', { params: job })).map(({ description }) => description),
+  });
+  const amend = (itemId, kind) =>
+    controller.call('amendDecision', {
+      params: { ...job.params, itemId },
+      body: { kind, name: NAME, reason: 'Rang' },
+    });
+
+  await (await job.send()).post('confirm', { name: NAME, decisions: job.approvePads });
+  expect(await following()).toEqual({
+    minutes: 138,
+    mandatory: [`Front brake pads, fitted (${PADS})`],
+    requests: [`Front brake pads, fitted (${PADS})`],
+  });
+
+  await amend(job.padsId, 'cancel');
+  await amend(job.tyreId, 'approve');
+  // An alignment needs no parts.
+  expect(await following()).toEqual({
+    minutes: 150,
+    mandatory: [`Mid-range tyre, fitted (${TYRE})`, `Four-wheel alignment (${TYRE})`],
+    requests: [`Mid-range tyre, fitted (${TYRE})`],
+  });
+  const feed = await server.db
+    .selectFrom('feedEntries')
+    .select('data')
+    .where('kind', '=', 'approved_work')
+    .execute();
+  expect(feed.map(({ data }) => JSON.parse(data).jobApprovedMinutes).toSorted()).toEqual([0, 48, 60]);
+
+  await job.edit(PADS, { status: 'ok' });
+  await expect(amend(job.padsId, 'approve')).rejects.toMatchObject({ code: 'no_longer_quoted' });
+});

@@ -44,7 +44,7 @@ export function confirmForm({ base, offer, choices, dealership }: PageView, retr
   const { currency } = dealership;
   const priced = offer.findings.filter(isPriced);
   const charge = chargeForChoices(priced, choices);
-  const freeLabel = priced.length ? 'Confirm with nothing to pay' : 'Confirm that I have read this';
+  const freeLabel = priced.length ? 'Confirm at no extra cost' : 'Confirm that I have read this';
 
   const summaryRow = (finding: OfferedFinding) => {
     const choice = choices[finding.itemId];
@@ -102,7 +102,7 @@ export function confirmForm({ base, offer, choices, dealership }: PageView, retr
     ${
       priced.length
         ? html`<small class="centred"
-            >We only do the work that you approve. There is nothing to pay on this page.</small
+            >We only do the work that you approve. No payment is taken on this page.</small
           >`
         : null
     }

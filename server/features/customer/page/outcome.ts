@@ -20,7 +20,7 @@ export function outcomeLine(finding: ReportFinding): SafeHtml {
 export function signedBy(report: PageView['report'], { timeZone }: Letterhead): string {
   const { confirmedName, confirmedAt, confirmedMethod } = report;
   if (!confirmedAt || !confirmedMethod) return '';
-  return `Confirmed by ${confirmedName}, ${methodWords[confirmedMethod]}, on ${momentInWords(confirmedAt, timeZone)}.`;
+  return `Confirmed by ${confirmedName ?? 'the customer'}, ${methodWords[confirmedMethod]}, on ${momentInWords(confirmedAt, timeZone)}.`;
 }
 
 /** The decisions as they now stand, and what they come to. */

@@ -57,18 +57,14 @@ function standing(view: PageView, retry?: Retry): SafeHtml | null {
 
 function contact({ base, report, dealership }: PageView): SafeHtml {
   const { phone, timeZone } = dealership;
-  return html`<div id="call" class="screen">
-      ${
-        report.callRequestedAt
-          ? notice(
-              'action',
-              'We will call you',
-              'The workshop has your request and will ring as soon as it can.',
-            )
-          : html`<form method="post" action="${base}/call">
-              <button class="button">${icons.phone}Ask us to call you</button>
-            </form>`
-      }
+  const asked = report.callRequestedAt !== null;
+  return html`<div id="call" class="screen" aria-live="polite">
+      <form method="post" action="${base}/call" ${asked ? 'hidden' : null}>
+        <button class="button">${icons.phone}Ask us to call you</button>
+      </form>
+      <div ${asked ? null : 'hidden'}>
+        ${notice('action', 'We will call you', 'The workshop has your request and will ring as soon as it can.')}
+      </div>
     </div>
     ${phone ? html`<p class="centred">Questions? Ring ${dealership.name} on ${phoneLink(phone)}.</p>` : null}
     ${
