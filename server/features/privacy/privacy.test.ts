@@ -65,6 +65,10 @@ async function journey(server, words) {
 
   const customer = await job.send(queued());
   await customer.post('confirm', { name: 'Zoë Quill', decisions: job.approvePads });
+  await controller.call('changeFollowUp', {
+    params: { reportId: job.params.id, itemId: job.tyreId },
+    body: { note: `Left a message for ${words}` },
+  });
   await controller.call('amendDecision', {
     params: { ...job.params, itemId: job.tyreId },
     body: { kind: 'approve', reason: `Agreed with ${words}`, name: 'Zoë Quill' },
