@@ -46,8 +46,9 @@ export function tidyFileName(name: string): string {
   return [...characters.slice(0, NAME_LENGTH - 11), '…', ...characters.slice(-10)].join('');
 }
 
+/** Rounded down, as a player shows it, but never to nothing. */
 export function formatClipLength(seconds: number): string {
-  const whole = Math.round(seconds);
+  const whole = seconds > 0 ? Math.max(1, Math.floor(seconds)) : 0;
   return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
 }
 

@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { samplePdf } from '../server/demo/sample-pdf';
-import { drawImage, upload } from '../server/features/media/testing/uploads';
+import { drawImage, holdNextRead, upload } from '../server/features/media/testing/uploads';
 import { quotedCheck } from '../server/features/reports/testing/sent-report';
 import {
   describeVideo,
@@ -80,8 +80,10 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   await button(page, 'Back to the health check').click();
   await restart(page);
   await expect(page.getByRole('group', { name: 'Video' })).toContainText('Waiting for a connection');
+  const letProcess = holdNextRead(server);
   await goOnline(page);
   await expect(page.getByText('Processing')).toBeVisible(PROCESSING);
+  letProcess();
   await expect(page.getByText('Ready', { exact: true })).toBeVisible(PROCESSING);
   await screenshot(page, 'video-ready');
 

@@ -81,14 +81,14 @@ export function useProfile() {
   return useServerData('getProfile', {}).data ?? profile;
 }
 
+export const OUT_OF_SPACE = 'That was not saved: this phone may be out of space.';
+
 /** Queues a write that works offline. Resolves with its id, or with nothing after saying that it could not be saved. */
 export function useEnqueue() {
   const { outbox } = useSession();
   return useCallback(
     <Name extends QueuedRoute>(intent: Intent<Name>) =>
-      outbox
-        .add(intent)
-        .catch(() => void toast('That was not saved: this phone may be out of space.', { tone: 'urgent' })),
+      outbox.add(intent).catch(() => void toast(OUT_OF_SPACE, { tone: 'urgent' })),
     [outbox],
   );
 }

@@ -2,13 +2,11 @@ import type { UploadFields } from '@workshop/core/api/media';
 import { maxBytes, tidyFileName, tooLargeMessage, type MediaKind } from '@workshop/core/media';
 import { Linking } from 'react-native';
 import { confirm, messageOf, toast } from '../../components';
-import { useEnqueue } from '../../contexts/serverData';
+import { OUT_OF_SPACE, useEnqueue } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { keepFile, releaseFile, sizeOfFile } from '../../services/files/kept-files';
 import { CameraDenied, type PickedFile } from '../../services/files/pickers';
 import type { Attachment } from './attachment';
-
-export const OUT_OF_SPACE = 'That was not saved: this phone may be out of space.';
 
 export async function checkSize({ uri }: PickedFile, kind: MediaKind) {
   if ((await sizeOfFile(uri)) > maxBytes(kind)) throw new Error(tooLargeMessage(kind));

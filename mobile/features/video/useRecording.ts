@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { toast } from '../../components';
+import { OUT_OF_SPACE } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { keepFile, keptFileUri, releaseFile } from '../../services/files/kept-files';
-import { OUT_OF_SPACE, useAttachmentEdits } from '../attachments/useAttachmentEdits';
+import { useAttachmentEdits } from '../attachments/useAttachmentEdits';
 
 type Step = { name: 'opening' | 'camera' | 'submitted' } | { name: 'preview'; id: string; uri: string };
 

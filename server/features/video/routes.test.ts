@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { afterAll, expect, vi } from 'vitest';
 import { test } from '../../testing/fixtures';
 import { keyOf } from '../media/files';
-import { filesOnDisk, upload } from '../media/testing/uploads';
+import { filesOnDisk, holdNextRead, upload } from '../media/testing/uploads';
 import { quotedCheck } from '../reports/testing/sent-report';
 import { describeVideo, makeClip, scenesOf } from './testing/clips';
 
@@ -26,15 +26,6 @@ async function download(url) {
   const path = join(folder, 'download.mp4');
   await writeFile(path, Buffer.from(await (await fetch(url)).arrayBuffer()));
   return path;
-}
-
-/** Makes the next read from the store wait for, and answer with, whatever the returned function is given. */
-function holdNextRead({ services: { storage } }) {
-  const read = storage.read;
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  vi.spyOn(storage, 'read').mockImplementationOnce(async (key) => read((await released) ?? key));
-  return release;
 }
 
 // First, because ffmpeg is remembered once it has been found.

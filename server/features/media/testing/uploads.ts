@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { readAnswer } from '@workshop/core/api/answer';
 import type { Media, UploadFields } from '@workshop/core/api/media';
 import sharp from 'sharp';
+import type { Services } from '../../../platform/services';
 
 interface Sender {
   headers(): Promise<Record<string, string>>;
@@ -32,7 +33,19 @@ export const drawImage = (width = 64, height = 48, background = 'teal') =>
   sharp({ create: { width, height, channels: 3, background } });
 
 /** Every file under the data folder: the store's, and any that an upload left behind. */
-export async function filesOnDisk({ services }: { services: { settings: { dataDir: string } } }) {
+export async function filesOnDisk({ services }: { services: Services }) {
   const entries = await readdir(services.settings.dataDir, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+}
+
+/** Keeps a video processing: the store's next read waits for the returned function, which may name another key. */
+export function holdNextRead({ services: { storage } }: { services: Services }) {
+  const { read } = storage;
+  let release: (otherKey?: string) => void;
+  const released = new Promise<string | undefined>((resolve) => (release = resolve));
+  storage.read = async (key, range) => {
+    storage.read = read;
+    return read((await released) ?? key, range);
+  };
+  return (otherKey?: string) => release(otherKey);
 }

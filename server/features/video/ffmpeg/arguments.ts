@@ -69,6 +69,8 @@ export function probeArguments(path: string, container: Container, readSeconds: 
 }
 
 const HDR_TO_SDR = [
+  // Some editors tag the transfer alone. HDR from a phone is always BT.2020.
+  'setparams=color_primaries=bt2020:colorspace=bt2020nc',
   'zscale=transfer=linear:npl=203',
   'format=gbrpf32le',
   'zscale=primaries=bt709',

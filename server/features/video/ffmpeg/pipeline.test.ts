@@ -49,6 +49,10 @@ describe.concurrent('a segment', () => {
         encoding: hevc('-color_trc', 'arib-std-b67', '-color_primaries', 'bt2020', '-colorspace', 'bt2020nc'),
       },
     ],
+    [
+      'HDR that names only its transfer',
+      { filters: 'format=yuv420p10le', encoding: hevc('-color_trc', 'smpte2084') },
+    ],
     ['WebM with no duration', LIVE_WEBM],
     [
       '4:3 at a variable rate',
