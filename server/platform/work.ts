@@ -2,6 +2,7 @@ import type { Dealership } from '@workshop/core/api/accounts';
 import type { Topic } from '@workshop/core/api/route';
 import { lostARace } from './database/failures';
 import type { Database } from './database/open';
+import { withSharedCommit } from './database/shared-commit';
 import type { Announcement } from './live';
 import type { Services } from './services';
 
@@ -19,23 +20,43 @@ export interface Work {
 
 const RACE_RETRIES = 3;
 
+interface Scope {
+  dealership: Dealership;
+  sessionId?: string;
+  reading?: boolean;
+  /** For a small, frequent write with no effect outside the database until it commits. */
+  sharesCommit?: boolean;
+}
+
+function inTransaction<Result>(
+  { db, settings }: Services,
+  scope: Scope,
+  run: (db: Database) => Promise<Result>,
+) {
+  // PostgreSQL groups simultaneous commits by itself.
+  if (!settings.databaseUrl)
+    return scope.sharesCommit ? withSharedCommit(db, run) : db.transaction().execute(run);
+  // A read made of several queries must see one moment, as it does on SQLite.
+  return (scope.reading ? db.transaction().setIsolationLevel('repeatable read') : db.transaction()).execute(
+    run,
+  );
+}
+
 export async function transact<Result>(
   services: Services,
-  { dealership, sessionId, reading }: { dealership: Dealership; sessionId?: string; reading?: boolean },
+  scope: Scope,
   run: (work: Work) => Promise<Result>,
   retries = RACE_RETRIES,
 ): Promise<Result> {
-  const effects: (() => void)[] = [];
+  const { dealership, sessionId } = scope;
+  let effects: (() => void)[] = [];
   const announce = (change: Omit<Announcement, 'dealershipId'>) =>
     void effects.push(() => services.live.announce({ ...change, dealershipId: dealership.id, sessionId }));
-  // A read made of several queries must see one moment, as it does on SQLite.
-  const transaction = services.db.transaction();
-  const isolated =
-    reading && services.settings.databaseUrl ? transaction.setIsolationLevel('repeatable read') : transaction;
   let result: Result;
   try {
-    result = await isolated.execute((db) =>
-      run({
+    result = await inTransaction(services, scope, (db) => {
+      effects = [];
+      return run({
         db,
         dealership,
         services,
@@ -48,11 +69,11 @@ export async function transact<Result>(
             jobId: job.id,
             techIds: [job.allocatedTechId, ...others].filter((id) => id !== null),
           }),
-      }),
-    );
+      });
+    });
   } catch (error) {
     if (retries === 0 || !lostARace(error)) throw error;
-    return transact(services, { dealership, sessionId, reading }, run, retries - 1);
+    return transact(services, scope, run, retries - 1);
   }
   for (const effect of effects) effect();
   return result;

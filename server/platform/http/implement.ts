@@ -67,8 +67,9 @@ export const transactAs = <Result>(
   http: FastifyRequest,
   run: (work: UserWork) => Promise<Result>,
   timing: ActionFields = {},
+  sharesCommit = false,
 ) =>
-  transact(http.server.services, { ...http.caller, reading: http.method === 'GET' }, (work) =>
+  transact(http.server.services, { ...http.caller, reading: http.method === 'GET', sharesCommit }, (work) =>
     run({ ...work, user: http.caller.user, tappedAt: tapTime(timing, work.now) }),
   );
 
@@ -88,6 +89,6 @@ export function implement<Name extends StaffRoute>(
         typeof apply
       >;
     };
-    return transactAs(request.http, run, action);
+    return transactAs(request.http, run, action, lane === 'clock');
   });
 }
