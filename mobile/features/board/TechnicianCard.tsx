@@ -17,6 +17,8 @@ interface Props {
   onOpen: (jobId: string) => void;
 }
 
+const runningFirst = (a: Job, b: Job) => Number(b.runningSince !== null) - Number(a.runningSince !== null);
+
 export function TechnicianCard({ technician, jobs, isToday, onOpen }: Props) {
   const { timeZone } = useProfile().dealership;
   const standing = STANDINGS[useEachMinute((now) => standingOf(jobs, now, timeZone))];
@@ -39,7 +41,7 @@ export function TechnicianCard({ technician, jobs, isToday, onOpen }: Props) {
       </Stack>
       {jobs.length > 0 && (
         <View style={styles.jobs}>
-          {jobs.map((job) => (
+          {[...jobs].sort(runningFirst).map((job) => (
             <BoardJobRow key={job.id} job={job} onOpen={onOpen} />
           ))}
         </View>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Card, Icon, Row, Text, type IconName } from '../../components';
 import { pressedLook, space, TOUCH_TARGET } from '../../styles';
-import { JobFlags } from '../clock/JobBadges';
+import { JobFlags, StatusBadge } from '../clock/JobBadges';
 import { CountdownRing } from '../clock/Timers';
 import { TimelineSheet } from '../timeline/Timeline';
 
@@ -22,6 +22,34 @@ function CornerButton({ icon, label, onPress }: { icon: IconName; label: string;
   );
 }
 
+/** A planner's longer descriptions would push the clock off the screen, so they open on a tap. */
+const LONG_DESCRIPTION = 70;
+
+function Description({ text }: { text: string }) {
+  const [open, setOpen] = useState(false);
+  if (text.length <= LONG_DESCRIPTION)
+    return (
+      <Text variant="label" grow style={styles.description}>
+        {text}
+      </Text>
+    );
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={open}
+      onPress={() => setOpen(!open)}
+      style={({ pressed }) => [styles.longDescription, pressed && pressedLook]}
+    >
+      <Text variant="label" numberOfLines={open ? undefined : 2} style={styles.description}>
+        {text}
+      </Text>
+      <Text variant="tag" tone="action">
+        {open ? 'Show less' : 'Show all'}
+      </Text>
+    </Pressable>
+  );
+}
+
 interface Props {
   job: Job;
   /** Given on a phone, where the card shares the screen with a tab and its timeline opens in a sheet. */
@@ -34,8 +62,11 @@ export function ClockCard({ job, onShrink, children }: Props) {
   const [showsTimeline, setShowsTimeline] = useState(false);
   return (
     <Card aria-label="Clock">
-      <Text variant="strong">{job.description}</Text>
-      <JobFlags job={job} withStatus />
+      <Row align="flex-start">
+        <Description text={job.description} />
+        <StatusBadge job={job} />
+      </Row>
+      <JobFlags job={job} />
       <View>
         <CountdownRing job={job} />
         {onShrink && (
@@ -52,6 +83,8 @@ export function ClockCard({ job, onShrink, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  description: { paddingTop: 2 },
+  longDescription: { flex: 1, gap: 2 },
   corner: { minWidth: 56, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   corners: { position: 'absolute', top: 0, left: -space.sm, right: -space.sm, pointerEvents: 'box-none' },
 });

@@ -1,7 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { isOpen } from '@workshop/core/clock/overlay';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { JobTab } from '../../app/routes';
 import { BackHeader, Notice, Plate, Row, Screen, Text, useColumn, useIsWide } from '../../components';
 import { useProfile } from '../../contexts/serverData';
@@ -17,6 +17,9 @@ import { JobTabs, tabFor } from './JobTabs';
 import { useRingRoom } from './useRingRoom';
 import { dotted, vehicleName } from './words';
 
+/** Below this width the header has room for the timer or the job number, but not both. */
+const NARROW = 380;
+
 interface Props {
   job: Job;
   canClock: boolean;
@@ -29,6 +32,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
   const styles = useStyles();
   const { role } = useProfile().user;
   const wide = useIsWide();
+  const narrow = useWindowDimensions().width < NARROW;
   const tab = tabFor(role, tabKey);
   const { showsRing, showRing } = useRingRoom(tab.key);
   const clock = useJobClock(job);
@@ -57,9 +61,11 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
           title={
             <Row>
               <Plate registration={job.vehicle.registration} />
-              <Text variant="small" tone="quiet" numberOfLines={1} grow>
-                Job {job.plannerRef}
-              </Text>
+              {!(headerClock && narrow) && (
+                <Text variant="small" tone="quiet" numberOfLines={1} grow>
+                  Job {job.plannerRef}
+                </Text>
+              )}
             </Row>
           }
           caption={dotted(vehicleName(job), job.customerFirstName)}
@@ -102,7 +108,7 @@ const useStyles = themedStyles(({ colours }) => ({
   headerTimer: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   panes: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  above: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
+  above: { flexGrow: 0, flexShrink: 1 },
   aboveContent: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
   aside: { flexGrow: 0, flexShrink: 0, width: 400, borderRightWidth: 1, borderColor: colours.line },
   asideContent: { padding: space.gutter, gap: space.md },

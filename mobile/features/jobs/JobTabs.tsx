@@ -1,8 +1,10 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { Role } from '@workshop/core/api/route';
 import { memo, type ComponentType } from 'react';
+import { StyleSheet } from 'react-native';
 import type { JobTab } from '../../app/routes';
 import { Stack, TabStrip } from '../../components';
+import { TOUCH_TARGET } from '../../styles';
 import { ChecklistTab } from '../checklist/ChecklistTab';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { HistoryTab } from '../history/HistoryTab';
@@ -39,7 +41,7 @@ interface Props {
 export const JobTabs = memo(function JobTabs({ job, role, tab, onSelect }: Props) {
   const hasNews = useUnreadNotes(job.id).length > 0;
   return (
-    <Stack grow gap="none">
+    <Stack grow gap="none" style={styles.tabs}>
       <TabStrip
         tabs={tabsFor(role).map((each) => ({ ...each, dot: each === PARTS && hasNews }))}
         current={tab.key}
@@ -51,3 +53,6 @@ export const JobTabs = memo(function JobTabs({ job, role, tab, onSelect }: Props
     </Stack>
   );
 });
+
+// On a short screen the open ring can take all but the strip.
+const styles = StyleSheet.create({ tabs: { minHeight: TOUCH_TARGET + 1, overflow: 'hidden' } });

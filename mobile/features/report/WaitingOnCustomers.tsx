@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { WaitingReport } from '@workshop/core/api/reports';
 import { stageOf, waitInWords } from '@workshop/core/report-progress';
-import { Badge, Card, Grid, Plate, Row, SectionHeading, Text } from '../../components';
+import { Badge, Card, Plate, Row, SectionHeading, Text } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useMinute } from '../clock/useTick';
 import { useMoney } from '../quote/useMoney';
@@ -36,11 +36,9 @@ export function WaitingOnCustomers() {
   return (
     <>
       <SectionHeading title="Waiting on customers" />
-      <Grid columns={3}>
-        {waiting.map((report) => (
-          <WaitingCard key={report.reportId} report={report} />
-        ))}
-      </Grid>
+      {waiting.map((report) => (
+        <WaitingCard key={report.reportId} report={report} />
+      ))}
     </>
   );
 }

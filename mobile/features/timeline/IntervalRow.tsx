@@ -57,8 +57,9 @@ export function IntervalRow({ interval, resumedAt, showsName, onCorrect }: Props
           )}
           <IntervalFlags interval={interval} />
         </Stack>
-        {onCorrect && endedAt && (
+        {onCorrect && (
           <IconButton
+            disabled={!endedAt}
             icon="create-outline"
             tone="action"
             label={`Correct ${words.span(interval)}`}
