@@ -8,14 +8,14 @@ import { narrowGrammar, SOUNDS_GRAMMAR, STRICT_GRAMMAR } from './grammar';
  * A match's fit is how much better it scores, per frame of speech, than any run of sounds does. Commands in
  * quiet come out near +15, commands in noise near -4, and other speech near -33.
  */
-const FIT_TO_ACT = 2;
+const USUAL_FIT = { toAct: 2, toSuggest: -18 };
 /** "Clock off" is too short to outscore loose sounds, and it has no job to get wrong. */
-const FIT_TO_CLOCK_OFF = -8;
-const FIT_TO_SUGGEST = -18;
+const CLOCK_OFF_FIT = { toAct: -8, toSuggest: -30 };
 
-/* How far a number that is not on the list must outscore the nearest that is, before it is believed. */
-const LEAD_WHEN_CLEAR = 300;
-const LEAD_IN_NOISE = 1000;
+/** How far a number that is not on the list must outscore the nearest that is, to be named as not listed. */
+const LEAD_TO_NAME = 300;
+/** With this lead the nearest job is not worth suggesting, even if noise hides which number was said. */
+const LEAD_TO_DOUBT = 1000;
 
 const NOTHING: Transcript = { text: '', sure: false };
 
@@ -29,13 +29,13 @@ function judge(
 
   if (strict && understand(strict.text, jobs).kind === 'not_listed') {
     const lead = strict.score - (narrow?.score ?? -Infinity);
-    if (fit(strict) >= FIT_TO_ACT && lead >= LEAD_WHEN_CLEAR) return { text: strict.text, sure: true };
-    if (fit(strict) >= FIT_TO_SUGGEST && lead >= LEAD_IN_NOISE) return { text: strict.text, sure: false };
+    if (fit(strict) >= USUAL_FIT.toAct && lead >= LEAD_TO_NAME) return { text: strict.text, sure: true };
+    if (lead >= LEAD_TO_DOUBT) return NOTHING;
   }
-  if (!narrow || fit(narrow) < FIT_TO_SUGGEST) return NOTHING;
+  const { toAct, toSuggest } = narrow?.text === 'clock off' ? CLOCK_OFF_FIT : USUAL_FIT;
+  if (!narrow || fit(narrow) < toSuggest) return NOTHING;
   const agreed = !!strict && isDeepStrictEqual(parsePhrase(strict.text), parsePhrase(narrow.text));
-  const needed = narrow.text === 'clock off' ? FIT_TO_CLOCK_OFF : FIT_TO_ACT;
-  return { text: narrow.text, sure: agreed && fit(narrow) >= needed };
+  return { text: narrow.text, sure: agreed && fit(narrow) >= toAct };
 }
 
 export async function recognise(recording: Buffer, jobs: readonly PhraseJob[], modelDir: string) {

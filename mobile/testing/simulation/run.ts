@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import { DAY, dayAt, HOUR, MINUTE, SECOND } from '@workshop/core/calendar';
+import { vi } from 'vitest';
+import { endSessions } from '../../../server/features/auth/sessions';
+import { between, pick, seededRandom } from '../../../server/testing/random';
+import type { TestDevice, TestServer } from '../../../server/testing/test-server';
+import { standings } from '../../services/outbox/action';
+import { checkEnd, checkScreen } from './checks';
+import { createNetwork } from './network';
+import { createPhone } from './phone';
+import { createTechnician } from './technician';
+
+const STEPS = 36;
+const CLOCK_ERRORS = [0, 0, 40 * SECOND, -7 * MINUTE, 3 * HOUR, -3 * HOUR, -400 * DAY];
+/** Longer than any timeout or backoff. */
+const LONGEST_TIMER = 31 * SECOND;
+
+const isBusy = ({ session }) =>
+  !session?.connection.state.getState().online ||
+  [...standings(session.outbox.actions)].some(([, standing]) => standing === 'ready');
+
+/** A new technician with two jobs, on a morning of their own. */
+async function setUp(server: TestServer, controller: TestDevice) {
+  server.clock.set((Math.floor(server.clock.now() / DAY) + 1) * DAY + 5 * HOUR);
+  const { id: dealershipId, timeZone } = controller.dealership;
+  const userId = randomUUID();
+  const user = { id: userId, dealershipId, role: 'technician', displayName: 'Simulated', active: 1 };
+  await server.db.insertInto('users').values(user).execute();
+
+  const jobIds = [];
+  for (const registration of ['SIM1', 'SIM2']) {
+    const plan = {
+      allocatedTechId: userId,
+      plannedDate: dayAt(server.clock.now(), timeZone),
+      plannedMinutes: 60,
+    };
+    const body = {
+      ...plan,
+      plannerRef: randomUUID(),
+      registration,
+      description: 'Service',
+      jobType: 'service',
+    };
+    jobIds.push((await controller.call('addJob', { body })).id);
+  }
+
+  const item = { dealershipId, partNumber: 'SIM-PART' };
+  const read = async () =>
+    (await controller.call('findStockItem', { query: { barcode: item.partNumber } })).onHand;
+  return { userId, jobIds, stock: { ...item, read, atStart: await read() } };
+}
+
+/** One seeded day: two phones of one technician, on a network that does its worst. Needs fake timers. */
+export async function simulate(server: TestServer, controller: TestDevice, seed: number) {
+  const random = seededRandom(seed);
+  const jitter = vi.spyOn(Math, 'random').mockImplementation(seededRandom(-seed));
+  const plan = {
+    mishapRate: pick(random, [0.02, 0.08, 0.25]),
+    bothClock: random() < 0.5,
+    changesClock: random() < 0.25,
+    movesJobs: random() < 0.15,
+  };
+  const { userId, jobIds, stock } = await setUp(server, controller);
+  const network = createNetwork(server, random);
+  const phones = [
+    await createPhone(server, network, userId, pick(random, CLOCK_ERRORS)),
+    await createPhone(server, network, userId, pick(random, CLOCK_ERRORS)),
+  ];
+  const { diary, tap } = createTechnician(random, server.clock.now, stock.partNumber);
+  const run = { server, controller, plan, userId, jobIds, stock, phones, diary };
+
+  async function carry(packets: number, mishapRate: number) {
+    await setImmediate();
+    for (let moved = 0; moved < packets && !network.isIdle(); moved++) {
+      await network.moveOne(mishapRate);
+      await setImmediate();
+    }
+  }
+
+  /** A long gap is the app asleep in a pocket, where its timers do not run. */
+  function wait(ms: number) {
+    server.clock.advance(Math.round(ms));
+    vi.advanceTimersByTime(Math.min(ms, LONGEST_TIMER));
+  }
+
+  /** On a sound network, with nothing to nudge them, the outboxes must empty by themselves. */
+  async function drain() {
+    for (let round = 0; phones.some(isBusy); round++) {
+      if (round > 40) throw new Error('An outbox is stuck.');
+      for (const phone of phones) if (!phone.session) await phone.signIn();
+      wait(3 * SECOND);
+      await carry(Infinity, 0);
+    }
+  }
+
+  async function catchUp() {
+    for (const phone of phones) phone.session?.catchUp();
+    await carry(Infinity, 0);
+  }
+
+  const allocate = (id: string, allocatedTechId: string | null) =>
+    controller.call('changeJob', { params: { id }, body: { allocatedTechId } });
+  const unchangedClocks = new Set(plan.changesClock ? phones : []);
+  const upsets = [
+    [4, (phone) => (phone.hasSignal = !phone.hasSignal)],
+    [2, (phone) => phone.restart()],
+    [2, () => wait(between(random, MINUTE, 80 * MINUTE))],
+    [0.3, () => endSessions(server.db, userId)],
+    [0.3, (phone) => phone.signOut()],
+    [2, (phone) => unchangedClocks.delete(phone) && (phone.clockError = pick(random, CLOCK_ERRORS))],
+    [2, () => plan.movesJobs && allocate(pick(random, jobIds), pick(random, [null, userId]))],
+  ].flatMap(([weight, upset]) => Array(weight * 10).fill(upset));
+
+  try {
+    await carry(Infinity, 0);
+    for (let step = 0; step < STEPS; step++) {
+      const phone = pick(random, phones);
+      if (!phone.session && phone.hasSignal) await phone.signIn();
+      else if (random() < 0.35) await pick(random, upsets)(phone);
+      else await tap(phone, plan.bothClock || phone === phones[0]);
+      await carry(random() * 10, plan.mishapRate);
+      wait(pick(random, [5, 300, 2 * SECOND, 6 * SECOND]));
+      await setImmediate();
+      for (const each of phones) checkScreen(run, each);
+    }
+
+    if (plan.movesJobs) for (const id of jobIds) await allocate(id, userId);
+    for (const phone of phones) phone.hasSignal = true;
+    await drain();
+    // In place of the live updates that tell a phone of another's work. A revoked phone finds out the first time.
+    await catchUp();
+    await drain();
+    await catchUp();
+    await checkEnd(run);
+    return diary;
+  } catch (error) {
+    error.message = `Seed ${seed} ${JSON.stringify(plan)}: ${error.message}`;
+    throw error;
+  } finally {
+    for (const phone of phones) phone.close();
+    jitter.mockRestore();
+  }
+}

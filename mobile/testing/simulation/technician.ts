@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { pick, type Random } from '../../../server/testing/random';
+import { clockIntent } from '../../features/clock/intents';
+import { shownJobs } from '../../features/clock/overlay';
+import { addFinding, editItem } from '../../features/vhc/intents';
+import { vhcOverlay } from '../../features/vhc/overlay';
+import type { Phone } from './phone';
+
+export const vhcKey = (jobId: string) => ['getVhc', { params: { id: jobId } }];
+export const checklistKey = (jobId: string) => ['getChecklist', { params: { id: jobId } }];
+
+/** Taps what the phone shows, and keeps a diary of it in true time for the checks to hold against the server. */
+export function createTechnician(random: Random, now: () => number, partNumber: string) {
+  const diary = { clockings: [], edits: [], notes: [], findings: [], parts: [], refused: [] };
+  let written = 0;
+  const someText = () => `Note ${++written}`;
+  const add = (phone: Phone, intent) => phone.session.outbox.add({ summary: '', ...intent });
+
+  async function clock(phone: Phone, job, jobs) {
+    const id = randomUUID();
+    const request = job.runningSince
+      ? pick(random, [{ type: 'pause', reason: 'break' }, { type: 'off' }])
+      : { type: 'on' };
+    const running = jobs.find((each) => each.runningSince && each !== job);
+    await add(phone, clockIntent(job, request, { id, source: 'tap', running }));
+    diary.clockings.push({ phone, id, jobId: job.id, type: request.type, at: now() });
+  }
+
+  async function noteOnChecklist(phone: Phone, { id: jobId }) {
+    const key = phone.sees(checklistKey(jobId))?.[0].key;
+    if (!key) return;
+    const note = someText();
+    await add(phone, {
+      route: 'tickChecklistItem',
+      jobId,
+      input: { params: { id: jobId, key }, body: { note } },
+    });
+    diary.edits.push({ phone, field: `${jobId} ${key}`, note });
+  }
+
+  async function noteOnFinding(phone: Phone, job) {
+    const items = phone.sees(vhcKey(job.id), vhcOverlay)?.items;
+    if (!items) return;
+    const item = items.at(-1);
+    const note = someText();
+    await add(phone, editItem(item, { note }));
+    diary.edits.push({ phone, field: item.id, note });
+  }
+
+  async function findSomething(phone: Phone, { id: jobId }) {
+    const id = randomUUID();
+    await add(phone, addFinding(jobId, id, { label: someText(), status: 'urgent' }));
+    diary.findings.push({ phone, id, jobId });
+  }
+
+  async function writeToParts(phone: Phone, { id: jobId }) {
+    const body = { id: randomUUID(), jobId, text: someText() };
+    await add(phone, { route: 'addPartsNote', jobId, input: { body } });
+    diary.notes.push(body.text);
+  }
+
+  /** A part that is not in the stock list is refused, which must hold its issue and nothing else. */
+  async function issuePart(phone: Phone, { id: jobId }) {
+    const id = randomUUID();
+    const known = random() < 0.8;
+    const body = { id, partNumber: known ? partNumber : 'NO SUCH PART', qty: 1 };
+    const actionIds = [
+      await add(phone, { route: 'addPart', jobId, input: { params: { id: jobId }, body }, creates: id }),
+      await add(phone, { route: 'issuePart', jobId, input: { params: { id }, body: {} }, needs: [id] }),
+    ];
+    if (known) diary.parts.push(id);
+    else diary.refused.push({ phone, actionIds });
+  }
+
+  const edits = [
+    noteOnChecklist,
+    noteOnChecklist,
+    noteOnFinding,
+    noteOnFinding,
+    findSomething,
+    writeToParts,
+    issuePart,
+  ];
+
+  return {
+    diary,
+    async tap(phone: Phone, mayClock: boolean) {
+      const jobs = phone.session ? shownJobs(phone.session) : [];
+      if (jobs.length === 0) return;
+      const action = mayClock && random() < 0.55 ? clock : pick(random, edits);
+      await action(phone, pick(random, jobs), jobs);
+    },
+  };
+}
