@@ -8,7 +8,7 @@ import { narrowGrammar, SOUNDS_GRAMMAR, STRICT_GRAMMAR } from './grammar';
  * A match's fit is how much better it scores, per frame of speech, than any run of sounds does. Commands in
  * quiet come out near +15, commands in noise near -4, and other speech near -33.
  */
-const USUAL_FIT = { toAct: 2, toSuggest: -18 };
+const USUAL_FIT = { toAct: 2, toSuggest: -26 };
 /** "Clock off" is too short to outscore loose sounds, and it has no job to get wrong. */
 const CLOCK_OFF_FIT = { toAct: -8, toSuggest: -30 };
 

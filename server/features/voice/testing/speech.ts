@@ -31,6 +31,13 @@ export function speak(text: string, { voice, stretch = 1 }: Speaker): Promise<Fl
   });
 }
 
+/** Played faster or slower, a voice sounds like a smaller or larger person's. */
+export const atSpeed = (sound: Float32Array, speed: number) =>
+  Float32Array.from({ length: sound.length / speed }, (_, index) => {
+    const [before = 0, after = 0] = sound.subarray(index * speed, index * speed + 2);
+    return before + (after - before) * ((index * speed) % 1);
+  });
+
 export function withSilence(sound: Float32Array, beforeSeconds: number, afterSeconds: number): Float32Array {
   const start = Math.round(beforeSeconds * RATE);
   const padded = new Float32Array(start + sound.length + Math.round(afterSeconds * RATE));

@@ -2,7 +2,7 @@
 import { jobNumber, type PhraseJob } from '@workshop/core/phrase';
 import { waysToSay } from '@workshop/core/spoken-number';
 import { between, pick, type Random } from '../../../testing/random';
-import { RATE, speak, withNoise, withSilence, workshopNoise, type Speaker } from './speech';
+import { atSpeed, RATE, speak, withNoise, withSilence, workshopNoise, type Speaker } from './speech';
 
 export type TrialKind = 'command' | 'unlisted job' | 'other speech' | 'noise';
 
@@ -15,6 +15,8 @@ export interface Trial {
 
 export interface Material {
   voices: Speaker['voice'][];
+  /** The range of speeds that the voices are played at. */
+  speeds: [number, number];
   /** Job numbers start with one of these digits. */
   leadingDigits: string;
   otherSpeech: string[];
@@ -23,6 +25,7 @@ export interface Material {
 /** The grammars, pronunciations and thresholds were chosen on this material alone. */
 export const TUNING: Material = {
   voices: ['kal16', 'rms'],
+  speeds: [0.92, 1.22],
   leadingDigits: '1357',
   otherSpeech: [
     'pass me the ten mil',
@@ -49,6 +52,7 @@ export const TUNING: Material = {
 /** Other voices, numbers and remarks, kept for measuring. */
 export const HELD_OUT: Material = {
   voices: ['awb', 'slt'],
+  speeds: [1, 1],
   leadingDigits: '24689',
   otherSpeech: [
     'can you bring the ramp down',
@@ -128,7 +132,8 @@ export async function makeTrial(
       ),
   }[kind]();
   const speaker = { voice: pick(random, material.voices), stretch: between(random, 0.85, 1.2) };
-  const speech = withSilence(await speak(said, speaker), between(random, 0.2, 0.9), 0.4);
+  const words = atSpeed(await speak(said, speaker), between(random, ...material.speeds));
+  const speech = withSilence(words, between(random, 0.2, 0.9), 0.4);
   const sound = snrDb === 'clean' ? speech : withNoise(speech, snrDb, random);
   const loudness = between(random, 0.25, 1);
   return { kind, jobs, said, sound: sound.map((sample) => sample * loudness) };

@@ -1,0 +1,115 @@
+import { endSessions } from '../server/features/auth/sessions';
+import { expect, expectAccessible, goOffline, goOnline, screenshot, signIn, test } from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const banner = (page) => button(page, /Offline – will sync/);
+
+async function openTab(page, plannerRef, tab) {
+  await page.getByTestId(`job-${plannerRef}`).getByRole('button').first().click();
+  await page.getByRole('tab', { name: tab }).click();
+}
+
+test("the app starts offline with today's jobs, and keeps unsent work for its own user", async ({
+  device,
+  api,
+  server,
+}) => {
+  const page = await device({ as: 'tech', keepsAppFiles: true });
+  await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
+  await page.waitForLoadState('networkidle');
+  await expect(page.getByTestId('job-1044')).toBeVisible();
+  await goOffline(page);
+  await button(page, 'Clock on to job 1042').click();
+  await expect(banner(page)).toContainText('1 change');
+
+  await page.reload();
+  await expect(page.getByTestId('job-1042')).toContainText('In progress');
+  await openTab(page, '1044', 'Checklist');
+  await page.getByRole('checkbox').first().click();
+  await expect(banner(page)).toContainText('2 changes');
+  await banner(page).click();
+  await expect(page.getByRole('group', { name: 'Clock on to job 1042' })).toContainText('Waiting');
+  await expectAccessible(page);
+  await screenshot(page, 'outbox-waiting');
+
+  await page.goto('/app/settings');
+  await button(page, 'Sign out').click();
+  await expect(page.getByText('2 changes have not reached the server')).toBeVisible();
+  await button(page, 'Sign out anyway').click();
+  await goOnline(page);
+  await signIn(page, 'tech2');
+  await expect(page.getByTestId('job-1045')).toBeVisible();
+  await page.goto('/app/outbox');
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  const controller = await api('controller');
+  expect((await controller.job('1042')).status).toBe('allocated');
+
+  await page.goto('/app/settings');
+  await button(page, 'Sign out').click();
+  await signIn(page, 'tech');
+  await expect.poll(async () => (await controller.job('1042')).status).toBe('in_progress');
+  await expect
+    .poll(() => server.db.selectFrom('actions').select('route').execute())
+    .toEqual([{ route: 'tickChecklistItem' }]);
+});
+
+test('five actions queued before the refresh token is revoked all arrive after signing in', async ({
+  device,
+  api,
+  server,
+}) => {
+  const page = await device({ as: 'tech' });
+  await expect(page.getByTestId('job-1044')).toBeVisible();
+  await goOffline(page);
+  for (const plannerRef of ['1042', '1043', '1044', '1042', '1043']) {
+    await button(page, `Clock on to job ${plannerRef}`).click();
+  }
+  await expect(banner(page)).toContainText('5 changes');
+
+  await endSessions(server.db, (await api('tech')).user.id);
+  await goOnline(page);
+  await signIn(page, 'tech');
+  await expect.poll(() => server.db.selectFrom('clockEvents').select('id').execute()).toHaveLength(5);
+  await expect(page.getByTestId('job-1043')).toContainText('In progress');
+  await expect(banner(page)).toBeHidden();
+});
+
+test('a rejected action shows its reason, and can be tried again or discarded', async ({ device, api }) => {
+  const [tech, controller] = [await api('tech'), await api('controller')];
+  const params = { id: (await tech.job('1042')).id };
+  const addItem = (label, mandatory) =>
+    controller.call('addChecklistItem', { params, body: { key: crypto.randomUUID(), label, mandatory } });
+  const removed = await addItem('Refit the undertray', false);
+  for (const { key, mandatory } of await tech.call('getChecklist', { params })) {
+    if (mandatory) await tech.call('tickChecklistItem', { params: { ...params, key }, body: { done: true } });
+  }
+  const page = await device({ as: 'tech' });
+  await openTab(page, '1042', 'Checklist');
+  const tick = page.getByRole('checkbox', { name: /Refit the undertray/ });
+  await expect(tick).toBeVisible();
+  await goOffline(page);
+  await tick.click();
+  await button(page, 'Complete job').click();
+  await button(page, 'Complete').click();
+  await expect(banner(page)).toContainText('2 changes');
+
+  await controller.call('removeChecklistItem', { params: { ...params, key: removed.key } });
+  await goOnline(page);
+  await button(page, /1 change not accepted/).click();
+  const refused = page.getByRole('group', { name: /Refit the undertray/ });
+  const complete = page.getByRole('group', { name: 'Complete job 1042' });
+  await expect(refused).toContainText('Not accepted');
+  await expect(complete).toContainText('Held');
+  await expectAccessible(page);
+  await screenshot(page, 'outbox-rejected');
+
+  await button(refused, 'Discard').click();
+  await expect(page.getByText('This also stops 1 change waiting for it.')).toBeVisible();
+  await screenshot(page, 'outbox-discard');
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await expect(complete).toContainText('Stopped, because');
+  expect((await tech.job('1042')).status).toBe('allocated');
+  await button(complete, 'Try again').click();
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  expect((await tech.job('1042')).status).toBe('complete');
+});

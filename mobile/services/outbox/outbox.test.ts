@@ -1,0 +1,288 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR, MINUTE, SECOND } from '@workshop/core/calendar';
+import { describe, expect, vi } from 'vitest';
+import { DEMO_PASSWORD, demoAccount } from '../../../server/demo/accounts';
+import { endSessions } from '../../../server/features/auth/sessions';
+import { test as withServer } from '../../../server/testing/fixtures';
+import { clockIntent } from '../../features/clock/intents';
+import { shownJobs } from '../../features/clock/overlay';
+import { createTestDevice } from '../../testing/test-device';
+import { openAccounts } from '../accounts';
+import { backoff } from '../backoff';
+import { expectedActions, standings } from './action';
+
+const until = (check) => vi.waitFor(check, { timeout: 20_000, interval: 10 });
+const noSignal = () => Promise.reject(new TypeError('Network request failed'));
+const forever = () => new Promise(() => {});
+
+/** The app's real services. `phone.line` stands between them and the server, and can answer in its place. */
+async function openPhone(server) {
+  const phone = {
+    clockError: 0,
+    writes: [],
+    line: undefined,
+    get session() {
+      return phone.accounts.state.getState().session;
+    },
+    get outbox() {
+      return phone.session.outbox;
+    },
+    unsent: () =>
+      [...standings(phone.outbox.actions)].map(([{ summary }, standing]) => `${summary}: ${standing}`),
+    drained: () => until(() => expect(phone.unsent()).toEqual([])),
+    async signIn(name) {
+      await phone.accounts.signIn(server.url, { email: demoAccount(name).email, password: DEMO_PASSWORD });
+      await phone.session.refresh();
+    },
+    async restart() {
+      phone.session.close();
+      phone.accounts = await openAccounts(device);
+    },
+    async goOffline() {
+      phone.line = noSignal;
+      await phone.session.connection.probe();
+    },
+    async goOnline() {
+      phone.line = undefined;
+      await phone.session.connection.probe();
+    },
+  };
+  const device = await createTestDevice({
+    now: () => server.clock.now() + phone.clockError,
+    files: { upload: forever, release: async () => {} },
+    fetch(url, init) {
+      const { pathname } = new URL(url);
+      if (init.method !== 'GET') phone.writes.push(pathname);
+      return phone.line?.(pathname, () => fetch(url, init)) ?? fetch(url, init);
+    },
+  });
+  phone.accounts = await openAccounts(device);
+  await phone.signIn('tech');
+  phone.writes.length = 0;
+  return phone;
+}
+
+const test = withServer.extend({
+  phone: async ({ server }, use) => {
+    const phone = await openPhone(server);
+    await use(phone);
+    phone.session?.close();
+  },
+  job: async ({ tech }, use) => use(await tech.job('1042')),
+});
+
+const note = ({ id: jobId }, text, more = {}) => ({
+  route: 'addPartsNote',
+  jobId,
+  summary: text.slice(0, 20),
+  input: { body: { id: randomUUID(), jobId, text } },
+  ...more,
+});
+const refusedNote = (job, more) => note(job, 'Too long'.padEnd(2000, '!'), { summary: 'Too long', ...more });
+const clock = (job, type) => clockIntent(job, { type }, { id: randomUUID(), source: 'tap' });
+const notesOn = async (tech, job) =>
+  (await tech.call('listPartsNotes', { query: { jobId: job.id } })).map(({ text }) => text);
+
+describe('sending', () => {
+  test('work queued offline outlives a restart, is not tried meanwhile, and goes in order', async ({
+    server,
+    phone,
+    tech,
+    job,
+  }) => {
+    await phone.goOffline();
+    await phone.outbox.add(clock(job, 'on'));
+    for (const text of ['One', 'Two', 'Three']) {
+      server.clock.advance(MINUTE);
+      await phone.outbox.add(note(job, text));
+    }
+    expect(phone.writes).toEqual([]);
+
+    await phone.restart();
+    expect(shownJobs(phone.session)[0]).toMatchObject({ plannerRef: '1042', status: 'in_progress' });
+    await phone.goOnline();
+    await phone.drained();
+    expect(await notesOn(tech, job)).toEqual(['One', 'Two', 'Three']);
+    expect((await tech.job('1042')).runningSince).toBe('2027-02-03T09:00:00.000Z');
+  });
+
+  test('an action that cannot be saved is neither shown nor sent', async ({ phone, job }) => {
+    await phone.session.device.store.query('pragma query_only = on');
+    await expect(phone.outbox.add(note(job, 'Lost?'))).rejects.toThrow();
+    expect([phone.outbox.actions, phone.writes]).toEqual([[], []]);
+  });
+
+  test('no failure that is not a refusal of ours drops or doubles an action', async ({
+    server,
+    phone,
+    tech,
+    job,
+  }) => {
+    const error = { code: 'later', message: 'Try again in a moment.' };
+    const ours = (status) => async () =>
+      Response.json({ error }, { status, headers: { 'x-server-time': server.clock.now() } });
+    const failures = [
+      ...[500, 503, 408, 429].map(ours),
+      async () => new Response('<h1>Guest Wi-Fi</h1>'),
+      async () => Response.json({ error }, { status: 403 }),
+      (send) => send().then(noSignal),
+    ];
+    phone.line = (path, send) =>
+      path === '/parts-notes' && phone.writes.length > tried ? failures[tried++]?.(send) : undefined;
+    let tried = 0;
+    const troubles = new Set();
+    phone.outbox.state.subscribe((state) => troubles.add(state.troubles.edits?.message));
+
+    await phone.outbox.add(note(job, 'Once'));
+    await until(() => (phone.outbox.flush(), expect(phone.unsent()).toEqual([])));
+    expect(phone.writes).toHaveLength(failures.length + 1);
+    expect(await notesOn(tech, job)).toEqual(['Once']);
+    expect(troubles).toContain(error.message);
+    expect(phone.outbox.state.getState().troubles).toEqual({});
+  });
+
+  test('retries spread out, up to their limit', () => {
+    const gaps = Array.from({ length: 50 }, () => backoff(20, 30 * SECOND));
+    expect(Math.min(...gaps)).toBeGreaterThanOrEqual(15 * SECOND);
+    expect(Math.max(...gaps)).toBeLessThanOrEqual(30 * SECOND);
+    expect(new Set(gaps).size).toBeGreaterThan(1);
+    expect(backoff(1, 30 * SECOND)).toBeLessThanOrEqual(500);
+  });
+
+  test('a video and a stuck edit do not hold up clocking, but Complete waits for the edit', async ({
+    phone,
+    tech,
+    job,
+  }) => {
+    phone.line = (path) => (path === '/parts-notes' ? forever() : undefined);
+    await phone.outbox.add({ route: 'uploadMedia', jobId: job.id, summary: 'Video', input: { body: {} } });
+    const stuck = await phone.outbox.add(note(job, 'Stuck'));
+    await phone.outbox.add(clock(job, 'on'));
+    const input = { params: { id: job.id } };
+    await phone.outbox.add({
+      route: 'completeJob',
+      jobId: job.id,
+      summary: 'Complete',
+      input,
+      needs: [stuck],
+    });
+
+    await until(() => expect(phone.unsent()).toEqual(['Video: ready', 'Stuck: ready', 'Complete: waiting']));
+    expect((await tech.job('1042')).status).toBe('in_progress');
+    expect(await phone.outbox.discard(stuck)).toBe(false);
+  });
+
+  test("the later edit wins even if the phone's clock goes back between the two", async ({
+    server,
+    phone,
+    tech,
+    job,
+  }) => {
+    const [{ key }] = await tech.call('getChecklist', { params: { id: job.id } });
+    const write = (text) =>
+      phone.outbox.add({
+        route: 'tickChecklistItem',
+        jobId: job.id,
+        summary: text,
+        input: { params: { id: job.id, key }, body: { note: text } },
+      });
+    await write('First');
+    await until(() => expect(phone.outbox.actions).toEqual([]));
+
+    await phone.goOffline();
+    server.clock.advance(MINUTE);
+    phone.clockError = -3 * HOUR;
+    await phone.restart();
+    await write('Second');
+    await phone.goOnline();
+    await phone.drained();
+    expect((await tech.call('getChecklist', { params: { id: job.id } }))[0].note).toBe('Second');
+  });
+});
+
+describe('a refusal', () => {
+  async function queueBehindRefusal(phone, job) {
+    const refused = await phone.outbox.add(refusedNote(job, { creates: 'record' }));
+    const held = await phone.outbox.add(note(job, 'Needs it', { needs: ['record'] }));
+    await phone.outbox.add(note(job, 'Needs that', { needs: [held] }));
+    await phone.outbox.add(note(job, 'Unrelated'));
+    await until(() =>
+      expect(phone.unsent()).toEqual(['Too long: rejected', 'Needs it: held', 'Needs that: held']),
+    );
+    return { refused, held };
+  }
+
+  test('is kept with its reason, holds what depends on it, and lets the rest go', async ({
+    phone,
+    tech,
+    job,
+  }) => {
+    await queueBehindRefusal(phone, job);
+    await phone.restart();
+    expect(phone.outbox.actions[0].rejection.message).toContain('1000');
+    expect(expectedActions(phone.outbox.actions).filter(({ state }) => state !== 'sent')).toEqual([]);
+    expect(await notesOn(tech, job)).toEqual(['Unrelated']);
+  });
+
+  test('once discarded, stops what needed it until the user tries that again', async ({
+    phone,
+    tech,
+    job,
+  }) => {
+    const { refused, held } = await queueBehindRefusal(phone, job);
+    expect(await phone.outbox.discard(refused)).toBe(true);
+    await phone.restart();
+    expect(phone.unsent()).toEqual(['Needs it: rejected', 'Needs that: held']);
+
+    await phone.outbox.retry(held);
+    await phone.drained();
+    expect((await notesOn(tech, job)).sort()).toEqual(['Needs it', 'Needs that', 'Unrelated']);
+  });
+});
+
+describe('accounts', () => {
+  test('an expired token costs one refresh, however many lanes meet it', async ({ server, phone, job }) => {
+    server.clock.advance(2 * HOUR);
+    await Promise.all([phone.outbox.add(clock(job, 'on')), phone.outbox.add(note(job, 'Late'))]);
+    await phone.drained();
+    expect(phone.writes.filter((path) => path === '/auth/refresh')).toHaveLength(1);
+  });
+
+  test('five actions outlive a revoked refresh token, unseen by another user', async ({
+    server,
+    phone,
+    tech,
+    job,
+  }) => {
+    const texts = ['1', '2', '3', '4', '5'];
+    await phone.goOffline();
+    for (const text of texts) await phone.outbox.add(note(job, text));
+    await endSessions(server.db, tech.user.id);
+    await phone.goOnline();
+    await until(() => expect(phone.accounts.state.getState()).toEqual({ expiredFor: 'tech@demo.example' }));
+
+    const controller = await server.signIn('controller');
+    await phone.signIn('tech2');
+    expect(phone.outbox.actions).toEqual([]);
+    expect(await notesOn(controller, job)).toEqual([]);
+
+    await phone.accounts.signOut();
+    await phone.signIn('tech');
+    await phone.drained();
+    expect((await notesOn(controller, job)).sort()).toEqual(texts);
+  });
+
+  test('a second 401 straight after a refresh leads to sign-in, not round again', async ({
+    server,
+    phone,
+    job,
+  }) => {
+    const error = { code: 'signed_out', message: 'Sign in to carry on.' };
+    const refusal = async () =>
+      Response.json({ error }, { status: 401, headers: { 'x-server-time': server.clock.now() } });
+    phone.line = (path) => (path === '/clock-events' ? refusal() : undefined);
+    await phone.outbox.add(clock(job, 'on'));
+    await until(() => expect(phone.session).toBeUndefined());
+    expect(phone.writes).toEqual(['/clock-events', '/auth/refresh', '/clock-events']);
+  });
+});
