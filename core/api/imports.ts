@@ -16,7 +16,7 @@ export const importResult = z.object({
   created: z.number(),
   updated: z.number(),
   unchanged: z.number(),
-  /** The first thousand problems. A row may have several. */
+  /** At most a thousand problems. A row may have several. */
   rejected: z.array(rejection),
   rejectedRows: z.number(),
   /** Headings that matched no field, so that their columns were not imported. */

@@ -26,7 +26,7 @@ export function AdminPlannerScreen() {
               <SettingsCard
                 icon="folder-open-outline"
                 title="Watched folder"
-                sentence={`For a DMS that can only export files. This folder on the server has one inside for each of ${importKinds.join(', ')}. A file saved there is imported within a minute.`}
+                sentence={`For a DMS that can only export files. This folder on the server has one inside for each of ${importKinds.join(', ')}. A file saved there is imported as soon as it is finished.`}
                 button={{ label: 'Copy path', icon: 'copy-outline', onPress: () => copy(folder) }}
               >
                 <Text selectable variant="label">

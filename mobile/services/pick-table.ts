@@ -5,7 +5,7 @@ import { File } from 'expo-file-system';
 export interface PickedTable {
   name: string;
   /** Read once, so that what is imported is what was previewed, even if the file is saved again meanwhile. */
-  bytes: ArrayBuffer;
+  bytes: Uint8Array<ArrayBuffer>;
 }
 
 /** Any type can be picked, because phones label a CSV file in too many ways. The server goes by its content. */
@@ -14,5 +14,8 @@ export async function pickTable(): Promise<PickedTable | undefined> {
   if (!picked) return undefined;
   if ((picked.size ?? 0) > MAX_IMPORT_BYTES) throw new Error(IMPORT_TOO_LARGE);
   // Only a browser gives `file`.
-  return { name: picked.name, bytes: await (picked.file ?? new File(picked.uri)).arrayBuffer() };
+  return {
+    name: picked.name,
+    bytes: new Uint8Array(await (picked.file ?? new File(picked.uri)).arrayBuffer()),
+  };
 }

@@ -7,9 +7,9 @@ import { HistoryTab } from './HistoryTab';
 jest.mock('../../services/pick-table', () => ({
   pickTable: async () => ({
     name: 'history.csv',
-    bytes: new TextEncoder().encode(
-      'Reg,Date,Work Done,Mileage\nAB12CDE,2/3/26,Clutch,80000\nAB12CDE,soon,MOT,',
-    ).buffer,
+    bytes: jest
+      .requireActual('node:buffer')
+      .Buffer.from('Reg,Date,Work Done,Mileage\nAB12CDE,2/3/26,Clutch,80000\nAB12CDE,soon,MOT,'),
   }),
 }));
 

@@ -75,7 +75,13 @@ function Stage({ flow: { preview, save, busy, progress }, file, format }: Props)
           message={`${messageOf(save.error)} Importing again is safe.`}
         />
       )}
-      {problem && <Notice tone="recommended" title="Match the columns below" message={problem} />}
+      {problem && (
+        <Notice
+          tone="recommended"
+          title="Check the headings"
+          message={`${problem} Match the columns below, or correct the file.`}
+        />
+      )}
       {result && (
         <Outcome
           title="Preview: nothing is saved yet"

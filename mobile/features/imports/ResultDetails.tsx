@@ -55,7 +55,7 @@ export function RejectedRows({ result: { rejected, rejectedRows } }: { result: I
         title="Rejected rows"
         caption={
           listedRows < rejectedRows
-            ? `The first ${counted(listedRows)} of ${counted(rejectedRows)}`
+            ? `${counted(listedRows)} of the ${counted(rejectedRows)} are listed`
             : undefined
         }
         scroll={false}

@@ -35,7 +35,12 @@ export const fieldHeadings = (kind: ImportKind): FieldHeadings[] =>
 
 async function tableIn(request: Target, bytes: Buffer): Promise<Table> {
   const chosen = await inWork(request, (work) => lockSubject(work, request.kind));
-  return readTable({ bytes, chosen, fields: fieldHeadings(request.kind) });
+  return readTable({
+    bytes,
+    chosen,
+    fields: fieldHeadings(request.kind),
+    sortBy: kinds[request.kind].sortBy,
+  });
 }
 
 type Apply = (table: Table) => Promise<ImportResult>;
@@ -82,7 +87,10 @@ export const importFile = (request: ImportRequest, read: Buffer | (() => Promise
   recorded(request, async (apply) => {
     const table = await tableIn(request, typeof read === 'function' ? await read() : read);
     const problem = headingProblem(kinds[request.kind].fields, table.columns);
-    if (problem) throw new UnreadableFile(problem);
+    if (problem)
+      throw new UnreadableFile(
+        `${problem} Correct the file, or preview it in Admin, under Imports, to match its headings.`,
+      );
     return apply(table);
   });
 

@@ -218,6 +218,17 @@ test('menu.csv gives four items, and a repeat undoes no edit', async ({ send, co
   ]);
 });
 
+test('of two spellings of one part number, the first in the file counts', async ({ send }) => {
+  const { rejected } = await send(
+    'stock',
+    'Part No,Description,Qty\nzz 9,First,1\nZZ1,Other,1\nZZ-9,Second,2\n#,None,1',
+  );
+  expect(rejected).toEqual([
+    { row: 4, column: 'Part No', message: expect.stringContaining('Row 2 already') },
+    { row: 5, column: 'Part No', message: 'A part number needs a letter or a digit.' },
+  ]);
+});
+
 test('a repeated stock export does not put an issued part back on the shelf', async ({ server, send }) => {
   const file = (onHand, description = 'Wiper blade') =>
     `Part No;Description;Qty;EAN\nZZ-100 A;${description};${onHand};4006381333931`;

@@ -65,5 +65,7 @@ export interface Kind<Of extends Fields = Fields, Values extends object = object
   fields: Of;
   /** As many rows as can be saved in about 20 ms, because a clocking may be waiting behind the transaction. */
   batchRows: number;
+  /** Where the file's order means nothing. Sorted rows reach an index together, which saves most of the writing. */
+  sortBy?: string;
   begin(work: Work): Promise<Importer<Of, Values>> | Importer<Of, Values>;
 }

@@ -11,13 +11,13 @@ export function headingProblem(fields: Fields, columns: Column[]): string | null
   const repeated = columns.find(
     ({ field }, at) => field && columns.findIndex((other) => other.field === field) < at,
   );
-  if (repeated) return `More than one column is headed "${repeated.heading}". Rename or remove one of them.`;
+  if (repeated) return `More than one column is headed "${repeated.heading}".`;
 
   const given = new Set(columns.map(({ field }) => field && (fields[field]?.insteadOf ?? field)));
   const missing = Object.entries(fields).filter(([name, field]) => isEssential(field) && !given.has(name));
   if (missing.length === 0) return null;
   const labels = missing.map(([, { label }]) => label).join(', ');
-  return `No column was found for: ${labels}. Add it to the file, or match its heading in the preview under Admin, Imports.`;
+  return `No column was found for: ${labels}.`;
 }
 
 /** Returns a function that turns a row's cells into values, or into every problem that they have. */

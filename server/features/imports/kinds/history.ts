@@ -137,6 +137,7 @@ export const addPastJobs = (work: Work, jobs: Values[]) =>
 export const history: Kind<typeof fields, Values> = {
   fields,
   batchRows: 100,
+  sortBy: 'registration',
   begin: ({ now, dealership }) => {
     const today = dayAt(now, dealership.timeZone);
     return {

@@ -52,6 +52,7 @@ type Item = Parameters<typeof saveStockItems>[1][number];
 export const stock: Kind<typeof fields, Row<typeof fields>> = {
   fields,
   batchRows: 500,
+  sortBy: 'partNumber',
   begin: () => ({
     identify(values) {
       const key = partKey(values.partNumber);

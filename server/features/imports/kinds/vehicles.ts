@@ -69,6 +69,7 @@ async function refreshOpenJobs(work: Work, vehicleIds: string[]) {
 export const vehicles: Kind<typeof fields, VehicleValues> = {
   fields,
   batchRows: 250,
+  sortBy: 'registration',
   begin: () => ({
     identify: (values) => ({ key: values.registration, values }),
     save: (work, entries) =>

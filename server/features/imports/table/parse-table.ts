@@ -1,3 +1,4 @@
+import { partKey } from '@workshop/core/barcode';
 import type { Cell, Conventions } from '../cells/cell';
 import { isMonthFirst } from '../cells/dates';
 import { decimalMarkOf } from '../cells/numbers';
@@ -8,7 +9,7 @@ import { sheetsOf, type Sheet } from './sheets';
 import { pagesOf, type Column, type NumberedRow, type Table, type TableRequest } from './table';
 
 /** Finds the table in a file, under any title and on any sheet, and says which field each column holds. */
-export async function parseTable({ bytes, fields, chosen }: TableRequest): Promise<Table> {
+export async function parseTable({ bytes, fields, chosen, sortBy }: TableRequest): Promise<Table> {
   const match = headingMatcher(fields, chosen);
   const found = bytes.length > 0 && findHeadingRow(await sheetsOf(bytes), match);
   if (!found) throw new UnreadableFile('The file is empty.');
@@ -36,8 +37,22 @@ export async function parseTable({ bytes, fields, chosen }: TableRequest): Promi
     columns,
     conventions: conventionsOf(rows, columns, fields, sheet.separator),
     rowCount: rows.length,
-    pages: pagesOf(rows),
+    pages: pagesOf(
+      sorted(
+        rows,
+        columns.findIndex(({ field }) => field === sortBy),
+      ),
+    ),
   };
+}
+
+/** Spacing and case are ignored, so that repeats of one record keep the file's order. */
+function sorted(rows: NumberedRow[], column: number): NumberedRow[] {
+  if (column < 0) return rows;
+  return rows
+    .map((row) => ({ row, key: partKey(String(row[1][column] ?? '')) }))
+    .sort((one, other) => (one.key < other.key ? -1 : Number(one.key > other.key)))
+    .map(({ row }) => row);
 }
 
 const hasWords = (cell: Cell) => /\p{L}/u.test(String(cell));

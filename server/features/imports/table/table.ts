@@ -21,6 +21,7 @@ export interface TableRequest {
   bytes: Buffer;
   fields: FieldHeadings[];
   chosen: ChosenHeadings;
+  sortBy?: string;
 }
 
 const PAGE_ROWS = 1000;
