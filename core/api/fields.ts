@@ -9,7 +9,10 @@ export const instant = z.iso
     error: 'Must be an ISO time, such as 2027-02-03T09:00:00Z',
   })
   // Times are added to and taken from one another, and the result must still have a four-digit year.
-  .refine((time) => /^(19|2)/.test(time), 'Must be between the years 1900 and 2999');
+  .refine(
+    (time) => Date.parse(time) >= Date.UTC(1900) && Date.parse(time) < Date.UTC(3000),
+    'Must be between the years 1900 and 2999',
+  );
 export const day = z.iso.date('Must be a date, such as 2027-02-03');
 export const clockTime = z.iso.time({ precision: -1, error: 'Enter a time, such as 11:30' });
 export const money = z.string().regex(decimalAmount, 'Enter an amount, such as 189.00');

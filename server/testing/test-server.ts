@@ -101,7 +101,17 @@ export async function startTestServer(options: TestServerOptions = {}) {
     await rm(dataDir, { recursive: true, force: true });
   }
 
-  return { app, url, services, db: services.db, clock, signIn, call: callWith(async () => ({})), close };
+  return {
+    app,
+    url,
+    services,
+    db: services.db,
+    clock,
+    signIn,
+    callWith,
+    call: callWith(async () => ({})),
+    close,
+  };
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
