@@ -23,6 +23,8 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('foreign_keys = ON');
   // What is erased on request must not linger in the file's free pages.
   sqlite.pragma('secure_delete = ON');
+  // A statement that writes many rows would otherwise copy each page that it changes to a temporary file.
+  sqlite.pragma('temp_store = MEMORY');
   // Kysely prepares each query afresh, which costs more than running a small one.
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,

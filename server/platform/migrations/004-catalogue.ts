@@ -30,6 +30,7 @@ export async function catalogue(db: Schema) {
       description: 'text not null',
       onHand: 'double precision not null',
     },
-    { primary: ['dealershipId', 'partKey'], indexes: [['dealershipId', 'barcodeKey']] },
+    // Barcodes arrive in no order, so the size of their index sets the speed of an import. Few dealerships share one.
+    { primary: ['dealershipId', 'partKey'], indexes: [['barcodeKey']] },
   );
 }
