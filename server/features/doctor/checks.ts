@@ -89,7 +89,8 @@ async function https(settings: Settings) {
     const days = Math.floor((Date.parse(new X509Certificate(certificate.cert).validTo) - Date.now()) / DAY);
     const renew = 'Renew the certificate in TLS_CERT.';
     if (days < 0) return broken('The certificate has expired.', renew);
-    if (days < 14) return limited(`The certificate expires in ${days} days.`, renew);
+    if (days < 14)
+      return limited(`The certificate expires within ${days === 0 ? 'a day' : `${days + 1} days`}.`, renew);
   }
   if (settings.publicUrl && !isLoopback(new URL(settings.publicUrl).hostname)) return ok(settings.publicUrl);
   return limited(
