@@ -32,6 +32,7 @@ export class Snapshots {
     },
   });
   private readonly saved = new Map<string, string>();
+  private writing: Promise<unknown> = Promise.resolve();
   private closed = false;
 
   constructor(
@@ -102,11 +103,7 @@ export class Snapshots {
         continue;
       this.queries.getQueryCache().remove(query);
       this.saved.delete(query.queryHash);
-      await this.store.query(
-        'delete from snapshots where owner = ? and key = ?',
-        this.owner,
-        query.queryHash,
-      );
+      await this.write('delete from snapshots where owner = ? and key = ?', this.owner, query.queryHash);
     }
   }
 
@@ -131,9 +128,16 @@ export class Snapshots {
   }
 
   private async save(key: string, snapshot: string) {
-    if (this.saved.get(key) === snapshot) return;
+    if (this.saved.get(key) === snapshot) return void (await this.writing);
     this.saved.set(key, snapshot);
-    await this.store.query('insert or replace into snapshots values (?, ?, ?)', this.owner, key, snapshot);
+    await this.write('insert or replace into snapshots values (?, ?, ?)', this.owner, key, snapshot);
+  }
+
+  /** Hands the store one write at a time, so that a tap never queues behind a whole day's snapshots. */
+  private write(sql: string, ...params: string[]) {
+    const written = this.writing.then(() => (this.closed ? undefined : this.store.query(sql, ...params)));
+    this.writing = written.catch(() => undefined);
+    return written;
   }
 
   private async forgetSentActions() {
