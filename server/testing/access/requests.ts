@@ -34,7 +34,9 @@ export async function send(
 ) {
   const [method, pattern] = route.split(' ') as ['GET', string];
   const params = [...(request.params ?? [])];
-  const path = pattern.replace(/:\w+|\*/g, () => encodeURIComponent(String(params.shift()).toWellFormed()));
+  const path = pattern.replace(/:\w+|\*/g, () =>
+    encodeURIComponent(Buffer.from(String(params.shift())).toString()),
+  );
   const { type, payload } = await contentOf(request);
   const url = `${path}?${new URLSearchParams(request.query)}`;
   return app.inject({ method, url, payload, headers: { ...headers, 'content-type': type } });
