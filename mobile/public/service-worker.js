@@ -1,4 +1,4 @@
-/* global self, caches, APP_BUILD */
+/* global APP_BUILD */
 // Keeps the app's own files in the browser, so that it starts without a connection as it does on a phone.
 // The build puts `APP_BUILD`, the list of files and a hash of them, ahead of this code. Data is never cached here.
 const PAGE_WAIT_MS = 3000;

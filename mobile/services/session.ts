@@ -42,8 +42,15 @@ export async function openSession(
   // One refresh at a time, so that a busy workshop's stream of changes cannot keep cancelling the last.
   const stale = new Map<string, Change>();
   let refreshing = false;
-  async function refreshStale() {
+  let settling: ReturnType<typeof setTimeout> | undefined;
+  function refreshSoon() {
+    clearTimeout(settling);
+    settling = setTimeout(refreshStale, SETTLE_TIME);
+  }
+  async function refreshStale(): Promise<void> {
     if (refreshing || stale.size === 0) return;
+    // Each action that arrives is announced as a change, and a long queue must not fetch the job for every one.
+    if (outbox.isDraining) return refreshSoon();
     refreshing = true;
     const changes = [...stale.values()];
     stale.clear();
@@ -53,12 +60,10 @@ export async function openSession(
   }
   const markStale = (change: Change) => stale.set(change.jobId ?? change.topic, change);
 
-  let settling: ReturnType<typeof setTimeout> | undefined;
   const stopSettling = outbox.onSettled(({ jobId, alsoChanges }) => {
     markStale({ topic: 'job', jobId });
     if (alsoChanges) markStale({ topic: 'job', jobId: alsoChanges });
-    clearTimeout(settling);
-    settling = setTimeout(refreshStale, SETTLE_TIME);
+    refreshSoon();
   });
 
   function catchUp() {

@@ -63,12 +63,12 @@ async function openPhone(server) {
 }
 
 const test = withServer.extend({
-  phone: async ({ server }, use) => {
+  phone: async ({ server }, provide) => {
     const phone = await openPhone(server);
-    await use(phone);
+    await provide(phone);
     phone.session?.close();
   },
-  job: async ({ tech }, use) => use(await tech.job('1042')),
+  job: async ({ tech }, provide) => provide(await tech.job('1042')),
 });
 
 const note = ({ id: jobId }, text, more = {}) => ({

@@ -7,6 +7,7 @@ import type { ApiClient } from '../api/client';
 import { backoff } from '../backoff';
 import type { Device } from '../device';
 import { laneOf, needsAction, standings, type Action, type Intent, type QueuedRoute } from './action';
+import { ActionList } from './action-list';
 import { TapClock } from './tap-clock';
 
 const LONGEST_RETRY_GAP = 30 * SECOND;
@@ -41,25 +42,33 @@ export class Outbox {
     files: { failures: 0 },
   };
   private readonly listeners = new Set<(action: Action) => void>();
+  private readonly list: ActionList;
   private readonly taps: TapClock;
   private stopped = false;
 
   constructor(
     private readonly device: Device,
     private readonly client: ApiClient,
-    private readonly owner: string,
+    owner: string,
   ) {
+    this.list = new ActionList(device.store, owner, (actions) => this.state.setState({ actions }));
     this.taps = new TapClock(device, client.connection, owner);
   }
 
   get actions() {
-    return this.state.getState().actions;
+    return this.list.all;
+  }
+
+  /** Whether taps are queuing to go, so that anything fetched now would be out of date in a moment. */
+  get isDraining() {
+    return (['clock', 'edits'] as const).some((name) => {
+      const { sending, failures } = this.lanes[name];
+      return sending && failures === 0 && this.readyIn(name, sending);
+    });
   }
 
   async load() {
-    const sql = 'select action from actions where owner = ? order by position';
-    const rows = await this.device.store.query<{ action: string }>(sql, this.owner);
-    this.state.setState({ actions: rows.map((row) => JSON.parse(row.action) as Action) });
+    await this.list.load();
     await this.taps.load(this.actions);
   }
 
@@ -67,9 +76,7 @@ export class Outbox {
   async add<Name extends QueuedRoute>(intent: Intent<Name>): Promise<string> {
     const tap = this.taps.time(laneOf(intent));
     const action = { ...intent, ...tap, id: this.device.newId(), state: 'waiting' } as Action;
-    const sql = 'insert into actions (id, owner, action) values (?, ?, ?)';
-    await this.device.store.query(sql, action.id, this.owner, JSON.stringify(action));
-    this.state.setState({ actions: [...this.actions, action] });
+    await this.list.append(action);
     this.advance();
     return action.id;
   }
@@ -89,7 +96,8 @@ export class Outbox {
 
   async retry(id: string) {
     const action = this.actions.find((each) => each.id === id && each.state === 'rejected');
-    if (action) await this.replace({ ...action, state: 'waiting', rejection: undefined, unanswered: false });
+    if (action) this.list.update({ ...action, state: 'waiting', rejection: undefined, unanswered: false });
+    await this.list.commit();
     this.advance();
   }
 
@@ -101,10 +109,8 @@ export class Outbox {
     const action = this.actions.find((each) => each.id === id && each.state !== 'sent');
     if (!action || this.lanes[laneOf(action)].sending?.id === id) return false;
     const dependants = this.actions.filter((each) => each.state === 'waiting' && needsAction(each, action));
-    await Promise.all([
-      ...dependants.map((each) => this.replaceAtOnce({ ...each, state: 'rejected', rejection: STOPPED })),
-      this.remove([action]),
-    ]);
+    for (const each of dependants) this.list.update({ ...each, state: 'rejected', rejection: STOPPED });
+    await Promise.all([this.list.commit(), this.remove([action])]);
     const lane = laneOf(action);
     if (this.state.getState().troubles[lane]?.id === id) this.recovered(lane);
     this.advance();
@@ -113,13 +119,7 @@ export class Outbox {
 
   async remove(actions: readonly Action[]) {
     if (actions.length === 0) return;
-    const ids = new Set(actions.map(({ id }) => id));
-    this.state.setState({ actions: this.actions.filter(({ id }) => !ids.has(id)) });
-    await this.taps.forget(actions);
-    await this.device.store.query(
-      'delete from actions where id in (select value from json_each(?))',
-      JSON.stringify([...ids]),
-    );
+    await Promise.all([this.taps.forget(actions), this.list.remove(actions)]);
     for (const action of actions) if (laneOf(action) === 'files') await this.device.files?.release(action);
   }
 
@@ -135,6 +135,7 @@ export class Outbox {
   stop() {
     this.stopped = true;
     this.cancelRetries();
+    void this.list.commit();
   }
 
   private cancelRetries() {
@@ -149,29 +150,36 @@ export class Outbox {
     if (this.stopped || !online) return;
     for (const name of lanes) {
       const lane = this.lanes[name];
-      if (lane.sending || lane.retry) continue;
-      for (const [action, standing] of standings(this.actions)) {
-        if (standing !== 'ready' || laneOf(action) !== name) continue;
-        void this.send(name, action);
-        break;
-      }
+      const next = !lane.sending && !lane.retry && this.readyIn(name);
+      if (next) void this.send(name, next);
     }
+  }
+
+  private readyIn(name: Lane, except?: Action): Action | undefined {
+    for (const [action, standing] of standings(this.actions)) {
+      if (standing === 'ready' && laneOf(action) === name && action.id !== except?.id) return action;
+    }
+    return undefined;
   }
 
   private async send(name: Lane, action: Action) {
     const lane = this.lanes[name];
     lane.sending = action;
-    try {
-      const settled = await this.deliver(action);
-      await this.replace(settled);
-      this.taps.settled(settled);
-      this.recovered(name);
-      for (const listener of this.listeners) listener(settled);
-    } catch (error) {
-      await this.failed(name, action, error);
-    }
+    const [outcome] = await Promise.allSettled([this.deliver(action)]);
+    // Once stopped, the stored action may belong to a newer session, which sends it again.
+    if (this.stopped) return;
     lane.sending = undefined;
+    if (outcome.status === 'fulfilled') this.settled(name, outcome.value);
+    else this.failed(name, action, outcome.reason);
     this.advance();
+    if (!lane.sending || name === 'files') void this.list.commit();
+    if (outcome.status === 'fulfilled') for (const listener of this.listeners) listener(outcome.value);
+  }
+
+  private settled(name: Lane, action: Action) {
+    this.list.update(action);
+    this.taps.settled(action);
+    this.recovered(name);
   }
 
   private recovered(name: Lane) {
@@ -183,15 +191,13 @@ export class Outbox {
     if (trouble) this.state.setState({ troubles: others });
   }
 
-  private async failed(name: Lane, action: Action, error: unknown) {
-    // Once stopped, the stored action may belong to a newer session.
-    if (this.stopped) return;
+  private failed(name: Lane, action: Action, error: unknown) {
     const lane = this.lanes[name];
     const again = () => {
       lane.retry = undefined;
       this.advance();
     };
-    if (!action.unanswered) await this.replace({ ...action, unanswered: true }).catch(console.warn);
+    if (!action.unanswered) this.list.update({ ...action, unanswered: true });
     lane.retry = setTimeout(again, backoff(++lane.failures, LONGEST_RETRY_GAP));
     if (lane.failures < FAILURES_WORTH_TELLING) return;
     const trouble = { id: action.id, message: error instanceof Error ? error.message : String(error) };
@@ -213,25 +219,5 @@ export class Outbox {
       if (!isFinal(error)) throw error;
       return { ...action, state: 'rejected', rejection: { code: error.code, message: error.message } };
     }
-  }
-
-  private async replace(action: Action) {
-    await this.save(action);
-    this.show(action);
-  }
-
-  /** Shown before it is saved, so that no lane picks up the old copy meanwhile. */
-  private async replaceAtOnce(action: Action) {
-    this.show(action);
-    await this.save(action);
-  }
-
-  private save(action: Action) {
-    const sql = 'update actions set action = ? where id = ?';
-    return this.device.store.query(sql, JSON.stringify(action), action.id);
-  }
-
-  private show(action: Action) {
-    this.state.setState({ actions: this.actions.map((each) => (each.id === action.id ? action : each)) });
   }
 }

@@ -21,7 +21,7 @@ export async function createPhone(server: TestServer, network: Network, userId: 
       return accounts?.state.getState().session;
     },
 
-    /** The app is killed without warning: only the store survives, and no answer reaches the old run. */
+    /** The app is killed without warning: only what it had stored survives. */
     async restart() {
       stop();
       let alive = true;
@@ -37,7 +37,13 @@ export async function createPhone(server: TestServer, network: Network, userId: 
         whileAlive(() =>
           phone.hasSignal ? network.send(url, init) : Promise.reject(new TypeError('No signal')),
         );
-      accounts = await openAccounts({ ...stored, fetch });
+      const store = Object.fromEntries(
+        Object.entries(stored.store).map(([name, method]) => [
+          name,
+          (...input) => whileAlive(() => method(...input)),
+        ]),
+      );
+      accounts = await openAccounts({ ...stored, store, fetch });
       stop = () => {
         alive = false;
         phone.session?.close();
