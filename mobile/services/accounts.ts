@@ -64,6 +64,7 @@ export async function openAccounts(device: Device) {
       const outbox = state.getState().session?.outbox;
       await end();
       await outbox?.remove(outbox.actions);
+      await device.store.scrub();
     },
   };
 }

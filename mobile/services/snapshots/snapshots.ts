@@ -55,11 +55,12 @@ export class Snapshots {
     for (const row of await this.store.query<{ key: string; snapshot: string }>(sql, this.owner)) {
       const key = JSON.parse(row.key) as SnapshotKey;
       if (!(key[0] in api)) continue;
-      this.saved.set(row.key, row.snapshot);
+      const snapshot = JSON.parse(row.snapshot) as Snapshot;
+      this.saved.set(row.key, JSON.stringify(snapshot.value));
       const query = this.queries
         .getQueryCache()
         .build(this.queries, this.queries.defaultQueryOptions(this.options(key)));
-      query.setData(JSON.parse(row.snapshot) as Snapshot, { manual: true, updatedAt: 0 });
+      query.setData(snapshot, { manual: true, updatedAt: 0 });
     }
   }
 
@@ -123,14 +124,21 @@ export class Snapshots {
     const call = this.client.call as (name: RouteName, input: AnyInput) => Promise<unknown>;
     const snapshot = { value: await call(...key), includes: sent.map(({ id }) => id) };
     if (routeOf(key).stored && !signal.aborted && !this.closed)
-      await this.save(hashKey(key), JSON.stringify(snapshot)).catch(console.warn);
+      await this.save(hashKey(key), snapshot).catch(console.warn);
     return snapshot;
   }
 
-  private async save(key: string, snapshot: string) {
-    if (this.saved.get(key) === snapshot) return void (await this.writing);
-    this.saved.set(key, snapshot);
-    await this.write('insert or replace into snapshots values (?, ?, ?)', this.owner, key, snapshot);
+  /** Most reads of a job are the same after an action, and those cost no write. */
+  private async save(key: string, snapshot: Snapshot) {
+    const value = JSON.stringify(snapshot.value);
+    if (this.saved.get(key) === value) return void (await this.writing);
+    this.saved.set(key, value);
+    await this.write(
+      'insert or replace into snapshots values (?, ?, ?)',
+      this.owner,
+      key,
+      JSON.stringify(snapshot),
+    );
   }
 
   /** Hands the store one write at a time, so that a tap never queues behind a whole day's snapshots. */

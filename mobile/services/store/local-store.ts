@@ -14,6 +14,8 @@ const migrations = [
 ];
 
 export async function openLocalStore(db: SqlDatabase) {
+  // A tap is shown only once it is saved, and a write-ahead log needs one flush to disk where a journal needs three.
+  await db.execAsync('pragma journal_mode = wal; pragma synchronous = full');
   const [stored] = await db.getAllAsync<{ user_version: number }>('pragma user_version', []);
   for (const [index, migration] of migrations.entries()) {
     if (index < (stored?.user_version ?? 0)) continue;
@@ -31,6 +33,8 @@ export async function openLocalStore(db: SqlDatabase) {
 
   return {
     query,
+    /** Deleted rows stay in the log until it is emptied. */
+    scrub: () => query('pragma wal_checkpoint(truncate)'),
     async getPreference<Value>(name: string): Promise<Value | undefined> {
       const [row] = await query<{ value: string }>('select value from preferences where name = ?', name);
       return row && (JSON.parse(row.value) as Value);
