@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
@@ -9,7 +10,7 @@ interface Props {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'quiet', icon }: Props) {
+export const Badge = memo(function Badge({ label, tone = 'quiet', icon }: Props) {
   const { colours } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colours[`${tone}Tint`] }]}>
@@ -19,7 +20,7 @@ export function Badge({ label, tone = 'quiet', icon }: Props) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

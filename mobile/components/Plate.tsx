@@ -1,9 +1,10 @@
 import { spacePlate } from '@workshop/core/plate';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { fonts, space, themedStyles } from '../styles';
 import { Text } from './Text';
 
-export function Plate({ registration }: { registration: string }) {
+export const Plate = memo(function Plate({ registration }: { registration: string }) {
   const styles = useStyles();
   return (
     <View style={styles.hug}>
@@ -12,7 +13,7 @@ export function Plate({ registration }: { registration: string }) {
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colours }) => ({
   hug: { flexDirection: 'row' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { typeScale, useTheme, type Tone } from '../styles';
 
@@ -14,7 +15,15 @@ interface Props extends TextProps {
   grow?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'text', tabular, centred, grow, style, ...rest }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'text',
+  tabular,
+  centred,
+  grow,
+  style,
+  ...rest
+}: Props) {
   const { colours } = useTheme();
   return (
     <NativeText
@@ -30,7 +39,7 @@ export function Text({ variant = 'body', tone = 'text', tabular, centred, grow, 
       ]}
     />
   );
-}
+});
 
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({

@@ -1,15 +1,12 @@
 import { expect, test } from 'vitest';
-import { createActor, fromPromise, SimulatedClock, waitFor } from 'xstate';
+import { createActor, SimulatedClock, waitFor } from 'xstate';
 import { clockMachine, DOUBLE_TAP_MS } from './clockMachine';
 
 function start(status, { leftOn = false } = {}) {
   const saved = [];
   const clock = new SimulatedClock();
-  const machine = clockMachine.provide({
-    actors: { save: fromPromise(async ({ input }) => saved.push(input)) },
-    guards: { wasLeftOn: () => leftOn },
-  });
-  const actor = createActor(machine, { input: { status }, clock }).start();
+  const input = { status, save: async (request) => saved.push(request), wasLeftOn: () => leftOn };
+  const actor = createActor(clockMachine, { input, clock }).start();
   const send = (type, more = {}) => actor.send({ type, ...more });
   return { actor, saved, clock, send, state: () => actor.getSnapshot().value };
 }
@@ -18,7 +15,7 @@ test('the second half of a double tap misses the button that takes the place of 
   const { actor, saved, clock, send, state } = start('allocated');
   send('clockOn');
   send('clockOn');
-  send('statusChanged', { status: 'in_progress' });
+  send('jobChanged', { context: { status: 'in_progress' } });
   await waitFor(actor, (now) => now.matches('settling'));
   send('clockOff');
   clock.increment(DOUBLE_TAP_MS);
@@ -36,7 +33,7 @@ test('a pause is saved only once it has a reason', () => {
 test('a question closes when the job is stopped somewhere else', () => {
   const { send, state } = start('in_progress');
   send('pause');
-  send('statusChanged', { status: 'paused' });
+  send('jobChanged', { context: { status: 'paused' } });
   expect(state()).toBe('stopped');
 });
 
@@ -52,7 +49,7 @@ test('a finished job cannot be clocked on until it is reopened', () => {
   const { saved, send } = start('complete');
   send('clockOn');
   expect(saved).toEqual([]);
-  send('statusChanged', { status: 'paused' });
+  send('jobChanged', { context: { status: 'paused' } });
   send('clockOn');
   expect(saved).toHaveLength(1);
 });

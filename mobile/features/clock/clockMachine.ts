@@ -2,8 +2,14 @@ import type { Job, PauseReason } from '@workshop/core/api/jobs';
 import { assign, fromPromise, not, setup } from 'xstate';
 import type { ClockRequest } from './intents';
 
+export interface ClockContext {
+  status: Job['status'];
+  save(request: ClockRequest): Promise<unknown>;
+  wasLeftOn(): boolean;
+}
+
 type MachineEvent =
-  | { type: 'statusChanged'; status: Job['status'] }
+  | { type: 'jobChanged'; context: ClockContext }
   | { type: 'clockOn' | 'pause' | 'clockOff' | 'askWhenStopped' | 'dismiss' }
   | { type: 'reasonChosen'; reason: PauseReason }
   | { type: 'stopStated'; stoppedAt?: number };
@@ -23,21 +29,21 @@ function requestOf(event: MachineEvent): ClockRequest {
  */
 export const clockMachine = setup({
   types: {
-    input: {} as { status: Job['status'] },
-    context: {} as { status: Job['status'] },
+    input: {} as ClockContext,
+    context: {} as ClockContext,
     events: {} as MachineEvent,
   },
-  actors: { save: fromPromise<unknown, ClockRequest>(() => Promise.resolve()) },
+  actors: { save: fromPromise<unknown, () => Promise<unknown>>(({ input: save }) => save()) },
   guards: {
     isRunning: ({ context }) => context.status === 'in_progress',
     isStopped: ({ context }) => context.status === 'allocated' || context.status === 'paused',
-    wasLeftOn: () => false,
+    wasLeftOn: ({ context }) => context.wasLeftOn(),
   },
 }).createMachine({
   id: 'clock',
   context: ({ input }) => input,
   initial: 'following',
-  on: { statusChanged: { actions: assign({ status: ({ event }) => event.status }) } },
+  on: { jobChanged: { actions: assign(({ event }) => event.context) } },
   states: {
     following: {
       always: [
@@ -68,7 +74,10 @@ export const clockMachine = setup({
     saving: {
       invoke: {
         src: 'save',
-        input: ({ event }) => requestOf(event),
+        input:
+          ({ context, event }) =>
+          () =>
+            context.save(requestOf(event)),
         onDone: 'settling',
         onError: 'following',
       },

@@ -1,12 +1,10 @@
 import { useActorRef, useSelector } from '@xstate/react';
 import type { Job } from '@workshop/core/api/jobs';
 import { isForgotten } from '@workshop/core/clock/countdown';
-import { useLayoutEffect } from 'react';
-import { fromPromise } from 'xstate';
+import { useEffect, useMemo } from 'react';
 import { useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
-import { clockMachine } from './clockMachine';
-import type { ClockRequest } from './intents';
+import { clockMachine, type ClockContext } from './clockMachine';
 import { useClocking } from './useClocking';
 
 /** Runs the clock machine for one job on one screen. `ClockQuestions` shows what it asks. */
@@ -14,15 +12,16 @@ export function useJobClock(job: Job) {
   const { connection } = useSession();
   const { timeZone } = useProfile().dealership;
   const clock = useClocking();
-  const { status } = job;
-  const actor = useActorRef(
-    clockMachine.provide({
-      actors: { save: fromPromise<unknown, ClockRequest>(({ input }) => clock(job, input)) },
-      guards: { wasLeftOn: () => isForgotten(job, connection.serverNow(), timeZone) },
+  const context = useMemo(
+    (): ClockContext => ({
+      status: job.status,
+      save: (request) => clock(job, request),
+      wasLeftOn: () => isForgotten(job, connection.serverNow(), timeZone),
     }),
-    { input: { status } },
+    [job, clock, connection, timeZone],
   );
-  useLayoutEffect(() => actor.send({ type: 'statusChanged', status }), [actor, status]);
+  const actor = useActorRef(clockMachine, { input: context });
+  useEffect(() => actor.send({ type: 'jobChanged', context }), [actor, context]);
   return actor;
 }
 

@@ -27,7 +27,7 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }) {
           <Row wrap>
             <Plate registration={job.vehicle.registration} />
             <Text variant="small" tone="quiet">
-              Job {job.plannerRef}
+              {`Job ${job.plannerRef}`}
             </Text>
           </Row>
           <StatusBadge job={job} />
@@ -40,7 +40,7 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }) {
         </Stack>
         <Row spread wrap>
           <Text variant="small" tone="quiet">
-            {formatHours(job.allottedMinutes)} allotted
+            {`${formatHours(job.allottedMinutes)} allotted`}
           </Text>
           <TimeLeft job={job} />
         </Row>
