@@ -112,7 +112,7 @@ test('the page works with no JavaScript, by keyboard, at 320 px and at 200% text
   await clock.advance(7 * DAY);
   await small.getByLabel('Your full name').fill('Sam');
   await small.keyboard.press('Enter');
-  await expect(small.getByRole('heading')).toHaveText('This link has expired');
+  await expect(small.getByRole('heading', { level: 1 })).toHaveText('This link has expired');
   await screenshot(small, 'page-expired');
   await expectAccessible(small);
 });

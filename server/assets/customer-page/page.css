@@ -291,7 +291,7 @@ details ul {
 .list li {
   padding-block: 5px;
 }
-.list .row > :last-child {
+.list .row > span:last-of-type {
   flex: 0 1 6.5em;
   text-align: right;
 }

@@ -62,11 +62,9 @@ function askForCall() {
 
 /** @param {HTMLFormElement} form */
 function takeDecisions(form) {
-  const money = new Intl.NumberFormat('en-GB', {
-    style: 'currency',
-    currency: form.dataset.currency,
-    minimumFractionDigits: 2,
-  });
+  // Starting Intl would take a slow phone longer than all the rest of this script.
+  const money = (/** @type {number} */ amount) =>
+    form.dataset.symbol + amount.toFixed(2).replace(/\B(?=(\d{3})+\.)/g, ',');
   const fields = [...form.querySelectorAll('input')].filter((field) => field.dataset.item);
   /** @param {HTMLInputElement[]} chosen */
   const decisionsOf = (chosen) =>
@@ -83,16 +81,13 @@ function takeDecisions(form) {
     const undecided = fields.filter((field) => !field.value);
     for (const { value, dataset } of fields) {
       const otherwise = value ? 'Declined' : 'Not approved';
-      show(
-        `item-${dataset.item}`,
-        value === 'approved' ? money.format(Number(dataset.total) / 100) : otherwise,
-      );
+      show(`item-${dataset.item}`, value === 'approved' ? money(Number(dataset.total) / 100) : otherwise);
     }
-    show('total', money.format(sum('total')));
-    show('vat', money.format(sum('vat')));
+    show('total', money(sum('total')));
+    show('vat', money(sum('vat')));
     show(
       'confirm',
-      sum('total') ? `Confirm and agree to pay ${money.format(sum('total'))}` : (form.dataset.free ?? ''),
+      sum('total') ? `Confirm and agree to pay ${money(sum('total'))}` : (form.dataset.free ?? ''),
     );
     const decided = `${fields.length - undecided.length} of ${fields.length} decided`;
     show('progress', failing ? 'No signal. Not saved yet' : `with VAT · ${decided}`);

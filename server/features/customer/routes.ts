@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { Refusal } from '@workshop/core/api/answer';
 import { bookingBody, confirmBody, customerReport, decisionsBody } from '@workshop/core/api/customer-link';
 import { errorBody } from '@workshop/core/api/fields';
@@ -27,8 +28,14 @@ const wantsPage = ({ method, headers }: FastifyRequest) =>
     ? headers['content-type']?.startsWith(FORM)
     : !headers.accept?.includes('application/json');
 
-const sendPage = (reply: FastifyReply, page: string) =>
-  reply.type('text/html; charset=utf-8').header('content-security-policy', contentPolicy).send(page);
+/** Compressed, the page fits in the first flight of packets, which saves a round trip on a poor signal. */
+function sendPage(reply: FastifyReply, page: string) {
+  reply
+    .type('text/html; charset=utf-8')
+    .headers({ 'content-security-policy': contentPolicy, vary: 'accept, accept-encoding' });
+  if (!reply.request.headers['accept-encoding']?.includes('gzip')) return reply.send(page);
+  return reply.header('content-encoding', 'gzip').send(gzipSync(page, { level: 1 }));
+}
 
 /** A refused form gets the report as it now stands, with the reason and the typed name. */
 async function answerWithPage(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {

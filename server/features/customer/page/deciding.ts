@@ -72,7 +72,7 @@ export function confirmForm({ base, offer, choices, dealership }: PageView, retr
     id="confirm"
     method="post"
     action="${base}/confirm#confirm"
-    data-currency="${currency}"
+    data-symbol="${formatMoney(0, currency).replace('0.00', '')}"
     data-free="${freeLabel}"
   >
     <h2>${priced.length ? 'Check and confirm' : 'Confirm'}</h2>
