@@ -33,13 +33,13 @@ function inTransaction<Result>(
   scope: Scope,
   run: (db: Database) => Promise<Result>,
 ) {
+  // A read made of several queries must see one moment, and waits for no writer.
+  if (scope.reading)
+    return db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(run);
   // PostgreSQL groups simultaneous commits by itself.
-  if (!settings.databaseUrl)
-    return scope.sharesCommit ? withSharedCommit(db, run) : db.transaction().execute(run);
-  // A read made of several queries must see one moment, as it does on SQLite.
-  return (scope.reading ? db.transaction().setIsolationLevel('repeatable read') : db.transaction()).execute(
-    run,
-  );
+  return scope.sharesCommit && !settings.databaseUrl
+    ? withSharedCommit(db, run)
+    : db.transaction().execute(run);
 }
 
 export async function transact<Result>(

@@ -5,6 +5,7 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 
 const isStarted = (job: JobRow) => job.status === 'in_progress' || job.status === 'paused';
+const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 export async function presentJobs({ db, dealership, now }: Work, rows: JobRow[]): Promise<Job[]> {
   if (rows.length === 0) return [];
@@ -54,5 +55,9 @@ export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: s
           .where('completedAt', '>=', timeOn(day, dealership.timeZone)),
       );
   }
-  return jobs.orderBy('plannedDate').orderBy('position').orderBy('plannerRef').execute();
+  // Given an ORDER BY, SQLite walks all the dealership's jobs by date to save itself the sort.
+  return (await jobs.execute()).sort(
+    (a, b) =>
+      compare(a.plannedDate, b.plannedDate) || a.position - b.position || compare(a.plannerRef, b.plannerRef),
+  );
 }

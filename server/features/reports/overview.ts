@@ -7,7 +7,8 @@ import { stateAt } from './queries';
 
 const OPEN_STATUSES = ['allocated', 'in_progress', 'paused'] as const;
 
-function offersInView({ db, dealership, user }: UserWork) {
+/** `via` is the table whose index should lead, so that the cost follows today's work and not the years before. */
+function offersInView({ db, dealership, user }: UserWork, via: 'offers' | 'jobs' = 'offers') {
   return db
     .selectFrom('offers')
     .innerJoin('vhcReports', 'vhcReports.id', 'offers.reportId')
@@ -16,17 +17,15 @@ function offersInView({ db, dealership, user }: UserWork) {
     .select(['reportId', 'offers.jobId', 'registration', 'customerFirstName as firstName', 'jobs.status'])
     .select(['pauseReason', 'state', 'token', 'firstSentAt', 'sentAt', 'expiresAt', 'email', 'handedOver'])
     .select(['openedAt', 'callRequestedAt', 'confirmedAt', 'plannerRef', 'setback', 'heldRevision'])
-    .where('offers.dealershipId', '=', dealership.id)
+    .where(`${via}.dealershipId`, '=', dealership.id)
     .$if(user.role === 'technician', (query) => query.where('allocatedTechId', '=', user.id));
 }
 
-export function latestFindings({ db, dealership }: UserWork) {
-  return db
-    .selectFrom('offeredFindings')
-    .where('dealershipId', '=', dealership.id)
-    .where('priced', '=', 1)
-    .where('supersededBy', 'is', null);
-}
+const standingFindings = ({ db }: UserWork) =>
+  db.selectFrom('offeredFindings').where('priced', '=', 1).where('supersededBy', 'is', null);
+
+export const latestFindings = (work: UserWork) =>
+  standingFindings(work).where('dealershipId', '=', work.dealership.id);
 
 async function totalsSince(work: UserWork, since: number) {
   const total = latestFindings(work)
@@ -43,7 +42,7 @@ async function totalsSince(work: UserWork, since: number) {
 export async function reportOverview(work: UserWork): Promise<ReportOverview> {
   const { timeZone } = work.dealership;
   const today = timeOn(dayAt(work.now, timeZone), timeZone);
-  const offers = await offersInView(work)
+  const offers = await offersInView(work, 'jobs')
     .where('confirmedAt', 'is', null)
     .where('jobs.status', 'in', OPEN_STATUSES)
     .union(offersInView(work).where('callRequestedAt', '>', 0))
@@ -51,7 +50,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     .execute();
   const reportIds = offers.map(({ reportId }) => reportId);
   const findings = reportIds.length
-    ? await latestFindings(work)
+    ? await standingFindings(work)
         .select(['reportId', 'decision', 'price', 'minutes'])
         .where('reportId', 'in', reportIds)
         .execute()

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect, SqliteDriver, type TransactionSettings } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
@@ -16,6 +16,30 @@ export const openDatabase = async (
   sqliteFile = sqliteFileIn(dataDir),
 ) => (databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(sqliteFile));
 
+function sqliteDialect(sqlite: Sqlite.Database): SqliteDialect {
+  // Kysely prepares each query afresh, which costs more than running a small one.
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (sql) => sqlite.prepare(sql),
+  });
+  const config = {
+    database: { prepare: (sql: string) => statements.memo(sql), close: () => void sqlite.close() },
+  };
+
+  class Driver extends SqliteDriver {
+    /** A command may write beside the server. Taking the write lock at the start makes each wait its turn instead of failing. */
+    override async beginTransaction(_: unknown, settings?: TransactionSettings) {
+      statements.memo(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate').run();
+    }
+
+    /** On a full disk SQLite has rolled back by itself, and a second rollback's error would hide the cause. */
+    override async rollbackTransaction() {
+      if (sqlite.inTransaction) statements.memo('rollback').run();
+    }
+  }
+  return Object.assign(new SqliteDialect(config), { createDriver: () => new Driver(config) });
+}
+
 export function openSqlite(file: string): Database {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
@@ -25,21 +49,7 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('secure_delete = ON');
   // A statement that writes many rows would otherwise copy each page that it changes to a temporary file.
   sqlite.pragma('temp_store = MEMORY');
-  // Kysely prepares each query afresh, which costs more than running a small one.
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: (sql) => sqlite.prepare(sql),
-  });
-  function prepare(sql: string) {
-    // A command may write beside the server. Taking the write lock at the start makes each wait its turn instead of failing.
-    if (sql === 'begin') return statements.memo('begin immediate');
-    // On a full disk SQLite has rolled back by itself, and a second rollback's error would hide the cause.
-    if (sql === 'rollback' && !sqlite.inTransaction) return statements.memo('select 1');
-    return statements.memo(sql);
-  }
-  return new Kysely({
-    dialect: new SqliteDialect({ database: { prepare, close: () => void sqlite.close() } }),
-  });
+  return new Kysely({ dialect: sqliteDialect(sqlite) });
 }
 
 export async function openPostgres(url: string, log: Logger): Promise<Database> {

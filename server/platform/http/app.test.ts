@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { expect, onTestFinished } from 'vitest';
 import { test } from '../../testing/fixtures';
 import { startTestServer } from '../../testing/test-server';
@@ -40,6 +42,25 @@ test('a device that floods is held back for a minute, and its colleague is not',
   server.clock.advance(60_000);
   expect((await tech.call('getProfile')).user.id).toBe(tech.user.id);
 });
+
+test.skipIf(process.env.TEST_DATABASE_URL)(
+  'a full database is named, and the write can be repeated',
+  async ({ server, tech }) => {
+    const { id: jobId } = await tech.job('1042');
+    const write = () =>
+      tech.call('addPartsNote', { body: { id: randomUUID(), jobId, text: '界'.repeat(1000) } });
+    server.services.log.level = 'silent';
+    await sql`pragma max_page_count = 1`.execute(server.db);
+    const fill = async () => {
+      for (let notes = 0; notes < 100; notes++) await write();
+    };
+
+    await expect(fill()).rejects.toMatchObject({ status: 507, code: 'disk_full' });
+
+    await sql`pragma max_page_count = 1000000`.execute(server.db);
+    expect(await write()).toMatchObject({ jobId });
+  },
+);
 
 test('malformed requests are refused in our own words', async ({ server, tech }) => {
   const headers = { ...(await tech.headers()), 'content-type': 'application/json' };

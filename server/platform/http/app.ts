@@ -80,7 +80,7 @@ export async function buildApp(
     log[routeOptions.url === '/health' ? 'debug' : 'info']({ ...entry, userId: caller?.user.id }, 'Answered');
     done();
   });
-  await secureTransport(app);
+  secureTransport(app);
   limitRate(app);
   refuseNulCharacters(app);
 

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
-import helmet from '@fastify/helmet';
 import { Refusal } from '@workshop/core/api/answer';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 export async function readCertificate({ tls }: Settings) {
@@ -38,15 +38,17 @@ const contentPolicy = {
   baseUri: ["'none'"],
 };
 
-export async function secureTransport(app: FastifyInstance) {
+export function secureTransport(app: FastifyInstance) {
   const { tls, trustedProxy, publicUrl } = app.services.settings;
-  await app.register(helmet, {
+  // Made once: Fastify's own plugin for it works the policy out afresh for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
     // The dealership's other sites may share the domain, so subdomains are not ours to bind.
     strictTransportSecurity: Boolean(tls ?? publicUrl?.startsWith('https:')) && { includeSubDomains: false },
     // Mail programs and the phone's web view show our pictures from another origin.
     crossOriginResourcePolicy: false,
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
   if (!trustedProxy) return;
   // Otherwise the open port, or a proxy that also listens on port 80, would be a way round the encryption.
   app.addHook('onRequest', async ({ protocol, routeOptions }) => {

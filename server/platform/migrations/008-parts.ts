@@ -29,7 +29,7 @@ export async function parts(db: Schema) {
       status: 'text not null',
       at: 'bigint not null',
     },
-    { indexes: [['jobId'], ['status']] },
+    { indexes: [['jobId', 'status'], ['status']] },
   );
   await createTable(
     db,

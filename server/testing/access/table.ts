@@ -86,6 +86,7 @@ export const accessTable: Record<string, Row> = {
   'POST /vhc-reports/:id/passed-on': { who: workshop, params: ['$sentReport'], body: { way: 'qr' } },
   'POST /vhc-reports/:id/called': { who: workshop, params: ['$sentReport'] },
   'GET /v/:token': { who: 'anyone', params: ['$link'] },
+  'GET /v/:token/*': { who: 'anyone', params: ['$link', 'stray'], status: 302 },
   'GET /v/:token/logo': { who: 'anyone', params: ['$link'], status: 404 },
   'GET /v/:token/media/:id': { who: 'anyone', params: ['$link', '$photo'] },
   'GET /v/:token/media/:id/small': { who: 'anyone', params: ['$link', '$photo'] },
