@@ -3,7 +3,8 @@ import type { Hold } from '@workshop/core/clock/intervals';
 import { toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
-import { addEvent, lockClock, type NewEvent, type TechnicianClock } from './ledger';
+import { addEvent, lockClock, type NewEvent } from './ledger';
+import type { TechnicianClock } from './rows';
 
 /** Why this technician should no longer be working on the job, if so. */
 export function holdOn(job: JobRow, techId: string): Hold | undefined {

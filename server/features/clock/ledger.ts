@@ -1,15 +1,14 @@
 import { SECOND, toIso } from '@workshop/core/calendar';
 import { deriveIntervals } from '@workshop/core/clock/intervals';
 import { fromJson, toJson } from '../../platform/database/columns';
-import type { ClockTables } from '../../platform/tables/clock';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { appendToFeed } from '../planner/append-to-feed';
+import { insertEvent, updateClock, upsertClock } from './queries';
 import { lastIntervalBefore, replayFrom, type Rewrite } from './replay';
-import { presentEvent, toClocking, type CorrectionRow, type EventRow } from './rows';
+import { presentEvent, toClocking, type CorrectionRow, type EventRow, type TechnicianClock } from './rows';
 import { storeIntervals } from './store-intervals';
 
-export type TechnicianClock = ClockTables['technicianClocks'];
 export type NewEvent = Omit<EventRow, 'techId' | 'jobId' | 'sequence' | 'received'>;
 export type NewCorrection = Omit<CorrectionRow, 'techId' | 'jobId' | 'sequence' | 'reachesTo' | 'madeAt'>;
 
@@ -17,19 +16,8 @@ export type NewCorrection = Omit<CorrectionRow, 'techId' | 'jobId' | 'sequence' 
 const RECENT_EVENTS = 10;
 
 /** Makes every other writer of this technician's time wait until the commit, on any server. */
-export function lockClock({ db }: Work, techId: string): Promise<TechnicianClock> {
-  return db
-    .insertInto('technicianClocks')
-    .values({ techId, sequence: 0, newestAt: 0, correctedUntil: 0, lastTaps: toJson({}) })
-    .onConflict((existing) =>
-      existing.column('techId').doUpdateSet((row) => ({ sequence: row.ref('technicianClocks.sequence') })),
-    )
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
-const saveClock = ({ db }: Work, { techId, ...clock }: TechnicianClock) =>
-  db.updateTable('technicianClocks').set(clock).where('techId', '=', techId).execute();
+export const lockClock = async ({ db }: Work, techId: string) =>
+  (await upsertClock(db, { techId }))[0] as TechnicianClock;
 
 async function rewriteFor(work: Work, clock: TechnicianClock, event: EventRow): Promise<Rewrite> {
   // The usual event is the technician's newest, and can change only their latest interval.
@@ -46,13 +34,13 @@ async function rewriteFor(work: Work, clock: TechnicianClock, event: EventRow): 
 export async function addEvent(work: Work, clock: TechnicianClock, job: JobRow, given: NewEvent) {
   const { techId } = clock;
   const event = { ...given, techId, jobId: job.id, sequence: clock.sequence + 1, received: work.now };
-  await work.db.insertInto('clockEvents').values(event).execute();
+  await insertEvent(work.db, event);
   const recentEventIds = toJson([...fromJson(job.recentEventIds), event.id].slice(-RECENT_EVENTS));
   const updated = await storeIntervals(work, techId, await rewriteFor(work, clock, event), job, {
     recentEventIds,
   });
   const moved = { ...clock, sequence: event.sequence, newestAt: Math.max(clock.newestAt, event.at) };
-  await saveClock(work, moved);
+  await updateClock(work.db, moved);
   const presented = presentEvent(event);
   await appendToFeed(work, job.id, 'clocking', { ...presented, workedSeconds: updated.workedMs / SECOND });
   return { event: presented, job: updated, clock: moved };
@@ -70,7 +58,11 @@ export async function addCorrection(work: Work, clock: TechnicianClock, job: Job
     .execute();
   const rewrite = await replayFrom(work, techId, Math.min(startedAt, wasStartedAt ?? startedAt));
   const updated = await storeIntervals(work, techId, rewrite, job);
-  await saveClock(work, { ...clock, sequence, correctedUntil: Math.max(clock.correctedUntil, reachesTo) });
+  await updateClock(work.db, {
+    ...clock,
+    sequence,
+    correctedUntil: Math.max(clock.correctedUntil, reachesTo),
+  });
   await appendToFeed(work, job.id, 'clocking', {
     id,
     jobId: job.id,

@@ -7,8 +7,9 @@ import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import { lockJob } from '../jobs/access';
 import { holdOn, pauseNow } from './holds';
-import { addEvent, lockClock, type TechnicianClock } from './ledger';
-import { presentEvent } from './rows';
+import { addEvent, lockClock } from './ledger';
+import { selectEvent } from './queries';
+import { presentEvent, type TechnicianClock } from './rows';
 
 const REMEMBERED_DEVICES = 4;
 
@@ -18,11 +19,12 @@ const NO_LONGER_OPEN: Record<Hold, string> = {
   completed: 'is already complete',
 };
 
+export const idUsed = () => conflict('id_used', 'That id has already been used. Use a new one.');
+
 /** The first answer to an event with this id, if there was one. */
 export async function firstAnswer({ db }: UserWork, id: string, techId: string) {
-  const row = await db.selectFrom('clockEvents').selectAll().where('id', '=', id).executeTakeFirst();
-  if (row && row.techId !== techId)
-    throw conflict('id_used', 'That id has already been used. Use a new one.');
+  const [row] = await selectEvent(db, { id });
+  if (row && row.techId !== techId) throw idUsed();
   return row && presentEvent(row);
 }
 

@@ -1,6 +1,7 @@
 import { applyCorrections } from '@workshop/core/clock/corrections';
 import { deriveIntervals, type Interval } from '@workshop/core/clock/intervals';
 import type { Work } from '../../platform/work';
+import { selectLastInterval } from './queries';
 import { toClocking, toCorrection, toInterval } from './rows';
 
 /** The stretch of a technician's intervals that a change can touch, as stored and as it should now be. */
@@ -9,16 +10,8 @@ export interface Rewrite {
   after: Interval[];
 }
 
-const intervalsOf = ({ db }: Work, techId: string) =>
-  db.selectFrom('clockIntervals').selectAll().where('techId', '=', techId);
-
-export async function lastIntervalBefore(work: Work, techId: string, time = Number.MAX_SAFE_INTEGER) {
-  const row = await intervalsOf(work, techId)
-    .where('startedAt', '<', time)
-    .orderBy('startedAt', 'desc')
-    .orderBy('sequence', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+export async function lastIntervalBefore({ db }: Work, techId: string, before = Number.MAX_SAFE_INTEGER) {
+  const [row] = await selectLastInterval(db, { techId, before });
   return row && toInterval(row);
 }
 
@@ -47,7 +40,12 @@ export async function replayFrom(work: Work, techId: string, time: number): Prom
     .where('techId', '=', techId)
     .where('at', '>=', from)
     .execute();
-  const stored = await intervalsOf(work, techId).where('startedAt', '>=', from).execute();
+  const stored = await work.db
+    .selectFrom('clockIntervals')
+    .selectAll()
+    .where('techId', '=', techId)
+    .where('startedAt', '>=', from)
+    .execute();
   const included = (at: number, order: number) => at > from || order >= sequence;
   const derived = deriveIntervals(events.filter((row) => included(row.at, row.sequence)).map(toClocking));
   return {

@@ -5,6 +5,7 @@ import type { Clocking, Interval } from '@workshop/core/clock/intervals';
 import { fromJson } from '../../platform/database/columns';
 import type { ClockTables } from '../../platform/tables/clock';
 
+export type TechnicianClock = ClockTables['technicianClocks'];
 export type EventRow = ClockTables['clockEvents'];
 export type CorrectionRow = ClockTables['clockCorrections'];
 export type IntervalRow = ClockTables['clockIntervals'];

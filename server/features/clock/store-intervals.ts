@@ -8,6 +8,7 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { appendToFeed } from '../planner/append-to-feed';
+import { insertInterval, updateInterval, updateJob } from './queries';
 import type { Rewrite } from './replay';
 
 const total = (intervals: Interval[]) => intervals.reduce((sum, interval) => sum + closedMs(interval), 0);
@@ -60,12 +61,12 @@ export async function storeIntervals(
     touched.add(interval.jobId).add(stored?.jobId ?? interval.jobId);
     const flags = interval.flags.length ? toJson(interval.flags) : null;
     const row = { ...interval, flags, corrected: toFlag(interval.corrected) };
-    if (stored) await db.updateTable('clockIntervals').set(row).where('id', '=', row.id).execute();
-    else
-      await db
-        .insertInto('clockIntervals')
-        .values({ ...row, techId, dealershipId: dealership.id })
-        .execute();
+    // Usually only the end moves, and leaving the indexed columns alone saves rewriting their pages.
+    const sameStart =
+      stored?.startedAt === row.startedAt && stored.jobId === row.jobId && stored.sequence === row.sequence;
+    if (stored)
+      await updateInterval(db, sameStart ? { id: row.id, endedAt: row.endedAt, stop: row.stop, flags } : row);
+    else await insertInterval(db, { ...row, techId, dealershipId: dealership.id });
   }
   for (const { id, jobId } of stale.values()) {
     touched.add(jobId);
@@ -74,8 +75,7 @@ export async function storeIntervals(
 
   const update = async (row: JobRow, more: Partial<JobRow> = {}) => {
     const changes = { ...(touched.has(row.id) && summary(row, techId, rewrite)), ...more };
-    if (Object.keys(changes).length)
-      await db.updateTable('jobs').set(changes).where('id', '=', row.id).execute();
+    if (Object.keys(changes).length) await updateJob(db, { id: row.id, ...changes });
     return { ...row, ...changes };
   };
   for (const jobId of touched) {

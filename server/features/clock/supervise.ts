@@ -7,7 +7,7 @@ import { conflict, invalidField } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import { findJob, lockJob } from '../jobs/access';
 import { addCorrection, addEvent, lockClock } from './ledger';
-import { firstAnswer } from './record-tap';
+import { firstAnswer, idUsed } from './record-tap';
 import { lastIntervalBefore } from './replay';
 
 const clockTime = ({ dealership }: UserWork, time: number) => clockTimeAt(time, dealership.timeZone);
@@ -96,6 +96,7 @@ export async function correctInterval(work: UserWork, { params, body }: Request<
   if (await db.selectFrom('clockCorrections').select('id').where('id', '=', id).executeTakeFirst())
     return job;
 
+  if (await firstAnswer(work, id, techId)) throw idUsed();
   const was = intervalId === undefined ? undefined : await intervalToReplace(work, job, techId, intervalId);
   const span = { startedAt: Date.parse(body.startedAt), endedAt: Date.parse(body.endedAt) };
   const length = span.endedAt - span.startedAt;

@@ -1,3 +1,4 @@
+import { compiledOnce } from '../../platform/database/compiled-once';
 import type { UserWork } from '../../platform/http/implement';
 import { notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
@@ -26,15 +27,18 @@ export async function findJob(work: Work | UserWork, id: string): Promise<JobRow
   );
 }
 
-/** `findJob` for a write: other writers of this job wait until the commit, and phones are then told of the change. */
-export async function lockJob(work: Work | UserWork, id: string): Promise<JobRow> {
-  const row = await work.db
+const touchJob = compiledOnce((db, { id, dealershipId }: Pick<JobRow, 'id' | 'dealershipId'>) =>
+  db
     .updateTable('jobs')
     .set((job) => ({ createdAt: job.ref('createdAt') }))
     .where('id', '=', id)
-    .where('dealershipId', '=', work.dealership.id)
-    .returningAll()
-    .executeTakeFirst();
+    .where('dealershipId', '=', dealershipId)
+    .returningAll(),
+);
+
+/** `findJob` for a write: other writers of this job wait until the commit, and phones are then told of the change. */
+export async function lockJob(work: Work | UserWork, id: string): Promise<JobRow> {
+  const [row] = await touchJob(work.db, { id, dealershipId: work.dealership.id });
   const job = await checked(work, row);
   work.jobChanged(job, 'user' in work ? work.user.id : null);
   return job;

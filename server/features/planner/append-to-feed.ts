@@ -1,10 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import type { Insertable } from 'kysely';
 import { toJson } from '../../platform/database/columns';
+import { compiledOnce } from '../../platform/database/compiled-once';
+import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';
 
 export type FeedKind = 'clocking' | 'approved_work' | 'issued_part' | 'completion';
 
 let written = 0;
+
+const insertEntry = compiledOnce((db, entry: Insertable<Tables['feedEntries']>) =>
+  db.insertInto('feedEntries').values(entry),
+);
 
 /** Records something that the DMS needs to know. `data` names people by id alone, so deleting an account leaves it whole. */
 export async function appendToFeed(
@@ -13,16 +20,13 @@ export async function appendToFeed(
   kind: FeedKind,
   data: object,
 ) {
-  await db
-    .insertInto('feedEntries')
-    .values({
-      id: randomUUID(),
-      dealershipId: dealership.id,
-      jobId,
-      kind,
-      data: toJson(data),
-      at: now,
-      sequence: ++written,
-    })
-    .execute();
+  await insertEntry(db, {
+    id: randomUUID(),
+    dealershipId: dealership.id,
+    jobId,
+    kind,
+    data: toJson(data),
+    at: now,
+    sequence: ++written,
+  });
 }

@@ -2,6 +2,7 @@ import type { Dealership, Profile, User } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
 import type { Role } from '@workshop/core/api/route';
 import type { FastifyRequest } from 'fastify';
+import { compiledOnce } from '../database/compiled-once';
 import type { Database } from '../database/open';
 import { forbidden, notFound } from '../refusals';
 import type { Services } from '../services';
@@ -40,18 +41,21 @@ export async function loadDealership(db: Database, id: string): Promise<Dealersh
   return toDealership(row);
 }
 
-export async function findCaller({ db, now }: Services, accessToken: string): Promise<Caller | undefined> {
-  const row = await db
+const selectCaller = compiledOnce((db, { hash, now }: { hash: string; now: number }) =>
+  db
     .selectFrom('accessTokens')
     .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('dealerships', 'dealerships.id', 'users.dealershipId')
     .selectAll('dealerships')
     .select(['sessionId', 'userId', 'role', 'displayName', 'email'])
-    .where('hash', '=', hashToken(accessToken))
-    .where('accessTokens.expiresAt', '>', now())
-    .where('active', '=', 1)
-    .executeTakeFirst();
+    .where('hash', '=', hash)
+    .where('accessTokens.expiresAt', '>', now)
+    .where('active', '=', 1),
+);
+
+export async function findCaller({ db, now }: Services, accessToken: string): Promise<Caller | undefined> {
+  const [row] = await selectCaller(db, { hash: hashToken(accessToken), now: now() });
   if (!row) return undefined;
   const { sessionId, userId, role, displayName, email, ...dealership } = row;
   return {
