@@ -16,12 +16,19 @@ const TIME_LIMIT_MS = 10_000;
 /** pocketsphinx names the scores that it logs by a counter, so the recording takes the same name. */
 const UTTERANCE = '000000000';
 
+/** A word or a silence. Frames are hundredths of a second. */
+export interface Segment {
+  word?: string;
+  start: number;
+  end: number;
+  score: number;
+}
+
 export interface Match {
   text: string;
   /** A log likelihood: higher is better, and comparable between grammars on one recording. */
   score: number;
-  /** The hundredths of a second that the words take up. */
-  spokenFrames: number;
+  segments: Segment[];
 }
 
 const run = (program: string, args: string[], cwd: string) =>
@@ -59,13 +66,11 @@ function trimToSpeech(samples: Int16Array): Int16Array | undefined {
 
 /** A line is `id S n T score A n L n`, then `start acoustic language word` for each word, then the end. */
 function readMatch(line: string): Match | undefined {
-  const segments = [...line.matchAll(/(\d+) -?\d+ -?\d+ ([a-z_]\w*)\S* (?=(\d+))/g)];
-  if (segments.length === 0) return undefined;
-  return {
-    text: segments.map(([, , word]) => word).join(' '),
-    score: Number(/ T (-?\d+)/.exec(line)?.[1]),
-    spokenFrames: segments.reduce((sum, [, start, , end]) => sum + Number(end) - Number(start), 0),
-  };
+  const segments = [...line.matchAll(/ (\d+) (-?\d+) -?\d+ (?:([a-z_]\w*)\S*|[<([]\S+)(?= (\d+))/g)].map(
+    ([, start, score, word, end]) => ({ word, start: Number(start), end: Number(end), score: Number(score) }),
+  );
+  const text = segments.flatMap(({ word }) => word ?? []).join(' ');
+  return text ? { text, score: Number(/ T (-?\d+)/.exec(line)?.[1]), segments } : undefined;
 }
 
 /** The best match in each grammar, in order. */

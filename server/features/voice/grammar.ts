@@ -9,17 +9,19 @@ const ENDING_LENGTH = 4;
 
 const anyOf = (options: readonly string[]) => `(${options.join(' | ')})`;
 
-const commands = (numbers: string) => `#JSGF V1.0;
+const commands = (rules: string) => `#JSGF V1.0;
 grammar commands;
 public <command> = (<on> | <off> | <pause>) [please];
-<on> = clock [me] (on | onto) [[the] next [job] | [job [number]] <number>];
+<on> = clock [me] (on | onto) <target>;
+<named> = [the] next [job] | [job [number]] <number>;
 <off> = clock [me] off [job [<running>]];
 <pause> = pause [[the] job] [(awaiting | waiting for | for) (parts | authority) | [for [a]] break | for lunch];
-${numbers}
+${rules}
 `;
 
 /** Commands with any number at all, so a job that is not on the list is heard as itself. */
-export const STRICT_GRAMMAR = commands(`<number> = <groups> | <whole>;
+export const STRICT_GRAMMAR = commands(`<target> = [<named>];
+<number> = <groups> | <whole>;
 <running> = <groups> | <whole>;
 <unit> = ${anyOf(DIGIT_WORDS.slice(1))};
 <pair> = ${anyOf(TEEN_WORDS)} | ${anyOf(TENS_WORDS)} [<unit>];
@@ -42,8 +44,11 @@ function spokenNumbers(jobs: readonly PhraseJob[]): string {
 
 /** Commands with these jobs' numbers only. It copes with noise, but hears a job in almost anything. */
 export function narrowGrammar(jobs: readonly PhraseJob[]): string {
-  return commands(`<number> = ${spokenNumbers(jobs)};
-<running> = ${spokenNumbers(jobs.filter((job) => job.status === 'in_progress'))};`);
+  const running = jobs.filter((job) => job.status === 'in_progress');
+  // Noise hides the end of "clock off", and someone who is clocked on has no cause to say "clock on" alone.
+  return commands(`<target> = ${running.length > 0 ? '<named>' : '[<named>]'};
+<number> = ${spokenNumbers(jobs)};
+<running> = ${spokenNumbers(running)};`);
 }
 
 /** Any run of speech sounds: the yardstick for how well the recording can be matched at all. */

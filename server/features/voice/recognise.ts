@@ -2,20 +2,17 @@ import type { Transcript } from '@workshop/core/api/voice';
 import { parsePhrase, understand, type PhraseJob } from '@workshop/core/phrase';
 import { isDeepStrictEqual } from 'node:util';
 import { matchGrammars, type Match } from './decoder';
+import { openingFit, wholeFit } from './fit';
 import { narrowGrammar, SOUNDS_GRAMMAR, STRICT_GRAMMAR } from './grammar';
 
-/*
- * A match's fit is how much better it scores, per frame of speech, than any run of sounds does. Commands in
- * quiet come out near +15, commands in noise near -4, and other speech near -33.
- */
-const USUAL_FIT = { toAct: 2, toSuggest: -26 };
+const USUAL_FIT = { whole: 2, opening: -3, toSuggest: -26 };
 /** "Clock off" is too short to outscore loose sounds, and it has no job to get wrong. */
-const CLOCK_OFF_FIT = { toAct: -8, toSuggest: -30 };
+const CLOCK_OFF_FIT = { whole: -8, opening: -8, toSuggest: -30 };
 
 /** How far a number that is not on the list must outscore the nearest that is, to be named as not listed. */
 const LEAD_TO_NAME = 300;
 /** With this lead the nearest job is not worth suggesting, even if noise hides which number was said. */
-const LEAD_TO_DOUBT = 1000;
+const LEAD_TO_DOUBT = 1500;
 
 const NOTHING: Transcript = { text: '', sure: false };
 
@@ -25,17 +22,18 @@ function judge(
   jobs: readonly PhraseJob[],
 ): Transcript {
   if (!sounds) return NOTHING;
-  const fit = (match: Match) => (match.score - sounds.score) / match.spokenFrames;
+  const needed = ({ text }: Match) => (text === 'clock off' ? CLOCK_OFF_FIT : USUAL_FIT);
+  const isClear = (match: Match) =>
+    wholeFit(match, sounds) >= needed(match).whole && openingFit(match, sounds) >= needed(match).opening;
 
   if (strict && understand(strict.text, jobs).kind === 'not_listed') {
     const lead = strict.score - (narrow?.score ?? -Infinity);
-    if (fit(strict) >= USUAL_FIT.toAct && lead >= LEAD_TO_NAME) return { text: strict.text, sure: true };
+    if (isClear(strict) && lead >= LEAD_TO_NAME) return { text: strict.text, sure: true };
     if (lead >= LEAD_TO_DOUBT) return NOTHING;
   }
-  const { toAct, toSuggest } = narrow?.text === 'clock off' ? CLOCK_OFF_FIT : USUAL_FIT;
-  if (!narrow || fit(narrow) < toSuggest) return NOTHING;
+  if (!narrow || wholeFit(narrow, sounds) < needed(narrow).toSuggest) return NOTHING;
   const agreed = !!strict && isDeepStrictEqual(parsePhrase(strict.text), parsePhrase(narrow.text));
-  return { text: narrow.text, sure: agreed && fit(narrow) >= toAct };
+  return { text: narrow.text, sure: agreed && isClear(narrow) };
 }
 
 export async function recognise(recording: Buffer, jobs: readonly PhraseJob[], modelDir: string) {

@@ -53,6 +53,13 @@ test("another technician's job is heard as itself, not as the nearest on the lis
   expect(await meaning(text)).toEqual({ kind: 'not_listed', number: '1045' });
 });
 
+test.concurrent.each([
+  'stock number one thousand and forty three',
+  'back on job one thousand and forty three',
+])('"%s" holds a listed number, but is never sure', async (words) =>
+  expect(await transcribe(await recordingOf(words))).toMatchObject({ status: 200, sure: false }),
+);
+
 test('a command in loud noise is only suggested', async () => {
   const speech = withSilence(await speak('clock on job ten forty two', { voice: 'kal16' }), 0.5, 0.5);
   const { text, sure } = await transcribe(await encode(withNoise(speech, 8, seededRandom(1)), 'm4a'));

@@ -24,7 +24,7 @@ export interface Material {
 
 /** The grammars, pronunciations and thresholds were chosen on this material alone. */
 export const TUNING: Material = {
-  voices: ['kal16', 'rms'],
+  voices: ['kal16', 'rms', 'slt'],
   speeds: [0.92, 1.22],
   leadingDigits: '1357',
   otherSpeech: [
@@ -42,6 +42,8 @@ export const TUNING: Material = {
     'parts are on the way',
     'call John on #',
     'who has got job #',
+    'stock number #',
+    'back on job #',
     'I will clock on in a minute',
     'cough',
     'yes please',
@@ -49,10 +51,10 @@ export const TUNING: Material = {
   ],
 };
 
-/** Other voices, numbers and remarks, kept for measuring. */
+/** Another voice, and other numbers and remarks, kept for measuring. */
 export const HELD_OUT: Material = {
-  voices: ['awb', 'slt'],
-  speeds: [1, 1],
+  voices: ['awb'],
+  speeds: [0.94, 1.15],
   leadingDigits: '24689',
   otherSpeech: [
     'can you bring the ramp down',
@@ -63,7 +65,9 @@ export const HELD_OUT: Material = {
     'there is a knock on the near side',
     'check on job # for me',
     'the mileage is #',
-    'stock number #',
+    'lock up bay #',
+    'it is on order #',
+    'talk to Don about #',
     'put the kettle on',
     'top off the oil',
     'the brakes are gone',
