@@ -2,7 +2,6 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -13,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../styles';
 import { IconButton } from './Button';
+import { Layer } from './Layer';
 import { Overlays } from './Overlays';
 import { confirmDiscard } from './prompts';
 import { Text } from './Text';
@@ -41,7 +41,7 @@ export const sheetListProps = {
 } as const;
 
 /**
- * The sheet lives in a native modal, not a portal. Its content therefore stays in the caller's tree:
+ * The sheet lives in a native layer, not a portal. Its content therefore stays in the caller's tree:
  * contexts and navigation reach it, and a text field's state can be held outside without losing keystrokes.
  */
 export function Sheet({ open = true, ...props }: Props) {
@@ -84,13 +84,7 @@ function OpenSheet({
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={requestClose}
-    >
+    <Layer label={title} onRequestClose={requestClose}>
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
@@ -111,7 +105,7 @@ function OpenSheet({
               handleComponent={Grip}
               backgroundComponent={Ground}
             >
-              <View onAccessibilityEscape={requestClose} style={styles.fill}>
+              <View style={styles.fill}>
                 <View style={styles.top} onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}>
                   <View style={styles.titleRow}>
                     <View style={styles.fill}>
@@ -157,7 +151,7 @@ function OpenSheet({
         </KeyboardAvoidingView>
         <Overlays />
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -53,7 +53,12 @@ function Checklist({ job, items }: { job: Job; items: ChecklistItem[] }) {
 
   return (
     <>
-      <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={useListStyle()}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={useListStyle()}
+      >
         <Progress items={items} />
         <View ref={rows} collapsable={false}>
           {items.map((item) => (

@@ -18,6 +18,7 @@ export function DocumentsTab({ job }: { job: Job }) {
   return (
     <>
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={attachments.filter(isDocument).reverse()}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DocumentRow jobId={job.id} document={item} editable={editable} />}

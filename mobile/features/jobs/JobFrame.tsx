@@ -76,6 +76,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
       <Panes wide={wide}>
         {(wide || showsRing) && (
           <ScrollView
+            keyboardShouldPersistTaps="handled"
             style={wide ? styles.aside : styles.above}
             contentContainerStyle={wide ? styles.asideContent : styles.aboveContent}
           >

@@ -21,6 +21,7 @@ const List = memo(
     const { colours } = useTheme();
     return (
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={ids}
         keyExtractor={(id) => id}
         renderItem={({ item }) => <ListedJob id={item} />}

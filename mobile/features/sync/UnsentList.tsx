@@ -8,6 +8,7 @@ export function UnsentList({ unsent }: { unsent: UnsentAction[] }) {
   const explain = !useIsOnline() && unsent.length > 0;
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={useListStyle()}
       data={unsent}
       keyExtractor={({ action }) => action.id}
