@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { checkNotifications } from './notification-permission';
 
 export interface Reminder {
   kind: 'warning' | 'overrun';
@@ -21,6 +22,8 @@ Notifications.setNotificationHandler({
   }),
 });
 
+let asked = false;
+
 async function mayRemind(): Promise<boolean> {
   // Android asks for the permission only once there is a channel.
   if (Platform.OS === 'android') {
@@ -29,9 +32,11 @@ async function mayRemind(): Promise<boolean> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const known = await Notifications.getPermissionsAsync();
-  const answer = known.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : known;
-  return answer.granted;
+  const known = await checkNotifications();
+  if (asked || known.status !== 'undetermined') return known.granted;
+  // Android would let the question be put again at the next clock-on.
+  asked = true;
+  return (await Notifications.requestPermissionsAsync()).granted;
 }
 
 async function replace(reminders: Reminder[], from: number) {

@@ -1,5 +1,5 @@
 /* global Buffer */
-// As much of expo-file-system as the app's uploads use, on a temporary folder and real HTTP.
+// As much of expo-file-system as the app uses, on a temporary folder and real HTTP.
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -26,6 +26,9 @@ export class File extends Entry {
     return fs.statSync(this.uri).size;
   }
   move = async (target) => fs.renameSync(this.uri, target.uri);
+  create = ({ overwrite }) => fs.writeFileSync(this.uri, '', { flag: overwrite ? 'w' : 'wx' });
+  write = (text) => fs.writeFileSync(this.uri, text);
+  arrayBuffer = async () => Uint8Array.from(fs.readFileSync(this.uri)).buffer;
 
   async upload(url, { fieldName, parameters, headers }) {
     const head = (disposition) => `--part\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`;
@@ -48,4 +51,5 @@ export class File extends Entry {
 }
 
 export const UploadType = { MULTIPART: 1 };
-export const Paths = { document: new Directory(fs.mkdtempSync(path.join(tmpdir(), 'phone-'))) };
+const folder = new Directory(fs.mkdtempSync(path.join(tmpdir(), 'phone-')));
+export const Paths = { document: folder, cache: folder };
