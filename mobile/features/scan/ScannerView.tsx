@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createScanGate } from '@workshop/core/barcode';
 import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import { useCallback, useEffect, useRef, useState } from 'react';
@@ -16,6 +17,8 @@ interface Props {
 }
 
 export function ScannerView({ onScan, onFailure }: Props) {
+  // The stack keeps a covered screen mounted, and its camera would go on scanning.
+  const focused = useIsFocused();
   const [torch, setTorch] = useState(false);
   const [isNewScan] = useState(createScanGate);
   const [decoderReady, setDecoderReady] = useState(false);
@@ -30,14 +33,16 @@ export function ScannerView({ onScan, onFailure }: Props) {
 
   return (
     <View style={styles.view}>
-      <CameraView
-        style={StyleSheet.absoluteFill}
-        facing="back"
-        enableTorch={torch}
-        barcodeScannerSettings={settings}
-        onBarcodeScanned={decoderReady ? sighted : undefined}
-        onMountError={onFailure}
-      />
+      {focused && (
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          facing="back"
+          enableTorch={torch}
+          barcodeScannerSettings={settings}
+          onBarcodeScanned={decoderReady ? sighted : undefined}
+          onMountError={onFailure}
+        />
+      )}
       <View aria-hidden style={styles.target}>
         {corners.map((corner, index) => (
           <View key={index} style={[styles.bracket, corner]} />

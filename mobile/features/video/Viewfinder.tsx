@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { SECOND } from '@workshop/core/calendar';
 import { formatClipLength, MAX_SECONDS } from '@workshop/core/media';
 import { useEffect, useRef, useState } from 'react';
@@ -60,11 +60,13 @@ export function Viewfinder({ status, onStatus, onRecorded }: Props) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { camera, seconds, recording, start, stop } = useTake(onRecorded);
+  // The stack keeps a covered screen mounted, and its camera would stay on.
+  const cameraOn = useIsFocused() || recording;
   // A double tap must not end a take before it has a picture.
   const disabled = status === 'starting' || seconds === 0;
   return (
     <View role="main" style={styles.screen}>
-      <VideoCamera ref={camera} onStatus={onStatus} />
+      {cameraOn && <VideoCamera ref={camera} onStatus={onStatus} />}
       <View style={styles.top}>
         <Pressable
           role="button"
