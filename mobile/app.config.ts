@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const BLUE = '#2563eb';
 const IDENTIFIER = 'app.workshoptechnician';
@@ -64,4 +65,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Reminders are local. With the push entitlement that expo-notifications adds, a free Apple account cannot sign the app.
+export default withEntitlementsPlist(config, (ios) => {
+  delete ios.modResults['aps-environment'];
+  return ios;
+});
