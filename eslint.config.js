@@ -7,6 +7,42 @@ const forbid = (message, ...group) => ({
 });
 const tests = ['**/*.test.*', '**/testing/**'];
 
+// A browser forgives each of these, so only a phone would show the fault.
+const notInHermes = { message: 'Hermes, which runs the app on a phone, lacks this.' };
+const absentIntl = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+];
+const phoneRules = {
+  'no-restricted-properties': [
+    'error',
+    ...['toSorted', 'formatToParts', 'formatRange'].map((property) => ({ property, ...notInHermes })),
+    ...absentIntl.map((property) => ({ object: 'Intl', property, ...notInHermes })),
+  ],
+  'no-restricted-globals': [
+    'error',
+    'crypto',
+    'document',
+    'localStorage',
+    'location',
+    'FinalizationRegistry',
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'JSXOpeningElement[name.name=/^(ScrollView|FlatList|SectionList)$/]:not(:has(JSXSpreadAttribute, JSXAttribute[name.name=keyboardShouldPersistTaps]))',
+      message:
+        'Set keyboardShouldPersistTaps="handled". Otherwise, with the keyboard open, this swallows the first tap, even in a sheet that it holds.',
+    },
+  ],
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', 'data/', '**/.expo/', 'test-results/', 'playwright-report/']),
   { files: ['mobile/**/*.{ts,tsx,js}'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
@@ -33,6 +69,11 @@ export default defineConfig(
     files: ['mobile/**'],
     ignores: tests,
     rules: forbid('The app reaches the server over HTTP.', '**/server/**'),
+  },
+  {
+    files: ['core/**', 'mobile/**'],
+    ignores: [...tests, '**/*.web.*', 'mobile/public/**'],
+    rules: phoneRules,
   },
   { files: ['server/**'], rules: forbid('The server does not depend on the app.', '**/mobile/**') },
 );
