@@ -2,10 +2,10 @@ import Sqlite from 'better-sqlite3';
 import { randomUUID } from 'node:crypto';
 import { openLocalStore } from '../services/store/local-store';
 
-/** A phone without the hardware: the app's own SQL on better-sqlite3. Open accounts on it twice for a restart. */
-export async function createTestDevice({ file = ':memory:', ...overrides } = {}) {
+/** As much of an expo-sqlite database as the app uses. */
+export function openSqlite(file) {
   const sqlite = new Sqlite(file);
-  const store = await openLocalStore({
+  return {
     execAsync: async (sql) => void sqlite.exec(sql),
     async getAllAsync(sql, params) {
       const statement = sqlite.prepare(sql);
@@ -13,6 +13,11 @@ export async function createTestDevice({ file = ':memory:', ...overrides } = {})
       statement.run(params);
       return [];
     },
-  });
+  };
+}
+
+/** A phone without the hardware: the app's own SQL on better-sqlite3. Open accounts on it twice for a restart. */
+export async function createTestDevice({ file = ':memory:', ...overrides } = {}) {
+  const store = await openLocalStore(openSqlite(file));
   return { store, fetch: (url, init) => fetch(url, init), now: Date.now, newId: randomUUID, ...overrides };
 }
