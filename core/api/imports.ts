@@ -19,6 +19,8 @@ export const importResult = z.object({
   /** At most a thousand problems. A row may have several. */
   rejected: z.array(rejection),
   rejectedRows: z.number(),
+  /** What was assumed about the file, for a person to check. */
+  notes: z.array(z.string()),
   /** Headings that matched no field, so that their columns were not imported. */
   ignoredColumns: z.array(z.string()),
 });

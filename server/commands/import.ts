@@ -56,6 +56,7 @@ async function onProgress(rowsDone: number, rowCount: number) {
 
 function report(result: ImportResult, dryRun: boolean | undefined) {
   for (const { row, column, message } of result.rejected) console.log(`Row ${row}, ${column}: ${message}`);
+  for (const note of result.notes) console.log(note);
   if (result.ignoredColumns.length > 0)
     console.log(`Columns not imported: ${result.ignoredColumns.join(', ')}`);
   console.log(`${summariseImport(result)}.${dryRun ? ' Nothing was saved.' : ''}`);

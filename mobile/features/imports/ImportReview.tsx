@@ -107,6 +107,9 @@ function Outcome({ title, result, advice }: { title: string; result: ImportResul
     <>
       <SectionHeading title={title} />
       <ResultTotals result={result} />
+      {result.notes.map((note) => (
+        <Notice key={note} message={note} />
+      ))}
       {result.rejectedRows > 0 && (
         <>
           <Notice

@@ -29,6 +29,11 @@ export function SyncCard({ run }: { run: ImportRun }) {
         {dotted(briefMoment(startedAt, timeZone), source === 'api' ? 'API' : 'Watched folder', fileName)}
       </Text>
       <Text>{result ? summariseImport(result) : failure}</Text>
+      {result?.notes.map((note) => (
+        <Text key={note} variant="small" tone="quiet">
+          {note}
+        </Text>
+      ))}
       {result && result.ignoredColumns.length > 0 && (
         <Text variant="small" tone="quiet">
           Columns not imported: {result.ignoredColumns.join(', ')}

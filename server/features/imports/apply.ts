@@ -136,13 +136,14 @@ function repeatFinder(fields: Fields) {
   };
 }
 
-function tally(fields: Fields, { columns }: Table) {
+function tally(fields: Fields, { columns, notes }: Table) {
   const result: ImportResult = {
     created: 0,
     updated: 0,
     unchanged: 0,
     rejected: [],
     rejectedRows: 0,
+    notes,
     ignoredColumns: columns.filter(({ field, heading }) => heading && !field).map(({ heading }) => heading),
   };
   const headingOf = (name: string) =>

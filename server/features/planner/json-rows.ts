@@ -30,6 +30,7 @@ export function tableFromJson(kind: ImportKind, rows: z.infer<typeof jsonRows>):
   return {
     columns,
     conventions: { decimalMark: '.', monthFirstExample: null },
+    notes: [],
     rowCount: rows.length,
     pages: pagesOf(rows.map((row, at) => [at + 1, names.map((name) => toCell(row[name]))])),
   };

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { day, timeOfDay } from './dates';
 import { hours, minutes } from './durations';
 import { mileage, money, quantity, year } from './numbers';
-import { reference, registration, yesOrNo } from './words';
+import { reference, registration, serialNumber, yesOrNo } from './words';
 
 const context = { timeZone: 'Europe/London', currency: 'GBP', decimalMark: null, monthFirstExample: null };
 const readers = {
@@ -19,6 +19,7 @@ const readers = {
   registration,
   yesOrNo,
   reference: reference(40),
+  serialNumber: serialNumber(40),
 };
 
 describe.each([
@@ -69,6 +70,9 @@ describe.each([
   ['registration', 'AB12CDE', ['ab12 cde', 'AB12-CDE', 'ＡＢ12ＣＤＥ']],
   ['yesOrNo', true, ['Yes', 'y', 'TRUE', 1, 'x']],
   ['yesOrNo', false, ['No', 'N', 'false', 0]],
+  ['serialNumber', '5101', ['5101.0', '5,101', '5.101,00', '5\u202f101', '５１０１', 5101]],
+  ['serialNumber', '5101.2', ['5101.2']],
+  ['year', 2012, ['2012', '2.012E+03']],
   ['reference', '00123', ['00123', '="00123"']],
 ])('%s reads %s', (reader, value, spellings) => {
   test.each(spellings)('from %j', (cell) => expect(readers[reader](cell, context)).toBe(value));
@@ -93,6 +97,8 @@ test.each([
   ['money', '(£5.00)', 'negative'],
   ['mileage', '48250 km', 'miles'],
   ['year', '19', 'less than 1885'],
+  ['registration', 'AB12CDE (loan)', 'not a registration'],
+  ['reference', '#N/A', "spreadsheet's error"],
   ['yesOrNo', 'maybe', 'not yes or no'],
   ['reference', '5.01235E+12', 'lost digits'],
 ])('%s refuses %j', (reader, cell, cause) => {

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, type Day } from '@workshop/core/calendar';
+import { briefDay } from '@workshop/core/report-words';
 import { readWrittenDay } from '@workshop/core/written-day';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
@@ -36,6 +37,18 @@ const calendarDays = new LRUCache<string, Day | false>({ max: 20_000, memoMethod
 export function isMonthFirst(text: string): boolean {
   const [, first, second] = NUMERIC_DATE.exec(text) ?? [];
   return Number(first) <= 12 && Number(second) > 12 && Number(second) <= 31;
+}
+
+/** Says how the dates were read, unless one of them proves that the file has the day first. */
+export function dayFirstNote(dates: string[]): string | undefined {
+  const parts = dates.map((text) => {
+    const [, first, second] = NUMERIC_DATE.exec(text) ?? [];
+    return { text, first: Number(first), second: Number(second) };
+  });
+  if (parts.some(({ first, second }) => first > 12 || second > 12)) return undefined;
+  const doubtful = parts.find(({ first, second }) => first > 0 && first !== second);
+  const read = doubtful && readWrittenDay(plain(doubtful.text).replace(TIME_AFTER_DATE, ''));
+  return read ? `Dates are read day first, so ${quoted(doubtful.text)} is ${briefDay(read)}.` : undefined;
 }
 
 export const day = showing('monthFirstExample', (cell, { timeZone, monthFirstExample }): Day => {

@@ -5,8 +5,8 @@ import { CellError, plain, quoted, showing, type Cell, type CellContext, type Ce
 type Mark = '.' | ',';
 
 const SPELLINGS: Record<Mark, RegExp> = {
-  '.': /^(\d*|[1-9]\d{0,2}([, ']\d{3})+)(\.\d+)?(e[+-]?\d+)?$/,
-  ',': /^(\d*|[1-9]\d{0,2}([. ']\d{3})+)(,\d+)?(e[+-]?\d+)?$/,
+  '.': /^(\d*|[1-9]\d{0,2}([, ']\d{3})+)(\.\d+)?$|^\d(\.\d+)?e[+-]?\d+$/,
+  ',': /^(\d*|[1-9]\d{0,2}([. ']\d{3})+)(,\d+)?$|^\d(,\d+)?e[+-]?\d+$/,
 };
 
 function valueWith(mark: Mark, digits: string): number | null {

@@ -1,11 +1,15 @@
 import { normaliseRegistration } from '@workshop/core/registration';
 import { CellError, plain, quoted, type CellReader } from './cell';
 
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!)$/;
+
 /** Kept as typed. Its message never quotes the value, which may be a customer's and would outlive an erasure. */
 export const text =
   (max: number): CellReader<string> =>
   (cell) => {
     const value = String(cell);
+    if (SPREADSHEET_ERROR.test(value))
+      throw new CellError(`${quoted(cell)} is a spreadsheet's error, not a value.`);
     if (value.length > max)
       throw new CellError(`This has ${value.length} characters, and the limit is ${max}.`);
     return value;
@@ -27,9 +31,19 @@ export const reference =
     return value.replace(/^="(.+)"$/, '$1');
   };
 
+/** A job number or barcode that a spreadsheet formatted as a number, such as `5,101` or `5101.0`, is still the same one. */
+export const serialNumber =
+  (max: number): CellReader<string> =>
+  (cell, context) => {
+    const value = reference(max)(cell, context).normalize('NFKC');
+    const [, digits] = /^(\d{1,3}(?:[,. ]\d{3})+|\d+)(?:[.,]00?)?$/.exec(value) ?? [];
+    return digits?.replace(/\D/g, '') ?? value;
+  };
+
 export const registration: CellReader<string> = (cell) => {
   const value = normaliseRegistration(plain(cell));
-  if (value === '' || value.length > 17) throw new CellError(`${quoted(cell)} is not a registration.`);
+  if (value === '' || value.length > 17 || /[^\p{L}\p{N} .·–-]/u.test(String(cell)))
+    throw new CellError(`${quoted(cell)} is not a registration.`);
   return value;
 };
 

@@ -2,7 +2,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { dayAt } from '@workshop/core/calendar';
 import type { Work } from '../../../platform/work';
 import { plain } from '../cells/cell';
-import { reference, text } from '../cells/words';
+import { serialNumber, text } from '../cells/words';
 import { Problem, type Entry, type Fields, type Kind, type Outcome, type Row } from '../kind';
 import { into, saveAll } from './bulk';
 import { dayField, JOB_NUMBER_HEADINGS, registrationField, vehicleFields } from './common-fields';
@@ -34,7 +34,7 @@ const fields = {
   },
   plannerRef: {
     label: 'Job number',
-    read: reference(60),
+    read: serialNumber(60),
     headings: [...JOB_NUMBER_HEADINGS, 'Invoice No', 'Invoice'],
     example: '4870',
   },

@@ -1,6 +1,6 @@
 import { plain, type CellReader } from '../cells/cell';
 import { timeOfDay } from '../cells/dates';
-import { reference, text, yesOrNo } from '../cells/words';
+import { reference, serialNumber, text, yesOrNo } from '../cells/words';
 import type { Fields } from '../kind';
 import {
   dayField,
@@ -17,7 +17,7 @@ const isCancelled: CellReader<boolean> = (cell) => /^(cancel|delet|void|no[ -]?s
 export const jobFields = {
   plannerRef: {
     label: 'Job number',
-    read: reference(40),
+    read: serialNumber(40),
     headings: JOB_NUMBER_HEADINGS,
     example: '5101',
     identifies: true,

@@ -1,7 +1,7 @@
 import { partKey } from '@workshop/core/barcode';
 import { saveStockItems } from '../../stock/write';
 import { quantity } from '../cells/numbers';
-import { reference, text } from '../cells/words';
+import { reference, serialNumber, text } from '../cells/words';
 import { Problem, type Fields, type Kind, type Row } from '../kind';
 import { saveAll } from './bulk';
 
@@ -41,7 +41,7 @@ const fields = {
   },
   barcode: {
     label: 'Barcode',
-    read: reference(100),
+    read: serialNumber(100),
     headings: ['EAN', 'EAN13', 'UPC', 'GTIN'],
     example: '5012345678900',
   },

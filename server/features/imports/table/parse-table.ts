@@ -1,6 +1,6 @@
 import { partKey } from '@workshop/core/barcode';
 import type { Cell, Conventions } from '../cells/cell';
-import { isMonthFirst } from '../cells/dates';
+import { dayFirstNote, isMonthFirst } from '../cells/dates';
 import { decimalMarkOf } from '../cells/numbers';
 import { tidyCell } from '../cells/tidy';
 import { headingMatcher, type FieldHeadings } from './headings';
@@ -35,7 +35,7 @@ export async function parseTable({ bytes, fields, chosen, sortBy }: TableRequest
   }
   return {
     columns,
-    conventions: conventionsOf(rows, columns, fields, sheet.separator),
+    ...conventionsOf(rows, columns, fields, sheet.separator),
     rowCount: rows.length,
     pages: pagesOf(
       sorted(
@@ -83,7 +83,7 @@ function conventionsOf(
   columns: Column[],
   fields: FieldHeadings[],
   separator: string | undefined,
-): Conventions {
+): Pick<Table, 'conventions' | 'notes'> {
   const textShowing = (convention: keyof Conventions) =>
     columns.flatMap(({ field }, at) =>
       fields.some((each) => each.field === field && each.shows === convention)
@@ -93,8 +93,12 @@ function conventionsOf(
   const marks = new Set(textShowing('decimalMark').map(decimalMarkOf).filter(Boolean));
   // A spreadsheet that writes decimal commas never separates its values with commas.
   const [mark = separator === ',' ? '.' : null] = marks;
+  const dates = textShowing('monthFirstExample');
   return {
-    decimalMark: marks.size > 1 ? null : mark,
-    monthFirstExample: textShowing('monthFirstExample').find(isMonthFirst) ?? null,
+    conventions: {
+      decimalMark: marks.size > 1 ? null : mark,
+      monthFirstExample: dates.find(isMonthFirst) ?? null,
+    },
+    notes: [dayFirstNote(dates) ?? []].flat(),
   };
 }

@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { decode } from 'iconv-lite';
 import { chardet } from 'jschardet';
 import readWorkbook from 'read-excel-file/universal';
@@ -59,7 +59,7 @@ function textSheets(bytes: Buffer): Sheet[] {
 async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
     checkUnpackedSize(bytes);
-    return (await readWorkbook(new Blob([bytes]))).map(({ data }) => {
+    return (await readWorkbook(new Blob([withErrorsAsText(bytes)]))).map(({ data }) => {
       const cells = (rows: unknown[][]) => rows.map((row) => row.map(workbookCell));
       return { top: cells(data.slice(0, TOP_ROWS)), rows: () => cells(data) };
     });
@@ -88,6 +88,17 @@ function checkUnpackedSize(bytes: Buffer) {
       `This workbook unpacks to more than ${MAX_UNPACKED_MB} MB. Save it as CSV instead.`,
     );
   }
+}
+
+/** The reader would take `#N/A` or `#DIV/0!` for a blank cell, and a blank can clear a value. */
+function withErrorsAsText(bytes: Buffer) {
+  const parts = unzipSync(bytes);
+  for (const [name, part] of Object.entries(parts)) {
+    if (!name.includes('worksheets/')) continue;
+    const xml = Buffer.from(part).toString('latin1');
+    parts[name] = Buffer.from(xml.replace(/(<(?:\w+:)?c [^<>]*\bt=")e"/g, '$1str"'), 'latin1');
+  }
+  return zipSync(parts, { level: 0 });
 }
 
 /** Day zero in a workbook's two date systems. A time or duration is stored as a date just after it. */

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { encode } from 'iconv-lite';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
@@ -103,6 +103,29 @@ test('a workbook is read in its own process, from whichever sheet has the table'
     { data, sheet: 'Stock' },
   ]).toBuffer();
   expect(rows(await readTable(request(bytes)))).toEqual([[4, ['', 'A1', 1.25, '2027-02-03 00:00', '1:30']]]);
+});
+
+test("a workbook's error cell is not taken for a blank", async () => {
+  const parts = unzipSync(
+    await writeWorkbook([
+      ['Code', 'Qty'],
+      ['A1', 7],
+    ]).toBuffer(),
+  );
+  const sheet = 'xl/worksheets/sheet1.xml';
+  parts[sheet] = Buffer.from(
+    Buffer.from(parts[sheet])
+      .toString()
+      .replace(/<c r="B2".*?<\/c>/, '<c r="B2" t="e"><v>#N/A</v></c>'),
+  );
+  expect(rows(await read(zipSync(parts)))).toEqual([[2, ['A1', '#N/A']]]);
+});
+
+test('dates that could be either way round get a note, unless one proves the order', async () => {
+  expect((await read('Code,Counted\nA,2/3/2027')).notes).toEqual([
+    'Dates are read day first, so "2/3/2027" is 2 Mar 2027.',
+  ]);
+  expect((await read('Code,Counted\nA,2/3/2027\nB,13/3/2027')).notes).toEqual([]);
 });
 
 function zipClaiming(size) {

@@ -12,6 +12,7 @@ export type NumberedRow = [number: number, cells: (Cell | null)[]];
 export interface Table {
   columns: Column[];
   conventions: Conventions;
+  notes: string[];
   rowCount: number;
   /** JSON arrays of `NumberedRow`. As text, a large table crosses between processes without a long pause. */
   pages: string[];
