@@ -1,7 +1,7 @@
 import type { Choices, Measurement, Offer, OfferedFinding, OfferedLine } from './api/offer-records';
 import type { ReportFinding, VhcItem, VhcReport } from './api/vhc-records';
 import { formatReading } from './gauge';
-import { type Charge, sum, toMinor } from './money';
+import { type Charge, type Minor, sum, toMinor } from './money';
 import { isFinding } from './vhc';
 
 const LEGAL_TREAD_MM = 1.6;
@@ -116,6 +116,12 @@ export const approvedIn = (findings: readonly ReportFinding[]): ReportFinding[] 
 export function hasLostWork(sent: readonly Priced[], current: Offer): boolean {
   const offered = lineIds(current.findings);
   return [...lineIds(sent)].some((id) => !offered.has(id));
+}
+
+/** A finding's lines are approved as one, so several end with what they come to. */
+export function priceRows(finding: Pick<Priced, 'lines'>): { name: string; amount: Minor }[] {
+  const rows = finding.lines.map(({ name, priceTotal }) => ({ name, amount: toMinor(priceTotal) }));
+  return rows.length > 1 ? [...rows, { name: 'Together', amount: chargeOf([finding]).total }] : rows;
 }
 
 export const workName = (finding: Pick<Priced, 'lines'>): string =>

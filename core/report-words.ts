@@ -8,8 +8,17 @@ import type { Tone } from './palette';
 const at = (pattern: string) => (time: number | string, timeZone: string) =>
   format(new TZDate(new Date(time), timeZone), pattern);
 
-/** `Wednesday 13 January` */
-export const dayInWords = at('EEEE d MMMM');
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** `Wednesday 13 January`. Every page shows one, and a kept format is many times quicker than `at`. */
+export function dayInWords(time: number | string, timeZone: string): string {
+  const words =
+    dayFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', { timeZone, weekday: 'long', day: 'numeric', month: 'long' });
+  dayFormats.set(timeZone, words);
+  return words.format(new Date(time)).replace(',', '');
+}
+
 /** `13 January 2027 at 09:41` */
 export const momentInWords = at("d MMMM yyyy 'at' HH:mm");
 /** `13 Jan, 09:41` */

@@ -117,13 +117,32 @@ test('the page works with no JavaScript, by keyboard, at 320 px and at 200% text
   await expectAccessible(small);
 });
 
-test('Send waits for a connection, can be cancelled, and stops if the report has changed', async ({
+test('Send waits for a connection and for photos, can be cancelled, and stops if the report has changed', async ({
   api,
   device,
 }) => {
   const job = await quotedCheck(await api('tech'));
-  const phone = await device({ as: 'tech', at: `/app/jobs/${job.id}/send` });
-  await expect(button(phone, 'Send now')).toBeVisible();
+  const phone = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc` });
+  await expect(button(phone, 'Send to customer')).toBeEnabled();
+  await goOffline(phone);
+  const [chooser] = await Promise.all([
+    phone.waitForEvent('filechooser'),
+    button(phone, `Choose photos of ${PADS}`).click(),
+  ]);
+  await chooser.setFiles({
+    name: 'pads.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await drawImage().jpeg().toBuffer(),
+  });
+  await expect(button(phone, /Photo 1 of/)).toBeVisible();
+  await button(phone, 'Send to customer').click();
+  await button(phone, 'Send now').click();
+  await goOnline(phone);
+  await expect(button(phone, 'QR code')).toBeVisible();
+  expect((await customerAt((await job.report()).link).read()).items[0].photoUrls).toHaveLength(1);
+
+  await job.edit(TYRE, { status: 'ok' });
+  await expect(text(phone, 'Offered work was removed.')).toBeVisible();
   await goOffline(phone);
   await button(phone, 'Send now').click();
   await expect(text(phone, 'It goes as soon as this phone has a connection.')).toBeVisible();

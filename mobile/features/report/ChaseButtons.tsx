@@ -11,9 +11,11 @@ export function ChaseButtons({ report, onResend }: { report: VhcReport; onResend
     const message = 'The old link stops working, and any choices made on it are cleared.';
     if (await confirm({ title: 'Send a new link?', message, confirmLabel: 'Send a new link' })) onResend?.();
   }
+  const canRemind = report.link !== null && (report.email === 'sent' || report.email === 'failed');
+  if (!canRemind && !onResend) return null;
   return (
     <Row wrap align="stretch">
-      {report.email && report.email !== 'queued' && (
+      {canRemind && (
         <Button
           compact
           grow

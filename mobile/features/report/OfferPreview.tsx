@@ -1,6 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { Offer, OfferedFinding, OtherItem } from '@workshop/core/api/offer-records';
-import { ADVICE_ONLY, counted, headline, isPriced } from '@workshop/core/offer';
+import { ADVICE_ONLY, counted, headline, isPriced, priceRows } from '@workshop/core/offer';
 import { statusWords } from '@workshop/core/vhc';
 import { useState } from 'react';
 import { Badge, Card, Icon, Row, SectionHeading, Stack, Text } from '../../components';
@@ -12,7 +12,7 @@ import { Gauge } from './Gauge';
 
 function FindingCard({ finding, jobId }: { finding: OfferedFinding; jobId: string }) {
   const money = useMoney();
-  const { itemId, label, status, note, measurement, photoIds, lines } = finding;
+  const { itemId, label, status, note, measurement, photoIds } = finding;
   return (
     <Card stripe={status} aria-label={label}>
       <Row>
@@ -24,11 +24,11 @@ function FindingCard({ finding, jobId }: { finding: OfferedFinding; jobId: strin
       {photoIds.length > 0 && <PhotoStrip item={{ id: itemId, jobId, label }} />}
       {note ? <Text>{note}</Text> : null}
       {measurement && <Gauge measurement={measurement} />}
-      {lines.map((line) => (
-        <Row key={line.id}>
-          <Text grow>{line.name}</Text>
+      {priceRows(finding).map(({ name, amount }, index) => (
+        <Row key={index}>
+          <Text grow>{name}</Text>
           <Text variant="strong" tabular>
-            {money(line.priceTotal)}
+            {money(amount)}
           </Text>
         </Row>
       ))}

@@ -1,25 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { hasUnsentChanges } from '@workshop/core/report-progress';
 import { Button, Notice, Text } from '../../components';
 import { CallRequests } from './CallRequests';
 import { Decisions } from './Decisions';
 import { DeliveryCard } from './DeliveryCard';
 import { SendProgress } from './SendProgress';
 import { SpokenDecision } from './SpokenDecision';
-import { useQueuedSend } from './useSend';
+import { useSendPlan } from './useSendPlan';
 
 /** Where the health check stands with the customer, for the top of the VHC tab. Nothing, for a first draft. */
 export function ReportStatus({ job, vhc }: { job: Job; vhc: Vhc }) {
   const navigation = useNavigation();
   const { report, reports } = vhc;
-  const queued = useQueuedSend(report);
+  const plan = useSendPlan(vhc);
   const awaited = report.sentAt !== null && !report.confirmedAt;
-  const changed = !queued && reports.some(({ revision }) => revision !== null) && hasUnsentChanges(vhc);
+  const changed = plan.canSend && reports.some(({ revision }) => revision !== null);
   return (
     <>
-      <SendProgress report={report} queued={queued} />
+      <SendProgress report={report} queued={plan.queued} />
       <CallRequests job={job} reports={reports} />
       {awaited && (
         <DeliveryCard job={job} report={report}>
@@ -31,7 +30,7 @@ export function ReportStatus({ job, vhc }: { job: Job; vhc: Vhc }) {
           <Button
             compact
             variant="plain"
-            label="Link and reminders"
+            label={changed ? 'Check and send again' : 'Link and reminders'}
             onPress={() => navigation.navigate('Send', { jobId: job.id })}
           />
         </DeliveryCard>

@@ -248,6 +248,8 @@ video {
 .choices button {
   display: grid;
   justify-content: stretch;
+  padding-inline: 4px;
+  white-space: nowrap;
 }
 .choices span {
   display: flex;

@@ -37,7 +37,8 @@ describe('a link', () => {
     const job = await quotedCheck(tech);
     const customer = await job.send();
     server.clock.advance(7 * DAY - 1);
-    expect((await customer.read()).state).toBe('sent');
+    expect(await customer.page()).toContain('This link works until Wednesday 10 February.');
+    expect((await fetch(`${customer.link}/confirm`)).url).toBe(customer.link);
 
     server.clock.advance(1);
     expect(await customer.page()).toContain('This link has expired');

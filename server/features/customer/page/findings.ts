@@ -1,8 +1,8 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { Measurement, Offer, OfferedFinding, OtherItem } from '@workshop/core/api/offer-records';
 import { formatReading, gaugeLayout, limitSentence } from '@workshop/core/gauge';
-import { formatMoney, toMinor } from '@workshop/core/money';
-import { ADVICE_ONLY, counted, isPriced } from '@workshop/core/offer';
+import { formatMoney } from '@workshop/core/money';
+import { ADVICE_ONLY, counted, isPriced, priceRows } from '@workshop/core/offer';
 import { gaugeColours } from '@workshop/core/palette';
 import { statusWords } from '@workshop/core/vhc';
 import { icons } from './icons';
@@ -49,7 +49,7 @@ export interface CardOptions {
 }
 
 export function findingCard(finding: OfferedFinding, { currency, photo, foot }: CardOptions): SafeHtml {
-  const { itemId, label, status, note, measurement, photoIds, lines } = finding;
+  const { itemId, label, status, note, measurement, photoIds } = finding;
   const photos = photoIds.map((id, index) => photo(id, `${label}, photo ${index + 1}`));
   return html`<section class="card finding ${status}" id="item-${itemId}">
     <div class="row">
@@ -58,13 +58,7 @@ export function findingCard(finding: OfferedFinding, { currency, photo, foot }: 
     </div>
     ${photos.length ? html`<div class="photos wrap">${photos}</div>` : null}
     ${note ? html`<p class="note">${note}</p>` : null} ${measurement && gauge(measurement)}
-    ${lines.map(
-      (line) =>
-        html`<p class="row">
-          <span>${line.name}</span
-          ><span class="amount">${formatMoney(toMinor(line.priceTotal), currency)}</span>
-        </p>`,
-    )}
+    ${priceRows(finding).map(({ name, amount }) => html`<p class="row"><span>${name}</span><span class="amount">${formatMoney(amount, currency)}</span></p>`)}
     ${isPriced(finding) ? foot : html`<p class="quiet">${ADVICE_ONLY}</p>`}
   </section>`;
 }

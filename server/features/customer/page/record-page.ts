@@ -63,11 +63,15 @@ export function recordPage(view: RecordView, photos: Map<string, string>): strin
       <div>
         <small>${job.make} ${job.model} · Job ${job.plannerRef} · Report ${view.sequence}</small>
         <h1>Authority record</h1>
+        <small>
+          Made on ${momentInWords(view.madeAt, dealership.timeZone)}. Times are ${dealership.timeZone}. Prices
+          include VAT. Reference ${view.reportId}.
+        </small>
       </div>
       ${
         report.confirmedAt
           ? [
-              notice('ok', 'Confirmed', signedBy(report, dealership)),
+              notice('ok', 'The customer has answered', signedBy(report, dealership)),
               outcomeSummary(report.findings, dealership),
             ]
           : notice('recommended', 'Not confirmed', 'No work on this report has been approved.')
@@ -79,10 +83,6 @@ export function recordPage(view: RecordView, photos: Map<string, string>): strin
       <ul class="list history">
         ${history}
       </ul>
-      <small>
-        Made on ${momentInWords(view.madeAt, dealership.timeZone)}. Times are ${dealership.timeZone}. Prices
-        include VAT. Reference ${view.reportId}.
-      </small>
     </main>`;
   return htmlDocument(recordTitle(view), body);
 }
