@@ -63,6 +63,9 @@ function typosAllowed(term: string): number | false {
   return term.length === 3 ? 1 : 2;
 }
 
+/** How long typing must pause before the menu is searched. */
+export const SEARCH_PAUSE_MS = 150;
+
 const MAX_SUGGESTIONS = 6;
 const fillerWords = new Set([
   'and',

@@ -33,7 +33,7 @@ export const useActions = (matching: (action: Action) => boolean) =>
   );
 
 /** Hands back the earlier copy of each part that is unchanged, so that memoised rows do not render again. */
-function createSharer() {
+export function createSharer() {
   let previous: unknown;
   return <Value>(next: Value) => (previous = replaceEqualDeep(previous, next)) as Value;
 }

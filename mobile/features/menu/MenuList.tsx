@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MenuItem } from '@workshop/core/api/menu';
-import { MenuIndex } from '@workshop/core/menu';
+import { MenuIndex, SEARCH_PAUSE_MS } from '@workshop/core/menu';
 import { priceMenuItem } from '@workshop/core/quote';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -9,7 +9,6 @@ import { Badge, Button, EmptyState, ListRow, SearchField, Text, useListStyle } f
 import { useProfile } from '../../contexts/serverData';
 import { space } from '../../styles';
 import { dotted } from '../jobs/words';
-import { SEARCH_PAUSE_MS } from '../quote/useMenu';
 import { useMoney } from '../quote/useMoney';
 
 const fitment = ({ makes, models }: MenuItem) => dotted(makes.join(', ') || 'Every make', models.join(', '));

@@ -4,17 +4,17 @@ import { StyleSheet } from 'react-native';
 import { Badge, Button, confirm, Divider, IconButton, Notice, Row, Stack, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { space, TOUCH_TARGET } from '../../styles';
-import type { CardActions } from '../vhc/cardActions';
+import { useInspection } from '../vhc/inspection';
 import { removeLine } from '../vhc/intents';
 import { useMoney } from './useMoney';
 
 interface Props {
   item: VhcItem;
-  actions: CardActions;
 }
 
 /** The foot of a finding's card: its quote lines with the customer's decisions, and "Add work". */
-export function QuotedWork({ item, actions }: Props) {
+export function QuotedWork({ item }: Props) {
+  const actions = useInspection();
   if (!isFinding(item.status)) {
     return (
       <Text variant="small" tone="quiet">
@@ -28,11 +28,11 @@ export function QuotedWork({ item, actions }: Props) {
         <Stack gap="none">
           <Divider />
           {item.quoteLines.map((line) => (
-            <Line key={line.id} line={line} item={item} actions={actions} />
+            <Line key={line.id} line={line} item={item} />
           ))}
         </Stack>
       )}
-      {item.priceRequest && <PriceRequest item={item} actions={actions} work={item.priceRequest} />}
+      {item.priceRequest && <PriceRequest item={item} work={item.priceRequest} />}
       <Button
         compact
         variant="plain"
@@ -49,7 +49,8 @@ const decisions = {
   declined: { label: 'Declined', tone: 'quiet', icon: 'close-circle' },
 } as const;
 
-function Line({ line, item, actions }: Props & { line: QuoteLine }) {
+function Line({ line, item }: Props & { line: QuoteLine }) {
+  const actions = useInspection();
   const money = useMoney();
 
   async function remove() {
@@ -90,7 +91,8 @@ function Line({ line, item, actions }: Props & { line: QuoteLine }) {
   );
 }
 
-function PriceRequest({ item, actions, work }: Props & { work: string }) {
+function PriceRequest({ item, work }: Props & { work: string }) {
+  const actions = useInspection();
   const controller = useProfile().user.role === 'controller';
   return (
     <Notice icon="pricetag" title={controller ? 'Price wanted' : 'Waiting for a price'} message={work}>

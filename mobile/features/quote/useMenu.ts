@@ -3,8 +3,6 @@ import type { MenuItem } from '@workshop/core/api/menu';
 import { fitsVehicle, MenuIndex } from '@workshop/core/menu';
 import { useServerData } from '../../contexts/serverData';
 
-export const SEARCH_PAUSE_MS = 150;
-
 /** Indexing a large menu takes a moment, so the last vehicle's is kept for as long as the menu is unchanged. */
 const indexes = new WeakMap<MenuItem[], { fitment: string; index: MenuIndex<MenuItem> }>();
 

@@ -21,12 +21,16 @@ export function HandOverButton({ report, prominent, style }: HandOverProps) {
   const { outbox } = useSession();
   // A video can take minutes to upload, and the controller need not wait for it.
   const isPhoto = (action: Action) => action.route === 'uploadMedia' && action.input.body.kind === 'photo';
+  async function press() {
+    // Its notice is at the top of the list, which may be out of view.
+    if (await enqueue(handOver(report, outbox.unsentIds(report.jobId, isPhoto)))) toast('Handed to review');
+  }
   return (
     <Button
       label="Hand to review"
       style={style}
       {...(prominent ? { grow: true } : { variant: 'link', compact: true, icon: 'shield-checkmark-outline' })}
-      onPress={() => enqueue(handOver(report, outbox.unsentIds(report.jobId, isPhoto)))}
+      onPress={press}
     />
   );
 }

@@ -4,18 +4,13 @@ import { Pressable } from 'react-native';
 import { Icon, Text } from '../../components';
 import { pressedLook, radius, space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { dotted } from '../jobs/words';
-import type { CardActions } from './cardActions';
+import { useInspection } from './inspection';
 import { measured } from './itemWords';
 import { statusLook } from './statusLook';
 
 /** An item that is OK, as one line that opens its card again. */
-export const FoldedItem = memo(function FoldedItem({
-  item,
-  actions,
-}: {
-  item: VhcItem;
-  actions: CardActions;
-}) {
+export const FoldedItem = memo(function FoldedItem({ item }: { item: VhcItem }) {
+  const actions = useInspection();
   const styles = useStyles();
   const state = dotted('OK', measured(item));
   return (

@@ -2,24 +2,13 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Badge, Button, Icon, Text } from '../../components';
 import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { HEADING_HEIGHT, useInspection } from './inspection';
 import { statusLook } from './statusLook';
-import type { GroupActions } from './useGroups';
+import type { Section } from './useSections';
 
-export const HEADING_HEIGHT = 60;
-
-interface Props {
-  name: string;
-  /** Joined by spaces, so that the heading renders again only when they change. */
-  unsetIds: string;
-  okCount: number;
-  folded: boolean;
-  /** The items that the latest "Rest OK" set, if it was this group's. */
-  undoIds?: string[];
-  actions: GroupActions;
-}
-
-export const GroupHeading = memo(function GroupHeading(props: Props) {
-  const { name, unsetIds, okCount, folded, undoIds, actions } = props;
+export const GroupHeading = memo(function GroupHeading({ section }: { section: Section }) {
+  const { name, unsetIds, okCount, folded, undoIds } = section;
+  const actions = useInspection();
   const styles = useStyles();
   return (
     <View style={styles.heading}>
@@ -32,17 +21,17 @@ export const GroupHeading = memo(function GroupHeading(props: Props) {
           variant="link"
           label="Undo"
           aria-label={`Undo Rest OK, ${name}`}
-          onPress={() => actions.undo(name, undoIds)}
+          onPress={() => actions.restOk(name, undoIds, true)}
         />
       )}
-      {unsetIds ? (
+      {unsetIds.length > 0 ? (
         <Button
           compact
           variant="plain"
           icon="checkmark-done"
           label="Rest OK"
           aria-label={`Rest OK, ${name}`}
-          onPress={() => actions.restOk(name, unsetIds.split(' '))}
+          onPress={() => actions.restOk(name, unsetIds)}
         />
       ) : (
         okCount > 0 && (

@@ -8,26 +8,22 @@ import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { QuotedWork } from '../quote/QuotedWork';
 import { askForMore } from './askForMore';
-import type { CardActions } from './cardActions';
+import { useInspection } from './inspection';
 import { lastVisitWords, lateWords, measurementWords } from './itemWords';
 import { OneReading, ThreeReadings } from './ReadingFields';
-import { statusLook } from './statusLook';
+import { statusLook, statusOption } from './statusLook';
 import { useReadings } from './useReadings';
 
-const statusOptions = (['ok', 'recommended', 'urgent'] as const).map((value) => ({
-  value,
-  label: statusWords[value],
-  ...statusLook[value],
-}));
+const statusOptions = (['ok', 'recommended', 'urgent'] as const).map(statusOption);
 
 interface Props {
   item: VhcItem;
-  actions: CardActions;
   /** "Set all items" has just led here. */
   pointedOut: boolean;
 }
 
-export const ItemCard = memo(function ItemCard({ item, actions, pointedOut }: Props) {
+export const ItemCard = memo(function ItemCard({ item, pointedOut }: Props) {
+  const actions = useInspection();
   const styles = useStyles();
   const { label, status, gauge } = item;
   const readings = useReadings(item, (changes) => actions.edit(item, changes));
@@ -93,13 +89,14 @@ export const ItemCard = memo(function ItemCard({ item, actions, pointedOut }: Pr
           {item.changedAfter && <Badge label={lateWords[item.changedAfter]} tone="recommended" icon="flag" />}
         </Row>
       )}
-      {(status !== 'unset' || item.note) && <Evidence item={item} actions={actions} />}
-      {(isFinding(status) || item.quoteLines.length > 0) && <QuotedWork item={item} actions={actions} />}
+      {(status !== 'unset' || item.note) && <Evidence item={item} />}
+      {(isFinding(status) || item.quoteLines.length > 0) && <QuotedWork item={item} />}
     </Card>
   );
 });
 
-function Evidence({ item, actions }: Omit<Props, 'pointedOut'>) {
+function Evidence({ item }: { item: VhcItem }) {
+  const actions = useInspection();
   const styles = useStyles();
   const skipped = item.status === 'not_checked';
   return (

@@ -1,89 +1,56 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../styles';
-import type { CardActions } from './cardActions';
+import { space, TOUCH_TARGET } from '../../styles';
 import { FoldedItem } from './FoldedItem';
 import { GroupHeading } from './GroupHeading';
+import { groupAnchor, HEADING_HEIGHT, useInspection } from './inspection';
 import { ItemCard } from './ItemCard';
-import { StickySections } from './StickySections';
-import type { Anchors } from './useAnchors';
-import { useGroups } from './useGroups';
+import type { ListState } from './listState';
+import { StickySections, type SectionParts } from './StickySections';
+import { useSections, type ItemRow, type Section } from './useSections';
 
-/** Enough to fill a screen. The rest follow in the background, so that a long check opens as fast as a short one. */
-const FIRST_CARDS = 8;
+const USUAL_CARD_HEIGHT = 140;
 
-export const groupAnchor = (name: string) => `group ${name}`;
+const Entry = memo(function Entry({ item, open, pointedOut }: ItemRow) {
+  return (
+    <View ref={useInspection().anchors.at(item.id)} collapsable={false} style={styles.entry}>
+      {open ? <ItemCard item={item} pointedOut={pointedOut} /> : <FoldedItem item={item} />}
+    </View>
+  );
+});
+
+const GroupBody = memo(function GroupBody({ section }: { section: Section }) {
+  return (
+    <View ref={useInspection().anchors.at(groupAnchor(section.name))} collapsable={false}>
+      {section.rows.map((row) => (
+        <Entry key={row.item.id} {...row} />
+      ))}
+    </View>
+  );
+});
+
+const parts: SectionParts<Section> = {
+  Heading: GroupHeading,
+  Body: GroupBody,
+  guessHeight: ({ rows }) =>
+    rows.reduce((height, { open }) => height + (open ? USUAL_CARD_HEIGHT : TOUCH_TARGET), HEADING_HEIGHT),
+};
 
 interface Props {
-  jobId: string;
   items: VhcItem[];
-  heldOpen: { id: string }[];
-  pointedOut?: string;
-  actions: CardActions;
-  anchors: Anchors;
-  onFold: (group: string) => void;
+  state: ListState;
   before: ReactNode;
   after: ReactNode;
 }
 
-export function ItemList({
-  jobId,
-  items,
-  heldOpen,
-  pointedOut,
-  actions,
-  anchors,
-  onFold,
-  before,
-  after,
-}: Props) {
-  const { groups, actions: groupActions } = useGroups(jobId, items, onFold);
-  const drawAll = useDeferredValue(true, false);
-  const firstCards = drawAll
-    ? undefined
-    : items.filter(({ status }) => status !== 'ok').slice(0, FIRST_CARDS);
-
-  const row = (item: VhcItem, groupFolded: boolean) => {
-    const open = item.status !== 'ok' || heldOpen.some(({ id }) => id === item.id);
-    if (open ? firstCards && !firstCards.includes(item) : groupFolded) return null;
-    return (
-      <View key={item.id} ref={anchors.at(item.id)} collapsable={false} style={styles.row}>
-        {open ? (
-          <ItemCard
-            item={item}
-            actions={actions}
-            pointedOut={item.id === pointedOut && item.status === 'unset'}
-          />
-        ) : (
-          <FoldedItem item={item} actions={actions} />
-        )}
-      </View>
-    );
-  };
-
-  const sections = groups.map(({ name, items: members, folded, undoIds }) => ({
-    key: name,
-    heading: (
-      <GroupHeading
-        name={name}
-        unsetIds={members.flatMap(({ id, status }) => (status === 'unset' ? id : [])).join(' ')}
-        okCount={members.filter(({ status }) => status === 'ok').length}
-        folded={folded}
-        undoIds={undoIds}
-        actions={groupActions}
-      />
-    ),
-    body: (
-      <View ref={anchors.at(groupAnchor(name))} collapsable={false}>
-        {members.map((item) => row(item, folded))}
-      </View>
-    ),
-  }));
-
-  return <StickySections {...anchors.scrollProps} before={before} sections={sections} after={after} />;
+export function ItemList({ items, state, before, after }: Props) {
+  const { scrollProps } = useInspection().anchors;
+  return (
+    <StickySections {...scrollProps} sections={useSections(items, state)} {...{ parts, before, after }} />
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.gutter, paddingTop: 2, paddingBottom: 6 },
+  entry: { paddingHorizontal: space.gutter, paddingTop: 2, paddingBottom: 6 },
 });

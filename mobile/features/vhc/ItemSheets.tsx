@@ -4,30 +4,28 @@ import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { notCheckedReasons } from '@workshop/core/vhc-edits';
 import { MenuSheet } from '../quote/MenuSheet';
 import { OneOffLineSheet } from '../quote/OneOffLineSheet';
-import type { CardActions, ItemSheet } from './cardActions';
+import { useInspection, type OpenSheet } from './inspection';
 import { TextSheet } from './TextSheet';
 import { useSimilarItems } from './useSimilarItems';
 
 const RECENT_NOTES = 3;
 
 interface Props {
-  sheet: ItemSheet;
-  /** Wording carried over from the sheet before, such as a search that found nothing. */
-  draft?: string;
+  open: OpenSheet;
   job: Job;
-  item: VhcItem;
   items: VhcItem[];
-  actions: CardActions;
-  onClose: () => void;
 }
 
 /** The sheet that an item's card has opened. */
-export function ItemSheets({ sheet, draft, job, item, items, actions, onClose }: Props) {
+export function ItemSheets({ open, job, items }: Props) {
+  const { edit, closeSheet: onClose } = useInspection();
+  const { sheet, draft } = open;
+  const item = items.find(({ id }) => id === open.item.id) ?? open.item;
   const similar = useSimilarItems(item, items);
   const common = { caption: item.label, onClose };
   switch (sheet) {
     case 'menu':
-      return <MenuSheet {...{ job, item, items, similar, actions, onClose }} />;
+      return <MenuSheet {...{ job, item, items, similar }} />;
     case 'oneOffLine':
       return <OneOffLineSheet item={item} name={draft || item.priceRequest} onClose={onClose} />;
     case 'priceRequest':
@@ -40,7 +38,7 @@ export function ItemSheets({ sheet, draft, job, item, items, actions, onClose }:
           saveLabel="Ask the controller"
           schema={priceRequest}
           initial={item.priceRequest ?? draft}
-          onSave={(work) => actions.edit(item, { priceRequest: work })}
+          onSave={(work) => edit(item, { priceRequest: work })}
         />
       );
     case 'rename':
@@ -51,7 +49,7 @@ export function ItemSheets({ sheet, draft, job, item, items, actions, onClose }:
           label="What you found"
           schema={findingLabel}
           initial={item.label}
-          onSave={(label) => actions.edit(item, { label })}
+          onSave={(label) => edit(item, { label })}
         />
       );
     case 'notChecked':
@@ -64,7 +62,7 @@ export function ItemSheets({ sheet, draft, job, item, items, actions, onClose }:
           schema={notCheckedReason}
           initial={item.status === 'not_checked' ? item.note : null}
           suggestions={{ 'Usual reasons': notCheckedReasons }}
-          onSave={(note) => actions.edit(item, { status: 'not_checked', note })}
+          onSave={(note) => edit(item, { status: 'not_checked', note })}
         />
       );
     case 'note': {
@@ -83,7 +81,7 @@ export function ItemSheets({ sheet, draft, job, item, items, actions, onClose }:
             'Ready-made': [...new Set(item.readyNotes)],
             Recent: [...new Set(typedBefore)].slice(0, RECENT_NOTES),
           }}
-          onSave={(note) => actions.edit(item, { note })}
+          onSave={(note) => edit(item, { note })}
         />
       );
     }

@@ -8,7 +8,7 @@ import { useMoney } from '../quote/useMoney';
 import { statusLook } from './statusLook';
 
 /** How many items have each status, with the running totals of urgent and recommended work. */
-export function SummaryBar({ items }: { items: VhcItem[] }) {
+export const SummaryBar = memo(function SummaryBar({ items }: { items: VhcItem[] }) {
   const money = useMoney();
   const counts = countByStatus(items);
   const totals = quotedTotals(items);
@@ -38,7 +38,7 @@ export function SummaryBar({ items }: { items: VhcItem[] }) {
       )}
     </Row>
   );
-}
+});
 
 interface TallyProps {
   status: VhcItem['status'];

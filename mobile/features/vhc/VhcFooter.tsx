@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Vhc } from '@workshop/core/api/vhc-records';
 import { SET_ALL_ITEMS } from '@workshop/core/review';
 import { quotedTotals } from '@workshop/core/vhc';
+import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Button, Footer, Row, Text, useKeyboardShown } from '../../components';
 import { useProfile } from '../../contexts/serverData';
@@ -9,14 +10,11 @@ import { pressedLook, space, TOUCH_TARGET } from '../../styles';
 import { useMoney } from '../quote/useMoney';
 import { HandOverButton, MarkReviewedButton, SendBackButton } from '../review/ReviewButtons';
 import { RecordVideoButton } from '../video/RecordVideoButton';
+import { useInspection } from './inspection';
 import { nextStep, type NextStep } from './nextStep';
 
-interface Props {
-  vhc: Vhc;
-  onGoTo: (itemId: string) => void;
-}
-
-export function VhcFooter({ vhc, onGoTo }: Props) {
+export const VhcFooter = memo(function VhcFooter({ vhc }: { vhc: Vhc }) {
+  const { goTo } = useInspection();
   const money = useMoney();
   const { user, dealership } = useProfile();
   const keyboardShown = useKeyboardShown();
@@ -32,12 +30,12 @@ export function VhcFooter({ vhc, onGoTo }: Props) {
     <Footer>
       <Row spread wrap gap="none" style={styles.status}>
         {unset[0] ? (
-          <SetAllItems left={unset.length} onPress={() => unset[0] && onGoTo(unset[0].id)} />
+          <SetAllItems left={unset.length} onPress={() => unset[0] && goTo(unset[0].id)} />
         ) : step === 'send' && !controller && !inReview ? (
           <HandOverButton report={report} style={styles.flush} />
         ) : (
           <Text variant="small" tone="quiet">
-            {step === 'nothing' ? 'Nothing new to send' : `All ${items.length} set`}
+            {standing(vhc, step)}
           </Text>
         )}
         <Text variant="small" tone="quiet">
@@ -57,6 +55,12 @@ export function VhcFooter({ vhc, onGoTo }: Props) {
       </Row>
     </Footer>
   );
+});
+
+function standing({ report, items }: Vhc, step: NextStep) {
+  if (step === 'nothing') return 'Nothing new to send';
+  if (report.state === 'reviewed') return 'Reviewed';
+  return report.state === 'ready' ? 'In the review queue' : `All ${items.length} set`;
 }
 
 function SetAllItems({ left, onPress }: { left: number; onPress: () => void }) {

@@ -2,10 +2,10 @@ import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { hasApprovedWork } from '@workshop/core/vhc';
 import { canRemove } from '@workshop/core/vhc-edits';
 import { ask, confirm } from '../../components';
-import type { CardActions } from './cardActions';
+import type { Inspection } from './inspection';
 import { removeFinding } from './intents';
 
-async function confirmRemoval(item: VhcItem, actions: CardActions) {
+async function confirmRemoval(item: VhcItem, actions: Inspection) {
   const sure = await confirm({
     title: `Remove “${item.label}”?`,
     message: 'Its note, photos and quoted work go with it.',
@@ -16,7 +16,7 @@ async function confirmRemoval(item: VhcItem, actions: CardActions) {
 }
 
 /** The things that are done to an item too seldom to earn a place on its card. */
-export async function askForMore(item: VhcItem, actions: CardActions) {
+export async function askForMore(item: VhcItem, actions: Inspection) {
   const oneOff = item.key === null;
   const open = !hasApprovedWork(item);
   const choices = [

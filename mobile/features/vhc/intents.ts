@@ -76,7 +76,7 @@ export const removeLine = (item: VhcItem, line: QuoteLine): Intent<'removeQuoteL
   needs: [item.id, line.id],
 });
 
-/** `after` holds the job's unsent edits and photos, so that the controller never sees half a health check. */
+/** `after` holds the job's unsent photos, which travel in another lane, so that the controller sees them too. */
 export const handOver = (report: VhcReport, after: string[]): Intent<'handOverVhc'> => ({
   jobId: report.jobId,
   route: 'handOverVhc',

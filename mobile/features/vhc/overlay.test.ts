@@ -4,7 +4,7 @@ import { buildOffer, revisionOf } from '@workshop/core/offer';
 import { priceMenuItem, replaceableLines } from '@workshop/core/quote';
 import { isFinding, quotedTotals } from '@workshop/core/vhc';
 import { editErrors } from '@workshop/core/vhc-edits';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { createJob } from '../../../server/features/jobs/write';
 import { customerAt } from '../../../server/features/reports/testing/sent-report';

@@ -1,4 +1,5 @@
 import type { VhcStatus } from '@workshop/core/api/vhc-records';
+import { statusWords } from '@workshop/core/vhc';
 import { TONE_ICONS, type IconName } from '../../components';
 import type { Tone } from '../../styles';
 
@@ -9,3 +10,9 @@ export const statusLook: Record<VhcStatus, { tone: Tone; icon: IconName }> = {
   not_checked: { tone: 'quiet', icon: 'remove-circle' },
   unset: { tone: 'quiet', icon: 'ellipse-outline' },
 };
+
+export const statusOption = <Status extends VhcStatus>(value: Status) => ({
+  value,
+  label: statusWords[value],
+  ...statusLook[value],
+});

@@ -21,7 +21,7 @@ function createAnchors() {
   async function reveal(name: string, clearance: number) {
     const view = views.get(name);
     awaited = view ? undefined : { name, clearance };
-    if (view) scroller?.scrollTo({ y: await offsetOf(view, clearance) });
+    if (view) scroller?.scrollTo({ y: await offsetOf(view, clearance), animated: false });
   }
 
   return {
@@ -56,4 +56,3 @@ function createAnchors() {
 
 /** Named places in a scrolling column. */
 export const useAnchors = () => useState(createAnchors)[0];
-export type Anchors = ReturnType<typeof useAnchors>;

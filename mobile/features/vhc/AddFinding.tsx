@@ -1,31 +1,36 @@
 import { newFinding } from '@workshop/core/api/vhc';
 import { MAX_NOTE } from '@workshop/core/api/vhc-template';
-import { statusWords } from '@workshop/core/vhc';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, FormSegmented, FormText, Sheet, useSchemaForm } from '../../components';
-import { useEnqueue } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
+import { space } from '../../styles';
+import { useInspection } from './inspection';
 import { addFinding } from './intents';
-import { statusLook } from './statusLook';
+import { statusOption } from './statusLook';
 
-const options = newFinding.shape.status.options.map((value) => ({
-  value,
-  label: statusWords[value],
-  ...statusLook[value],
-}));
+const options = newFinding.shape.status.options.map(statusOption);
 
-interface Props {
-  jobId: string;
-  onAdded: (itemId: string) => void;
-  onClose: () => void;
-}
+/** The foot of the list, for something that the template does not cover. */
+export const AddFinding = memo(function AddFinding({ jobId }: { jobId: string }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <View style={styles.foot}>
+      <Button variant="plain" icon="add" label="Add a finding" onPress={() => setOpen(true)} />
+      {open && <FindingSheet jobId={jobId} onClose={() => setOpen(false)} />}
+    </View>
+  );
+});
 
-export function FindingSheet({ jobId, onAdded, onClose }: Props) {
-  const enqueue = useEnqueue();
+function FindingSheet({ jobId, onClose }: { jobId: string; onClose: () => void }) {
+  const { enqueue, goTo } = useInspection();
   const { device } = useSession();
   const { control, handleSubmit, formState } = useSchemaForm(newFinding, { label: '', note: '' });
   const save = handleSubmit(async (finding) => {
     const id = device.newId();
-    if (await enqueue(addFinding(jobId, id, finding))) onAdded(id);
+    if (!(await enqueue(addFinding(jobId, id, finding)))) return;
+    onClose();
+    goTo(id);
   });
   return (
     <Sheet
@@ -47,3 +52,5 @@ export function FindingSheet({ jobId, onAdded, onClose }: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ foot: { padding: space.gutter, paddingTop: space.md } });

@@ -1,0 +1,66 @@
+import type { ItemChanges } from '@workshop/core/api/vhc';
+import type { VhcItem } from '@workshop/core/api/vhc-records';
+import { createContext, use, useMemo, useState } from 'react';
+import { useEnqueue } from '../../contexts/serverData';
+import { useAnchors } from './useAnchors';
+import { editItem, restOk } from './intents';
+import { firstListState, withFolded, withHeld } from './listState';
+
+/** The sticky heading's height, which scrolling must leave clear. */
+export const HEADING_HEIGHT = 60;
+
+export const groupAnchor = (name: string) => `group ${name}`;
+
+export type ItemSheet = 'note' | 'notChecked' | 'rename' | 'menu' | 'priceRequest' | 'oneOffLine';
+
+export interface OpenSheet {
+  sheet: ItemSheet;
+  item: VhcItem;
+  /** Wording carried over from the sheet before, such as a search that found nothing. */
+  draft?: string;
+}
+
+/** The tab's state, and one lasting object of actions, so that a tap renders only the card that it changed. */
+export function useInspectionState(jobId: string, items: VhcItem[]) {
+  const enqueue = useEnqueue();
+  const anchors = useAnchors();
+  const [list, setList] = useState(() => firstListState(items));
+  const [sheet, setSheet] = useState<OpenSheet>();
+
+  const actions = useMemo(() => {
+    function fold(group: string, folded: boolean) {
+      setList((now) => withFolded(now, group, folded));
+      if (folded) void anchors.returnTo(groupAnchor(group), HEADING_HEIGHT);
+    }
+    return {
+      anchors,
+      enqueue,
+      fold,
+      edit: (item: VhcItem, changes: ItemChanges) => enqueue(editItem(item, changes)),
+      holdOpen: (item: VhcItem, held: boolean) => setList((now) => withHeld(now, item, held)),
+      openSheet: (kind: ItemSheet, item: VhcItem, draft?: string) => setSheet({ sheet: kind, item, draft }),
+      closeSheet: () => setSheet(undefined),
+      async restOk(group: string, itemIds: string[], undo = false) {
+        if (!(await enqueue(restOk(jobId, group, itemIds, undo)))) return;
+        fold(group, !undo);
+        setList((now) => ({ ...now, undoable: undo ? undefined : { group, itemIds } }));
+      },
+      goTo(itemId: string) {
+        setList((now) => ({ ...now, pointedOut: itemId }));
+        void anchors.reveal(itemId, HEADING_HEIGHT);
+      },
+    };
+  }, [anchors, enqueue, jobId]);
+
+  return { list, sheet, actions };
+}
+
+export type Inspection = ReturnType<typeof useInspectionState>['actions'];
+
+export const InspectionContext = createContext<Inspection | undefined>(undefined);
+
+export function useInspection(): Inspection {
+  const inspection = use(InspectionContext);
+  if (!inspection) throw new Error('useInspection needs the VHC tab above it.');
+  return inspection;
+}
