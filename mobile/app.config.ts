@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withAppDelegate, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 const BLUE = '#2563eb';
 const IDENTIFIER = 'app.workshoptechnician';
@@ -65,8 +65,27 @@ const config: ExpoConfig = {
   ],
 };
 
-// Reminders are local. With the push entitlement that expo-notifications adds, a free Apple account cannot sign the app.
-export default withEntitlementsPlist(config, (ios) => {
-  delete ios.modResults['aps-environment'];
-  return ios;
-});
+/** Reminders are local. With the entitlement that expo-notifications adds, a free Apple account cannot sign the app. */
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (ios) => {
+    delete ios.modResults['aps-environment'];
+    return ios;
+  });
+
+const AT_LAUNCH = '    let delegate = ReactNativeDelegate()';
+const EXCLUDE_DOCUMENTS = `    var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    var notBackedUp = URLResourceValues()
+    notBackedUp.isExcludedFromBackup = true
+    try? documents.setResourceValues(notBackedUp)
+`;
+
+/** What `allowBackup` does on Android. iOS has no setting for it, only a call. */
+const withoutBackup: ConfigPlugin = (app) =>
+  withAppDelegate(app, (ios) => {
+    const source = ios.modResults.contents.replace(EXCLUDE_DOCUMENTS, '');
+    if (!source.includes(AT_LAUNCH)) throw new Error('AppDelegate.swift has changed. Update AT_LAUNCH.');
+    ios.modResults.contents = source.replace(AT_LAUNCH, EXCLUDE_DOCUMENTS + AT_LAUNCH);
+    return ios;
+  });
+
+export default withoutBackup(withoutPush(config));
