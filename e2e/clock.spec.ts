@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@workshop/core/calendar';
+import { palettes } from '@workshop/core/palette';
 import { tap } from '../server/features/clock/testing/tap';
 import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
 
@@ -22,7 +23,10 @@ test('Acceptance 1: My Jobs shows two cards in planner order with their allotted
   await change(controller, await controller.job('1045'), { plannedMinutes: 150 });
   await change(controller, await controller.job('1046'), { allocatedTechId: null });
   await expect(cards).toHaveText([/2\.5 h allotted/]);
+  await tap(await api('tech2'), await controller.job('1045'), 'on');
+  await expect(cards).toHaveText([/In progress/]);
   await change(controller, await controller.job('1045'), { cancelled: true });
+  await expect(page.getByText('Job 1045 was taken off your list and paused.')).toBeVisible();
   await expect(page.getByText('No jobs allocated today')).toBeVisible();
   await screenshot(page, 'my-jobs-empty');
 });
@@ -55,7 +59,13 @@ test('Acceptance 2: two minutes into an hour, a pause leaves 58:00; later the ri
 
   await button(ring, 'Clock on').click();
   await expect.poll(async () => (await tech.job('1043')).status).toBe('in_progress');
-  await clock.advance(62 * MINUTE + 10_000);
+  const ringColour = ring.locator('circle').last();
+  await expect(ringColour).toHaveAttribute('stroke', palettes.light.action);
+  await clock.advance(53 * MINUTE);
+  await expect(ringColour).toHaveAttribute('stroke', palettes.light.recommended);
+  await screenshot(page, 'job-closing');
+  await clock.advance(9 * MINUTE + 10_000);
+  await expect(ringColour).toHaveAttribute('stroke', palettes.light.urgent);
   await expect(ring.getByRole('timer')).toHaveText(/^\+04:\d\doverrun/);
   await expectAccessible(page);
   await screenshot(page, 'job-overrun');

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MINUTE, toIso } from '../calendar';
 import { closedMs, deriveIntervals } from './intervals';
-import { withTap } from './overlay';
+import { intervalsWithTaps, withTap } from './overlay';
 
 const withWaitingTaps = (jobs, taps) => taps.reduce(withTap, jobs);
 const fresh = (id) => ({ id, status: 'allocated', workedSeconds: 0, runningSince: null, recentEventIds: [] });
@@ -53,4 +53,24 @@ test('the phone agrees with the server, however many of the waiting taps have al
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test("a timeline takes waiting taps once, also one on another job, and keeps other people's time", () => {
+  const mine = { jobId: 'A', techId: 'me', techName: 'Me' };
+  const theirs = {
+    ...mine,
+    id: 'x',
+    techId: 'them',
+    startedAt: toIso(0),
+    endedAt: toIso(MINUTE),
+    stop: 'moved',
+  };
+  const open = { ...mine, id: 'tap5', startedAt: toIso(5 * MINUTE), endedAt: null, stop: null, flags: [] };
+  const timeline = { intervals: [theirs, open], recentEventIds: ['tap5'] };
+  const taps = [tap(5, 'on', 'A'), tap(20, 'on', 'B'), tap(30, 'on', 'A')];
+  expect(intervalsWithTaps(timeline, taps, mine)).toMatchObject([
+    theirs,
+    { id: 'tap5', endedAt: toIso(20 * MINUTE), stop: 'switched' },
+    { id: 'tap30', techName: 'Me', startedAt: toIso(30 * MINUTE), endedAt: null },
+  ]);
 });

@@ -34,7 +34,8 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
   const wide = useIsWide();
   const narrow = useWindowDimensions().width < NARROW;
   const tab = tabFor(role, tabKey);
-  const { showsRing, showRing } = useRingRoom(tab.key);
+  // A controller types in sheets that belong to the clock card, which would close with it.
+  const { showsRing, showRing } = useRingRoom(tab.key, { yieldsToKeyboard: role !== 'controller' });
   const clock = useJobClock(job);
   const controls = canClock && isOpen(job) ? { job, clock } : undefined;
 
@@ -68,7 +69,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
               )}
             </Row>
           }
-          caption={dotted(vehicleName(job), job.customerFirstName)}
+          caption={dotted(job.customerFirstName, vehicleName(job))}
           right={headerClock}
         />
       }

@@ -7,10 +7,10 @@ import { useKeyboardShown } from '../../components';
 const TALL_ENOUGH = 720;
 
 /** Whether the ring has the room, or has shrunk into the header. The user's choice holds for that tab. */
-export function useRingRoom(tab: JobTab) {
+export function useRingRoom(tab: JobTab, { yieldsToKeyboard }: { yieldsToKeyboard: boolean }) {
   const { height, fontScale } = useWindowDimensions();
   const [choices, setChoices] = useState<Partial<Record<JobTab, boolean>>>({});
-  const typing = useKeyboardShown();
+  const typing = useKeyboardShown() && yieldsToKeyboard;
   const wanted = choices[tab] ?? (tab === 'checklist' && height / fontScale >= TALL_ENOUGH);
   return {
     showsRing: wanted && !typing,
