@@ -17,6 +17,8 @@ export const openDatabase = async (
 ) => (databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(sqliteFile));
 
 function sqliteDialect(sqlite: Sqlite.Database): SqliteDialect {
+  // An import rewrites the same index pages again and again, and a checkpoint copies each only once.
+  sqlite.pragma('wal_autocheckpoint = 4000');
   // Kysely prepares each query afresh, which costs more than running a small one.
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
