@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { pressedLook, radius, space, themedStyles, TOUCH_TARGET, useTheme, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
+import { shielded } from './TapShield';
 import { Text, type Ink } from './Text';
 
 export type ButtonVariant = 'filled' | 'plain' | 'danger' | 'link';
@@ -59,7 +60,7 @@ export function Button({
       aria-busy={busy}
       {...rest}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={shielded(onPress)}
       style={({ pressed }) => [
         styles.button,
         compact && styles.compact,
@@ -110,7 +111,7 @@ export function IconButton({
       aria-busy={busy}
       {...rest}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={shielded(onPress)}
       style={({ pressed }) => [
         styles.icon,
         variant === 'plain' && styles.plain,
@@ -142,7 +143,7 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   compact: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, userSelect: 'none' },
   plain: { backgroundColor: colours.raised, borderWidth: 1, borderColor: colours.line },
   disabled: { backgroundColor: colours.line },
   icon: {

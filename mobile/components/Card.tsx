@@ -1,5 +1,6 @@
 import { Pressable, View, type ViewProps } from 'react-native';
 import { pressedLook, radius, space, themedStyles, useTheme, type Tone } from '../styles';
+import { shielded } from './TapShield';
 
 interface Props extends ViewProps {
   stripe?: Tone;
@@ -23,7 +24,7 @@ export function Card({ stripe, onPress, actions, children, style, 'aria-label': 
         <Pressable
           role="button"
           aria-label={label}
-          onPress={() => onPress()}
+          onPress={shielded(onPress)}
           style={({ pressed }) => [body, pressed && pressedLook]}
         >
           {children}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { pressedLook, space, themedStyles, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
+import { shielded } from './TapShield';
 import { Text } from './Text';
 
 interface ListRowProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -50,7 +51,7 @@ export function ListRow({
         <Pressable
           role="button"
           {...rest}
-          onPress={() => onPress()}
+          onPress={shielded(onPress)}
           style={({ pressed }) => [styles.main, (pressed || rest.disabled) && pressedLook]}
         >
           {content}

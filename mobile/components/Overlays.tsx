@@ -1,6 +1,7 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
 import { currentQuestion, currentToast, overlayHosts } from './prompts';
 import { QuestionDialog } from './QuestionDialog';
+import { TapShield } from './TapShield';
 import { ToastBar } from './ToastBar';
 
 /**
@@ -21,6 +22,7 @@ export function Overlays() {
     <>
       {toast && <ToastBar toast={toast} overSheet={hosts.length > 1} />}
       {question && <QuestionDialog question={question} />}
+      <TapShield />
     </>
   );
 }

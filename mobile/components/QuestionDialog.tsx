@@ -3,6 +3,7 @@ import { maxWidth, radius, space, themedStyles } from '../styles';
 import { Button } from './Button';
 import { Layer } from './Layer';
 import type { OpenQuestion } from './prompts';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 export function QuestionDialog({ question }: { question: OpenQuestion }) {
@@ -38,6 +39,7 @@ export function QuestionDialog({ question }: { question: OpenQuestion }) {
           </View>
         </ScrollView>
       </View>
+      <TapShield />
     </Layer>
   );
 }

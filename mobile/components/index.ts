@@ -23,6 +23,7 @@ export { Sheet, sheetListProps } from './Sheet';
 export { showRefusal } from './showRefusal';
 export { EmptyState, ErrorState, Loaded, LoadingState, messageOf } from './States';
 export { TabStrip } from './TabStrip';
+export { shielded } from './TapShield';
 export { Text } from './Text';
 export { PasswordField, SearchField, TextField } from './TextField';
 export { TotalsStrip, type Total } from './TotalsStrip';

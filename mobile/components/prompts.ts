@@ -1,7 +1,7 @@
 import type { ButtonVariant } from './Button';
 
 /** A value outside React, so that a toast or a question can be raised from anywhere. */
-function observable<Value>(value: Value) {
+export function observable<Value>(value: Value) {
   const listeners = new Set<() => void>();
   return {
     get: () => value,

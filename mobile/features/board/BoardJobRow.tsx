@@ -3,7 +3,7 @@ import { formatHours } from '@workshop/core/clock/countdown';
 import { spacePlate } from '@workshop/core/plate';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Row, Text } from '../../components';
+import { Row, shielded, Text } from '../../components';
 import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { JobFlags } from '../clock/JobBadges';
 import { TimeBar, TimeLeft } from '../clock/Timers';
@@ -26,7 +26,7 @@ export const BoardJobRow = memo(function BoardJobRow({ job, onOpen, first, detai
       <Pressable
         role="button"
         testID={`job-${job.plannerRef}`}
-        onPress={() => onOpen(job.id)}
+        onPress={shielded(() => onOpen(job.id))}
         style={({ pressed }) => [styles.main, pressed && pressedLook]}
       >
         <Row spread wrap>
