@@ -1,5 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use, useMemo, useRef, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -16,6 +17,7 @@ import { Layer } from './Layer';
 import { Overlays } from './Overlays';
 import { confirmDiscard } from './prompts';
 import { Text } from './Text';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props {
   /** Leave out to show the sheet for as long as it is mounted. */
@@ -85,6 +87,7 @@ function OpenSheet({
 
   return (
     <Layer label={title} onRequestClose={requestClose}>
+      {dirty && <LeaveGuard />}
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
@@ -153,6 +156,14 @@ function OpenSheet({
       </GestureHandlerRootView>
     </Layer>
   );
+}
+
+/** A browser's Back goes past the sheet to the screen that holds it. A sheet outside the navigator has no such screen. */
+const LeaveGuard = () => (use(NavigationRouteContext) ? <ScreenGuard /> : null);
+
+function ScreenGuard() {
+  useLeaveGuard(true);
+  return null;
 }
 
 // The library's own handle and background announce themselves as sliders.
