@@ -58,7 +58,8 @@ export function stageOf(report: Progress): Stage {
 
 /** `12 min`, `2 h 5 min`, `3 days` */
 export function waitInWords(wait: number): string {
+  if (wait < MINUTE) return 'under 1 min';
   if (wait >= 2 * DAY) return `${Math.floor(wait / DAY)} days`;
-  const minutes = `${Math.floor((Math.max(wait, 0) % HOUR) / MINUTE)} min`;
+  const minutes = `${Math.floor((wait % HOUR) / MINUTE)} min`;
   return wait < HOUR ? minutes : `${Math.floor(wait / HOUR)} h ${minutes}`;
 }

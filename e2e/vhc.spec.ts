@@ -262,7 +262,7 @@ test('a controller prices, sends back, rewords, reviews and sends a health check
   await button(desk, 'Mark reviewed').click();
   await button(desk, 'Send to customer').click();
   await desk.getByRole('button', { name: /^Send/ }).last().click();
-  await expect(tech.getByText('Nothing new to send')).toBeVisible();
+  await expect(button(tech, 'Pass on the link')).toBeVisible();
   const { items } = await customerAt((await job.vhc()).report.link).read();
   expect(items).toMatchObject([{ note: 'One brake is sticking on.', priceTotal: '1245.50' }]);
   await screenshot(tech, 'sent');

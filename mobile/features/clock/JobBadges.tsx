@@ -2,6 +2,7 @@ import type { Job, PauseReason } from '@workshop/core/api/jobs';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { Badge, Row, type IconName } from '../../components';
 import type { Tone } from '../../styles';
+import { useCustomerNews } from '../report/useCustomerNews';
 import { PAUSE_WORDS } from './words';
 
 interface Look {
@@ -34,15 +35,18 @@ export function statusLook({ status, clockedOff, allocatedTechId }: Job): Look {
 export const StatusBadge = ({ job }: { job: Job }) => <Badge {...statusLook(job)} />;
 
 /** What else to know about an unfinished job, most pressing first. */
-export function flagsOf(job: Job): Look[] {
+function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>): Look[] {
   if (!isOpen(job)) return [];
   const { pauseReason, customerWaiting, dueTime, carriedOver } = job;
-  const flags: (Look | false)[] = [
-    pauseReason !== null && {
-      label: PAUSE_WORDS[pauseReason],
-      tone: 'recommended',
-      icon: PAUSE_ICONS[pauseReason],
-    },
+  const answered = pauseReason === 'awaiting_authority' && news?.endsPause;
+  const flags: (Look | false | undefined)[] = [
+    pauseReason !== null &&
+      !answered && {
+        label: PAUSE_WORDS[pauseReason],
+        tone: 'recommended',
+        icon: PAUSE_ICONS[pauseReason],
+      },
+    news?.look,
     customerWaiting && { label: 'Customer waiting', tone: 'recommended', icon: 'person' },
     dueTime !== null && { label: `Due ${dueTime}`, tone: 'quiet', icon: 'time-outline' },
     carriedOver && { label: 'Carried over', tone: 'quiet', icon: 'return-down-forward' },
@@ -51,7 +55,8 @@ export function flagsOf(job: Job): Look[] {
 }
 
 export function JobFlags({ job, withStatus }: { job: Job; withStatus?: boolean }) {
-  const looks = [...(withStatus ? [statusLook(job)] : []), ...flagsOf(job)];
+  const news = useCustomerNews(job.id);
+  const looks = [...(withStatus ? [statusLook(job)] : []), ...flagsOf(job, news)];
   if (looks.length === 0) return null;
   return (
     <Row wrap gap="xs">

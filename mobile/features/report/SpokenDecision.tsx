@@ -83,7 +83,11 @@ function DecisionSheet({
       onClose={onClose}
       footer={
         <Button
-          label={`Record ${money(chargeForChoices(priced, choices).total)} approved`}
+          label={
+            decisions.some(({ decision }) => decision === 'approved')
+              ? `Record ${money(chargeForChoices(priced, choices).total)} approved`
+              : 'Record no extra work'
+          }
           busy={record.isPending}
           onPress={submit}
         />

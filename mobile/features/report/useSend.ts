@@ -20,6 +20,9 @@ export function useQueuedSend(report: VhcReport) {
 
 export type QueuedSend = NonNullable<ReturnType<typeof useQueuedSend>>;
 
+export const isUnderWay = (report: VhcReport, queued: QueuedSend | undefined): boolean =>
+  report.waitingForVideo || (queued !== undefined && queued.standing !== 'rejected');
+
 const isVideoUpload = (action: Action) =>
   action.route === 'uploadMedia' && action.input.body.kind === 'video';
 

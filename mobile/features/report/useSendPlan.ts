@@ -4,7 +4,7 @@ import { sendBlocker } from '@workshop/core/review';
 import { useProfile } from '../../contexts/serverData';
 import { useJobVideo } from '../video/useJobVideo';
 import { useOffer } from './useOffer';
-import { useQueuedSend, useSend } from './useSend';
+import { isUnderWay, useQueuedSend, useSend } from './useSend';
 
 /** Everything that decides what the Send screen offers. */
 export function useSendPlan(loaded: Vhc) {
@@ -19,7 +19,7 @@ export function useSendPlan(loaded: Vhc) {
   const videoOnItsWay = stage === 'waiting' || stage === 'processing';
   const changed =
     hasUnsentChanges(vhc) || (isOut(report) && (readyVideo?.id ?? null) !== report.videoId && !videoOnItsWay);
-  const underWay = report.waitingForVideo || (queued !== undefined && queued.standing !== 'rejected');
+  const underWay = isUnderWay(report, queued);
   const state = stateForReview(report, revision);
 
   return {
@@ -27,6 +27,7 @@ export function useSendPlan(loaded: Vhc) {
     queued,
     send,
     changed,
+    underWay,
     canSend: changed && !underWay,
     blocker: sendBlocker({ items, state, role: user.role, requireReview: dealership.requireReview }),
     withVideo: readyVideo !== undefined || (changed && videoOnItsWay),

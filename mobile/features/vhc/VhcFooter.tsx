@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Vhc } from '@workshop/core/api/vhc-records';
+import { stageOf } from '@workshop/core/report-progress';
 import { SET_ALL_ITEMS } from '@workshop/core/review';
 import { quotedTotals } from '@workshop/core/vhc';
 import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { Button, Footer, Row, Text, useKeyboardShown } from '../../components';
+import { Badge, Button, Footer, Row, Text, useKeyboardShown } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { pressedLook, space, TOUCH_TARGET } from '../../styles';
 import { useMoney } from '../quote/useMoney';
+import { SentButton } from '../report/SentButton';
+import { stageLook } from '../report/stageLook';
+import { isUnderWay, useQueuedSend } from '../report/useSend';
 import { HandOverButton, MarkReviewedButton, SendBackButton } from '../review/ReviewButtons';
 import { RecordVideoButton } from '../video/RecordVideoButton';
 import { useInspection } from './inspection';
@@ -18,11 +22,13 @@ export const VhcFooter = memo(function VhcFooter({ vhc }: { vhc: Vhc }) {
   const money = useMoney();
   const { user, dealership } = useProfile();
   const keyboardShown = useKeyboardShown();
+  const queued = useQueuedSend(vhc.report);
   // Above a keyboard there is room for the card or the footer, but not both.
   if (keyboardShown) return null;
 
   const { report, items } = vhc;
-  const step = nextStep(vhc, user.role, dealership.requireReview);
+  const sending = isUnderWay(report, queued);
+  const step = sending ? 'nothing' : nextStep(vhc, user.role, dealership.requireReview);
   const unset = items.filter(({ status }) => status === 'unset');
   const inReview = report.state === 'ready' || report.state === 'reviewed';
   const controller = user.role === 'controller';
@@ -33,9 +39,11 @@ export const VhcFooter = memo(function VhcFooter({ vhc }: { vhc: Vhc }) {
           <SetAllItems left={unset.length} onPress={() => unset[0] && goTo(unset[0].id)} />
         ) : step === 'send' && !controller && !inReview ? (
           <HandOverButton report={report} style={styles.flush} />
+        ) : step === 'nothing' && !sending ? (
+          <Badge {...stageLook[stageOf(report)]} />
         ) : (
           <Text variant="small" tone="quiet">
-            {standing(vhc, step)}
+            {sending ? 'Not sent yet' : standing(vhc)}
           </Text>
         )}
         <Text variant="small" tone="quiet">
@@ -57,8 +65,7 @@ export const VhcFooter = memo(function VhcFooter({ vhc }: { vhc: Vhc }) {
   );
 });
 
-function standing({ report, items }: Vhc, step: NextStep) {
-  if (step === 'nothing') return 'Nothing new to send';
+function standing({ report, items }: Vhc) {
   if (report.state === 'reviewed') return 'Reviewed';
   return report.state === 'ready' ? 'In the review queue' : `All ${items.length} set`;
 }
@@ -92,6 +99,8 @@ function MainAction({ step, vhc }: { step: NextStep; vhc: Vhc }) {
       return <HandOverButton prominent report={vhc.report} />;
     case 'awaitReview':
       return <Button grow disabled label="Waiting for review" onPress={openSend} />;
+    case 'nothing':
+      return <SentButton vhc={vhc} />;
     default:
       return <Button grow disabled={step !== 'send'} label="Send to customer" onPress={openSend} />;
   }

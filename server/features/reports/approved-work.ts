@@ -7,6 +7,10 @@ import type { Work } from '../../platform/work';
 import { addApprovedWork, removeApprovedWork } from '../parts/approved-work';
 import { appendToFeed } from '../planner/append-to-feed';
 
+/** Says where on the car the work is, unless its name already does. */
+const describeWork = (name: string, finding: string) =>
+  name.toLowerCase().includes(finding.toLowerCase()) ? name : `${name} (${finding})`;
+
 /** Puts a finding's work on the job or takes it off: its time, checklist items, parts requests and the planner's copy. */
 async function moveWork(work: Work, job: JobRow, row: OfferedFindingRow, sign: 1 | -1) {
   const { approvedMinutes } = await work.db
@@ -16,7 +20,7 @@ async function moveWork(work: Work, job: JobRow, row: OfferedFindingRow, sign: 1
     .returning('approvedMinutes')
     .executeTakeFirstOrThrow();
   for (const { id, name, needsParts } of fromJson(row.lines)) {
-    const line = { id, jobId: job.id, description: `${name} (${row.label})` };
+    const line = { id, jobId: job.id, description: describeWork(name, row.label) };
     await (sign > 0 ? addApprovedWork(work, line, needsParts) : removeApprovedWork(work, line));
   }
   await appendToFeed(work, job.id, 'approved_work', {

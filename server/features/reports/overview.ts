@@ -17,6 +17,13 @@ function offersInView({ db, dealership, user }: UserWork, via: 'offers' | 'jobs'
     .select(['reportId', 'offers.jobId', 'registration', 'customerFirstName as firstName', 'jobs.status'])
     .select(['pauseReason', 'state', 'token', 'firstSentAt', 'sentAt', 'expiresAt', 'email', 'handedOver'])
     .select(['openedAt', 'callRequestedAt', 'confirmedAt', 'plannerRef', 'setback', 'heldRevision'])
+    .select((row) =>
+      row
+        .selectFrom('clockIntervals')
+        .select(({ fn }) => fn.max('endedAt').as('at'))
+        .whereRef('clockIntervals.jobId', '=', 'jobs.id')
+        .as('pausedAt'),
+    )
     .where(`${via}.dealershipId`, '=', dealership.id)
     .$if(user.role === 'technician', (query) => query.where('allocatedTechId', '=', user.id));
 }
@@ -99,7 +106,11 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
       approvedCount: report.approved.length,
       approved: priceOf(report.approved),
       minutes: sum(report.approved.map(({ minutes }) => minutes)),
-      pausedForAuthority: report.status === 'paused' && report.pauseReason === 'awaiting_authority',
+      // A pause that began after the answer is for something else.
+      pausedForAuthority:
+        report.status === 'paused' &&
+        report.pauseReason === 'awaiting_authority' &&
+        (report.pausedAt ?? 0) <= report.confirmedAt,
     })),
   };
 }

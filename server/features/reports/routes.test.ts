@@ -4,6 +4,7 @@ import { buildOffer, revisionOf } from '@workshop/core/offer';
 import { stageOf } from '@workshop/core/report-progress';
 import { describe, expect } from 'vitest';
 import { test } from '../../testing/fixtures';
+import { tap } from '../clock/testing/tap';
 import { customerAt, PADS, quotedCheck, TYRE } from './testing/sent-report';
 
 const NAME = 'Sam Example';
@@ -248,8 +249,8 @@ test('the checklist, the parts team and the planner follow a confirmation and it
   await (await job.send()).post('confirm', { name: NAME, decisions: job.approvePads });
   expect(await following()).toEqual({
     minutes: 138,
-    mandatory: [`Front brake pads, fitted (${PADS})`],
-    requests: [`Front brake pads, fitted (${PADS})`],
+    mandatory: ['Front brake pads, fitted'],
+    requests: ['Front brake pads, fitted'],
   });
 
   await amend(job.padsId, 'cancel');
@@ -269,4 +270,20 @@ test('the checklist, the parts team and the planner follow a confirmation and it
 
   await job.edit(PADS, { status: 'ok' });
   await expect(amend(job.padsId, 'approve')).rejects.toMatchObject({ code: 'no_longer_quoted' });
+});
+
+test('an answer ends a pause for authority, but not one that begins afterwards', async ({ server, tech }) => {
+  const job = await quotedCheck(tech);
+  const pause = async () => {
+    for (const [type, more] of [['on'], ['pause', { reason: 'awaiting_authority' }]]) {
+      server.clock.advance(MINUTE);
+      await tap(tech, job, type, more);
+    }
+  };
+  const endsPause = async () => (await tech.call('getReportOverview')).answers[0].pausedForAuthority;
+  await pause();
+  await (await job.send()).post('confirm', { name: NAME, decisions: job.approvePads });
+  expect(await endsPause()).toBe(true);
+  await pause();
+  expect(await endsPause()).toBe(false);
 });
