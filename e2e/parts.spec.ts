@@ -91,7 +91,7 @@ test('a note written offline reaches the Parts Inbox, and the technician hears w
   const phone = await device({ as: 'tech' });
   await phone.getByTestId('job-1043').getByText('Volkswagen Golf').click();
   await phone.getByRole('tab', { name: 'Parts' }).click();
-  await expect(phone.getByText('No parts have been prepared')).toBeVisible();
+  await expect(phone.getByText('No parts are listed')).toBeVisible();
 
   await goOffline(phone);
   await button(phone, 'Note to parts').click();

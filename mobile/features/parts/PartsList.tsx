@@ -44,6 +44,11 @@ export function RequestsList({ jobId }: { jobId: string }) {
   return (
     <Stack gap="none">
       <SectionHeading title="Needed for approved work" />
+      {canMark && requests.some(({ status }) => status === 'open') && (
+        <Text variant="small" tone="quiet">
+          Tap a request to mark it prepared or not in stock.
+        </Text>
+      )}
       {requests.map((request) => (
         <ListRow
           key={request.id}
@@ -84,7 +89,7 @@ export function PartsList({ parts, onIssue }: { parts: Part[]; onIssue: (part: P
       <SectionHeading title="Parts" />
       {parts.length === 0 && (
         <Text variant="small" tone="quiet">
-          No parts have been prepared for this job yet.
+          No parts are listed on this job yet.
         </Text>
       )}
       {parts.some(({ status }) => status !== 'issued') && (

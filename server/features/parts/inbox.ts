@@ -1,5 +1,6 @@
 import type { InboxEntry } from '@workshop/core/api/parts';
 import { dayAt, toIsoOrNull } from '@workshop/core/calendar';
+import { isOpen } from '@workshop/core/clock/overlay';
 import type { Work } from '../../platform/work';
 import { jobsOn, presentJobs } from '../jobs/read';
 
@@ -18,7 +19,10 @@ function urgency(entry: InboxEntry) {
 const byUrgency = (a: InboxEntry, b: InboxEntry) =>
   urgency(a) - urgency(b) || (a.lastAt ?? '').localeCompare(b.lastAt ?? '') * (urgency(a) < 2 ? 1 : -1);
 
-/** Today's unfinished jobs, so that parts can be prepared ahead, and any other with an unread note or an open request. */
+/**
+ * Today's unfinished jobs, so that parts can be prepared ahead, and any other with an unread note or an open request.
+ * A request lapses when its job ends.
+ */
 export async function loadInbox(work: Work): Promise<InboxEntry[]> {
   const { db, dealership, now } = work;
   const today = (await jobsOn(work, dayAt(now, dealership.timeZone))).filter(
@@ -28,7 +32,14 @@ export async function loadInbox(work: Work): Promise<InboxEntry[]> {
     .selectFrom('partsNotes')
     .select('jobId')
     .where('readByParts', '=', 0)
-    .union(db.selectFrom('partsRequests').select('jobId').where('status', '=', 'open'));
+    .union(
+      db
+        .selectFrom('partsRequests')
+        .innerJoin('jobs', 'jobs.id', 'partsRequests.jobId')
+        .select('jobId')
+        .where('partsRequests.status', '=', 'open')
+        .where('jobs.status', 'not in', ['complete', 'cancelled']),
+    );
   const others = await db
     .selectFrom(wanting.as('wanting'))
     .crossJoin('jobs')
@@ -65,7 +76,7 @@ export async function loadInbox(work: Work): Promise<InboxEntry[]> {
 
   const entries = jobs.map((job): InboxEntry => {
     const thread = notes.filter(({ jobId }) => jobId === job.id);
-    const open = requests.filter(({ jobId }) => jobId === job.id);
+    const open = isOpen(job) ? requests.filter(({ jobId }) => jobId === job.id) : [];
     const messages = [
       ...thread,
       ...open.map(({ at, description }) => ({ at, text: `Approved: ${description}` })),

@@ -119,6 +119,23 @@ test('the inbox puts a job that holds up its technician first, then the longest 
   expect(await other.call('getPartsInbox')).toEqual([]);
 });
 
+test('a request leaves the inbox when its job ends, and returns with the job', async ({
+  server,
+  tech,
+  parts,
+  controller,
+}) => {
+  const { id } = await tech.job('1042');
+  const line = { id: randomUUID(), jobId: id, description: 'Front brake pads, fitted' };
+  await transact(server.services, tech, (work) => addApprovedWork(work, line));
+  const requests = async () =>
+    (await parts.call('getPartsInbox')).find(({ job }) => job.id === id)?.openRequests;
+  await controller.call('changeJob', { params: { id }, body: { cancelled: true } });
+  expect(await requests()).toBeUndefined();
+  await controller.call('changeJob', { params: { id }, body: { cancelled: false } });
+  expect(await requests()).toBe(1);
+});
+
 test('approved work makes one request and one mandatory item, and both follow a change of mind', async ({
   server,
   tech,
