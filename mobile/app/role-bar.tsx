@@ -3,6 +3,7 @@ import type { Role } from '@workshop/core/api/route';
 import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar, type IconName } from '../components';
+import { useServerData } from '../contexts/serverData';
 import { screens } from './screens';
 
 const ICONS = {
@@ -36,6 +37,7 @@ export function WithRoleBar({ role, current, children }: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  const reviews = useServerData('listReviewQueue', {}, { enabled: role === 'controller' }).data;
 
   // Home stays mounted beneath the others, so it keeps its place and the back button returns to it.
   const select = (name: BarScreen) =>
@@ -49,7 +51,12 @@ export function WithRoleBar({ role, current, children }: Props) {
     <>
       <SafeAreaInsetsContext value={aboveBar}>{children}</SafeAreaInsetsContext>
       <BottomBar
-        items={bars[role].map((key) => ({ key, label: screens[key].title, icon: ICONS[key] }))}
+        items={bars[role].map((key) => ({
+          key,
+          label: screens[key].title,
+          icon: ICONS[key],
+          waiting: key === 'Review' ? reviews?.length : undefined,
+        }))}
         current={current}
         onSelect={(name) => name !== current && select(name)}
       />

@@ -1,12 +1,12 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { maxWidth, pressedLook, space, themedStyles } from '../styles';
+import { maxWidth, pressedLook, radius, space, themedStyles } from '../styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface Props<Key> {
-  items: readonly { key: Key; label: string; icon: IconName }[];
+  items: readonly { key: Key; label: string; icon: IconName; waiting?: number }[];
   current: Key;
   onSelect: (key: Key) => void;
 }
@@ -26,14 +26,14 @@ export function BottomBar<Key extends string>({ items, current, onSelect }: Prop
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.row}>
-        {items.map(({ key, label, icon }) => {
+        {items.map(({ key, label, icon, waiting }) => {
           const selected = key === current;
           const tone = selected ? 'action' : 'quiet';
           return (
             <Pressable
               key={key}
               role="tab"
-              aria-label={label}
+              aria-label={waiting ? `${label}, ${waiting} waiting` : label}
               aria-selected={selected}
               onPress={() => onSelect(key)}
               style={({ pressed }) => [styles.item, pressed && pressedLook]}
@@ -47,6 +47,13 @@ export function BottomBar<Key extends string>({ items, current, onSelect }: Prop
               >
                 {label}
               </Text>
+              {waiting ? (
+                <View style={styles.count}>
+                  <Text variant="tag" tone="onFill" tabular maxFontSizeMultiplier={1.2}>
+                    {waiting}
+                  </Text>
+                </View>
+              ) : null}
             </Pressable>
           );
         })}
@@ -65,5 +72,17 @@ const useStyles = themedStyles(({ colours }) => ({
     justifyContent: 'center',
     gap: 2,
     paddingVertical: space.sm,
+  },
+  count: {
+    position: 'absolute',
+    top: space.xs,
+    left: '50%',
+    marginLeft: space.xs,
+    minWidth: 18,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colours.urgent,
   },
 }));

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, Stack, useIsWide } from '../../components';
 import { FollowUpsLink } from '../follow-ups/FollowUpsLink';
+import { ImportLink } from '../imports/ImportLink';
 import { WaitingOnCustomers } from '../report/WaitingOnCustomers';
 import { SetAside, Unallocated } from './JobPiles';
 import { JobSheet } from './JobSheet';
@@ -32,6 +33,7 @@ export function BoardView({ board, onShowDay }: { board: Board; onShowDay: (day?
   const setAside = (
     <>
       <FollowUpsLink />
+      <ImportLink />
       <SetAside board={board} onOpen={setOpenId} />
     </>
   );

@@ -3,7 +3,7 @@ import type { Job } from '@workshop/core/api/jobs';
 import { formatHours } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { Button, confirm, Divider, Plate, Row, Sheet, Text } from '../../components';
-import { useCommand } from '../../contexts/serverData';
+import { useCommand, useServerData } from '../../contexts/serverData';
 import { JobFlags } from '../clock/JobBadges';
 import { TimeLeft } from '../clock/Timers';
 import { dotted, vehicleName } from '../jobs/words';
@@ -77,13 +77,14 @@ interface Props {
 /** Everything that the board can do to one job. */
 export function JobSheet({ job, jobs, onClose }: Props) {
   const navigation = useNavigation();
+  const technician = useServerData('listStaff', {}).data?.find(({ id }) => id === job.allocatedTechId);
   function open() {
     onClose();
     navigation.navigate('JobDetail', { jobId: job.id });
   }
   return (
     <Sheet
-      title={`Job ${job.plannerRef}`}
+      title={dotted(`Job ${job.plannerRef}`, technician?.displayName)}
       caption={dotted(
         vehicleName(job),
         job.customerFirstName,

@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function CompletionFooter({ job, items, stopped, onMissing }: Props) {
-  const { role } = useProfile().user;
+  const { id, role } = useProfile().user;
   const complete = useCompleteJob(job, items, onMissing);
   const reopen = useCommand((call) => call('reopenJob', { params: { id: job.id } }));
   if (job.status === 'cancelled') return null;
@@ -31,6 +31,8 @@ export function CompletionFooter({ job, items, stopped, onMissing }: Props) {
       </Footer>
     );
   }
+  // Whoever has the job now completes it.
+  if (role === 'technician' && job.allocatedTechId !== id) return null;
   const block = completionBlock(job, items);
   const incomplete = block?.code === 'checklist_incomplete';
   return (
