@@ -6,7 +6,7 @@ import type { Permission } from './permissions';
 const unaskedIfAskable = (answer: PermissionResponse): PermissionResponse =>
   !answer.granted && answer.canAskAgain ? { ...answer, status: PermissionStatus.UNDETERMINED } : answer;
 
-export const checkNotifications = () => getPermissionsAsync().then(unaskedIfAskable);
+export const checkNotifications = async () => unaskedIfAskable(await getPermissionsAsync());
 
 export const notificationPermission: Permission | undefined = {
   name: 'Notifications',
