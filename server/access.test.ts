@@ -1,4 +1,6 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { api } from '@workshop/core/api';
+import { makesStale } from '@workshop/core/api/route';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { members, openDealership, recordsOf } from './testing/access/dealership';
@@ -110,6 +112,31 @@ test('a client id that another dealership has used neither shows nor changes its
     expect.soft([answer.statusCode >= 500, watch.leaks(repeat, answer.body)], route).toEqual([false, []]);
   }
   expect(await watch.changes()).toEqual(UNCHANGED);
+});
+
+test('a write that names an aspect changes no read of another', LONG, async () => {
+  const server = await emptyServer();
+  const dealership = await openDealership(server, 'Own');
+  const routes = Object.values(api).filter(({ aspect }) => aspect);
+  for (const write of routes.filter(({ method }) => method !== 'GET')) {
+    const records = recordsOf(dealership);
+    const prepare = async ({ method, path }) => {
+      const request = await fillIn(accessTable[`${method} ${path}`], records);
+      return async () =>
+        (await send(server, `${method} ${path}`, request, dealership.headersOf(request.who[0]))).body;
+    };
+    await records('link');
+    const change = await prepare(write);
+    const others = routes.filter(
+      (read) => read.method === 'GET' && !makesStale({ topic: 'job', ...write }, read),
+    );
+    const reads = await Promise.all(others.map(prepare));
+    const readAll = () => Promise.all(reads.map((read) => read()));
+    const before = await readAll();
+
+    expect(await change()).not.toContain('"error"');
+    expect(await readAll(), write.path).toEqual(before);
+  }
 });
 
 /** The row's own request with one or two of its fields generated from the route's schema, valid or not. */

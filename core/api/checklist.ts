@@ -57,6 +57,7 @@ export const checklistRoutes = {
     access: roles,
     response: z.array(checklistItem),
     stored: true,
+    aspect: 'checklist',
   }),
   tickChecklistItem: route({
     method: 'PUT',
@@ -66,6 +67,7 @@ export const checklistRoutes = {
     body: z.object({ done: z.boolean().optional(), note: text(CHECKLIST_NOTE_LIMIT).nullable().optional() }),
     response: checklistItem,
     lane: 'edits',
+    aspect: 'checklist',
   }),
   addChecklistItem: route({
     method: 'POST',

@@ -87,6 +87,7 @@ export const clockRoutes = {
     access: roles,
     response: timeline,
     stored: true,
+    aspect: 'time',
   }),
   clockOffTechnician: route({
     method: 'POST',

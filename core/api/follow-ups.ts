@@ -56,6 +56,7 @@ export const followUpRoutes = {
     access: ['technician', 'controller'],
     response: z.array(earlierWork),
     stored: true,
+    aspect: 'history',
   }),
   listFollowUps: route({
     method: 'GET',

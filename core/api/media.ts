@@ -68,6 +68,7 @@ export const mediaRoutes = {
     access: roles,
     response: z.array(media),
     stored: true,
+    aspect: 'media',
   }),
   removeMedia: route({
     method: 'DELETE',

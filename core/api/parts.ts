@@ -99,6 +99,7 @@ export const partsRoutes = {
     access: roles,
     response: z.array(part),
     stored: true,
+    aspect: 'parts',
   }),
   addPart: route({
     method: 'POST',
@@ -146,6 +147,7 @@ export const partsRoutes = {
     access: roles,
     response: z.array(partsRequest),
     stored: true,
+    aspect: 'parts',
   }),
   markPartsRequest: route({
     method: 'PUT',
@@ -163,6 +165,7 @@ export const partsRoutes = {
     query: z.object({ jobId: id }),
     response: z.array(partsNote),
     stored: true,
+    aspect: 'parts',
   }),
   addPartsNote: route({
     method: 'POST',
@@ -172,6 +175,7 @@ export const partsRoutes = {
     body: z.object({ id: clientId, jobId: id, text: requiredText(PARTS_NOTE_LIMIT, 'Write a note') }),
     response: partsNote,
     lane: 'edits',
+    aspect: 'parts',
   }),
   markPartsNotesRead: route({
     method: 'POST',
@@ -187,5 +191,6 @@ export const partsRoutes = {
     summary: 'Jobs with notes or requests, those that hold up a technician first',
     access: partsTeam,
     response: z.array(inboxEntry),
+    aspect: 'parts',
   }),
 };

@@ -160,5 +160,6 @@ export const reportRoutes = {
     access: workshop,
     response: overview,
     stored: true,
+    aspect: 'vhc',
   }),
 };

@@ -9,9 +9,12 @@ export type Lane = (typeof lanes)[number];
 
 /** What a live update says has changed. Only `job` comes with an id. */
 export type Topic = 'job' | 'menu' | 'stock' | 'settings';
+export type Aspect = 'vhc' | 'checklist' | 'parts' | 'time' | 'media' | 'history';
 export interface Change {
   topic: Topic;
   jobId?: string;
+  /** Nothing else about the job has changed. */
+  aspect?: Aspect;
 }
 
 /** Every answer carries the server's time, which also tells our server from a Wi-Fi portal or a proxy. */
@@ -34,7 +37,12 @@ export interface Route {
   stored?: true;
   /** The live update that makes this read stale. `job` unless given. */
   follows?: Topic;
+  /** The only side of a job that this write changes or this read shows. It spares phones most fetches after a tap. */
+  aspect?: Aspect;
 }
+
+export const makesStale = ({ topic, aspect }: Change, read: Route) =>
+  (read.follows ?? 'job') === topic && (!aspect || (read.aspect ?? aspect) === aspect);
 
 export const route = <const Definition extends Route>(definition: Definition) => definition;
 

@@ -78,6 +78,7 @@ export const vehicleRoutes = {
     access: roles,
     response: z.array(visit),
     stored: true,
+    aspect: 'history',
   }),
   saveJobVehicle: route({
     method: 'PUT',

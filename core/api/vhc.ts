@@ -72,6 +72,7 @@ export const vhcRoutes = {
     access: inspectors,
     response: vhc,
     stored: true,
+    aspect: 'vhc',
   }),
   updateVhcItem: route({
     method: 'PUT',
@@ -81,6 +82,7 @@ export const vhcRoutes = {
     body: itemChanges,
     response: vhcItem,
     lane: 'edits',
+    aspect: 'vhc',
   }),
   markRestOk: route({
     method: 'POST',
@@ -90,6 +92,7 @@ export const vhcRoutes = {
     body: z.object({ itemIds: z.array(id).max(MAX_VHC_ITEMS), undo: z.boolean().optional() }),
     response: done,
     lane: 'edits',
+    aspect: 'vhc',
   }),
   addFinding: route({
     method: 'POST',
@@ -124,6 +127,7 @@ export const vhcRoutes = {
     }),
     response: quoteLine,
     lane: 'edits',
+    aspect: 'vhc',
   }),
   addOneOffLine: route({
     method: 'POST',
@@ -140,6 +144,7 @@ export const vhcRoutes = {
     access: inspectors,
     response: done,
     lane: 'edits',
+    aspect: 'vhc',
   }),
   handOverVhc: route({
     method: 'POST',

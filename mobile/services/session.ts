@@ -6,6 +6,7 @@ import { clockOffsetPreference, Connection } from './api/connection';
 import type { Device } from './device';
 import { listenForChanges } from './live';
 import { Outbox } from './outbox/outbox';
+import { changeBy } from './snapshots/snapshot';
 import { Snapshots } from './snapshots/snapshots';
 
 /** Long enough for a run of taps to cost one refresh. The overlay shows them meanwhile. */
@@ -58,11 +59,12 @@ export async function openSession(
     refreshing = false;
     await refreshStale();
   }
-  const markStale = (change: Change) => stale.set(change.jobId ?? change.topic, change);
+  const markStale = (change: Change) => stale.set(`${change.jobId ?? change.topic} ${change.aspect}`, change);
 
-  const stopSettling = outbox.onSettled(({ jobId, alsoChanges }) => {
-    markStale({ topic: 'job', jobId });
-    if (alsoChanges) markStale({ topic: 'job', jobId: alsoChanges });
+  const stopSettling = outbox.onSettled((action) => {
+    // A refusal may mean that the whole job has moved on.
+    markStale(action.state === 'sent' ? changeBy(action) : { topic: 'job', jobId: action.jobId });
+    if (action.alsoChanges) markStale({ topic: 'job', jobId: action.alsoChanges });
     refreshSoon();
   });
 

@@ -55,7 +55,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two servers', () => {
     await Promise.all([...desks.map(({ socket }) => once(socket, 'close')), cutConnections()]);
     const again = await listen(servers[1], 'controller');
     await tech.call('addPartsNote', note(first));
-    await until(() => expect(again.changes).toEqual([{ topic: 'job', jobId: first }]));
+    await until(() => expect(again.changes).toEqual([{ topic: 'job', jobId: first, aspect: 'parts' }]));
   });
 
   test('a technician who clocks on through both at once has one running job', async () => {

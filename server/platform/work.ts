@@ -1,5 +1,5 @@
 import type { Dealership } from '@workshop/core/api/accounts';
-import type { Topic } from '@workshop/core/api/route';
+import type { Aspect, Topic } from '@workshop/core/api/route';
 import { lostARace } from './database/failures';
 import type { Database } from './database/open';
 import { withSharedCommit } from './database/shared-commit';
@@ -20,10 +20,11 @@ export interface Work {
 
 const RACE_RETRIES = 3;
 
-interface Scope {
+export interface Scope {
   dealership: Dealership;
   sessionId?: string;
   reading?: boolean;
+  aspect?: Aspect;
   /** For a small, frequent write with no effect outside the database until it commits. */
   sharesCommit?: boolean;
 }
@@ -67,6 +68,7 @@ export async function transact<Result>(
           announce({
             topic: 'job',
             jobId: job.id,
+            aspect: scope.aspect,
             techIds: [job.allocatedTechId, ...others].filter((id) => id !== null),
           }),
       });

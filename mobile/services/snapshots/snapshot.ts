@@ -1,5 +1,5 @@
 import { api, type Output, type RoutesWhere } from '@workshop/core/api';
-import type { AnyInput, Change, Route } from '@workshop/core/api/route';
+import { makesStale, type AnyInput, type Change, type Route } from '@workshop/core/api/route';
 import type { Action, ActionOf, QueuedRoute } from '../outbox/action';
 
 export type ReadRoute = RoutesWhere<{ method: 'GET' }>;
@@ -27,14 +27,21 @@ export function inputsAhead(route: Route, jobIds: string[]): AnyInput[] {
   return [{}];
 }
 
-export function isStaleAfter(key: SnapshotKey, { topic, jobId }: Change): boolean {
-  return (routeOf(key).follows ?? 'job') === topic && (!jobId || (jobIdOf(key) ?? jobId) === jobId);
+export function isStaleAfter(key: SnapshotKey, change: Change): boolean {
+  const { jobId } = change;
+  return makesStale(change, routeOf(key)) && (!jobId || (jobIdOf(key) ?? jobId) === jobId);
 }
+
+export const changeBy = ({ route, jobId }: Action): Change => ({
+  topic: 'job',
+  jobId,
+  aspect: (api[route] as Route).aspect,
+});
 
 /** Whether the action belongs in this snapshot and is not known to be there yet. */
 export const isMissingFrom = (key: SnapshotKey, snapshot: Snapshot, action: Action) =>
   action.state !== 'rejected' &&
-  isStaleAfter(key, { topic: 'job', jobId: action.jobId }) &&
+  isStaleAfter(key, changeBy(action)) &&
   !snapshot.includes.includes(action.id);
 
 /**

@@ -8,6 +8,7 @@ import type { ApiClient } from '../api/client';
 import type { Outbox } from '../outbox/outbox';
 import type { LocalStore } from '../store/local-store';
 import {
+  changeBy,
   inputsAhead,
   isMissingFrom,
   isStaleAfter,
@@ -119,7 +120,7 @@ export class Snapshots {
 
   private async fetch(key: SnapshotKey, signal: AbortSignal): Promise<Snapshot> {
     const sent = this.outbox.actions.filter(
-      ({ state, jobId }) => state === 'sent' && isStaleAfter(key, { topic: 'job', jobId }),
+      (action) => action.state === 'sent' && isStaleAfter(key, changeBy(action)),
     );
     const call = this.client.call as (name: RouteName, input: AnyInput) => Promise<unknown>;
     const snapshot = { value: await call(...key), includes: sent.map(({ id }) => id) };

@@ -5,7 +5,7 @@ import { paramNames, type ParamsOf, type Role, type Route } from '@workshop/core
 import { tapTime } from '@workshop/core/taps';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { transact, type Work } from '../work';
+import { transact, type Scope, type Work } from '../work';
 import { requireRole } from './caller';
 import { applyOnce } from './once';
 
@@ -67,9 +67,9 @@ export const transactAs = <Result>(
   http: FastifyRequest,
   run: (work: UserWork) => Promise<Result>,
   timing: ActionFields = {},
-  sharesCommit = false,
+  scope: Pick<Scope, 'sharesCommit' | 'aspect'> = {},
 ) =>
-  transact(http.server.services, { ...http.caller, reading: http.method === 'GET', sharesCommit }, (work) =>
+  transact(http.server.services, { ...http.caller, reading: http.method === 'GET', ...scope }, (work) =>
     run({ ...work, user: http.caller.user, tappedAt: tapTime(timing, work.now) }),
   );
 
@@ -79,7 +79,7 @@ export function implement<Name extends StaffRoute>(
   name: Name,
   handler: (work: UserWork, request: Request<Name>) => Promise<Output<Name>>,
 ) {
-  const { lane, handlesRepeats }: Route = api[name];
+  const { lane, handlesRepeats, aspect }: Route = api[name];
   implementBare(app, name, (request) => {
     const action: ActionFields = lane ? (request.http.body as ActionFields) : {};
     const run = (work: UserWork) => {
@@ -89,6 +89,6 @@ export function implement<Name extends StaffRoute>(
         typeof apply
       >;
     };
-    return transactAs(request.http, run, action, lane === 'clock');
+    return transactAs(request.http, run, action, { aspect, sharesCommit: lane === 'clock' });
   });
 }

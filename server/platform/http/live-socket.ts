@@ -24,10 +24,10 @@ export function liveSocket(app: FastifyInstance) {
       if (!caller || socket.readyState !== socket.OPEN) return socket.close(SIGNED_OUT);
       clearTimeout(deadline);
       const { user } = caller;
-      const stop = services.live.listen(user.dealershipId, ({ topic, jobId, techIds, sessionId }) => {
+      const stop = services.live.listen(user.dealershipId, ({ topic, jobId, aspect, techIds, sessionId }) => {
         const concerned = user.role !== 'technician' || !techIds || techIds.includes(user.id);
         if (concerned && sessionId !== caller.sessionId)
-          socket.send(JSON.stringify({ topic, jobId } satisfies Change));
+          socket.send(JSON.stringify({ topic, jobId, aspect } satisfies Change));
       });
       // A socket ends with its token, so a deactivated user stops hearing of changes.
       const beat = async () =>
