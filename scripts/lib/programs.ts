@@ -56,7 +56,8 @@ export const serverPrograms: Program[] = [
   named('ffmpeg', ['ffmpeg']),
   named('openssl', ['openssl']),
   named('flite', ['flite']),
-  { name: 'pocketsphinx', find: () => onPath('pocketsphinx_continuous'), apt: ['pocketsphinx'] },
+  { ...named('ps'), apt: ['procps'] },
+  { name: 'pocketsphinx', find: () => onPath('pocketsphinx_batch'), apt: ['pocketsphinx'] },
   speechModel,
 ];
 
