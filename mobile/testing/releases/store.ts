@@ -1,0 +1,75 @@
+// Stores this version's formats: a backup of the demo, and a phone that worked offline. Run it for each release.
+import { randomUUID } from 'node:crypto';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import manifest from '../../../package.json';
+import { signInOver } from '../../../scripts/lib/http-client';
+import { DEMO_PASSWORD, demoStaff } from '../../../server/demo/accounts';
+import { seedDemo } from '../../../server/demo/seed';
+import { backUp } from '../../../server/features/backup/back-up';
+import { PADS, quotedCheck } from '../../../server/features/reports/testing/sent-report';
+import { inspect } from '../../../server/features/vhc/testing/inspect';
+import { readSettings } from '../../../server/platform/settings';
+import { clockIntent } from '../../features/clock/intents';
+import { openAccounts } from '../../services/accounts';
+import { createTestDevice } from '../test-device';
+import { openSiteAt, STORED_ORIGIN } from './site';
+
+const TIME = Date.parse('2027-02-03T14:00:00Z');
+const MINUTE = 60_000;
+
+async function workOffline(site, tech, file) {
+  const job = await tech.job('1042');
+  const check = await inspect(tech, '1042');
+  const [item, work] = [await check.item(PADS), await check.menuItem('Front brake pads, fitted')];
+  const [step] = await tech.call('getChecklist', { params: { id: job.id } });
+
+  let [signal, time] = [true, TIME];
+  const device = await createTestDevice({
+    now: () => time,
+    fetch: (url, init) => (signal ? site.line.fetch(url, init) : Promise.reject(new TypeError('No signal'))),
+  });
+  const accounts = await openAccounts(device);
+  await accounts.signIn(STORED_ORIGIN, { email: demoStaff.tech.email, password: DEMO_PASSWORD });
+  const { session } = accounts.state.getState();
+  await session.refresh();
+  signal = false;
+  await session.connection.probe();
+
+  const clock = (type) => session.outbox.add(clockIntent(job, { type }, { id: randomUUID(), source: 'tap' }));
+  const queue = (route, input) => session.outbox.add({ route, input, jobId: job.id, summary: route });
+  await clock('on');
+  await queue('tickChecklistItem', { params: { id: job.id, key: step.key }, body: { done: true } });
+  await queue('updateVhcItem', { params: { id: item.id }, body: { status: 'urgent', value: 2 } });
+  await queue('addQuoteLine', { body: { id: randomUUID(), vhcItemId: item.id, menuItemId: work.id } });
+  await queue('addPartsNote', { body: { id: randomUUID(), jobId: job.id, text: 'Pads for Zoë’s Focus' } });
+  time += 25 * MINUTE;
+  await clock('off');
+  session.close();
+  await device.store.query('vacuum into ?', file);
+}
+
+async function storeRelease() {
+  const folder = path.resolve('mobile/testing/releases', manifest.version);
+  await rm(folder, { recursive: true, force: true });
+  await mkdir(folder);
+  const settings = readSettings({
+    DATA_DIR: await mkdtemp(path.join(tmpdir(), 'workshop-')),
+    LOG_LEVEL: 'warn',
+  });
+  const site = await openSiteAt(settings, TIME);
+  await seedDemo(site.services);
+  const tech = await signInOver(site.url, 'tech');
+  const { link } = await (await quotedCheck(tech, '1044')).send();
+  await workOffline(site, tech, path.join(folder, 'phone.sqlite'));
+  await site.close();
+
+  await backUp(settings, site.services.log, path.join(folder, 'backup'));
+  const facts = { reconnectsAt: TIME + 30 * MINUTE, openLink: new URL(link).pathname };
+  await writeFile(path.join(folder, 'facts.json'), `${JSON.stringify(facts, null, 2)}\n`);
+  await rm(settings.dataDir, { recursive: true });
+  console.log(`Stored ${path.relative('.', folder)}`);
+}
+
+void storeRelease();
