@@ -3,7 +3,7 @@ import type { Role } from '@workshop/core/api/route';
 import { Platform } from 'react-native';
 import { bars } from './role-bar';
 import type { Routes } from './routes';
-import { screens, screensFor } from './screens';
+import { screenMap, screensFor } from './screen-map';
 
 const WEB_ROOT = 'app';
 
@@ -14,7 +14,7 @@ export const linkingFor = (role: Role): LinkingOptions<Routes> => ({
   config: {
     path: WEB_ROOT,
     initialRouteName: bars[role][0],
-    screens: Object.fromEntries(screensFor(role).map((name) => [name, screens[name].path])),
+    screens: Object.fromEntries(screensFor(role).map((name) => [name, screenMap[name].path])),
   },
   // An Admin page that was reloaded still goes back to Admin.
   getStateFromPath(path, config) {

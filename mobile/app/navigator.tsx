@@ -9,7 +9,8 @@ import { useTheme } from '../styles';
 import { linkingFor } from './linking';
 import { bars, isOnBar, WithRoleBar } from './role-bar';
 import type { Routes } from './routes';
-import { screens, screensFor } from './screens';
+import { screenMap, screensFor } from './screen-map';
+import { screens } from './screens';
 import { Watchers } from './watchers';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -56,9 +57,9 @@ const RoleNavigator = memo(function RoleNavigator({ role }: { role: Role }) {
             key={name}
             name={name}
             // `screens` has already matched each component to its own params.
-            component={screens[name].component as ComponentType}
+            component={screens[name] as ComponentType}
             options={{
-              title: screens[name].title,
+              title: screenMap[name].title,
               ...(isOnBar(name) && { animation: 'none', gestureEnabled: false }),
             }}
           />

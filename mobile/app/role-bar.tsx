@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar, type IconName } from '../components';
 import { useServerData } from '../contexts/serverData';
-import { screens } from './screens';
+import { screenMap } from './screen-map';
 
 const ICONS = {
   MyJobs: 'construct-outline',
@@ -53,7 +53,7 @@ export function WithRoleBar({ role, current, children }: Props) {
       <BottomBar
         items={bars[role].map((key) => ({
           key,
-          label: screens[key].title,
+          label: screenMap[key].title,
           icon: ICONS[key],
           waiting: key === 'Review' ? reviews?.length : undefined,
         }))}

@@ -1,0 +1,90 @@
+import { expect, type Page } from '@playwright/test';
+import type { DemoName } from '../../server/demo/accounts';
+import { tap } from '../../server/features/clock/testing/tap';
+import { PADS, quotedCheck } from '../../server/features/reports/testing/sent-report';
+import type { TestServer } from '../../server/testing/test-server';
+
+export interface Stop {
+  /** The address, under `/app/`. */
+  path: string;
+  /** Buttons to press there in turn, to open a sheet or a question. */
+  presses: (string | RegExp)[];
+}
+
+const at = (path: string, ...presses: (string | RegExp)[]): Stop => ({ path, presses });
+
+/** Takes the full demo to the middle of its morning, and lists where each role can go in it. */
+export async function planTour(server: TestServer) {
+  const [tech, controller] = await Promise.all([server.signIn('tech'), server.signIn('controller')]);
+  const quoted = await quotedCheck(tech);
+  await tap(tech, quoted, 'on');
+  const [media] = await tech.call('listJobMedia', { params: { id: quoted.id } });
+  const pathOf = async (plannerRef: string) => `jobs/${(await controller.job(plannerRef)).id}`;
+  const [own, fresh, sent, wantsCall, inReview] = await Promise.all([
+    pathOf('1042'),
+    pathOf('1043'),
+    pathOf('1047'),
+    pathOf('1048'),
+    pathOf('1049'),
+  ]);
+  const everyones = [at(`${own}/scan`), at(`documents/${media?.id}`), at('outbox'), at('settings')];
+  const adminPages =
+    'staff dealership checklists vhc-template menu branding imports planner vehicles erasure';
+
+  return {
+    tech: [
+      at('my-jobs'),
+      ...['checklist', 'vhc', 'parts', 'documents', 'history'].map((tab) => at(`${own}?tab=${tab}`)),
+      at(`${own}?tab=checklist`, 'Pause'),
+      at(`${own}?tab=vhc`, 'Add work'),
+      at(`${own}?tab=vhc`, `More for ${PADS}`),
+      at(`${fresh}?tab=vhc`),
+      at(`${own}/send`),
+      at(`${own}/authority`),
+      at(`${own}/video`),
+      at(`${own}/parts`),
+      at('figures'),
+      ...everyones,
+    ],
+    controller: [
+      at('workshop'),
+      at('workshop', 'Add a job'),
+      at('workshop', /Job 1043/),
+      at('review'),
+      at(`${inReview}?tab=vhc`),
+      at(`${wantsCall}?tab=vhc`),
+      at(`${wantsCall}/send`),
+      at(`${sent}/authority`),
+      at(`${sent}/video`),
+      at(`${sent}/parts`),
+      at('figures'),
+      at('follow-ups'),
+      at('admin'),
+      ...adminPages.split(' ').map((name) => at(`admin/${name}`)),
+      at('admin/staff', 'Add a person'),
+      at('admin/menu', 'Add a menu item'),
+      ...everyones,
+    ],
+    parts: [at('parts-inbox'), at(`${wantsCall}/parts`), at(wantsCall), ...everyones],
+  } satisfies Partial<Record<DemoName, Stop[]>>;
+}
+
+/** Waits until nothing is loading and no sheet is sliding. */
+export async function settled(page: Page) {
+  await expect(page.getByRole('progressbar').and(page.locator(':not([aria-valuenow])'))).toHaveCount(0);
+  const close = page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true });
+  if (await close.count()) await close.last().click({ trial: true });
+}
+
+/** Goes to a stop as the browser's own buttons would, which is much quicker than starting the app again. */
+export async function visit(page: Page, { path, presses }: Stop) {
+  while (await page.getByRole('dialog').count()) await page.keyboard.press('Escape');
+  await page.evaluate(`history.pushState(null, '', ${JSON.stringify(`/app/${path}`)});
+    dispatchEvent(new PopStateEvent('popstate'));
+    new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)))`);
+  for (const name of presses) {
+    await page.getByRole('button', { name, exact: true }).first().click();
+    await page.getByRole('dialog').last().waitFor();
+  }
+  await settled(page);
+}
