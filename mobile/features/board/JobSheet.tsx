@@ -84,7 +84,7 @@ export function JobSheet({ job, jobs, onClose }: Props) {
   }
   return (
     <Sheet
-      title={dotted(`Job ${job.plannerRef}`, technician?.displayName)}
+      title={`Job ${job.plannerRef}`}
       caption={dotted(
         vehicleName(job),
         job.customerFirstName,
@@ -100,6 +100,9 @@ export function JobSheet({ job, jobs, onClose }: Props) {
     >
       <Row spread wrap>
         <Plate registration={job.vehicle.registration} />
+        <Text variant="strong" grow>
+          {technician?.displayName}
+        </Text>
         <TimeLeft job={job} />
       </Row>
       <Text>{job.description}</Text>
