@@ -3,7 +3,7 @@ import { isFinding, statusWords } from '@workshop/core/vhc';
 import { editErrors } from '@workshop/core/vhc-edits';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { Badge, Card, Icon, IconButton, Row, Segmented, Text, toast } from '../../components';
+import { Badge, Card, Icon, IconButton, Row, Text, toast } from '../../components';
 import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { QuotedWork } from '../quote/QuotedWork';
@@ -11,10 +11,9 @@ import { askForMore } from './askForMore';
 import { useInspection } from './inspection';
 import { lastVisitWords, lateWords, measurementWords } from './itemWords';
 import { OneReading, ThreeReadings } from './ReadingFields';
-import { statusLook, statusOption } from './statusLook';
+import { StatusChoice } from './StatusChoice';
+import { statusLook } from './statusLook';
 import { useReadings } from './useReadings';
-
-const statusOptions = (['ok', 'recommended', 'urgent'] as const).map(statusOption);
 
 interface Props {
   item: VhcItem;
@@ -28,12 +27,12 @@ export const ItemCard = memo(function ItemCard({ item, pointedOut }: Props) {
   const { label, status, gauge } = item;
   const readings = useReadings(item, (changes) => actions.edit(item, changes));
 
-  function choose(chosen: VhcStatus) {
+  async function choose(chosen: VhcStatus) {
     const refusal = editErrors(item, { status: chosen }).status;
     if (refusal) return toast(refusal, { tone: 'recommended' });
     // Folding the card would hide a refused reading before it was put right.
     if (chosen === 'ok') actions.holdOpen(item, Boolean(readings.error));
-    void readings.commit(chosen === status ? undefined : { status: chosen });
+    await readings.commit({ status: chosen });
   }
 
   const fields = gauge && {
@@ -76,13 +75,7 @@ export const ItemCard = memo(function ItemCard({ item, pointedOut }: Props) {
           {hint}
         </Text>
       )}
-      <Segmented<VhcStatus>
-        hideLabel
-        label={`${label} status`}
-        options={statusOptions}
-        value={status}
-        onChange={choose}
-      />
+      <StatusChoice item={item} onChoose={choose} />
       {(status === 'not_checked' || item.changedAfter) && (
         <Row wrap>
           {status === 'not_checked' && <Badge label={statusWords[status]} {...statusLook[status]} />}
