@@ -47,13 +47,12 @@ export function ThreeReadings({ label, unit, readings: { fields, commit }, onFoc
         return (
           <Stack key={readingNames[index]} gap="xs" grow>
             <Text aria-hidden variant="caption" tone="quiet">
-              {readingNames[index]}
+              {readingNames[index]}, {unit}
             </Text>
             <TextField
               {...keypad}
               ref={(input) => void (inputs.current[index] = input)}
               label={`${label}, ${readingNames[index]?.toLowerCase()}, ${unit}`}
-              unit={unit}
               value={field.text}
               selectTextOnFocus={Boolean(field.text)}
               invalid={Boolean(field.error)}

@@ -34,7 +34,7 @@ export const VhcFooter = memo(function VhcFooter({ vhc }: { vhc: Vhc }) {
   const controller = user.role === 'controller';
   return (
     <Footer>
-      <Row spread wrap gap="none" style={styles.status}>
+      <Row spread style={styles.status}>
         {unset[0] ? (
           <SetAllItems left={unset.length} onPress={() => unset[0] && goTo(unset[0].id)} />
         ) : step === 'send' && !controller && !inReview ? (
@@ -46,14 +46,14 @@ export const VhcFooter = memo(function VhcFooter({ vhc }: { vhc: Vhc }) {
             {sending ? 'Not sent yet' : standing(vhc)}
           </Text>
         )}
-        <Text variant="small" tone="quiet">
+        <Text variant="small" tone="quiet" style={styles.quoted}>
           Quoted{' '}
           <Text variant="figure" tabular>
             {money(quotedTotals(items).total)}
           </Text>
         </Text>
       </Row>
-      <Row wrap align="stretch">
+      <Row align="stretch">
         {controller && inReview ? (
           <SendBackButton report={report} />
         ) : (
@@ -108,7 +108,8 @@ function MainAction({ step, vhc }: { step: NextStep; vhc: Vhc }) {
 
 const styles = StyleSheet.create({
   // The line is a full-size target, and takes the footer's padding to be so.
-  status: { minHeight: TOUCH_TARGET, alignContent: 'center', marginTop: -space.md, marginBottom: -space.sm },
+  status: { minHeight: TOUCH_TARGET, marginTop: -space.md, marginBottom: -space.sm },
+  quoted: { flexShrink: 1, textAlign: 'right' },
   setAll: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
   flush: { marginLeft: -space.md },
 });
