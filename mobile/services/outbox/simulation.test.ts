@@ -29,6 +29,8 @@ test.each(batches)(
     const controller = await server.signIn('controller');
     const part = { partNumber: 'SIM-PART', barcode: '', description: 'Sump washer', onHand: 9000 };
     await transact(server.services, controller, (work) => saveStockItems(work, [part]));
+    const { items } = await controller.call('getVhcTemplate');
+    await controller.call('saveVhcTemplate', { body: { items: items.slice(0, 1) } });
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'] });
 
     let taps = 0;
