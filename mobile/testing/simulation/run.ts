@@ -127,6 +127,9 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
 
     if (plan.movesJobs) for (const id of jobIds) await allocate(id, userId);
     for (const phone of phones) phone.hasSignal = true;
+    // Requests that vanished earlier still have to time out.
+    wait(LONGEST_TIMER);
+    await carry(Infinity, 0);
     await drain();
     // In place of the live updates that tell a phone of another's work. A revoked phone finds out the first time.
     await catchUp();
