@@ -9,7 +9,7 @@ import { loadChecklist } from './items';
 const setStatus = ({ db }: UserWork, job: JobRow, fields: Pick<JobRow, 'status' | 'completedAt'>) =>
   db
     .updateTable('jobs')
-    .set({ ...fields, pauseReason: null })
+    .set({ ...fields, pauseReason: null, clockedOff: 1 })
     .where('id', '=', job.id)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE, toIso } from '@workshop/core/calendar';
 import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';
+import { tap } from '../clock/testing/tap';
 
 async function open(device, plannerRef) {
   const { id } = await device.job(plannerRef);
@@ -127,4 +128,20 @@ test('a job is completed only with its mandatory items done and the clock off, a
   expect(
     await server.db.selectFrom('feedEntries').select('id').where('kind', '=', 'completion').execute(),
   ).toHaveLength(2);
+});
+
+test('a job that was paused when it was completed comes back as clocked off', async ({
+  tech,
+  controller,
+}) => {
+  const job = await open(tech, '1042');
+  await tap(tech, job, 'on');
+  await tap(tech, job, 'pause', { reason: 'break' });
+  for (const key of ['oil', 'wheel-nuts']) await job.tick(key);
+  await job.complete();
+  expect(await controller.call('reopenJob', { params: { id: job.id } })).toMatchObject({
+    status: 'paused',
+    pauseReason: null,
+    clockedOff: true,
+  });
 });
