@@ -113,7 +113,7 @@ async function saveBatch(
     for (const [name, value] of Object.entries(values)) {
       if (value !== undefined && value !== (last[name] ?? null)) changed[name] = value;
     }
-    return { key, changed, values: { ...last, ...changed }, incomplete };
+    return { key, stated: values, changed, values: { ...last, ...changed }, incomplete };
   });
   const outcomes = await importer.save(work, entries);
   const taken = entries.filter(

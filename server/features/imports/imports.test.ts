@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { test as base } from '../../testing/fixtures';
+import { quotedCheck } from '../reports/testing/sent-report';
 import { fixture, sendFile } from './testing/send-file';
 
 const test = base.extend({
@@ -122,6 +123,25 @@ test("a completed job's number cannot be given to another vehicle", async ({ ser
   expect(rejected).toEqual([
     { row: 2, column: 'WIP', message: expect.stringContaining('completed job for X1') },
   ]);
+});
+
+test("a job's new registration takes the row's vehicle details, and withdraws the link", async ({
+  send,
+  tech,
+}) => {
+  const file = (registration) => `${HEADINGS},Make,Model\n${job(1).replace('X1', registration)},Ford,Focus`;
+  await send('jobs', file('ZZ19ZZY'));
+  const customer = await (await quotedCheck(tech, '1')).send();
+  await send('jobs', file('ZZ19ZZZ'));
+  expect((await tech.job('1')).vehicle).toMatchObject({
+    registration: 'ZZ19ZZZ',
+    make: 'Ford',
+    model: 'Focus',
+  });
+  await expect(customer.read()).rejects.toMatchObject({ status: 410 });
+
+  await send('jobs', day(job(1)));
+  expect((await tech.job('1')).vehicle).toMatchObject({ registration: 'X1', make: '', model: '' });
 });
 
 test('an erased customer never comes back', async ({ server, send, tech }) => {

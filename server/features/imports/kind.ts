@@ -46,6 +46,8 @@ export interface Entry<Values> {
   key: string;
   /** Everything that the DMS has said about the record, this row included. */
   values: Values;
+  /** What this row alone says. */
+  stated: Partial<Values>;
   /** What this row says differently from the record's last import. Only this is applied to a record that exists. */
   changed: Partial<Values>;
   /** Set when the row lacks something that a new record needs. */

@@ -3,7 +3,6 @@ import type { JobRow } from '../../../platform/tables/jobs';
 import type { Work } from '../../../platform/work';
 import { lockJob } from '../../jobs/access';
 import { changeJob, createJob, type JobChanges, type JobFields } from '../../jobs/write';
-import { refitVhcs } from '../../vhc/set-up';
 import { Problem, type Entry, type Kind, type Outcome, type Row } from '../kind';
 import { vehicleFields } from './common-fields';
 import { jobFields } from './job-fields';
@@ -53,7 +52,9 @@ function jobChangesOf(values: Partial<Values>): JobChanges {
 
 /** A job's row adds to what the register knows about its vehicle, and never blanks it. */
 async function saveVehicleOf(work: Work, registration: string, values: Partial<Values>) {
-  const details = Object.entries(values).filter(([name, value]) => name in vehicleFields && value !== null);
+  const details = Object.entries(withoutUndefined(values)).filter(
+    ([name, value]) => name in vehicleFields && value !== null,
+  );
   const [outcome] = await saveVehicles(work, [
     { ...Object.fromEntries(details), registration } as VehicleValues,
   ]);
@@ -71,7 +72,12 @@ async function addJob(work: Work, { key, values, incomplete }: Entry<Values>): P
   return 'created';
 }
 
-async function updateJob(work: Work, job: JobRow, plate: string, changed: Partial<Values>): Promise<Outcome> {
+async function updateJob(
+  work: Work,
+  job: JobRow,
+  plate: string,
+  { stated, changed }: Entry<Values>,
+): Promise<Outcome> {
   const { registration = plate } = changed;
   if (registration !== plate && job.status === 'complete') {
     return new Problem(
@@ -79,7 +85,7 @@ async function updateJob(work: Work, job: JobRow, plate: string, changed: Partia
       `This number belongs to a completed job for ${plate}. Give the new job its own.`,
     );
   }
-  const vehicle = await saveVehicleOf(work, registration, changed);
+  const vehicle = await saveVehicleOf(work, registration, registration === plate ? changed : stated);
   const { cancelled, ...fields } = { ...jobChangesOf(changed), vehicleId: vehicle.id };
   const differing = (Object.keys(fields) as (keyof typeof fields)[]).filter(
     (name) => fields[name] !== job[name],
@@ -91,7 +97,6 @@ async function updateJob(work: Work, job: JobRow, plate: string, changed: Partia
     ...Object.fromEntries(differing.map((name) => [name, fields[name]])),
     cancelled,
   });
-  if (vehicle.id !== job.vehicleId) await refitVhcs(work, { vehicleId: vehicle.id });
   return 'updated';
 }
 
@@ -109,7 +114,7 @@ async function saveJob(work: Work, entry: Entry<Values>): Promise<Outcome> {
   const locked = await lockJob(work, job.id);
   // An erasure may have committed since the job was read.
   if (locked.customerErasedAt !== null) dropCustomer(entry);
-  return updateJob(work, locked, job.registration, entry.changed);
+  return updateJob(work, locked, job.registration, entry);
 }
 
 /** An erased customer comes back neither to the job nor to the memory of its import. */
