@@ -2,12 +2,13 @@ import { Refusal } from '@workshop/core/api/answer';
 import { maxBytes, type MediaKind } from '@workshop/core/media';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
 import { invalidField } from '../../platform/refusals';
 import { tooLarge } from './store';
 
 export interface Upload {
-  /** The text fields that came before the file. */
-  fields: Record<string, unknown>;
+  /** The text fields that came before the file, or a refusal that names the first wrong one. */
+  fieldsAs<Fields>(schema: z.ZodType<Fields>): Fields;
   fileName: string;
   /** Refuses at once a request that declares more bytes than this kind of file may have. */
   contentAs(kind: MediaKind): AsyncIterable<Buffer>;
@@ -17,6 +18,9 @@ const FORM_OVERHEAD = 65_536;
 
 const cutShort = () =>
   new Refusal(400, 'cut_short', 'The upload was cut short or is not valid form data. Send it again.');
+
+export const missingField = (field: string) =>
+  invalidField(field, `${field}: Send this field before the file`);
 
 /** Lets this scope's routes call `readUpload`. The size limit depends on the kind, so `stageFile` enforces it. */
 export async function acceptUploads(app: FastifyInstance) {
@@ -48,8 +52,15 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
       ? [[name, String(field.value).replaceAll('\0', '')] as const]
       : [],
   );
+  const fields = Object.fromEntries(given);
   return {
-    fields: Object.fromEntries(given),
+    fieldsAs(schema) {
+      const { data, error } = schema.safeParse(fields);
+      if (!error) return data;
+      const [issue] = error.issues;
+      const field = String(issue?.path[0]);
+      throw field in fields ? invalidField(field, `${field}: ${issue?.message}`) : missingField(field);
+    },
     fileName: part.filename ?? '',
     contentAs(kind) {
       if (Number(request.headers['content-length']) > maxBytes(kind) + FORM_OVERHEAD) throw tooLarge(kind);

@@ -12,19 +12,12 @@ import { findJob } from '../jobs/access';
 import { checkMayBrand, lockOwner } from './access';
 import { mediaAdded } from './changes';
 import { mediaPresenter } from './links';
-import { acceptUploads, readUpload } from './receive';
+import { acceptUploads, missingField, readUpload } from './receive';
 import { findRepeat, recordMedia, stageFile } from './store';
 
-function checkedFields(fields: Record<string, unknown>): UploadFields {
-  const { data, error } = uploadFields.safeParse(fields);
-  if (error) {
-    const field = String(error.issues[0]?.path[0]);
-    const problem = field in fields ? error.issues[0]?.message : 'Send this field before the file';
-    throw invalidField(field, `${field}: ${problem}`);
-  }
+function checkedFields(data: UploadFields): UploadFields {
   if (isBranding(data.kind) && data.jobId) throw invalidField('jobId', 'Branding belongs to no job.');
-  if (!isBranding(data.kind) && !data.jobId)
-    throw invalidField('jobId', 'jobId: Send this field before the file');
+  if (!isBranding(data.kind) && !data.jobId) throw missingField('jobId');
   if (data.vhcItemId && data.kind !== 'photo')
     throw invalidField('vhcItemId', 'Only a photo can belong to an item.');
   return data;
@@ -39,7 +32,13 @@ async function upload(http: FastifyRequest): Promise<Media> {
   const { services } = http.server;
   const { user, dealership } = http.caller;
   const sent = await readUpload(http);
-  const { id, kind, jobId = null, vhcItemId = null, fileName = sent.fileName } = checkedFields(sent.fields);
+  const {
+    id,
+    kind,
+    jobId = null,
+    vhcItemId = null,
+    fileName = sent.fileName,
+  } = checkedFields(sent.fieldsAs(uploadFields));
 
   // The right to upload, and whether this is a repeat, are settled before any of the file is kept.
   const repeat = await transactAs(http, async (work) => {

@@ -38,14 +38,7 @@ async function upload(http: FastifyRequest) {
   const { services } = http.server;
   const dealership = http.plannerOf;
   const sent = await readUpload(http);
-  const { data: fields, error } = documentFields.safeParse(sent.fields);
-  if (error) {
-    const field = String(error.issues[0]?.path[0]);
-    throw invalidField(
-      field,
-      `${field}: ${field in sent.fields ? error.issues[0]?.message : 'Send this field before the file'}`,
-    );
-  }
+  const fields = sent.fieldsAs(documentFields);
   if (!fields.plannerRef && !fields.date) throw invalidField('plannerRef', 'Give plannerRef, date or both.');
 
   const jobId = await transact(services, { dealership }, (work) => findJobId(work, fields));
@@ -55,7 +48,10 @@ async function upload(http: FastifyRequest) {
 
   const staged = await stageFile(owner, 'document', sent.contentAs('document'));
   return transact(services, { dealership }, async (work) => {
-    await lockJob(work, jobId);
+    // An invoice carries a name and address, and a DMS sends its documents again.
+    if ((await lockJob(work, jobId)).customerErasedAt !== null) {
+      throw conflict('customer_erased', 'This job’s customer has been erased, so it takes no documents.');
+    }
     return (
       await recordMedia(work, { id: fields.id, jobId, fileName: sent.fileName, uploadedBy: null }, staged)
     ).row;

@@ -45,6 +45,20 @@ async function journey(server, words) {
     body: { id: randomUUID(), reason: `Asked by ${words}` },
   });
   await job.edit(PADS, { note: `Shown to ${words}`, ...queued() });
+  const finding = await tech.call('addFinding', {
+    params,
+    body: { id: randomUUID(), label: `Rattle heard by ${words}`, status: 'urgent', ...queued() },
+  });
+  await controller.call('addOneOffLine', {
+    body: {
+      id: randomUUID(),
+      vhcItemId: finding.id,
+      name: `Goodwill for ${words}`,
+      price: '0.00',
+      labourMinutes: 0,
+      needsParts: true,
+    },
+  });
   const key = randomUUID();
   await tech.call('addChecklistItem', {
     params,
@@ -64,7 +78,10 @@ async function journey(server, words) {
   const invoice = await upload(server, tech, { jobId: job.id, kind: 'document' }, image, `${words}.png`);
 
   const customer = await job.send(queued());
-  await customer.post('confirm', { name: 'Zoë Quill', decisions: job.approvePads });
+  const decisions = [...job.approvePads, { itemId: finding.id, decision: 'approved' }];
+  await customer.post('confirm', { name: 'Zoë Quill', decisions });
+  const invoiced = `ZZ19ZZZ,${dayAt(server.clock.now(), 'Europe/London')},7001,Service for ${words}`;
+  await sendFile(server, controller, 'history', `registration,date,plannerRef,description\n${invoiced}`);
   await controller.call('changeFollowUp', {
     params: { reportId: job.params.id, itemId: job.tyreId },
     body: { note: `Left a message for ${words}` },

@@ -26,6 +26,7 @@ const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   clockCorrections: { by: 'jobId', text: ['note'] },
   checklistItems: { by: 'jobId', text: ['label', 'note'] },
   parts: { by: 'jobId', text: ['description'] },
+  partsRequests: { by: 'jobId', text: ['description'] },
   partsNotes: { by: 'jobId', text: ['text'] },
   pastJobs: { by: 'jobId', text: ['findings'] },
   importedRecords: { by: 'key', json: ['fields'] },

@@ -119,6 +119,10 @@ test('imported history shows latest first with the documents that the DMS sends,
     'application/pdf',
   );
   expect(await controller.call('listJobs', { query: { date: '2026-03-02' } })).toEqual([]);
+
+  await controller.call('eraseCustomer', { body: { jobIds: [visits[1].jobId] } });
+  expect(await attach(document)).toBe(409);
+  expect((await historyOf(tech, '1042'))[1].documents).toEqual([]);
   expect(await other.call('getVehicleHistory', { query: { registration: 'AB12CDE' } })).toEqual([]);
 });
 

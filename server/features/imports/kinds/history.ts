@@ -84,8 +84,12 @@ async function save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]> {
   const plans = entries.map(({ key, values }) => {
     const vehicleId = register.get(values.registration)?.id;
     const before = jobs.get(key);
-    // What is remembered of an erased job must not name its customer again.
-    if (before?.customerErasedAt) Object.assign(values, { description: '', findings: '' });
+    // The app's own record of a job is fuller than the DMS's line for it, and an erased one stays redacted.
+    const leftAlone = before
+      ? before.customerErasedAt !== null
+      : jobs.get(values.plannerRef ?? '')?.vehicleId === vehicleId;
+    // These may name the customer, and no erasure would reach what is remembered of such a line.
+    if (leftAlone) Object.assign(values, { description: '', findings: '' });
     const jobId = before?.id ?? randomUUID();
     const job = {
       id: jobId,
@@ -105,10 +109,7 @@ async function save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]> {
     };
     const details = { jobId, reference: values.plannerRef ?? '', findings: values.findings ?? '' };
     return {
-      // The app's own record of a job is fuller than the DMS's line for it, and an erased one stays redacted.
-      leftAlone: before
-        ? before.customerErasedAt !== null
-        : jobs.get(details.reference)?.vehicleId === vehicleId,
+      leftAlone,
       job: {
         row: job,
         existing: before && { ...job, description: before.description, mileage: before.mileage },
@@ -131,7 +132,7 @@ async function save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]> {
 export const addPastJobs = (work: Work, jobs: Values[]) =>
   save(
     work,
-    jobs.map((values) => ({ key: keyOf(values), values, changed: values })),
+    jobs.map((values) => ({ key: keyOf(values), values, stated: values, changed: values })),
   );
 
 export const history: Kind<typeof fields, Values> = {
