@@ -51,6 +51,21 @@ test('a photo is stood upright, shrunk, stripped of its location and given a thu
   expect(await listed(tech, jobId)).toEqual([]);
 });
 
+test.for(['webp', 'avif'])(
+  '%s is made a JPEG as a photo, and as a document is kept as it came',
+  async (format, { server, tech }) => {
+    const image = await drawImage().toFormat(format).toBuffer();
+    const fields = await documentOn(tech);
+    const photo = await upload(server, tech, { ...fields, kind: 'photo' }, image);
+    expect(await sharp(await bytesAt(server, photo.url)).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 64,
+    });
+    const document = await upload(server, tech, fields, image);
+    expect([document.mime, await bytesAt(server, document.url)]).toEqual([`image/${format}`, image]);
+  },
+);
+
 test('a document keeps its bytes and name, and is served by Range', async ({ server, tech }) => {
   const saved = await upload(server, tech, await documentOn(tech), pdf, 'Zoë’s <b> 50%.exe');
   expect(saved).toMatchObject({
@@ -101,6 +116,7 @@ test('a bad file gets a clear refusal and leaves nothing behind', async ({ serve
     .jpeg()
     .toBuffer();
   const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"><script>alert(1)</script></svg>');
+  const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
   const padded = (size) => Buffer.concat([pdf], size);
   const cases = [
     ['document', padded(20 * 2 ** 20 + 1), 413, 'larger than 20 MB'],
@@ -111,6 +127,7 @@ test('a bad file gets a clear refusal and leaves nothing behind', async ({ serve
     ['document', noisy.subarray(0, noisy.length / 2), 422, 'cut short'],
     ['document', svg, 415, 'not a PDF or an image'],
     ['document', await drawImage().tiff().toBuffer(), 415, 'JPEG or PNG'],
+    ['photo', heic, 415, 'Save it as a JPEG or PNG'],
     ['photo', pdf, 415, 'not an image'],
     ['video', jpeg, 415, 'MP4, MOV or WebM'],
   ];

@@ -74,6 +74,16 @@ test('a busy mail server is tried again, and the report is not called sent meanw
   expect(inbox).toHaveLength(1);
 });
 
+test('a mail server that stays busy is given up on after the last try', async () => {
+  const refusals = Array(linkEmail.maxTries + 1).fill(451);
+  const { tech, job, inbox, later } = await workshopWithMail(refusals);
+  await job.send();
+  await expect.poll(later, { timeout: 30_000 }).toBe('failed');
+  expect([refusals, inbox]).toEqual([[451], []]);
+  const record = await tech.call('getAuthorityRecord', { params: job.params });
+  expect(record.html).toContain('The mail server could not be reached.');
+});
+
 test('a refused address is reported at once, and can be tried again', async () => {
   const { tech, job, email } = await workshopWithMail([550]);
   await job.send();
