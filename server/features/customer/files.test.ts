@@ -95,4 +95,9 @@ test('a send that waits for its video can be cancelled, and stops if either chan
 
   await videoBecomes('processing');
   expect((await (await job.send()).read()).videoUrl).toBeNull();
+
+  await job.send({ waitForVideo: true });
+  await tech.call('correctContact', { params: job.params, body: { contact: '07700 900999' } });
+  await videoBecomes('ready');
+  expect(await job.report()).toMatchObject({ state: 'sent', videoId: video.id });
 });

@@ -2,7 +2,8 @@ import { DAY, MINUTE } from '@workshop/core/calendar';
 import { expect } from 'vitest';
 import { seedDemo } from '../../demo/seed';
 import { test } from '../../testing/fixtures';
-import { quotedCheck, TYRE } from '../reports/testing/sent-report';
+import { sendFile } from '../imports/testing/send-file';
+import { customerAt, PADS, quotedCheck, TYRE } from '../reports/testing/sent-report';
 import { inspect } from '../vhc/testing/inspect';
 
 const list = async (controller) =>
@@ -84,4 +85,38 @@ test('unanswered work joins the list when the visit ends, and a booking request 
     [TYRE, 'unanswered', '2027-02-03'],
     ['Front brake pads', 'unanswered', '2027-02-10'],
   ]);
+});
+
+test('a booking request outlives a link that is withdrawn after the visit', async ({
+  server,
+  tech,
+  controller,
+}) => {
+  const job = await quotedCheck(tech);
+  const customer = await job.send();
+  await controller.call('changeJob', { params: { id: job.id }, body: { cancelled: true } });
+  await customer.post('book', { itemId: job.tyreId });
+  const standing = [
+    [TYRE, 'unanswered', '2027-02-03'],
+    [PADS, 'unanswered', '2027-02-10'],
+  ];
+
+  await controller.call('correctContact', { params: job.params, body: { contact: '07700 900999' } });
+  expect(await list(controller)).toEqual(standing);
+  const file = 'WIP,Date,Reg,Work,Hours,Mobile\n1042,03/02/2027,AB12CDE,Service,1,07700 900998';
+  await sendFile(server, controller, 'jobs', file);
+  expect((await job.report()).link).toBeNull();
+  expect(await list(controller)).toEqual(standing);
+  await job.edit(PADS, { status: 'ok' });
+  expect(await list(controller)).toEqual([standing[0]]);
+});
+
+test('a booking request follows its finding to a further report', async ({ tech, controller }) => {
+  const job = await declineTyre(tech);
+  const customer = customerAt((await job.report()).link);
+  await controller.call('changeJob', { params: { id: job.id }, body: { cancelled: true } });
+  await customer.post('book', { itemId: job.tyreId });
+  await job.edit(TYRE, { status: 'urgent' });
+  await job.send();
+  expect(await list(controller)).toEqual([[TYRE, 'unanswered', '2027-02-03']]);
 });

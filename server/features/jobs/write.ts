@@ -5,8 +5,8 @@ import { normaliseRegistration } from '@workshop/core/registration';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { fitChecklist, refitChecklist } from '../checklist/set-up';
-import { contactChanged } from '../reports/after-edit';
 import { holdJob } from '../clock/holds';
+import { withdrawStaleLinks } from '../reports/after-edit';
 import { refitVhcs, setUpVhc } from '../vhc/set-up';
 
 export type VehicleFields = Pick<Vehicle, 'registration'> & Partial<Omit<Vehicle, 'id'>>;
@@ -116,7 +116,7 @@ export async function changeJob(
   await recordAllocation(work, changed);
   if (changed.vehicleId !== job.vehicleId) await refitVhcs(work, changed);
   await refitChecklist(work, job, changed);
-  await contactChanged(work, job, changed.customerContact);
+  await withdrawStaleLinks(work, job, changed);
   work.jobChanged(changed, job.allocatedTechId);
   return changed;
 }

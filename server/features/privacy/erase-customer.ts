@@ -6,30 +6,27 @@ import { forgetImportedCustomer, lockSubject } from '../imports/memory';
 import { lockJob } from '../jobs/access';
 import { eraseMedia } from '../media/store';
 import { linkEmail } from '../reports/email';
-import { stopLink, withdrawReport } from '../reports/freeze';
+import { offersOf } from '../reports/queries';
 import { NO_HOLD } from '../reports/send';
+import { withdrawLinks } from '../reports/withdraw';
 import { redactorFor } from './redactor';
 import { redactTypedText } from './typed-text';
 
 const ERASED = '[erased]';
-const WHY = 'The customer’s details were erased.';
 
 /** Stops the job's links and their queued mail. Returns the names and addresses that its reports held. */
-async function eraseFromReports(work: Work, jobId: string): Promise<string[]> {
+async function eraseFromReports(work: Work, job: JobRow): Promise<string[]> {
   const { db } = work;
+  const offers = await offersOf(db, job.id);
+  await withdrawLinks(work, job, 'The customer’s details were erased.');
   const held: (string | null)[] = [];
-  for (const { reportId, confirmedName, token } of await db
-    .selectFrom('offers')
-    .selectAll()
-    .where('jobId', '=', jobId)
-    .execute()) {
+  for (const { reportId, confirmedName, token } of offers) {
     if (token)
       await db
         .deleteFrom('tasks')
         .where('kind', '=', linkEmail.kind)
         .where(sql`payload`, 'like', `%${token}%`)
         .execute();
-    await (confirmedName ? stopLink(work, reportId, WHY) : withdrawReport(work, jobId, reportId, WHY));
     const events = await db
       .selectFrom('reportEvents')
       .select('person')
@@ -52,7 +49,7 @@ async function eraseFromReports(work: Work, jobId: string): Promise<string[]> {
   await db
     .updateTable('vhcReports')
     .set(NO_HOLD)
-    .where('jobId', '=', jobId)
+    .where('jobId', '=', job.id)
     .where('heldRevision', 'is not', null)
     .execute();
   return held.filter((detail) => detail !== null);
@@ -65,7 +62,7 @@ async function eraseFiles(work: Work, jobId: string) {
 }
 
 async function eraseFromJob(work: Work, job: JobRow): Promise<string[]> {
-  const held = await eraseFromReports(work, job.id);
+  const held = await eraseFromReports(work, job);
   await eraseFiles(work, job.id);
   await forgetImportedCustomer(work, job);
   // Imports leave the customer out of a job that has `customerErasedAt`.

@@ -4,19 +4,17 @@ import { buildOffer, hasLostWork } from '@workshop/core/offer';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { loadItems } from '../vhc/queries';
-import { stopLink, withdrawReport } from './freeze';
-import { loadReports } from './queries';
-
-const offersOf = ({ db }: Work, jobId: string) =>
-  db.selectFrom('offers').select(['reportId', 'confirmedAt']).where('jobId', '=', jobId).execute();
+import { loadReports, offersOf } from './queries';
+import { clearFindings, withdrawLinks, withdrawReport } from './withdraw';
 
 /**
  * Keeps a locked job's reports true to its health check: a link that offers work which has since been
  * removed is withdrawn, and a further report exists exactly while there is something new to send.
  */
-export async function reconcileReports(work: Work, jobId: string) {
+export async function reconcileReports(work: Work, job: JobRow) {
   const { db } = work;
-  const offers = await offersOf(work, jobId);
+  const jobId = job.id;
+  const offers = await offersOf(db, jobId);
   if (offers.length === 0) return;
   const reports = await loadReports(work, jobId);
   const latest = reports.at(-1);
@@ -31,8 +29,11 @@ export async function reconcileReports(work: Work, jobId: string) {
       .values({ ...further, dealershipId: work.dealership.id, createdAt: work.now })
       .execute();
   } else if (offers.some(({ reportId }) => reportId === latest.id)) {
-    if (hasLostWork(latest.findings, offer))
-      await withdrawReport(work, jobId, latest.id, 'Offered work was removed.');
+    const lost = latest.findings.filter((sent) => hasLostWork([sent], offer)).map(({ itemId }) => itemId);
+    if (lost.length > 0) {
+      await withdrawReport(work, job, latest.id, 'Offered work was removed.');
+      await clearFindings(work, jobId, latest.id, lost);
+    }
     // A further report that was taken back keeps its record, but with nothing left on it, it need not go again.
     if (reports.length > 1 && offer.findings.length === 0) {
       await db.updateTable('vhcReports').set({ setback: null }).where('id', '=', latest.id).execute();
@@ -42,12 +43,11 @@ export async function reconcileReports(work: Work, jobId: string) {
   }
 }
 
-/** A link may be in the wrong hands once the address or number that it went to has been corrected. */
-export async function contactChanged(work: Work, before: JobRow, contact: string) {
-  const [old, corrected] = [readContact(before.customerContact), readContact(contact)];
-  if ((!old.email || old.email === corrected.email) && (!old.phone || old.phone === corrected.phone)) return;
-  const why = 'The contact was corrected.';
-  for (const { reportId, confirmedAt } of await offersOf(work, before.id)) {
-    await (confirmedAt ? stopLink(work, reportId, why) : withdrawReport(work, before.id, reportId, why));
+/** A link may be in the wrong hands once its contact has been corrected, or its job is about another vehicle. */
+export async function withdrawStaleLinks(work: Work, before: JobRow, job: JobRow) {
+  if (job.vehicleId !== before.vehicleId) return withdrawLinks(work, job, 'The vehicle was changed.');
+  const [old, corrected] = [readContact(before.customerContact), readContact(job.customerContact)];
+  if ((old.email && old.email !== corrected.email) || (old.phone && old.phone !== corrected.phone)) {
+    await withdrawLinks(work, job, 'The contact was corrected.');
   }
 }

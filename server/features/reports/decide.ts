@@ -17,9 +17,10 @@ import { loadItems } from '../vhc/queries';
 import { reconcileReports } from './after-edit';
 import { applyDecision } from './approved-work';
 import { recordEvent } from './events';
-import { freeze, stopLink } from './freeze';
+import { freeze } from './freeze';
 import { changeOffer, findingRows, type JobReport, toFinding } from './queries';
 import { alreadyConfirmed, currentOffer, NO_HOLD } from './send';
+import { stopLink } from './withdraw';
 
 export const visitEnded = () =>
   conflict('visit_ended', 'This visit has ended, so no more work can be added to it.');
@@ -70,7 +71,7 @@ export async function confirmReport(
     .where('id', '=', reportId)
     .execute();
   await recordEvent(work, reportId, 'confirmed', { person: signed.name, detail: detail.join('\n') });
-  await reconcileReports(work, job.id);
+  await reconcileReports(work, job);
 }
 
 export async function recordSpokenDecision(
@@ -137,5 +138,5 @@ export async function amendDecision(
   const change = `${word}${deferredUntil ? ` until ${briefDay(deferredUntil)}` : ''}`;
   const detail = `${workName(toFinding(row))}, ${formatMoney(row.price, currency)}: ${change}\nReason: ${reason}`;
   await recordEvent(work, report.id, 'amended', { person: name || null, detail });
-  await reconcileReports(work, job.id);
+  await reconcileReports(work, job);
 }

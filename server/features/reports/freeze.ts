@@ -8,56 +8,21 @@ import type { OfferedFindingRow } from '../../platform/tables/offers';
 import { newToken } from '../../platform/tokens';
 import type { Work } from '../../platform/work';
 import { recordEvent } from './events';
-import { changeOffer, findingRows, findOffer } from './queries';
+import { clearFindings, stopLink } from './withdraw';
 
-export interface Frozen {
+interface Frozen {
   offer: Offer;
   videoId: string | null;
 }
 
-/** Stops the report's link, if it has one, and says whether it had. */
-export async function stopLink(work: Work, reportId: string, why: string): Promise<boolean> {
-  const { token, dealershipId, expiresAt } = (await findOffer(work.db, reportId)) ?? {};
-  if (!token || !dealershipId || !expiresAt) return false;
-  await changeOffer(work.db, reportId, { token: null });
-  if (expiresAt <= work.now) return true;
-  await work.db.insertInto('withdrawnLinks').values({ token, dealershipId, expiresAt }).execute();
-  await recordEvent(work, reportId, 'withdrawn', { detail: why });
-  return true;
-}
-
-/** Takes the report's findings off offer, which makes any earlier offer of them the latest again. */
-async function clearFindings({ db }: Work, jobId: string, reportId: string) {
-  await db.deleteFrom('offeredFindings').where('reportId', '=', reportId).execute();
-  await db
-    .updateTable('offeredFindings')
-    .set({ supersededBy: null })
-    .where('jobId', '=', jobId)
-    .where('supersededBy', '=', reportId)
-    .execute();
-}
-
-/** Takes an unconfirmed report back from the customer. It has to be sent again. */
-export async function withdrawReport(work: Work, jobId: string, reportId: string, why: string) {
-  if (!(await stopLink(work, reportId, why))) return;
-  await clearFindings(work, jobId, reportId);
-  await work.db
-    .updateTable('vhcReports')
-    .set((report) => ({
-      state: report
-        .case()
-        .when('state', '=', 'sent')
-        .then('draft' as const)
-        .else(report.ref('state'))
-        .end(),
-      setback: `The customer's link was withdrawn. ${why}`,
-    }))
-    .where('id', '=', reportId)
-    .execute();
-}
-
 async function listFindings(work: Work, job: JobRow, reportId: string, { findings }: Offer) {
-  const before = await findingRows(work.db, reportId);
+  const asked = await work.db
+    .selectFrom('offeredFindings')
+    .select(['itemId', 'bookingRequestedAt'])
+    .where('jobId', '=', job.id)
+    .where('bookingRequestedAt', 'is not', null)
+    .where('decision', '!=', 'approved')
+    .execute();
   await clearFindings(work, job.id, reportId);
   if (findings.length === 0) return;
   await work.db
@@ -95,7 +60,7 @@ async function listFindings(work: Work, job: JobRow, reportId: string, { finding
       amendment: null,
       deferredUntil: null,
       supersededBy: null,
-      bookingRequestedAt: before.find((row) => row.itemId === itemId)?.bookingRequestedAt ?? null,
+      bookingRequestedAt: asked.find((row) => row.itemId === itemId)?.bookingRequestedAt ?? null,
     };
   });
   await work.db.insertInto('offeredFindings').values(rows).execute();

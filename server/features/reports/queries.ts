@@ -30,6 +30,9 @@ export const findingRows = (db: Database, reportId: string) =>
 export const findOffer = (db: Database, reportId: string) =>
   db.selectFrom('offers').selectAll().where('reportId', '=', reportId).executeTakeFirst();
 
+export const offersOf = (db: Database, jobId: string) =>
+  db.selectFrom('offers').selectAll().where('jobId', '=', jobId).execute();
+
 export const changeOffer = (db: Database, reportId: string, changes: Partial<OfferRow>) =>
   db.updateTable('offers').set(changes).where('reportId', '=', reportId).execute();
 
@@ -45,7 +48,7 @@ export async function loadReports({ db, now, services }: Work, jobId: string): P
     .where('jobId', '=', jobId)
     .orderBy('sequence')
     .execute();
-  const offers = await db.selectFrom('offers').selectAll().where('jobId', '=', jobId).execute();
+  const offers = await offersOf(db, jobId);
   const findings = offers.length
     ? await db
         .selectFrom('offeredFindings')

@@ -86,6 +86,15 @@ describe('sending', () => {
     expect((await customer.read()).total).toBe('0.00');
     expect((await tech.job('1042')).customerContact).toBe('07700 900999');
   });
+
+  test('to a corrected contact leaves a newer version in the review queue', async ({ tech, controller }) => {
+    const job = await quotedCheck(tech);
+    await job.send();
+    await job.edit(PADS, { note: 'The discs are scored too.' });
+    await tech.call('handOverVhc', { params: job.params });
+    await tech.call('correctContact', { params: job.params, body: { contact: '07700 900999' } });
+    expect(await controller.call('listReviewQueue')).toMatchObject([{ job: { id: job.id }, state: 'ready' }]);
+  });
 });
 
 test('the board follows each report, longest wait first', async ({

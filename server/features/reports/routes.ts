@@ -1,18 +1,15 @@
 import type { VhcReport } from '@workshop/core/api/vhc-records';
-import { isOut } from '@workshop/core/report-progress';
 import { handOverWords } from '@workshop/core/report-words';
-import { fromJson } from '../../platform/database/columns';
 import type { Feature } from '../../platform/http/app';
 import { implement, implementBare, transactAs, type UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
-import { changeJob } from '../jobs/write';
 import { gatherRecord, renderRecord } from './authority-record';
+import { correctContact } from './correct-contact';
 import { amendDecision, recordSpokenDecision } from './decide';
 import { emailLink, linkEmail } from './email';
 import { recordEvent } from './events';
-import { publish } from './freeze';
 import { reportOverview } from './overview';
-import { changeOffer, findOffer, type JobReport, lockReport, reportOf } from './queries';
+import { changeOffer, type JobReport, lockReport, reportOf } from './queries';
 import { NO_HOLD, sendReport, setHold } from './send';
 
 /** Makes a change under the job's lock, and answers with the report as it then stands. */
@@ -48,14 +45,7 @@ export const reportRoutes: Feature = (app) => {
   );
 
   implement(app, 'correctContact', (work, { params, body }) =>
-    changeReport(work, params.id, async ({ job, report }) => {
-      if (body.contact === job.customerContact) return;
-      const corrected = await changeJob(work, job, { customerContact: body.contact });
-      const sent = isOut(report) && (await findOffer(work.db, report.id));
-      if (!sent) return;
-      const frozen = { offer: fromJson(sent.content), videoId: sent.videoId };
-      await emailLink(work, corrected, report.id, await publish(work, corrected, report.id, frozen));
-    }),
+    changeReport(work, params.id, (subject) => correctContact(work, subject, body.contact)),
   );
 
   implement(app, 'remindCustomer', (work, { params }) =>

@@ -17,5 +17,5 @@ export async function vhcEdited(work: Work, job: JobRow) {
     const state = stateAfterEdit(report.state, allSet(items));
     await db.updateTable('vhcReports').set({ state }).where('id', '=', report.id).execute();
   }
-  await reconcileReports(work, job.id);
+  await reconcileReports(work, job);
 }

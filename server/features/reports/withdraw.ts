@@ -1,0 +1,59 @@
+import { isOpen } from '@workshop/core/clock/overlay';
+import type { JobRow } from '../../platform/tables/jobs';
+import type { Work } from '../../platform/work';
+import { recordEvent } from './events';
+import { changeOffer, findOffer, offersOf } from './queries';
+
+/** Stops the report's link, if it has one, and says whether it had. */
+export async function stopLink(work: Work, reportId: string, why: string): Promise<boolean> {
+  const { token, dealershipId, expiresAt } = (await findOffer(work.db, reportId)) ?? {};
+  if (!token || !dealershipId || !expiresAt) return false;
+  await changeOffer(work.db, reportId, { token: null });
+  if (expiresAt <= work.now) return true;
+  await work.db.insertInto('withdrawnLinks').values({ token, dealershipId, expiresAt }).execute();
+  await recordEvent(work, reportId, 'withdrawn', { detail: why });
+  return true;
+}
+
+/** Takes the report's findings, or those of `itemIds`, off offer. Any earlier offer of them is the latest again. */
+export async function clearFindings({ db }: Work, jobId: string, reportId: string, itemIds?: string[]) {
+  let offered = db.deleteFrom('offeredFindings').where('reportId', '=', reportId);
+  let earlier = db
+    .updateTable('offeredFindings')
+    .set({ supersededBy: null })
+    .where('jobId', '=', jobId)
+    .where('supersededBy', '=', reportId);
+  if (itemIds) {
+    offered = offered.where('itemId', 'in', itemIds);
+    earlier = earlier.where('itemId', 'in', itemIds);
+  }
+  await offered.execute();
+  await earlier.execute();
+}
+
+/** Takes an unconfirmed report back from the customer. It has to be sent again. */
+export async function withdrawReport(work: Work, job: JobRow, reportId: string, why: string) {
+  if (!(await stopLink(work, reportId, why))) return;
+  // After the visit its findings are the follow-up list, and may hold the customer's booking requests.
+  if (isOpen(job)) await clearFindings(work, job.id, reportId);
+  await work.db
+    .updateTable('vhcReports')
+    .set((report) => ({
+      state: report
+        .case()
+        .when('state', '=', 'sent')
+        .then('draft' as const)
+        .else(report.ref('state'))
+        .end(),
+      setback: `The customer's link was withdrawn. ${why}`,
+    }))
+    .where('id', '=', reportId)
+    .execute();
+}
+
+/** Stops every link of a locked job. Confirmed decisions stand. */
+export async function withdrawLinks(work: Work, job: JobRow, why: string) {
+  for (const { reportId, confirmedAt } of await offersOf(work.db, job.id)) {
+    await (confirmedAt ? stopLink(work, reportId, why) : withdrawReport(work, job, reportId, why));
+  }
+}
