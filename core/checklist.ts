@@ -1,5 +1,6 @@
 import type { ChecklistItem, ChecklistTemplate } from './api/checklist';
 import type { Job } from './api/jobs';
+import { counted } from './plural';
 
 type Step = Pick<ChecklistItem, 'key' | 'label' | 'mandatory' | 'done'>;
 
@@ -22,10 +23,7 @@ export function completionBlock(
   if (job.status === 'cancelled') return { code: 'job_cancelled', message: 'This job was cancelled.' };
   const [first, ...others] = missingItems(items);
   if (first) {
-    const rest =
-      others.length === 0
-        ? ''
-        : ` and ${others.length} more mandatory ${others.length === 1 ? 'item' : 'items'}`;
+    const rest = others.length === 0 ? '' : ` and ${counted(others.length, 'more mandatory item')}`;
     return { code: 'checklist_incomplete', message: `Tick “${first.label}”${rest} first.` };
   }
   if (job.status === 'in_progress') return { code: 'still_clocked_on', message: 'Clock off this job first.' };

@@ -1,6 +1,6 @@
 import type { Figures, Period, Sales, Tally } from './api/figures';
 import { addDays, type Day } from './calendar';
-import { toDecimal, toMinor } from './money';
+import { sum, toDecimal, toMinor } from './money';
 
 /** Weeks start on Monday. */
 export function periodStart(period: Period, today: Day): Day {
@@ -10,7 +10,7 @@ export function periodStart(period: Period, today: Day): Day {
 
 /** Splits a whole number in proportion to the weights. The shares always add up to it exactly. */
 export function shareOut(amount: number, weights: readonly number[]): number[] {
-  let [amountLeft, weightLeft] = [amount, weights.reduce((total, weight) => total + weight, 0)];
+  let [amountLeft, weightLeft] = [amount, sum(weights)];
   return weights.map((weight) => {
     const share = weight === 0 ? 0 : Math.round((amountLeft * weight) / weightLeft);
     amountLeft -= share;

@@ -2,6 +2,7 @@ import type { Choices, Measurement, Offer, OfferedFinding, OfferedLine } from '.
 import type { ReportFinding, VhcItem, VhcReport } from './api/vhc-records';
 import { formatReading } from './gauge';
 import { type Charge, type Minor, sum, toMinor } from './money';
+import { counted } from './plural';
 import { isFinding } from './vhc';
 
 const LEGAL_TREAD_MM = 1.6;
@@ -126,9 +127,6 @@ export function priceRows(finding: Pick<Priced, 'lines'>): { name: string; amoun
 
 export const workName = (finding: Pick<Priced, 'lines'>): string =>
   finding.lines.map((line) => line.name).join(' + ');
-
-export const counted = (count: number, one: string, many = `${one}s`): string =>
-  `${count} ${count === 1 ? one : many}`;
 
 /** The first line that the customer reads. */
 export function headline({ findings, notChecked }: Offer, firstName: string): string {

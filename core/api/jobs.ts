@@ -19,6 +19,9 @@ export type Vehicle = z.infer<typeof vehicle>;
 export const pauseReason = z.enum(pauseReasons);
 export type PauseReason = z.infer<typeof pauseReason>;
 
+/** The statuses of a job that is neither complete nor cancelled. */
+export const openStatuses = ['allocated', 'in_progress', 'paused'] as const;
+
 export const job = z.object({
   id,
   dealershipId: id,
@@ -37,7 +40,7 @@ export const job = z.object({
   plannedMinutes: z.number(),
   approvedMinutes: z.number(),
   allottedMinutes: z.number(),
-  status: z.enum(['allocated', 'in_progress', 'paused', 'complete', 'cancelled']),
+  status: z.enum([...openStatuses, 'complete', 'cancelled']),
   pauseReason: pauseReason.nullable(),
   clockedOff: z.boolean().describe('Paused by a clock-off, and not by a pause'),
   workedSeconds: z.number(),

@@ -1,5 +1,6 @@
 import type { Job } from '../api/jobs';
 import { dayAt, HOUR, MINUTE, SECOND } from '../calendar';
+import { counted } from '../plural';
 
 export type Timed = Pick<Job, 'allottedMinutes' | 'workedSeconds' | 'runningSince'>;
 
@@ -31,12 +32,12 @@ export function formatLength(ms: number): string {
   return parts.filter(Boolean).join(' ') || 'under 1 min';
 }
 
-const counted = (count: number, unit: string) => (count ? [`${count} ${unit}${count === 1 ? '' : 's'}`] : []);
+const unlessZero = (count: number, unit: string) => (count ? [counted(count, unit)] : []);
 
 /** For speech and screen readers: `1 hour 30 minutes`. */
 export function spokenDuration(ms: number): string {
   const minutes = Math.floor(ms / MINUTE);
-  const parts = [...counted(Math.floor(minutes / 60), 'hour'), ...counted(minutes % 60, 'minute')];
+  const parts = [...unlessZero(Math.floor(minutes / 60), 'hour'), ...unlessZero(minutes % 60, 'minute')];
   return parts.join(' ') || 'less than a minute';
 }
 

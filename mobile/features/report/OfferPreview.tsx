@@ -1,6 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { Offer, OfferedFinding, OtherItem } from '@workshop/core/api/offer-records';
-import { ADVICE_ONLY, counted, headline, isPriced, priceRows } from '@workshop/core/offer';
+import { ADVICE_ONLY, headline, isPriced, priceRows } from '@workshop/core/offer';
+import { counted } from '@workshop/core/plural';
 import { statusWords } from '@workshop/core/vhc';
 import { useState } from 'react';
 import { Badge, Card, Icon, Row, SectionHeading, Stack, Text } from '../../components';

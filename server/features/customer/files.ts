@@ -8,7 +8,7 @@ import { sendMedia } from '../media/send';
 import { linkOf } from './link';
 import { LOGO_BOX } from './page/frame';
 
-async function findMedia({ db }: Services, id: string | null | undefined) {
+async function loadMedia({ db }: Services, id: string | null | undefined) {
   const row = id && (await db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst());
   if (!row) throw notFound('That file');
   return row;
@@ -17,7 +17,7 @@ async function findMedia({ db }: Services, id: string | null | undefined) {
 /** The stored logo can outweigh the whole page many times over. */
 async function smallLogo(services: Services, id: string): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
-  const stored = await services.storage.read(keyOf(await findMedia(services, id), 'file'));
+  const stored = await services.storage.read(keyOf(await loadMedia(services, id), 'file'));
   return sharp(await buffer(stored))
     .resize(2 * LOGO_BOX.width, 2 * LOGO_BOX.height, { fit: 'inside' })
     .flatten({ background: 'white' })
@@ -39,7 +39,7 @@ export function serveLinkFiles(app: FastifyInstance) {
         const { row, offer } = await linkOf(request);
         const shown = [row.videoId, ...offer.findings.flatMap(({ photoIds }) => photoIds)];
         const id = shown.find((each) => each === request.params.id);
-        return sendMedia(reply, await findMedia(app.services, id), part);
+        return sendMedia(reply, await loadMedia(app.services, id), part);
       },
     );
   }

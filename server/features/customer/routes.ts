@@ -4,7 +4,6 @@ import { bookingBody, confirmBody, customerReport, decisionsBody } from '@worksh
 import { errorBody } from '@workshop/core/api/fields';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Feature } from '../../platform/http/app';
 import { answerError, refusalFor } from '../../platform/http/errors';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
@@ -92,7 +91,7 @@ function serveAction<Body>(
   );
 }
 
-export const customerRoutes: Feature = (app) => {
+export function customerRoutes(app: FastifyInstance) {
   app.addContentTypeParser<string>(FORM, { parseAs: 'string' }, (_, text, parsed) =>
     parsed(null, readForm(text)),
   );
@@ -144,4 +143,4 @@ export const customerRoutes: Feature = (app) => {
   app.get('/v/:token/*', { schema: { hide: true } }, async (request, reply) =>
     reply.redirect(linkPath((await linkOf(request)).token)),
   );
-};
+}

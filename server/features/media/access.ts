@@ -1,6 +1,7 @@
 import type { UserWork } from '../../platform/http/implement';
 import { forbidden, notFound } from '../../platform/refusals';
 import type { MediaRow } from '../../platform/tables/media';
+import { lockDealership } from '../dealerships/lock';
 import { findJob, lockJob } from '../jobs/access';
 
 /** A technician sees the files of every visit of a vehicle that they have been given, since History shows them. */
@@ -37,10 +38,6 @@ export function checkMayBrand({ user }: UserWork) {
 export async function lockOwner(work: UserWork, jobId: string | null): Promise<void> {
   if (jobId) return void (await lockJob(work, jobId));
   checkMayBrand(work);
-  await work.db
-    .updateTable('dealerships')
-    .set((row) => ({ name: row.ref('name') }))
-    .where('id', '=', work.dealership.id)
-    .execute();
+  await lockDealership(work);
   work.changed('settings');
 }

@@ -6,6 +6,7 @@ import type { MediaRow } from '../../platform/tables/media';
 import { addTask } from '../../platform/tasks';
 import type { Work } from '../../platform/work';
 import { findJob } from '../jobs/access';
+import { offersOf } from '../reports/queries';
 import { releaseHeldSend } from '../reports/send';
 import { vhcEdited } from '../vhc/edited';
 import { processClip } from '../video/process';
@@ -14,11 +15,7 @@ import { eraseMedia } from './store';
 const BRANDING_COLUMNS = { logo: 'logoId', intro: 'introClipId', outro: 'outroClipId' } as const;
 
 async function wasSent({ db }: Work, { id, jobId }: MediaRow): Promise<boolean> {
-  const offers = await db
-    .selectFrom('offers')
-    .select(['content', 'videoId'])
-    .where('jobId', '=', jobId)
-    .execute();
+  const offers = jobId ? await offersOf(db, jobId) : [];
   return offers.some(
     ({ content, videoId }) =>
       videoId === id || fromJson(content).findings.some(({ photoIds }) => photoIds.includes(id)),

@@ -1,3 +1,4 @@
+import { openStatuses } from '@workshop/core/api/jobs';
 import type { InboxEntry } from '@workshop/core/api/parts';
 import { dayAt, toIsoOrNull } from '@workshop/core/calendar';
 import { isOpen } from '@workshop/core/clock/overlay';
@@ -38,7 +39,7 @@ export async function loadInbox(work: Work): Promise<InboxEntry[]> {
         .innerJoin('jobs', 'jobs.id', 'partsRequests.jobId')
         .select('jobId')
         .where('partsRequests.status', '=', 'open')
-        .where('jobs.status', 'not in', ['complete', 'cancelled']),
+        .where('jobs.status', 'in', openStatuses),
     );
   const others = await db
     .selectFrom(wanting.as('wanting'))

@@ -6,6 +6,7 @@ import { formatMoney } from '@workshop/core/money';
 import { chargeForChoices, isPriced, workName } from '@workshop/core/offer';
 import { isClosed } from '@workshop/core/report-progress';
 import { briefDay, methodWords, momentInWords } from '@workshop/core/report-words';
+import { allSet, SET_ALL_ITEMS } from '@workshop/core/review';
 import { offeredLines } from '@workshop/core/vhc';
 import type { z } from 'zod';
 import { toJson } from '../../platform/database/columns';
@@ -85,7 +86,7 @@ export async function recordSpokenDecision(
   const at = spoken.at ? Date.parse(spoken.at) : work.now;
   if (at > work.now) throw invalidField('at', 'That time has not come yet.');
   const items = await loadItems(work.db, job.id);
-  if (items.some(({ status }) => status === 'unset')) throw conflict('not_ready', 'Set all items');
+  if (!allSet(items)) throw conflict('not_ready', SET_ALL_ITEMS);
 
   const offer = currentOffer(items, subject, spoken.revision);
   const choices = toChoices(offer, spoken.decisions);

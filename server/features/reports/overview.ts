@@ -1,11 +1,10 @@
+import { openStatuses } from '@workshop/core/api/jobs';
 import type { ReportOverview } from '@workshop/core/api/reports';
 import { DAY, dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/calendar';
 import { sum, toDecimal } from '@workshop/core/money';
 import { isClosed } from '@workshop/core/report-progress';
 import type { UserWork } from '../../platform/http/implement';
 import { stateAt } from './queries';
-
-const OPEN_STATUSES = ['allocated', 'in_progress', 'paused'] as const;
 
 /** `via` is the table whose index should lead, so that the cost follows today's work and not the years before. */
 function offersInView({ db, dealership, user }: UserWork, via: 'offers' | 'jobs' = 'offers') {
@@ -28,11 +27,11 @@ function offersInView({ db, dealership, user }: UserWork, via: 'offers' | 'jobs'
     .$if(user.role === 'technician', (query) => query.where('allocatedTechId', '=', user.id));
 }
 
-const standingFindings = ({ db }: UserWork) =>
+const pricedFindings = ({ db }: UserWork) =>
   db.selectFrom('offeredFindings').where('priced', '=', 1).where('supersededBy', 'is', null);
 
 export const latestFindings = (work: UserWork) =>
-  standingFindings(work).where('dealershipId', '=', work.dealership.id);
+  pricedFindings(work).where('dealershipId', '=', work.dealership.id);
 
 async function totalsSince(work: UserWork, since: number) {
   const total = latestFindings(work)
@@ -51,13 +50,13 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
   const today = timeOn(dayAt(work.now, timeZone), timeZone);
   const offers = await offersInView(work, 'jobs')
     .where('confirmedAt', 'is', null)
-    .where('jobs.status', 'in', OPEN_STATUSES)
+    .where('jobs.status', 'in', openStatuses)
     .union(offersInView(work).where('callRequestedAt', '>', 0))
     .union(offersInView(work).where('confirmedAt', '>=', today - DAY))
     .execute();
   const reportIds = offers.map(({ reportId }) => reportId);
   const findings = reportIds.length
-    ? await standingFindings(work)
+    ? await pricedFindings(work)
         .select(['reportId', 'decision', 'price', 'minutes'])
         .where('reportId', 'in', reportIds)
         .execute()

@@ -1,6 +1,6 @@
 import type { VhcReport } from '@workshop/core/api/vhc-records';
 import { handOverWords } from '@workshop/core/report-words';
-import type { Feature } from '../../platform/http/app';
+import type { FastifyInstance } from 'fastify';
 import { implement, implementBare, transactAs, type UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import { gatherRecord, renderRecord } from './authority-record';
@@ -24,7 +24,7 @@ function openToken(report: VhcReport): string {
   return report.linkToken;
 }
 
-export const reportRoutes: Feature = (app) => {
+export function reportRoutes(app: FastifyInstance) {
   app.runTasks(linkEmail);
   // With no PUBLIC_URL, links start with an address that is known only once the server listens.
   app.server.once('listening', () => (app.services.settings.publicUrl = app.publicUrl()));
@@ -91,4 +91,4 @@ export const reportRoutes: Feature = (app) => {
   );
 
   implement(app, 'getReportOverview', reportOverview);
-};
+}

@@ -1,9 +1,11 @@
 import type { User } from '@workshop/core/api/accounts';
+import { openStatuses } from '@workshop/core/api/jobs';
 import { toFlag } from '../../platform/database/columns';
 import { toUser } from '../../platform/http/caller';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 import { endSessions } from '../auth/sessions';
+import { lockDealership } from '../dealerships/lock';
 import { lockJob } from '../jobs/access';
 import { changeJob } from '../jobs/write';
 
@@ -13,11 +15,7 @@ export const selectStaff = ({ db, dealership }: Work) =>
 
 /** Changes to staff take turns, so that two controllers cannot each step down in favour of the other. */
 export async function lockMember(work: Work, id: string): Promise<User> {
-  await work.db
-    .updateTable('dealerships')
-    .set((row) => ({ name: row.ref('name') }))
-    .where('id', '=', work.dealership.id)
-    .execute();
+  await lockDealership(work);
   const row = await selectStaff(work).where('id', '=', id).executeTakeFirst();
   if (!row) throw notFound('That member of staff');
   return toUser(row);
@@ -42,7 +40,7 @@ async function returnJobsToBoard(work: Work, techId: string) {
     .selectFrom('jobs')
     .select('id')
     .where('allocatedTechId', '=', techId)
-    .where('status', 'not in', ['complete', 'cancelled'])
+    .where('status', 'in', openStatuses)
     .orderBy('id')
     .execute();
   for (const { id } of open) await changeJob(work, await lockJob(work, id), { allocatedTechId: null });

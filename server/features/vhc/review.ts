@@ -1,5 +1,7 @@
+import { openStatuses } from '@workshop/core/api/jobs';
 import type { ReviewEntry } from '@workshop/core/api/vhc';
 import type { Vhc, VhcReport } from '@workshop/core/api/vhc-records';
+import { toIso } from '@workshop/core/calendar';
 import { toDecimal } from '@workshop/core/money';
 import { buildOffer, chargeOf, revisionOf } from '@workshop/core/offer';
 import { allSet, SET_ALL_ITEMS } from '@workshop/core/review';
@@ -80,7 +82,7 @@ async function waitingJobs({ db, dealership }: Work): Promise<Map<string, number
     .innerJoin('vhcItems', 'vhcItems.jobId', 'jobs.id')
     .select(['jobId', 'priceRequestedAt as since'])
     .where('dealershipId', '=', dealership.id)
-    .where('jobs.status', 'in', ['allocated', 'in_progress', 'paused'])
+    .where('jobs.status', 'in', openStatuses)
     .where('vhcItems.status', 'in', ['urgent', 'recommended'])
     .where('priceRequest', 'is not', null)
     .execute();
@@ -110,7 +112,7 @@ export async function reviewQueue(work: Work): Promise<ReviewEntry[]> {
       job,
       state: report.state,
       technicianName: rows.find(({ id }) => id === job.id)?.displayName ?? null,
-      waitingSince: new Date(waits.get(job.id) ?? work.now).toISOString(),
+      waitingSince: toIso(waits.get(job.id) ?? work.now),
       urgent: findings.filter(({ status }) => status === 'urgent').length,
       recommended: findings.filter(({ status }) => status === 'recommended').length,
       quoted: toDecimal(chargeOf(findings).total),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { openStatuses } from '@workshop/core/api/jobs';
 import { itemsForFuel } from '@workshop/core/fuel';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
@@ -61,7 +62,7 @@ const untouchedJobs = ({ db, dealership }: Work) =>
     .selectFrom('jobs')
     .select('id')
     .where('dealershipId', '=', dealership.id)
-    .where('status', 'in', ['allocated', 'in_progress', 'paused'])
+    .where('status', 'in', openStatuses)
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(

@@ -2,8 +2,9 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import type { Measurement, Offer, OfferedFinding, OtherItem } from '@workshop/core/api/offer-records';
 import { formatReading, gaugeLayout, limitSentence } from '@workshop/core/gauge';
 import { formatMoney } from '@workshop/core/money';
-import { ADVICE_ONLY, counted, isPriced, priceRows } from '@workshop/core/offer';
+import { ADVICE_ONLY, isPriced, priceRows } from '@workshop/core/offer';
 import { gaugeColours } from '@workshop/core/palette';
+import { counted } from '@workshop/core/plural';
 import { statusWords } from '@workshop/core/vhc';
 import { icons } from './icons';
 

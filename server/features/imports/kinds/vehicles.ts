@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { openStatuses } from '@workshop/core/api/jobs';
 import type { Work } from '../../../platform/work';
 import { refitVhcs } from '../../vhc/set-up';
 import type { Kind, Row } from '../kind';
@@ -58,7 +59,7 @@ async function refreshOpenJobs(work: Work, vehicleIds: string[]) {
     .selectFrom('jobs')
     .select(['id', 'allocatedTechId', 'vehicleId'])
     .where('vehicleId', 'in', vehicleIds)
-    .where('status', 'in', ['allocated', 'in_progress', 'paused'])
+    .where('status', 'in', openStatuses)
     .execute();
   for (const job of jobs) {
     work.jobChanged(job);
