@@ -1,7 +1,7 @@
 import type { Role } from './api/route';
 
-export const jobMediaKinds = ['photo', 'video', 'document'] as const;
-export const brandingKinds = ['logo', 'intro', 'outro'] as const;
+const jobMediaKinds = ['photo', 'video', 'document'] as const;
+const brandingKinds = ['logo', 'intro', 'outro'] as const;
 export const mediaKinds = [...jobMediaKinds, ...brandingKinds] as const;
 export type MediaKind = (typeof mediaKinds)[number];
 export type BrandingKind = (typeof brandingKinds)[number];

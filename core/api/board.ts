@@ -4,13 +4,13 @@ import { clockTime, day, done, id, instant, requiredText, text } from './fields'
 import { dayQuery, job } from './jobs';
 import { route } from './route';
 
-export const boardTechnician = z.object({ id, displayName: z.string(), lastStoppedAt: instant.nullable() });
+const boardTechnician = z.object({ id, displayName: z.string(), lastStoppedAt: instant.nullable() });
 export type BoardTechnician = z.infer<typeof boardTechnician>;
 
-export const flaggedInterval = workedInterval.extend({ plannerRef: z.string(), registration: z.string() });
+const flaggedInterval = workedInterval.extend({ plannerRef: z.string(), registration: z.string() });
 export type FlaggedInterval = z.infer<typeof flaggedInterval>;
 
-export const board = z.object({
+const board = z.object({
   day,
   technicians: z.array(boardTechnician),
   jobs: z.array(job),
@@ -20,7 +20,7 @@ export const board = z.object({
 });
 export type Board = z.infer<typeof board>;
 
-export const MOST_PLANNED_HOURS = 200;
+const MOST_PLANNED_HOURS = 200;
 
 export const jobPlan = z.object({
   description: requiredText(1000, 'Say what the job is'),

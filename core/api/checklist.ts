@@ -3,7 +3,7 @@ import { clientId, done, id, instant, requiredText, text } from './fields';
 import { job } from './jobs';
 import { roles, route } from './route';
 
-export const checklistItem = z.object({
+const checklistItem = z.object({
   jobId: id,
   key: z.string(),
   label: z.string(),
@@ -37,7 +37,7 @@ export const checklistTemplateFields = z.object({
     ),
 });
 
-export const checklistTemplate = z.object({
+const checklistTemplate = z.object({
   id,
   dealershipId: id,
   name: z.string(),

@@ -4,7 +4,7 @@ import { actionFields, clientId, id, instant, requiredText } from './fields';
 import { job, pauseReason } from './jobs';
 import { roles, route } from './route';
 
-export const clockSource = z.enum(['tap', 'voice']);
+const clockSource = z.enum(['tap', 'voice']);
 export type ClockSource = z.infer<typeof clockSource>;
 
 const clockEventInput = actionFields.extend({
@@ -19,7 +19,7 @@ const clockEventInput = actionFields.extend({
 });
 export type ClockEventInput = z.infer<typeof clockEventInput>;
 
-export const clockEvent = z.object({
+const clockEvent = z.object({
   id,
   jobId: id,
   techId: id,
@@ -49,7 +49,7 @@ export type WorkedInterval = z.infer<typeof workedInterval>;
 const span = z.object({ startedAt: instant, endedAt: instant });
 
 /** Something that a controller did to a technician's time, and why. */
-export const clockChange = z.object({
+const clockChange = z.object({
   id,
   kind: z.enum(['correction', 'clock_off']),
   authorName: z.string(),
@@ -60,7 +60,7 @@ export const clockChange = z.object({
 });
 export type ClockChange = z.infer<typeof clockChange>;
 
-export const timeline = z.object({
+const timeline = z.object({
   intervals: z.array(workedInterval),
   changes: z.array(clockChange),
   recentEventIds: z.array(id),

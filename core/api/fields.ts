@@ -32,7 +32,6 @@ export const errorBody = z.object({
     fields: z.record(z.string(), z.string()).optional(),
   }),
 });
-export type ErrorBody = z.infer<typeof errorBody>;
 
 const CENTURY = 100 * 365 * 86_400_000;
 

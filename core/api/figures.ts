@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { day, id } from './fields';
 import { route } from './route';
 
-export const period = z.enum(['today', 'week', 'month']);
+const period = z.enum(['today', 'week', 'month']);
 export type Period = z.infer<typeof period>;
 
 const tally = z.object({ count: z.number(), total: z.string() });

@@ -24,7 +24,7 @@ export const earlierWork = declinedWork.extend({
 });
 export type EarlierWork = z.infer<typeof earlierWork>;
 
-export const followUp = declinedWork.extend({
+const followUp = declinedWork.extend({
   jobId: id,
   plannerRef: z.string(),
   registration: z.string(),

@@ -9,7 +9,7 @@ export type ImportKind = z.infer<typeof importKind>;
 export const MAX_IMPORT_BYTES = 64 * 1024 * 1024;
 export const IMPORT_TOO_LARGE = 'The file is larger than 64 MB. Split it up.';
 
-export const rejection = z.object({ row: z.number(), column: z.string(), message: z.string() });
+const rejection = z.object({ row: z.number(), column: z.string(), message: z.string() });
 export type Rejection = z.infer<typeof rejection>;
 
 export const importResult = z.object({
@@ -49,7 +49,7 @@ export const importQuery = z.object({
   fileName: text(255).default(''),
 });
 
-export const importFormat = z.object({
+const importFormat = z.object({
   kind: importKind,
   fields: z.array(
     z.object({ name: z.string(), label: z.string(), example: z.string(), required: z.boolean() }),

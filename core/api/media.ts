@@ -38,7 +38,6 @@ export const uploadFields = z.object({
 export type UploadFields = z.infer<typeof uploadFields>;
 
 const branding = z.object({ logo: media.nullable(), intro: media.nullable(), outro: media.nullable() });
-export type Branding = z.infer<typeof branding>;
 
 const workshop = ['technician', 'controller'] as const;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, money, requiredText } from './fields';
 import { roles, route } from './route';
 
-export const menuItem = z.object({
+const menuItem = z.object({
   id,
   dealershipId: id,
   name: z.string(),

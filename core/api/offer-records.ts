@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, money } from './fields';
 
-export const offeredLine = z.object({
+const offeredLine = z.object({
   id,
   name: z.string(),
   priceTotal: money,
@@ -11,7 +11,7 @@ export const offeredLine = z.object({
 });
 export type OfferedLine = z.infer<typeof offeredLine>;
 
-export const measurement = z.object({
+const measurement = z.object({
   value: z.number(),
   unit: z.string(),
   limits: z.object({ urgentBelow: z.number(), recommendedBelow: z.number(), legal: z.boolean() }).nullable(),
@@ -41,7 +41,7 @@ export const offer = z.object({
 });
 export type Offer = z.infer<typeof offer>;
 
-export const choice = z.enum(['approved', 'declined']);
+const choice = z.enum(['approved', 'declined']);
 export type Choice = z.infer<typeof choice>;
 
 /** By item id. An item that is missing is undecided. */

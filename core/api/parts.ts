@@ -11,7 +11,7 @@ export const quantity = z
   .max(9999, 'Enter at most 9999')
   .multipleOf(0.001, 'Use at most three decimal places');
 
-export const stockItem = z.object({
+const stockItem = z.object({
   dealershipId: id,
   partNumber: z.string(),
   barcode: z.string(),
@@ -23,7 +23,7 @@ export type StockItem = z.infer<typeof stockItem>;
 const readiness = z.enum(['prepared', 'not_in_stock']);
 export type Readiness = z.infer<typeof readiness>;
 
-export const part = z.object({
+const part = z.object({
   id,
   jobId: id,
   partNumber: z.string(),
@@ -39,7 +39,7 @@ export const part = z.object({
 export type Part = z.infer<typeof part>;
 
 /** Approved work that the parts team must find parts for. */
-export const partsRequest = z.object({
+const partsRequest = z.object({
   id,
   jobId: id,
   description: z.string(),
@@ -48,7 +48,7 @@ export const partsRequest = z.object({
 });
 export type PartsRequest = z.infer<typeof partsRequest>;
 
-export const partsNote = z.object({
+const partsNote = z.object({
   id,
   jobId: id,
   authorId: id.nullable(),
@@ -61,7 +61,7 @@ export const partsNote = z.object({
 });
 export type PartsNote = z.infer<typeof partsNote>;
 
-export const inboxEntry = z.object({
+const inboxEntry = z.object({
   job,
   technicianName: z.string().nullable(),
   unreadNotes: z.number(),

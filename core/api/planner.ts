@@ -3,7 +3,7 @@ import { done, id, instant, requiredText } from './fields';
 import { importRun } from './imports';
 import { route } from './route';
 
-export const plannerKey = z.object({
+const plannerKey = z.object({
   id,
   name: z.string(),
   /** The key's last four characters. The rest is shown only once, when it is made. */
@@ -17,7 +17,7 @@ export const plannerKeyFields = z.object({
   name: requiredText(60, 'Name the system that will use this key'),
 });
 
-export const plannerStatus = z.object({
+const plannerStatus = z.object({
   keys: z.array(plannerKey),
   /** On the server. It has a folder inside for each kind of file. */
   folder: z.string(),
@@ -26,7 +26,6 @@ export const plannerStatus = z.object({
   /** How many entries of the outgoing feed have never been fetched. */
   feedWaiting: z.number(),
 });
-export type PlannerStatus = z.infer<typeof plannerStatus>;
 
 const access = ['controller'] as const;
 

@@ -23,7 +23,7 @@ export const vehicleDetails = z.object({
 });
 export type VehicleDetails = z.infer<typeof vehicleDetails>;
 
-export const pastFinding = z.object({
+const pastFinding = z.object({
   id,
   label: z.string(),
   status: z.enum(['urgent', 'recommended']),

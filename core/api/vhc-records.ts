@@ -9,7 +9,7 @@ export const customerDecision = z.enum(['pending', 'approved', 'declined']);
 export type CustomerDecision = z.infer<typeof customerDecision>;
 
 /** How an item is measured. Lower is always worse, as with tread and pad thickness. */
-export const gauge = z.object({
+const gauge = z.object({
   unit: z.string(),
   urgentBelow: z.number(),
   recommendedBelow: z.number(),
@@ -74,7 +74,7 @@ export type VhcItem = z.infer<typeof vhcItem>;
 export const amendmentKind = z.enum(['approve', 'cancel', 'defer']);
 export type AmendmentKind = z.infer<typeof amendmentKind>;
 
-export const confirmationMethod = z.enum(['link', 'phone', 'in_person']);
+const confirmationMethod = z.enum(['link', 'phone', 'in_person']);
 export type ConfirmationMethod = z.infer<typeof confirmationMethod>;
 
 /** The ways in which staff pass a link on themselves. The server cannot know that one arrived. */
@@ -82,16 +82,14 @@ export const handOver = z.enum(['text', 'mail', 'share', 'copy', 'qr', 'device']
 export type HandOver = z.infer<typeof handOver>;
 
 /** A finding as it was sent, with the decision as it now stands. */
-export const reportFinding = offeredFinding
-  .pick({ itemId: true, label: true, status: true, lines: true })
-  .extend({
-    decision: customerDecision,
-    amendment: amendmentKind.nullable(),
-    deferredUntil: day.nullable(),
-    bookingRequestedAt: instant.nullable(),
-    /** A later report offers it again. */
-    superseded: z.boolean(),
-  });
+const reportFinding = offeredFinding.pick({ itemId: true, label: true, status: true, lines: true }).extend({
+  decision: customerDecision,
+  amendment: amendmentKind.nullable(),
+  deferredUntil: day.nullable(),
+  bookingRequestedAt: instant.nullable(),
+  /** A later report offers it again. */
+  superseded: z.boolean(),
+});
 export type ReportFinding = z.infer<typeof reportFinding>;
 
 export const vhcReport = z.object({

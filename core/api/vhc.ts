@@ -52,7 +52,7 @@ export type OneOffLine = z.infer<typeof oneOffLine>;
 
 export const sendBack = z.object({ note: requiredText(MAX_NOTE, 'Say what needs another look') });
 
-export const reviewEntry = z.object({
+const reviewEntry = z.object({
   job,
   state: vhcReport.shape.state,
   technicianName: z.string().nullable(),

@@ -16,7 +16,7 @@ export const remainingAt = (job: Timed, now: number): number =>
   job.allottedMinutes * MINUTE - workedAt(job, now);
 
 /** `58:00`, or `1:30:00` from an hour. */
-export function formatSeconds(seconds: number): string {
+function formatSeconds(seconds: number): string {
   const hours = Math.floor(seconds / 3600);
   const rest = [Math.floor(seconds / 60) % 60, seconds % 60].map((part) => String(part).padStart(2, '0'));
   return (hours ? [hours, ...rest] : rest).join(':');
@@ -35,7 +35,7 @@ export function formatLength(ms: number): string {
 const unlessZero = (count: number, unit: string) => (count ? [counted(count, unit)] : []);
 
 /** For speech and screen readers: `1 hour 30 minutes`. */
-export function spokenDuration(ms: number): string {
+function spokenDuration(ms: number): string {
   const minutes = Math.floor(ms / MINUTE);
   const parts = [...unlessZero(Math.floor(minutes / 60), 'hour'), ...unlessZero(minutes % 60, 'minute')];
   return parts.join(' ') || 'less than a minute';

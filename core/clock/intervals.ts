@@ -4,7 +4,7 @@ export type ClockType = (typeof clockTypes)[number];
 export const pauseReasons = ['awaiting_parts', 'awaiting_authority', 'break'] as const;
 
 /** Pauses that the server makes when a job is taken away. The technician's own late events overrule them. */
-export const holds = ['moved', 'cancelled', 'completed'] as const;
+const holds = ['moved', 'cancelled', 'completed'] as const;
 export type Hold = (typeof holds)[number];
 
 /** How an interval ended. `pause` is a pause with no reason given; `controller` is a clock-off by one. */

@@ -12,7 +12,7 @@ export type FilePart = 'file' | 'preview' | 'source' | `segment-${string}`;
 
 export const keyOf = ({ storageRef }: { storageRef: string }, part: FilePart) => `${storageRef}/${part}`;
 
-export async function removeFiles({ storage }: Services, storageRef: string) {
+async function removeFiles({ storage }: Services, storageRef: string) {
   for await (const { key } of storage.list(`${storageRef}/`)) await storage.remove(key);
 }
 

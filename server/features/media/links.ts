@@ -17,7 +17,7 @@ async function signer(db: Database) {
     createHmac('sha256', key).update(parts.join('.')).digest('base64url');
 }
 
-export const hasPreview = ({ kind, mime }: MediaRow) => kind !== 'logo' && mime !== 'application/pdf';
+const hasPreview = ({ kind, mime }: MediaRow) => kind !== 'logo' && mime !== 'application/pdf';
 
 /**
  * Records as the API shows them. An image or video element can send no header, so each address carries a pass

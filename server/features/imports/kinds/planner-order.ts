@@ -13,7 +13,7 @@ export const listKey = ({ plannedDate, allocatedTechId }: DayList) =>
   `${plannedDate} ${allocatedTechId ?? ''}`;
 
 /** Puts the members of `order` in that order, in the places that they hold in `list`. The rest stay where they are. */
-export function rearrange(list: string[], order: string[]): string[] {
+function rearrange(list: string[], order: string[]): string[] {
   const [listed, ordered] = [new Set(list), new Set(order)];
   const queue = order.filter((member) => listed.has(member)).values();
   return list.map((member) => (ordered.has(member) ? (queue.next().value ?? member) : member));

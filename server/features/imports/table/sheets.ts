@@ -7,7 +7,7 @@ import type { Cell } from '../cells/cell';
 import { isWorkbook, MAX_ROWS, MAX_UNPACKED_MB, UnreadableFile } from './file';
 
 /** The heading row must be among this many. */
-export const TOP_ROWS = 30;
+const TOP_ROWS = 30;
 
 /** One way to see a file as a grid: a sheet of a workbook, or text split at one separator. */
 export interface Sheet {

@@ -15,8 +15,8 @@ export interface Clip {
   hdr: boolean;
 }
 
-export const FRAME_RATE = 30;
-export const CANVAS = {
+const FRAME_RATE = 30;
+const CANVAS = {
   landscape: { width: 1280, height: 720 },
   portrait: { width: 720, height: 1280 },
 } as const;

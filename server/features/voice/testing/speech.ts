@@ -73,7 +73,7 @@ export function withNoise(sound: Float32Array, snrDb: number, random: Random): F
   return workshopNoise(sound.length, random).map((noise, index) => (sound[index] ?? 0) + noise * level);
 }
 
-export function toPcm(sound: Float32Array): Buffer {
+function toPcm(sound: Float32Array): Buffer {
   return Buffer.from(Int16Array.from(sound, (sample) => Math.max(-1, Math.min(1, sample)) * 32767).buffer);
 }
 
