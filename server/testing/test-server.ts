@@ -13,6 +13,7 @@ import { buildApp } from '../platform/http/app';
 import { openServices } from '../platform/services';
 import { readSettings } from '../platform/settings';
 import { createTestDatabase } from './test-database';
+import { testStoreSettings } from './test-store';
 
 export interface TestServerOptions {
   /** `jobs` is the demo's staff, catalogues and unstarted jobs. `full` adds its clockings, reports and history. */
@@ -39,7 +40,7 @@ function movableClock(start: number, ticking: boolean) {
   };
 }
 
-/** The real routes on an in-memory SQLite database, or on PostgreSQL under `npm run test:cluster`. */
+/** The real routes on an in-memory SQLite database and a folder, or on PostgreSQL and S3 under `npm run test:cluster`. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { seed = 'jobs', time = Date.parse('2027-02-03T09:00:00Z'), ticking = false, env, webRoot } = options;
   const clock = movableClock(time, ticking);
@@ -47,6 +48,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const settings = readSettings({
     DATA_DIR: dataDir,
     DATABASE_URL: await createTestDatabase(),
+    ...testStoreSettings(),
     LOG_LEVEL: 'error',
     // The clock may stand still, so a minute's allowance has to last the whole test.
     RATE_LIMIT: '1000000',

@@ -11,6 +11,7 @@ import { sqliteFileIn } from '../../platform/database/open';
 import { openLog } from '../../platform/log';
 import { openServices } from '../../platform/services';
 import { readSettings } from '../../platform/settings';
+import { testStoreSettings } from '../../testing/test-store';
 import { backUp } from './back-up';
 import { restore } from './restore';
 
@@ -20,9 +21,7 @@ const onOneMachine = () => readSettings({ DATA_DIR: scratchFolder() });
 /** PostgreSQL and a bucket of its own under `npm run test:cluster`, and otherwise another SQLite site. */
 async function onCluster() {
   const env = { DATA_DIR: scratchFolder(), DATABASE_URL: await createTestDatabase() };
-  for (const name of ['S3_ENDPOINT', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'])
-    env[name] = process.env[`TEST_${name}`];
-  return readSettings({ ...env, S3_BUCKET: process.env.TEST_S3_SPARE_BUCKET });
+  return readSettings({ ...env, ...testStoreSettings(), S3_BUCKET: process.env.TEST_S3_SPARE_BUCKET });
 }
 
 async function open(settings) {

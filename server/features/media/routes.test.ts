@@ -7,7 +7,7 @@ import { samplePdf } from '../../demo/sample-pdf';
 import { test } from '../../testing/fixtures';
 import { inspect } from '../vhc/testing/inspect';
 import { stageFile } from './store';
-import { drawImage, filesOnDisk, upload } from './testing/uploads';
+import { drawImage, filesHeld, storedKeys, upload } from './testing/uploads';
 
 const pdf = samplePdf(['Wiring diagram']);
 const jpeg = await drawImage().jpeg().toBuffer();
@@ -15,15 +15,6 @@ const fetchFrom = (server, url, headers = {}) => fetch(server.url + url, { heade
 const bytesAt = async (server, url) => Buffer.from(await (await fetchFrom(server, url)).arrayBuffer());
 const documentOn = async (device, ref = '1042') => ({ jobId: (await device.job(ref)).id, kind: 'document' });
 const listed = (device, id) => device.call('listJobMedia', { params: { id } });
-
-async function stored(server) {
-  const keys = [];
-  for await (const { key } of server.services.storage.list(
-    `${(await server.signIn('tech')).user.dealershipId}/`,
-  ))
-    keys.push(key);
-  return keys;
-}
 
 test('a photo is stood upright, shrunk, stripped of its location and given a thumbnail', async ({
   server,
@@ -104,7 +95,7 @@ test('a repeated upload makes one record, even when both are sent at once', asyn
   const answers = await Promise.all([1, 2].map(() => upload(server, tech, fields, pdf)));
   expect([answers[1], await upload(server, tech, fields, pdf)]).toEqual([answers[0], answers[0]]);
   expect(await listed(tech, fields.jobId)).toHaveLength(1);
-  await expect.poll(() => stored(server)).toHaveLength(1);
+  await expect.poll(() => storedKeys(server)).toHaveLength(1);
 
   const elsewhere = { ...fields, ...(await documentOn(tech, '1043')) };
   await expect(upload(server, tech, elsewhere, pdf)).rejects.toMatchObject({ status: 409 });
@@ -135,7 +126,11 @@ test('a bad file gets a clear refusal and leaves nothing behind', async ({ serve
     const refused = upload(server, tech, { jobId, kind }, content, 'claims-to-be.pdf');
     await expect(refused).rejects.toMatchObject({ status, message: expect.stringContaining(words) });
   }
-  expect([await listed(tech, jobId), await stored(server), await filesOnDisk(server)]).toEqual([[], [], []]);
+  expect([await listed(tech, jobId), await storedKeys(server), await filesHeld(server)]).toEqual([
+    [],
+    [],
+    [],
+  ]);
 });
 
 test('an upload that breaks off, or whose form never ends, leaves nothing behind', async ({
@@ -153,13 +148,13 @@ test('an upload that breaks off, or whose form never ends, leaves nothing behind
 
   const broken = request(`${server.url}/media`, { method: 'POST', headers }).on('error', () => undefined);
   broken.write(start);
-  await expect.poll(() => filesOnDisk(server), { timeout: 10_000 }).toHaveLength(1);
+  await expect.poll(() => filesHeld(server), { timeout: 10_000 }).toHaveLength(1);
   broken.destroy();
-  await expect.poll(() => filesOnDisk(server), { timeout: 10_000 }).toEqual([]);
+  await expect.poll(() => filesHeld(server), { timeout: 10_000 }).toEqual([]);
 
   const unfinished = await fetch(`${server.url}/media`, { method: 'POST', headers, body: start });
   expect([unfinished.status, (await unfinished.json()).error.code]).toEqual([400, 'cut_short']);
-  expect([await listed(tech, fields.jobId), await filesOnDisk(server)]).toEqual([[], []]);
+  expect([await listed(tech, fields.jobId), await filesHeld(server)]).toEqual([[], []]);
 });
 
 test('a file that was stored just before a crash is swept up, and one with a record is not', async ({
@@ -173,7 +168,7 @@ test('a file that was stored just before a crash is swept up, and one with a rec
   server.clock.advance(7 * HOUR);
   const sweeps = () => server.db.selectFrom('tasks').select('id').where('kind', '=', 'sweep-files').execute();
   await expect.poll(sweeps, { timeout: 10_000 }).toEqual([]);
-  expect(await stored(server)).toEqual([`${kept.storageRef}/file`]);
+  expect(await storedKeys(server)).toEqual([`${kept.storageRef}/file`]);
 });
 
 test('an upload names what is wrong with its fields', async ({ server, tech }) => {
@@ -229,5 +224,5 @@ test('a new logo replaces the last, and its files go', async ({ server, controll
   expect((await controller.call('getBranding')).logo).toMatchObject({ id: logo.id, mime: 'image/png' });
   await controller.call('removeMedia', { params: logo });
   expect((await controller.call('getProfile')).dealership.logoId).toBeNull();
-  await expect.poll(() => stored(server)).toEqual([]);
+  await expect.poll(() => storedKeys(server)).toEqual([]);
 });

@@ -7,7 +7,7 @@ import { test } from '../../testing/fixtures';
 import { startTestServer } from '../../testing/test-server';
 import { tap } from '../clock/testing/tap';
 import { sendFile } from '../imports/testing/send-file';
-import { drawImage, filesOnDisk, upload } from '../media/testing/uploads';
+import { drawImage, filesHeld, upload } from '../media/testing/uploads';
 import { PADS, quotedCheck } from '../reports/testing/sent-report';
 
 /** Each `table.column` in the whole database that holds a match. */
@@ -193,7 +193,7 @@ test('an erased customer is in no table, gets no queued mail, and is not brought
   await expect(customer.read()).rejects.toMatchObject({ status: 410 });
   expect(await mail()).toEqual([]);
   await vi.waitFor(async () => {
-    expect((await filesOnDisk(server)).filter((file) => file.includes(invoice.storageRef))).toEqual([]);
+    expect((await filesHeld(server)).filter((file) => file.includes(invoice.storageRef))).toEqual([]);
   }, 10_000);
 
   await sendFile(server, controller, 'jobs', plannerFile(server, 'Service for Zoë Quill on 07700900555'));

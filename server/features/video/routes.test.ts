@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { afterAll, expect, vi } from 'vitest';
 import { test } from '../../testing/fixtures';
 import { keyOf } from '../media/files';
-import { filesOnDisk, holdNextRead, upload } from '../media/testing/uploads';
+import { filesHeld, holdNextRead, upload } from '../media/testing/uploads';
 import { quotedCheck } from '../reports/testing/sent-report';
 import { describeVideo, makeClip, scenesOf } from './testing/clips';
 
@@ -110,7 +110,7 @@ test('a video that is cut short is refused, and one that is replaced unsent is d
     status: 422,
     message: expect.stringContaining('cut short'),
   });
-  expect(await filesOnDisk(server)).toEqual([]);
+  expect(await filesHeld(server)).toEqual([]);
 
   const release = holdNextRead(server);
   const first = await upload(server, tech, fields, red);
@@ -120,5 +120,5 @@ test('a video that is cut short is refused, and one that is replaced unsent is d
   expect((await tech.call('listJobMedia', { params: { id: fields.jobId } })).map(({ id }) => id)).toEqual([
     second.id,
   ]);
-  await expect.poll(async () => (await filesOnDisk(server)).join()).not.toContain(first.storageRef);
+  await expect.poll(async () => (await filesHeld(server)).join()).not.toContain(first.storageRef);
 });

@@ -32,10 +32,21 @@ export async function upload(
 export const drawImage = (width = 64, height = 48, background = 'teal') =>
   sharp({ create: { width, height, channels: 3, background } });
 
-/** Every file under the data folder: the store's, and any that an upload left behind. */
-export async function filesOnDisk({ services }: { services: Services }) {
-  const entries = await readdir(services.settings.dataDir, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+/** The keys of this server's files. Test servers may share a bucket, but never a dealership. */
+export async function storedKeys({ services }: { services: Services }) {
+  const keys = [];
+  for (const { id } of await services.db.selectFrom('dealerships').select('id').execute()) {
+    for await (const { key } of services.storage.list(`${id}/`)) keys.push(key);
+  }
+  return keys;
+}
+
+/** Every file that the server holds: the store's, and any that an upload left in the data folder. */
+export async function filesHeld(server: { services: Services }) {
+  const { dataDir, s3 } = server.services.settings;
+  const entries = await readdir(dataDir, { recursive: true, withFileTypes: true });
+  const onDisk = entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+  return s3 ? [...onDisk, ...(await storedKeys(server))] : onDisk;
 }
 
 /** Keeps a video processing: the store's next read waits for the returned function, which may name another key. */
