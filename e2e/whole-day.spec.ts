@@ -1,0 +1,204 @@
+import { DAY, HOUR, MINUTE } from '@workshop/core/calendar';
+import { fixture } from '../server/features/imports/testing/send-file';
+import { PADS, quotedCheck, TYRE } from '../server/features/reports/testing/sent-report';
+import { expect, goOffline, goOnline, screenshot, test } from './support';
+
+const shown = (locator) => locator.filter({ visible: true });
+const button = (scope, name) => shown(scope.getByRole('button', { name, exact: true }));
+const press = (scope, name) => button(scope, name).click();
+const text = (scope, words) => shown(scope.getByText(words)).first();
+const openTab = (page, name) => shown(page.getByRole('tab', { name })).click();
+const job = (page, number) => shown(page.getByTestId(`job-${number}`));
+const finding = (page, name) => page.getByRole('group', { name, exact: true });
+const sheet = (page) => page.getByRole('dialog').last();
+
+/** Two taps on one spot, with time between them for the first to change the screen. */
+async function doubleTap(page, name) {
+  await button(page, name).hover();
+  const { x, y, width, height } = await button(page, name).boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2, { clickCount: 2, delay: 30 });
+}
+
+async function confirmOnline(customer, choices, label) {
+  for (const choice of choices) await press(customer, choice);
+  await customer.getByLabel('Your full name').fill('Sam Carter');
+  await press(customer, label);
+  await expect(text(customer, 'Confirmed by Sam Carter')).toBeVisible();
+}
+
+// Like every browser test, it fails if any device sends a request to another origin.
+test('a whole day, for a technician, a controller, a parts advisor and four customers', async ({
+  api,
+  clock,
+  device,
+}) => {
+  test.slow();
+  const [phone, desk, counter] = await Promise.all([
+    device({ as: 'tech' }),
+    device({ as: 'controller', size: 'desk' }),
+    device({ as: 'parts', size: 'desk' }),
+  ]);
+  const tech = await api('tech');
+
+  await test.step('the controller imports the planner, and the technician has five jobs', async () => {
+    await press(desk, /^Import jobs/);
+    const chooser = desk.waitForEvent('filechooser');
+    await press(desk, 'Choose jobs file');
+    const file = { name: 'planner.csv', mimeType: 'text/csv', buffer: fixture('planner-dms.csv') };
+    await (await chooser).setFiles(file);
+    await press(desk, 'Import 3 rows');
+    await press(desk, 'Done');
+    await press(desk, 'Back');
+    await expect(phone.getByTestId(/^job-/)).toContainText(['1042', '1043', '1044', '5101', '5102']);
+  });
+
+  await test.step('the first car is inspected, quoted and sent from a Wi-Fi dead spot', async () => {
+    await doubleTap(phone, 'Clock on to job 5101');
+    await text(phone, 'Job 5101').click();
+    await openTab(phone, 'VHC');
+    await finding(phone, TYRE).waitFor();
+    await goOffline(phone);
+    await phone.getByLabel(`${TYRE}, inner, mm`).fill('2,5');
+    await phone.keyboard.press('Tab');
+    await press(finding(phone, TYRE), 'Add work');
+    await press(sheet(phone), /^Mid-range tyre/);
+    await finding(phone, PADS).getByRole('radio', { name: 'Urgent' }).click();
+    await press(finding(phone, PADS), 'Add work');
+    await press(sheet(phone), /^Front brake pads, fitted/);
+    const { items } = await tech.call('getVhc', { params: { id: (await tech.job('5101')).id } });
+    for (const group of new Set(items.map((item) => item.group))) await press(phone, `Rest OK, ${group}`);
+    await expect(text(phone, 'Offline – will sync')).toBeVisible();
+
+    await doubleTap(phone, 'Send to customer');
+    await expect(text(phone, 'Sam, 2 things need your decision')).toBeVisible();
+    await press(phone, 'Send now');
+    await expect(button(phone, 'Cancel sending')).toBeVisible();
+    await press(phone, 'Back');
+    await expect(button(phone, 'Waiting to send')).toBeVisible();
+    await clock.advance(20 * MINUTE);
+    await press(phone, 'Pause');
+    await press(phone, 'Awaiting authority');
+  });
+
+  const sam = await test.step('back in range it all arrives, and the link is passed on', async () => {
+    await clock.advance(5 * MINUTE);
+    await goOnline(phone);
+    await expect(job(desk, '5101')).toContainText(
+      /1:(09:\d\d|10:00) left.*Awaiting authority.*Link not passed on/,
+    );
+    await screenshot(phone, 'day-link-ready');
+    await press(phone, 'Pass on the link');
+    await press(phone, 'QR code');
+    const link = await text(phone, /\/v\/[\w-]{32}$/).innerText();
+    await press(phone, 'Close');
+    await phone.goBack();
+    await expect(button(phone, 'Customer’s link')).toBeVisible();
+    await phone.goBack();
+    await press(phone, 'Clock on to job 1043');
+    return device({ at: link });
+  });
+
+  await test.step('Sam approves the pads, and nobody is left waiting for authority', async () => {
+    const secondThoughts = [`Approve ${PADS}`, `Approve ${TYRE}`, `Decline ${TYRE}`];
+    await confirmOnline(sam, secondThoughts, 'Confirm and agree to pay £189.00');
+    for (const page of [phone, desk]) {
+      await expect(job(page, '5101')).toContainText(/1:5[78]:\d\d left.*£189.00 approved/);
+      await expect(job(page, '5101')).not.toContainText('Awaiting authority');
+    }
+    await screenshot(phone, 'day-approved');
+  });
+
+  await test.step('the controller gives the running job to someone else', async () => {
+    await text(phone, 'Job 1043').click();
+    await expect(button(phone, 'Complete job')).toBeVisible();
+    await job(desk, '1043').click();
+    await press(desk, 'Change job');
+    await press(desk, 'Technician: Dan Whitlock');
+    await desk.getByRole('radio', { name: 'Priya Nair' }).click();
+    await press(desk, 'Save');
+    await expect(text(phone, 'Job 1043 was taken off your list')).toBeVisible();
+    await expect(button(phone, 'Complete job')).toBeHidden();
+    await press(desk.getByRole('dialog', { name: 'Job 1043' }), 'Close');
+    await press(phone, 'Back');
+  });
+
+  await test.step('parts are asked for, prepared and issued, and the job is completed', async () => {
+    await press(phone, 'Clock on to job 5101');
+    await text(phone, 'Job 5101').click();
+    await openTab(phone, 'Parts');
+    await press(phone, 'Note to parts');
+    await sheet(phone).getByRole('textbox').fill('Pads for the Focus, please');
+    await phone.goBack();
+    await press(phone, 'Keep editing');
+    await press(phone, 'Send note');
+
+    await text(counter, 'Pads for the Focus, please').click();
+    await press(counter, 'Add part');
+    await counter.getByRole('searchbox').fill('front pad');
+    await press(counter, /^Front brake pad set/);
+    await press(counter, 'Prepared');
+    await press(phone, /^Front brake pad set/);
+    await press(phone, 'Issue');
+    await expect(text(counter, 'Issued')).toBeVisible();
+    await press(counter, 'Back');
+
+    await openTab(phone, 'Checklist');
+    for (const name of ['Drain oil', 'Torque wheel nuts', 'Front brake pads, fitted'])
+      await phone.getByRole('checkbox', { name }).click();
+    await press(phone, 'Complete job');
+    await press(phone, 'Clock off and complete');
+    await expect(job(desk, '5101')).toContainText('Complete');
+    await expect(text(counter, 'Job 5101')).toBeHidden();
+  });
+
+  await test.step('the next customer declines everything', async () => {
+    const { link } = await (await quotedCheck(tech, '1042')).send();
+    await sam.goto(link);
+    await confirmOnline(sam, [`Decline ${PADS}`, `Decline ${TYRE}`], 'Confirm at no extra cost');
+    await expect(job(phone, '1042')).toContainText('No extra work');
+  });
+
+  await test.step('Zoë’s check is reviewed, and she asks for a call and decides by phone', async () => {
+    const check = await quotedCheck(tech, '5102');
+    await text(phone, 'Job 5102').click();
+    await openTab(phone, 'VHC');
+    await press(phone, 'Hand to review');
+    await openTab(desk, 'Review, 1 waiting');
+    await text(desk, /Job 5102 · Dan/).click();
+    for (const step of ['Mark reviewed', 'Send to customer', 'Send now']) await press(desk, step);
+    await expect(button(desk, 'QR code')).toBeVisible();
+
+    const zoe = await device({ at: (await check.report()).link });
+    await press(zoe, 'Ask us to call you');
+    await expect(text(desk, 'Zoë wants a call')).toBeVisible();
+    await press(desk, 'Record a decision');
+    for (const name of [PADS, TYRE])
+      await desk.getByRole('radiogroup', { name }).getByRole('radio', { name: 'Approved' }).click();
+    await desk.getByLabel('Who decided').fill('Zoë Nowak');
+    await press(desk, 'Record £307.50 approved');
+    await expect(text(phone, 'Confirmed by Zoë Nowak')).toBeVisible();
+    await press(phone, 'Back');
+    await expect(phone.getByRole('group', { name: 'Approved today: £497' })).toBeVisible();
+    await desk.goto('/app/workshop');
+  });
+
+  await test.step('Alex never answers, and next morning that car is still in everyone’s view', async () => {
+    await press(phone, 'Clock on to job 1044');
+    const check = await quotedCheck(tech, '1044');
+    await check.send();
+    await tech.call('noteHandOver', { params: check.params, body: { way: 'text' } });
+    await press(phone, 'Pause job 1044');
+    await press(phone, 'Awaiting authority');
+    await expect(job(desk, '1044')).toContainText('Awaiting authority');
+
+    await clock.advance(DAY - HOUR);
+    await Promise.all([phone.reload(), desk.reload()]);
+    await expect(phone.getByTestId(/^job-/)).toHaveText([
+      /Job 1044.*Awaiting authority.*Link not opened.*Carried over/,
+    ]);
+    await expect(text(desk, /Alex · waiting 2[23] h/)).toBeVisible();
+    await screenshot(desk, 'day-next-morning');
+    await press(desk, /^Follow-ups/);
+    await expect(shown(desk.getByText(/^Declined · offered 3 Feb/))).toHaveCount(3);
+  });
+});
