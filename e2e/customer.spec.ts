@@ -161,6 +161,25 @@ test('Send waits for a connection and for photos, can be cancelled, and stops if
   expect((await customerAt((await job.report()).link).read()).items[0].note).toBe('Reworded at the desk.');
 });
 
+test('a stray tap on work that the customer has been offered asks before it withdraws their link', async ({
+  api,
+  device,
+}) => {
+  const job = await quotedCheck(await api('tech'));
+  const customer = await job.send();
+  const phone = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc` });
+  const ok = phone.getByRole('radiogroup', { name: `${TYRE} status` }).getByRole('radio', { name: 'OK' });
+  for (const control of [ok, button(phone, 'Remove Mid-range tyre, fitted')]) {
+    await control.click();
+    await button(phone, 'Keep the work').click();
+  }
+  expect((await customer.read()).state).toBe('sent');
+
+  await ok.click();
+  await button(phone, 'Withdraw the link').click();
+  await expect.poll(customer.page).toContain('This link has been withdrawn');
+});
+
 test('a controller answers a call, records the decision, amends it and opens the record', async ({
   api,
   device,

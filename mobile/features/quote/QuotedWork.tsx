@@ -63,7 +63,7 @@ function Line({ line, item }: Props & { line: QuoteLine }) {
         confirmLabel: 'Remove',
         danger: true,
       }));
-    if (sure) await actions.enqueue(removeLine(item, line));
+    if (sure && (await actions.mayTakeOff([line]))) await actions.enqueue(removeLine(item, line));
   }
 
   return (

@@ -22,7 +22,7 @@ export function VhcTab({ job }: { job: Job }) {
 
 function HealthCheck({ job, vhc }: { job: Job; vhc: Vhc }) {
   const { items } = vhc;
-  const { list, sheet, actions } = useInspectionState(job.id, items);
+  const { list, sheet, actions } = useInspectionState(job.id, vhc);
   // The tapped card is drawn first; the totals and notices around it follow a frame later.
   const settled = useDeferredValue(vhc);
   return (

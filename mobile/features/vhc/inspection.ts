@@ -1,10 +1,12 @@
 import type { ItemChanges } from '@workshop/core/api/vhc';
-import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { createContext, use, useMemo, useState } from 'react';
+import type { QuoteLine, Vhc, VhcItem } from '@workshop/core/api/vhc-records';
+import { isFinding } from '@workshop/core/vhc';
+import { createContext, use, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useEnqueue } from '../../contexts/serverData';
 import { useAnchors } from './useAnchors';
 import { editItem, restOk } from './intents';
 import { firstListState, withFolded, withHeld } from './listState';
+import { mayTakeOffOffer } from './mayTakeOffOffer';
 
 /** The sticky heading's height, which scrolling must leave clear. */
 export const HEADING_HEIGHT = 60;
@@ -21,13 +23,16 @@ export interface OpenSheet {
 }
 
 /** The tab's state, and one lasting object of actions, so that a tap renders only the card that it changed. */
-export function useInspectionState(jobId: string, items: VhcItem[]) {
+export function useInspectionState(jobId: string, { items, report }: Vhc) {
   const enqueue = useEnqueue();
   const anchors = useAnchors();
   const [list, setList] = useState(() => firstListState(items));
   const [sheet, setSheet] = useState<OpenSheet>();
+  const latestReport = useRef(report);
+  useLayoutEffect(() => void (latestReport.current = report));
 
   const actions = useMemo(() => {
+    const mayTakeOff = (lines: QuoteLine[]) => mayTakeOffOffer(latestReport.current, lines);
     function fold(group: string, folded: boolean) {
       setList((now) => withFolded(now, group, folded));
       if (folded) void anchors.returnTo(groupAnchor(group), HEADING_HEIGHT);
@@ -36,7 +41,12 @@ export function useInspectionState(jobId: string, items: VhcItem[]) {
       anchors,
       enqueue,
       fold,
-      edit: (item: VhcItem, changes: ItemChanges) => enqueue(editItem(item, changes)),
+      mayTakeOff,
+      async edit(item: VhcItem, changes: ItemChanges) {
+        const endsFinding = isFinding(item.status) && changes.status && !isFinding(changes.status);
+        if (endsFinding && !(await mayTakeOff(item.quoteLines))) return undefined;
+        return enqueue(editItem(item, changes));
+      },
       holdOpen: (item: VhcItem, held: boolean) => setList((now) => withHeld(now, item, held)),
       openSheet: (kind: ItemSheet, item: VhcItem, draft?: string) => setSheet({ sheet: kind, item, draft }),
       closeSheet: () => setSheet(undefined),
