@@ -119,6 +119,21 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   });
 });
 
+test('a video that fails offers Retry, and then becomes ready', async ({ device, api, server }, info) => {
+  const tech = await api('tech');
+  const job = await tech.job('1042');
+  const clip = await makeClip(info.outputPath(), { colour: 'lime', seconds: 0.2 });
+  await writeFile(info.outputPath('junk'), 'not a video');
+  await server.services.storage.put('junk', info.outputPath('junk'));
+  holdNextRead(server)('junk');
+  await upload(server, tech, { jobId: job.id, kind: 'video' }, await readFile(clip));
+
+  const page = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc` });
+  await expect(page.getByText('The video could not be prepared')).toBeVisible(PROCESSING);
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Play the video')).toBeVisible(PROCESSING);
+});
+
 test('photos outlive a restart, documents upload and open, and a denied camera explains itself', async ({
   device,
   api,

@@ -163,7 +163,9 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await text(phone, 'Job 5102').click();
     await openTab(phone, 'VHC');
     await press(phone, 'Hand to review');
-    await openTab(desk, 'Review, 1 waiting');
+    await expect(shown(desk.getByRole('tab', { name: 'Review, 1 waiting' }))).toBeVisible();
+    await openTab(desk, 'Admin');
+    await press(desk, 'Open the queue');
     await text(desk, /Job 5102 · Dan/).click();
     for (const step of ['Mark reviewed', 'Send to customer', 'Send now']) await press(desk, step);
     await expect(button(desk, 'QR code')).toBeVisible();

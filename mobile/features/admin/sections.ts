@@ -2,7 +2,7 @@ import type { ScreenName } from '../../app/routes';
 import type { IconName } from '../../components';
 
 interface AdminPage {
-  screen: Extract<ScreenName, `Admin${string}`>;
+  screen: Extract<ScreenName, `Admin${string}` | 'Review'>;
   icon: IconName;
   title: string;
   sentence: string;
@@ -60,6 +60,13 @@ export const adminSections: { heading: string; pages: AdminPage[] }[] = [
         title: 'Checklists',
         sentence: 'The steps for each type of job, and which are mandatory.',
         action: 'Edit checklists',
+      },
+      {
+        screen: 'Review',
+        icon: 'shield-checkmark-outline',
+        title: 'VHC review queue',
+        sentence: 'Health checks that wait for a price or a review before they are sent.',
+        action: 'Open the queue',
       },
     ],
   },
