@@ -118,6 +118,8 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await press(desk, 'Save');
     await expect(text(phone, 'Job 1043 was taken off your list')).toBeVisible();
     await expect(button(phone, 'Complete job')).toBeHidden();
+    await openTab(phone, 'VHC');
+    await expect(text(phone, 'This job is not on your list today')).toBeVisible();
     await press(desk.getByRole('dialog', { name: 'Job 1043' }), 'Close');
     await press(phone, 'Back');
   });
@@ -201,6 +203,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await expect(text(desk, /Alex · waiting 2[23] h/)).toBeVisible();
     await screenshot(desk, 'day-next-morning');
     await press(desk, /^Follow-ups/);
-    await expect(shown(desk.getByText(/^Declined · offered 3 Feb/))).toHaveCount(3);
+    // The Focus was in twice, and its tyre is followed up once.
+    await expect(shown(desk.getByText(/^Declined · offered 3 Feb/))).toHaveCount(2);
   });
 });
