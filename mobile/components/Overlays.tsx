@@ -2,7 +2,7 @@ import { useEffect, useId, useSyncExternalStore } from 'react';
 import { currentQuestion, currentToast, overlayHosts } from './prompts';
 import { QuestionDialog } from './QuestionDialog';
 import { TapShield } from './TapShield';
-import { ToastBar } from './ToastBar';
+import { ToastBar, useToastLife } from './ToastBar';
 
 /**
  * Shows the current toast and question. A modal covers everything mounted before it,
@@ -17,6 +17,7 @@ export function Overlays() {
   const hosts = useSyncExternalStore(overlayHosts.subscribe, overlayHosts.get);
   const toast = useSyncExternalStore(currentToast.subscribe, currentToast.get);
   const question = useSyncExternalStore(currentQuestion.subscribe, currentQuestion.get);
+  useToastLife(hosts[0] === id ? toast : null);
   if (hosts.at(-1) !== id) return null;
   return (
     <>

@@ -21,17 +21,22 @@ const LONG_MS = 7000;
 /** Clears the tallest footer, so that a toast never covers a screen's main action. */
 const ABOVE_FOOTER = 124;
 
+/** Announces a toast and ends it. Kept apart from the bar, which is drawn afresh whenever a sheet opens or closes. */
+export function useToastLife(toast: Toast | null) {
+  useEffect(() => {
+    if (!toast) return;
+    const { message, tone = 'ok', action } = toast;
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(() => currentToast.set(null), action || tone !== 'ok' ? LONG_MS : BRIEF_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+}
+
 export function ToastBar({ toast, overSheet }: { toast: Toast; overSheet: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const inverse = themes[useTheme().dark ? 'light' : 'dark'].colours;
   const { message, tone = 'ok', action } = toast;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => currentToast.set(null), action || tone !== 'ok' ? LONG_MS : BRIEF_MS);
-    return () => clearTimeout(timer);
-  }, [toast, message, tone, action]);
 
   const place = overSheet ? { top: insets.top + space.md } : { bottom: insets.bottom + ABOVE_FOOTER };
   return (

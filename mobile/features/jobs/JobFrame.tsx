@@ -3,7 +3,7 @@ import { isOpen } from '@workshop/core/clock/overlay';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { JobTab } from '../../app/routes';
-import { BackHeader, Notice, Plate, Row, Screen, Text, useColumn, useIsWide } from '../../components';
+import { BackHeader, Banner, Notice, Plate, Row, Screen, Text, useColumn, useIsWide } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { ControllerButtons } from '../board/ControllerButtons';
@@ -38,6 +38,12 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
   const { showsRing, showRing } = useRingRoom(tab.key, { yieldsToKeyboard: role !== 'controller' });
   const clock = useJobClock(job);
   const controls = canClock && isOpen(job) ? { job, clock } : undefined;
+
+  // The clock card says this too, but is out of sight on the other tabs.
+  const leftList =
+    job.status === 'cancelled'
+      ? 'This job is cancelled'
+      : role === 'technician' && !canClock && isOpen(job) && 'This job is not on your list today';
 
   const headerClock = !wide && !showsRing && (
     <>
@@ -74,6 +80,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
         />
       }
     >
+      {!wide && !showsRing && leftList && <Banner message={leftList} />}
       <Panes wide={wide}>
         {(wide || showsRing) && (
           <ScrollView
