@@ -1,8 +1,12 @@
+import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
-import { screenMap, screensFor } from '../mobile/app/screen-map';
 import { demoStaff } from '../server/demo/accounts';
-import { expect, expectAccessible, signIn, test } from './support';
+import { expect, signIn, test } from './support';
+import { accessFaults } from './support/checks';
 import { planTour, visit } from './support/tour';
+
+// The app's package is CommonJS to Node, which cannot import its exports by name.
+const { screenMap, screensFor } = createRequire(import.meta.url)('../mobile/app/screen-map.ts');
 
 const SMALL_PHONE = { width: 320, height: 568 };
 
@@ -32,8 +36,8 @@ const layoutFaults = (page: Page) =>
   });
 
 async function inspect(page: Page) {
-  expect(await layoutFaults(page)).toEqual([]);
-  await expectAccessible(page);
+  const faults = [...(await layoutFaults(page)), ...(await accessFaults(page))];
+  expect.soft(faults, page.url()).toEqual([]);
 }
 
 for (const name of ['tech', 'controller', 'parts'] as const) {

@@ -17,16 +17,17 @@ export function watchForFaults(context: BrowserContext, origin: string, faults: 
   });
 }
 
-/** Checks what the page is showing against WCAG 2.1 AA. */
-export async function expectAccessible(page: Page) {
+/** What the page is showing that breaks WCAG 2.1 AA. */
+export async function accessFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
-  const problems = violations.flatMap(({ id, nodes }) =>
+  return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
   );
-  expect(problems).toEqual([]);
 }
+
+export const expectAccessible = async (page: Page) => expect(await accessFaults(page)).toEqual([]);
 
 /** Saves the page in light and in dark, but only when SCREENSHOTS names a folder. */
 export async function screenshot(page: Page, name: string, { fullPage = false } = {}) {
