@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { SERVER_TIME_HEADER } from '@workshop/core/api/route';
-import { MINUTE } from '@workshop/core/calendar';
+import { MINUTE, SECOND } from '@workshop/core/calendar';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { startHousekeeping } from '../housekeeping';
@@ -44,6 +44,8 @@ export async function buildApp(
     bodyLimit: JSON_LIMIT_BYTES,
     // Time without a byte either way, so a slow upload that keeps moving is never cut.
     connectionTimeout: 5 * MINUTE,
+    // A proxy must be the one to close its few connections. Phones would hold thousands open between taps.
+    keepAliveTimeout: services.settings.trustedProxy ? 75 * SECOND : 15 * SECOND,
     // No hook runs for an address that cannot be parsed.
     frameworkErrors: (error, request, reply) =>
       void answerError(error, request, reply.header(SERVER_TIME_HEADER, services.now())),
