@@ -56,6 +56,7 @@ export const boardRoutes = {
     access,
     query: dayQuery,
     response: board,
+    aspect: 'time',
   }),
   addJob: route({
     method: 'POST',

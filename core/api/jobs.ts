@@ -65,6 +65,7 @@ export const jobRoutes = {
     query: dayQuery,
     response: z.array(job),
     stored: true,
+    aspect: 'time',
   }),
   getJob: route({
     method: 'GET',
@@ -72,5 +73,6 @@ export const jobRoutes = {
     summary: 'One job',
     access: roles,
     response: job,
+    aspect: 'time',
   }),
 };
