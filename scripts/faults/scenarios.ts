@@ -21,20 +21,17 @@ function moreVisits(day: WorkshopDay, count = 4) {
   return until('the workshop to get on with its work', () => day.visits.length >= wanted);
 }
 
-/** A claimed task is due again only when its lease ends. */
-async function nextVideoBegins(site: Site, day: WorkshopDay) {
-  await site.inspect(async ({ db }) => {
-    const claimed = () =>
-      db
-        .selectFrom('tasks')
-        .select('id')
-        .where('kind', '=', 'process-clip')
-        .where('runAt', '>', Date.now())
-        .execute();
-    const earlier = new Set((await claimed()).map(({ id }) => id));
+/** Claiming a task moves its time to the end of a new lease. */
+function nextVideoBegins(site: Site, day: WorkshopDay) {
+  day.recordAnotherVideo();
+  return site.inspect(async ({ db }) => {
+    const videos = db.selectFrom('tasks').select('runAt').where('kind', '=', 'process-clip');
+    const earlier = new Set((await videos.execute()).map(({ runAt }) => runAt));
     await until('a video to be processed', async () => {
-      day.recordAnotherVideo();
-      return (await claimed()).some(({ id }) => !earlier.has(id));
+      const now = await videos.execute();
+      // A quick one can come and go between two looks.
+      if (now.length === 0) day.recordAnotherVideo();
+      return now.some(({ runAt }) => runAt > Date.now() && !earlier.has(runAt));
     });
   });
 }

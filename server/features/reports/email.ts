@@ -64,7 +64,6 @@ export const linkEmail: Task<Errand> = {
   // With the doubling delay this is about ten minutes, after which staff should ring instead.
   maxTries: 8,
   async run(services, { token, reminder }) {
-    if (!services.settings.publicUrl) throw new Error('The server is not listening yet.');
     const link = await readLink(services.db, token, services.now());
     if (!link) return;
     const to = readContact(link.job.contact).email;

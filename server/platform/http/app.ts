@@ -53,7 +53,8 @@ export async function buildApp(
   app.decorate('services', services);
   app.decorate('publicUrl', () => services.settings.publicUrl ?? app.listeningOrigin);
   app.decorate('runTasks', (task: Task<unknown>) => {
-    app.addHook('onReady', async () => void stops.push(startTaskRunner(services, task)));
+    // Not sooner: an e-mail needs the server's address, and a restart must not cost it a try.
+    app.addHook('onListen', async () => void stops.push(startTaskRunner(services, task)));
   });
   const stops: (() => Promise<void>)[] = [];
   app.addHook('onReady', async () => void stops.push(startHousekeeping(services)));
