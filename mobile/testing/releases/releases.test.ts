@@ -1,0 +1,53 @@
+import { copyFile, readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { signInOver } from '../../../scripts/lib/http-client';
+import { restore } from '../../../server/features/backup/restore';
+import { customerAt, PADS } from '../../../server/features/reports/testing/sent-report';
+import { inspect } from '../../../server/features/vhc/testing/inspect';
+import { openLog } from '../../../server/platform/log';
+import { readSettings } from '../../../server/platform/settings';
+import { scratchFolder } from '../../../server/testing/scratch';
+import { openAccounts } from '../../services/accounts';
+import { createTestDevice } from '../test-device';
+import { openSiteAt } from './site';
+
+const entries = await readdir(import.meta.dirname, { withFileTypes: true });
+const versions = entries.filter((entry) => entry.isDirectory()).map(({ name }) => name);
+
+test.each(versions)("version %s's database, open link and unsent work all carry on", async (version) => {
+  const stored = (name) => path.join(import.meta.dirname, version, name);
+  const { reconnectsAt, openLink } = JSON.parse(await readFile(stored('facts.json'), 'utf8'));
+  const settings = readSettings({ DATA_DIR: scratchFolder(), LOG_LEVEL: 'error' });
+  await restore(settings, openLog('error'), stored('backup'));
+  const site = await openSiteAt(settings, reconnectsAt);
+  onTestFinished(site.close);
+
+  const file = path.join(settings.dataDir, 'phone.sqlite');
+  await copyFile(stored('phone.sqlite'), file);
+  const { session } = (await openAccounts(await createTestDevice({ file, ...site.line }))).state.getState();
+  onTestFinished(() => session.close());
+  await expect
+    .poll(() => session.outbox.actions.filter(({ state }) => state !== 'sent'), { timeout: 20_000 })
+    .toEqual([]);
+
+  const tech = await signInOver(site.url, 'tech');
+  const job = await tech.job('1042');
+  expect(job).toMatchObject({ status: 'paused', workedSeconds: 25 * 60 });
+  expect((await tech.call('getChecklist', { params: { id: job.id } }))[0].done).toBe(true);
+  expect(await (await inspect(tech, '1042')).item(PADS)).toMatchObject({
+    status: 'urgent',
+    quoteLines: [{ priceTotal: '189.00' }],
+  });
+  expect((await tech.call('listPartsNotes', { query: { jobId: job.id } })).at(-1).text).toBe(
+    'Pads for Zoë’s Focus',
+  );
+
+  const customer = customerAt(site.url + openLink);
+  const { itemId } = (await customer.read()).items.find(({ label }) => label === PADS);
+  const confirmed = await customer.post('confirm', {
+    name: 'Alex Reid',
+    decisions: [{ itemId, decision: 'approved' }],
+  });
+  expect(confirmed).toMatchObject({ state: 'confirmed', total: '189.00' });
+});
