@@ -38,6 +38,8 @@ export async function completeJob(work: UserWork, job: JobRow): Promise<JobRow> 
 export async function reopenJob(work: UserWork, job: JobRow): Promise<JobRow> {
   if (job.status !== 'complete')
     throw conflict('not_complete', 'This job is not complete, so it cannot be reopened.');
+  if (job.completedAt === null)
+    throw conflict('past_job', 'This job is imported history, so it cannot be reopened.');
   await appendToFeed(work, job.id, 'completion', {
     status: 'reopened',
     by: work.user.id,

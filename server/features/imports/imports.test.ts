@@ -116,12 +116,15 @@ test('an order that spans batches is followed', async ({ send, tech }) => {
   expect((await refs(tech)).slice(3)).toEqual(numbers.toReversed());
 });
 
-test("a completed job's number cannot be given to another vehicle", async ({ server, send }) => {
+test.for([
+  ['completed', 'complete'],
+  ['cancelled', 'cancelled'],
+])("a %s job's number cannot be given to another vehicle", async ([ended, status], { server, send }) => {
   await send('jobs', day(job(1)));
-  await editJob(server, '1', { status: 'complete' });
+  await editJob(server, '1', { status });
   const { rejected } = await send('jobs', day('1,04/02/2027,,ZZ99ZZZ,MOT,1'));
   expect(rejected).toEqual([
-    { row: 2, column: 'WIP', message: expect.stringContaining('completed job for X1') },
+    { row: 2, column: 'WIP', message: expect.stringContaining(`${ended} job for X1`) },
   ]);
 });
 

@@ -119,6 +119,9 @@ test('imported history shows latest first with the documents that the DMS sends,
     'application/pdf',
   );
   expect(await controller.call('listJobs', { query: { date: '2026-03-02' } })).toEqual([]);
+  await expect(controller.call('reopenJob', { params: { id: visits[0].jobId } })).rejects.toMatchObject({
+    code: 'past_job',
+  });
 
   await controller.call('eraseCustomer', { body: { jobIds: [visits[1].jobId] } });
   expect(await attach(document)).toBe(409);

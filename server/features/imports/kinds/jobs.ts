@@ -1,3 +1,4 @@
+import { isOpen } from '@workshop/core/clock/overlay';
 import { toFlag } from '../../../platform/database/columns';
 import type { JobRow } from '../../../platform/tables/jobs';
 import type { Work } from '../../../platform/work';
@@ -79,10 +80,11 @@ async function updateJob(
   { stated, changed }: Entry<Values>,
 ): Promise<Outcome> {
   const { registration = plate } = changed;
-  if (registration !== plate && job.status === 'complete') {
+  if (registration !== plate && !isOpen(job)) {
+    const ended = job.status === 'complete' ? 'completed' : 'cancelled';
     return new Problem(
       'plannerRef',
-      `This number belongs to a completed job for ${plate}. Give the new job its own.`,
+      `This number belongs to a ${ended} job for ${plate}. Give the new job its own.`,
     );
   }
   const vehicle = await saveVehicleOf(work, registration, registration === plate ? changed : stated);
