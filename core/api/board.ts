@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { workedInterval } from './clock';
 import { clockTime, day, done, id, instant, requiredText, text } from './fields';
 import { dayQuery, job } from './jobs';
-import { route } from './route';
+import { controllers, route } from './route';
 
 const boardTechnician = z.object({ id, displayName: z.string(), lastStoppedAt: instant.nullable() });
 export type BoardTechnician = z.infer<typeof boardTechnician>;
@@ -46,14 +46,12 @@ export const newJob = jobPlan
     jobType: text(60).toLowerCase().default(''),
   });
 
-const access = ['controller'] as const;
-
 export const boardRoutes = {
   getBoard: route({
     method: 'GET',
     path: '/board',
     summary: "The Workshop board: a day's jobs and technicians, and what needs the controller",
-    access,
+    access: controllers,
     query: dayQuery,
     response: board,
     aspect: 'time',
@@ -62,7 +60,7 @@ export const boardRoutes = {
     method: 'POST',
     path: '/jobs',
     summary: "Add a job at the end of its day's order",
-    access,
+    access: controllers,
     body: newJob,
     response: job,
   }),
@@ -70,7 +68,7 @@ export const boardRoutes = {
     method: 'PUT',
     path: '/jobs/:id',
     summary: 'Allocate, reschedule, cancel or restore a job, or change its hours',
-    access,
+    access: controllers,
     body: jobPlan.extend({ cancelled: z.boolean() }).partial(),
     response: job,
   }),
@@ -78,7 +76,7 @@ export const boardRoutes = {
     method: 'PUT',
     path: '/board/order',
     summary: 'Put these jobs in this order, in the places that they hold between them',
-    access,
+    access: controllers,
     body: z.object({ jobIds: z.array(id).max(200) }),
     response: done,
   }),

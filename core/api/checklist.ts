@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { clientId, done, id, instant, requiredText, text } from './fields';
 import { job } from './jobs';
-import { roles, route } from './route';
+import { controllers, roles, route, workshop } from './route';
 
 const checklistItem = z.object({
   jobId: id,
@@ -46,9 +46,6 @@ const checklistTemplate = z.object({
 });
 export type ChecklistTemplate = z.infer<typeof checklistTemplate>;
 
-const workshop = ['technician', 'controller'] as const;
-const controller = ['controller'] as const;
-
 export const checklistRoutes = {
   getChecklist: route({
     method: 'GET',
@@ -82,14 +79,14 @@ export const checklistRoutes = {
     method: 'DELETE',
     path: '/jobs/:id/checklist/:key',
     summary: 'Remove an item that was added for this job alone',
-    access: controller,
+    access: controllers,
     response: done,
   }),
   chooseChecklist: route({
     method: 'PUT',
     path: '/jobs/:id/checklist-template',
     summary: "Choose a job's checklist template, or null for that of its job type",
-    access: controller,
+    access: controllers,
     body: z.object({ checklistTemplateId: id.nullable() }),
     response: job,
   }),
@@ -105,14 +102,14 @@ export const checklistRoutes = {
     method: 'POST',
     path: '/jobs/:id/reopen',
     summary: 'Reopen a completed job',
-    access: controller,
+    access: controllers,
     response: job,
   }),
   listChecklistTemplates: route({
     method: 'GET',
     path: '/checklist-templates',
     summary: "The dealership's checklist templates",
-    access: controller,
+    access: controllers,
     response: z.array(checklistTemplate),
     follows: 'settings',
   }),
@@ -120,7 +117,7 @@ export const checklistRoutes = {
     method: 'PUT',
     path: '/checklist-templates/:id',
     summary: 'Make or replace a checklist template. Jobs that have begun keep their items.',
-    access: controller,
+    access: controllers,
     body: checklistTemplateFields,
     response: checklistTemplate,
   }),
@@ -128,7 +125,7 @@ export const checklistRoutes = {
     method: 'DELETE',
     path: '/checklist-templates/:id',
     summary: 'Delete a checklist template',
-    access: controller,
+    access: controllers,
     response: done,
   }),
 };

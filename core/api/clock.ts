@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { clockTypes, flags, stops } from '../clock/intervals';
 import { actionFields, clientId, id, instant, requiredText } from './fields';
 import { job, pauseReason } from './jobs';
-import { roles, route } from './route';
+import { controllers, roles, route } from './route';
 
 const clockSource = z.enum(['tap', 'voice']);
 export type ClockSource = z.infer<typeof clockSource>;
@@ -93,7 +93,7 @@ export const clockRoutes = {
     method: 'POST',
     path: '/jobs/:id/clock-off',
     summary: 'Clock off the technician who is on a job, now or at an earlier time',
-    access: ['controller'],
+    access: controllers,
     body: z.object({ id: clientId, stoppedAt: instant.optional(), reason: changeReason }),
     response: job,
   }),
@@ -101,7 +101,7 @@ export const clockRoutes = {
     method: 'POST',
     path: '/jobs/:id/clock-corrections',
     summary: "Replace an interval's times, or add one with no intervalId. Equal times remove it.",
-    access: ['controller'],
+    access: controllers,
     body: span.extend({ id: clientId, techId: id, intervalId: id.optional(), reason: changeReason }),
     response: timeline,
   }),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dealership } from './accounts';
 import { requiredText, text } from './fields';
-import { route } from './route';
+import { controllers, route } from './route';
 
 const VAT_RANGE = 'Enter a rate from 0 to 100, such as 20';
 
@@ -28,7 +28,7 @@ export const dealershipRoutes = {
     method: 'PUT',
     path: '/dealership',
     summary: "Change the dealership's settings",
-    access: ['controller'],
+    access: controllers,
     body: dealershipFields.partial(),
     response: dealership,
   }),
@@ -36,7 +36,7 @@ export const dealershipRoutes = {
     method: 'GET',
     path: '/dealership/regions',
     summary: 'The time zones and currencies to choose from',
-    access: ['controller'],
+    access: controllers,
     response: z.object({
       timeZones: z.array(z.string()),
       currencies: z.array(z.object({ code: z.string(), name: z.string() })),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, id } from './fields';
-import { route } from './route';
+import { controllers, route, workshop } from './route';
 
 const period = z.enum(['today', 'week', 'month']);
 export type Period = z.infer<typeof period>;
@@ -38,7 +38,7 @@ export const figuresRoutes = {
     path: '/figures',
     summary:
       "Hours, health checks and extra work for today, this week or this month: a technician's own, or the workshop's",
-    access: ['technician', 'controller'],
+    access: workshop,
     query,
     response: figuresReport,
   }),
@@ -46,7 +46,7 @@ export const figuresRoutes = {
     method: 'GET',
     path: '/figures/export',
     summary: "The workshop's figures as the text of a CSV file",
-    access: ['controller'],
+    access: controllers,
     query,
     response: z.object({ fileName: z.string(), csv: z.string() }),
   }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, done, id, instant, text } from './fields';
-import { route } from './route';
+import { controllers, route, workshop } from './route';
 
 /** A priced finding that the customer declined, deferred or never answered. */
 const declinedWork = z.object({
@@ -53,7 +53,7 @@ export const followUpRoutes = {
     method: 'GET',
     path: '/jobs/:id/declined-work',
     summary: "Work that was not approved on this vehicle's earlier visits",
-    access: ['technician', 'controller'],
+    access: workshop,
     response: z.array(earlierWork),
     stored: true,
     aspect: 'history',
@@ -62,7 +62,7 @@ export const followUpRoutes = {
     method: 'GET',
     path: '/follow-ups',
     summary: 'Declined work to follow up: booking requests first, then by due date; 200 at most',
-    access: ['controller'],
+    access: controllers,
     query: z.object({ only: z.literal('bookings').optional() }),
     response: z.array(followUp),
   }),
@@ -70,7 +70,7 @@ export const followUpRoutes = {
     method: 'PUT',
     path: '/follow-ups/:reportId/:itemId',
     summary: "Change a follow-up's due date or note, or close it",
-    access: ['controller'],
+    access: controllers,
     body: followUpChanges,
     response: done,
   }),

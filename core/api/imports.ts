@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clientId, done, id, instant, requiredText, text } from './fields';
-import { route } from './route';
+import { controllers, route } from './route';
 
 export const importKinds = ['jobs', 'menu', 'stock', 'vehicles', 'history'] as const;
 export const importKind = z.enum(importKinds, `Use one of: ${importKinds.join(', ')}`);
@@ -74,15 +74,13 @@ export const importRun = z.object({
 });
 export type ImportRun = z.infer<typeof importRun>;
 
-const access = ['controller'] as const;
-
 /** The routes that take a file as their body are `POST /imports/{kind}` and `POST /imports/{kind}/preview`. */
 export const importRoutes = {
   listImportFormats: route({
     method: 'GET',
     path: '/import-formats',
     summary: 'The columns of each kind of import, with a template',
-    access,
+    access: controllers,
     response: z.array(importFormat),
     follows: 'settings',
   }),
@@ -91,7 +89,7 @@ export const importRoutes = {
     path: '/import-headings',
     summary:
       'Say which field a heading holds, or that its column is left out. Every later import remembers it.',
-    access,
+    access: controllers,
     body: z.object({ kind: importKind, heading: requiredText(200), field: text(100).nullable() }),
     response: done,
   }),
@@ -99,7 +97,7 @@ export const importRoutes = {
     method: 'GET',
     path: '/import-runs/:id',
     summary: 'How far an import has got, and its result',
-    access,
+    access: controllers,
     response: importRun,
     follows: 'settings',
   }),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { mediaKinds } from '../media';
 import { clientId, done, id, instant } from './fields';
-import { roles, route } from './route';
+import { controllers, roles, route, workshop } from './route';
 
 export const media = z.object({
   id,
@@ -38,8 +38,6 @@ export const uploadFields = z.object({
 export type UploadFields = z.infer<typeof uploadFields>;
 
 const branding = z.object({ logo: media.nullable(), intro: media.nullable(), outro: media.nullable() });
-
-const workshop = ['technician', 'controller'] as const;
 
 export const mediaRoutes = {
   uploadMedia: route({
@@ -88,7 +86,7 @@ export const mediaRoutes = {
     method: 'GET',
     path: '/branding',
     summary: 'The dealership’s logo, intro and outro',
-    access: ['controller'],
+    access: controllers,
     response: branding,
     follows: 'settings',
   }),

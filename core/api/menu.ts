@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, money, requiredText } from './fields';
-import { roles, route } from './route';
+import { controllers, roles, route } from './route';
 
 const menuItem = z.object({
   id,
@@ -53,7 +53,7 @@ export const menuRoutes = {
     method: 'PUT',
     path: '/menu-items/:id',
     summary: 'Change a menu item, or make one under a new UUID',
-    access: ['controller'],
+    access: controllers,
     body: menuItemFields.partial(),
     response: menuItem,
   }),

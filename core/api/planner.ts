@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { done, id, instant, requiredText } from './fields';
 import { importRun } from './imports';
-import { route } from './route';
+import { controllers, route } from './route';
 
 const plannerKey = z.object({
   id,
@@ -27,15 +27,13 @@ const plannerStatus = z.object({
   feedWaiting: z.number(),
 });
 
-const access = ['controller'] as const;
-
 /** Admin's side of the planner link. The DMS's own routes take a key, and are in `server/features/planner/`. */
 export const plannerRoutes = {
   getPlannerStatus: route({
     method: 'GET',
     path: '/planner-link',
     summary: "The planner's keys, watched folder and latest syncs",
-    access,
+    access: controllers,
     response: plannerStatus,
     follows: 'settings',
   }),
@@ -43,7 +41,7 @@ export const plannerRoutes = {
     method: 'POST',
     path: '/planner-link/keys',
     summary: 'Make a key for a DMS. Only this answer holds the key itself.',
-    access,
+    access: controllers,
     body: plannerKeyFields,
     response: plannerKey.extend({ key: z.string() }),
   }),
@@ -51,7 +49,7 @@ export const plannerRoutes = {
     method: 'DELETE',
     path: '/planner-link/keys/:id',
     summary: 'Revoke a key at once',
-    access,
+    access: controllers,
     response: done,
   }),
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, done, id, text } from './fields';
-import { roles, route } from './route';
+import { controllers, roles, route } from './route';
 
 const customer = z.object({
   firstName: z.string(),
@@ -23,7 +23,7 @@ export const privacyRoutes = {
     method: 'DELETE',
     path: '/staff/:id',
     summary: 'Delete the account of someone who has been deactivated, as they could have themselves',
-    access: ['controller'],
+    access: controllers,
     response: done,
   }),
   // A POST, so that a customer's contact never appears in an address or a proxy's log.
@@ -31,7 +31,7 @@ export const privacyRoutes = {
     method: 'POST',
     path: '/customers/search',
     summary: 'Find customers by first name, phone, e-mail, registration or job number',
-    access: ['controller'],
+    access: controllers,
     body: customerSearch,
     response: z.array(customer),
   }),
@@ -39,7 +39,7 @@ export const privacyRoutes = {
     method: 'POST',
     path: '/customers/erase',
     summary: "Erase the customer's personal data from these jobs, for good",
-    access: ['controller'],
+    access: controllers,
     body: z.object({ jobIds: z.array(id).min(1).max(500) }),
     response: done,
   }),

@@ -2,10 +2,8 @@ import { z } from 'zod';
 import { readContact } from '../contact';
 import { day, id, instant, money, requiredText, text } from './fields';
 import { decisionList } from './offer-records';
-import { route } from './route';
+import { controllers, route, workshop } from './route';
 import { amendmentKind, handOver, vhcReport } from './vhc-records';
-
-const workshop = ['technician', 'controller'] as const;
 
 export const contactForm = z.object({
   contact: requiredText(200, 'Enter an e-mail address or a phone number').refine(
@@ -133,7 +131,7 @@ export const reportRoutes = {
     method: 'POST',
     path: '/vhc-reports/:id/decision',
     summary: 'Confirm a report on a decision given by phone or in person',
-    access: ['controller'],
+    access: controllers,
     body: spokenDecision,
     response: vhcReport,
   }),
@@ -141,7 +139,7 @@ export const reportRoutes = {
     method: 'POST',
     path: '/vhc-reports/:id/items/:itemId/amend',
     summary: 'Approve, cancel or defer one item of a confirmed report',
-    access: ['controller'],
+    access: controllers,
     body: amendmentForm,
     response: vhcReport,
   }),

@@ -2,6 +2,8 @@ import type { z } from 'zod';
 import type { ActionFields } from './fields';
 
 export const roles = ['technician', 'controller', 'parts'] as const;
+export const workshop = ['technician', 'controller'] as const;
+export const controllers = ['controller'] as const;
 export type Role = (typeof roles)[number];
 
 export const lanes = ['clock', 'edits', 'files'] as const;

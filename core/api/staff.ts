@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { user } from './accounts';
 import { done, email, requiredText } from './fields';
-import { roles, route } from './route';
+import { controllers, roles, route } from './route';
 
 export const newPassword = z
   .string()
@@ -25,7 +25,7 @@ export const staffRoutes = {
     method: 'GET',
     path: '/staff',
     summary: "The dealership's staff by name, deactivated ones included",
-    access: ['controller'],
+    access: controllers,
     response: z.array(user),
     follows: 'settings',
   }),
@@ -33,7 +33,7 @@ export const staffRoutes = {
     method: 'POST',
     path: '/staff',
     summary: 'Add a member of staff',
-    access: ['controller'],
+    access: controllers,
     body: newStaff,
     response: user,
   }),
@@ -41,7 +41,7 @@ export const staffRoutes = {
     method: 'PUT',
     path: '/staff/:id',
     summary: "Change a person's details or role, or deactivate them",
-    access: ['controller'],
+    access: controllers,
     body: staffFields.extend({ active: z.boolean() }).partial(),
     response: user,
   }),
@@ -49,7 +49,7 @@ export const staffRoutes = {
     method: 'POST',
     path: '/staff/:id/password',
     summary: "Set a colleague's password and sign them out everywhere",
-    access: ['controller'],
+    access: controllers,
     body: passwordReset,
     response: done,
   }),

@@ -3,7 +3,7 @@ import { normaliseRegistration } from '../registration';
 import { day, done, id, text } from './fields';
 import { vehicle } from './jobs';
 import { media } from './media';
-import { roles, route } from './route';
+import { controllers, roles, route, workshop } from './route';
 import { customerDecision } from './vhc-records';
 
 export const MAX_MILEAGE = 2_000_000;
@@ -67,7 +67,7 @@ export const vehicleRoutes = {
     method: 'GET',
     path: '/vehicles/history',
     summary: "A vehicle's visits, latest first",
-    access: ['controller'],
+    access: controllers,
     query: byRegistration,
     response: z.array(visit),
   }),
@@ -84,7 +84,7 @@ export const vehicleRoutes = {
     method: 'PUT',
     path: '/jobs/:id/vehicle',
     summary: "Record the mileage at this visit, or correct the vehicle's details in the register",
-    access: ['technician', 'controller'],
+    access: workshop,
     body: vehicleDetails.extend({ mileage }).partial(),
     response: done,
     lane: 'edits',

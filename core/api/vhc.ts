@@ -2,12 +2,9 @@ import { z } from 'zod';
 import { clientId, done, id, instant, money, requiredText, text } from './fields';
 import { job } from './jobs';
 import { labourMinutes, workName } from './menu';
-import { route } from './route';
+import { controllers, route, workshop } from './route';
 import { quoteLine, vhc, vhcItem, vhcReport, vhcStatus } from './vhc-records';
 import { MAX_NOTE, MAX_VHC_ITEMS, vhcTemplate } from './vhc-template';
-
-const inspectors = ['technician', 'controller'] as const;
-const controllers = ['controller'] as const;
 
 export const findingLabel = requiredText(100, 'Say what you found');
 export const itemNote = text(MAX_NOTE);
@@ -69,7 +66,7 @@ export const vhcRoutes = {
     method: 'GET',
     path: '/jobs/:id/vhc',
     summary: "A job's health check: its items with their quote lines, and its reports",
-    access: inspectors,
+    access: workshop,
     response: vhc,
     stored: true,
     aspect: 'vhc',
@@ -78,7 +75,7 @@ export const vhcRoutes = {
     method: 'PUT',
     path: '/vhc-items/:id',
     summary: "Change an item's status, note or measurement, or ask for a price",
-    access: inspectors,
+    access: workshop,
     body: itemChanges,
     response: vhcItem,
     lane: 'edits',
@@ -88,7 +85,7 @@ export const vhcRoutes = {
     method: 'POST',
     path: '/jobs/:id/vhc/rest-ok',
     summary: 'Set to OK those of the listed items that are still unset, or undo that',
-    access: inspectors,
+    access: workshop,
     body: z.object({ itemIds: z.array(id).max(MAX_VHC_ITEMS), undo: z.boolean().optional() }),
     response: done,
     lane: 'edits',
@@ -98,7 +95,7 @@ export const vhcRoutes = {
     method: 'POST',
     path: '/jobs/:id/vhc-items',
     summary: 'Add a one-off finding',
-    access: inspectors,
+    access: workshop,
     body: newFinding.extend({ id: clientId }),
     response: vhcItem,
     lane: 'edits',
@@ -107,7 +104,7 @@ export const vhcRoutes = {
     method: 'DELETE',
     path: '/vhc-items/:id',
     summary: 'Remove a one-off finding that the customer has not answered',
-    access: inspectors,
+    access: workshop,
     response: done,
     lane: 'edits',
   }),
@@ -115,7 +112,7 @@ export const vhcRoutes = {
     method: 'POST',
     path: '/quote-lines',
     summary: "Quote a menu item for a finding, at the server's price",
-    access: inspectors,
+    access: workshop,
     body: z.object({
       id: clientId,
       vhcItemId: id,
@@ -141,7 +138,7 @@ export const vhcRoutes = {
     method: 'DELETE',
     path: '/quote-lines/:id',
     summary: 'Take a line off the quote, unless it is approved',
-    access: inspectors,
+    access: workshop,
     response: done,
     lane: 'edits',
     aspect: 'vhc',
@@ -150,7 +147,7 @@ export const vhcRoutes = {
     method: 'POST',
     path: '/vhc-reports/:id/hand-over',
     summary: 'Put a finished health check in the review queue',
-    access: inspectors,
+    access: workshop,
     response: vhcReport,
     lane: 'edits',
   }),
