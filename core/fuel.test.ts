@@ -1,9 +1,9 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { vhcTemplate } from './api/vhc-template';
 import { defaultVhcTemplate } from './default-vhc-template';
 import { fuelOf, itemsForFuel } from './fuel';
 
-it.each([
+test.each([
   ['PETROL', 'petrol'],
   ['Heavy Oil', 'diesel'],
   ['ELECTRICITY', 'electric'],
@@ -17,7 +17,7 @@ it.each([
   expect(fuelOf(fuelType)).toBe(fuel);
 });
 
-it('leaves out of the default template what does not fit the fuel', () => {
+test('leaves out of the default template what does not fit the fuel', () => {
   const labels = (fuel) => itemsForFuel(defaultVhcTemplate.items, fuel).map((item) => item.label);
   expect(vhcTemplate.parse(defaultVhcTemplate)).toEqual(defaultVhcTemplate);
   expect(labels('Petrol')).toHaveLength(30);

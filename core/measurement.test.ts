@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   readingText,
   lowestReading,
@@ -10,28 +10,28 @@ import {
 import { tread } from './testing/vhc';
 
 describe('a typed measurement', () => {
-  it.each(['2,5', '2.5 mm', '02.5', ' 2.50MM '])('reads %j as 2.5', (typed) => {
+  test.each(['2,5', '2.5 mm', '02.5', ' 2.50MM '])('reads %j as 2.5', (typed) => {
     expect(parseReading(typed, tread)).toEqual({ value: 2.5 });
   });
 
-  it('has no value when cleared, which is not the same as 0', () => {
+  test('has no value when cleared, which is not the same as 0', () => {
     expect(parseReading(' ', tread)).toEqual({ value: null });
     expect(parseReading('0', tread)).toEqual({ value: 0 });
   });
 
-  it.each(['25', '-1', '−1'])('refuses a tread of %s', (typed) => {
+  test.each(['25', '-1', '−1'])('refuses a tread of %s', (typed) => {
     expect(parseReading(typed, tread)).toEqual({ error: 'Enter 0 to 20 mm' });
   });
 
-  it.each(['mm', 'two', '2.5.1', '1e1', '0x2', '2 5', '2.5 cm', '.'])('refuses %j', (typed) => {
+  test.each(['mm', 'two', '2.5.1', '1e1', '0x2', '2 5', '2.5 cm', '.'])('refuses %j', (typed) => {
     expect(parseReading(typed, tread)).toEqual({ error: 'Enter a number, such as 2.5' });
   });
 
-  it('refuses 1,000, which may mean one or a thousand', () => {
+  test('refuses 1,000, which may mean one or a thousand', () => {
     expect(parseReading('1,000', tread)).toEqual({ error: 'Use at most two decimal places' });
   });
 
-  it('is shown as a text that reads back the same', () => {
+  test('is shown as a text that reads back the same', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 2000 }), (hundredths) => {
         const value = hundredths / 100;
@@ -44,7 +44,7 @@ describe('a typed measurement', () => {
 });
 
 describe('the suggested status', () => {
-  it.each([
+  test.each([
     [0, 'urgent'],
     [1.59, 'urgent'],
     [1.6, 'recommended'],
@@ -55,12 +55,12 @@ describe('the suggested status', () => {
     expect(suggestedStatus(value, tread)).toBe(status);
   });
 
-  it('comes from the lowest reading taken', () => {
+  test('comes from the lowest reading taken', () => {
     expect(lowestReading([4, null, 1.5])).toBe(1.5);
     expect(lowestReading([null, null, null])).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['sets an unset item', 'unset', null, 5, 'ok'],
     ['follows a corrected reading', 'urgent', 1, 7, 'ok'],
     ['worsens an item passed by "Rest OK"', 'ok', null, 1, 'urgent'],

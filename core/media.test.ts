@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { formatClipLength, formatSize, tidyFileName } from './media';
 
-it.each([
+test.each([
   ['C:\\Users\\sam\\Invoice 12.pdf', 'Invoice 12.pdf'],
   ['../../etc/passwd', 'passwd'],
   [' line\r\nbreak\0.pdf ', 'linebreak.pdf'],
@@ -10,7 +10,7 @@ it.each([
   ['Zoë’s 🚗.png', 'Zoë’s 🚗.png'],
 ])('tidies the file name %j', (given, tidied) => expect(tidyFileName(given)).toBe(tidied));
 
-it('keeps any name short and well formed, with its extension, and the same when tidied again', () => {
+test('keeps any name short and well formed, with its extension, and the same when tidied again', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary', maxLength: 300, size: 'max' }), (stem) => {
       const name = tidyFileName(`${stem}.pdf`);
@@ -21,7 +21,7 @@ it('keeps any name short and well formed, with its extension, and the same when 
   );
 });
 
-it('words lengths and sizes', () => {
+test('words lengths and sizes', () => {
   expect([0, 0.4, 59.9, 60, 180].map(formatClipLength)).toEqual(['0:00', '0:01', '0:59', '1:00', '3:00']);
   expect([1, 2048, 20 * 2 ** 20].map(formatSize)).toEqual(['1 KB', '2 KB', '20.0 MB']);
 });

@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { defaultVhcTemplate } from './default-vhc-template';
 import { fitsVehicle, MenuIndex } from './menu';
 
 describe('fitment', () => {
-  it.each([
+  test.each([
     [[], [], 'Kia', 'Ceed', true],
     [['Ford', 'Citroën'], [], 'CITROEN', 'C3', true],
     [['VW'], [], 'Volkswagen', 'Golf', true],
@@ -37,7 +37,7 @@ const menu = new MenuIndex(
 const names = (items) => items.map((item) => item.name);
 
 describe('search', () => {
-  it.each([
+  test.each([
     ['batt', 'Battery, fitted'],
     ['batery', 'Battery, fitted'],
     ['allignment', 'Four-wheel alignment'],
@@ -51,7 +51,7 @@ describe('search', () => {
     expect(names(menu.search(query))[0]).toBe(name);
   });
 
-  it('forgives no typo in a size, and finds nothing for nonsense', () => {
+  test('forgives no typo in a size, and finds nothing for nonsense', () => {
     expect(names(menu.search('tyre 225'))).toEqual(['Tyre 225/45 R17, fitted']);
     expect(menu.search('tyre 215')).toEqual([]);
     expect(menu.search('xylophone')).toEqual([]);
@@ -67,14 +67,14 @@ describe('suggested work', () => {
       ),
     );
 
-  it('fits the item, and never the other end of the car', () => {
+  test('fits the item, and never the other end of the car', () => {
     expect(suggestions('Front brake pads')).toEqual(['Front brake pads, fitted', 'Front pads and discs']);
     expect(suggestions('Rear brake pads')).toEqual(['Rear brake pads, fitted']);
     expect(suggestions('Offside rear tyre').at(-1)).toBe('Four-wheel alignment');
     expect(suggestions('Seat belts')).toEqual([]);
   });
 
-  it("comes from a one-off finding's own words", () => {
+  test("comes from a one-off finding's own words", () => {
     expect(suggestions('Split bush at the front')).toEqual(['Suspension bushes']);
   });
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readContact } from './contact';
 import { gaugeLayout, limitSentence } from './gauge';
 import { toDecimal } from './money';
@@ -54,7 +54,7 @@ const anyItems = fc
   );
 
 describe('an offer', () => {
-  it('shows every item once, urgent work first, at the total that the technician saw', () => {
+  test('shows every item once, urgent work first, at the total that the technician saw', () => {
     fc.assert(
       fc.property(anyItems, (items) => {
         const offer = buildOffer(items, []);
@@ -68,7 +68,7 @@ describe('an offer', () => {
     );
   });
 
-  it('never offers an approved line again, and is empty until something new is found', () => {
+  test('never offers an approved line again, and is empty until something new is found', () => {
     fc.assert(
       fc.property(anyItems, fc.func(fc.constantFrom('approved', 'declined')), (items, decide) => {
         const first = confirmed(buildOffer(items, []), decide);
@@ -86,12 +86,12 @@ describe('an offer', () => {
     );
   });
 
-  it('offers declined work again once it has become urgent', () => {
+  test('offers declined work again once it has become urgent', () => {
     const first = confirmed(buildOffer([item('a', 'recommended', [line('1')])], []), () => 'declined');
     expect(buildOffer([item('a', 'urgent', [line('1')])], [first]).findings).toHaveLength(1);
   });
 
-  it('has a revision that follows what is shown and ignores order', () => {
+  test('has a revision that follows what is shown and ignores order', () => {
     const revision = (items) => revisionOf(buildOffer(items, []));
     fc.assert(
       fc.property(anyItems, (items) => {
@@ -115,7 +115,7 @@ describe('an offer', () => {
     expect(new Set(versions.map((each) => revision([each]))).size).toBe(versions.length);
   });
 
-  it('has lost work when a line is removed or its item turns OK, and not when work is added', () => {
+  test('has lost work when a line is removed or its item turns OK, and not when work is added', () => {
     const { findings } = buildOffer([item('a', 'urgent', [line('1')])], []);
     const lost = (now) => hasLostWork(findings, buildOffer([now], []));
     expect(lost(item('a', 'urgent'))).toBe(true);
@@ -123,7 +123,7 @@ describe('an offer', () => {
     expect(lost(item('a', 'urgent', [line('1'), line('2')]))).toBe(false);
   });
 
-  it.each([
+  test.each([
     [[item('a', 'urgent', [line('1')]), item('b', 'urgent')], 'Sam', 'Sam, 1 thing needs your decision'],
     [[item('a', 'urgent'), item('b', 'recommended')], 'Sam', 'Sam, we have advice on 2 things'],
     [[item('a', 'ok')], '', 'Everything we checked is OK'],
@@ -133,7 +133,7 @@ describe('an offer', () => {
   });
 });
 
-it('calls only the tread limit legal, and keeps the marker on the bar', () => {
+test('calls only the tread limit legal, and keeps the marker on the bar', () => {
   const measured = (gauge) =>
     buildOffer([item('a', 'urgent', [], { value: 1, unit: 'mm', gauge })], []).findings[0].measurement;
   const tyre = measured({ urgentBelow: 1.6, recommendedBelow: 3, threeReadings: true });
@@ -144,7 +144,7 @@ it('calls only the tread limit legal, and keeps the marker on the bar', () => {
   expect(gaugeLayout(9, tyre.limits)).toEqual({ urgentEnd: 27, recommendedEnd: 50, marker: 99 });
 });
 
-it.each([
+test.each([
   ['Sam@Example.com', 'sam@example.com', null],
   ['07700 900123', null, '07700900123'],
   ['+44 (0)7700 900123', null, '+447700900123'],

@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { alsoQuotedOn, describeWork, priceMenuItem, replaceableLines } from './quote';
 import { aLine, aMenuItem, anItem } from './testing/vhc';
 import { quotedTotals } from './vhc';
 
 describe('a quote', () => {
-  it('copies parts and labour as one price, with its VAT', () => {
+  test('copies parts and labour as one price, with its VAT', () => {
     expect(priceMenuItem(aMenuItem(), { vatPercent: 20, pricesIncludeVat: true })).toEqual({
       name: 'Front brake pads, fitted',
       priceTotal: '189.00',
@@ -14,7 +14,7 @@ describe('a quote', () => {
     });
   });
 
-  it('totals urgent and recommended work apart, without the lines of an item turned back to OK', () => {
+  test('totals urgent and recommended work apart, without the lines of an item turned back to OK', () => {
     const items = [
       anItem({ status: 'urgent', quoteLines: [aLine(), aLine({ priceTotal: '0.10' })] }),
       anItem({ status: 'recommended', quoteLines: [aLine({ priceTotal: '118.50' })] }),
@@ -23,7 +23,7 @@ describe('a quote', () => {
     expect(quotedTotals(items)).toEqual({ urgent: 18910, recommended: 11850, total: 30760 });
   });
 
-  it('notices the same work on offer for another finding', () => {
+  test('notices the same work on offer for another finding', () => {
     const quoteLines = [aLine({ menuItemId: 'alignment' })];
     const items = [
       anItem({ id: 'this', quoteLines }),
@@ -34,12 +34,12 @@ describe('a quote', () => {
     expect(alsoQuotedOn(items, items[0], 'pads')).toEqual([]);
   });
 
-  it('never offers to replace approved work', () => {
+  test('never offers to replace approved work', () => {
     const item = anItem({ quoteLines: [aLine({ decision: 'approved' }), aLine({ id: 'open' })] });
     expect(replaceableLines(item).map(({ id }) => id)).toEqual(['open']);
   });
 
-  it.each([
+  test.each([
     [48, true, 'Adds 0.8 h · parts and labour'],
     [2, false, 'Adds 0.1 h · labour only'],
     [0, true, 'Parts only'],

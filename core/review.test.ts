@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { sendBlocker, stateAfterEdit } from './review';
 
-it.each([
+test.each([
   ['unset', 'reviewed', 'technician', false, 'Set all items'],
   ['not_checked', 'draft', 'technician', false, null],
   ['ok', 'ready', 'technician', true, 'A controller must review it first'],
@@ -14,7 +14,7 @@ it.each([
   );
 });
 
-it('needs a new review after an edit', () => {
+test('needs a new review after an edit', () => {
   expect(stateAfterEdit('reviewed', true)).toBe('ready');
   expect(stateAfterEdit('ready', false)).toBe('draft');
   expect(stateAfterEdit('draft', true)).toBe('draft');

@@ -1,27 +1,27 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { aLine, anItem, tread } from './testing/vhc';
 import { editedItem, editErrors } from './vhc-edits';
 
 const tyre = anItem({ label: 'Tyre', gauge: tread, readings: [4, 5, 6], value: 4, note: 'Cracked' });
 
 describe('an edit', () => {
-  it('changes only the fields that it carries', () => {
+  test('changes only the fields that it carries', () => {
     expect(editedItem(tyre, { status: 'ok', note: undefined })).toEqual({ ...tyre, status: 'ok' });
   });
 
-  it('keeps the value and the three readings in step', () => {
+  test('keeps the value and the three readings in step', () => {
     expect(editedItem(tyre, { readings: [4, 1.5, null] }).value).toBe(1.5);
     expect(editedItem(tyre, { readings: [null, null, null] }).value).toBeNull();
     expect(editedItem(tyre, { value: 2 })).toMatchObject({ value: 2, readings: null });
   });
 
-  it('drops the reason for not checking once the item is checked', () => {
+  test('drops the reason for not checking once the item is checked', () => {
     const skipped = anItem({ status: 'not_checked', note: 'No key' });
     expect(editedItem(skipped, { status: 'ok' }).note).toBeNull();
     expect(editedItem(skipped, { status: 'urgent', note: 'Worn' }).note).toBe('Worn');
   });
 
-  it.each([
+  test.each([
     [tyre, { value: 25 }, 'value'],
     [tyre, { readings: [1, -1, 1] }, 'readings'],
     [anItem(), { value: 2 }, 'value'],
@@ -34,7 +34,7 @@ describe('an edit', () => {
     expect(Object.keys(editErrors(item, changes))).toEqual([field]);
   });
 
-  it('is accepted when it is sound', () => {
+  test('is accepted when it is sound', () => {
     expect(editErrors(tyre, { readings: [0, null, 20], status: 'not_checked' })).toEqual({});
     expect(editErrors(anItem(), { value: null })).toEqual({});
   });

@@ -1,27 +1,27 @@
 import type { Feature } from '../platform/http/app';
 import { authRoutes } from './auth/routes';
-import { checklistRoutes } from './checklist/routes';
-import { customerRoutes } from './customer/routes';
 import { boardRoutes } from './board/routes';
+import { checklistRoutes } from './checklist/routes';
 import { clockRoutes } from './clock/routes';
+import { customerRoutes } from './customer/routes';
 import { dealershipRoutes } from './dealerships/routes';
-import { importRoutes } from './imports/routes';
 import { figuresRoutes } from './figures/routes';
 import { followUpRoutes } from './follow-ups/routes';
+import { importRoutes } from './imports/routes';
 import { jobRoutes } from './jobs/routes';
 import { mediaRoutes } from './media/routes';
 import { menuRoutes } from './menu/routes';
 import { partsRoutes } from './parts/routes';
 import { plannerRoutes } from './planner/routes';
-import { quoteRoutes } from './quote/routes';
 import { privacyRoutes } from './privacy/routes';
+import { quoteRoutes } from './quote/routes';
 import { reportRoutes } from './reports/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
 import { vehicleRoutes } from './vehicles/routes';
 import { vhcRoutes } from './vhc/routes';
-import { voiceRoutes } from './voice/routes';
 import { videoRoutes } from './video/routes';
+import { voiceRoutes } from './voice/routes';
 
 export const features: Feature[] = [
   authRoutes,

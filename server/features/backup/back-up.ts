@@ -4,11 +4,11 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import Sqlite from 'better-sqlite3';
 import type { Logger } from 'pino';
-import { keyOf } from '../media/files';
 import { openPostgres, openSqlite, sqliteFileIn } from '../../platform/database/open';
 import { appliedMigrations, migrate } from '../../platform/migrations';
 import type { Settings } from '../../platform/settings';
 import { MissingFileError, openStorage, type Storage } from '../../platform/storage';
+import { keyOf } from '../media/files';
 import { checksum, manifestFileIn, mediaFileIn, type Manifest } from './manifest';
 import { copyTables } from './tables';
 

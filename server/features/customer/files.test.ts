@@ -2,12 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { DAY } from '@workshop/core/calendar';
 import sharp from 'sharp';
 import { expect } from 'vitest';
+import { transact } from '../../platform/work';
 import { test } from '../../testing/fixtures';
 import { drawImage, upload } from '../media/testing/uploads';
 import { releaseHeldSend } from '../reports/send';
 import { customerAt, PADS, quotedCheck } from '../reports/testing/sent-report';
 import { makeClip } from '../video/testing/clips';
-import { transact } from '../../platform/work';
 
 test('a link reaches only the photos that it shows, and only while it works', async ({
   server,

@@ -3,12 +3,12 @@ import type { Dealership } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
 import type { PlannerKey } from '@workshop/core/api/planner';
 import { MINUTE, toIso, toIsoOrNull } from '@workshop/core/calendar';
+import type { FastifyRequest } from 'fastify';
 import { bearerToken, loadDealership } from '../../platform/http/caller';
 import { notFound } from '../../platform/refusals';
 import type { Tables } from '../../platform/tables';
 import { hashToken, newToken } from '../../platform/tokens';
 import type { Work } from '../../platform/work';
-import type { FastifyRequest } from 'fastify';
 
 const present = (row: Tables['plannerKeys']): PlannerKey => ({
   ...row,

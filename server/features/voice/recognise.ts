@@ -1,6 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Transcript } from '@workshop/core/api/voice';
 import { parsePhrase, understand, type PhraseJob } from '@workshop/core/phrase';
-import { isDeepStrictEqual } from 'node:util';
 import { matchGrammars, type Match } from './decoder';
 import { openingFit, wholeFit } from './fit';
 import { narrowGrammar, SOUNDS_GRAMMAR, STRICT_GRAMMAR } from './grammar';

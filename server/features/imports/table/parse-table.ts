@@ -3,8 +3,8 @@ import type { Cell, Conventions } from '../cells/cell';
 import { dayFirstNote, isMonthFirst } from '../cells/dates';
 import { decimalMarkOf } from '../cells/numbers';
 import { tidyCell } from '../cells/tidy';
-import { headingMatcher, type FieldHeadings } from './headings';
 import { MAX_COLUMNS, MAX_ROWS, UnreadableFile } from './file';
+import { headingMatcher, type FieldHeadings } from './headings';
 import { sheetsOf, type Sheet } from './sheets';
 import { pagesOf, type Column, type NumberedRow, type Table, type TableRequest } from './table';
 

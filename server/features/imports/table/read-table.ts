@@ -2,8 +2,8 @@ import { fork } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { IMPORT_TOO_LARGE, MAX_IMPORT_BYTES } from '@workshop/core/api/imports';
 import { isWorkbook, UnreadableFile } from './file';
-import type { ReaderAnswer } from './table-reader.worker';
 import type { Table, TableRequest } from './table';
+import type { ReaderAnswer } from './table-reader.worker';
 
 /** Text of this size is read in a few milliseconds. A workbook's size says nothing about its cost. */
 const QUICK_BYTES = 32 * 1024;

@@ -3,7 +3,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { describeVideo, ffmpeg, H264, makeClip, makePortraitClip, scenesOf } from '../testing/clips';
 import { drawPoster, encodeSegment, joinSegments } from './pipeline';
 import { checkLength, probeClip, UnusableClip } from './probe';
@@ -36,7 +36,7 @@ const intro = await segmentOf(await makeClip(folder, { colour: 'red' }));
 const reference = await describeVideo(intro.path);
 
 describe.concurrent('a segment', () => {
-  it.each([
+  test.each([
     [
       'silent full-range HEVC in MOV',
       { extension: 'mov', sound: false, encoding: hevc('-pix_fmt', 'yuvj420p') },
@@ -90,7 +90,7 @@ describe.concurrent('a segment', () => {
     expect(Math.max(red, blue)).toBeLessThan(50);
   });
 
-  it('stands a portrait clip upright, and so does its poster', async () => {
+  test('stands a portrait clip upright, and so does its poster', async () => {
     const segment = await segmentOf(await makePortraitClip(folder));
     const { video } = await describeVideo(segment.path);
     expect(video).toMatchObject({ width: 720, height: 1280 });
@@ -103,7 +103,7 @@ describe.concurrent('a segment', () => {
   });
 });
 
-it('joins segments in order, with the index first and no location', async () => {
+test('joins segments in order, with the index first and no location', async () => {
   const located = await makeClip(folder, { encoding: [...H264, '-metadata', 'location=+51.5-000.1/'] });
   const joined = await joinSegments([intro, await segmentOf(located), intro], fresh(), encoder);
   expect(await scenesOf(joined.path)).toEqual(['red', 'lime', 'red']);
@@ -115,12 +115,12 @@ it('joins segments in order, with the index first and no location', async () => 
   expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
 });
 
-it('notices an output of the wrong length', async () => {
+test('notices an output of the wrong length', async () => {
   await expect(checkLength(intro.path, 2)).rejects.toThrow('Expected 2 s');
 });
 
 describe.concurrent('a clip is refused', () => {
-  it.each([
+  test.each([
     ['an MP4 with its index last', {}],
     ['an MP4 with its index first', { encoding: [...H264, '-movflags', '+faststart'] }],
     ['a WebM with no duration', LIVE_WEBM],
@@ -131,23 +131,23 @@ describe.concurrent('a clip is refused', () => {
     await expect(probe(path)).rejects.toThrow('cut short');
   });
 
-  it('when it is too long, though it declares no duration', async () => {
+  test('when it is too long, though it declares no duration', async () => {
     const path = await makeClip(folder, { ...LIVE_WEBM, size: '16x16', sound: false, seconds: 30 });
     await expect(probe(path, 15)).rejects.toThrow('longer than 15 seconds');
   });
 
-  it('when it is sound alone', async () => {
+  test('when it is sound alone', async () => {
     await expect(probe(await makeClip(folder, { encoding: ['-vn'] }))).rejects.toThrow('no picture');
   });
 
-  it('when it is a playlist that names another file', async () => {
+  test('when it is a playlist that names another file', async () => {
     const path = fresh();
     await writeFile(path, `ffconcat version 1.0\nfile ${intro.path.split('/').at(-1)}\n`);
     await expect(probe(path)).rejects.toThrow(UnusableClip);
   });
 });
 
-it('stops ffmpeg at the time limit', async () => {
+test('stops ffmpeg at the time limit', async () => {
   const endless = ['-re', '-f', 'lavfi', '-i', 'nullsrc=s=16x16', '-f', 'null', '-'];
   await expect(run('ffmpeg', endless, { timeoutMs: 100 })).rejects.toThrow('stopped after 0.1 s');
 });
