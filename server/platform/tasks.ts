@@ -57,7 +57,7 @@ async function runNext(services: Services, task: Task<unknown>, stopping: AbortS
   } catch (err) {
     // Being stopped or a full disk is not the task's fault, so it costs no try.
     const tries = stopping.aborted || isDiskFull(err) ? row.tries : row.tries + 1;
-    log.warn({ err, kind: task.kind, tries }, 'A task failed');
+    if (!stopping.aborted) log.warn({ err, kind: task.kind, tries }, 'A task failed');
     if (tries < task.maxTries) {
       await postpone(stopping.aborted ? 0 : retryDelay(row.tries + 1), tries);
       return true;
