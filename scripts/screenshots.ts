@@ -55,6 +55,7 @@ const scrollTo = (page: Page, name: string) =>
 try {
   const tech = await server.signIn('tech');
   const job = await quotedCheck(tech);
+  await job.edit(TYRE, { readings: [2.6, 3.4, 3.8], note: 'Wearing on the inner edge.' });
   const [start, paused] = [server.clock.now(), await tech.job('1043')];
   const minutesAgo = (minutes: number) => server.clock.set(start - minutes * MINUTE);
   minutesAgo(85);
@@ -84,6 +85,7 @@ try {
   const deciding = await picture(customer);
   await press(`Decline ${TYRE}`);
   await customer.getByLabel('Your full name').fill('Sam Example');
+  await customer.getByLabel('Your full name').blur();
   await scrollTo(customer, 'Check and confirm');
   const confirming = await picture(customer);
   await visit(phone, { path: vhcTab, presses: [] });
@@ -95,7 +97,9 @@ try {
   await desk.emulateMedia({ colorScheme: 'dark' });
   const board = await picture(desk, 'workshop');
   await desk.setViewportSize(PHONE);
-  await saveStrip(`${FOLDER}/workshop.png`, [board, await picture(desk, 'figures')]);
+  await visit(desk, { path: 'figures', presses: [] });
+  await desk.getByRole('radio', { name: 'This month' }).click();
+  await saveStrip(`${FOLDER}/workshop.png`, [board, await picture(desk)]);
   console.log(`The pictures are in ${FOLDER}.`);
 } finally {
   await browser.close();

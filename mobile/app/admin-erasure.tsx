@@ -21,7 +21,7 @@ export function AdminErasureScreen() {
 
   return (
     <Screen header={<BackHeader title="Erase a customer" />}>
-      <Text tone="quiet">
+      <Text variant="small" tone="quiet">
         Erasing removes the customer’s name and contact details, their links, and their jobs’ documents and
         videos. The vehicle’s record, the work and its prices are kept. Erase them in your DMS too.
       </Text>

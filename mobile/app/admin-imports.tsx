@@ -12,7 +12,7 @@ export function AdminImportsScreen() {
 
   return (
     <Screen header={<BackHeader title="Imports" />}>
-      <Text tone="quiet">
+      <Text variant="small" tone="quiet">
         Choose a CSV file or Excel workbook. You see a preview first, and importing a file again changes only
         what is different in it.
       </Text>

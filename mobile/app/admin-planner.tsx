@@ -24,6 +24,7 @@ export function AdminPlannerScreen() {
             <Grid>
               <KeysCard keys={keys} />
               <SettingsCard
+                grow
                 icon="folder-open-outline"
                 title="Watched folder"
                 sentence={`For a DMS that can only export files. This folder on the server has one inside for each of ${importKinds.join(', ')}. A file saved there is imported as soon as it is finished.`}

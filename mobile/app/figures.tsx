@@ -4,6 +4,7 @@ import { Grid, Header, IconButton, Loaded, Screen, SectionHeading, Segmented } f
 import { useCommand, useProfile, useServerData } from '../contexts/serverData';
 import { HoursCard, SalesCard, TechnicianCard } from '../features/figures/FiguresCards';
 import { shareCsv } from '../services/share-file';
+import { maxWidth } from '../styles';
 
 const periods = [
   { value: 'today', label: 'Today' },
@@ -42,7 +43,14 @@ export function FiguresScreen() {
       width="wide"
       onRefresh={figures.refetch}
     >
-      <Segmented label="Period" hideLabel options={periods} value={period} onChange={setPeriod} />
+      <Segmented
+        label="Period"
+        hideLabel
+        options={periods}
+        value={period}
+        onChange={setPeriod}
+        style={{ maxWidth: maxWidth.form }}
+      />
       <Loaded query={figures}>
         {({ total, technicians }) => (
           <>
@@ -50,7 +58,7 @@ export function FiguresScreen() {
               <HoursCard figures={total} />
               <SalesCard figures={total} />
             </Grid>
-            {isController && (
+            {isController && technicians.length > 0 && (
               <>
                 <SectionHeading title="Technicians" />
                 <Grid columns={3}>

@@ -9,6 +9,7 @@ import { pressedLook, radius, space, themedStyles, TOUCH_TARGET, useTheme, type 
 import { Icon, type IconName } from './Icon';
 import { shielded } from './TapShield';
 import { Text, type Ink } from './Text';
+import { useIsNarrow } from './useRoom';
 
 export type ButtonVariant = 'filled' | 'plain' | 'danger' | 'link';
 
@@ -47,6 +48,8 @@ export function Button({
   const styles = useStyles();
   const { colours } = useTheme();
   const filled = variant === 'filled' || variant === 'danger';
+  const squeezed = useIsNarrow() && (grow || compact);
+  const small = compact || squeezed;
   const fill = colours[tone ?? (variant === 'danger' ? 'urgent' : 'action')];
   const ink: Ink = disabled
     ? 'quiet'
@@ -64,6 +67,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         compact && styles.compact,
+        squeezed && styles.squeezed,
         variant === 'plain' && styles.plain,
         filled && (disabled ? styles.disabled : { backgroundColor: fill }),
         grow && styles.grow,
@@ -74,9 +78,9 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[ink]} />
       ) : (
-        icon && <Icon name={icon} size={compact ? 18 : 20} tone={ink} />
+        icon && <Icon name={icon} size={small ? 18 : 20} tone={ink} />
       )}
-      <Text variant={compact ? 'label' : 'strong'} tone={ink} centred style={styles.label}>
+      <Text variant={small ? 'label' : 'strong'} tone={ink} centred style={styles.label}>
         {label}
       </Text>
     </Pressable>
@@ -142,9 +146,10 @@ const useStyles = themedStyles(({ colours }) => ({
     borderRadius: radius.control,
   },
   compact: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  squeezed: { paddingHorizontal: space.sm },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
   label: { flexShrink: 1, userSelect: 'none' },
-  plain: { backgroundColor: colours.raised, borderWidth: 1, borderColor: colours.line },
+  plain: { backgroundColor: colours.quietTint, borderWidth: 1, borderColor: colours.line },
   disabled: { backgroundColor: colours.line },
   icon: {
     width: TOUCH_TARGET,

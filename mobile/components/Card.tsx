@@ -4,12 +4,23 @@ import { shielded } from './TapShield';
 
 interface Props extends ViewProps {
   stripe?: Tone;
+  /** Fills its cell of a `Grid`, so that cards side by side are equally tall. */
+  grow?: boolean;
   /** Makes the card one button. Buttons cannot nest, so a card's own buttons go in `actions`. */
   onPress?: () => void;
   actions?: ViewProps['children'];
 }
 
-export function Card({ stripe, onPress, actions, children, style, 'aria-label': label, ...rest }: Props) {
+export function Card({
+  stripe,
+  grow,
+  onPress,
+  actions,
+  children,
+  style,
+  'aria-label': label,
+  ...rest
+}: Props) {
   const styles = useStyles();
   const { colours } = useTheme();
   const body = [styles.body, stripe && styles.besideStripe];
@@ -18,7 +29,7 @@ export function Card({ stripe, onPress, actions, children, style, 'aria-label': 
       role={label && !onPress ? 'group' : undefined}
       aria-label={onPress ? undefined : label}
       {...rest}
-      style={[styles.card, style]}
+      style={[styles.card, grow && styles.grow, style]}
     >
       {onPress ? (
         <Pressable
@@ -50,6 +61,7 @@ const useStyles = themedStyles(({ colours }) => ({
     overflow: 'hidden',
   },
   body: { flexGrow: 1, padding: space.lg, gap: space.sm, outlineOffset: -2, borderRadius: radius.card },
+  grow: { flexGrow: 1 },
   besideStripe: { paddingLeft: space.gutter },
   actions: { padding: space.lg, paddingTop: 0, marginTop: -space.xs, gap: space.sm },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: STRIPE },

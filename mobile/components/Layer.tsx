@@ -8,6 +8,9 @@ export interface LayerProps {
   children: ReactNode;
 }
 
+// react-native-web takes `role` from a covered modal but leaves `aria-modal`, which is invalid without one.
+const KEEPS_ROLE: object | undefined = Platform.select({ web: { accessibilityRole: 'dialog' } });
+
 /** Covers the whole window for as long as it is mounted. */
 export function Layer({ label, onRequestClose, children }: LayerProps) {
   // Keyboard avoidance inside the layer knows nothing of a keyboard that was already open.
@@ -18,6 +21,7 @@ export function Layer({ label, onRequestClose, children }: LayerProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      {...KEEPS_ROLE}
       onRequestClose={onRequestClose}
     >
       {children}

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, themedStyles } from '../styles';
+import { useIsWide } from './useRoom';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -31,15 +32,19 @@ export function Row({ gap = 'sm', align = 'center', spread, wrap, style, ...rest
   );
 }
 
-/** Whether the window is a desk's, with room for columns. */
-export const useIsWide = () => useWindowDimensions().width >= 900;
+interface GridProps {
+  columns?: number;
+  gap?: keyof typeof space;
+  children: ReactNode;
+}
 
 /** One column on a phone, and `columns` of equal width at a desk. */
-export function Grid({ columns = 2, children }: { columns?: number; children: ReactNode }) {
+export function Grid({ columns = 2, gap = 'md', children }: GridProps) {
   const width = `${100 / (useIsWide() ? columns : 1)}%` as const;
+  const padding = space[gap] / 2;
   return (
-    <View style={flex.grid}>
-      {Children.map(children, (child) => child && <View style={[flex.cell, { width }]}>{child}</View>)}
+    <View style={[flex.row, flex.wrap, { margin: -padding }]}>
+      {Children.map(children, (child) => child && <View style={{ width, padding }}>{child}</View>)}
     </View>
   );
 }
@@ -53,8 +58,6 @@ const flex = StyleSheet.create({
   row: { flexDirection: 'row' },
   spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.md / 2 },
-  cell: { padding: space.md / 2 },
 });
 
 const useStyles = themedStyles(({ colours }) => ({ divider: { height: 1, backgroundColor: colours.line } }));

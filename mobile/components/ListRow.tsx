@@ -3,7 +3,9 @@ import { Pressable, View, type PressableProps } from 'react-native';
 import { pressedLook, space, themedStyles, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
 import { shielded } from './TapShield';
+import { Row } from './Layout';
 import { Text } from './Text';
+import { useIsCramped } from './useRoom';
 
 interface ListRowProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   title: string;
@@ -31,6 +33,7 @@ export function ListRow({
   ...rest
 }: ListRowProps) {
   const styles = useStyles();
+  const stacked = useIsCramped() && rest.role !== 'switch';
   const content = (
     <>
       {icon && <Icon name={icon} size={26} tone={iconTone} />}
@@ -41,8 +44,14 @@ export function ListRow({
             {detail}
           </Text>
         ) : null}
+        {stacked && right ? (
+          <Row wrap spread>
+            {right}
+          </Row>
+        ) : null}
       </View>
-      {right ?? (onPress && !rest.role && !actions && <Icon name="chevron-forward" tone="quiet" />)}
+      {stacked ? null : right}
+      {right == null && onPress && !rest.role && !actions && <Icon name="chevron-forward" tone="quiet" />}
     </>
   );
   return (

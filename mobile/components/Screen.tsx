@@ -2,6 +2,8 @@ import { createContext, use, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, space, themedStyles, useTheme } from '../styles';
+import { TEXT_GROWTH, TextGrowth } from './Text';
+import { useIsWide } from './useRoom';
 
 const WidthContext = createContext<number>(maxWidth.page);
 
@@ -39,13 +41,17 @@ export function ScrollBody({ children, onRefresh, refreshing = false }: BodyProp
   );
 }
 
-/** Holds the main action under the thumb, clear of the home bar. */
+/** Holds the main action under the thumb, clear of the home bar. At a desk it keeps a phone's width. */
 export function Footer({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
-      <View style={[layout.footerColumn, useColumn()]}>{children}</View>
+      <View style={[layout.gutters, useColumn()]}>
+        <View style={[layout.actions, useIsWide() && layout.deskActions]}>
+          <TextGrowth value={TEXT_GROWTH.bar}>{children}</TextGrowth>
+        </View>
+      </View>
     </View>
   );
 }
@@ -64,7 +70,7 @@ export function Screen({ header, footer, scroll = true, width = 'page', children
   return (
     <WidthContext value={maxWidth[width]}>
       <View role="main" style={styles.screen}>
-        {header}
+        <TextGrowth value={TEXT_GROWTH.bar}>{header}</TextGrowth>
         {scroll ? (
           <ScrollBody {...refresh}>{children}</ScrollBody>
         ) : (
@@ -79,7 +85,9 @@ export function Screen({ header, footer, scroll = true, width = 'page', children
 const layout = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.gutter, paddingTop: space.lg, gap: space.md },
-  footerColumn: { paddingHorizontal: space.gutter, gap: space.sm },
+  gutters: { paddingHorizontal: space.gutter },
+  actions: { gap: space.sm },
+  deskActions: { width: '100%', maxWidth: maxWidth.form, alignSelf: 'flex-end' },
 });
 
 const useStyles = themedStyles(({ colours }) => ({

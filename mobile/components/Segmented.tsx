@@ -2,7 +2,8 @@ import { Pressable, View } from 'react-native';
 import { pressedLook, radius, space, themedStyles, TOUCH_TARGET, useTheme, type Tone } from '../styles';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Text, TEXT_GROWTH } from './Text';
+import { useIsNarrow } from './useRoom';
 
 export interface Option<Value> {
   value: Value;
@@ -30,6 +31,8 @@ export function Segmented<Value extends string | number>({
 }: ChoiceProps<Value>) {
   const styles = useStyles();
   const { colours } = useTheme();
+  // With each icon above its word, three choices still share one line.
+  const stacked = useIsNarrow() && options.length > 2;
   return (
     <Field {...field}>
       <View role="radiogroup" aria-label={field.label} style={styles.group}>
@@ -45,12 +48,13 @@ export function Segmented<Value extends string | number>({
               onPress={() => onChange(own)}
               style={({ pressed }) => [
                 styles.option,
+                stacked && styles.stacked,
                 chosen && { backgroundColor: colours[tone], borderColor: colours[tone] },
                 (pressed || (disabled && !chosen)) && pressedLook,
               ]}
             >
               {icon && <Icon name={icon} size={16} tone={chosen ? 'onFill' : tone} />}
-              <Text variant="label" tone={chosen ? 'onFill' : 'text'}>
+              <Text variant="label" tone={chosen ? 'onFill' : 'text'} maxFontSizeMultiplier={TEXT_GROWTH.bar}>
                 {label}
               </Text>
             </Pressable>
@@ -63,6 +67,7 @@ export function Segmented<Value extends string | number>({
 
 const useStyles = themedStyles(({ colours }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  stacked: { flexDirection: 'column', gap: 0, paddingHorizontal: space.xs, paddingVertical: space.xs },
   option: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET,
@@ -75,6 +80,6 @@ const useStyles = themedStyles(({ colours }) => ({
     borderWidth: 1,
     borderColor: colours.line,
     borderRadius: radius.control,
-    backgroundColor: colours.raised,
+    backgroundColor: colours.quietTint,
   },
 }));

@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useIsWide } from './useRoom';
 
 interface Props {
   title: string;
@@ -13,18 +14,21 @@ interface Props {
   icon?: IconName;
   button?: ComponentProps<typeof Button>;
   danger?: boolean;
-  /** Fills its cell of a `Grid`, so that cards side by side are equally tall. */
   grow?: boolean;
   /** Shown between the sentence and the button. */
   children?: ReactNode;
 }
 
+const DESK_BUTTON = { alignSelf: 'flex-start', minWidth: 200 } as const;
+
 export function SettingsCard({ title, sentence, icon, button, danger, grow, children }: Props) {
   const { colours } = useTheme();
+  const style = useIsWide() && DESK_BUTTON;
   return (
     <Card
-      style={[danger && { borderColor: colours.urgent }, grow && { flexGrow: 1 }]}
-      actions={button && <Button compact variant={danger ? 'danger' : 'plain'} {...button} />}
+      grow={grow}
+      style={danger && { borderColor: colours.urgent }}
+      actions={button && <Button compact variant={danger ? 'danger' : 'plain'} style={style} {...button} />}
     >
       <Row>
         {icon && <Icon name={icon} size={22} tone={danger ? 'urgent' : 'action'} />}

@@ -16,7 +16,7 @@ import { IconButton } from './Button';
 import { Layer } from './Layer';
 import { Overlays } from './Overlays';
 import { confirmDiscard } from './prompts';
-import { Text } from './Text';
+import { Text, TEXT_GROWTH, TextGrowth } from './Text';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props {
@@ -47,7 +47,13 @@ export const sheetListProps = {
  * contexts and navigation reach it, and a text field's state can be held outside without losing keystrokes.
  */
 export function Sheet({ open = true, ...props }: Props) {
-  return open ? <OpenSheet {...props} /> : null;
+  if (!open) return null;
+  // A button in a header or footer may hold the sheet.
+  return (
+    <TextGrowth value={TEXT_GROWTH.content}>
+      <OpenSheet {...props} />
+    </TextGrowth>
+  );
 }
 
 const GRIP_HEIGHT = 20;
@@ -112,11 +118,11 @@ function OpenSheet({
                 <View style={styles.top} onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}>
                   <View style={styles.titleRow}>
                     <View style={styles.fill}>
-                      <Text role="heading" variant="heading">
+                      <Text role="heading" variant="heading" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
                         {title}
                       </Text>
                       {caption ? (
-                        <Text variant="small" tone="quiet">
+                        <Text variant="small" tone="quiet" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
                           {caption}
                         </Text>
                       ) : null}
@@ -146,7 +152,7 @@ function OpenSheet({
                   style={[footer ? styles.footer : null, { paddingBottom: bottom }]}
                   onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
                 >
-                  {footer}
+                  <TextGrowth value={TEXT_GROWTH.bar}>{footer}</TextGrowth>
                 </View>
               </View>
             </BottomSheet>

@@ -61,7 +61,7 @@ interface ErrorProps {
 
 export function ErrorState({ error, title = 'This could not be loaded', onRetry }: ErrorProps) {
   return (
-    <EmptyState icon="cloud-offline-outline" tone="urgent" title={title} message={messageOf(error)}>
+    <EmptyState icon="alert-circle-outline" tone="urgent" title={title} message={messageOf(error)}>
       {onRetry && <Button label="Try again" icon="refresh" variant="plain" onPress={onRetry} />}
     </EmptyState>
   );

@@ -1,7 +1,8 @@
+import { useCallback, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../styles';
 import { useColumn } from './Screen';
-import { Text } from './Text';
+import { Text, TEXT_GROWTH } from './Text';
 
 interface Props<Key> {
   /** `dot` marks a tab that has something new. */
@@ -12,10 +13,20 @@ interface Props<Key> {
 
 export function TabStrip<Key extends string>({ tabs, current, onSelect }: Props<Key>) {
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const nearEnd = tabs.findIndex(({ key }) => key === current) >= tabs.length / 2;
+  // On a small phone, or with large text, the tabs do not all fit.
+  const reveal = useCallback(
+    () => (nearEnd ? strip.current?.scrollToEnd() : strip.current?.scrollTo({ x: 0 })),
+    [nearEnd],
+  );
+  useEffect(() => void reveal(), [reveal]);
   return (
     <View style={styles.strip}>
       <ScrollView
+        ref={strip}
         horizontal
+        onContentSizeChange={reveal}
         role="tablist"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -31,7 +42,11 @@ export function TabStrip<Key extends string>({ tabs, current, onSelect }: Props<
             onPress={() => onSelect(key)}
             style={({ pressed }) => [styles.tab, key === current && styles.current, pressed && pressedLook]}
           >
-            <Text variant={key === current ? 'label' : 'small'} tone={key === current ? 'action' : 'quiet'}>
+            <Text
+              variant={key === current ? 'label' : 'small'}
+              tone={key === current ? 'action' : 'quiet'}
+              maxFontSizeMultiplier={TEXT_GROWTH.bar}
+            >
               {label}
             </Text>
             {dot && <View style={styles.dot} />}
@@ -44,7 +59,7 @@ export function TabStrip<Key extends string>({ tabs, current, onSelect }: Props<
 
 const useStyles = themedStyles(({ colours }) => ({
   strip: { borderBottomWidth: 1, borderColor: colours.line, backgroundColor: colours.page },
-  row: { flexGrow: 1, paddingHorizontal: space.md },
+  row: { flexGrow: 1, paddingHorizontal: space.xs },
   tab: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -53,7 +68,7 @@ const useStyles = themedStyles(({ colours }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: space.xs,
     paddingTop: 3,
     borderBottomWidth: 3,
     borderColor: 'transparent',

@@ -1,9 +1,20 @@
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { typeScale, useTheme, type Tone } from '../styles';
 
 /** A tone, the ordinary text colour, or the colour for text on a filled tone. */
 export type Ink = Tone | 'text' | 'onFill';
+
+/** How far the phone's text size may enlarge words. Bars that never scroll away would otherwise fill the screen. */
+export const TEXT_GROWTH = { content: 2, bar: 1.3 } as const;
+export const TextGrowth = createContext<number>(TEXT_GROWTH.content);
+
+/** Large type grows less, as it does in the phones' own apps. */
+const VARIANT_GROWTH: Partial<Record<keyof typeof typeScale, number>> = {
+  display: 1.3,
+  title: 1.3,
+  heading: 1.6,
+};
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -25,9 +36,10 @@ export const Text = memo(function Text({
   ...rest
 }: Props) {
   const { colours } = useTheme();
+  const growth = use(TextGrowth);
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' || variant === 'title' ? 1.3 : 2}
+      maxFontSizeMultiplier={Math.min(growth, VARIANT_GROWTH[variant] ?? growth)}
       {...rest}
       style={[
         variants[variant],

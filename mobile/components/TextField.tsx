@@ -68,7 +68,7 @@ export function TextField({
           style={[styles.input, input.multiline && styles.multiline]}
         />
         {unit ? (
-          <Text variant="small" tone="quiet">
+          <Text variant="small" tone="quiet" maxFontSizeMultiplier={1}>
             {unit}
           </Text>
         ) : null}

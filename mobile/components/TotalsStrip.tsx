@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { space, themedStyles, type Tone } from '../styles';
-import { useColumn } from './Screen';
+import { maxWidth, space, themedStyles, type Tone } from '../styles';
 import { Text } from './Text';
 
 export interface Total {
@@ -13,7 +12,7 @@ export function TotalsStrip({ totals }: { totals: readonly Total[] }) {
   const styles = useStyles();
   return (
     <View style={styles.strip}>
-      <View style={[styles.row, useColumn()]}>
+      <View style={styles.row}>
         {totals.map(({ label, value, tone = 'action' }) => (
           <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.total}>
             <Text variant="figure" tone={tone} centred>
@@ -31,6 +30,14 @@ export function TotalsStrip({ totals }: { totals: readonly Total[] }) {
 
 const useStyles = themedStyles(({ colours }) => ({
   strip: { borderBottomWidth: 1, borderColor: colours.line },
-  row: { flexDirection: 'row', paddingHorizontal: space.gutter, paddingVertical: 10, gap: space.xs },
+  row: {
+    width: '100%',
+    maxWidth: maxWidth.page,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    paddingHorizontal: space.gutter,
+    paddingVertical: 10,
+    gap: space.xs,
+  },
   total: { flex: 1 },
 }));

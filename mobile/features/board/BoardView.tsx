@@ -2,7 +2,7 @@ import type { Board } from '@workshop/core/api/board';
 import type { Day } from '@workshop/core/calendar';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Row, Stack, useIsWide } from '../../components';
+import { Divider, Row, Stack, useIsWide } from '../../components';
 import { FollowUpsLink } from '../follow-ups/FollowUpsLink';
 import { ImportLink } from '../imports/ImportLink';
 import { WaitingOnCustomers } from '../report/WaitingOnCustomers';
@@ -32,8 +32,11 @@ export function BoardView({ board, onShowDay }: { board: Board; onShowDay: (day?
   );
   const setAside = (
     <>
-      <FollowUpsLink />
-      <ImportLink />
+      <Stack gap="none">
+        <Divider />
+        <FollowUpsLink />
+        <ImportLink />
+      </Stack>
       <SetAside board={board} onOpen={setOpenId} />
     </>
   );

@@ -2,7 +2,7 @@ import type { Media } from '@workshop/core/api/media';
 import { MAX_MEGABYTES, MAX_SECONDS, type BrandingKind } from '@workshop/core/media';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { Button, confirm, messageOf, Notice, Row, SettingsCard } from '../../components';
+import { Button, confirm, messageOf, Notice, Row, SettingsCard, useIsWide } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { pickOriginal, type PickedFile } from '../../services/files/pickers';
@@ -43,6 +43,7 @@ export function BrandingCard({ kind, media }: { kind: BrandingKind; media: Media
   const onError = (error: unknown) => setProblem(messageOf(error));
   usePollWhileProcessing(media ? fromMedia(media) : { stage: 'none' });
 
+  const wide = useIsWide();
   const send = useCommand(
     async (_, { id, file }: { id: string; file: PickedFile }) => {
       await checkSize(file, kind);
@@ -79,7 +80,7 @@ export function BrandingCard({ kind, media }: { kind: BrandingKind; media: Media
       <Row>
         <Button
           compact
-          grow
+          grow={!wide}
           variant="plain"
           icon="cloud-upload-outline"
           label={`${media ? 'Replace' : 'Upload'} ${kind}`}

@@ -1,5 +1,6 @@
 import { checklistTemplateFields, type ChecklistTemplate } from '@workshop/core/api/checklist';
 import { useFieldArray } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import {
   Button,
@@ -13,6 +14,7 @@ import {
   Sheet,
   showRefusal,
   Stack,
+  useIsCramped,
   useSchemaForm,
 } from '../../components';
 import { useCommand } from '../../contexts/serverData';
@@ -33,6 +35,7 @@ export function TemplateSheet({ template: { id, name, jobTypes, items }, isNew, 
   const { device } = useSession();
   const form = useSchemaForm(templateForm, { name, jobTypes: jobTypes.join(', '), items });
   const { control, formState } = form;
+  const cramped = useIsCramped();
   const steps = useFieldArray({ control, name: 'items' });
   const save = useCommand(
     (call, body: z.output<typeof templateForm>) => call('saveChecklistTemplate', { params: { id }, body }),
@@ -75,8 +78,8 @@ export function TemplateSheet({ template: { id, name, jobTypes, items }, isNew, 
       {steps.fields.map((step, index) => (
         <Card key={step.id}>
           <FormText control={control} name={`items.${index}.label`} label={`Item ${index + 1}`} />
-          <Row>
-            <Stack grow>
+          <Row wrap gap="none" style={styles.controls}>
+            <Stack style={[styles.mandatory, { width: cramped ? '100%' : 148 }]}>
               <FormSwitch control={control} name={`items.${index}.mandatory`} label="Mandatory" last />
             </Stack>
             <IconButton
@@ -113,3 +116,8 @@ export function TemplateSheet({ template: { id, name, jobTypes, items }, isNew, 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { justifyContent: 'flex-end' },
+  mandatory: { flexGrow: 1 },
+});

@@ -29,7 +29,7 @@ export function DocumentsTab({ job }: { job: Job }) {
       />
       {editable && (
         <Footer>
-          <Row>
+          <Row wrap>
             <AddDocumentButton grow jobId={job.id} source="camera" />
             <AddDocumentButton grow jobId={job.id} />
           </Row>

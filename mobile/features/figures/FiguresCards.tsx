@@ -1,7 +1,7 @@
 import type { Figures, Sales } from '@workshop/core/api/figures';
 import { decimalHours, efficiency } from '@workshop/core/figures';
 import { statusWords, type Severity } from '@workshop/core/vhc';
-import { Badge, Card, Divider, Ring, Row, Stack, Text, TONE_ICONS } from '../../components';
+import { Badge, Card, Divider, Ring, Row, Stack, Text, TONE_ICONS, useIsCramped } from '../../components';
 import { useMoney } from '../quote/useMoney';
 
 const hours = (seconds: number) => `${decimalHours(seconds)} h`;
@@ -23,17 +23,17 @@ export function HoursCard({ figures }: { figures: Figures }) {
   const percent = efficiency(figures);
   const tone = percent === undefined ? 'quiet' : percent >= 100 ? 'ok' : 'recommended';
   return (
-    <Card aria-label="Hours">
-      <Row gap="lg" wrap>
+    <Card grow aria-label="Hours">
+      <Row gap="lg" wrap style={{ justifyContent: 'center' }}>
         <Ring value={Math.min((percent ?? 0) / 100, 1)} tone={tone} size={116}>
-          <Text variant="heading" tone={tone} tabular>
+          <Text variant="heading" tone={tone} tabular maxFontSizeMultiplier={1.3}>
             {percent === undefined ? '–' : `${percent}%`}
           </Text>
-          <Text variant="caption" tone="quiet">
+          <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
             efficiency
           </Text>
         </Ring>
-        <Stack gap="xs" grow style={{ minWidth: 150 }}>
+        <Stack gap="xs" grow style={{ minWidth: useIsCramped() ? '100%' : 150 }}>
           <Line label="Allotted" value={hours(figures.allottedSeconds)} />
           <Line label="Worked" value={hours(figures.workedSeconds)} />
           <Line label="Jobs completed" value={figures.jobsCompleted} />
@@ -89,7 +89,7 @@ function SalesRows({ figures }: { figures: Figures }) {
 
 export function SalesCard({ figures }: { figures: Figures }) {
   return (
-    <Card aria-label="Extra work">
+    <Card grow aria-label="Extra work">
       <SalesRows figures={figures} />
       <Text variant="caption" tone="quiet">
         With VAT. A finding counts once, at its latest offer.
@@ -104,7 +104,7 @@ export function TechnicianCard({ figures }: { figures: Figures & { name: string 
     Object.values(sales).some(({ count }) => count > 0),
   );
   return (
-    <Card aria-label={figures.name}>
+    <Card grow aria-label={figures.name}>
       <Row spread>
         <Text variant="strong" grow>
           {figures.name}

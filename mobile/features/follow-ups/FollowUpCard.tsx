@@ -15,7 +15,7 @@ export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPres
   const money = useMoney();
   const today = useToday();
   return (
-    <Card stripe={status} onPress={onPress}>
+    <Card grow stripe={status} onPress={onPress}>
       <Row spread>
         <Plate registration={registration} />
         <Text variant="figure">{money(price)}</Text>

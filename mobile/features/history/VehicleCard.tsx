@@ -1,7 +1,7 @@
 import { dayAt } from '@workshop/core/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Row, Text, TONE_ICONS } from '../../components';
+import { Badge, Card, Row, Text, TONE_ICONS, useIsCramped } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { space } from '../../styles';
@@ -17,11 +17,17 @@ export function VehicleCard({ vehicle, children }: Props) {
   const today = dayAt(useSession().connection.serverNow(), useProfile().dealership.timeZone);
   const { fuelType, ...rest } = detailsAsTyped(vehicle);
   const details = { ...rest, fuelType: fuelType.charAt(0).toUpperCase() + fuelType.slice(1) };
+  const cramped = useIsCramped();
   return (
     <Card aria-label="Vehicle">
       <View style={styles.facts}>
         {detailNames.map((name) => (
-          <View key={name} accessible testID={`vehicle-${name}`} style={styles.fact}>
+          <View
+            key={name}
+            accessible
+            testID={`vehicle-${name}`}
+            style={[styles.fact, cramped && styles.half]}
+          >
             <Text variant="caption" tone="quiet">
               {detailLabels[name]}
             </Text>
@@ -44,4 +50,5 @@ export function VehicleCard({ vehicle, children }: Props) {
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
   fact: { width: '33.3%', minWidth: 88, flexGrow: 1, paddingRight: space.xs },
+  half: { width: '50%' },
 });

@@ -49,6 +49,7 @@ export function FormatCard({
 
   return (
     <SettingsCard
+      grow
       {...about[kind]}
       title={importNames[kind]}
       button={{ label: `Choose ${kind} file`, icon: 'document-attach-outline', onPress: onPick }}

@@ -67,7 +67,7 @@ export function ClockCard({ job, onShrink, children }: Props) {
         <StatusBadge job={job} />
       </Row>
       <JobFlags job={job} />
-      <View>
+      <View style={styles.dial}>
         <CountdownRing job={job} />
         {onShrink && (
           <Row spread style={styles.corners}>
@@ -85,6 +85,7 @@ export function ClockCard({ job, onShrink, children }: Props) {
 const styles = StyleSheet.create({
   description: { paddingTop: 2 },
   longDescription: { flex: 1, gap: 2 },
+  dial: { marginTop: space.xs },
   corner: { minWidth: 56, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   corners: { position: 'absolute', top: 0, left: -space.sm, right: -space.sm, pointerEvents: 'box-none' },
 });

@@ -32,7 +32,8 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
   const styles = useStyles();
   const { role } = useProfile().user;
   const wide = useIsWide();
-  const narrow = useWindowDimensions().width < NARROW;
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < NARROW;
   const tab = tabFor(role, tabKey);
   // A controller types in sheets that belong to the clock card, which would close with it.
   const { showsRing, showRing } = useRingRoom(tab.key, { yieldsToKeyboard: role !== 'controller' });

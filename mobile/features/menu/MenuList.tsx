@@ -35,7 +35,7 @@ export function MenuList({ menu, onOpen }: { menu: MenuItem[]; onOpen: (item: Me
       <EmptyState
         icon="pricetags-outline"
         title="No menu items yet"
-        message="Add one with the + button, or import your price list."
+        message="Add them one by one, or import your price list."
       >
         <Button label="Import a menu" variant="plain" onPress={() => navigation.navigate('AdminImports')} />
       </EmptyState>
@@ -47,9 +47,7 @@ export function MenuList({ menu, onOpen }: { menu: MenuItem[]; onOpen: (item: Me
       keyExtractor={({ item }) => item.id}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[listStyle, styles.list]}
-      ListHeaderComponent={
-        <SearchField label="Search by name, make or model" value={typed} onChangeText={setTyped} />
-      }
+      ListHeaderComponent={<SearchField label="Name, make or model" value={typed} onChangeText={setTyped} />}
       ListHeaderComponentStyle={styles.search}
       ListEmptyComponent={<EmptyState icon="search" title="Nothing matches" message="Try other words." />}
       renderItem={({ item: { item } }) => (

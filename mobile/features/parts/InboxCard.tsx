@@ -11,10 +11,12 @@ export function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress: () =
   const { job, technicianName, unreadNotes, openRequests, lastMessage, lastAt } = entry;
   const holdsUp = holdsUpTechnician(entry);
   return (
-    <Card stripe={holdsUp ? 'urgent' : needsAnswer(entry) ? 'action' : 'quiet'} onPress={onPress}>
-      <Row>
-        <Plate registration={job.vehicle.registration} />
-        <Text variant="small" tone="quiet" grow>{`Job ${job.plannerRef}`}</Text>
+    <Card grow stripe={holdsUp ? 'urgent' : needsAnswer(entry) ? 'action' : 'quiet'} onPress={onPress}>
+      <Row spread wrap>
+        <Row wrap>
+          <Plate registration={job.vehicle.registration} />
+          <Text variant="small" tone="quiet">{`Job ${job.plannerRef}`}</Text>
+        </Row>
         {lastAt && (
           <Text variant="small" tone="quiet" tabular>
             {format(lastAt, 'EEE HH:mm')}

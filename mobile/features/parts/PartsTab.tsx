@@ -40,7 +40,7 @@ export function PartsTab({ job: { id: jobId } }: { job: Job }) {
   return (
     <>
       <ScrollBody>
-        <Grid>
+        <Grid gap="xxl">
           <Stack gap="lg">
             <RequestsList jobId={jobId} />
             <Loaded query={parts}>
@@ -51,7 +51,7 @@ export function PartsTab({ job: { id: jobId } }: { job: Job }) {
         </Grid>
       </ScrollBody>
       <Footer>
-        <Row>
+        <Row wrap>
           <Button
             grow
             variant="plain"

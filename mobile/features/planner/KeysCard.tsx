@@ -28,6 +28,7 @@ export function KeysCard({ keys }: { keys: PlannerKey[] }) {
 
   return (
     <SettingsCard
+      grow
       icon="key-outline"
       title="API keys"
       sentence="With a key, your DMS sends jobs and reads back clockings, approved work, issued parts and completions."

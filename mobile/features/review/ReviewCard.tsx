@@ -17,7 +17,7 @@ export function ReviewCard({ entry, now, onPress }: Props) {
   const { job, technicianName, priceRequests } = entry;
   const findings = (['urgent', 'recommended'] as const).filter((status) => entry[status] > 0);
   return (
-    <Card stripe={findings[0] ?? 'ok'} onPress={onPress}>
+    <Card grow stripe={findings[0] ?? 'ok'} onPress={onPress}>
       <Row spread wrap>
         <Plate registration={job.vehicle.registration} />
         <Text variant="figure">{money(entry.quoted)}</Text>

@@ -50,7 +50,9 @@ export function TemplateEditor({ items }: { items: TemplateItem[] }) {
 
   return (
     <>
-      <Text tone="quiet">Changes reach new jobs, and health checks that nobody has begun.</Text>
+      <Text variant="small" tone="quiet">
+        Changes reach new jobs, and health checks that nobody has begun.
+      </Text>
       {groupsOf(items).map((group, groupIndex) => (
         <Stack key={group.name} gap="none">
           <SectionHeading
