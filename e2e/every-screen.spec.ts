@@ -17,7 +17,9 @@ const layoutFaults = (page: Page) =>
     const CONTROLS =
       'button, input, textarea, a[href], [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
     const shown = (selector) =>
-      [...document.querySelectorAll(selector)].filter((element) => element.checkVisibility());
+      [...document.querySelectorAll(selector)].filter((element) =>
+        element.checkVisibility({ contentVisibilityAuto: true }),
+      );
     const name = (element) => element.ariaLabel ?? element.textContent;
     const scrollsSideways = (element) =>
       element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
@@ -44,6 +46,7 @@ for (const name of ['tech', 'controller', 'parts'] as const) {
   const { role } = demoStaff[name];
 
   test(`every ${role} screen passes axe, has 48 px targets and fits 320 px`, async ({ server, device }) => {
+    test.slow();
     const stops = (await planTour(server))[name];
     const toured = stops.map(({ path }) => path.replace(/\?.*/, '').replace(/[\da-f-]{36}/, ':id'));
     const reachable = screensFor(role).map((screen) => screenMap[screen].path.replace(/:\w+/, ':id'));

@@ -20,6 +20,9 @@ export function watchForFaults(context: BrowserContext, origin: string, faults: 
 /** What the page is showing that breaks WCAG 2.1 AA. */
 export async function accessFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // Otherwise each check opens a second page, and describes every element that passed.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
   return violations.flatMap(({ id, nodes }) =>

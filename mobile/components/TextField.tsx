@@ -65,7 +65,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, !icon && styles.toEdge, input.multiline && styles.multiline]}
         />
         {unit ? (
           <Text variant="small" tone="quiet" maxFontSizeMultiplier={1}>
@@ -124,7 +124,9 @@ const useStyles = themedStyles(({ colours }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 0,
+    marginRight: -space.sm,
+    paddingLeft: 0,
+    paddingRight: space.sm,
     paddingVertical: space.sm,
     fontFamily: fonts.regular,
     fontSize: 16,
@@ -133,6 +135,8 @@ const useStyles = themedStyles(({ colours }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // The box's padding is part of the target.
+  toEdge: { marginLeft: -space.md, paddingLeft: space.md },
   multiline: { minHeight: 96, maxHeight: 200, paddingVertical: space.md, textAlignVertical: 'top' },
   right: { marginRight: -space.md },
 }));
