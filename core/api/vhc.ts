@@ -179,7 +179,7 @@ export const vhcRoutes = {
     path: '/vhc-template',
     summary: "The dealership's health check template",
     access: controllers,
-    response: vhcTemplate,
+    response: vhcTemplate.extend({ version: z.int() }),
     follows: 'settings',
   }),
   saveVhcTemplate: route({
@@ -187,7 +187,12 @@ export const vhcRoutes = {
     path: '/vhc-template',
     summary: 'Replace the template',
     access: controllers,
-    body: vhcTemplate,
+    body: vhcTemplate.extend({
+      version: z
+        .int()
+        .optional()
+        .describe('The version that was edited. Refused if another has been saved since.'),
+    }),
     response: vhcTemplate,
   }),
 };

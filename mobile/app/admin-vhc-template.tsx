@@ -6,7 +6,7 @@ export function AdminVhcTemplateScreen() {
   const template = useServerData('getVhcTemplate', {});
   return (
     <Screen header={<BackHeader title="VHC template" />}>
-      <Loaded query={template}>{({ items }) => <TemplateEditor items={items} />}</Loaded>
+      <Loaded query={template}>{(current) => <TemplateEditor {...current} />}</Loaded>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { Output } from '@workshop/core/api';
 import { templateItem, type TemplateItem } from '@workshop/core/api/vhc-template';
 import { groupsOf } from '@workshop/core/vhc';
 import { useState } from 'react';
@@ -15,16 +16,14 @@ function describe({ gauge, fuels }: TemplateItem) {
 }
 
 /** Each change is saved as it is made. */
-export function TemplateEditor({ items }: { items: TemplateItem[] }) {
+export function TemplateEditor({ items, version }: Output<'getVhcTemplate'>) {
   const { device } = useSession();
   const [editing, setEditing] = useState<TemplateItem>();
   const [renaming, setRenaming] = useState<string>();
   const close = () => setEditing(undefined);
   const save = useCommand(
-    (call, next: TemplateItem[]) => call('saveVhcTemplate', { body: { items: next } }),
-    {
-      onSuccess: close,
-    },
+    (call, next: TemplateItem[]) => call('saveVhcTemplate', { body: { items: next, version } }),
+    { onSuccess: close },
   );
 
   const addTo = (group: string) =>

@@ -130,3 +130,13 @@ test('a new template reaches the health checks that nobody has begun', async ({ 
     status: 400,
   });
 });
+
+test("a template edited before a colleague's save is refused, and does not undo it", async ({
+  controller,
+}) => {
+  const { items, version } = await controller.call('getVhcTemplate');
+  const save = (kept) => controller.call('saveVhcTemplate', { body: { items: kept, version } });
+  await save(items.slice(0, 2));
+  await expect(save(items.slice(1))).rejects.toMatchObject({ status: 409, code: 'template_changed' });
+  expect(await controller.call('getVhcTemplate')).toEqual({ items: items.slice(0, 2), version: version + 1 });
+});

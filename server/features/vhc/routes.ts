@@ -6,7 +6,7 @@ import { addFinding, markRestOk, removeFinding, updateItem } from './items';
 import { loadVhc } from './queries';
 import { handOver, markReviewed, reviewQueue, sendBack } from './review';
 import { refitVhcs } from './set-up';
-import { addTemplateVersion, currentTemplate } from './template';
+import { currentTemplate, replaceTemplate } from './template';
 
 export function vhcRoutes(app: FastifyInstance) {
   implement(app, 'getVhc', async (work, { params }) => loadVhc(work, (await findJob(work, params.id)).id));
@@ -36,7 +36,7 @@ export function vhcRoutes(app: FastifyInstance) {
   implement(app, 'getVhcTemplate', currentTemplate);
 
   implement(app, 'saveVhcTemplate', async (work, { body }) => {
-    await addTemplateVersion(work, body, (await currentTemplate(work)).version + 1);
+    await replaceTemplate(work, body, body.version);
     await refitVhcs(work);
     work.changed('settings');
     return body;
