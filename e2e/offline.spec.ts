@@ -14,9 +14,12 @@ test("the app starts offline with today's jobs, and keeps unsent work for its ow
   api,
   server,
 }) => {
-  const page = await device({ as: 'tech', keepsAppFiles: true });
+  const unopened = await (await api('tech')).job('1044');
+  const page = await device({ keepsAppFiles: true });
+  const fetchedAhead = page.waitForResponse(`**/jobs/${unopened.id}/checklist`);
+  await signIn(page, 'tech');
+  await (await fetchedAhead).finished();
   await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
-  await page.waitForLoadState('networkidle');
   await expect(page.getByTestId('job-1044')).toBeVisible();
   await goOffline(page);
   await button(page, 'Clock on to job 1042').click();
