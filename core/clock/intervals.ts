@@ -40,7 +40,7 @@ export interface Interval {
   corrected: boolean;
 }
 
-const isHold = (stop: Stop | null): stop is Hold => holds.some((hold) => hold === stop);
+export const isHold = (stop: Stop | null): stop is Hold => holds.some((hold) => hold === stop);
 
 export const withFlags = (interval: Interval, added: Flag[]): Interval => ({
   ...interval,

@@ -1,9 +1,10 @@
-import type { Input } from '@workshop/core/api';
+import { api, type Input } from '@workshop/core/api';
 import { createStore } from 'zustand/vanilla';
 import { publicCall } from './api/client';
 import { Connection } from './api/connection';
 import type { Device } from './device';
 import { openSession, type Session, type SignedIn } from './session';
+import { draftPreference } from './video/draft';
 
 const SIGNED_IN = 'signedIn';
 
@@ -40,7 +41,9 @@ export async function openAccounts(device: Device) {
   }
 
   const stored = await store.getPreference<SignedIn>(SIGNED_IN);
-  if (stored) await begin(stored);
+  // If an earlier release's profile no longer fits, signing in again renews it and resumes the queue.
+  const grant = api.signIn.response.safeParse(stored?.grant).data;
+  if (stored && grant) await begin({ ...stored, grant });
 
   return {
     device,
@@ -61,10 +64,13 @@ export async function openAccounts(device: Device) {
     },
     /** Signs out and removes all that the phone holds for this user, for when their account has been deleted. */
     async forgetUser() {
-      const outbox = state.getState().session?.outbox;
+      const { session } = state.getState();
+      if (!session) return;
       await end();
-      await outbox?.remove(outbox.actions);
-      await device.store.scrub();
+      await session.outbox.remove(session.outbox.actions);
+      const drafts = await store.takePreferences<string>(draftPreference(session.owner));
+      for (const id of drafts) await device.files?.release(id);
+      await store.scrub();
     },
   };
 }

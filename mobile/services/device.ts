@@ -12,6 +12,6 @@ export interface Device {
   /** Carries the files lane, whose actions name a file that is kept on the phone until `release`. */
   files?: {
     upload(action: Action, client: ApiClient): Promise<unknown>;
-    release(action: Action): Promise<void>;
+    release(fileId: string): Promise<void>;
   };
 }

@@ -1,6 +1,7 @@
 import type { Grant } from '@workshop/core/api/accounts';
 import type { Change } from '@workshop/core/api/route';
 import { dayAt, MINUTE } from '@workshop/core/calendar';
+import { keepTimeWorked } from '../features/clock/keepTimeWorked';
 import { ApiClient } from './api/client';
 import { clockOffsetPreference, Connection } from './api/connection';
 import type { Device } from './device';
@@ -31,7 +32,9 @@ export async function openSession(
   );
   const client = new ApiClient(connection, grant, tokens);
   const outbox = new Outbox(device, client, owner);
-  const snapshots = new Snapshots(device.store, client, outbox, owner);
+  const snapshots = new Snapshots(device.store, client, outbox, owner, async (jobs): Promise<void> => {
+    if (grant.user.role === 'technician') await keepTimeWorked(session, jobs);
+  });
   await outbox.load();
   await snapshots.load();
 
@@ -94,9 +97,8 @@ export async function openSession(
   const dayWatch = setInterval(() => {
     if (day !== (day = today())) catchUp();
   }, MINUTE);
-  catchUp();
 
-  return {
+  const session = {
     device,
     owner,
     /** As at sign-in. Screens use `useProfile`, which follows changes. */
@@ -118,6 +120,8 @@ export async function openSession(
       connection.close();
     },
   };
+  catchUp();
+  return session;
 }
 
 export type Session = Awaited<ReturnType<typeof openSession>>;

@@ -41,6 +41,15 @@ function QueuedNotice({ action, standing }: QueuedSend) {
     );
   }
   if (online && standing === 'ready') return <Notice icon="send" message="Sending…" />;
+  if (action.unanswered) {
+    const message =
+      'It may have reached the customer already. This phone checks when it has a connection, and will not send it twice.';
+    return (
+      <Notice tone="recommended" icon="time" title="Not confirmed yet" message={message}>
+        {cancel}
+      </Notice>
+    );
+  }
   const message = online
     ? 'It goes as soon as its photos, video and edits have uploaded.'
     : 'It goes as soon as this phone has a connection.';

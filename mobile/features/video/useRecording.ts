@@ -3,6 +3,7 @@ import { toast } from '../../components';
 import { OUT_OF_SPACE } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { keepFile, keptFileUri, releaseFile } from '../../services/files/kept-files';
+import { draftPreference } from '../../services/video/draft';
 import { useAttachmentEdits } from '../attachments/useAttachmentEdits';
 
 type Step = { name: 'opening' | 'camera' | 'submitted' } | { name: 'preview'; id: string; uri: string };
@@ -12,7 +13,7 @@ export function useRecording(jobId: string) {
   const { device, outbox, owner } = useSession();
   const { queue } = useAttachmentEdits(jobId);
   const [step, setStep] = useState<Step>({ name: 'opening' });
-  const draftKey = `videoDraft ${owner} ${jobId}`;
+  const draftKey = draftPreference(owner, jobId);
 
   useEffect(() => {
     async function resume(): Promise<Step> {

@@ -55,7 +55,5 @@ export const filesLane: Device['files'] = {
     if (!uri) throw new Refusal(410, 'file_gone', 'The file is no longer on this device. Add it again.');
     return uploadFile(client, body, uri);
   },
-  async release(action) {
-    if (action.route === 'uploadMedia') await releaseFile(action.input.body.id);
-  },
+  release: releaseFile,
 };

@@ -9,6 +9,7 @@ import { shownJobs } from '../../features/clock/overlay';
 import { createTestDevice } from '../../testing/test-device';
 import { openAccounts } from '../accounts';
 import { backoff } from '../backoff';
+import { draftPreference } from '../video/draft';
 import { expectedActions, standings } from './action';
 
 const until = (check) => vi.waitFor(check, { timeout: 20_000, interval: 10 });
@@ -20,6 +21,7 @@ async function openPhone(server) {
   const phone = {
     clockError: 0,
     writes: [],
+    released: [],
     line: undefined,
     get session() {
       return phone.accounts.state.getState().session;
@@ -49,7 +51,7 @@ async function openPhone(server) {
   };
   const device = await createTestDevice({
     now: () => server.clock.now() + phone.clockError,
-    files: { upload: forever, release: async () => {} },
+    files: { upload: forever, release: async (id) => void phone.released.push(id) },
     fetch(url, init) {
       const { pathname } = new URL(url);
       if (init.method !== 'GET') phone.writes.push(pathname);
@@ -139,6 +141,18 @@ describe('sending', () => {
     expect(await notesOn(tech, job)).toEqual(['Once']);
     expect(troubles).toContain(error.message);
     expect(phone.outbox.state.getState().troubles).toEqual({});
+  });
+
+  test('a Send that was in flight when the app was killed is marked as possibly delivered', async ({
+    phone,
+    job,
+  }) => {
+    phone.line = (path) => (path.endsWith('/send') ? forever() : undefined);
+    const input = { params: { id: randomUUID() }, body: { revision: 1 } };
+    await phone.outbox.add({ route: 'sendReport', jobId: job.id, summary: 'Send', input });
+    await until(() => expect(phone.writes).toHaveLength(1));
+    const [stored] = await phone.session.device.store.query('select action from actions');
+    expect(JSON.parse(stored.action)).toMatchObject({ state: 'waiting', unanswered: true });
   });
 
   test('retries spread out, up to their limit', () => {
@@ -240,7 +254,72 @@ describe('a refusal', () => {
   });
 });
 
+describe('a running job that is reallocated', () => {
+  test.for([
+    { news: 'after 20 minutes offline', away: 20 * MINUTE, minutes: 30, stop: 'pause', flags: ['moved'] },
+    { news: 'at once', away: 5 * SECOND, minutes: 10, stop: 'moved', flags: [] },
+    { news: 'the next morning', away: 23 * HOUR, minutes: 10, stop: 'moved', flags: [] },
+  ])(
+    'counts $minutes minutes if the phone hears $news',
+    async ({ away, minutes, stop, flags }, { server, phone, controller, job }) => {
+      const params = { id: job.id };
+      await phone.outbox.add(clock(job, 'on'));
+      await until(() => expect(phone.outbox.actions).toEqual([]));
+      await phone.goOffline();
+      server.clock.advance(10 * MINUTE);
+      await controller.call('changeJob', { params, body: { allocatedTechId: null } });
+      server.clock.advance(away);
+      await phone.restart();
+      await phone.goOnline();
+      await until(() => expect(shownJobs(phone.session).map(({ id }) => id)).not.toContain(job.id));
+      await phone.drained();
+
+      const { call } = phone.session.client;
+      expect((await call('getTimeline', { params })).intervals).toMatchObject([{ stop, flags }]);
+      expect((await call('getJob', { params })).workedSeconds).toBe(minutes * 60);
+    },
+  );
+});
+
+describe('after an upgrade', () => {
+  test('a stored record that lacks a field is never shown, and is fetched again', async ({ phone }) => {
+    await phone.goOffline();
+    const sql = `update snapshots set snapshot = json_remove(snapshot, '$.value[0].vehicle') where key like '%listJobs%'`;
+    await phone.session.device.store.query(sql);
+    await phone.restart();
+    expect(shownJobs(phone.session)).toEqual([]);
+    await phone.goOnline();
+    await until(() => expect(shownJobs(phone.session)[0].vehicle.make).toBe('Ford'));
+  });
+
+  test('a stored profile that lacks a field leads to sign-in, and the queue is kept', async ({
+    phone,
+    tech,
+    job,
+  }) => {
+    await phone.goOffline();
+    await phone.outbox.add(note(job, 'Kept'));
+    const sql = `update preferences set value = json_remove(value, '$.grant.dealership.timeZone') where name = 'signedIn'`;
+    await phone.session.device.store.query(sql);
+    await phone.restart();
+    expect(phone.session).toBeUndefined();
+    phone.line = undefined;
+    await phone.signIn('tech');
+    await phone.drained();
+    expect(await notesOn(tech, job)).toEqual(['Kept']);
+  });
+});
+
 describe('accounts', () => {
+  test("deleting one removes its unsubmitted recordings, and nobody else's", async ({ phone, job }) => {
+    const { device, owner } = phone.session;
+    await device.store.setPreference(draftPreference(owner, job.id), 'mine');
+    await device.store.setPreference(draftPreference('a colleague', job.id), 'theirs');
+    await phone.accounts.forgetUser();
+    expect(phone.released).toEqual(['mine']);
+    expect(await device.store.takePreferences('videoDraft')).toEqual(['theirs']);
+  });
+
   test('an expired token costs one refresh, however many lanes meet it', async ({ server, phone, job }) => {
     server.clock.advance(2 * HOUR);
     await Promise.all([phone.outbox.add(clock(job, 'on')), phone.outbox.add(note(job, 'Late'))]);

@@ -120,7 +120,9 @@ export class Outbox {
   async remove(actions: readonly Action[]) {
     if (actions.length === 0) return;
     await Promise.all([this.taps.forget(actions), this.list.remove(actions)]);
-    for (const action of actions) if (laneOf(action) === 'files') await this.device.files?.release(action);
+    for (const action of actions) {
+      if (action.route === 'uploadMedia') await this.device.files?.release(action.input.body.id);
+    }
   }
 
   /** Carries on once the server answers again. A lane that fails while it does answer still keeps to its backoff. */
@@ -205,6 +207,11 @@ export class Outbox {
   }
 
   private async deliver(action: Action): Promise<Action> {
+    // Noted beforehand, in case the app is killed mid-request: a Send cannot be called back from the customer.
+    if (action.route === 'sendReport' && !action.unanswered) {
+      this.list.update({ ...action, unanswered: true });
+      await this.list.commit();
+    }
     const { id: actionId, deviceTime, clockOffset } = action;
     const input = action.input as AnyInput;
     const body = { ...input.body, actionId, deviceTime, clockOffset, sentAt: toIso(this.device.now()) };

@@ -41,6 +41,8 @@ export class Snapshots {
     private readonly client: ApiClient,
     private readonly outbox: Outbox,
     private readonly owner: string,
+    /** Runs while the phone still shows the jobs that these replace. */
+    private readonly onJobsFetched: (jobs: Job[]) => Promise<void>,
   ) {}
 
   options(key: SnapshotKey) {
@@ -56,7 +58,11 @@ export class Snapshots {
     for (const row of await this.store.query<{ key: string; snapshot: string }>(sql, this.owner)) {
       const key = JSON.parse(row.key) as SnapshotKey;
       if (!(key[0] in api)) continue;
-      const snapshot = JSON.parse(row.snapshot) as Snapshot;
+      const stored = JSON.parse(row.snapshot) as Snapshot;
+      // An earlier release's record may lack a field that the screens now rely on. It is fetched again.
+      const value = routeOf(key).response.safeParse(stored.value);
+      if (!value.success) continue;
+      const snapshot = { ...stored, value: value.data };
       this.saved.set(row.key, JSON.stringify(snapshot.value));
       const query = this.queries
         .getQueryCache()
@@ -124,6 +130,8 @@ export class Snapshots {
     );
     const call = this.client.call as (name: RouteName, input: AnyInput) => Promise<unknown>;
     const snapshot = { value: await call(...key), includes: sent.map(({ id }) => id) };
+    if (hashKey(key) === hashKey(todaysJobs) && !signal.aborted && !this.closed)
+      await this.onJobsFetched(snapshot.value as Job[]);
     if (routeOf(key).stored && !signal.aborted && !this.closed)
       await this.save(hashKey(key), snapshot).catch(console.warn);
     return snapshot;

@@ -39,6 +39,11 @@ export async function openLocalStore(db: SqlDatabase) {
       const [row] = await query<{ value: string }>('select value from preferences where name = ?', name);
       return row && (JSON.parse(row.value) as Value);
     },
+    /** Removes those whose names start with `prefix`, and returns their values. */
+    async takePreferences<Value>(prefix: string): Promise<Value[]> {
+      const sql = 'delete from preferences where instr(name, ?) = 1 returning value';
+      return (await query<{ value: string }>(sql, prefix)).map(({ value }) => JSON.parse(value) as Value);
+    },
     /** `undefined` removes it. */
     async setPreference(name: string, value: unknown): Promise<void> {
       if (value === undefined) await query('delete from preferences where name = ?', name);
