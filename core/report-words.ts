@@ -23,8 +23,12 @@ export function dayInWords(time: number | string, timeZone: string): string {
 export const momentInWords = at("d MMMM yyyy 'at' HH:mm");
 /** `13 Jan, 09:41` */
 export const briefMoment = at('d MMM, HH:mm');
+/** `Wed 09:41` */
+export const weekdayMoment = at('EEE HH:mm');
 /** `13 Jan 2027` */
-export const briefDay = (day: Day) => at('d MMM yyyy')(timeOn(day, 'UTC'), 'UTC');
+export const briefDate = at('d MMM yyyy');
+/** The same, for a day that has no time. */
+export const briefDay = (day: Day) => briefDate(timeOn(day, 'UTC'), 'UTC');
 
 export const methodWords: Record<ConfirmationMethod, string> = {
   link: 'online',

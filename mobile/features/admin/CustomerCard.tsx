@@ -1,5 +1,5 @@
 import type { Customer } from '@workshop/core/api/privacy';
-import { format, parseISO } from 'date-fns';
+import { briefDay } from '@workshop/core/report-words';
 import { Button, Card, confirm, Plate, Row, Text, toast } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 
@@ -44,7 +44,7 @@ export function CustomerCard({ customer, onErased }: { customer: Customer; onEra
         <Row key={id}>
           <Plate registration={registration} />
           <Text variant="small" tone="quiet" grow>
-            Job {plannerRef} · {format(parseISO(plannedDate), 'd MMM yyyy')}
+            Job {plannerRef} · {briefDay(plannedDate)}
           </Text>
         </Row>
       ))}

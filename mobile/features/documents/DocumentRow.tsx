@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatSize, mayRemoveDocument } from '@workshop/core/media';
-import { format } from 'date-fns';
+import { briefDate } from '@workshop/core/report-words';
 import { Pressable, View } from 'react-native';
 import { confirm, IconButton, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
@@ -19,7 +19,7 @@ interface Props {
 export function DocumentRow({ jobId, document, editable }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { user } = useProfile();
+  const { user, dealership } = useProfile();
   const edits = useAttachmentEdits(jobId);
   const { id, fileName, stage, problem, media } = document;
 
@@ -44,7 +44,7 @@ export function DocumentRow({ jobId, document, editable }: Props) {
         {media && (
           <Text variant="small" tone="quiet">
             {media.mime === 'application/pdf' ? 'PDF' : 'Image'} · {formatSize(media.sizeBytes)} ·{' '}
-            {format(media.at, 'd MMM yyyy')}
+            {briefDate(media.at, dealership.timeZone)}
           </Text>
         )}
       </View>

@@ -1,6 +1,5 @@
 import type { FollowUp } from '@workshop/core/api/follow-ups';
-import { dayAt } from '@workshop/core/calendar';
-import { briefDay } from '@workshop/core/report-words';
+import { briefDate } from '@workshop/core/report-words';
 
 const answers = { declined: 'Declined', deferred: 'Deferred', unanswered: 'Not answered' };
 
@@ -8,4 +7,4 @@ const answers = { declined: 'Declined', deferred: 'Deferred', unanswered: 'Not a
 export const describeAnswer = (
   { answer, offeredAt }: Pick<FollowUp, 'answer' | 'offeredAt'>,
   timeZone: string,
-) => `${answers[answer]} · offered ${briefDay(dayAt(Date.parse(offeredAt), timeZone))}`;
+) => `${answers[answer]} · offered ${briefDate(offeredAt, timeZone)}`;

@@ -1,14 +1,16 @@
 import type { InboxEntry } from '@workshop/core/api/parts';
-import { format } from 'date-fns';
+import { weekdayMoment } from '@workshop/core/report-words';
 import { Badge, Card, Plate, Row, Text } from '../../components';
+import { useProfile } from '../../contexts/serverData';
 import { dotted, vehicleName } from '../jobs/words';
 
-export const holdsUpTechnician = ({ job }: InboxEntry) => job.pauseReason === 'awaiting_parts';
+const holdsUpTechnician = ({ job }: InboxEntry) => job.pauseReason === 'awaiting_parts';
 export const needsAnswer = (entry: InboxEntry) =>
   holdsUpTechnician(entry) || entry.unreadNotes + entry.openRequests > 0;
 
 export function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress: () => void }) {
   const { job, technicianName, unreadNotes, openRequests, lastMessage, lastAt } = entry;
+  const { timeZone } = useProfile().dealership;
   const holdsUp = holdsUpTechnician(entry);
   return (
     <Card grow stripe={holdsUp ? 'urgent' : needsAnswer(entry) ? 'action' : 'quiet'} onPress={onPress}>
@@ -19,7 +21,7 @@ export function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress: () =
         </Row>
         {lastAt && (
           <Text variant="small" tone="quiet" tabular>
-            {format(lastAt, 'EEE HH:mm')}
+            {weekdayMoment(lastAt, timeZone)}
           </Text>
         )}
       </Row>

@@ -1,6 +1,6 @@
 import { PARTS_NOTE_LIMIT, partsRoutes, type PartsNote } from '@workshop/core/api/parts';
 import { useIsFocused } from '@react-navigation/native';
-import { format } from 'date-fns';
+import { weekdayMoment } from '@workshop/core/report-words';
 import { useEffect, useState } from 'react';
 import {
   Badge,
@@ -52,6 +52,7 @@ function Receipt({ note, isNew }: { note: PartsNote; isNew: boolean }) {
 
 export function NotesThread({ jobId }: { jobId: string }) {
   const notes = useNotes(jobId).data ?? [];
+  const { timeZone } = useProfile().dealership;
   const fresh = useMarkRead(jobId);
   return (
     <Stack>
@@ -68,7 +69,7 @@ export function NotesThread({ jobId }: { jobId: string }) {
               variant="small"
               tone="quiet"
               grow
-            >{`${note.authorName} · ${format(note.at, 'EEE HH:mm')}`}</Text>
+            >{`${note.authorName} · ${weekdayMoment(note.at, timeZone)}`}</Text>
             <Receipt note={note} isNew={fresh.includes(note.id)} />
           </Row>
           <Text selectable>{note.text}</Text>
