@@ -1,6 +1,4 @@
-import { expect, expectAccessible, goOffline, goOnline, screenshot, signIn, test } from './support';
-
-const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+import { expect, expectAccessible, goOffline, goOnline, press, screenshot, signIn, test } from './support';
 
 async function look(page, name) {
   await expectAccessible(page);

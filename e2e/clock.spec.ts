@@ -1,9 +1,8 @@
 import { DAY, HOUR, MINUTE } from '@workshop/core/calendar';
 import { palettes } from '@workshop/core/palette';
 import { tap } from '../server/features/clock/testing/tap';
-import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const card = (page, plannerRef) => page.getByTestId(`job-${plannerRef}`);
 const change = (controller, { id }, body) => controller.call('changeJob', { params: { id }, body });
 

@@ -1,12 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { fixture } from '../server/features/imports/testing/send-file';
-import { expect, expectAccessible, screenshot, test } from './support';
+import { chooseFiles, csvFile, expect, expectAccessible, screenshot, test } from './support';
 
-async function choose(page, button, name, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: button }).click();
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(buffer) });
-}
+const choose = (page, label, name, content) => chooseFiles(page, label, csvFile(name, content));
 
 test('a controller previews a file, matches a heading, imports it and sees the rejected rows', async ({
   device,

@@ -10,16 +10,18 @@ import {
   makePortraitClip,
   scenesOf,
 } from '../server/features/video/testing/clips';
-import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+import {
+  button,
+  chooseFiles,
+  expect,
+  expectAccessible,
+  goOffline,
+  goOnline,
+  screenshot,
+  test,
+} from './support';
 
 const PROCESSING = { timeout: 60_000 };
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-
-async function choose(page, name, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, name).click();
-  await (await chooser).setFiles(files);
-}
 
 async function restart(page) {
   await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
@@ -39,15 +41,15 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   await ffmpeg('-f', 'lavfi', '-i', 'color=lime:s=320x180:d=0.2', '-pix_fmt', 'yuv420p', camera);
 
   const desk = await device({ as: 'controller', at: '/app/admin/branding', size: 'desk' });
-  await choose(desk, 'Upload intro', {
+  await chooseFiles(desk, 'Upload intro', {
     name: 'intro.mp4',
     mimeType: 'video/mp4',
     buffer: samplePdf(['Not a clip']),
   });
   await expect(desk.getByRole('alert')).toContainText('Choose an MP4, MOV or WebM file');
-  await choose(desk, 'Upload intro', intro);
-  await choose(desk, 'Upload outro', outro);
-  await choose(desk, 'Upload logo', {
+  await chooseFiles(desk, 'Upload intro', intro);
+  await chooseFiles(desk, 'Upload outro', outro);
+  await chooseFiles(desk, 'Upload logo', {
     name: 'logo.png',
     mimeType: 'image/png',
     buffer: await drawImage(200, 60).png().toBuffer(),
@@ -156,7 +158,7 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
 
   await expect(button(page, 'Take a photo of Nearside front tyre')).toBeVisible();
   await goOffline(page);
-  await choose(page, 'Take a photo of Nearside front tyre', photo);
+  await chooseFiles(page, 'Take a photo of Nearside front tyre', photo);
   await expect(button(page, 'Photo 1 of Nearside front tyre, waiting to upload')).toBeVisible();
   await restart(page);
   await button(page, 'Photo 1 of Nearside front tyre, waiting to upload').click();
@@ -183,14 +185,14 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
   await screenshot(page, 'documents-empty');
   const pdf = samplePdf(['Wiring diagram', 'Fuse 12 feeds the horn.'], ['Second page']);
   const file = (name, buffer) => ({ name, mimeType: 'application/pdf', buffer });
-  await choose(page, 'Choose a file', [
+  await chooseFiles(page, 'Choose a file', [
     file('Horn circuit – Ford Focus 2012 onwards, with the revised earth point.pdf', pdf),
     file('Half.pdf', pdf.subarray(0, 300)),
     file('Huge.pdf', Buffer.alloc(20 * 2 ** 20 + 1)),
   ]);
   await expect(page.getByText('Huge.pdf: This file is larger than 20 MB')).toBeVisible();
   await expect(page.getByText('This PDF is damaged or was cut short').first()).toBeVisible();
-  await choose(page, 'Take a photo', photo);
+  await chooseFiles(page, 'Take a photo', photo);
   await expect(button(page, 'Open Photo.jpg')).toBeVisible();
   await screenshot(page, 'documents');
   await expectAccessible(page);

@@ -6,14 +6,10 @@ import { execa } from 'execa';
 import { builtProgram } from '../scripts/lib/project';
 import { startServerProcess } from '../scripts/lib/server-process';
 import { fixture } from '../server/features/imports/testing/send-file';
-import { expect, screenshot, test } from './support';
-
-const press = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' }).click();
+import { chooseFiles, csvFile, expect, press, screenshot, test } from './support';
 
 async function importFile(page, kind, content, rows) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, `Choose ${kind} file`);
-  await (await chooser).setFiles({ name: `${kind}.csv`, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await chooseFiles(page, `Choose ${kind} file`, csvFile(`${kind}.csv`, content));
   await press(page, `Import ${rows} rows`);
   await expect(page.getByRole('heading', { name: 'Imported' })).toBeVisible();
 }

@@ -1,7 +1,6 @@
 import { endSessions } from '../server/features/auth/sessions';
-import { expect, expectAccessible, goOffline, goOnline, screenshot, signIn, test } from './support';
+import { button, expect, expectAccessible, goOffline, goOnline, screenshot, signIn, test } from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const banner = (page) => button(page, /Offline – will sync/);
 
 async function openTab(page, plannerRef, tab) {

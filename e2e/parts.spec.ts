@@ -1,9 +1,8 @@
 import { tap } from '../server/features/clock/testing/tap';
-import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
 import { photographBarcode } from './support/barcode';
 
 const OIL_FILTER = '036000291452';
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const onHand = async (tech, barcode) => (await tech.call('findStockItem', { query: { barcode } })).onHand;
 
 async function openScanner(phone) {

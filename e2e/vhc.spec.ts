@@ -1,6 +1,6 @@
 import { customerAt } from '../server/features/reports/testing/sent-report';
 import { inspect } from '../server/features/vhc/testing/inspect';
-import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
 
 const PADS = 'Front brake pads';
 const TYRE = 'Nearside front tyre';
@@ -16,7 +16,6 @@ const GROUPS = [
 ];
 
 const card = (page, label) => page.getByRole('group', { name: label, exact: true });
-const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
 const setStatus = (page, label, name) => card(page, label).getByRole('radio', { name }).click();
 const vhcTab = (job) => `/app/jobs/${job.id}?tab=vhc`;
 

@@ -13,9 +13,10 @@ import { sharedClock } from './shared-clock';
 import { signIn, type Account } from './sign-in';
 
 export { expectAccessible, screenshot } from './checks';
+export { button, chooseFiles, csvFile, press } from './controls';
 export { expect, signIn };
 
-export interface DeviceOptions extends FakeHardware {
+interface DeviceOptions extends FakeHardware {
   /** Who signs in. Nobody does if this is left out, as for a customer. */
   as?: Account;
   /** Where the device opens: a path on the server or a whole link. */

@@ -1,0 +1,20 @@
+import type { FileChooser, Locator, Page } from '@playwright/test';
+
+type Name = string | RegExp;
+
+export const button = (scope: Page | Locator, name: Name) => scope.getByRole('button', { name, exact: true });
+
+export const press = (scope: Page | Locator, name: Name) => button(scope, name).click();
+
+/** Presses a button that opens the file picker, and picks these. */
+export async function chooseFiles(page: Page, name: Name, files: Parameters<FileChooser['setFiles']>[0]) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, name);
+  await (await chooser).setFiles(files);
+}
+
+export const csvFile = (name: string, content: string | Buffer) => ({
+  name,
+  mimeType: 'text/csv',
+  buffer: Buffer.from(content),
+});
