@@ -282,6 +282,18 @@ describe('a running job that is reallocated', () => {
 });
 
 describe('after an upgrade', () => {
+  test('every stored record that still fits is shown as it was', async ({ phone }) => {
+    await phone.goOffline();
+    await phone.restart();
+    const rows = await phone.session.device.store.query('select key, snapshot from snapshots');
+    expect(rows.length).toBeGreaterThan(15);
+    for (const { key, snapshot } of rows) {
+      expect(phone.session.snapshots.queries.getQueryData(JSON.parse(key)), key).toEqual(
+        JSON.parse(snapshot),
+      );
+    }
+  });
+
   test('a stored record that lacks a field is never shown, and is fetched again', async ({ phone }) => {
     await phone.goOffline();
     const sql = `update snapshots set snapshot = json_remove(snapshot, '$.value[0].vehicle') where key like '%listJobs%'`;
