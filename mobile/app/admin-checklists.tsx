@@ -1,4 +1,5 @@
 import type { ChecklistTemplate } from '@workshop/core/api/checklist';
+import { counted } from '@workshop/core/plural';
 import { useState } from 'react';
 import { BackHeader, Button, EmptyState, ListRow, Loaded, Screen, Stack, Text } from '../components';
 import { useServerData } from '../contexts/serverData';
@@ -6,7 +7,7 @@ import { useSession } from '../contexts/session';
 import { TemplateSheet } from '../features/checklist/TemplateSheet';
 
 const describe = ({ items, jobTypes }: ChecklistTemplate) =>
-  `${items.length} ${items.length === 1 ? 'item' : 'items'} · ${jobTypes.join(', ') || 'chosen job by job'}`;
+  `${counted(items.length, 'item')} · ${jobTypes.join(', ') || 'chosen job by job'}`;
 
 export function AdminChecklistsScreen() {
   const { device } = useSession();

@@ -4,6 +4,7 @@ import { dayAt, MINUTE } from '@workshop/core/calendar';
 import { formatHours, formatLength, isForgotten, remainingAt } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { sum } from '@workshop/core/money';
+import { counted } from '@workshop/core/plural';
 
 export const STANDINGS = {
   working: { label: 'Working', tone: 'action', icon: 'play' },
@@ -33,6 +34,6 @@ export function workload(jobs: Job[], now: number): string {
   const open = jobs.filter(isOpen);
   if (open.length === 0) return 'No jobs to do';
   const tenths = Math.round(sum(open.map((job) => Math.max(0, remainingAt(job, now)))) / (6 * MINUTE));
-  const count = `${open.length} ${open.length === 1 ? 'job' : 'jobs'} to do`;
+  const count = `${counted(open.length, 'job')} to do`;
   return tenths ? `${count}, ${formatHours(tenths * 6)}` : count;
 }

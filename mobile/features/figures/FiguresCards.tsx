@@ -1,5 +1,6 @@
 import type { Figures, Sales } from '@workshop/core/api/figures';
 import { decimalHours, efficiency } from '@workshop/core/figures';
+import { counted } from '@workshop/core/plural';
 import { statusWords, type Severity } from '@workshop/core/vhc';
 import { Badge, Card, Divider, Ring, Row, Stack, Text, TONE_ICONS, useIsCramped } from '../../components';
 import { useMoney } from '../quote/useMoney';
@@ -114,7 +115,7 @@ export function TechnicianCard({ figures }: { figures: Figures & { name: string 
         )}
       </Row>
       <Text variant="small" tone="quiet">
-        {`${hours(figures.allottedSeconds)} allotted · ${hours(figures.workedSeconds)} worked · ${figures.vhcsCompleted} ${figures.vhcsCompleted === 1 ? 'VHC' : 'VHCs'}`}
+        {`${hours(figures.allottedSeconds)} allotted · ${hours(figures.workedSeconds)} worked · ${counted(figures.vhcsCompleted, 'VHC')}`}
       </Text>
       {sold && <SalesRows figures={figures} />}
     </Card>

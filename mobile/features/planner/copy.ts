@@ -1,7 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
 import { toast } from '../../components';
+import { copyText } from '../../services/pass-on';
 
 export async function copy(text: string) {
-  if (await setStringAsync(text).catch(() => false)) toast('Copied');
+  if (await copyText(text).catch(() => false)) toast('Copied');
   else toast('That could not be copied. Select the text instead.', { tone: 'urgent' });
 }

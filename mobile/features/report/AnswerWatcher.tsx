@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { spacePlate } from '@workshop/core/plate';
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { useEffect, useEffectEvent, useRef } from 'react';
 import type { CustomerAnswer } from '@workshop/core/api/reports';
 import { toast } from '../../components';
 import { useServerData } from '../../contexts/serverData';
+import { useOnChange } from '../../contexts/useOnChange';
+import { buzz } from '../../services/haptics';
 import { useClocking } from '../clock/useClocking';
 import { useMoney } from '../quote/useMoney';
 
@@ -14,9 +14,8 @@ export function AnswerWatcher() {
   const navigation = useNavigation();
   const money = useMoney();
   const clock = useClocking();
-  const known = useRef<CustomerAnswer[]>(undefined);
 
-  const announce = useEffectEvent((answer: CustomerAnswer, amended: boolean) => {
+  function announce(answer: CustomerAnswer, amended: boolean) {
     const { jobId, plannerRef, firstName, approvedCount, approved, minutes } = answer;
     const outcome = approvedCount
       ? `approved ${money(approved)}, adding ${minutes} min`
@@ -30,19 +29,16 @@ export function AnswerWatcher() {
         ? { label: 'Resume', onPress: () => void clock({ id: jobId, plannerRef }, { type: 'on' }) }
         : { label: 'View', onPress: () => navigation.navigate('JobDetail', { jobId, tab: 'vhc' }) },
     });
-    notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
-  });
+    buzz('Success');
+  }
 
-  useEffect(() => {
-    const before = known.current;
-    known.current = answers;
-    if (!answers || !before) return;
-    for (const answer of [...answers].reverse()) {
+  useOnChange(answers, (before, after) => {
+    for (const answer of [...after].reverse()) {
       const earlier = before.find(({ reportId }) => reportId === answer.reportId);
       const same = earlier?.approved === answer.approved && earlier.approvedCount === answer.approvedCount;
       if (!same) announce(answer, earlier !== undefined);
     }
-  }, [answers]);
+  });
 
   return null;
 }

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { Badge, Button, Card, Divider, IconButton, Row, Stack, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { useClocking } from '../clock/useClocking';
+import { dotted } from '../jobs/words';
 import { useMoney } from '../quote/useMoney';
 import { AmendSheet } from './AmendSheet';
 
@@ -25,7 +26,7 @@ function DecisionRow({ finding, onAmend }: { finding: ReportFinding; onAmend?: (
       <Stack grow gap="none">
         <Text>{workName(finding)}</Text>
         <Text variant="small" tone="quiet">
-          {details.filter(Boolean).join(' · ')}
+          {dotted(...details)}
         </Text>
       </Stack>
       <Stack gap="none" align="flex-end">

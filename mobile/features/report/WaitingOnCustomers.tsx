@@ -4,6 +4,7 @@ import { stageOf, waitInWords } from '@workshop/core/report-progress';
 import { Badge, Card, Plate, Row, SectionHeading, Text } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useMinute } from '../clock/useTick';
+import { dotted } from '../jobs/words';
 import { useMoney } from '../quote/useMoney';
 import { stageLook } from './stageLook';
 
@@ -21,7 +22,7 @@ function WaitingCard({ report }: { report: WaitingReport }) {
       </Row>
       <Row spread wrap>
         <Text variant="small" tone="quiet">
-          {[report.firstName, `waiting ${wait}`].filter(Boolean).join(' · ')}
+          {dotted(report.firstName, `waiting ${wait}`)}
         </Text>
         <Badge {...stageLook[stageOf(report)]} />
       </Row>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import { spacePlate } from '@workshop/core/plate';
-import { useEffect, useEffectEvent, useRef } from 'react';
 import { toast } from '../../components';
 import { useServerData } from '../../contexts/serverData';
+import { useOnChange } from '../../contexts/useOnChange';
 import { newsForController, newsForTechnician, type News } from './news';
 
 /** Compares each snapshot with the one before it, and toasts any news with a way to the health check. */
@@ -12,17 +12,12 @@ function useNews<Value>(
   compare: (before: Value, after: Value) => (Partial<News> & { jobId: string }) | undefined,
 ) {
   const navigation = useNavigation();
-  const last = useRef(value);
-  const onChange = useEffectEvent((before: Value, after: Value) => {
+  useOnChange(value, (before, after) => {
     const news = compare(before, after);
     if (!news?.message) return;
     const open = () => navigation.navigate('JobDetail', { jobId: news.jobId, tab: 'vhc' });
     toast(news.message, { tone: news.tone ?? 'recommended', action: { label: 'Open', onPress: open } });
   });
-  useEffect(() => {
-    if (last.current && value && last.current !== value) onChange(last.current, value);
-    last.current = value;
-  }, [value]);
 }
 
 function JobWatcher({ job }: { job: Job }) {

@@ -1,12 +1,9 @@
 import { Refusal } from '@workshop/core/api/answer';
 import { matchScan } from '@workshop/core/barcode';
 import { useMutation } from '@tanstack/react-query';
-import * as Haptics from 'expo-haptics';
 import { useSession } from '../../contexts/session';
+import { buzz } from '../../services/haptics';
 import { preferPrepared, useParts, type PickedPart } from '../parts/useParts';
-
-const signal = (type: Haptics.NotificationFeedbackType) =>
-  void Haptics.notificationAsync(type).catch(() => undefined);
 
 /** Finds the part that a code means. Without a connection, only the job's prepared parts can be matched. */
 export function useCodeLookup(jobId: string) {
@@ -25,7 +22,7 @@ export function useCodeLookup(jobId: string) {
         throw new Error('Not prepared for this job, and the stock list needs a connection', { cause: error });
       }
     },
-    onSuccess: () => signal(Haptics.NotificationFeedbackType.Success),
-    onError: () => signal(Haptics.NotificationFeedbackType.Error),
+    onSuccess: () => buzz('Success'),
+    onError: () => buzz('Error'),
   });
 }

@@ -1,3 +1,4 @@
+import { counted } from '@workshop/core/plural';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -12,7 +13,7 @@ export interface UnsentAction {
   trouble?: string;
 }
 
-export const changesText = (count: number) => `${count} ${count === 1 ? 'change' : 'changes'}`;
+export const changesText = (count: number) => counted(count, 'change');
 
 /** Counts only, so that the banner renders again only when its words change. */
 export const useUnsentCounts = () =>

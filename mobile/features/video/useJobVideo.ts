@@ -5,7 +5,7 @@ import { useSession } from '../../contexts/session';
 import type { Attachment } from '../attachments/attachment';
 import { useAttachments } from '../attachments/useAttachments';
 
-export type JobVideo = Attachment | { stage: 'none'; media?: undefined; action?: undefined };
+type JobVideo = Attachment | { stage: 'none'; media?: undefined; action?: undefined };
 
 /** Asks after a clip while it is processing, for networks that let no live update through. */
 export function usePollWhileProcessing({ stage, media }: JobVideo) {

@@ -11,7 +11,7 @@ import { commandWords, spokenConfirmation } from './words';
 const TIME_TO_CANCEL = 3 * SECOND;
 const TICK = 100;
 
-export interface AnswerProps {
+interface AnswerProps {
   command: Command<Job>;
   /** The job that clocking on to another would pause. */
   running?: Job;

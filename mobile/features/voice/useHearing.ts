@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
 import { CannotListen, type Listener, type Obstacle } from './listener';
 
-export type Hearing =
+type Hearing =
   | { stage: 'starting' | 'listening' | 'thinking' }
   | { stage: 'heard'; words: string }
   | { stage: 'blocked'; obstacle: Obstacle };

@@ -23,7 +23,7 @@ export const publicCall = (connection: Connection) =>
   ((name: RouteName, input: AnyInput = {}) =>
     connection.exchange(() => sendJson(connection, name, input))) as Call;
 
-export const isSignedOut = (error: unknown) => error instanceof Refusal && error.status === 401;
+const isSignedOut = (error: unknown) => error instanceof Refusal && error.status === 401;
 
 interface TokenEvents {
   renewed(grant: Grant): Promise<void>;

@@ -1,7 +1,7 @@
 type SqlValue = string | number | null;
 
 /** The part of expo-sqlite that the app uses. Tests run the same SQL on better-sqlite3. */
-export interface SqlDatabase {
+interface SqlDatabase {
   execAsync(sql: string): Promise<void>;
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
 }

@@ -7,7 +7,7 @@ import { vhcOverlay } from '../../features/vhc/overlay';
 import type { Phone } from './phone';
 
 export const vhcKey = (jobId: string) => ['getVhc', { params: { id: jobId } }];
-export const checklistKey = (jobId: string) => ['getChecklist', { params: { id: jobId } }];
+const checklistKey = (jobId: string) => ['getChecklist', { params: { id: jobId } }];
 
 /** Taps what the phone shows, and keeps a diary of it in true time for the checks to hold against the server. */
 export function createTechnician(random: Random, now: () => number, partNumber: string) {
