@@ -17,13 +17,16 @@ const LATE_NEWS = MINUTE;
 export async function keepTimeWorked(session: Session, fetched: Job[]) {
   const { client, connection, device, outbox, profile } = session;
   const job = shownJobs(session).find(({ runningSince }) => runningSince !== null);
-  if (!job || fetched.some(({ id, runningSince }) => id === job.id && runningSince !== null)) return;
+  if (!job?.runningSince || fetched.some(({ id, runningSince }) => id === job.id && runningSince !== null))
+    return;
 
   const timeline = await client.call('getTimeline', { params: { id: job.id } }).catch((error: unknown) => {
     if (!(error instanceof Refusal && error.status === 404)) throw error;
   });
   const last = timeline?.intervals.filter(({ techId }) => techId === profile.user.id).at(-1);
   if (!last?.endedAt || !isHold(last.stop) || last.corrected) return;
+  // A clock-on that is still on its way began after that pause, and has nothing to do with it.
+  if (Date.parse(last.endedAt) < Date.parse(job.runningSince)) return;
 
   const now = connection.serverNow();
   const forgotten = ranOvernight(Date.parse(last.startedAt), now, profile.dealership.timeZone);

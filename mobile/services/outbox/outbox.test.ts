@@ -279,6 +279,27 @@ describe('a running job that is reallocated', () => {
       expect((await call('getJob', { params })).workedSeconds).toBe(minutes * 60);
     },
   );
+
+  test('and given back is not paused again while a new clock-on is on its way', async ({
+    server,
+    phone,
+    controller,
+    job,
+  }) => {
+    const allocate = (allocatedTechId) =>
+      controller.call('changeJob', { params: { id: job.id }, body: { allocatedTechId } });
+    await phone.outbox.add(clock(job, 'on'));
+    await until(() => expect(phone.outbox.actions).toEqual([]));
+    await allocate(null);
+    await allocate(job.allocatedTechId);
+    await phone.session.refresh();
+
+    server.clock.advance(10 * MINUTE);
+    phone.line = (path) => (path === '/clock-events' ? forever() : undefined);
+    await phone.outbox.add(clock(job, 'on'));
+    await phone.session.refresh();
+    expect(phone.unsent()).toEqual(['Clock on to job 1042: ready']);
+  });
 });
 
 describe('after an upgrade', () => {
