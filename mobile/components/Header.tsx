@@ -92,8 +92,7 @@ export function SectionHeading({ title, right, minor }: SectionProps) {
         aria-level={2}
         variant={minor ? 'tag' : 'heading'}
         tone={minor ? 'quiet' : 'text'}
-        grow
-        style={minor && styles.minor}
+        style={[styles.sectionTitle, minor && styles.minor]}
       >
         {title}
       </Text>
@@ -114,6 +113,13 @@ const useStyles = themedStyles(({ colours }) => ({
   backRow: { minHeight: 72, paddingLeft: space.xs, paddingVertical: 10 },
   back: { marginRight: -space.sm },
   titles: { flex: 1, gap: 2 },
-  section: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.xs },
+  section: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingTop: space.xs,
+  },
+  sectionTitle: { flexGrow: 1, flexShrink: 1 },
   minor: { textTransform: 'uppercase', letterSpacing: 0.3 },
 }));

@@ -64,7 +64,9 @@ function CancelButton({ job }: { job: Job }) {
     });
     if (sure) cancel.mutate();
   }
-  return <Button label="Cancel job" variant="plain" tone="urgent" busy={cancel.isPending} onPress={ask} />;
+  return (
+    <Button grow label="Cancel job" variant="plain" tone="urgent" busy={cancel.isPending} onPress={ask} />
+  );
 }
 
 interface Props {

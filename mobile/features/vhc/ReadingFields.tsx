@@ -46,7 +46,7 @@ export function ThreeReadings({ label, unit, readings: { fields, commit }, onFoc
         const last = index === fields.length - 1;
         return (
           <Stack key={readingNames[index]} gap="xs" grow>
-            <Text aria-hidden variant="caption" tone="quiet">
+            <Text aria-hidden variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
               {readingNames[index]}, {unit}
             </Text>
             <TextField
