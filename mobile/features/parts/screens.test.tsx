@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
+import { HOUR } from '@workshop/core/calendar';
 import { AdminChecklistsScreen } from '../../app/admin-checklists';
 import { JobDetailScreen } from '../../app/job-detail';
 import { PartsInboxScreen } from '../../app/parts-inbox';
@@ -23,6 +25,18 @@ test('the parts advisor sees a waiting note, and replies', async () => {
   await type('Note', 'Here by two');
   await press('Send note');
   expect(await screen.findByText('Sent')).toBeTruthy();
+});
+
+test("a note's time is the dealership's, wherever the phone thinks it is", async () => {
+  const controller = await (await startWorkshop()).signIn('controller');
+  const { id: jobId } = await controller.job('1042');
+  await controller.call('changeDealership', { body: { timeZone: 'Asia/Tokyo' } });
+  const note = await controller.call('addPartsNote', {
+    body: { id: randomUUID(), jobId, text: 'Any news?' },
+  });
+  await controller.show(PartsThreadScreen, { jobId });
+  const inTokyo = new Date(Date.parse(note.at) + 9 * HOUR).toISOString().slice(11, 16);
+  expect(await screen.findByText(new RegExp(`${note.authorName} · \\w+ ${inTokyo}`))).toBeTruthy();
 });
 
 test('a controller opens a checklist template', async () => {

@@ -56,3 +56,13 @@ test('a technician sends, texts the link to a corrected number, and feels the an
     expect.stringContaining('Jo Example'),
   );
 });
+
+test('a Send that got no answer says that it may have arrived', async () => {
+  const tech = await (await startWorkshop()).signIn('tech');
+  const job = await quotedCheck(tech, '1043');
+  await tech.show(SendScreen, { jobId: job.id });
+  await screen.findByText('Jo, 2 things need your decision');
+  tech.session.device.fetch = () => Promise.reject(new TypeError('Network request failed'));
+  await press('Send now');
+  expect(await screen.findByText(/It may have reached the customer already/)).toBeTruthy();
+});
