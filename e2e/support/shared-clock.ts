@@ -6,22 +6,28 @@ export function sharedClock({ clock }: TestServer) {
   const errors = new Map<BrowserContext, number>();
   let frozen = false;
 
-  function align(context: BrowserContext) {
-    const time = clock.now() + (errors.get(context) ?? 0);
+  function align(context: BrowserContext, ahead = 0) {
+    const time = clock.now() + ahead + (errors.get(context) ?? 0);
     return frozen ? context.clock.setFixedTime(time) : context.clock.setSystemTime(time);
   }
 
-  async function change(move: () => void) {
-    move();
-    await Promise.all([...errors.keys()].map(align));
+  const alignAll = (ahead = 0) => Promise.all([...errors.keys()].map((context) => align(context, ahead)));
+
+  /** Devices go first. One that heard the server's new time before its own moved would count the jump twice. */
+  async function advance(milliseconds: number) {
+    await alignAll(milliseconds);
+    clock.advance(milliseconds);
   }
 
-  const setFrozen = (value: boolean) => change(() => clock.setTicking(!(frozen = value)));
+  async function setFrozen(value: boolean) {
+    clock.setTicking(!(frozen = value));
+    await alignAll();
+  }
 
   return {
     now: clock.now,
-    advance: (milliseconds: number) => change(() => clock.advance(milliseconds)),
-    set: (time: number) => change(() => clock.set(time)),
+    advance,
+    set: (time: number) => advance(time - clock.now()),
     /** For exact readings. Animations and debounced searches read the date, so they stall until `resume`. */
     freeze: () => setFrozen(true),
     resume: () => setFrozen(false),
