@@ -70,7 +70,7 @@ test('every screen, and every tab of a job, draws the demo’s day without a fau
   expect(new Set(visits.map(([, name]) => name))).toEqual(new Set(Object.keys(screens)));
 
   for (const [user, name, params] of visits) {
-    await user.show(screens[name], params);
+    await user.show(screens[name](), params);
     const pending = () =>
       user.session.snapshots.queries.isFetching() + screen.UNSAFE_queryAllByType(ActivityIndicator).length;
     await waitFor(() => expect(pending()).toBe(0), { interval: 10 });
@@ -94,7 +94,7 @@ test('a phone that cannot open its database says what to check', () => {
 test('the scanner lights its torch, and finds the part that it reads', async () => {
   const tech = await (await startWorkshop()).signIn('tech');
   const item = (await tech.call('searchStock', { query: { q: 'filter' } })).find(({ barcode }) => barcode);
-  await tech.show(screens.BarcodeScan, { jobId: (await tech.job('1042')).id });
+  await tech.show(screens.BarcodeScan(), { jobId: (await tech.job('1042')).id });
   const camera = () => screen.UNSAFE_getByType(CameraView).props;
   await press('Turn the torch on');
   expect(camera().enableTorch).toBe(true);

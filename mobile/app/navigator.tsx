@@ -57,7 +57,7 @@ const RoleNavigator = memo(function RoleNavigator({ role }: { role: Role }) {
             key={name}
             name={name}
             // `screens` has already matched each component to its own params.
-            component={screens[name] as ComponentType}
+            getComponent={screens[name] as () => ComponentType}
             options={{
               title: screenMap[name].title,
               ...(isOnBar(name) && { animation: 'none', gestureEnabled: false }),

@@ -1,6 +1,6 @@
 import type { Grant } from '@workshop/core/api/accounts';
 import type { Change } from '@workshop/core/api/route';
-import { dayAt, MINUTE } from '@workshop/core/calendar';
+import { dayAt, MINUTE, SECOND } from '@workshop/core/calendar';
 import { keepTimeWorked } from '../features/clock/keepTimeWorked';
 import { ApiClient } from './api/client';
 import { clockOffsetPreference, Connection } from './api/connection';
@@ -12,6 +12,8 @@ import { Snapshots } from './snapshots/snapshots';
 
 /** Long enough for a run of taps to cost one refresh. The overlay shows them meanwhile. */
 const SETTLE_TIME = 250;
+/** How long a new session gives its socket to connect, before it refreshes without. */
+const SOCKET_WAIT = SECOND;
 
 export interface SignedIn {
   serverUrl: string;
@@ -71,7 +73,9 @@ export async function openSession(
     refreshSoon();
   });
 
+  let firstCatchUp: ReturnType<typeof setTimeout> | undefined;
   function catchUp() {
+    clearTimeout(firstCatchUp);
     outbox.resume();
     refresh().catch(console.warn);
   }
@@ -111,6 +115,7 @@ export async function openSession(
     catchUp,
     close() {
       clearTimeout(settling);
+      clearTimeout(firstCatchUp);
       clearInterval(dayWatch);
       stopSettling();
       stopWatching();
@@ -120,7 +125,10 @@ export async function openSession(
       connection.close();
     },
   };
-  catchUp();
+  // Connecting refreshes everything. Doing so now as well would fetch it all twice, and ahead of the first screen.
+  outbox.resume();
+  if (live) firstCatchUp = setTimeout(catchUp, SOCKET_WAIT);
+  else catchUp();
   return session;
 }
 
