@@ -5,6 +5,20 @@ import type { Device } from './device';
 import { filesLane } from './files/upload';
 import { openLocalStore } from './store/local-store';
 
+const LONGEST_FRAME = 100;
+
+/** An app that is out of view draws no frames, so the wait has a limit. */
+function afterFrame(work: () => void) {
+  const limit = setTimeout(() => {
+    cancelAnimationFrame(frame);
+    work();
+  }, LONGEST_FRAME);
+  const frame = requestAnimationFrame(() => {
+    clearTimeout(limit);
+    setTimeout(work);
+  });
+}
+
 /** Call at start-up. In a browser it fails if another tab has the app open. */
 export async function openPhone(): Promise<Device> {
   const db = await openDatabaseAsync('workshop.db');
@@ -16,6 +30,7 @@ export async function openPhone(): Promise<Device> {
     now: () => Date.now(),
     newId: () => randomUUID(),
     openSocket: (url) => new WebSocket(url),
+    afterFrame,
     files: filesLane,
   };
 }

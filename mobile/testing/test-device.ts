@@ -13,6 +13,10 @@ export function openSqlite(file) {
       statement.run(params);
       return [];
     },
+    async prepareAsync(sql) {
+      const statement = sqlite.prepare(sql);
+      return { executeAsync: async (params) => statement.run(params), async finalizeAsync() {} };
+    },
   };
 }
 

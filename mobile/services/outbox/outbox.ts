@@ -77,7 +77,9 @@ export class Outbox {
     const tap = this.taps.time(laneOf(intent));
     const action = { ...intent, ...tap, id: this.device.newId(), state: 'waiting' } as Action;
     await this.list.append(action);
-    this.advance();
+    // The tap's result is drawn first, as starting a request takes a good part of a frame.
+    if (this.device.afterFrame) this.device.afterFrame(this.resume);
+    else this.advance();
     return action.id;
   }
 

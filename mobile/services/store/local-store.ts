@@ -1,9 +1,15 @@
 type SqlValue = string | number | null;
 
+interface SqlStatement {
+  executeAsync(params: SqlValue[]): Promise<unknown>;
+  finalizeAsync(): Promise<void>;
+}
+
 /** The part of expo-sqlite that the app uses. Tests run the same SQL on better-sqlite3. */
 interface SqlDatabase {
   execAsync(sql: string): Promise<void>;
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+  prepareAsync(sql: string): Promise<SqlStatement>;
 }
 
 /** In order. A released step is never changed: a phone may hold unsent work in its format. */
@@ -13,20 +19,42 @@ const migrations = [
    create table snapshots (owner text not null, key text not null, snapshot text not null, primary key (owner, key));`,
 ];
 
+const givesNoRows = (sql: string) => /^(insert|update|delete)\b/.test(sql) && !/\breturning\b/.test(sql);
+
+/** `getAllAsync` makes up to four trips to SQLite's thread, each of which may wait behind a render. A kept statement makes one. */
+function keptWrites(db: SqlDatabase) {
+  const statements = new Map<string, SqlStatement>();
+  return async (sql: string, params: SqlValue[]): Promise<[]> => {
+    const statement = statements.get(sql) ?? (await db.prepareAsync(sql));
+    statements.set(sql, statement);
+    try {
+      await statement.executeAsync(params);
+      return [];
+    } catch (error) {
+      // A statement that has failed would report the same error at its next use.
+      statements.delete(sql);
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
+  };
+}
+
 export async function openLocalStore(db: SqlDatabase) {
   // A tap is shown only once it is saved, and a write-ahead log needs one flush to disk where a journal needs three.
-  await db.execAsync('pragma journal_mode = wal; pragma synchronous = full');
+  await db.execAsync('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on');
   const [stored] = await db.getAllAsync<{ user_version: number }>('pragma user_version', []);
   for (const [index, migration] of migrations.entries()) {
     if (index < (stored?.user_version ?? 0)) continue;
     await db.execAsync(`begin; ${migration} pragma user_version = ${index + 1}; commit;`);
   }
-  await db.execAsync('pragma secure_delete = on');
 
+  const write = keptWrites(db);
   // One statement at a time, so that taps are saved in the order in which they were made.
   let previous: Promise<unknown> = Promise.resolve();
   function query<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> {
-    const result = previous.then(() => db.getAllAsync<Row>(sql, params));
+    const result = previous.then(() =>
+      givesNoRows(sql) ? write(sql, params) : db.getAllAsync<Row>(sql, params),
+    );
     previous = result.catch(() => undefined);
     return result;
   }
