@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { useTheme } from '../styles';
 import type { Ink } from './Text';
 
@@ -16,5 +17,16 @@ interface Props {
 /** Hidden from screen readers: the word beside it, or its button's label, carries the meaning. */
 export const Icon = memo(function Icon({ name, size = 20, tone = 'text', colour }: Props) {
   const { colours } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colour ?? colours[tone]} />;
+  // The font is loaded at start-up. The library's own component asks again for each icon, and is three deep.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: colour ?? colours[tone] }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 });
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' } });

@@ -9,10 +9,22 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
-const gapOf = (gap: NonNullable<StackProps['gap']>) => (gap === 'none' ? 0 : space[gap]);
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries({ ...space, none: 0 }).map(([name, gap]) => [name, { gap }])),
+);
 
 export function Stack({ gap = 'md', align, grow, style, ...rest }: StackProps) {
-  return <View {...rest} style={[{ gap: gapOf(gap), alignItems: align }, grow && flex.grow, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[
+        gaps[gap],
+        align && (align === 'center' ? flex.centred : { alignItems: align }),
+        grow && flex.grow,
+        style,
+      ]}
+    />
+  );
 }
 
 interface RowProps extends StackProps {
@@ -55,6 +67,7 @@ export function Divider() {
 
 const flex = StyleSheet.create({
   grow: { flex: 1 },
+  centred: { alignItems: 'center' },
   row: { flexDirection: 'row' },
   spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },

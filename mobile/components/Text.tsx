@@ -1,6 +1,6 @@
 import { createContext, memo, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { typeScale, useTheme, type Tone } from '../styles';
+import { themedStyles, typeScale, type Tone } from '../styles';
 
 /** A tone, the ordinary text colour, or the colour for text on a filled tone. */
 export type Ink = Tone | 'text' | 'onFill';
@@ -35,7 +35,7 @@ export const Text = memo(function Text({
   style,
   ...rest
 }: Props) {
-  const { colours } = useTheme();
+  const inks = useInks();
   const growth = use(TextGrowth);
   return (
     <NativeText
@@ -43,7 +43,7 @@ export const Text = memo(function Text({
       {...rest}
       style={[
         variants[variant],
-        { color: colours[tone] },
+        inks[tone],
         tabular && styles.tabular,
         centred && styles.centred,
         grow && styles.grow,
@@ -53,6 +53,10 @@ export const Text = memo(function Text({
   );
 });
 
+// Styles that are made ahead are resolved once, where an inline one is resolved at every render.
+const useInks = themedStyles(({ colours }) =>
+  Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])),
+);
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

@@ -1,7 +1,7 @@
 import { keepPreviousData, replaceEqualDeep, useMutation, useQuery } from '@tanstack/react-query';
 import type { Call, Input, Output } from '@workshop/core/api';
 import type { AnyInput } from '@workshop/core/api/route';
-import { useCallback, useMemo, useState } from 'react';
+import { use, useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { messageOf, toast } from '../components';
@@ -14,7 +14,7 @@ import {
   type Snapshot,
   type SnapshotKey,
 } from '../services/snapshots/snapshot';
-import { useSession } from './session';
+import { ProfileContext, useSession } from './session';
 
 interface ReadOptions<Name extends ReadRoute> {
   /** A constant, declared outside the component. */
@@ -78,7 +78,7 @@ export function useServerData<Name extends ReadRoute>(
 /** The signed-in user and their dealership's settings. */
 export function useProfile() {
   const { profile } = useSession();
-  return useServerData('getProfile', {}).data ?? profile;
+  return use(ProfileContext) ?? profile;
 }
 
 export const OUT_OF_SPACE = 'That was not saved: this phone may be out of space.';

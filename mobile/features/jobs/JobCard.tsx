@@ -12,6 +12,36 @@ import { useJobClock } from '../clock/useJobClock';
 import { UnreadNotesBadge } from '../parts/UnreadNotes';
 import { vehicleName } from './words';
 
+// These two take words and not the job, so that a clocking does not draw them again.
+
+const Identity = memo(function Identity({
+  registration,
+  plannerRef,
+}: {
+  registration: string;
+  plannerRef: string;
+}) {
+  return (
+    <Row wrap>
+      <Plate registration={registration} />
+      <Text variant="small" tone="quiet">
+        {`Job ${plannerRef}`}
+      </Text>
+    </Row>
+  );
+});
+
+const Work = memo(function Work({ vehicle, description }: { vehicle: string; description: string }) {
+  return (
+    <Stack gap="none">
+      {vehicle ? <Text variant="strong">{vehicle}</Text> : null}
+      <Text variant="small" tone="quiet" numberOfLines={2}>
+        {description}
+      </Text>
+    </Stack>
+  );
+});
+
 export const JobCard = memo(function JobCard({ job }: { job: Job }) {
   const navigation = useNavigation();
   const clock = useJobClock(job);
@@ -24,20 +54,10 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }) {
         actions={isOpen(job) && <CardClockButton job={job} clock={clock} />}
       >
         <Row spread wrap>
-          <Row wrap>
-            <Plate registration={job.vehicle.registration} />
-            <Text variant="small" tone="quiet">
-              {`Job ${job.plannerRef}`}
-            </Text>
-          </Row>
+          <Identity registration={job.vehicle.registration} plannerRef={job.plannerRef} />
           <StatusBadge job={job} />
         </Row>
-        <Stack gap="none">
-          {vehicleName(job) ? <Text variant="strong">{vehicleName(job)}</Text> : null}
-          <Text variant="small" tone="quiet" numberOfLines={2}>
-            {job.description}
-          </Text>
-        </Stack>
+        <Work vehicle={vehicleName(job)} description={job.description} />
         <Row spread wrap>
           <Text variant="small" tone="quiet">
             {`${formatHours(job.allottedMinutes)} allotted`}

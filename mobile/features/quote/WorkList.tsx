@@ -47,7 +47,12 @@ export function WorkList({ index, store, item, similar, make, onPick }: Props) {
     () => (search ? index.search(search) : browse({ index, item, similar, make })),
     [index, search, item, similar, make],
   );
-  const settled = useDeferredValue(search) === search;
+  // The rows below keep their old words for that moment, which costs less than removing them and making them again.
+  const earlier = useDeferredValue(entries);
+  const shown =
+    earlier === entries
+      ? entries
+      : [...entries.slice(0, FIRST_ROWS), ...earlier.slice(FIRST_ROWS, entries.length)];
   const list = useRef<FlatList>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
 
@@ -79,7 +84,7 @@ export function WorkList({ index, store, item, similar, make, onPick }: Props) {
     <FlatList
       {...sheetListProps}
       ref={list}
-      data={settled ? entries : entries.slice(0, FIRST_ROWS)}
+      data={shown}
       keyExtractor={byPlace}
       renderItem={renderEntry}
       windowSize={3}
