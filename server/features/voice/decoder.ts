@@ -7,11 +7,13 @@ import { promisify } from 'node:util';
 import { Refusal } from '@workshop/core/api/answer';
 import { MAX_RECORDING_SECONDS } from '@workshop/core/api/voice';
 import { LEVEL_STEP, speechSpan } from '@workshop/core/speech-span';
+import { frequencyWarp, NOISE_TRANSFORM } from './adaptation';
+import { denoise } from './denoise';
 import { DICTIONARY } from './lexicon';
 
 const RATE = 16_000;
 const SAMPLES_PER_STEP = (RATE * LEVEL_STEP) / 1000;
-const STEPS_AROUND_SPEECH = 8;
+const STEPS_AROUND_SPEECH = 4;
 const TIME_LIMIT_MS = 10_000;
 /** pocketsphinx names the scores that it logs by a counter, so the recording takes the same name. */
 const UTTERANCE = '000000000';
@@ -40,8 +42,7 @@ const flags = (options: Record<string, string | number>) =>
 /** Playlists and other containers that name further files are not opened. */
 async function toSamples(folder: string): Promise<Int16Array> {
   const input = { v: 'error', format_whitelist: 'mov,matroska,ogg,wav', protocol_whitelist: 'file' };
-  const cleanUp = `aformat=channel_layouts=mono,aresample=${RATE},afftdn=nr=15:nf=-35:tn=1`;
-  const output = { map: '0:a:0', t: MAX_RECORDING_SECONDS + 1, af: cleanUp, f: 's16le' };
+  const output = { map: '0:a:0', t: MAX_RECORDING_SECONDS + 1, ac: 1, ar: RATE, f: 's16le' };
   const file = 'samples';
   await run('ffmpeg', ['-nostdin', ...flags({ ...input, i: 'upload', ...output }), file], folder).catch(
     (error: { code?: unknown }) => {
@@ -100,11 +101,12 @@ export async function matchGrammars(
     if (samples.length > MAX_RECORDING_SECONDS * RATE) {
       throw new Refusal(413, 'too_long', `A voice command can last up to ${MAX_RECORDING_SECONDS} seconds.`);
     }
-    const speech = trimToSpeech(samples);
+    const speech = trimToSpeech(denoise(samples));
     if (!speech) return [];
-    await write(`${UTTERANCE}.raw`, speech);
+    await Promise.all([write(`${UTTERANCE}.raw`, speech), write('transform', NOISE_TRANSFORM)]);
+    const adapted = { mllr: 'transform', warp_params: frequencyWarp(speech, RATE).toFixed(2) };
     // Scoring the sounds is most of the work, so the first search logs its scores and the others reuse them.
-    const match = await search('first', first, { adcin: 'yes', cepext: '.raw', senlogdir: '.' });
+    const match = await search('first', first, { adcin: 'yes', cepext: '.raw', senlogdir: '.', ...adapted });
     const reuse = { senin: 'yes', cepext: '.sen' };
     const rest = await Promise.all(others.map((grammar, index) => search(`other${index}`, grammar, reuse)));
     return [match, ...rest];

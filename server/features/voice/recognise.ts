@@ -1,16 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transcript } from '@workshop/core/api/voice';
-import { parsePhrase, understand, type PhraseJob } from '@workshop/core/phrase';
+import { jobNumber, parsePhrase, understand, type PhraseJob } from '@workshop/core/phrase';
 import { matchGrammars, type Match } from './decoder';
-import { openingFit, wholeFit } from './fit';
+import { openingFit, weakestDigitFit, wholeFit } from './fit';
 import { narrowGrammar, SOUNDS_GRAMMAR, STRICT_GRAMMAR } from './grammar';
 
-const USUAL_FIT = { whole: 2, opening: -3, toSuggest: -26 };
+const USUAL_FIT = { whole: 3, opening: 0, toSuggest: -26 };
 /** "Clock off" is too short to outscore loose sounds, and it has no job to get wrong. */
 const CLOCK_OFF_FIT = { whole: -8, opening: -8, toSuggest: -30 };
+const LEAST_DIGIT_FIT = -30;
 
 /** How far a number that is not on the list must outscore the nearest that is, to be named as not listed. */
-const LEAD_TO_NAME = 300;
+const LEAD_TO_NAME = 500;
 /** With this lead the nearest job is not worth suggesting, even if noise hides which number was said. */
 const LEAD_TO_DOUBT = 1500;
 
@@ -24,12 +25,17 @@ function judge(
   if (!sounds) return NOTHING;
   const needed = ({ text }: Match) => (text === 'clock off' ? CLOCK_OFF_FIT : USUAL_FIT);
   const isClear = (match: Match) =>
-    wholeFit(match, sounds) >= needed(match).whole && openingFit(match, sounds) >= needed(match).opening;
+    wholeFit(match, sounds) >= needed(match).whole &&
+    openingFit(match, sounds) >= needed(match).opening &&
+    weakestDigitFit(match, sounds) >= LEAST_DIGIT_FIT;
 
-  if (strict && understand(strict.text, jobs).kind === 'not_listed') {
+  const heard = understand(strict?.text ?? '', jobs);
+  if (strict && heard.kind === 'not_listed') {
     const lead = strict.score - (narrow?.score ?? -Infinity);
     if (isClear(strict) && lead >= LEAD_TO_NAME) return { text: strict.text, sure: true };
-    if (lead >= LEAD_TO_DOUBT) return NOTHING;
+    // In noise the strict grammar strings a dozen digits together to fit anything, which casts no doubt.
+    const couldBeJob = jobs.some((job) => heard.number.length <= jobNumber(job.plannerRef).length + 1);
+    if (lead >= LEAD_TO_DOUBT && couldBeJob) return NOTHING;
   }
   if (!narrow || wholeFit(narrow, sounds) < needed(narrow).toSuggest) return NOTHING;
   const agreed = !!strict && isDeepStrictEqual(parsePhrase(strict.text), parsePhrase(narrow.text));

@@ -60,11 +60,11 @@ test.concurrent.each([
   expect(await transcribe(await recordingOf(words))).toMatchObject({ status: 200, sure: false }),
 );
 
-test('a command in loud noise is only suggested', async () => {
-  const speech = withSilence(await speak('clock on job ten forty two', { voice: 'kal16' }), 0.5, 0.5);
-  const { text, sure } = await transcribe(await encode(withNoise(speech, 8, seededRandom(1)), 'm4a'));
+test.concurrent.each([1, 2, 3])('a command in loud noise (seed %i) is only suggested', async (seed) => {
+  const speech = withSilence(await speak('clock on job two oh four one seven', { voice: 'rms' }), 0.5, 0.5);
+  const { text, sure } = await transcribe(await encode(withNoise(speech, 8, seededRandom(seed)), 'm4a'));
   expect(sure).toBe(false);
-  expect(await meaning(text)).toMatchObject({ command: { job: { plannerRef: '1042' } } });
+  expect(await meaning(text)).toMatchObject({ command: { job: { plannerRef: 'WIP-20417' } } });
 });
 
 test.concurrent.each([
