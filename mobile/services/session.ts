@@ -83,7 +83,8 @@ export async function openSession(
   const live =
     device.openSocket &&
     listenForChanges(device.openSocket, client, {
-      connected: catchUp,
+      // On a quick network this comes before the first screen is drawn, and dozens of requests would hold that up.
+      connected: () => (device.afterFrame ? device.afterFrame(catchUp) : catchUp()),
       changed(change) {
         markStale(change);
         void refreshStale();
