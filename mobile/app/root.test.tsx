@@ -17,7 +17,7 @@ test('a technician names the server, signs in and moves along their bar', async 
   await type('Password', 'demo-workshop');
   await press('Sign in');
   expect(await screen.findByRole('heading', { name: 'My Jobs' })).toBeTruthy();
-  expect(screen.queryByRole('tab', { name: 'Admin' })).toBeNull();
+  expect(screen.queryByRole('tab', { name: 'Admin' })).not.toBeOnTheScreen();
   await press('Settings', 'tab');
   expect(await screen.findByRole('heading', { name: 'Settings' })).toBeTruthy();
 });

@@ -42,7 +42,7 @@ async function recordFor(seconds) {
   await press('Start recording');
   const realNow = Date.now;
   const later = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + seconds * 1000);
-  await waitFor(() => expect(screen.queryByText('0:00 / 3:00')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('0:00 / 3:00')).not.toBeOnTheScreen());
   await act(async () => later.mockRestore());
 }
 
@@ -70,5 +70,5 @@ test('a denied camera explains itself and leads to Settings', async () => {
   await openRecorder({ camera: false, microphone: true });
   await screen.findByText('Camera access is off');
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeTruthy();
-  expect(screen.queryByRole('button', { name: 'Start recording' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Start recording' })).not.toBeOnTheScreen();
 });

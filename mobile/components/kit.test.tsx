@@ -28,7 +28,7 @@ test('a question resolves to the choice, or to nothing when cancelled', async ()
     await press(button);
   }
   expect(answers).toEqual(['break', undefined]);
-  expect(screen.queryByText('Why pause?')).toBeNull();
+  expect(screen.queryByText('Why pause?')).not.toBeOnTheScreen();
 });
 
 test('a toast runs its action and leaves', async () => {
@@ -37,7 +37,7 @@ test('a toast runs its action and leaves', async () => {
   act(() => toast('Line removed', { action: { label: 'Undo', onPress } }));
   await press('Undo');
   expect(onPress).toHaveBeenCalledTimes(1);
-  expect(screen.queryByText('Line removed')).toBeNull();
+  expect(screen.queryByText('Line removed')).not.toBeOnTheScreen();
 });
 
 test('a sheet with typed text asks before it closes', async () => {
@@ -57,7 +57,7 @@ test('a sheet with typed text asks before it closes', async () => {
   expect(screen.getByDisplayValue('Worn')).toBeTruthy();
   await press('Close');
   await press('Discard');
-  expect(screen.queryByText('Add a note')).toBeNull();
+  expect(screen.queryByText('Add a note')).not.toBeOnTheScreen();
 });
 
 test('a form shows its errors beside the fields, then submits parsed values', async () => {

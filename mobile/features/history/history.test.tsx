@@ -43,5 +43,5 @@ test('a new planner key is shown once', async () => {
   await screen.findByText(/^planner_/);
   await press('Close');
   await screen.findByText(/Never used/);
-  expect(screen.queryByText(/^planner_/)).toBeNull();
+  expect(screen.queryByText(/^planner_/)).not.toBeOnTheScreen();
 });

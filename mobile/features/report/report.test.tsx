@@ -35,7 +35,7 @@ test('a technician sends, texts the link to a corrected number, and feels the an
   await type('E-mail address or phone number', '07700 900999');
   await press('Save');
   await screen.findByText('07700 900999');
-  await waitFor(() => expect(screen.queryByText("Customer's contact")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Customer's contact")).not.toBeOnTheScreen());
   await press('Text');
   await screen.findByText('Put in a text message.');
   const [address, message] = openUrl.mock.lastCall[0].split('body=');
