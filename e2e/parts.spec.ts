@@ -119,4 +119,6 @@ test('a note written offline reaches the Parts Inbox, and the technician hears w
   await screenshot(phone, 'parts-tab');
   await screenshot(desk, 'parts-thread');
   await expectAccessible(phone);
+  await button(desk, 'Documents and history').click();
+  await expect(desk.getByRole('tabpanel', { name: 'Documents' })).toBeVisible();
 });

@@ -1,10 +1,10 @@
-import { BackHeader, Loaded, Plate, Row, Screen } from '../components';
+import { BackHeader, IconButton, Loaded, Plate, Row, Screen } from '../components';
 import { useJob } from '../features/clock/useJobs';
 import { dotted, vehicleName } from '../features/jobs/words';
 import { PartsTab } from '../features/parts/PartsTab';
 import type { ScreenProps } from './routes';
 
-export function PartsThreadScreen({ route }: ScreenProps<'PartsThread'>) {
+export function PartsThreadScreen({ route, navigation }: ScreenProps<'PartsThread'>) {
   const query = useJob(route.params.jobId);
   const job = query.data;
   const header = job ? (
@@ -15,6 +15,13 @@ export function PartsThreadScreen({ route }: ScreenProps<'PartsThread'>) {
         </Row>
       }
       caption={dotted(vehicleName(job), `Job ${job.plannerRef}`, job.description)}
+      right={
+        <IconButton
+          icon="documents-outline"
+          label="Documents and history"
+          onPress={() => navigation.navigate('JobDetail', { jobId: job.id, tab: 'documents' })}
+        />
+      }
     />
   ) : (
     <BackHeader title="Parts" />
