@@ -20,6 +20,8 @@ export async function startSite(given: { DATA_DIR: string } & Record<string, str
   await inspect(async (services) => {
     await seedDemo(services, { withActivity: false });
     await services.db.deleteFrom('installation').where('name', '=', 'demo').execute();
+    // Running out would write notes to parts, which the audit would count as doubles.
+    await services.db.updateTable('stockItems').set({ onHand: 100_000 }).execute();
   });
   const launch = () => startServerProcess({ command: 'serve', env });
   let server = await launch();

@@ -4,6 +4,8 @@ import { constants, setPriority } from 'node:os';
 export interface RunLimits {
   timeoutMs: number;
   signal?: AbortSignal | undefined;
+  /** A request is waiting for the answer, so it must not starve on a busy machine. */
+  awaited?: boolean;
 }
 
 /** The program ran and turned its input down, as opposed to being absent, too slow or stopped. */
@@ -15,7 +17,7 @@ export class ProgramTimedOut extends Error {}
 export function run(
   program: 'ffmpeg' | 'ffprobe',
   args: string[],
-  { timeoutMs, signal }: RunLimits,
+  { timeoutMs, signal, awaited }: RunLimits,
 ): Promise<{ stdout: string; stderr: string }> {
   return new Promise((resolve, reject) => {
     const options = { timeout: timeoutMs, killSignal: 'SIGKILL', maxBuffer: 32 * 2 ** 20, signal } as const;
@@ -32,7 +34,7 @@ export function run(
     });
     child.stdin?.end();
     try {
-      if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+      if (child.pid && !awaited) setPriority(child.pid, constants.priority.PRIORITY_LOW);
     } catch {
       // It has already exited, and the callback says how.
     }

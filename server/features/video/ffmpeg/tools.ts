@@ -4,7 +4,7 @@ export type VideoTools =
   { available: true; version: string; toneMaps: boolean } | { available: false; reason: string };
 
 const ask = async (program: 'ffmpeg' | 'ffprobe', question: string) =>
-  (await run(program, ['-hide_banner', question], { timeoutMs: 60_000 })).stdout;
+  (await run(program, ['-hide_banner', question], { timeoutMs: 60_000, awaited: true })).stdout;
 
 export async function findVideoTools(): Promise<VideoTools> {
   try {
