@@ -49,9 +49,11 @@ type Report = z.infer<typeof Report>;
 
 async function readReport(path: string, container: Container, maxSeconds: number, signal?: AbortSignal) {
   const args = probeArguments(path, container, Math.ceil(maxSeconds) + 2 * GRACE_SECONDS);
-  const { stdout, stderr } = await run('ffprobe', args, { timeoutMs: 90_000, signal }).catch((error) => {
-    throw error instanceof ProgramFailed ? new UnusableClip(CUT_SHORT, { cause: error }) : error;
-  });
+  const { stdout, stderr } = await run('ffprobe', args, { timeoutMs: 90_000, signal, awaited: true }).catch(
+    (error) => {
+      throw error instanceof ProgramFailed ? new UnusableClip(CUT_SHORT, { cause: error }) : error;
+    },
+  );
   if (/partial file|ended prematurely/i.test(stderr)) throw new UnusableClip(CUT_SHORT);
   return Report.parse(JSON.parse(stdout));
 }

@@ -4,7 +4,7 @@ import { constants, setPriority } from 'node:os';
 export interface RunLimits {
   timeoutMs: number;
   signal?: AbortSignal | undefined;
-  /** A request is waiting for the answer, so it must not starve on a busy machine. */
+  /** It is quick and an upload may be waiting for it, so it must not starve on a busy machine. */
   awaited?: boolean;
 }
 
