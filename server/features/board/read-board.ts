@@ -1,10 +1,14 @@
 import type { Board } from '@workshop/core/api/board';
 import { dayAt, toIsoOrNull, type Day } from '@workshop/core/calendar';
+import { sql } from 'kysely';
 import type { Work } from '../../platform/work';
 import { namedIntervals, presentInterval } from '../clock/timeline';
 import { jobsOn, presentJobs } from '../jobs/read';
 
 const LONGEST_LIST = 100;
+
+/** Hides a column from its index, which SQLite would otherwise choose and then walk through years of jobs. */
+const unindexed = (column: 'plannedDate' | 'status') => sql<string>`(${sql.ref(column)} || '')`;
 
 async function technicians({ db, dealership }: Work): Promise<Board['technicians']> {
   const rows = await db
@@ -46,14 +50,14 @@ export async function readBoard(work: Work, day: Day): Promise<Board> {
   const ours = db.selectFrom('jobs').selectAll().where('dealershipId', '=', dealership.id);
   const notStarted = await ours
     .where('status', '=', 'allocated')
-    .where('plannedDate', '<', dayAt(now, dealership.timeZone))
-    .orderBy('plannedDate', 'desc')
+    .where(unindexed('plannedDate'), '<', dayAt(now, dealership.timeZone))
+    .orderBy(unindexed('plannedDate'), 'desc')
     .orderBy('position')
     .limit(LONGEST_LIST)
     .execute();
   const cancelled = await ours
     .where('plannedDate', '=', day)
-    .where('status', '=', 'cancelled')
+    .where(unindexed('status'), '=', 'cancelled')
     .orderBy('position')
     .execute();
   return {
