@@ -32,6 +32,12 @@ const results = await Promise.all(Object.entries(checks).map((check) => limit(pa
 const failedChecks = Object.keys(checks).filter((_, index) => !results[index]);
 
 // Each runner uses every core, so they take turns.
-const tallies = [await unitTests(), await screenTests(), await browserTests()];
+const tallies = [
+  await unitTests(),
+  await screenTests(),
+  await browserTests([`--workers=${availableParallelism()}`, '--grep-invert=voice.spec']),
+  // The microphone plays in real time and breaks up on a busy machine, so these run alone.
+  await browserTests(['voice.spec']),
+];
 if (failedChecks.length > 0) console.log(`\nFailed above: ${failedChecks.join(', ')}`);
 conclude({ passed: 0, failed: failedChecks.length }, ...tallies);
