@@ -67,7 +67,7 @@ export const screenTests = () =>
     fromJest,
   );
 
-export const browserTests = (args = [`--workers=${workers}`]) =>
+export const browserTests = (args: string[]) =>
   runSuite(
     'Browser tests',
     (report) =>
