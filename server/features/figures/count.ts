@@ -4,7 +4,7 @@ import { addTallies, noFigures, periodStart, shareOut } from '@workshop/core/fig
 import { toDecimal } from '@workshop/core/money';
 import { sql } from 'kysely';
 import type { UserWork } from '../../platform/http/implement';
-import { latestFindings } from '../reports/overview';
+import { isSold, latestFindings } from '../reports/overview';
 
 /** Adds to one technician's figures and, if they are in view, to the total. */
 type Credit = (techId: string | null, add: (figures: Figures) => void) => void;
@@ -79,7 +79,7 @@ async function countSales(work: UserWork, since: number, credit: Credit) {
   const decided = tallies.where('decidedAt', '>=', since);
   const stages = [
     ['quoted', tallies.where('offeredAt', '>=', since)],
-    ['approved', decided.where('decision', '=', 'approved')],
+    ['approved', decided.where(isSold)],
     ['declined', decided.where('decision', '=', 'declined')],
   ] as const;
   for (const [stage, query] of stages) {

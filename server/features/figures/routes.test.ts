@@ -95,6 +95,24 @@ test('Figures, the board and the record agree through a resend, a further report
   await expectTotals(plus('307.50'), rear.priceTotal, '307.50');
 });
 
+test('approved work is not sold while its job is cancelled', async ({ tech, controller }) => {
+  const job = await quotedCheck(tech);
+  await (await job.send()).post('confirm', { name: 'Sam Example', decisions: job.approvePads });
+  for (const [cancelled, count, total] of [
+    [true, 0, '0.00'],
+    [false, 1, '189.00'],
+  ]) {
+    await controller.call('changeJob', { params: { id: job.id }, body: { cancelled } });
+    for (const device of [tech, controller]) {
+      expect((await figures(device)).total.urgent.approved).toEqual({ count, total });
+      expect((await device.call('getReportOverview')).totals).toMatchObject({
+        quoted: '307.50',
+        approved: total,
+      });
+    }
+  }
+});
+
 test('the export has a row for each technician and the workshop, and no name can run as a formula', async ({
   server,
   tech,

@@ -3,7 +3,9 @@ import type { ReportOverview } from '@workshop/core/api/reports';
 import { DAY, dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/calendar';
 import { sum, toDecimal } from '@workshop/core/money';
 import { isClosed } from '@workshop/core/report-progress';
+import type { ExpressionBuilder } from 'kysely';
 import type { UserWork } from '../../platform/http/implement';
+import type { Tables } from '../../platform/tables';
 import { stateAt } from './queries';
 
 /** `via` is the table whose index should lead, so that the cost follows today's work and not the years before. */
@@ -33,15 +35,23 @@ const pricedFindings = ({ db }: UserWork) =>
 export const latestFindings = (work: UserWork) =>
   pricedFindings(work).where('dealershipId', '=', work.dealership.id);
 
+/** Approved work is not sold while its job is cancelled. */
+export const isSold = ({ and, eb, selectFrom }: ExpressionBuilder<Tables, 'offeredFindings'>) =>
+  and([
+    eb('decision', '=', 'approved'),
+    eb(
+      selectFrom('jobs').select('jobs.status').whereRef('jobs.id', '=', 'offeredFindings.jobId'),
+      '!=',
+      'cancelled',
+    ),
+  ]);
+
 async function totalsSince(work: UserWork, since: number) {
   const total = latestFindings(work)
     .$if(work.user.role === 'technician', (query) => query.where('techId', '=', work.user.id))
     .select((findings) => findings.fn.sum<number | null>('price').as('price'));
   const quoted = await total.where('offeredAt', '>=', since).executeTakeFirstOrThrow();
-  const approved = await total
-    .where('decidedAt', '>=', since)
-    .where('decision', '=', 'approved')
-    .executeTakeFirstOrThrow();
+  const approved = await total.where('decidedAt', '>=', since).where(isSold).executeTakeFirstOrThrow();
   return { quoted: toDecimal(quoted.price ?? 0), approved: toDecimal(approved.price ?? 0) };
 }
 
