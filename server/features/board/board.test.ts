@@ -72,6 +72,31 @@ describe('planning', () => {
     expect(refs(await tech.call('listJobs'))).toEqual(['1043', '1042']);
     await expect(change(controller, started, { plannedMinutes: 5 })).rejects.toMatchObject({ status: 409 });
   });
+
+  test('a due time and a waiting customer last for their day, unless they are set again', async ({
+    server,
+    tech,
+    controller,
+  }) => {
+    const promised = { dueTime: '11:30', customerWaiting: true };
+    const lapsed = { dueTime: null, customerWaiting: false };
+    const [started, unstarted, postponed] = await tech.call('listJobs');
+    for (const job of [started, unstarted, postponed]) await change(controller, job, promised);
+    await change(controller, postponed, { plannedDate: '2027-02-04' });
+    await tap(tech, started, 'on');
+
+    server.clock.advance(DAY);
+    expect(await tech.call('listJobs')).toMatchObject([{ ...lapsed, carriedOver: true }, promised]);
+    expect(await change(controller, unstarted, { plannedDate: '2027-02-04' })).toMatchObject(lapsed);
+    expect(await change(controller, started, { dueTime: '11:30' })).toMatchObject({
+      ...lapsed,
+      dueTime: '11:30',
+    });
+    expect(await change(controller, started, { customerWaiting: true })).toMatchObject(promised);
+
+    server.clock.advance(DAY);
+    expect(await tech.call('listJobs')).toMatchObject([lapsed]);
+  });
 });
 
 describe("putting a technician's time right", () => {

@@ -1,9 +1,11 @@
+import { dayAt } from '@workshop/core/calendar';
 import { toFlag } from '../../platform/database/columns';
 import type { Request } from '../../platform/http/implement';
 import { conflict, invalidField } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
+import { promisesOn } from '../jobs/promises';
 import { changeJob, createJob, nextPosition, saveVehicle } from '../jobs/write';
 
 async function requireTechnician({ db, dealership }: Work, id: string | null | undefined) {
@@ -30,8 +32,10 @@ export async function replanJob(work: Work, { params, body }: Request<'changeJob
   if (job.status === 'complete') {
     throw conflict('job_completed', `Job ${job.plannerRef} is complete. Reopen it to change it.`);
   }
-  const { customerWaiting, ...changes } = body;
-  const { allocatedTechId = job.allocatedTechId, plannedDate = job.plannedDate } = changes;
+  const { allocatedTechId = job.allocatedTechId, plannedDate = job.plannedDate } = body;
+  // A new day must not revive a due time or a waiting customer that had lapsed.
+  const kept = plannedDate !== job.plannedDate && promisesOn(dayAt(work.now, work.dealership.timeZone), job);
+  const { customerWaiting, ...changes } = { ...kept, ...body };
   await requireTechnician(work, changes.allocatedTechId);
   const moves = allocatedTechId !== job.allocatedTechId || plannedDate !== job.plannedDate;
   return changeJob(work, job, {

@@ -3,6 +3,7 @@ import { dayAt, timeOn, toIsoOrNull, type Day } from '@workshop/core/calendar';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
+import { promisesOn } from './promises';
 
 const isStarted = (job: JobRow) => job.status === 'in_progress' || job.status === 'paused';
 const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
@@ -17,9 +18,8 @@ export async function presentJobs({ db, dealership, now }: Work, rows: JobRow[])
     const vehicle = vehicles.get(row.vehicleId);
     if (!vehicle) return [];
     // Spreading a row this wide is a third of the cost of a day's list.
-    return Object.assign({}, row, {
+    return Object.assign({}, row, promisesOn(today, row), {
       vehicle,
-      customerWaiting: row.customerWaiting === 1,
       carriedOver: row.plannedDate < today && isStarted(row),
       allottedMinutes: row.plannedMinutes + row.approvedMinutes,
       clockedOff: row.clockedOff === 1,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@workshop/core/api/answer';
 import type { Vehicle } from '@workshop/core/api/jobs';
+import { dayAt } from '@workshop/core/calendar';
 import { normaliseRegistration } from '@workshop/core/registration';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
@@ -107,9 +108,15 @@ export async function changeJob(
   const { allocatedTechId = locked.allocatedTechId } = fields;
   const takenAway = cancelled || allocatedTechId !== locked.allocatedTechId;
   const job = takenAway ? await holdJob(work, locked, cancelled ? 'cancelled' : 'moved') : locked;
+  const today = dayAt(work.now, work.dealership.timeZone);
   const changed = await work.db
     .updateTable('jobs')
-    .set({ ...fields, status: statusAfter(job, cancelled) })
+    .set({
+      ...fields,
+      ...(fields.dueTime !== undefined && { dueTimeSetOn: today }),
+      ...(fields.customerWaiting !== undefined && { waitingSetOn: today }),
+      status: statusAfter(job, cancelled),
+    })
     .where('id', '=', job.id)
     .returningAll()
     .executeTakeFirstOrThrow();

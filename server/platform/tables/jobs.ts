@@ -19,6 +19,9 @@ export interface JobTables {
     plannedDate: string;
     position: number;
     dueTime: string | null;
+    /** The days on which `dueTime` and `customerWaiting` were last changed. */
+    dueTimeSetOn: string | null;
+    waitingSetOn: string | null;
     plannedMinutes: number;
     approvedMinutes: Generated<number>;
     status: Generated<Job['status']>;
