@@ -5,11 +5,24 @@ const hasHundredths = (currency: string) =>
   new Intl.NumberFormat('en-GB', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ===
   2;
 
+/**
+ * A phone knows only the zones of its own system, and cannot tell the day in any other. These names date from 2020
+ * or later, so each is stored as an older one that keeps the same time.
+ */
+const OLDER_NAMES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+const widelyKnown = (zone: string) => OLDER_NAMES[zone] ?? zone;
+
 /** Listed by the server because phones' JavaScript engines cannot. */
 export function listRegions() {
   const names = new Intl.DisplayNames('en-GB', { type: 'currency' });
   return {
-    timeZones: Intl.supportedValuesOf('timeZone'),
+    timeZones: [...new Set(Intl.supportedValuesOf('timeZone').map(widelyKnown))].sort(),
     currencies: Intl.supportedValuesOf('currency')
       .filter(hasHundredths)
       .map((code) => ({ code, name: names.of(code) ?? code })),
@@ -20,7 +33,7 @@ function canonicalZone(timeZone: string): string {
   try {
     // An abbreviation misleads: BST would be taken as Bangladesh.
     if (/^(UTC$|\w+\/)/i.test(timeZone)) {
-      return new Intl.DateTimeFormat('en-GB', { timeZone }).resolvedOptions().timeZone;
+      return widelyKnown(new Intl.DateTimeFormat('en-GB', { timeZone }).resolvedOptions().timeZone);
     }
   } catch {
     // Refused below.

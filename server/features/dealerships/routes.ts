@@ -2,11 +2,13 @@ import type { FastifyInstance } from 'fastify';
 import { toFlag } from '../../platform/database/columns';
 import { toDealership } from '../../platform/http/caller';
 import { implement, implementBare } from '../../platform/http/implement';
+import { checkCurrencyCanChange } from './currency';
 import { checkRegion, listRegions } from './regions';
 
 export function dealershipRoutes(app: FastifyInstance) {
   implement(app, 'changeDealership', async (work, { body }) => {
     const { pricesIncludeVat, requireReview, ...fields } = checkRegion(body);
+    if (fields.currency && fields.currency !== work.dealership.currency) await checkCurrencyCanChange(work);
     const row = await work.db
       .updateTable('dealerships')
       .set((current) => ({

@@ -12,6 +12,8 @@ import { offers } from './009-offers';
 import { imports } from './010-imports';
 import { clock } from './011-clock';
 import { followUps } from './012-follow-ups';
+import { promiseDays } from './013-promise-days';
+import { olderZoneNames } from './014-older-zone-names';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -28,6 +30,8 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   imports,
   clock,
   followUps,
+  promiseDays,
+  olderZoneNames,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -36,6 +36,32 @@ test('an older database is brought up to date, also by two servers at once', asy
   expect(await appliedMigrations(db)).toEqual(expect.arrayContaining(['accounts', 'jobs', 'media']));
 });
 
+test('a stored time zone gets the name that older phones know', async () => {
+  const db = await emptyDatabase();
+  await migrate(db, onPostgres, ['accounts']);
+  const rest = {
+    name: 'Motors',
+    phone: '',
+    currency: 'USD',
+    vatPercent: 0,
+    pricesIncludeVat: 1,
+    requireReview: 0,
+  };
+  const rows = ['America/Ciudad_Juarez', 'Europe/London'].map((timeZone, id) => ({
+    ...rest,
+    id: `${id}`,
+    timeZone,
+  }));
+  await db.insertInto('dealerships').values(rows).execute();
+
+  await migrate(db, onPostgres);
+
+  expect(await db.selectFrom('dealerships').select('timeZone').orderBy('id').execute()).toEqual([
+    { timeZone: 'America/Denver' },
+    { timeZone: 'Europe/London' },
+  ]);
+});
+
 test("a newer version's database is refused untouched", async () => {
   const db = await emptyDatabase();
   await migrate(db, onPostgres, ['accounts']);
