@@ -15,14 +15,16 @@ export const text =
     return value;
   };
 
-const SHORTENED_BY_SPREADSHEET = /^\d[.,]\d+e\+\d+$/i;
+const SCIENTIFIC = /^(\d)[.,](\d+)e\+(\d+)$/i;
 
 /** A job number, part number, barcode or phone number: digits that are not a quantity. */
 export const reference =
   (max: number): CellReader<string> =>
   (cell, context) => {
     const value = text(max)(cell, context);
-    if (SHORTENED_BY_SPREADSHEET.test(value) || (typeof cell === 'number' && cell >= 1e15)) {
+    const [scientific, first = '', rest = '', power] = SCIENTIFIC.exec(value) ?? [];
+    if (rest.length === Number(power) && rest.length < 15) return first + rest;
+    if (scientific || (typeof cell === 'number' && cell >= 1e15)) {
       throw new CellError(
         'A spreadsheet has rounded this long number and lost digits. Format the column as text and export it again.',
       );
