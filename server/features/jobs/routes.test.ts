@@ -24,11 +24,22 @@ test('a job is hidden from other technicians and other dealerships', async ({ te
   expect(await other.call('listJobs')).toEqual([]);
 });
 
-test('the demo has jobs on whatever day it is started', async ({ server, tech }) => {
+test('the demo has jobs on whatever day it is started, but for a number that is taken', async ({
+  server,
+  tech,
+  controller,
+}) => {
+  const walkIn = {
+    registration: 'ZZ12ABC',
+    description: 'Puncture',
+    plannedDate: '2027-02-03',
+    plannedMinutes: 30,
+  };
+  await controller.call('addJob', { body: { ...walkIn, plannerRef: '1143' } });
   server.clock.advance(3 * DAY);
   await seedDemo(server.services);
   await seedDemo(server.services);
-  expect(refs(await tech.call('listJobs'))).toEqual(['1142', '1143', '1144']);
+  expect(refs(await tech.call('listJobs'))).toEqual(['1142', '1144']);
 });
 
 test('the API reference describes the routes', async ({ server }) => {
