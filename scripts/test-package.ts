@@ -7,7 +7,7 @@ import { execa } from 'execa';
 import manifest from '../package.json' with { type: 'json' };
 import { proveMainJob } from './lib/main-job.ts';
 import { chromium, ensurePrograms } from './lib/programs.ts';
-import { root } from './lib/project.ts';
+import { root, SetupError } from './lib/project.ts';
 import { startServerProcess } from './lib/server-process.ts';
 import { conclude } from './lib/suites.ts';
 
@@ -34,6 +34,7 @@ await ensurePrograms([chromium]);
 const asked = process.argv.slice(2);
 const chosen = Object.entries(sources).filter(([name]) => asked.length === 0 || asked.includes(name));
 try {
+  if (asked.some((name) => !(name in sources))) throw new SetupError('Choose from: pack, git.');
   for (const [name, source] of chosen) {
     console.log(`\n── Installing from ${name}`);
     const prefix = path.join(scratch, name);

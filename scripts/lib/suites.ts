@@ -4,7 +4,7 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { inProject, show } from './project.ts';
 
-export interface Tally {
+interface Tally {
   passed: number;
   failed: number;
 }
@@ -15,7 +15,7 @@ interface JestReport {
 }
 
 interface PlaywrightReport {
-  stats: { expected: number; unexpected: number };
+  stats: { expected: number; unexpected: number; flaky: number };
 }
 
 const workers = String(availableParallelism());
@@ -75,7 +75,7 @@ export const browserTests = (args: string[]) =>
         env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
         reject: false,
       }),
-    ({ stats }: PlaywrightReport) => ({ passed: stats.expected, failed: stats.unexpected }),
+    ({ stats }: PlaywrightReport) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected }),
   );
 
 /** Prints the closing line and sets the exit code. */
