@@ -9,7 +9,7 @@ export function barcodeKey(barcode: string): string {
   return /^\d{8,14}$/.test(key) ? key.padStart(14, '0') : key;
 }
 
-export interface Reading {
+interface Reading {
   by: 'barcode' | 'partNumber';
   key: string;
 }

@@ -11,7 +11,7 @@ export const percentDone = (items: readonly Step[]) =>
 export const missingItems = <Item extends Step>(items: readonly Item[]) =>
   items.filter(({ mandatory, done }) => mandatory && !done);
 
-export interface CompletionBlock {
+interface CompletionBlock {
   code: 'job_cancelled' | 'checklist_incomplete' | 'still_clocked_on';
   message: string;
 }

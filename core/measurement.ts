@@ -2,7 +2,7 @@ import type { Gauge, VhcItem, VhcStatus } from './api/vhc-records';
 
 export const readingNames = ['Inner', 'Middle', 'Outer'] as const;
 
-export type Reading = { value: number | null } | { error: string };
+type Reading = { value: number | null } | { error: string };
 
 /** Why a number cannot be a reading on this gauge, or null when it can. */
 export function readingError(value: number, gauge: Gauge): string | null {

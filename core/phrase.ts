@@ -3,7 +3,7 @@ import type { PauseReason } from './api/jobs';
 import { readNumber } from './spoken-number';
 
 /** What was said, before it is held against the job list. */
-export type Phrase =
+type Phrase =
   | { type: 'on'; target: 'next' | 'unsaid' }
   | { type: 'on'; target: 'number'; number: string }
   | { type: 'pause'; reason?: PauseReason }

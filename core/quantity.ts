@@ -3,7 +3,7 @@ import { quantity } from './api/parts';
 /** Quantities have three decimal places. Rounding after each sum keeps 5 − 4.3 at 0.7. */
 export const roundQuantity = (amount: number) => Math.round(amount * 1000) / 1000;
 
-export type TypedQuantity = { qty: number; error?: undefined } | { qty?: undefined; error: string };
+type TypedQuantity = { qty: number; error?: undefined } | { qty?: undefined; error: string };
 
 /** Reads `4.3` or `4,3`. `1,000` could be one or a thousand, so it is refused. */
 export function readQuantity(typed: string): TypedQuantity {

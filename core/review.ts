@@ -12,7 +12,7 @@ export const allSet = (items: readonly Pick<VhcItem, 'status'>[]): boolean =>
 export const isUnsent = (state: State): boolean =>
   state === 'draft' || state === 'ready' || state === 'reviewed';
 
-export interface SendCheck {
+interface SendCheck {
   items: readonly Pick<VhcItem, 'status'>[];
   state: State;
   role: Role;

@@ -79,7 +79,7 @@ test.describe('with the demo’s history', () => {
     ).setFiles({
       name: 'Battery warranty.pdf',
       mimeType: 'application/pdf',
-      buffer: samplePdf(['Warranty']),
+      buffer: await samplePdf(['Warranty']),
     });
     await expect(oldest(desk).getByText('Battery warranty.pdf')).toBeVisible();
     await screenshot(desk, 'vehicles-desk');

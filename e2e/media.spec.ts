@@ -44,7 +44,7 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   await chooseFiles(desk, 'Upload intro', {
     name: 'intro.mp4',
     mimeType: 'video/mp4',
-    buffer: samplePdf(['Not a clip']),
+    buffer: await samplePdf(['Not a clip']),
   });
   await expect(desk.getByRole('alert')).toContainText('Choose an MP4, MOV or WebM file');
   await chooseFiles(desk, 'Upload intro', intro);
@@ -183,7 +183,7 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
   await page.getByRole('tab', { name: 'Documents' }).click();
   await expect(page.getByText('No documents yet')).toBeVisible();
   await screenshot(page, 'documents-empty');
-  const pdf = samplePdf(['Wiring diagram', 'Fuse 12 feeds the horn.'], ['Second page']);
+  const pdf = await samplePdf(['Wiring diagram', 'Fuse 12 feeds the horn.'], ['Second page']);
   const file = (name, buffer) => ({ name, mimeType: 'application/pdf', buffer });
   await chooseFiles(page, 'Choose a file', [
     file('Horn circuit – Ford Focus 2012 onwards, with the revised earth point.pdf', pdf),

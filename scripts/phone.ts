@@ -1,5 +1,5 @@
-import { randomInt } from 'node:crypto';
 import { networkInterfaces } from 'node:os';
+import { readablePassword } from '../server/platform/tokens.ts';
 import { buildAll } from './lib/builds.ts';
 import { runBuiltProgram } from './lib/foreground.ts';
 import { inProject, SetupError, show } from './lib/project.ts';
@@ -16,9 +16,8 @@ function localNetworkAddress(): string {
 const host = process.env.HOST ?? localNetworkAddress();
 const port = process.env.PORT ?? '4001';
 const address = `http://${host}:${port}`;
-// Anyone on the network can reach this demo, so it never has the published password. No look-alike letters.
-const letters = 'abcdefghjkmnpqrstuvwxyz';
-const password = Array.from({ length: 12 }, () => letters[randomInt(letters.length)]).join('');
+// Anyone on the network can reach this demo, so it never has the published password.
+const password = readablePassword();
 
 await buildAll();
 const demo = runBuiltProgram(['demo'], {

@@ -2,6 +2,7 @@ import { api, type Call, type RouteName } from '@workshop/core/api';
 import { readAnswer } from '@workshop/core/api/answer';
 import { urlPath, type AnyInput } from '@workshop/core/api/route';
 import { DEMO_PASSWORD, demoAccount, type DemoName } from '../../server/demo/accounts.ts';
+import { todaysJob } from '../../server/testing/todays-job.ts';
 
 /** The typed API over real HTTP, for a server in another process. */
 export const callOver = (origin: string, headers: Record<string, string> = {}) =>
@@ -20,12 +21,5 @@ export async function signInOver(origin: string, name: DemoName) {
   const grant = await callOver(origin)('signIn', { body });
   const headers = { authorization: `Bearer ${grant.accessToken}` };
   const call = callOver(origin, headers);
-  async function job(plannerRef: string) {
-    const found = (await call('listJobs')).find((each) => each.plannerRef === plannerRef);
-    if (!found) throw new Error(`${name} has no job ${plannerRef} today`);
-    return found;
-  }
-  return { ...grant, headers, call, job };
+  return { ...grant, headers, call, job: (plannerRef: string) => todaysJob(call, plannerRef) };
 }
-
-export type HttpDevice = Awaited<ReturnType<typeof signInOver>>;

@@ -5,7 +5,7 @@ import which from 'which';
 import { SetupError, show } from './project.ts';
 
 /** A program that npm cannot supply. */
-export interface Program {
+interface Program {
   name: string;
   find(): string | undefined;
   apt: string[];

@@ -5,7 +5,7 @@ import getPort from 'get-port';
 import { builtProgram } from './project.ts';
 import { until } from './until.ts';
 
-export interface ServerProcessOptions {
+interface ServerProcessOptions {
   /** `demo` or `serve`. */
   command: string;
   env: Record<string, string | undefined>;
@@ -51,5 +51,3 @@ export async function startServerProcess(options: ServerProcessOptions) {
     },
   };
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

@@ -10,10 +10,10 @@ import {
 } from '@workshop/core/api/imports';
 import { summariseImport } from '@workshop/core/import-summary';
 import { Argument, Command } from 'commander';
-import { readDemoMarker } from '../demo/seed';
+import { readDemoMarker } from '../demo/marker';
 import { importFile } from '../features/imports/import';
 import { formatOf } from '../features/imports/kinds';
-import { toDealership } from '../platform/http/caller';
+import { toDealership } from '../platform/accounts';
 import { openServices, type Services } from '../platform/services';
 import { readSettings } from '../platform/settings';
 

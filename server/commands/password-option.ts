@@ -1,20 +1,16 @@
-import { randomInt } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import { newPassword } from '@workshop/core/api/staff';
 import { Option } from 'commander';
+import { readablePassword } from '../platform/tokens';
 
 // There is no --password: other users of the machine can read a command line.
 export const passwordOption = () =>
   new Option('--password-stdin', 'read the password from standard input instead of making one up');
 
-/** Easy to read out and to type on a phone: no capitals, and nothing that looks like something else. */
-const LETTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
-const group = () => Array.from({ length: 4 }, () => LETTERS[randomInt(LETTERS.length)]).join('');
-
 /** The password, and the words that tell the operator of it. */
 export async function choosePassword({ passwordStdin }: { passwordStdin?: boolean }) {
   if (!passwordStdin) {
-    const password = [group(), group(), group(), group()].join('-');
+    const password = readablePassword();
     return { password, told: `the password ${password}, then change it in Settings` };
   }
   const typed = newPassword.safeParse((await text(process.stdin)).replace(/\r?\n$/, ''));

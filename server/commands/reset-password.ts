@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { hashPassword } from '../features/auth/passwords';
 import { changeMember, lockMember, setPassword } from '../features/staff/members';
-import { loadDealership } from '../platform/http/caller';
+import { loadDealership } from '../platform/accounts';
 import { transact } from '../platform/work';
 import { choosePassword, passwordOption } from './password-option';
 import { withSite } from './site';

@@ -1,4 +1,4 @@
-import { readDemoMarker } from '../demo/seed';
+import { readDemoMarker } from '../demo/marker';
 import { openServices, type Services } from '../platform/services';
 import { readSettings, type Settings } from '../platform/settings';
 

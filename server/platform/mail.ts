@@ -1,4 +1,4 @@
-import type { Settings } from './settings';
+import { isLoopback, type Settings } from './settings';
 
 export interface Mail {
   senderName: string;
@@ -8,7 +8,6 @@ export interface Mail {
   html: string;
 }
 
-const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 const PATIENCE_MS = '15000';
 
 /** The mail server has said no for good, so trying again cannot help. */
@@ -19,7 +18,7 @@ export const isRefusedMail = (error: unknown): boolean =>
 export function transportUrl(smtpUrl: string): string {
   const url = new URL(smtpUrl);
   const defaults = {
-    [LOOPBACK.includes(url.hostname) ? 'ignoreTLS' : 'requireTLS']: 'true',
+    [isLoopback(url.hostname) ? 'ignoreTLS' : 'requireTLS']: 'true',
     connectionTimeout: PATIENCE_MS,
     greetingTimeout: PATIENCE_MS,
     socketTimeout: PATIENCE_MS,

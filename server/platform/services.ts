@@ -21,7 +21,7 @@ export interface Services {
   close: () => Promise<void>;
 }
 
-export interface ServiceOptions {
+interface ServiceOptions {
   now?: () => number;
   sqliteFile?: string;
   log?: Logger;

@@ -14,6 +14,7 @@ import { openServices } from '../platform/services';
 import { readSettings } from '../platform/settings';
 import { createTestDatabase } from './test-database';
 import { testStoreSettings } from './test-store';
+import { todaysJob } from './todays-job';
 
 export interface TestServerOptions {
   /** `jobs` is the demo's staff, catalogues and unstarted jobs. `full` adds its clockings, reports and history. */
@@ -87,12 +88,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       return { authorization: `Bearer ${grant.accessToken}` };
     };
     const call = callWith(headers);
-    const job = async (plannerRef: string) => {
-      const found = (await call('listJobs')).find((each) => each.plannerRef === plannerRef);
-      if (!found) throw new Error(`${name} has no job ${plannerRef} today`);
-      return found;
-    };
-    return { ...grant, call, headers, job };
+    return { ...grant, call, headers, job: (plannerRef: string) => todaysJob(call, plannerRef) };
   }
 
   async function close() {

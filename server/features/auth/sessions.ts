@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Grant } from '@workshop/core/api/accounts';
 import { DAY, HOUR } from '@workshop/core/calendar';
 import type { Database } from '../../platform/database/open';
-import { loadDealership, signedOut, toUser } from '../../platform/http/caller';
+import { loadDealership, toUser } from '../../platform/accounts';
+import { signedOut } from '../../platform/http/caller';
 import type { Services } from '../../platform/services';
 import { hashToken, newToken } from '../../platform/tokens';
 

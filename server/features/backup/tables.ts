@@ -63,7 +63,7 @@ async function withReferencesDeferred(
   }
 }
 
-export interface Side {
+interface Side {
   /** A transaction, so that the source is one moment and the target gets all or nothing. */
   db: Database;
   onPostgres: boolean;

@@ -6,7 +6,7 @@ import type { FastifyRequest } from 'fastify';
 import { spendAttempt } from '../../platform/attempts';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
-import { loadDealership } from '../../platform/http/caller';
+import { loadDealership } from '../../platform/accounts';
 import type { Services } from '../../platform/services';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferRow } from '../../platform/tables/offers';

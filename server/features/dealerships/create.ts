@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Dealership, User } from '@workshop/core/api/accounts';
 import { defaultVhcTemplate } from '@workshop/core/default-vhc-template';
 import { toFlag } from '../../platform/database/columns';
-import { toUser } from '../../platform/http/caller';
+import { toUser } from '../../platform/accounts';
 import { invalidField } from '../../platform/refusals';
 import type { Services } from '../../platform/services';
 import { transact, type Work } from '../../platform/work';

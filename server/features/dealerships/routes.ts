@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { toFlag } from '../../platform/database/columns';
-import { toDealership } from '../../platform/http/caller';
+import { toDealership } from '../../platform/accounts';
 import { implement, implementBare } from '../../platform/http/implement';
 import { checkCurrencyCanChange } from './currency';
 import { checkRegion, listRegions } from './regions';

@@ -4,7 +4,7 @@ import { access, constants, mkdtemp, rm, statfs, writeFile } from 'node:fs/promi
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DAY } from '@workshop/core/calendar';
-import { readDemoMarker } from '../../demo/seed';
+import { readDemoMarker } from '../../demo/marker';
 import { openDatabase, sqliteFileIn } from '../../platform/database/open';
 import { readCertificate } from '../../platform/http/transport';
 import { openLog } from '../../platform/log';
@@ -15,7 +15,7 @@ import { findVideoTools } from '../video/ffmpeg/tools';
 import { missingSpeechTools } from '../voice/tools';
 
 /** `limited` runs with a feature off. `broken` must be put right before a dealership can work. */
-export interface Finding {
+interface Finding {
   state: 'ok' | 'limited' | 'broken';
   says: string;
   fix?: string;

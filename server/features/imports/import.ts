@@ -13,7 +13,7 @@ import type { FieldHeadings } from './table/headings';
 import { readTable } from './table/read-table';
 import type { Table } from './table/table';
 
-export interface ImportRequest extends Target {
+interface ImportRequest extends Target {
   source: ImportRun['source'];
   fileName?: string;
   runId?: string;

@@ -2,7 +2,7 @@ import { CellError, type Cell, type CellContext } from './cells/cell';
 import { Problem, type Field, type Fields, type Row } from './kind';
 import type { Column } from './table/table';
 
-export type ReadRow = { row: Row<Fields>; incomplete?: Problem } | { problems: Problem[] };
+type ReadRow = { row: Row<Fields>; incomplete?: Problem } | { problems: Problem[] };
 
 const isEssential = (field: Field) => Boolean(field.required ?? field.identifies);
 

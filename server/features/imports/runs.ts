@@ -5,7 +5,7 @@ import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';
 
 type RunRow = Tables['importRuns'];
-export type RunName = Pick<RunRow, 'id' | 'kind' | 'source' | 'fileName'>;
+type RunName = Pick<RunRow, 'id' | 'kind' | 'source' | 'fileName'>;
 
 /** Clean and troubled runs are counted apart, so that a busy planner cannot push a problem out of sight. */
 const RUNS_KEPT = 10;

@@ -6,7 +6,7 @@ import { CONTAINERS, probeClip, UnusableClip } from '../video/ffmpeg/probe';
 import { requireVideoTools } from '../video/support';
 
 /** What an upload turned out to be, and the local files to store for it. */
-export interface Inspected {
+interface Inspected {
   mime: string;
   file: string;
   preview?: string;

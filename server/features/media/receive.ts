@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import { invalidField } from '../../platform/refusals';
 import { tooLarge } from './store';
 
-export interface Upload {
+interface Upload {
   /** The text fields that came before the file, or a refusal that names the first wrong one. */
   fieldsAs<Fields>(schema: z.ZodType<Fields>): Fields;
   fileName: string;

@@ -9,7 +9,7 @@ import { inspect } from '../vhc/testing/inspect';
 import { stageFile } from './store';
 import { drawImage, filesHeld, storedKeys, upload } from './testing/uploads';
 
-const pdf = samplePdf(['Wiring diagram']);
+const pdf = await samplePdf(['Wiring diagram']);
 const jpeg = await drawImage().jpeg().toBuffer();
 const fetchFrom = (server, url, headers = {}) => fetch(server.url + url, { headers });
 const bytesAt = async (server, url) => Buffer.from(await (await fetchFrom(server, url)).arrayBuffer());

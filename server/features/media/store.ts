@@ -12,9 +12,9 @@ import { keyOf, newStorageRef, sweepFiles, withScratch } from './files';
 import { inspect } from './inspect';
 
 /** A checked file that is in the store but has no record yet. */
-export type StagedFile = Pick<MediaRow, 'kind' | 'mime' | 'sizeBytes' | 'storageRef'>;
+type StagedFile = Pick<MediaRow, 'kind' | 'mime' | 'sizeBytes' | 'storageRef'>;
 
-export type MediaDetails = Pick<MediaRow, 'id' | 'jobId' | 'fileName' | 'uploadedBy'> &
+type MediaDetails = Pick<MediaRow, 'id' | 'jobId' | 'fileName' | 'uploadedBy'> &
   Partial<Pick<MediaRow, 'vhcItemId' | 'at'>>;
 
 export const tooLarge = (kind: MediaKind) => new Refusal(413, 'too_large', tooLargeMessage(kind));

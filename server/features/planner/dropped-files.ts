@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { Refusal } from '@workshop/core/api/answer';
 import { IMPORT_TOO_LARGE, MAX_IMPORT_BYTES, type ImportKind } from '@workshop/core/api/imports';
-import { loadDealership } from '../../platform/http/caller';
+import { loadDealership } from '../../platform/accounts';
 import type { Services } from '../../platform/services';
 import type { Task } from '../../platform/tasks';
 import { importFile } from '../imports/import';

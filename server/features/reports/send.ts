@@ -4,7 +4,7 @@ import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { buildOffer, revisionOf } from '@workshop/core/offer';
 import { isOut, stateForReview, videoToSend } from '@workshop/core/report-progress';
 import { sendBlocker } from '@workshop/core/review';
-import { toUser } from '../../platform/http/caller';
+import { toUser } from '../../platform/accounts';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import type { Work } from '../../platform/work';

@@ -1,7 +1,7 @@
 import type { User } from '@workshop/core/api/accounts';
 import { openStatuses } from '@workshop/core/api/jobs';
 import { toFlag } from '../../platform/database/columns';
-import { toUser } from '../../platform/http/caller';
+import { toUser } from '../../platform/accounts';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 import { endSessions } from '../auth/sessions';

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { refundAttempt, spendAttempt } from '../../platform/attempts';
-import { toUser } from '../../platform/http/caller';
+import { toUser } from '../../platform/accounts';
 import { implement, implementBare, transactAs } from '../../platform/http/implement';
 import { forbidden, invalidField } from '../../platform/refusals';
 import { hashPassword, passwordMatches } from '../auth/passwords';

@@ -96,7 +96,7 @@ test('imported history shows latest first with the documents that the DMS sends,
   const attach = async (fields) => {
     const body = new FormData();
     for (const [name, value] of Object.entries({ registration: 'AB12CDE', ...fields })) body.set(name, value);
-    body.set('file', new Blob([samplePdf(['Invoice'])]), 'Invoice.pdf');
+    body.set('file', new Blob([await samplePdf(['Invoice'])]), 'Invoice.pdf');
     return (
       await fetch(`${server.url}/planner/documents`, {
         method: 'POST',

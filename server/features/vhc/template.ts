@@ -4,7 +4,7 @@ import { fromJson, toJson } from '../../platform/database/columns';
 import { conflict } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 
-export interface TemplateVersion {
+interface TemplateVersion {
   id: string;
   version: number;
   items: TemplateItem[];

@@ -1,5 +1,5 @@
 import { Refusal } from '@workshop/core/api/answer';
-import { loadDealership } from '../../platform/http/caller';
+import { loadDealership } from '../../platform/accounts';
 import type { Services } from '../../platform/services';
 import type { MediaRow } from '../../platform/tables/media';
 import { addTask, type Task } from '../../platform/tasks';

@@ -19,7 +19,7 @@ import {
 } from './ffmpeg/pipeline';
 import { checkLength, CONTAINERS, probeClip } from './ffmpeg/probe';
 
-export interface Studio {
+interface Studio {
   services: Services;
   encoder: Encoder;
   folder: string;

@@ -1,44 +1,15 @@
-import type { Dealership, Profile, User } from '@workshop/core/api/accounts';
+import type { Profile } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
 import type { Role } from '@workshop/core/api/route';
 import type { FastifyRequest } from 'fastify';
+import { toDealership, toUser } from '../accounts';
 import { compiledOnce } from '../database/compiled-once';
-import type { Database } from '../database/open';
-import { forbidden, notFound } from '../refusals';
+import { forbidden } from '../refusals';
 import type { Services } from '../services';
-import type { Tables } from '../tables';
 import { hashToken } from '../tokens';
 
 export interface Caller extends Profile {
   sessionId: string;
-}
-
-export const toDealership = (row: Tables['dealerships']): Dealership => ({
-  ...row,
-  pricesIncludeVat: row.pricesIncludeVat === 1,
-  requireReview: row.requireReview === 1,
-});
-
-export const toUser = ({
-  id,
-  dealershipId,
-  role,
-  displayName,
-  email,
-  active,
-}: Omit<Tables['users'], 'passwordHash'>): User => ({
-  id,
-  dealershipId,
-  role,
-  displayName,
-  email: email ?? '',
-  active: active === 1,
-});
-
-export async function loadDealership(db: Database, id: string): Promise<Dealership> {
-  const row = await db.selectFrom('dealerships').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!row) throw notFound('That dealership');
-  return toDealership(row);
 }
 
 const selectCaller = compiledOnce((db, { hash, now }: { hash: string; now: number }) =>

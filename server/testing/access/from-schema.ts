@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export interface Schema {
+interface Schema {
   type?: string;
   format?: string;
   enum?: unknown[];

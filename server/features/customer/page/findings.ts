@@ -42,7 +42,7 @@ function gauge(measurement: Measurement): SafeHtml {
   </div>`;
 }
 
-export interface CardOptions {
+interface CardOptions {
   currency: string;
   photo: (id: string, description: string) => SafeHtml | null;
   /** The buttons, or the decision that was made. */

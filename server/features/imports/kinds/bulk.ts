@@ -4,7 +4,7 @@ import type { Work } from '../../../platform/work';
 import { Problem, type Outcome } from '../kind';
 
 /** A whole row as it should be, and as it is if it exists. */
-export type Plan<Row> = { row: Row; existing: Row | undefined } | 'unchanged' | Problem;
+type Plan<Row> = { row: Row; existing: Row | undefined } | 'unchanged' | Problem;
 
 /** Inserts rows. One that exists already takes only `columns`. */
 type Write<Row> = (rows: Row[], columns: (keyof Row & string)[]) => Promise<unknown>;

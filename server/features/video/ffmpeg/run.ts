@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { constants, setPriority } from 'node:os';
 
-export interface RunLimits {
+interface RunLimits {
   timeoutMs: number;
   signal?: AbortSignal | undefined;
   /** It is quick and an upload may be waiting for it, so it must not starve on a busy machine. */

@@ -1,0 +1,32 @@
+import type { Dealership, User } from '@workshop/core/api/accounts';
+import type { Database } from './database/open';
+import { notFound } from './refusals';
+import type { Tables } from './tables';
+
+export const toDealership = (row: Tables['dealerships']): Dealership => ({
+  ...row,
+  pricesIncludeVat: row.pricesIncludeVat === 1,
+  requireReview: row.requireReview === 1,
+});
+
+export const toUser = ({
+  id,
+  dealershipId,
+  role,
+  displayName,
+  email,
+  active,
+}: Omit<Tables['users'], 'passwordHash'>): User => ({
+  id,
+  dealershipId,
+  role,
+  displayName,
+  email: email ?? '',
+  active: active === 1,
+});
+
+export async function loadDealership(db: Database, id: string): Promise<Dealership> {
+  const row = await db.selectFrom('dealerships').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('That dealership');
+  return toDealership(row);
+}
