@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import { text } from 'node:stream/consumers';
@@ -10,6 +10,8 @@ import { signInOver } from '../../scripts/lib/http-client';
 import { startServerProcess } from '../../scripts/lib/server-process';
 import { makeCertificate } from '../testing/certificate';
 import { scratchFolder } from '../testing/scratch';
+import { createTestDatabase } from '../testing/test-database';
+import { testStoreSettings } from '../testing/test-store';
 
 beforeAll(buildServer);
 
@@ -60,7 +62,14 @@ test('serve speaks only TLS, with HSTS, and takes a renewed certificate on SIGHU
 
 test('a stop finishes the request under way, the log holds no secret, and serve refuses the demo', async () => {
   const env = { DATA_DIR: scratchFolder(), LOG_LEVEL: 'info' };
-  const server = await start('demo', env);
+  // The demo keeps to its own folder, even where a real site's database and store are set.
+  const server = await start('demo', {
+    ...env,
+    DATABASE_URL: await createTestDatabase(),
+    ...testStoreSettings(),
+  });
+  expect(readdirSync(env.DATA_DIR)).toEqual(expect.arrayContaining(['workshop.sqlite', 'media']));
+  expect((await fetch(server.url, { redirect: 'manual' })).headers.get('location')).toBe('/app/');
   const tech = await signInOver(server.url, 'tech');
   await fetch(`${server.url}/v/${'k'.repeat(32)}?for=sam@customer.example`);
   const socket = new WebSocket(`${server.url.replace('http', 'ws')}/live`);

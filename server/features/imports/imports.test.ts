@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY } from '@workshop/core/calendar';
 import { expect } from 'vitest';
 import { test as base } from '../../testing/fixtures';
 import { quotedCheck } from '../reports/testing/sent-report';
@@ -41,6 +42,25 @@ test.for(['planner.csv', 'planner-dms.csv', 'planner-excel.csv'])(
     });
   },
 );
+
+test('a waiting customer and a due time are imported, and last while the planner moves the job on', async ({
+  server,
+  send,
+  tech,
+}) => {
+  const file = (date) =>
+    `${HEADINGS},customerWaiting,dueTime\n1043,${date},Dan Whitlock,LK68XYZ,Service,1,Y,2:30 pm`;
+  const promised = { customerWaiting: true, dueTime: '14:30' };
+  await send('jobs', file('03/02/2027'));
+  expect(await tech.job('1043')).toMatchObject(promised);
+
+  await editJob(server, '1043', { status: 'paused' });
+  server.clock.advance(DAY);
+  await send('jobs', file('03/02/2027'));
+  expect(await tech.job('1043')).toMatchObject({ customerWaiting: false, dueTime: null });
+  await send('jobs', file('04/02/2027'));
+  expect(await tech.job('1043')).toMatchObject(promised);
+});
 
 test('good rows land and bad rows are listed by row and column; a dry run says the same and saves nothing', async ({
   send,

@@ -42,6 +42,11 @@ test('the demo has jobs on whatever day it is started, but for a number that is 
   expect(refs(await tech.call('listJobs'))).toEqual(['1142', '1144']);
 });
 
+test('the demo refuses a real dealership’s data', async ({ server }) => {
+  await server.db.deleteFrom('installation').where('name', '=', 'demo').execute();
+  await expect(seedDemo(server.services)).rejects.toThrow('holds a real dealership');
+});
+
 test('the API reference describes the routes', async ({ server }) => {
   expect((await server.app.inject('/openapi.json')).json().paths).toHaveProperty(['/jobs/{id}', 'get']);
 });

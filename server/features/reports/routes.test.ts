@@ -35,6 +35,13 @@ describe('sending', () => {
     expect((await job.send({ resend: true })).link).not.toBe(taps[0].link);
   });
 
+  test('by a controller needs their review first', async ({ tech, controller }) => {
+    const job = await quotedCheck(tech);
+    await expect(job.send({}, controller)).rejects.toThrow('Mark it reviewed first');
+    await controller.call('markVhcReviewed', { params: job.params });
+    expect((await (await job.send({}, controller)).read()).state).toBe('sent');
+  });
+
   test('under compulsory review needs a new review after an edit, but not to resend', async ({
     tech,
     controller,
