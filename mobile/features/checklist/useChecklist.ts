@@ -4,7 +4,7 @@ import { useEnqueue, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import type { Overlay } from '../../services/snapshots/snapshot';
 
-const overlay: Overlay<'getChecklist'> = {
+export const checklistOverlay: Overlay<'getChecklist'> = {
   tickChecklistItem: (items, { input: { params, body = {} } }) =>
     items.map((item) =>
       item.key === params.key
@@ -22,7 +22,7 @@ const overlay: Overlay<'getChecklist'> = {
 };
 
 export const useChecklist = (jobId: string) =>
-  useServerData('getChecklist', { params: { id: jobId } }, { overlay });
+  useServerData('getChecklist', { params: { id: jobId } }, { overlay: checklistOverlay });
 
 export function useChecklistEdits(jobId: string) {
   const enqueue = useEnqueue();

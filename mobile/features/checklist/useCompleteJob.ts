@@ -6,8 +6,10 @@ import { confirm, toast } from '../../components';
 import { useEnqueue, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { laneOf } from '../../services/outbox/action';
+import { applyOverlay } from '../../services/snapshots/snapshot';
 import { useClocking } from '../clock/useClocking';
 import { useVhc } from '../vhc/useVhc';
+import { checklistOverlay } from './useChecklist';
 
 /** Returns the handler for "Complete job", which calls `onMissing` if mandatory items stand in the way. */
 export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () => void) {
@@ -19,7 +21,9 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
   const unanswered = useVhc(job.id).data?.reports.some(({ state }) => state === 'sent');
 
   return async () => {
-    const block = completionBlock(job, items);
+    // A tick is drawn only once it is saved, and on a slow phone this tap can come first.
+    const justTapped = (await outbox.stillSaving()).filter(({ jobId }) => jobId === job.id);
+    const block = completionBlock(job, applyOverlay(checklistOverlay, items, justTapped));
     const running = block?.code === 'still_clocked_on';
     if (block?.code === 'checklist_incomplete') return onMissing();
     if (block && !(running && isOwn))

@@ -22,11 +22,10 @@ const LOOKS: Record<Standing, { label: string; tone: Tone; icon: IconName; reaso
 
 async function discard(outbox: Outbox, action: Action) {
   const dependants = outbox.actions.filter((each) => each.state === 'waiting' && needsAction(each, action));
-  const mayHaveArrived = action.state === 'waiting' && action.unanswered;
   const message = [
     action.summary,
-    mayHaveArrived
-      ? 'An earlier try may have reached the server. Check the job once you are back online.'
+    outbox.mayHaveArrived(action)
+      ? 'It may have reached the server already, and discarding does not undo that. Check the job once you are back online.'
       : 'It will not be sent, and cannot be brought back.',
     dependants.length > 0 && `This also stops ${changesText(dependants.length)} waiting for it.`,
   ];
@@ -61,7 +60,8 @@ export const UnsentCard = memo(function UnsentCard({ action, standing, trouble }
   const { outbox } = useSession();
   const { timeZone } = useProfile().dealership;
   const { reason, ...badge } = LOOKS[standing];
-  const why = action.rejection?.message ?? (trouble && `${trouble} It is kept and tried again.`) ?? reason;
+  const why =
+    action.rejection?.message ?? (trouble && `This phone keeps trying. Last time: “${trouble}”`) ?? reason;
   const rejected = standing === 'rejected';
 
   return (

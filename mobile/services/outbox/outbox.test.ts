@@ -155,6 +155,20 @@ describe('sending', () => {
     expect(JSON.parse(stored.action)).toMatchObject({ state: 'waiting', unanswered: true });
   });
 
+  test('so is any other action, but not one that has only waited offline', async ({ phone, job }) => {
+    const mayHaveArrived = () => phone.outbox.actions.map((each) => phone.outbox.mayHaveArrived(each));
+    phone.line = (path) => (path === '/parts-notes' ? forever() : undefined);
+    await phone.outbox.add(note(job, 'In flight'));
+    await until(() => expect(phone.writes).toHaveLength(1));
+    expect(mayHaveArrived()).toEqual([true]);
+
+    phone.line = noSignal;
+    await phone.restart();
+    await phone.session.connection.probe();
+    await phone.outbox.add(note(job, 'Never tried'));
+    expect(mayHaveArrived()).toEqual([true, false]);
+  });
+
   test('retries spread out, up to their limit', () => {
     const gaps = Array.from({ length: 50 }, () => backoff(20, 30 * SECOND));
     expect(Math.min(...gaps)).toBeGreaterThanOrEqual(15 * SECOND);

@@ -44,6 +44,8 @@ export class Outbox {
   private readonly listeners = new Set<(action: Action) => void>();
   private readonly list: ActionList;
   private readonly taps: TapClock;
+  private restored = new Set<string>();
+  private lastSave: Promise<unknown> = Promise.resolve();
   private stopped = false;
 
   constructor(
@@ -69,6 +71,7 @@ export class Outbox {
 
   async load() {
     await this.list.load();
+    this.restored = new Set(this.actions.map(({ id }) => id));
     await this.taps.load(this.actions);
   }
 
@@ -76,11 +79,27 @@ export class Outbox {
   async add<Name extends QueuedRoute>(intent: Intent<Name>): Promise<string> {
     const tap = this.taps.time(laneOf(intent));
     const action = { ...intent, ...tap, id: this.device.newId(), state: 'waiting' } as Action;
-    await this.list.append(action);
+    const saved = this.list.append(action);
+    this.lastSave = saved.catch(() => undefined);
+    await saved;
     // The tap's result is drawn first, as starting a request takes a good part of a frame.
     if (this.device.afterFrame) this.device.afterFrame(this.resume);
     else this.advance();
     return action.id;
+  }
+
+  /** Resolves with the actions that have been tapped but not yet shown, once they are saved. */
+  async stillSaving(): Promise<Action[]> {
+    const shown = new Set(this.actions.map(({ id }) => id));
+    await this.lastSave;
+    return this.actions.filter(({ id }) => !shown.has(id));
+  }
+
+  /** Only a Send's try is noted beforehand, so any other action from before a restart may have been in flight. */
+  mayHaveArrived(action: Action): boolean {
+    if (action.state !== 'waiting') return false;
+    if (action.unanswered || this.lanes[laneOf(action)].sending?.id === action.id) return true;
+    return action.route !== 'sendReport' && this.restored.has(action.id);
   }
 
   /** For the `needs` of an action that must follow a job's other work, such as Send or Complete. */
