@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { fixture } from '../server/features/imports/testing/send-file';
-import { chooseFiles, csvFile, expect, expectAccessible, screenshot, test } from './support';
+import { chooseFiles, csvFile, expect, expectAccessible, press, screenshot, test } from './support';
 
 const choose = (page, label, name, content) => chooseFiles(page, label, csvFile(name, content));
 
@@ -36,10 +36,24 @@ test('a controller previews a file, matches a heading, imports it and sees the r
   await screenshot(page, 'import-preview');
   expect(await tech.call('listJobs')).toHaveLength(3);
 
+  // The answer is held back, as a long import's would be.
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  await page.route('**/imports/jobs?*', async (route) => {
+    const response = await route.fetch();
+    await held;
+    await route.fulfill({ response });
+  });
   await page.getByRole('button', { name: 'Import 1 row' }).click();
+  await expect(page.getByText('4 of 4 rows')).toBeVisible();
+  await press(page, 'Back');
+  await press(page, 'Stay');
+  answer();
   await expect(page.getByRole('heading', { name: 'Imported' })).toBeVisible();
   await expect(page.getByText('"-2" cannot be negative.')).toBeVisible();
   expect(await tech.job('5201')).toMatchObject({ allottedMinutes: 90 });
+  await press(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Imports', exact: true })).toBeVisible();
 });
 
 test('a controller gives the DMS a key, sees its sync, and revokes the key', async ({ device, server }) => {

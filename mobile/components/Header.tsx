@@ -39,21 +39,15 @@ interface BackHeaderProps {
   title: ReactNode;
   caption?: string;
   right?: ReactNode;
-  onBack?: () => void;
 }
 
-export function BackHeader({ title, caption, right, onBack }: BackHeaderProps) {
+export function BackHeader({ title, caption, right }: BackHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
       <View style={[styles.row, styles.backRow, useColumn()]}>
-        <IconButton
-          icon="chevron-back"
-          label="Back"
-          onPress={onBack ?? navigation.goBack}
-          style={styles.back}
-        />
+        <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} style={styles.back} />
         <View style={styles.titles}>
           {typeof title === 'string' ? (
             <Text role="heading" aria-level={1} variant="heading" numberOfLines={2}>

@@ -1,9 +1,11 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { Refusal } from '@workshop/core/api/answer';
 import type { ImportFormat, ImportResult } from '@workshop/core/api/imports';
 import { rowsInWords } from '@workshop/core/import-summary';
 import {
   BackHeader,
   Button,
+  confirm,
   ErrorState,
   messageOf,
   Notice,
@@ -24,11 +26,26 @@ interface Props {
 
 const goodRows = ({ created, updated, unchanged }: ImportResult) => created + updated + unchanged;
 
+const confirmLeaving = () =>
+  confirm({
+    title: 'Leave while it is importing?',
+    message: 'The import carries on, but you will not see which rows were rejected.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Stay',
+  });
+
 export function ImportReview(props: Props) {
   const { flow, file } = props;
+  const navigation = useNavigation();
+  // This is a step inside Imports, so the phone's own back button or swipe returns there, as the header's does.
+  usePreventRemove(true, async ({ data: { action } }) => {
+    if (flow.save.isPending && !(await confirmLeaving())) return;
+    if (action.type === 'GO_BACK' || action.type === 'POP') flow.close();
+    else navigation.dispatch(action);
+  });
   return (
     <Screen
-      header={<BackHeader title={`Import ${file.kind}`} caption={file.name} onBack={flow.close} />}
+      header={<BackHeader title={`Import ${file.kind}`} caption={file.name} />}
       footer={!flow.busy && <NextStep {...props} />}
     >
       <Stage {...props} />
@@ -62,8 +79,16 @@ function Stage({ flow: { preview, save, busy, progress }, file, format }: Props)
     );
   }
   if (!preview.data) {
-    const retry = preview.error instanceof Refusal ? undefined : () => preview.mutate({ file });
-    return <ErrorState title="This file could not be read" error={preview.error} onRetry={retry} />;
+    const { error } = preview;
+    if (error instanceof Refusal && error.status < 500)
+      return <ErrorState title="This file could not be read" error={error} />;
+    return (
+      <ErrorState
+        title="This file could not be checked"
+        error={error}
+        onRetry={() => preview.mutate({ file })}
+      />
+    );
   }
   const { problem, result, columns } = preview.data;
   return (
@@ -107,6 +132,9 @@ function Outcome({ title, result, advice }: { title: string; result: ImportResul
     <>
       <SectionHeading title={title} />
       <ResultTotals result={result} />
+      {goodRows(result) + result.rejectedRows === 0 && (
+        <Notice tone="recommended" message="There are no rows under the headings. Choose another file." />
+      )}
       {result.notes.map((note) => (
         <Notice key={note} message={note} />
       ))}
