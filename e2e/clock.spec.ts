@@ -169,8 +169,15 @@ test('a controller plans the day and puts time right from the board', async ({ d
   await button(page, 'Restore job 2001').click();
   await expect(page.getByRole('group', { name: 'Priya Nair' })).toContainText('Puncture');
 
-  await clock.advance(DAY);
+  const overnight = await tech2.job('1045');
+  await clock.advance(HOUR);
+  await tap(tech2, overnight, 'on');
+  await clock.advance(DAY - HOUR);
+  await tap(tech2, overnight, 'off');
   await page.reload();
+  const toCheck = page.getByRole('group', { name: 'Time to check on job 1045' });
+  await button(toCheck, 'Accept').click();
+  await expect(toCheck).toBeHidden();
   await expect(dan).toContainText('Left running');
   await expectAccessible(page);
   await screenshot(page, 'board-next-morning');
@@ -188,6 +195,16 @@ test('a controller plans the day and puts time right from the board', async ({ d
     /10:\d\d left.*Went home ill.*Changed 09:00 – 10:45 to 09:00 – 10:20Helen Marsh/,
   );
   await screenshot(page, 'board-job');
+  await button(page, 'Add missed time').click();
+  await page.getByLabel('Start', { exact: true }).fill('08:00');
+  await page.getByLabel('End').fill('08:05');
+  await page.getByLabel('Reason').fill('Road test');
+  await button(page, 'Save').click();
+  await expect(sheet('Job 1042')).toContainText(/0[45]:\d\d left.*Added 08:00 – 08:05/);
+  await button(page, 'Correct 08:00 – 08:05').click();
+  await page.getByLabel('Reason').fill('Wrong car');
+  await button(page, 'Remove').click();
+  await expect(sheet('Job 1042')).toContainText(/10:\d\d left.*Removed 08:00 – 08:05/);
   await button(page, 'Close').click();
 
   await button(page, 'Bring job 1043 to today').click();

@@ -1,4 +1,8 @@
+import { DAY } from '../calendar';
 import type { Interval, Stop } from './intervals';
+
+/** The most that a controller can enter, or accept, as one stretch of work. */
+export const LONGEST_STRETCH = DAY;
 
 export interface Span {
   startedAt: number;

@@ -1,5 +1,6 @@
 import type { Board, FlaggedInterval } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
+import { LONGEST_STRETCH } from '@workshop/core/clock/corrections';
 import { formatLength, isForgotten } from '@workshop/core/clock/countdown';
 import { useState } from 'react';
 import { Badge, Button, Card, Row, SectionHeading, Stack, Text, toast } from '../../components';
@@ -58,23 +59,29 @@ function Flagged({ interval }: { interval: FlaggedInterval }) {
       }),
     { onSuccess: () => toast(`The time on job ${plannerRef} is accepted`) },
   );
-  const length = endedAt && formatLength(Date.parse(endedAt) - Date.parse(startedAt));
+  const length = endedAt ? Date.parse(endedAt) - Date.parse(startedAt) : 0;
   return (
     <Card stripe="recommended" aria-label={`Time to check on job ${plannerRef}`}>
       <Heading
         title={dotted(techName, `Job ${plannerRef}`)}
-        detail={dotted(words.day(words.dayOf(startedAt)), words.span(interval), length)}
+        detail={dotted(
+          words.day(words.dayOf(startedAt)),
+          words.span(interval),
+          endedAt && formatLength(length),
+        )}
       />
       <IntervalFlags interval={interval} />
       {endedAt && (
         <Row>
-          <Button
-            {...button}
-            label="Accept"
-            icon="checkmark"
-            busy={accept.isPending}
-            onPress={() => accept.mutate(endedAt)}
-          />
+          {length <= LONGEST_STRETCH && (
+            <Button
+              {...button}
+              label="Accept"
+              icon="checkmark"
+              busy={accept.isPending}
+              onPress={() => accept.mutate(endedAt)}
+            />
+          )}
           <Button {...button} label="Correct" icon="create-outline" onPress={() => setCorrecting(true)} />
         </Row>
       )}

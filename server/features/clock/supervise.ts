@@ -1,5 +1,5 @@
-import { DAY, MINUTE } from '@workshop/core/calendar';
-import { overlaps, type Span } from '@workshop/core/clock/corrections';
+import { MINUTE } from '@workshop/core/calendar';
+import { LONGEST_STRETCH, overlaps, type Span } from '@workshop/core/clock/corrections';
 import { clockTimeAt, NOT_YET } from '@workshop/core/clock/typed-times';
 import { toJson } from '../../platform/database/columns';
 import type { Request, UserWork } from '../../platform/http/implement';
@@ -101,7 +101,7 @@ export async function correctInterval(work: UserWork, { params, body }: Request<
   const span = { startedAt: Date.parse(body.startedAt), endedAt: Date.parse(body.endedAt) };
   const length = span.endedAt - span.startedAt;
   if (length < 0 || (length === 0 && !was)) throw invalidField('endedAt', 'The end must be after the start');
-  if (length > DAY) throw invalidField('endedAt', 'One stretch of work can be 24 hours at most');
+  if (length > LONGEST_STRETCH) throw invalidField('endedAt', 'One stretch of work can be 24 hours at most');
   if (span.endedAt > now) throw invalidField('endedAt', NOT_YET);
   return addCorrection(work, clock, job, {
     id,
