@@ -1,7 +1,17 @@
 import type { User } from '@workshop/core/api/accounts';
 import { roleNames } from '@workshop/core/roles';
 import { useState } from 'react';
-import { BackHeader, Badge, Button, ListRow, Loaded, Screen, SectionHeading, Stack } from '../components';
+import {
+  BackHeader,
+  Badge,
+  Button,
+  ListRow,
+  Loaded,
+  Screen,
+  SectionHeading,
+  Stack,
+  useAddressBreaks,
+} from '../components';
 import { useServerData } from '../contexts/serverData';
 import { AddStaffSheet } from '../features/admin/AddStaffSheet';
 import { MemberSheet } from '../features/admin/MemberSheet';
@@ -10,6 +20,7 @@ export function AdminStaffScreen() {
   const staff = useServerData('listStaff', {});
   const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string>();
+  const withBreaks = useAddressBreaks();
   const open = staff.data?.find(({ id }) => id === openId);
 
   const rows = (members: User[]) =>
@@ -17,7 +28,7 @@ export function AdminStaffScreen() {
       <ListRow
         key={id}
         title={displayName}
-        detail={email}
+        detail={withBreaks(email)}
         right={<Badge label={roleNames[role]} tone={active ? 'action' : 'quiet'} />}
         onPress={() => setOpenId(id)}
       />

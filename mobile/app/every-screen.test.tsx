@@ -76,7 +76,7 @@ test('every screen, and every tab of a job, draws the demo’s day without a fau
     await waitFor(() => expect(pending()).toBe(0), { interval: 10 });
     const faults = [
       ...[screen.toJSON()].flat().flatMap((node) => phoneFaults(node)),
-      ...(screen.queryByText('This could not be loaded') ? ['It could not be loaded'] : []),
+      ...(screen.queryAllByText(/could not be loaded/).length ? ['It could not be loaded'] : []),
       // Answers from the real server arrive outside `act`.
       ...complaints.mock.calls.map(String).filter((words) => !words.includes('not wrapped in act')),
     ];
@@ -98,6 +98,8 @@ test('the scanner lights its torch, and finds the part that it reads', async () 
   const camera = () => screen.UNSAFE_getByType(CameraView).props;
   await press('Turn the torch on');
   expect(camera().enableTorch).toBe(true);
+  await press('Turn the torch off');
+  expect(camera().enableTorch).toBe(false);
   await act(async () => camera().onBarcodeScanned({ data: item.barcode }));
   expect(await screen.findByRole('heading', { name: item.description })).toBeTruthy();
 });

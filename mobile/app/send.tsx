@@ -4,6 +4,7 @@ import { spacePlate } from '@workshop/core/plate';
 import { isClosed, isOut } from '@workshop/core/report-progress';
 import { BackHeader, Loaded, Notice, Screen } from '../components';
 import { useJob } from '../features/clock/useJobs';
+import { dotted, vehicleName } from '../features/jobs/words';
 import { CallRequests } from '../features/report/CallRequests';
 import { ChaseButtons } from '../features/report/ChaseButtons';
 import { ContactRow } from '../features/report/ContactRow';
@@ -35,7 +36,6 @@ export function SendScreen({ route }: ScreenProps<'Send'>) {
 function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
   const { report, reports } = vhc;
   const { offer, queued, send, changed, canSend, ...plan } = useSendPlan(vhc);
-  const { registration, make, model } = job.vehicle;
   const awaited = report.sentAt !== null && !report.confirmedAt;
   const settled = report.confirmedAt ? "Customer's decision" : 'Waiting on the customer';
   return (
@@ -46,7 +46,7 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
       header={
         <BackHeader
           title={changed ? TITLE : settled}
-          caption={`${spacePlate(registration)} · ${make} ${model}`}
+          caption={dotted(spacePlate(job.vehicle.registration), vehicleName(job))}
         />
       }
       footer={

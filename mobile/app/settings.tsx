@@ -1,7 +1,15 @@
 import { roleNames } from '@workshop/core/roles';
 import Constants from 'expo-constants';
 import { useState } from 'react';
-import { Header, Screen, SectionHeading, Segmented, SettingsCard, Text } from '../components';
+import {
+  Header,
+  Screen,
+  SectionHeading,
+  Segmented,
+  SettingsCard,
+  Text,
+  useAddressBreaks,
+} from '../components';
 import { useProfile } from '../contexts/serverData';
 import { useSession } from '../contexts/session';
 import { useThemeChoice } from '../contexts/theme';
@@ -18,6 +26,7 @@ const THEMES = [
 export function SettingsScreen() {
   const { user, dealership } = useProfile();
   const { serverUrl } = useSession().connection;
+  const withBreaks = useAddressBreaks();
   const theme = useThemeChoice();
   const signOut = useSignOut();
   const deletion = useDeleteAccount();
@@ -28,7 +37,7 @@ export function SettingsScreen() {
       <SettingsCard
         icon="person-circle-outline"
         title={user.displayName}
-        sentence={`${roleNames[user.role]} · ${user.email}`}
+        sentence={`${roleNames[user.role]} · ${withBreaks(user.email)}`}
         button={{ label: 'Sign out', onPress: signOut }}
       />
       <SettingsCard icon="contrast-outline" title="Theme" sentence="Automatic follows this device.">

@@ -1,8 +1,10 @@
+import { Refusal } from '@workshop/core/api/answer';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { maxWidth, radius, space, useTheme, type Tone } from '../styles';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Notice } from './Notice';
 import { Text } from './Text';
 
 interface EmptyProps {
@@ -60,6 +62,10 @@ interface ErrorProps {
 }
 
 export function ErrorState({ error, title = 'This could not be loaded', onRetry }: ErrorProps) {
+  if (error instanceof Refusal && error.status === 404) {
+    const message = `${error.message} It may have been removed, or given to someone else.`;
+    return <EmptyState icon="help-circle-outline" title="Not here any more" message={message} />;
+  }
   return (
     <EmptyState icon="alert-circle-outline" tone="urgent" title={title} message={messageOf(error)}>
       {onRetry && <Button label="Try again" icon="refresh" variant="plain" onPress={onRetry} />}
@@ -67,15 +73,38 @@ export function ErrorState({ error, title = 'This could not be loaded', onRetry 
   );
 }
 
+interface Read<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/** Says that one part of a screen is missing, so that it is not taken to be empty. */
+export function LoadFailure({ query, part }: { query: Read<unknown>; part: string }) {
+  if (query.data !== undefined || !query.error) return null;
+  return (
+    <Notice tone="recommended" title={`${part} could not be loaded`} message={messageOf(query.error)}>
+      <Button compact variant="plain" icon="refresh" label="Try again" onPress={() => query.refetch()} />
+    </Notice>
+  );
+}
+
 interface LoadedProps<Data> {
-  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  query: Read<Data>;
+  /** Names what is loading, where it is only one part of the screen: "The notes". */
+  part?: string;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data, even when stale; until there is any, its loading or error state. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+export function Loaded<Data>({ query, part, children }: LoadedProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <LoadingState />;
+  if (!query.error) return <LoadingState />;
+  return part ? (
+    <LoadFailure query={query} part={part} />
+  ) : (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  );
 }
 
 const styles = StyleSheet.create({

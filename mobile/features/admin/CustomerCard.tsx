@@ -1,10 +1,11 @@
 import type { Customer } from '@workshop/core/api/privacy';
 import { briefDay } from '@workshop/core/report-words';
-import { Button, Card, confirm, Plate, Row, Text, toast } from '../../components';
+import { Button, Card, confirm, Plate, Row, Text, toast, useAddressBreaks } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 
 export function CustomerCard({ customer, onErased }: { customer: Customer; onErased: () => void }) {
   const { firstName, contact, jobs } = customer;
+  const withBreaks = useAddressBreaks();
   const name = firstName || 'this customer';
   const erase = useCommand((call) => call('eraseCustomer', { body: { jobIds: jobs.map(({ id }) => id) } }), {
     onSuccess() {
@@ -38,7 +39,7 @@ export function CustomerCard({ customer, onErased }: { customer: Customer; onEra
     >
       <Text variant="strong">{firstName || 'No name'}</Text>
       <Text variant="small" tone="quiet">
-        {contact || 'No contact details'}
+        {withBreaks(contact) || 'No contact details'}
       </Text>
       {jobs.map(({ id, plannerRef, registration, plannedDate }) => (
         <Row key={id}>

@@ -94,7 +94,11 @@ export function Unallocated({
     return (
       <>
         <SectionHeading title="Not allocated" />
-        <Text tone="quiet">Every job has a technician.</Text>
+        <Text tone="quiet">
+          {jobs.length > 0
+            ? 'Every job has a technician.'
+            : 'No jobs are planned for this day. Add one, or import them.'}
+        </Text>
       </>
     );
   return <Pile title="Not allocated" jobs={nobodys} onOpen={onOpen} />;

@@ -1,6 +1,6 @@
 import { addDays } from '@workshop/core/calendar';
 import { useFormContext } from 'react-hook-form';
-import { FormSelect, FormSwitch, FormText, Row, Stack } from '../../components';
+import { FormSelect, FormSwitch, FormText, LoadFailure, Row, Stack } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useTimeWords } from '../clock/useTimeWords';
 import { NOBODY, type PlanValues } from './planForm';
@@ -11,8 +11,8 @@ const DAYS_AHEAD = 60;
 export function PlanFields({ hoursHint }: { hoursHint?: string }) {
   const { control, formState } = useFormContext<PlanValues>();
   const words = useTimeWords();
-  const staff = useServerData('listStaff', {}).data ?? [];
-  const technicians = staff.filter(({ role, active }) => role === 'technician' && active);
+  const staff = useServerData('listStaff', {});
+  const technicians = (staff.data ?? []).filter(({ role, active }) => role === 'technician' && active);
   const ahead = Array.from({ length: DAYS_AHEAD }, (_, days) => addDays(words.today, days));
   const days = [...new Set([formState.defaultValues?.plannedDate ?? words.today, ...ahead])].sort();
   return (
@@ -42,6 +42,7 @@ export function PlanFields({ hoursHint }: { hoursHint?: string }) {
           ...technicians.map(({ id, displayName }) => ({ value: id, label: displayName })),
         ]}
       />
+      <LoadFailure query={staff} part="The technicians" />
       <FormSelect
         control={control}
         name="plannedDate"

@@ -1,6 +1,6 @@
 import type { Media } from '@workshop/core/api/media';
 import { useState } from 'react';
-import { ErrorState } from '../../components';
+import { EmptyState, ErrorState } from '../../components';
 import { useIsOnline, useSession } from '../../contexts/session';
 import { EmbeddedPage } from '../../services/EmbeddedPage';
 import { useTheme } from '../../styles';
@@ -12,11 +12,16 @@ export function DocumentPage({ media }: { media: Media }) {
   const online = useIsOnline();
   // A document that is open stays open when the signal goes, or when its address is renewed.
   const [opened, setOpened] = useState(online ? media.url : null);
+  const [failed, setFailed] = useState(false);
+  if (!opened && online && !failed && media.url) setOpened(media.url);
   if (!opened) {
-    return (
-      <ErrorState
-        error="Documents open only with a connection."
-        onRetry={() => setOpened(online ? media.url : null)}
+    return online ? (
+      <ErrorState error="Check your connection and try again." onRetry={() => setFailed(false)} />
+    ) : (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Documents need a connection"
+        message="This one opens as soon as you are back online."
       />
     );
   }
@@ -25,7 +30,10 @@ export function DocumentPage({ media }: { media: Media }) {
     <EmbeddedPage
       url={`${serverUrl}/viewer/#${page}`}
       title={media.fileName}
-      onError={() => setOpened(null)}
+      onError={() => {
+        setOpened(null);
+        setFailed(online);
+      }}
     />
   );
 }

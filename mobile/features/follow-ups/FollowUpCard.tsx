@@ -1,7 +1,7 @@
 import type { FollowUp } from '@workshop/core/api/follow-ups';
 import { briefDay } from '@workshop/core/report-words';
 import { statusWords } from '@workshop/core/vhc';
-import { Badge, Card, Plate, Row, Stack, Text, TONE_ICONS } from '../../components';
+import { Badge, Card, Plate, Row, Stack, Text, TONE_ICONS, useAddressBreaks } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { useToday } from '../clock/useTick';
 import { dotted } from '../jobs/words';
@@ -13,6 +13,7 @@ export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPres
     followUp;
   const { timeZone } = useProfile().dealership;
   const money = useMoney();
+  const withBreaks = useAddressBreaks();
   const today = useToday();
   return (
     <Card grow stripe={status} onPress={onPress}>
@@ -27,7 +28,7 @@ export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPres
           {describeAnswer(followUp, timeZone)}
         </Text>
         <Text variant="small" tone="quiet">
-          {dotted(customerFirstName, customerContact)}
+          {dotted(customerFirstName, withBreaks(customerContact))}
         </Text>
       </Stack>
       {note ? <Text variant="small">{`“${note}”`}</Text> : null}

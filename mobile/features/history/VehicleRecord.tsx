@@ -14,7 +14,9 @@ export function VehicleRecord({ registration }: { registration: string }) {
       {lookup.error instanceof Refusal && lookup.error.status === 404 ? (
         <Notice message="The register has no details for this registration. Check it, or import your vehicles under Imports." />
       ) : (
-        <Loaded query={lookup}>{(vehicle) => <VehicleCard vehicle={vehicle} />}</Loaded>
+        <Loaded query={lookup} part="The vehicle’s details">
+          {(vehicle) => <VehicleCard vehicle={vehicle} />}
+        </Loaded>
       )}
       <SectionHeading title="Jobs" />
       <Visits query={visits} />

@@ -7,7 +7,7 @@ type Query = ComponentProps<typeof Loaded<Visit[]>>['query'];
 
 export function Visits({ query }: { query: Query }) {
   return (
-    <Loaded query={query}>
+    <Loaded query={query} part="The earlier jobs">
       {(visits) =>
         visits.length === 0 ? (
           <EmptyState

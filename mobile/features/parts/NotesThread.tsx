@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   FormText,
+  Loaded,
   Row,
   SectionHeading,
   Sheet,
@@ -51,12 +52,22 @@ function Receipt({ note, isNew }: { note: PartsNote; isNew: boolean }) {
 }
 
 export function NotesThread({ jobId }: { jobId: string }) {
-  const notes = useNotes(jobId).data ?? [];
-  const { timeZone } = useProfile().dealership;
+  const notes = useNotes(jobId);
   const fresh = useMarkRead(jobId);
   return (
     <Stack>
       <SectionHeading title="Notes" />
+      <Loaded query={notes} part="The notes">
+        {(all) => <Notes notes={all} fresh={fresh} />}
+      </Loaded>
+    </Stack>
+  );
+}
+
+function Notes({ notes, fresh }: { notes: PartsNote[]; fresh: readonly string[] }) {
+  const { timeZone } = useProfile().dealership;
+  return (
+    <>
       {notes.length === 0 && (
         <Text variant="small" tone="quiet">
           Notes between the technician and the parts team appear here.
@@ -75,7 +86,7 @@ export function NotesThread({ jobId }: { jobId: string }) {
           <Text selectable>{note.text}</Text>
         </Card>
       ))}
-    </Stack>
+    </>
   );
 }
 

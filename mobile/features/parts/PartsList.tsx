@@ -1,7 +1,7 @@
 import type { Part, PartsRequest, Readiness } from '@workshop/core/api/parts';
 import { describePart } from '@workshop/core/quantity';
 import type { ComponentProps } from 'react';
-import { ask, Badge, ListRow, Row, SectionHeading, Stack, Text } from '../../components';
+import { ask, Badge, ListRow, LoadFailure, Row, SectionHeading, Stack, Text } from '../../components';
 import { useCommand, useProfile, useServerData } from '../../contexts/serverData';
 
 const badges = {
@@ -27,7 +27,8 @@ const readinessChoices = (current: string) =>
   ).filter(({ value }) => value !== current);
 
 export function RequestsList({ jobId }: { jobId: string }) {
-  const requests = useServerData('listPartsRequests', { params: { id: jobId } }).data ?? [];
+  const query = useServerData('listPartsRequests', { params: { id: jobId } });
+  const requests = query.data ?? [];
   const canMark = useProfile().user.role !== 'technician';
   const mark = useCommand((call, { id, status }: { id: string; status: Readiness }) =>
     call('markPartsRequest', { params: { id }, body: { status } }),
@@ -40,7 +41,7 @@ export function RequestsList({ jobId }: { jobId: string }) {
     });
     if (status) mark.mutate({ id, status });
   }
-  if (requests.length === 0) return null;
+  if (requests.length === 0) return <LoadFailure query={query} part="The requests for approved work" />;
   return (
     <Stack gap="none">
       <SectionHeading title="Needed for approved work" />

@@ -42,9 +42,13 @@ export function PartsTab({ job: { id: jobId } }: { job: Job }) {
       <ScrollBody>
         <Grid gap="xxl">
           <Stack gap="lg">
-            <RequestsList jobId={jobId} />
-            <Loaded query={parts}>
-              {(rows) => <PartsList parts={rows} onIssue={(picked) => setSheet({ kind: 'issue', picked })} />}
+            <Loaded query={parts} part="The parts">
+              {(rows) => (
+                <>
+                  <RequestsList jobId={jobId} />
+                  <PartsList parts={rows} onIssue={(picked) => setSheet({ kind: 'issue', picked })} />
+                </>
+              )}
             </Loaded>
           </Stack>
           <NotesThread jobId={jobId} />

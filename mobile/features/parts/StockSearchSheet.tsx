@@ -14,6 +14,7 @@ import {
   Stack,
 } from '../../components';
 import { useServerData } from '../../contexts/serverData';
+import { useIsOnline } from '../../contexts/session';
 
 const TYPING_PAUSE = 200;
 const LONGEST_SEARCH = 100;
@@ -29,6 +30,7 @@ export function StockSearchSheet({ title, onPick, onScan, onClose }: Props) {
   const [typed, setTyped] = useState('');
   const [q] = useDebounce(typed.trim().slice(0, LONGEST_SEARCH), TYPING_PAUSE);
   const results = useServerData('searchStock', { query: { q } }, { enabled: q !== '', keepPrevious: true });
+  const online = useIsOnline();
   const header = (
     <Row>
       <Stack grow>
@@ -41,7 +43,16 @@ export function StockSearchSheet({ title, onPick, onScan, onClose }: Props) {
   );
   return (
     <Sheet title={title} header={header} scroll={false} onClose={onClose}>
-      {q === '' ? (
+      {!online && !results.data ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="Searching stock needs a connection"
+          message={
+            onScan &&
+            'Parts that are prepared for this job can still be issued: scan one, or tap it in the list.'
+          }
+        />
+      ) : q === '' ? (
         <EmptyState
           icon="cube-outline"
           title="Find a part"

@@ -3,7 +3,16 @@ import { contactForm } from '@workshop/core/api/reports';
 import type { VhcReport } from '@workshop/core/api/vhc-records';
 import { isOut } from '@workshop/core/report-progress';
 import { useState } from 'react';
-import { Button, FormText, ListRow, Sheet, showRefusal, useIsNarrow, useSchemaForm } from '../../components';
+import {
+  Button,
+  FormText,
+  ListRow,
+  Sheet,
+  showRefusal,
+  useAddressBreaks,
+  useIsNarrow,
+  useSchemaForm,
+} from '../../components';
 import { useCommand } from '../../contexts/serverData';
 
 interface Props {
@@ -43,14 +52,15 @@ function ContactSheet({ job, report, onClose }: Props & { onClose: () => void })
 export function ContactRow({ job, report }: Props) {
   const [editing, setEditing] = useState(false);
   const narrow = useIsNarrow();
+  const withBreaks = useAddressBreaks();
   return (
     <>
       <ListRow
         last
         icon={narrow ? undefined : 'person-circle-outline'}
         title={job.customerFirstName || 'The customer'}
-        detail={job.customerContact || 'No contact yet'}
-        actions={
+        detail={withBreaks(job.customerContact) || 'No contact yet'}
+        right={
           <Button
             compact
             variant="link"

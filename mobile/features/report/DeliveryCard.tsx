@@ -3,7 +3,7 @@ import type { VhcReport } from '@workshop/core/api/vhc-records';
 import { chargeOf } from '@workshop/core/offer';
 import { stageOf } from '@workshop/core/report-progress';
 import type { ReactNode } from 'react';
-import { Badge, Card, Row, Text } from '../../components';
+import { Badge, Card, Row, Text, useAddressBreaks } from '../../components';
 import { useMinute } from '../clock/useTick';
 import { useMoney } from '../quote/useMoney';
 import { deliveryLines } from './deliveryWords';
@@ -20,6 +20,7 @@ interface Props {
 export function DeliveryCard({ job, report, children }: Props) {
   const money = useMoney();
   const now = useMinute();
+  const withBreaks = useAddressBreaks();
   const look = stageLook[stageOf(report)];
   return (
     <Card stripe={look.tone} aria-label="With the customer">
@@ -29,7 +30,7 @@ export function DeliveryCard({ job, report, children }: Props) {
           {money(chargeOf(report.findings).total)}
         </Text>
       </Row>
-      <Text aria-live="polite">{deliveryLines(report, job.customerContact, now).join(' ')}</Text>
+      <Text aria-live="polite">{withBreaks(deliveryLines(report, job.customerContact, now).join(' '))}</Text>
       {children}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { WaitingReport } from '@workshop/core/api/reports';
 import { stageOf, waitInWords } from '@workshop/core/report-progress';
-import { Badge, Card, Plate, Row, SectionHeading, Text } from '../../components';
+import { Badge, Card, LoadFailure, Plate, Row, SectionHeading, Text } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useMinute } from '../clock/useTick';
 import { dotted } from '../jobs/words';
@@ -32,8 +32,9 @@ function WaitingCard({ report }: { report: WaitingReport }) {
 
 /** The cars that are held up for an answer, longest wait first. Nothing when there are none. */
 export function WaitingOnCustomers() {
-  const waiting = useServerData('getReportOverview', {}).data?.waiting ?? [];
-  if (waiting.length === 0) return null;
+  const overview = useServerData('getReportOverview', {});
+  const waiting = overview.data?.waiting ?? [];
+  if (waiting.length === 0) return <LoadFailure query={overview} part="The cars waiting on customers" />;
   return (
     <>
       <SectionHeading title="Waiting on customers" />

@@ -57,6 +57,17 @@ test('a technician sends, texts the link to a corrected number, and feels the an
   );
 });
 
+test('a long e-mail address wraps at its punctuation', async () => {
+  const tech = await (await startWorkshop()).signIn('tech');
+  const job = await quotedCheck(tech, '1043');
+  await tech.call('correctContact', {
+    params: job.params,
+    body: { contact: 'jo.montgomery@longcompany.example' },
+  });
+  await tech.show(SendScreen, { jobId: job.id });
+  expect(await screen.findByText('jo\u200b.montgomery\u200b@longcompany\u200b.example')).toBeTruthy();
+});
+
 test('a Send that got no answer says that it may have arrived', async () => {
   const tech = await (await startWorkshop()).signIn('tech');
   const job = await quotedCheck(tech, '1043');

@@ -76,7 +76,7 @@ export function Timeline({ job }: { job: Job }) {
   const correct = (interval: WorkedInterval) => setEditing({ techId: interval.techId, interval });
   return (
     <Stack gap="sm">
-      <Loaded query={timeline}>
+      <Loaded query={timeline} part="The clocked time">
         {({ intervals, changes }) => (
           <>
             <Intervals intervals={intervals} onCorrect={isController ? correct : undefined} />
