@@ -32,6 +32,19 @@ test('a controller runs the staff and the dealership’s settings, and erases a 
   await press(page.getByRole('dialog', { name: 'Deactivate Dan Whitlock?' }), 'Deactivate');
   await expect(page.getByRole('heading', { name: 'Deactivated' })).toBeVisible();
   await expect(tech.getByText('You were signed out.')).toBeVisible();
+  await press(page, /Dan Whitlock/);
+  await press(page, 'Reactivate');
+  await expect(page.getByRole('heading', { name: 'Deactivated' })).toBeHidden();
+  await signIn(tech, { email: 'tech@demo.example', password: 'a fresh start' });
+
+  const controller = await api('controller');
+  const { id } = (await api('tech2')).user;
+  await controller.call('changeStaff', { params: { id }, body: { active: false } });
+  await press(page, /Priya Nair/);
+  await press(page, 'Delete account');
+  await press(page, 'Delete for good');
+  await expect(page.getByText('The account is deleted')).toBeVisible();
+  await expect(page.getByText('Priya Nair')).toHaveCount(0);
   await press(page, 'Back');
 
   await press(page, 'Edit dealership');
@@ -44,8 +57,7 @@ test('a controller runs the staff and the dealership’s settings, and erases a 
   await press(page, 'Keep editing');
   await press(page, 'Save');
   await expect(page.getByText('Dealership saved')).toBeVisible();
-  const controller = await api('controller');
-  expect(controller.dealership).toMatchObject({ currency: 'EUR', vatPercent: 23 });
+  expect((await api('controller')).dealership).toMatchObject({ currency: 'EUR', vatPercent: 23 });
 
   await press(page, 'Find a customer');
   const job = await controller.job('1042');

@@ -160,6 +160,42 @@ test('Send waits for a connection and for photos, can be cancelled, and stops if
   expect((await customerAt((await job.report()).link).read()).items[0].note).toBe('Reworded at the desk.');
 });
 
+test('a link is passed on by share sheet, e-mail or clipboard, or opened on the phone', async ({
+  api,
+  device,
+}) => {
+  const job = await quotedCheck(await api('tech'));
+  const { link } = await job.send();
+  const phone = await device({
+    as: 'tech',
+    at: `/app/jobs/${job.id}/send`,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    // Stands in for the phone's share sheet and mail program.
+    prepare: (page) =>
+      page.addInitScript(() => {
+        const { open } = window;
+        navigator.share = async ({ text }) => void (window.passedOn = text);
+        window.open = (url, ...rest) =>
+          url.startsWith('mailto:') ? (window.passedOn = decodeURIComponent(url)) : open(url, ...rest);
+      }),
+  });
+  async function passOn(way, noted) {
+    await button(phone, way).click();
+    await expect(phone.getByRole('group', { name: 'With the customer' })).toContainText(noted);
+    return phone.evaluate('window.passedOn');
+  }
+
+  expect(await passOn('Share', 'Handed to the share sheet')).toContain(link);
+  expect(await passOn('E-mail', 'Put in an e-mail')).toMatch(
+    new RegExp(`^mailto:sam@customer.example.+${link}`, 's'),
+  );
+  await passOn('Copy link', 'Link copied');
+  expect(await phone.evaluate('navigator.clipboard.readText()')).toBe(link);
+  const opened = phone.context().waitForEvent('page');
+  await passOn('Open here', 'Opened on a staff device');
+  await expect(button(await opened, `Approve ${PADS}`)).toBeVisible();
+});
+
 test('a stray tap on work that the customer has been offered asks before it withdraws their link', async ({
   api,
   device,

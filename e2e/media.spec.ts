@@ -108,8 +108,12 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
 
   // A phone's portrait clip takes its place, and reaches the customer upright.
   const portrait = await readFile(await makePortraitClip(folder, 0.8));
+  const letFinish = holdNextRead(server);
   await upload(server, tech, { jobId: job.id, kind: 'video' }, portrait);
-  await job.send({ waitForVideo: true });
+  await page.goto(`/app/jobs/${job.id}/send`);
+  await button(page, 'Send when the video is ready').click();
+  await expect(page.getByText('Waiting for the video')).toBeVisible();
+  letFinish();
   await expect.poll(async () => (await job.report()).link, PROCESSING).not.toBeNull();
   await page.goto((await job.report()).link);
   await page.locator('video').evaluate((video) => video.play());
@@ -121,16 +125,25 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   });
 });
 
-test('a video that fails offers Retry, and then becomes ready', async ({ device, api, server }, info) => {
+test('a report can go ahead of its video, and a video that fails offers Retry', async ({
+  device,
+  api,
+  server,
+}, info) => {
   const tech = await api('tech');
-  const job = await tech.job('1042');
+  const job = await quotedCheck(tech);
   const clip = await makeClip(info.outputPath(), { colour: 'lime', seconds: 0.2 });
   await writeFile(info.outputPath('junk'), 'not a video');
   await server.services.storage.put('junk', info.outputPath('junk'));
-  holdNextRead(server)('junk');
+  const letRead = holdNextRead(server);
   await upload(server, tech, { jobId: job.id, kind: 'video' }, await readFile(clip));
 
   const page = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc` });
+  await button(page, 'Send to customer').click();
+  await button(page, 'Send now without the video').click();
+  await expect.poll(job.report).toMatchObject({ state: 'sent', videoId: null });
+  await button(page, 'Back').click();
+  letRead('junk');
   await expect(page.getByText('The video could not be prepared')).toBeVisible(PROCESSING);
   await button(page, 'Retry').click();
   await expect(button(page, 'Play the video')).toBeVisible(PROCESSING);
@@ -185,12 +198,23 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
   await screenshot(page, 'documents-empty');
   const pdf = await samplePdf(['Wiring diagram', 'Fuse 12 feeds the horn.'], ['Second page']);
   const file = (name, buffer) => ({ name, mimeType: 'application/pdf', buffer });
+  const network = await page.context().newCDPSession(page);
+  const limitUploads = (uploadThroughput) =>
+    network.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput,
+    });
+  await limitUploads(100_000);
   await chooseFiles(page, 'Choose a file', [
     file('Horn circuit – Ford Focus 2012 onwards, with the revised earth point.pdf', pdf),
-    file('Half.pdf', pdf.subarray(0, 300)),
+    file('Half.pdf', Buffer.concat([pdf.subarray(0, 300)], 2 ** 21)),
     file('Huge.pdf', Buffer.alloc(20 * 2 ** 20 + 1)),
   ]);
   await expect(page.getByText('Huge.pdf: This file is larger than 20 MB')).toBeVisible();
+  await expect(page.getByText(/^Uploading [1-9]\d?%/)).toBeVisible();
+  await limitUploads(-1);
   await expect(page.getByText('This PDF is damaged or was cut short').first()).toBeVisible();
   await chooseFiles(page, 'Take a photo', photo);
   await expect(button(page, 'Open Photo.jpg')).toBeVisible();
@@ -211,4 +235,12 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
   await button(page, 'Back').last().click();
   await button(page, 'Open Photo.jpg').click();
   await expect(viewer.getByRole('img')).toHaveJSProperty('naturalWidth', 2000);
+
+  await button(page, 'Back').last().click();
+  await goOffline(page);
+  await expect(page.getByText('Offline – will sync')).toBeVisible();
+  await button(page, 'Open Photo.jpg').click();
+  await expect(page.getByText('Documents need a connection')).toBeVisible();
+  await goOnline(page);
+  await expect(viewer.getByRole('img')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { builtProgram } from '../scripts/lib/project';
 import { startServerProcess } from '../scripts/lib/server-process';
 import { fixture } from '../server/features/imports/testing/send-file';
 import { chooseFiles, csvFile, expect, press, screenshot, test } from './support';
+import { VHC_GROUPS } from './support/vhc';
 
 async function importFile(page, kind, content, rows) {
   await chooseFiles(page, `Choose ${kind} file`, csvFile(`${kind}.csv`, content));
@@ -77,21 +78,10 @@ test('a dealership goes from an empty folder to a confirmed report, which surviv
   await phone.getByText('AB12 CDE').first().click();
   await phone.getByRole('tab', { name: 'VHC' }).click();
   const brakes = phone.getByRole('group', { name: 'Rear brake pads', exact: true });
-  await press(phone, 'Rest OK, Tyres');
   await brakes.getByRole('radio', { name: 'Urgent' }).click();
   await press(brakes, 'Add work');
   await phone.getByRole('dialog').getByRole('button', { name: 'Rear brake shoes, fitted' }).click();
-  for (const group of [
-    'Brakes',
-    'Lights',
-    'Under the bonnet',
-    'Steering and suspension',
-    'Underside',
-    'Wipers and glass',
-    'Interior',
-  ]) {
-    await press(phone, `Rest OK, ${group}`);
-  }
+  for (const group of VHC_GROUPS) await press(phone, `Rest OK, ${group}`);
   await press(phone, 'Send to customer');
   await press(phone, 'Send now');
   await press(phone, 'QR code');

@@ -104,7 +104,14 @@ test('a note written offline reaches the Parts Inbox, and the technician hears w
   await expect(card).toContainText(/Have we a pair\?.*Technician waiting.*1 unread/);
   await screenshot(desk, 'parts-inbox');
   await expectAccessible(desk);
+  // Notes that cannot be fetched must not pass for no notes.
+  const error = { code: 'server_error', message: 'Try again.' };
+  await desk.route('**/parts-notes?*', async (route) =>
+    route.fulfill({ response: await route.fetch(), status: 500, json: { error } }),
+  );
   await card.click();
+  await expect(desk.getByText('The notes could not be loaded')).toBeVisible();
+  await desk.unrouteAll({ behavior: 'wait' });
   await button(desk, 'Add part').click();
   await desk.getByRole('searchbox', { name: 'Search stock' }).fill('disc');
   await desk.getByRole('button', { name: /Front brake disc/ }).click();
@@ -119,6 +126,15 @@ test('a note written offline reaches the Parts Inbox, and the technician hears w
   await screenshot(phone, 'parts-tab');
   await screenshot(desk, 'parts-thread');
   await expectAccessible(phone);
+
+  await button(desk, 'Add part').click();
+  await desk.getByRole('searchbox', { name: 'Search stock' }).fill('oil filter');
+  await button(desk, /^Oil filter/).click();
+  await button(desk, 'Not in stock').click();
+  await expect(button(phone, /^Oil filter/)).toContainText('Not in stock');
+  await button(desk, /^Front brake disc/).click();
+  await button(desk, 'Mark not in stock').click();
+  await expect(button(phone, /^Front brake disc/)).toContainText('Not in stock');
   await button(desk, 'Documents and history').click();
   await expect(desk.getByRole('tabpanel', { name: 'Documents' })).toBeVisible();
 });

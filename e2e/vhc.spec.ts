@@ -1,19 +1,10 @@
 import { customerAt } from '../server/features/reports/testing/sent-report';
 import { inspect } from '../server/features/vhc/testing/inspect';
 import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+import { VHC_GROUPS } from './support/vhc';
 
 const PADS = 'Front brake pads';
 const TYRE = 'Nearside front tyre';
-const GROUPS = [
-  'Tyres',
-  'Brakes',
-  'Lights',
-  'Under the bonnet',
-  'Steering and suspension',
-  'Underside',
-  'Wipers and glass',
-  'Interior',
-];
 
 const card = (page, label) => page.getByRole('group', { name: label, exact: true });
 const setStatus = (page, label, name) => card(page, label).getByRole('radio', { name }).click();
@@ -41,7 +32,7 @@ test('a 30-item health check with two findings is quoted and sent in 20 taps or 
   await addWork(page, TYRE, 'Mid-range tyre, fitted');
   await setStatus(page, PADS, 'Urgent');
   await addWork(page, PADS, 'Front brake pads, fitted');
-  for (const group of GROUPS) await button(page, `Rest OK, ${group}`).click();
+  for (const group of VHC_GROUPS) await button(page, `Rest OK, ${group}`).click();
   await expect(page.getByRole('group', { name: 'Urgent: 1, £189.00' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Recommended: 1, £118.50' })).toBeVisible();
   await expect(page.getByText('Quoted £307.50')).toBeVisible();
