@@ -4,7 +4,7 @@ import { tap } from '../../server/features/clock/testing/tap';
 import { PADS, quotedCheck } from '../../server/features/reports/testing/sent-report';
 import type { TestServer } from '../../server/testing/test-server';
 
-export interface Stop {
+interface Stop {
   /** The address, under `/app/`. */
   path: string;
   /** Buttons to press there in turn, to open a sheet or a question. */
@@ -70,7 +70,7 @@ export async function planTour(server: TestServer) {
 }
 
 /** Waits until nothing is loading and no sheet is sliding. */
-export async function settled(page: Page) {
+async function settled(page: Page) {
   await expect(page.getByRole('progressbar').and(page.locator(':not([aria-valuenow])'))).toHaveCount(0);
   const close = page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true });
   if (await close.count()) await close.last().click({ trial: true });
