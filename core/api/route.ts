@@ -22,6 +22,8 @@ export interface Change {
 /** Every answer carries the server's time, which also tells our server from a Wi-Fi portal or a proxy. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
+export const TRANSCRIBE_PATH = '/voice/transcribe';
+
 /** One definition gives the server's validation, the client's types and the OpenAPI reference. */
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -43,7 +45,7 @@ export interface Route {
   aspect?: Aspect;
 }
 
-export const makesStale = ({ topic, aspect }: Change, read: Route) =>
+export const makesStale = ({ topic, aspect }: Change, read: Pick<Route, 'follows' | 'aspect'>) =>
   (read.follows ?? 'job') === topic && (!aspect || (read.aspect ?? aspect) === aspect);
 
 export const route = <const Definition extends Route>(definition: Definition) => definition;

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { route } from './route';
 
-export const TRANSCRIBE_PATH = '/voice/transcribe';
 export const MAX_RECORDING_BYTES = 2 * 2 ** 20;
 export const MAX_RECORDING_SECONDS = 15;
 

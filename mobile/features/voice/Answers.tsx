@@ -1,5 +1,6 @@
-import { pauseReason, type Job } from '@workshop/core/api/jobs';
+import type { Job } from '@workshop/core/api/jobs';
 import { SECOND } from '@workshop/core/calendar';
+import { pauseReasons } from '@workshop/core/clock/intervals';
 import type { Command } from '@workshop/core/phrase';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Button, ProgressBar, Row, Stack, Text } from '../../components';
@@ -81,7 +82,7 @@ export function PauseQuestion({ command: { job }, onAccept }: AnswerProps) {
   return (
     <Stack>
       <Headline>{`Why are you pausing job ${job.plannerRef}?`}</Headline>
-      {pauseReason.options.map((reason) => (
+      {pauseReasons.map((reason) => (
         <Button
           key={reason}
           variant="plain"

@@ -1,5 +1,6 @@
 import { NoAnswer, Refusal } from '@workshop/core/api/answer';
-import { TRANSCRIBE_PATH, transcript } from '@workshop/core/api/voice';
+import { TRANSCRIBE_PATH } from '@workshop/core/api/route';
+import type { Transcript } from '@workshop/core/api/voice';
 import { SECOND } from '@workshop/core/calendar';
 import type { AudioRecorder } from 'expo-audio';
 import { useMemo } from 'react';
@@ -24,7 +25,7 @@ async function transcribe(client: ApiClient, uri: string): Promise<string> {
   const body = new FormData();
   body.append('file', await openRecording(uri));
   const request = { method: 'POST', body, timeout: LONGEST_WAIT_FOR_WORDS };
-  const { text, sure } = transcript.parse(await client.send(TRANSCRIBE_PATH, request));
+  const { text, sure } = (await client.send(TRANSCRIBE_PATH, request)) as Transcript;
   return text && !sure ? `${text}?` : text;
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { frequencyWarp } from './adaptation';
-import { RATE } from './testing/speech';
+import { RATE } from './tools';
 
 test.each([
   [0, 1],

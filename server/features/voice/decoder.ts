@@ -1,20 +1,17 @@
-/** Runs ffmpeg and pocketsphinx on one recording, in a folder that lasts as long as the request. */
+/** Runs pocketsphinx on one recording, in a folder that lasts as long as the request. */
 import { execFile } from 'node:child_process';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { Refusal } from '@workshop/core/api/answer';
-import { MAX_RECORDING_SECONDS } from '@workshop/core/api/voice';
 import { LEVEL_STEP, speechSpan } from '@workshop/core/speech-span';
 import { frequencyWarp, NOISE_TRANSFORM } from './adaptation';
 import { denoise } from './denoise';
 import { DICTIONARY } from './lexicon';
+import { flags, RATE, TIME_LIMIT_MS } from './tools';
 
-const RATE = 16_000;
 const SAMPLES_PER_STEP = (RATE * LEVEL_STEP) / 1000;
 const STEPS_AROUND_SPEECH = 4;
-const TIME_LIMIT_MS = 10_000;
 /** pocketsphinx names the scores that it logs by a counter, so the recording takes the same name. */
 const UTTERANCE = '000000000';
 
@@ -31,26 +28,6 @@ export interface Match {
   /** A log likelihood: higher is better, and comparable between grammars on one recording. */
   score: number;
   segments: Segment[];
-}
-
-const run = (program: string, args: string[], cwd: string) =>
-  promisify(execFile)(program, args, { cwd, timeout: TIME_LIMIT_MS, killSignal: 'SIGKILL' });
-
-const flags = (options: Record<string, string | number>) =>
-  Object.entries(options).flatMap(([name, value]) => [`-${name}`, String(value)]);
-
-/** Playlists and other containers that name further files are not opened. */
-async function toSamples(folder: string): Promise<Int16Array> {
-  const input = { v: 'error', format_whitelist: 'mov,matroska,ogg,wav', protocol_whitelist: 'file' };
-  const output = { map: '0:a:0', t: MAX_RECORDING_SECONDS + 1, ac: 1, ar: RATE, f: 's16le' };
-  const file = 'samples';
-  await run('ffmpeg', ['-nostdin', ...flags({ ...input, i: 'upload', ...output }), file], folder).catch(
-    (error: { code?: unknown }) => {
-      if (typeof error.code !== 'number') throw error;
-      throw new Refusal(422, 'unreadable', 'That recording could not be read. Send M4A, WebM, Ogg or WAV.');
-    },
-  );
-  return new Int16Array(new Uint8Array(await readFile(path.join(folder, file))).buffer);
 }
 
 /** Silence costs as much to search as speech does, and pocketsphinx finds words even in a muted microphone. */
@@ -76,13 +53,14 @@ function readMatch(line: string): Match | undefined {
 
 /** The best match in each grammar, in order. */
 export async function matchGrammars(
-  recording: Buffer,
+  samples: Int16Array,
   modelDir: string,
   [first, ...others]: readonly [string, ...string[]],
 ) {
+  const speech = trimToSpeech(denoise(samples));
+  if (!speech) return [];
   const folder = await mkdtemp(path.join(tmpdir(), 'workshop-voice-'));
-  const write = (name: string, content: string | Buffer | Int16Array) =>
-    writeFile(path.join(folder, name), content);
+  const write = (name: string, content: string | Int16Array) => writeFile(path.join(folder, name), content);
 
   async function search(name: string, grammar: string, source: Record<string, string>) {
     await write(`${name}.gram`, grammar);
@@ -91,19 +69,21 @@ export async function matchGrammars(
     const scoring = { compallsen: 'yes', bestpath: 'no', remove_silence: 'no', silprob: 0.3 };
     const beams = { beam: 1e-60, pbeam: 1e-60, wbeam: 1e-40 };
     const options = { ...files, ...scoring, ...beams, ...source, jsgf: `${name}.gram`, hypseg: name };
-    await run('pocketsphinx_batch', flags(options), folder);
+    await promisify(execFile)('pocketsphinx_batch', flags(options), {
+      cwd: folder,
+      timeout: TIME_LIMIT_MS,
+      killSignal: 'SIGKILL',
+    });
     return readMatch(await readFile(path.join(folder, name), 'utf8'));
   }
 
   try {
-    await Promise.all([write('upload', recording), write('words', DICTIONARY), write('list', UTTERANCE)]);
-    const samples = await toSamples(folder);
-    if (samples.length > MAX_RECORDING_SECONDS * RATE) {
-      throw new Refusal(413, 'too_long', `A voice command can last up to ${MAX_RECORDING_SECONDS} seconds.`);
-    }
-    const speech = trimToSpeech(denoise(samples));
-    if (!speech) return [];
-    await Promise.all([write(`${UTTERANCE}.raw`, speech), write('transform', NOISE_TRANSFORM)]);
+    await Promise.all([
+      write(`${UTTERANCE}.raw`, speech),
+      write('list', UTTERANCE),
+      write('words', DICTIONARY),
+      write('transform', NOISE_TRANSFORM),
+    ]);
     const adapted = { mllr: 'transform', warp_params: frequencyWarp(speech, RATE).toFixed(2) };
     // Scoring the sounds is most of the work, so the first search logs its scores and the others reuse them.
     const match = await search('first', first, { adcin: 'yes', cepext: '.raw', senlogdir: '.', ...adapted });

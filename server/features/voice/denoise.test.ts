@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { seededRandom } from '../../testing/random';
 import { denoise } from './denoise';
-import { RATE, withSilence, workshopNoise } from './testing/speech';
+import { withSilence, workshopNoise } from './testing/speech';
+import { RATE } from './tools';
 
 const tone = Float32Array.from({ length: RATE }, (_, index) => 8000 * Math.sin(index / 3));
 const wanted = withSilence(tone, 0.5, 0.5);

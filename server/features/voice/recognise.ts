@@ -42,8 +42,8 @@ function judge(
   return { text: narrow.text, sure: agreed && isClear(narrow) };
 }
 
-export async function recognise(recording: Buffer, jobs: readonly PhraseJob[], modelDir: string) {
+export async function recognise(samples: Int16Array, jobs: readonly PhraseJob[], modelDir: string) {
   const grammars = [narrowGrammar(jobs), STRICT_GRAMMAR, SOUNDS_GRAMMAR] as const;
-  const [narrow, strict, sounds] = await matchGrammars(recording, modelDir, grammars);
+  const [narrow, strict, sounds] = await matchGrammars(samples, modelDir, grammars);
   return judge({ narrow, strict, sounds }, jobs);
 }

@@ -5,7 +5,8 @@ import { understand } from '@workshop/core/phrase';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { seededRandom } from '../../testing/random';
 import { startTestServer } from '../../testing/test-server';
-import { encode, RATE, recordingOf, speak, withNoise, withSilence } from './testing/speech';
+import { encode, recordingOf, speak, withNoise, withSilence } from './testing/speech';
+import { RATE } from './tools';
 
 let server, tech;
 beforeAll(async () => {
@@ -88,6 +89,14 @@ test('a recording that cannot be used is refused with the cause, and no audio is
     expect(await transcribe(unreadable)).toMatchObject({ status: 422, error: { code: 'unreadable' } });
   }
   expect(await readdir(scratch)).toEqual([]);
+});
+
+test('a long M4A, whose index comes last, is read whole by the ffmpeg that stood by', async () => {
+  await tech.call('getVoiceStatus');
+  const speech = withSilence(await speak('clock off', { voice: 'slt' }), 12, 0.5);
+  const recording = await encode(withNoise(speech, 40, seededRandom(1)), 'm4a');
+  expect(recording.indexOf('moov')).toBeGreaterThan(2 ** 16);
+  expect(await transcribe(recording)).toMatchObject({ status: 200, text: 'clock off' });
 });
 
 test('a request without a file, or from another role, is refused', async () => {

@@ -2,7 +2,8 @@ import { availableParallelism } from 'node:os';
 import multipart from '@fastify/multipart';
 import { Refusal } from '@workshop/core/api/answer';
 import { errorBody } from '@workshop/core/api/fields';
-import { MAX_RECORDING_BYTES, TRANSCRIBE_PATH, transcript } from '@workshop/core/api/voice';
+import { TRANSCRIBE_PATH } from '@workshop/core/api/route';
+import { MAX_RECORDING_BYTES, MAX_RECORDING_SECONDS, transcript } from '@workshop/core/api/voice';
 import { dayAt } from '@workshop/core/calendar';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
@@ -11,7 +12,8 @@ import { implementBare, transactAs } from '../../platform/http/implement';
 import { invalidField } from '../../platform/refusals';
 import { jobsOn } from '../jobs/read';
 import { recognise } from './recognise';
-import { missingSpeechTools } from './tools';
+import { missingSpeechTools, RATE } from './tools';
+import { createUnpacker } from './unpacker';
 
 /** Beyond this a technician would wait longer than a tap takes, so they are told at once. */
 const MOST_WAITING = 16;
@@ -30,12 +32,18 @@ export async function voiceRoutes(app: FastifyInstance) {
   const { speechModelDir } = app.services.settings;
   const available = () => missingSpeechTools(speechModelDir).length === 0;
   const inTurn = pLimit(Math.max(1, availableParallelism() - 1));
+  const unpacker = createUnpacker();
+  app.addHook('onClose', unpacker.close);
   await app.register(multipart, {
     throwFileSizeLimit: false,
     limits: { fileSize: MAX_RECORDING_BYTES, files: 1, parts: 10 },
   });
 
-  implementBare(app, 'getVoiceStatus', async () => ({ available: available() }));
+  implementBare(app, 'getVoiceStatus', async () => {
+    const ready = available();
+    if (ready) unpacker.standBy();
+    return { available: ready };
+  });
 
   const schema = {
     operationId: 'transcribe',
@@ -56,6 +64,16 @@ export async function voiceRoutes(app: FastifyInstance) {
     if (inTurn.pendingCount >= MOST_WAITING) {
       throw new Refusal(429, 'busy', 'The server is busy listening to others. Try again in a moment.');
     }
-    return inTurn(() => recognise(recording, jobs, speechModelDir));
+    return inTurn(async () => {
+      const samples = await unpacker.samplesOf(recording);
+      if (samples.length > MAX_RECORDING_SECONDS * RATE) {
+        throw new Refusal(
+          413,
+          'too_long',
+          `A voice command can last up to ${MAX_RECORDING_SECONDS} seconds.`,
+        );
+      }
+      return recognise(samples, jobs, speechModelDir);
+    }).finally(unpacker.standBy);
   });
 }

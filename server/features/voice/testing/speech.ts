@@ -5,9 +5,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { Random } from '../../../testing/random';
+import { RATE } from '../tools';
 
 const run = promisify(execFile);
-export const RATE = 16_000;
 const WAV_HEADER = 44;
 
 export interface Speaker {

@@ -2,18 +2,19 @@
 import { jobNumber, type PhraseJob } from '@workshop/core/phrase';
 import { waysToSay } from '@workshop/core/spoken-number';
 import { between, pick, type Random } from '../../../testing/random';
-import { atSpeed, RATE, speak, withNoise, withSilence, workshopNoise, type Speaker } from './speech';
+import { atSpeed, speak, withNoise, withSilence, workshopNoise, type Speaker } from './speech';
+import { RATE } from '../tools';
 
 export type TrialKind = 'command' | 'unlisted job' | 'other speech' | 'noise';
 
-export interface Trial {
+interface Trial {
   kind: TrialKind;
   jobs: PhraseJob[];
   said: string;
   sound: Float32Array;
 }
 
-export interface Material {
+interface Material {
   voices: Speaker['voice'][];
   /** The range of speeds that the voices are played at. */
   speeds: [number, number];
