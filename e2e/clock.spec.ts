@@ -211,3 +211,33 @@ test('a controller plans the day and puts time right from the board', async ({ d
   await expect(dan).toContainText('Front brake judder');
   expect(await refs(tech)).toEqual(['1042', '1043']);
 });
+
+test('a touch clocks on once, and one that scrolls the list clocks nothing', async ({ device, api }) => {
+  const tech = await api('tech');
+  const page = await device({ as: 'tech' });
+  const finger = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => finger.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const { x, y } = await button(page, 'Clock on to job 1043').boundingBox();
+
+  await touch('touchStart', { x: x + 20, y: y + 40 });
+  for (const rise of [20, 40, 60]) await touch('touchMove', { x: x + 20, y: y + 40 - rise });
+  await touch('touchEnd');
+  await expect.poll(async () => (await button(page, 'Clock on to job 1043').boundingBox()).y).toBeLessThan(y);
+
+  await button(page, 'Clock on to job 1042').tap();
+  await expect(button(page, 'Pause job 1042')).toBeEnabled();
+  // A browser's own click, had it followed the touch, would have landed on Pause.
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect.poll(async () => (await tech.job('1042')).recentEventIds).toHaveLength(1);
+  expect(await tech.job('1043')).toMatchObject({ status: 'allocated' });
+});
+
+test('the countdown’s digits are equally wide, so it does not jitter', async ({ device }) => {
+  const page = await device({ as: 'tech' });
+  const widths = await card(page, '1042')
+    .getByRole('timer')
+    .evaluate((timer) =>
+      ['11:11', '48:00'].map((digits) => ((timer.textContent = digits), timer.getBoundingClientRect().width)),
+    );
+  expect(widths[0]).toBe(widths[1]);
+});

@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { loadAhead } from './app/load-ahead';
 import { Root } from './app/root';
 import { StartFailedScreen } from './app/start-failed';
 import { AppFrame, ErrorBoundary } from './components';
@@ -13,7 +14,10 @@ const starting = startUp();
 
 export function App() {
   const [started, setStarted] = useState<Awaited<typeof starting>>();
-  useEffect(() => void starting.then(setStarted), []);
+  useEffect(() => {
+    void starting.then(setStarted);
+    loadAhead();
+  }, []);
   useEffect(() => started && SplashScreen.hide(), [started]);
   if (!started) return null;
 

@@ -80,7 +80,7 @@ export const isForgotten = ({ runningSince }: Pick<Job, 'runningSince'>, now: nu
 
 const WARNING_LEAD = 10 * MINUTE;
 
-export interface Reminder {
+interface Reminder {
   kind: 'warning' | 'overrun';
   inMs: number;
 }

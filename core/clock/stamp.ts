@@ -7,7 +7,7 @@ const OFFSET_TOLERANCE = MINUTE;
 /** A phone that has lost power can start up believing that it is decades ago. */
 const OLDEST_TAP = 366 * DAY;
 
-export interface Stamp {
+interface Stamp {
   at: number;
   /** The phone's clock could not be trusted, so the controller should look at the interval. */
   doubtful: boolean;

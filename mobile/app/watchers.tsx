@@ -1,5 +1,6 @@
 import type { Role } from '@workshop/core/api/route';
 import type { ComponentType } from 'react';
+import { useFrameLater } from '../components';
 import { TakenAwayNews } from '../features/clock/TakenAwayNews';
 import { TimeReminders } from '../features/clock/TimeReminders';
 import { PartsNewsWatcher } from '../features/parts/UnreadNotes';
@@ -22,5 +23,6 @@ const watchers: Record<Role, ComponentType[]> = {
 };
 
 export function Watchers({ role }: { role: Role }) {
-  return watchers[role].map((Watcher, index) => <Watcher key={index} />);
+  const drawn = useFrameLater(true, false);
+  return drawn && watchers[role].map((Watcher, index) => <Watcher key={index} />);
 }

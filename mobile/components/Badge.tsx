@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme, type Tone } from '../styles';
+import { StyleSheet } from 'react-native';
+import { radius, space, useFills, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -11,14 +12,14 @@ interface Props {
 }
 
 export const Badge = memo(function Badge({ label, tone = 'quiet', icon }: Props) {
-  const { colours } = useTheme();
+  const fills = useFills();
   return (
-    <View style={[styles.badge, { backgroundColor: colours[`${tone}Tint`] }]}>
+    <Box style={[styles.badge, fills[`${tone}Tint`]]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Text variant="tag" tone={tone} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 });
 

@@ -1,9 +1,9 @@
-import { useSyncExternalStore } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { maxWidth, pressedLook, radius, space, themedStyles } from '../styles';
+import { maxWidth, radius, space, themedStyles } from '../styles';
 import { Icon, type IconName } from './Icon';
+import { Box, Touchable } from './primitives';
 import { Text } from './Text';
+import { useKeyboardShown } from './useKeyboardShown';
 
 interface Props<Key> {
   items: readonly { key: Key; label: string; icon: IconName; waiting?: number }[];
@@ -11,32 +11,25 @@ interface Props<Key> {
   onSelect: (key: Key) => void;
 }
 
-function watchKeyboard(changed: () => void) {
-  const listeners = (['keyboardDidShow', 'keyboardDidHide'] as const).map((event) =>
-    Keyboard.addListener(event, changed),
-  );
-  return () => listeners.forEach((listener) => listener.remove());
-}
-
 export function BottomBar<Key extends string>({ items, current, onSelect }: Props<Key>) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   // It would ride above the keyboard, in the room that the typing needs.
-  if (useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible())) return null;
+  if (useKeyboardShown()) return null;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
-      <View role="tablist" style={styles.row}>
+    <Box role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+      <Box role="tablist" style={styles.row}>
         {items.map(({ key, label, icon, waiting }) => {
           const selected = key === current;
           const tone = selected ? 'action' : 'quiet';
           return (
-            <Pressable
+            <Touchable
               key={key}
               role="tab"
               aria-label={waiting ? `${label}, ${waiting} waiting` : label}
               aria-selected={selected}
               onPress={() => onSelect(key)}
-              style={({ pressed }) => [styles.item, pressed && pressedLook]}
+              style={styles.item}
             >
               <Icon name={icon} size={24} tone={tone} />
               <Text
@@ -48,17 +41,17 @@ export function BottomBar<Key extends string>({ items, current, onSelect }: Prop
                 {label}
               </Text>
               {waiting ? (
-                <View style={styles.count}>
+                <Box style={styles.count}>
                   <Text variant="tag" tone="onFill" tabular maxFontSizeMultiplier={1.2}>
                     {waiting}
                   </Text>
-                </View>
+                </Box>
               ) : null}
-            </Pressable>
+            </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -66,6 +59,7 @@ const useStyles = themedStyles(({ colours }) => ({
   bar: { borderTopWidth: 1, borderColor: colours.line, backgroundColor: colours.card },
   row: { flexDirection: 'row', width: '100%', maxWidth: maxWidth.page, alignSelf: 'center' },
   item: {
+    position: 'relative',
     flex: 1,
     minHeight: 60,
     alignItems: 'center',

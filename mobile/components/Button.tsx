@@ -1,89 +1,87 @@
-import {
-  ActivityIndicator,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-import { pressedLook, radius, space, themedStyles, TOUCH_TARGET, useTheme, type Tone } from '../styles';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { radius, space, themedStyles, TOUCH_TARGET, useFills, useTheme, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './primitives';
 import { shielded } from './TapShield';
 import { Text, type Ink } from './Text';
 import { useIsNarrow } from './useRoom';
 
 export type ButtonVariant = 'filled' | 'plain' | 'danger' | 'link';
 
-interface CommonProps extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'disabled'> {
+interface CommonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
   onPress: () => void;
-  disabled?: boolean;
+  icon?: IconName;
   busy?: boolean;
   /** Recolours the fill, or the text of a button that has none. */
   tone?: Tone;
-  style?: StyleProp<ViewStyle>;
+}
+
+interface BaseProps extends Omit<CommonProps, 'tone'> {
+  ink: Ink;
+  iconSize: number;
+  children?: ReactNode;
+}
+
+function BaseButton({ label, onPress, icon, iconSize, ink, busy, disabled, children, ...rest }: BaseProps) {
+  const { colours } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      {...rest}
+      disabled={disabled || busy}
+      onPress={rest.quick ? onPress : shielded(onPress)}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colours[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={iconSize} tone={ink} />
+      )}
+      {children}
+    </Touchable>
+  );
 }
 
 interface ButtonProps extends CommonProps {
   variant?: ButtonVariant;
-  icon?: IconName;
   /** Smaller text for use inside cards and rows. The target stays full size. */
   compact?: boolean;
   /** Shares its row's width. */
   grow?: boolean;
 }
 
-export function Button({
-  label,
-  onPress,
-  variant = 'filled',
-  tone,
-  icon,
-  busy,
-  disabled,
-  compact,
-  grow,
-  style,
-  ...rest
-}: ButtonProps) {
+export function Button({ variant = 'filled', tone, compact, grow, style, ...rest }: ButtonProps) {
   const styles = useStyles();
-  const { colours } = useTheme();
+  const fill = useFills()[tone ?? (variant === 'danger' ? 'urgent' : 'action')];
   const filled = variant === 'filled' || variant === 'danger';
   const squeezed = useIsNarrow() && (grow || compact);
   const small = compact || squeezed;
-  const fill = colours[tone ?? (variant === 'danger' ? 'urgent' : 'action')];
-  const ink: Ink = disabled
+  const ink: Ink = rest.disabled
     ? 'quiet'
     : filled
       ? 'onFill'
       : (tone ?? (variant === 'link' ? 'action' : 'text'));
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-busy={busy}
+    <BaseButton
       {...rest}
-      disabled={disabled || busy}
-      onPress={shielded(onPress)}
-      style={({ pressed }) => [
+      ink={ink}
+      iconSize={small ? 18 : 20}
+      style={[
         styles.button,
         compact && styles.compact,
         squeezed && styles.squeezed,
         variant === 'plain' && styles.plain,
-        filled && (disabled ? styles.disabled : { backgroundColor: fill }),
+        filled && (rest.disabled ? styles.disabled : fill),
         grow && styles.grow,
-        pressed && pressedLook,
         style,
       ]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={colours[ink]} />
-      ) : (
-        icon && <Icon name={icon} size={small ? 18 : 20} tone={ink} />
-      )}
       <Text variant={small ? 'label' : 'strong'} tone={ink} centred style={styles.label}>
-        {label}
+        {rest.label}
       </Text>
-    </Pressable>
+    </BaseButton>
   );
 }
 
@@ -93,44 +91,23 @@ interface IconButtonProps extends CommonProps {
   variant?: 'filled' | 'plain' | 'bare';
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  variant = 'bare',
-  tone,
-  busy,
-  disabled,
-  style,
-  ...rest
-}: IconButtonProps) {
+export function IconButton({ variant = 'bare', tone, style, ...rest }: IconButtonProps) {
   const styles = useStyles();
-  const { colours } = useTheme();
+  const fills = useFills();
   const filled = variant === 'filled';
-  const ink: Ink = filled ? 'onFill' : (tone ?? 'text');
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-busy={busy}
+    <BaseButton
       {...rest}
-      disabled={disabled || busy}
-      onPress={shielded(onPress)}
-      style={({ pressed }) => [
+      ink={filled ? 'onFill' : (tone ?? 'text')}
+      iconSize={24}
+      style={[
         styles.icon,
         variant === 'plain' && styles.plain,
-        filled && [styles.round, { backgroundColor: colours[tone ?? 'action'] }],
-        disabled && styles.faded,
-        pressed && pressedLook,
+        filled && [styles.round, fills[tone ?? 'action']],
+        rest.disabled && styles.faded,
         style,
       ]}
-    >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={colours[ink]} />
-      ) : (
-        <Icon name={icon} size={24} tone={ink} />
-      )}
-    </Pressable>
+    />
   );
 }
 

@@ -1,14 +1,14 @@
-import { Pressable, View, type ViewProps } from 'react-native';
-import { pressedLook, radius, space, themedStyles, useTheme, type Tone } from '../styles';
+import { radius, space, themedStyles, useFills, type Tone } from '../styles';
+import { Box, Touchable, type BoxProps } from './primitives';
 import { shielded } from './TapShield';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   stripe?: Tone;
   /** Fills its cell of a `Grid`, so that cards side by side are equally tall. */
   grow?: boolean;
   /** Makes the card one button. Buttons cannot nest, so a card's own buttons go in `actions`. */
   onPress?: () => void;
-  actions?: ViewProps['children'];
+  actions?: BoxProps['children'];
 }
 
 export function Card({
@@ -22,30 +22,25 @@ export function Card({
   ...rest
 }: Props) {
   const styles = useStyles();
-  const { colours } = useTheme();
+  const fills = useFills();
   const body = [styles.body, stripe && styles.besideStripe];
   return (
-    <View
+    <Box
       role={label && !onPress ? 'group' : undefined}
       aria-label={onPress ? undefined : label}
       {...rest}
       style={[styles.card, grow && styles.grow, style]}
     >
       {onPress ? (
-        <Pressable
-          role="button"
-          aria-label={label}
-          onPress={shielded(onPress)}
-          style={({ pressed }) => [body, pressed && pressedLook]}
-        >
+        <Touchable aria-label={label} onPress={shielded(onPress)} style={body}>
           {children}
-        </Pressable>
+        </Touchable>
       ) : (
-        <View style={body}>{children}</View>
+        <Box style={body}>{children}</Box>
       )}
-      {actions ? <View style={[styles.actions, stripe && styles.besideStripe]}>{actions}</View> : null}
-      {stripe && <View style={[styles.stripe, { backgroundColor: colours[stripe] }]} />}
-    </View>
+      {actions ? <Box style={[styles.actions, stripe && styles.besideStripe]}>{actions}</Box> : null}
+      {stripe && <Box style={[styles.stripe, fills[stripe]]} />}
+    </Box>
   );
 }
 
@@ -53,6 +48,7 @@ const STRIPE = 6;
 
 const useStyles = themedStyles(({ colours }) => ({
   card: {
+    position: 'relative',
     backgroundColor: colours.card,
     borderColor: colours.line,
     borderWidth: 1,

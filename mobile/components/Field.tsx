@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../styles';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -23,11 +24,11 @@ export function Field({
   children,
 }: FieldProps & { counter?: string; children: ReactNode }) {
   return (
-    <View style={[styles.field, style]}>
+    <Box style={[styles.field, style]}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error || hint || counter ? (
-        <View style={styles.notes}>
+        <Box style={styles.notes}>
           <Text role={error ? 'alert' : undefined} variant="small" tone={error ? 'urgent' : 'quiet'} grow>
             {error || hint}
           </Text>
@@ -36,9 +37,9 @@ export function Field({
               {counter}
             </Text>
           ) : null}
-        </View>
+        </Box>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

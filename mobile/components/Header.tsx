@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { space, themedStyles } from '../styles';
 import { IconButton } from './Button';
+import { Box } from './primitives';
 import { useColumn } from './Screen';
 import { Text } from './Text';
 
@@ -16,9 +16,9 @@ interface HeaderProps {
 export function Header({ title, caption, right }: HeaderProps) {
   const styles = useStyles();
   return (
-    <View style={styles.header}>
-      <View style={[styles.row, useColumn()]}>
-        <View style={styles.titles}>
+    <Box style={styles.header}>
+      <Box style={[styles.row, useColumn()]}>
+        <Box style={styles.titles}>
           {caption ? (
             <Text variant="small" tone="quiet" numberOfLines={1}>
               {caption}
@@ -27,10 +27,10 @@ export function Header({ title, caption, right }: HeaderProps) {
           <Text role="heading" aria-level={1} variant="title">
             {title}
           </Text>
-        </View>
+        </Box>
         {right}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -45,28 +45,28 @@ export function BackHeader({ title, caption, right }: BackHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
-      <View style={[styles.row, styles.backRow, useColumn()]}>
+    <Box style={styles.header}>
+      <Box style={[styles.row, styles.backRow, useColumn()]}>
         <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} style={styles.back} />
-        <View style={styles.titles}>
+        <Box style={styles.titles}>
           {typeof title === 'string' ? (
             <Text role="heading" aria-level={1} variant="heading" numberOfLines={2}>
               {title}
             </Text>
           ) : (
-            <View role="heading" aria-level={1}>
+            <Box role="heading" aria-level={1}>
               {title}
-            </View>
+            </Box>
           )}
           {caption ? (
             <Text variant="small" tone="quiet" numberOfLines={1}>
               {caption}
             </Text>
           ) : null}
-        </View>
+        </Box>
         {right}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -80,7 +80,7 @@ interface SectionProps {
 export function SectionHeading({ title, right, minor }: SectionProps) {
   const styles = useStyles();
   return (
-    <View style={styles.section}>
+    <Box style={styles.section}>
       <Text
         role="heading"
         aria-level={2}
@@ -91,7 +91,7 @@ export function SectionHeading({ title, right, minor }: SectionProps) {
         {title}
       </Text>
       {right}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import { useTheme } from '../styles';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { useInks } from '../styles';
+import { Words } from './primitives';
 import type { Ink } from './Text';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;
@@ -16,17 +17,22 @@ interface Props {
 
 /** Hidden from screen readers: the word beside it, or its button's label, carries the meaning. */
 export const Icon = memo(function Icon({ name, size = 20, tone = 'text', colour }: Props) {
-  const { colours } = useTheme();
+  const inks = useInks();
   // The font is loaded at start-up. The library's own component asks again for each icon, and is three deep.
   return (
-    <Text
+    <Words
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, { fontSize: size, color: colour ?? colours[tone] }]}
+      style={[
+        styles.glyph,
+        (sizes[size] ??= StyleSheet.create({ size: { fontSize: size } }).size),
+        colour ? { color: colour } : inks[tone],
+      ]}
     >
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+      {String.fromCodePoint(glyphs[name])}
+    </Words>
   );
 });
 
-const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' } });
+const sizes: Record<number, TextStyle> = {};
+const styles = StyleSheet.create({ glyph: { fontFamily: 'ionicons', userSelect: 'none' } });

@@ -1,9 +1,10 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { space, themedStyles } from '../styles';
+import { Box, type BoxProps } from './primitives';
 import { useIsWide } from './useRoom';
 
-interface StackProps extends ViewProps {
+interface StackProps extends BoxProps {
   gap?: keyof typeof space | 'none';
   align?: ViewStyle['alignItems'];
   grow?: boolean;
@@ -15,7 +16,7 @@ const gaps = StyleSheet.create(
 
 export function Stack({ gap = 'md', align, grow, style, ...rest }: StackProps) {
   return (
-    <View
+    <Box
       {...rest}
       style={[
         gaps[gap],
@@ -55,14 +56,14 @@ export function Grid({ columns = 2, gap = 'md', children }: GridProps) {
   const width = `${100 / (useIsWide() ? columns : 1)}%` as const;
   const padding = space[gap] / 2;
   return (
-    <View style={[flex.row, flex.wrap, { margin: -padding }]}>
-      {Children.map(children, (child) => child && <View style={{ width, padding }}>{child}</View>)}
-    </View>
+    <Box style={[flex.row, flex.wrap, { margin: -padding }]}>
+      {Children.map(children, (child) => child && <Box style={{ width, padding }}>{child}</Box>)}
+    </Box>
   );
 }
 
 export function Divider() {
-  return <View style={useStyles().divider} />;
+  return <Box style={useStyles().divider} />;
 }
 
 const flex = StyleSheet.create({

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
 import { pressedLook, space, themedStyles, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
+import { Box, Touchable, type TouchableProps } from './primitives';
 import { shielded } from './TapShield';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { useIsCramped } from './useRoom';
 
-interface ListRowProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface ListRowProps extends Omit<TouchableProps, 'style' | 'children' | 'onPress'> {
   title: string;
   detail?: string | null;
   icon?: IconName;
@@ -37,7 +37,7 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} size={26} tone={iconTone} />}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant={rest.role ? 'body' : 'strong'}>{title}</Text>
         {detail ? (
           <Text variant="small" tone="quiet">
@@ -49,29 +49,24 @@ export function ListRow({
             {right}
           </Row>
         ) : null}
-      </View>
+      </Box>
       {stacked ? null : right}
       {right == null && onPress && !rest.role && !actions && <Icon name="chevron-forward" tone="quiet" />}
     </>
   );
   return (
-    <View style={[styles.row, !last && styles.lined]}>
+    <Box style={[styles.row, !last && styles.lined]}>
       {onPress ? (
-        <Pressable
-          role="button"
-          {...rest}
-          onPress={shielded(onPress)}
-          style={({ pressed }) => [styles.main, (pressed || rest.disabled) && pressedLook]}
-        >
+        <Touchable {...rest} onPress={shielded(onPress)} style={[styles.main, rest.disabled && pressedLook]}>
           {content}
-        </Pressable>
+        </Touchable>
       ) : (
-        <View testID={rest.testID} style={styles.main}>
+        <Box testID={rest.testID} style={styles.main}>
           {content}
-        </View>
+        </Box>
       )}
       {actions}
-    </View>
+    </Box>
   );
 }
 
@@ -107,9 +102,9 @@ export function SwitchRow({ label, value, onChange, ...rest }: Omit<ToggleProps,
       onPress={() => onChange(!value)}
       // Drawn, because the whole row is the control: a native switch inside it would be a second one.
       right={
-        <View style={[styles.track, value && styles.trackOn]}>
-          <View style={styles.thumb} />
-        </View>
+        <Box style={[styles.track, value && styles.trackOn]}>
+          <Box style={styles.thumb} />
+        </Box>
       }
     />
   );

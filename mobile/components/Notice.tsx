@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { pressedLook, radius, space, TOUCH_TARGET, useTheme, type Tone } from '../styles';
+import { StyleSheet } from 'react-native';
+import { radius, space, TOUCH_TARGET, useFills, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
+import { Box, Touchable } from './primitives';
 import { Text } from './Text';
 
 export const TONE_ICONS = {
@@ -23,15 +24,15 @@ interface NoticeProps {
 
 /** A tinted message inside a screen or a form. */
 export function Notice({ message, title, tone = 'action', icon, children }: NoticeProps) {
-  const { colours } = useTheme();
+  const fills = useFills();
   return (
-    <View
+    <Box
       role={tone === 'urgent' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: colours[`${tone}Tint`] }]}
+      style={[styles.notice, fills[`${tone}Tint`]]}
     >
       <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         {title ? (
           <Text variant="label" tone={tone}>
             {title}
@@ -39,8 +40,8 @@ export function Notice({ message, title, tone = 'action', icon, children }: Noti
         ) : null}
         <Text variant="small">{message}</Text>
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -54,7 +55,7 @@ interface BannerProps {
 
 /** A filled strip across the top of the app, for a state that outlasts the screen. */
 export function Banner({ message, detail, tone = 'recommended', icon, onPress }: BannerProps) {
-  const fill = { backgroundColor: useTheme().colours[tone] };
+  const fill = useFills()[tone];
   const content = (
     <>
       <Icon name={icon ?? TONE_ICONS[tone]} tone="onFill" />
@@ -69,19 +70,15 @@ export function Banner({ message, detail, tone = 'recommended', icon, onPress }:
     </>
   );
   return (
-    <View role="status" aria-live="polite">
+    <Box role="status" aria-live="polite">
       {onPress ? (
-        <Pressable
-          role="button"
-          onPress={onPress}
-          style={({ pressed }) => [styles.banner, fill, pressed && pressedLook]}
-        >
+        <Touchable onPress={onPress} style={[styles.banner, fill]}>
           {content}
-        </Pressable>
+        </Touchable>
       ) : (
-        <View style={[styles.banner, fill]}>{content}</View>
+        <Box style={[styles.banner, fill]}>{content}</Box>
       )}
-    </View>
+    </Box>
   );
 }
 

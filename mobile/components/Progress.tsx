@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { radius, useTheme, type Tone } from '../styles';
+import { radius, useFills, useTheme, type Tone } from '../styles';
+import { Box } from './primitives';
 
 interface ProgressProps {
   /** From 0 to 1. Anything outside is drawn as empty or full. */
@@ -13,19 +14,19 @@ interface ProgressProps {
 const fraction = (value: number) => Math.min(1, Math.max(0, value || 0));
 
 export function ProgressBar({ value, label, tone = 'action' }: ProgressProps) {
-  const { colours } = useTheme();
+  const fills = useFills();
   const percent = Math.round(fraction(value) * 100);
   return (
-    <View
+    <Box
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colours.line }]}
+      style={[styles.track, fills.line]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colours[tone] }]} />
-    </View>
+      <Box style={[styles.fill, fills[tone], { width: `${percent}%` }]} />
+    </Box>
   );
 }
 
@@ -42,8 +43,8 @@ export function Ring({ value, tone = 'action', size = 176, thickness = 12, child
   const circle = { cx: centre, cy: centre, r: centre - thickness / 2, strokeWidth: thickness, fill: 'none' };
   const length = 2 * Math.PI * circle.r;
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
-      <View aria-hidden style={styles.drawing}>
+    <Box style={[styles.ring, { width: size, height: size }]}>
+      <Box aria-hidden style={styles.drawing}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colours.line} />
           {value > 0 && (
@@ -55,15 +56,15 @@ export function Ring({ value, tone = 'action', size = 176, thickness = 12, child
             />
           )}
         </Svg>
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   track: { height: 8, borderRadius: radius.pill, overflow: 'hidden' },
   fill: { height: '100%' },
-  ring: { alignItems: 'center', justifyContent: 'center', alignSelf: 'center' },
+  ring: { position: 'relative', alignItems: 'center', justifyContent: 'center', alignSelf: 'center' },
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

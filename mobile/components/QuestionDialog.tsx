@@ -22,7 +22,7 @@ export function QuestionDialog({ question }: { question: OpenQuestion }) {
           contentContainerStyle={styles.content}
           bounces={false}
         >
-          <Text role="heading" variant="heading">
+          <Text role="heading" aria-level={1} variant="heading">
             {title}
           </Text>
           {message ? <Text tone="quiet">{message}</Text> : null}

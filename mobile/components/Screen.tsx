@@ -1,14 +1,17 @@
 import { createContext, use, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, space, themedStyles, useTheme } from '../styles';
+import { Box } from './primitives';
 import { TEXT_GROWTH, TextGrowth } from './Text';
 import { useIsWide } from './useRoom';
 
-const WidthContext = createContext<number>(maxWidth.page);
+const column = (width: number) => ({ width: '100%', maxWidth: width, alignSelf: 'center' }) as const;
+const columns = { form: column(maxWidth.form), page: column(maxWidth.page), wide: column(maxWidth.wide) };
+const WidthContext = createContext<keyof typeof columns>('page');
 
 /** Keeps content centred and readable in a wide window, at the width of the screen that holds it. */
-export const useColumn = () => ({ width: '100%', maxWidth: use(WidthContext), alignSelf: 'center' }) as const;
+export const useColumn = () => columns[use(WidthContext)];
 
 /** The `contentContainerStyle` of a list that fills a screen: gutters, gaps and the centred column. */
 export function useListStyle() {
@@ -46,13 +49,13 @@ export function Footer({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
-      <View style={[layout.gutters, useColumn()]}>
-        <View style={[layout.actions, useIsWide() && layout.deskActions]}>
+    <Box style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+      <Box style={[layout.gutters, useColumn()]}>
+        <Box style={[layout.actions, useIsWide() && layout.deskActions]}>
           <TextGrowth value={TEXT_GROWTH.bar}>{children}</TextGrowth>
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }
 
@@ -68,22 +71,22 @@ interface ScreenProps extends BodyProps {
 export function Screen({ header, footer, scroll = true, width = 'page', children, ...refresh }: ScreenProps) {
   const styles = useStyles();
   return (
-    <WidthContext value={maxWidth[width]}>
-      <View role="main" style={styles.screen}>
+    <WidthContext value={width}>
+      <Box role="main" style={styles.screen}>
         <TextGrowth value={TEXT_GROWTH.bar}>{header}</TextGrowth>
         {scroll ? (
           <ScrollBody {...refresh}>{children}</ScrollBody>
         ) : (
-          <View style={layout.fill}>{children}</View>
+          <Box style={layout.fill}>{children}</Box>
         )}
         {footer ? <Footer>{footer}</Footer> : null}
-      </View>
+      </Box>
     </WidthContext>
   );
 }
 
 const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { position: 'relative', flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.gutter, paddingTop: space.lg, gap: space.md },
   gutters: { paddingHorizontal: space.gutter },
   actions: { gap: space.sm },

@@ -1,7 +1,7 @@
-import { Pressable, View } from 'react-native';
-import { pressedLook, radius, space, themedStyles, TOUCH_TARGET, useTheme, type Tone } from '../styles';
+import { pressedLook, radius, space, themedStyles, TOUCH_TARGET, useFills, type Tone } from '../styles';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { Box, Touchable } from './primitives';
 import { Text, TEXT_GROWTH } from './Text';
 import { useIsNarrow } from './useRoom';
 
@@ -30,43 +30,45 @@ export function Segmented<Value extends string | number>({
   ...field
 }: ChoiceProps<Value>) {
   const styles = useStyles();
-  const { colours } = useTheme();
+  const fills = useFills();
   // With each icon above its word, three choices still share one line.
   const stacked = useIsNarrow() && options.length > 2;
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} style={styles.group}>
+      <Box role="radiogroup" aria-label={field.label} style={styles.group}>
         {options.map(({ value: own, label, icon, tone = 'action' }) => {
           const chosen = own === value;
           return (
-            <Pressable
+            <Touchable
               key={own}
               role="radio"
+              quick
               aria-label={label}
               aria-checked={chosen}
               disabled={disabled}
               onPress={() => onChange(own)}
-              style={({ pressed }) => [
+              style={[
                 styles.option,
                 stacked && styles.stacked,
-                chosen && { backgroundColor: colours[tone], borderColor: colours[tone] },
-                (pressed || (disabled && !chosen)) && pressedLook,
+                chosen && [styles.chosen, fills[tone]],
+                disabled && !chosen && pressedLook,
               ]}
             >
               {icon && <Icon name={icon} size={16} tone={chosen ? 'onFill' : tone} />}
               <Text variant="label" tone={chosen ? 'onFill' : 'text'} maxFontSizeMultiplier={TEXT_GROWTH.bar}>
                 {label}
               </Text>
-            </Pressable>
+            </Touchable>
           );
         })}
-      </View>
+      </Box>
     </Field>
   );
 }
 
 const useStyles = themedStyles(({ colours }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chosen: { borderColor: 'transparent' },
   stacked: { flexDirection: 'column', gap: 0, paddingHorizontal: space.xs, paddingVertical: space.xs },
   option: {
     flexGrow: 1,

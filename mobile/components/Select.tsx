@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { FlatList, Pressable } from 'react-native';
-import { pressedLook } from '../styles';
+import { FlatList } from 'react-native';
 import { Field, useBoxStyles } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { Touchable } from './primitives';
 import type { ChoiceProps } from './Segmented';
 import { Sheet, sheetListProps } from './Sheet';
 import { EmptyState } from './States';
@@ -28,23 +28,17 @@ export function Select<Value extends string | number>({
   const chosen = options.find((option) => option.value === value);
   return (
     <Field {...field}>
-      <Pressable
-        role="button"
+      <Touchable
         aria-label={`${field.label}: ${chosen?.label ?? placeholder}`}
         disabled={disabled}
         onPress={() => setOpen(true)}
-        style={({ pressed }) => [
-          boxes.box,
-          field.error ? boxes.invalid : null,
-          disabled && boxes.locked,
-          pressed && pressedLook,
-        ]}
+        style={[boxes.box, field.error ? boxes.invalid : null, disabled && boxes.locked]}
       >
         <Text grow tone={chosen ? 'text' : 'quiet'}>
           {chosen?.label ?? placeholder}
         </Text>
         <Icon name="chevron-down" tone="quiet" />
-      </Pressable>
+      </Touchable>
       {open && (
         <OptionSheet
           label={field.label}

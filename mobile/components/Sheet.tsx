@@ -1,20 +1,12 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { NavigationRouteContext } from '@react-navigation/native';
-import { use, useMemo, useRef, useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { use, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, themedStyles } from '../styles';
+import { space, themedStyles } from '../styles';
 import { IconButton } from './Button';
 import { Layer } from './Layer';
 import { Overlays } from './Overlays';
+import { Panel } from './Panel';
 import { confirmDiscard } from './prompts';
 import { Text, TEXT_GROWTH, TextGrowth } from './Text';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -56,9 +48,7 @@ export function Sheet({ open = true, ...props }: Props) {
   );
 }
 
-const GRIP_HEIGHT = 20;
 const TALL = 0.88;
-const SLIDE = { duration: 180 };
 
 function OpenSheet({
   onClose,
@@ -72,7 +62,6 @@ function OpenSheet({
   children,
 }: Props) {
   const styles = useStyles();
-  const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   // A screen on the bottom bar sees no bottom inset, but its sheet covers the bar.
   const bottom = Math.max(insets.bottom, initialWindowMetrics?.insets.bottom ?? 0, space.md);
@@ -81,85 +70,64 @@ function OpenSheet({
   const [topHeight, setTopHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(200);
   const [footerHeight, setFooterHeight] = useState(0);
-  const height = Math.ceil(
-    scroll ? Math.min(GRIP_HEIGHT + topHeight + bodyHeight + footerHeight, tallest) : tallest,
-  );
-  const snapPoints = useMemo(() => [height], [height]);
 
-  const requestClose = async () => {
-    if (!dirty || (await confirmDiscard())) onClose();
-    else sheet.current?.expand();
-  };
+  async function requestClose() {
+    const mayClose = !dirty || (await confirmDiscard());
+    if (mayClose) onClose();
+    return mayClose;
+  }
 
   return (
     <Layer label={title} onRequestClose={requestClose}>
       {dirty && <LeaveGuard />}
-      <GestureHandlerRootView style={styles.fill}>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
-          <View style={[styles.column, { marginTop: insets.top }]}>
-            <BottomSheet
-              ref={sheet}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              snapPoints={snapPoints}
-              animationConfigs={SLIDE}
-              enableDynamicSizing={false}
-              enableContentPanningGesture={false}
-              enableOverDrag={false}
-              overDragResistanceFactor={0}
-              enablePanDownToClose
-              onClose={requestClose}
-              handleComponent={Grip}
-              backgroundComponent={Ground}
-            >
+      <Panel
+        contentHeight={scroll ? topHeight + bodyHeight + footerHeight : tallest}
+        tallest={tallest}
+        onDismiss={requestClose}
+      >
+        <View style={styles.fill}>
+          <View style={styles.top} onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}>
+            <View style={styles.titleRow}>
               <View style={styles.fill}>
-                <View style={styles.top} onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}>
-                  <View style={styles.titleRow}>
-                    <View style={styles.fill}>
-                      <Text role="heading" variant="heading" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
-                        {title}
-                      </Text>
-                      {caption ? (
-                        <Text variant="small" tone="quiet" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
-                          {caption}
-                        </Text>
-                      ) : null}
-                    </View>
-                    <IconButton
-                      icon="close"
-                      label="Close"
-                      tone="quiet"
-                      onPress={requestClose}
-                      style={styles.close}
-                    />
-                  </View>
-                  {header}
-                </View>
-                {scroll ? (
-                  <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[styles.body, gap === 'md' && styles.spaced]}
-                    onContentSizeChange={(_width, contentHeight) => setBodyHeight(contentHeight)}
-                  >
-                    {children}
-                  </ScrollView>
-                ) : (
-                  <View style={styles.fill}>{children}</View>
-                )}
-                <View
-                  style={[footer ? styles.footer : null, { paddingBottom: bottom }]}
-                  onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-                >
-                  <TextGrowth value={TEXT_GROWTH.bar}>{footer}</TextGrowth>
-                </View>
+                <Text role="heading" aria-level={1} variant="heading" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
+                  {title}
+                </Text>
+                {caption ? (
+                  <Text variant="small" tone="quiet" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
+                    {caption}
+                  </Text>
+                ) : null}
               </View>
-            </BottomSheet>
+              <IconButton
+                icon="close"
+                label="Close"
+                tone="quiet"
+                onPress={requestClose}
+                style={styles.close}
+              />
+            </View>
+            {header}
           </View>
-        </KeyboardAvoidingView>
-        <Overlays />
-      </GestureHandlerRootView>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.body, gap === 'md' && styles.spaced]}
+              onContentSizeChange={(_width, contentHeight) => setBodyHeight(contentHeight)}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          <View
+            style={[footer ? styles.footer : null, { paddingBottom: bottom }]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            <TextGrowth value={TEXT_GROWTH.bar}>{footer}</TextGrowth>
+          </View>
+        </View>
+      </Panel>
+      <Overlays />
     </Layer>
   );
 }
@@ -172,32 +140,8 @@ function ScreenGuard() {
   return null;
 }
 
-// The library's own handle and background announce themselves as sliders.
-function Grip() {
-  const styles = useStyles();
-  return (
-    <View style={styles.grip}>
-      <View style={styles.gripBar} />
-    </View>
-  );
-}
-
-function Ground() {
-  return <View style={[StyleSheet.absoluteFill, useStyles().ground]} />;
-}
-
 const useStyles = themedStyles(({ colours }) => ({
   fill: { flex: 1 },
-  scrim: { flex: 1, backgroundColor: colours.scrim },
-  column: { flex: 1, width: '100%', maxWidth: 600, alignSelf: 'center', pointerEvents: 'box-none' },
-  ground: {
-    backgroundColor: colours.card,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    pointerEvents: 'none',
-  },
-  grip: { height: GRIP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  gripBar: { width: 40, height: 4, borderRadius: 2, backgroundColor: colours.line },
   top: { paddingHorizontal: space.gutter, paddingBottom: space.xs, gap: space.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   close: { marginRight: -space.md },

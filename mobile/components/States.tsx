@@ -1,10 +1,11 @@
 import { Refusal } from '@workshop/core/api/answer';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { maxWidth, radius, space, useTheme, type Tone } from '../styles';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { maxWidth, radius, space, useFills, useTheme, type Tone } from '../styles';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Notice } from './Notice';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface EmptyProps {
@@ -24,12 +25,12 @@ export function EmptyState({
   tone = 'action',
   children,
 }: EmptyProps) {
-  const { colours } = useTheme();
+  const fills = useFills();
   return (
-    <View style={styles.state}>
-      <View style={[styles.disc, { backgroundColor: colours[`${tone}Tint`] }]}>
+    <Box style={styles.state}>
+      <Box style={[styles.disc, fills[`${tone}Tint`]]}>
         <Icon name={icon} size={32} tone={tone} />
-      </View>
+      </Box>
       <Text role="heading" aria-level={2} variant="heading" centred>
         {title}
       </Text>
@@ -38,17 +39,17 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {children ? <View style={styles.buttons}>{children}</View> : null}
-    </View>
+      {children ? <Box style={styles.buttons}>{children}</Box> : null}
+    </Box>
   );
 }
 
 export function LoadingState({ label = 'Loading' }: { label?: string }) {
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       <ActivityIndicator aria-label={label} size="large" color={useTheme().colours.action} />
       <Text tone="quiet">{label}…</Text>
-    </View>
+    </Box>
   );
 }
 

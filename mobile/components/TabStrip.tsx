@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
-import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../styles';
+import { ScrollView } from 'react-native';
+import { space, themedStyles, TOUCH_TARGET } from '../styles';
+import { Box, Touchable } from './primitives';
 import { useColumn } from './Screen';
 import { Text, TEXT_GROWTH } from './Text';
 
@@ -22,7 +23,7 @@ export function TabStrip<Key extends string>({ tabs, current, onSelect }: Props<
   );
   useEffect(() => void reveal(), [reveal]);
   return (
-    <View style={styles.strip}>
+    <Box style={styles.strip}>
       <ScrollView
         ref={strip}
         horizontal
@@ -34,13 +35,13 @@ export function TabStrip<Key extends string>({ tabs, current, onSelect }: Props<
         contentContainerStyle={styles.row}
       >
         {tabs.map(({ key, label, dot }) => (
-          <Pressable
+          <Touchable
             key={key}
             role="tab"
             aria-label={dot ? `${label}, new` : label}
             aria-selected={key === current}
             onPress={() => onSelect(key)}
-            style={({ pressed }) => [styles.tab, key === current && styles.current, pressed && pressedLook]}
+            style={[styles.tab, key === current && styles.current]}
           >
             <Text
               variant={key === current ? 'label' : 'small'}
@@ -49,11 +50,11 @@ export function TabStrip<Key extends string>({ tabs, current, onSelect }: Props<
             >
               {label}
             </Text>
-            {dot && <View style={styles.dot} />}
-          </Pressable>
+            {dot && <Box style={styles.dot} />}
+          </Touchable>
         ))}
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { createContext, memo, use } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { themedStyles, typeScale, type Tone } from '../styles';
+import { StyleSheet } from 'react-native';
+import { typeScale, useInks, type Tone } from '../styles';
+import { Words, type WordsProps } from './primitives';
 
 /** A tone, the ordinary text colour, or the colour for text on a filled tone. */
 export type Ink = Tone | 'text' | 'onFill';
@@ -16,7 +17,7 @@ const VARIANT_GROWTH: Partial<Record<keyof typeof typeScale, number>> = {
   heading: 1.6,
 };
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: keyof typeof typeScale;
   tone?: Ink;
   /** Digits of equal width, for time and money. */
@@ -38,7 +39,7 @@ export const Text = memo(function Text({
   const inks = useInks();
   const growth = use(TextGrowth);
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={Math.min(growth, VARIANT_GROWTH[variant] ?? growth)}
       {...rest}
       style={[
@@ -53,10 +54,6 @@ export const Text = memo(function Text({
   );
 });
 
-// Styles that are made ahead are resolved once, where an inline one is resolved at every render.
-const useInks = themedStyles(({ colours }) =>
-  Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])),
-);
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

@@ -1,9 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { fonts, space, themedStyles, TOUCH_TARGET, useTheme } from '../styles';
 import { IconButton } from './Button';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -40,7 +41,7 @@ export function TextField({
   const count = counter === undefined ? undefined : `${input.value?.length ?? 0} / ${counter}`;
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error} counter={count} style={style}>
-      <View
+      <Box
         style={[
           boxes.box,
           focused && !invalid && boxes.focused,
@@ -72,8 +73,8 @@ export function TextField({
             {unit}
           </Text>
         ) : null}
-        {right ? <View style={styles.right}>{right}</View> : null}
-      </View>
+        {right ? <Box style={styles.right}>{right}</Box> : null}
+      </Box>
     </Field>
   );
 }

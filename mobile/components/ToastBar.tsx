@@ -1,18 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  maxWidth,
-  pressedLook,
-  radius,
-  space,
-  themedStyles,
-  themes,
-  TOUCH_TARGET,
-  useTheme,
-} from '../styles';
+import { maxWidth, radius, space, themedStyles, themes, TOUCH_TARGET, useTheme } from '../styles';
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
+import { Box, Touchable } from './primitives';
 import { currentToast, type Toast } from './prompts';
 import { Text } from './Text';
 
@@ -40,18 +32,17 @@ export function ToastBar({ toast, overSheet }: { toast: Toast; overSheet: boolea
 
   const place = overSheet ? { top: insets.top + space.md } : { bottom: insets.bottom + ABOVE_FOOTER };
   return (
-    <View style={[styles.place, place]}>
-      <View role={tone === 'urgent' ? 'alert' : 'status'} style={styles.toast}>
-        <View style={styles.words}>
+    <Box style={[styles.place, place]}>
+      <Box role={tone === 'urgent' ? 'alert' : 'status'} style={styles.toast}>
+        <Box style={styles.words}>
           <Icon name={TONE_ICONS[tone]} colour={inverse[tone]} />
           <Text variant="label" grow style={styles.message}>
             {message}
           </Text>
-        </View>
+        </Box>
         {action && (
-          <Pressable
-            role="button"
-            style={({ pressed }) => [styles.action, pressed && pressedLook]}
+          <Touchable
+            style={styles.action}
             onPress={() => {
               currentToast.set(null);
               action.onPress();
@@ -60,10 +51,10 @@ export function ToastBar({ toast, overSheet }: { toast: Toast; overSheet: boolea
             <Text variant="label" style={{ color: inverse.action }}>
               {action.label}
             </Text>
-          </Pressable>
+          </Touchable>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

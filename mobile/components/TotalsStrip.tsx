@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { maxWidth, space, themedStyles, type Tone } from '../styles';
+import { Box } from './primitives';
 import { Text } from './Text';
 
-export interface Total {
+interface Total {
   label: string;
   value: string | number;
   tone?: Tone;
@@ -11,20 +11,20 @@ export interface Total {
 export function TotalsStrip({ totals }: { totals: readonly Total[] }) {
   const styles = useStyles();
   return (
-    <View style={styles.strip}>
-      <View style={styles.row}>
+    <Box style={styles.strip}>
+      <Box style={styles.row}>
         {totals.map(({ label, value, tone = 'action' }) => (
-          <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.total}>
+          <Box key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.total}>
             <Text variant="figure" tone={tone} centred>
               {value}
             </Text>
             <Text variant="caption" tone="quiet" centred>
               {label}
             </Text>
-          </View>
+          </Box>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

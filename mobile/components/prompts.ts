@@ -22,7 +22,7 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export interface Question<Answer> {
+interface Question<Answer> {
   title: string;
   message?: string;
   choices: readonly { value: Answer; label: string; variant?: ButtonVariant }[];

@@ -1,14 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
-export function useKeyboardShown() {
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
-      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
-  return shown;
+function watchKeyboard(changed: () => void) {
+  const listeners = (['keyboardDidShow', 'keyboardDidHide'] as const).map((event) =>
+    Keyboard.addListener(event, changed),
+  );
+  return () => listeners.forEach((listener) => listener.remove());
 }
+
+export const useKeyboardShown = () => useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());

@@ -1,7 +1,7 @@
 /* global APP_BUILD */
 // Keeps the app's own files in the browser, so that it starts without a connection as it does on a phone.
 // The build puts `APP_BUILD`, the list of files and a hash of them, ahead of this code. Data is never cached here.
-const PAGE_WAIT_MS = 3000;
+const PAGE_WAIT_MS = 500;
 
 const cached = (request) => caches.match(request, { cacheName: APP_BUILD.id, ignoreVary: true });
 

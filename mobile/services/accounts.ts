@@ -1,7 +1,8 @@
-import { api, type Input } from '@workshop/core/api';
+import type { Input } from '@workshop/core/api';
 import { createStore } from 'zustand/vanilla';
 import { publicCall } from './api/client';
 import { Connection } from './api/connection';
+import { inTodaysShape, SHAPE } from './api/outline';
 import type { Device } from './device';
 import { openSession, type Session, type SignedIn } from './session';
 import { draftPreference } from './video/draft';
@@ -18,12 +19,12 @@ interface AccountState {
 export async function openAccounts(device: Device) {
   const { store } = device;
   const state = createStore<AccountState>(() => ({}));
+  const remember = (signedIn: SignedIn) => store.setPreference(SIGNED_IN, { ...signedIn, shape: SHAPE });
 
   async function begin(signedIn: SignedIn) {
     const isCurrent = () => state.getState().session === session;
     const session: Session = await openSession(device, signedIn, {
-      renewed: async (grant) =>
-        isCurrent() ? store.setPreference(SIGNED_IN, { ...signedIn, grant }) : undefined,
+      renewed: async (grant) => (isCurrent() ? remember({ ...signedIn, grant }) : undefined),
       expired: () => void (isCurrent() && end(signedIn.grant.user.email).catch(console.warn)),
     });
     state.setState({ session, expiredFor: undefined });
@@ -40,9 +41,9 @@ export async function openAccounts(device: Device) {
     ]);
   }
 
-  const stored = await store.getPreference<SignedIn>(SIGNED_IN);
+  const stored = await store.getPreference<SignedIn & { shape?: string }>(SIGNED_IN);
   // If an earlier release's profile no longer fits, signing in again renews it and resumes the queue.
-  const grant = api.signIn.response.safeParse(stored?.grant).data;
+  const grant = stored && inTodaysShape('signIn', stored.grant, stored.shape);
   if (stored && grant) await begin({ ...stored, grant });
 
   return {
@@ -51,7 +52,7 @@ export async function openAccounts(device: Device) {
     async signIn(serverUrl: string, body: Input<'signIn'>['body']) {
       const connection = new Connection(device, serverUrl);
       const grant = await publicCall(connection)('signIn', { body }).finally(() => connection.close());
-      await store.setPreference(SIGNED_IN, { serverUrl, grant } satisfies SignedIn);
+      await remember({ serverUrl, grant });
       await begin({ serverUrl, grant });
     },
     /** Works offline too: the server then ends the unused tokens when they expire. */
@@ -70,7 +71,7 @@ export async function openAccounts(device: Device) {
       await session.outbox.remove(session.outbox.actions);
       const drafts = await store.takePreferences<string>(draftPreference(session.owner));
       for (const id of drafts) await device.files?.release(id);
-      await store.scrub();
+      await store.emptyLog();
     },
   };
 }

@@ -77,7 +77,7 @@ export async function openSession(
   function catchUp() {
     clearTimeout(firstCatchUp);
     outbox.resume();
-    refresh().catch(console.warn);
+    refresh().then(device.store.emptyLog).catch(console.warn);
   }
 
   const live =

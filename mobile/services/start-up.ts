@@ -1,6 +1,5 @@
-import { loadAsync } from 'expo-font';
 import type { ThemeChoice } from '../contexts/theme';
-import { fontFiles } from '../styles/fontFiles';
+import { loadFonts } from '../styles/loadFonts';
 import { openAccounts } from './accounts';
 import { keepAppFiles } from './app-files';
 import { openPhone } from './phone';
@@ -20,7 +19,7 @@ async function openStoredState() {
 
 /** All that the first screen needs. None of it waits for the server, and the system font will do if Inter fails. */
 export async function startUp() {
-  const [stored] = await Promise.allSettled([openStoredState(), loadAsync(fontFiles)]);
+  const [stored] = await Promise.allSettled([openStoredState(), loadFonts()]);
   keepAppFiles();
   return stored;
 }

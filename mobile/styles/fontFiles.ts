@@ -2,6 +2,6 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import ionicons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 
-export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ionicons };

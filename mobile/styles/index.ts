@@ -1,3 +1,4 @@
 export { useTheme } from '../contexts/theme';
+export { useFills, useInks } from './paints';
 export { themedStyles } from './themedStyles';
 export * from './tokens';

@@ -2,9 +2,9 @@ import type { Job } from '@workshop/core/api/jobs';
 import { formatHours } from '@workshop/core/clock/countdown';
 import { spacePlate } from '@workshop/core/plate';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Row, shielded, Text } from '../../components';
-import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { View } from 'react-native';
+import { Row, shielded, Text, Touchable } from '../../components';
+import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { JobFlags } from '../clock/JobBadges';
 import { TimeBar, TimeLeft } from '../clock/Timers';
 import { dotted } from '../jobs/words';
@@ -23,11 +23,10 @@ export const BoardJobRow = memo(function BoardJobRow({ job, onOpen, first, detai
   const started = job.status !== 'allocated' && job.status !== 'cancelled';
   return (
     <View style={[styles.row, !first && styles.lined]}>
-      <Pressable
-        role="button"
+      <Touchable
         testID={`job-${job.plannerRef}`}
         onPress={shielded(() => onOpen(job.id))}
-        style={({ pressed }) => [styles.main, pressed && pressedLook]}
+        style={styles.main}
       >
         <Row spread wrap>
           <Text variant="label">{dotted(spacePlate(job.vehicle.registration), `Job ${job.plannerRef}`)}</Text>
@@ -46,7 +45,7 @@ export const BoardJobRow = memo(function BoardJobRow({ job, onOpen, first, detai
         </Text>
         {job.runningSince && <TimeBar job={job} />}
         <JobFlags job={job} withStatus={started} />
-      </Pressable>
+      </Touchable>
       {action}
     </View>
   );

@@ -7,6 +7,7 @@ function useMainAction({ job, clock }: ClockProps) {
   return job.runningSince
     ? ({ disabled, label: 'Pause', icon: 'pause', onPress: () => clock.send({ type: 'pause' }) } as const)
     : ({
+        quick: true,
         disabled,
         label: 'Clock on',
         icon: 'play',

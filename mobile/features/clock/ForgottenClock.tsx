@@ -6,13 +6,14 @@ import { Button, Notice } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { ClockQuestions } from './ClockQuestions';
 import { useJobClock } from './useJobClock';
-import { useEachMinute } from './useTick';
+import { useJobs } from './useJobs';
+import { useMinute } from './useTick';
 import { useTimeWords } from './useTimeWords';
 
-export function useForgottenJob(jobs: Job[]): Job | undefined {
+export function useForgottenJob(): Job | undefined {
   const { timeZone } = useProfile().dealership;
-  const id = useEachMinute((now) => jobs.find((job) => isForgotten(job, now, timeZone))?.id);
-  return jobs.find((job) => job.id === id);
+  const now = useMinute();
+  return useJobs((jobs) => jobs.find((job) => isForgotten(job, now, timeZone)));
 }
 
 /** Asks each time that My Jobs comes into view, until it is answered. */

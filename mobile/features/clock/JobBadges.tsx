@@ -1,5 +1,6 @@
 import type { Job, PauseReason } from '@workshop/core/api/jobs';
 import { isOpen } from '@workshop/core/clock/overlay';
+import { memo } from 'react';
 import { Badge, Row, type IconName } from '../../components';
 import type { Tone } from '../../styles';
 import { useCustomerNews } from '../report/useCustomerNews';
@@ -34,9 +35,11 @@ export function statusLook({ status, clockedOff, allocatedTechId }: Job): Look {
 
 export const StatusBadge = ({ job }: { job: Job }) => <Badge {...statusLook(job)} />;
 
+type Flagged = Pick<Job, 'pauseReason' | 'customerWaiting' | 'dueTime' | 'carriedOver'>;
+type FlagsProps = Flagged & { id: string; status?: Look; open: boolean };
+
 /** What else to know about an unfinished job, most pressing first. */
-function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>): Look[] {
-  if (!isOpen(job)) return [];
+function flagsOf(job: Flagged, news: ReturnType<typeof useCustomerNews>): Look[] {
   const { pauseReason, customerWaiting, dueTime, carriedOver } = job;
   const answered = pauseReason === 'awaiting_authority' && news?.endsPause;
   const flags: (Look | false | undefined)[] = [
@@ -55,8 +58,15 @@ function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>): Look[] {
 }
 
 export function JobFlags({ job, withStatus }: { job: Job; withStatus?: boolean }) {
-  const news = useCustomerNews(job.id);
-  const looks = [...(withStatus ? [statusLook(job)] : []), ...flagsOf(job, news)];
+  const { id, pauseReason, customerWaiting, dueTime, carriedOver } = job;
+  const status = withStatus ? statusLook(job) : undefined;
+  return <Flags {...{ id, status, pauseReason, customerWaiting, dueTime, carriedOver }} open={isOpen(job)} />;
+}
+
+/** Takes only what it shows, so that most clockings do not draw it again. */
+const Flags = memo(function Flags({ id, status, open, ...job }: FlagsProps) {
+  const news = useCustomerNews(id);
+  const looks = [...(status ? [status] : []), ...(open ? flagsOf(job, news) : [])];
   if (looks.length === 0) return null;
   return (
     <Row wrap gap="xs">
@@ -65,4 +75,4 @@ export function JobFlags({ job, withStatus }: { job: Job; withStatus?: boolean }
       ))}
     </Row>
   );
-}
+});

@@ -1,16 +1,20 @@
+import type { Job } from '@workshop/core/api/jobs';
 import { remindersFor } from '@workshop/core/clock/countdown';
 import { spacePlate } from '@workshop/core/plate';
 import { useEffect } from 'react';
 import { useSession } from '../../contexts/session';
 import { setReminders } from '../../services/reminders';
 import { dotted } from '../jobs/words';
-import { useJobs } from './useJobs';
+import { useJobsWatcher } from './useJobs';
+
+const runningIn = (jobs: Job[]) => jobs.find(({ runningSince }) => runningSince !== null);
 
 /** Keeps the phone's reminders in step with the running job, wherever it was started, paused or given more time. */
 export function TimeReminders() {
   const { connection } = useSession();
-  const job = useJobs().data?.find(({ runningSince }) => runningSince !== null);
-  useEffect(() => {
+  useJobsWatcher((jobs, before) => {
+    const job = runningIn(jobs);
+    if (before.length > 0 && job === runningIn(before)) return;
     const reminders = job
       ? remindersFor(job, connection.serverNow()).map((reminder) => ({
           ...reminder,
@@ -22,7 +26,7 @@ export function TimeReminders() {
         }))
       : [];
     void setReminders(reminders);
-  }, [job, connection]);
+  });
   // Signing out leaves none behind for the phone's next user.
   useEffect(() => () => void setReminders([]), []);
   return null;

@@ -1,8 +1,8 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { formatHours, type Countdown } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar, Ring, Stack, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, ProgressBar, Ring, Stack, Text } from '../../components';
 import type { Tone } from '../../styles';
 import { useCountdown } from './useTick';
 
@@ -70,7 +70,7 @@ export function CountdownRing({ job }: Props) {
   return (
     <Stack gap="sm">
       <Ring size={RING_SIZE} value={phase === 'overrun' ? 1 : shareLeft} tone={tone}>
-        <View accessible role="timer" aria-label={spoken} style={styles.face}>
+        <Box accessible role="timer" aria-label={spoken} style={styles.face}>
           <Text
             variant="display"
             tone={inkOf(tone)}
@@ -83,7 +83,7 @@ export function CountdownRing({ job }: Props) {
           <Text variant="small" tone="quiet" maxFontSizeMultiplier={1.4}>
             {wordFor(job, countdown, ['remaining', 'overrun'])}
           </Text>
-        </View>
+        </Box>
       </Ring>
       <Text variant="small" tone="quiet" tabular centred>
         {workedText} worked of {allotted}

@@ -1,14 +1,16 @@
+import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
 import type { Job } from '@workshop/core/api/jobs';
 import { toIso } from '@workshop/core/calendar';
 import { isOpen, withTap } from '@workshop/core/clock/overlay';
 import { expectedActions, tappedAt, type ActionOf } from '../../services/outbox/action';
+import type { Outbox } from '../../services/outbox/outbox';
 import type { Session } from '../../services/session';
 import {
   applyOverlay,
   isMissingFrom,
+  TODAYS_JOBS,
   type Overlay,
   type Snapshot,
-  type SnapshotKey,
 } from '../../services/snapshots/snapshot';
 import { waitingTap } from './intents';
 
@@ -24,11 +26,30 @@ export const jobsOverlay: Overlay<'listJobs'> = {
 
 export const jobOverlay: Overlay<'getJob'> = { completeJob: completed };
 
-/** Today's jobs as the screen shows them, for code that acts on them without drawing them. */
+const TODAYS_JOBS_HASH = hashKey(TODAYS_JOBS);
+const NO_JOBS: Job[] = [];
+const lastShown = new WeakMap<Outbox, { snapshot: Snapshot<Job[]>; actions: unknown; jobs: Job[] }>();
+
+/** Today's jobs as the screen shows them. It is worked out once for each change, and an unchanged job keeps its object. */
 export function shownJobs({ snapshots, outbox }: Pick<Session, 'snapshots' | 'outbox'>): Job[] {
-  const key: SnapshotKey = ['listJobs', {}];
-  const snapshot = snapshots.queries.getQueryData<Snapshot<Job[]>>(key);
-  if (!snapshot) return [];
-  const missing = expectedActions(outbox.actions).filter((action) => isMissingFrom(key, snapshot, action));
-  return applyOverlay(jobsOverlay, snapshot.value, missing);
+  const snapshot = snapshots.queries.getQueryCache().get<Snapshot<Job[]>>(TODAYS_JOBS_HASH)?.state.data;
+  if (!snapshot) return NO_JOBS;
+  const { actions } = outbox;
+  const last = lastShown.get(outbox);
+  if (last?.snapshot === snapshot && last.actions === actions) return last.jobs;
+  const missing = expectedActions(actions).filter((action) => isMissingFrom(TODAYS_JOBS, snapshot, action));
+  const jobs = replaceEqualDeep(last?.jobs, applyOverlay(jobsOverlay, snapshot.value, missing));
+  lastShown.set(outbox, { snapshot, actions, jobs });
+  return jobs;
+}
+
+/** Calls back whenever `shownJobs` may have changed. */
+export function watchJobs({ snapshots, outbox }: Session, changed: () => void) {
+  const stops = [
+    outbox.state.subscribe(changed),
+    snapshots.queries.getQueryCache().subscribe(({ type, query }) => {
+      if (type === 'updated' && query.queryHash === TODAYS_JOBS_HASH) changed();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

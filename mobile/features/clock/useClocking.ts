@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { toast } from '../../components';
 import { useEnqueue } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
+import { afterFrame } from '../../services/after-frame';
 import { clockIntent, type ClockRequest } from './intents';
 import { shownJobs } from './overlay';
 
@@ -16,7 +17,7 @@ export function useClocking() {
       const running = shownJobs(session).find(({ id, runningSince }) => runningSince && id !== job.id);
       const saved = await enqueue(clockIntent(job, request, { id: session.device.newId(), source, running }));
       if (saved && running && request.type === 'on') {
-        toast(`Clocked on to job ${job.plannerRef}. Job ${running.plannerRef} is paused.`);
+        afterFrame(() => toast(`Clocked on to job ${job.plannerRef}. Job ${running.plannerRef} is paused.`));
       }
       return Boolean(saved);
     },

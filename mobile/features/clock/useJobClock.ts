@@ -1,9 +1,10 @@
-import { useActorRef, useSelector } from '@xstate/react';
+import { useActorRef } from '@xstate/react';
 import type { Job } from '@workshop/core/api/jobs';
 import { isForgotten } from '@workshop/core/clock/countdown';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
+import { afterFrame } from '../../services/after-frame';
 import { clockMachine, type ClockContext } from './clockMachine';
 import { useClocking } from './useClocking';
 
@@ -21,7 +22,7 @@ export function useJobClock(job: Job) {
     [job, clock, connection, timeZone],
   );
   const actor = useActorRef(clockMachine, { input: context });
-  useEffect(() => actor.send({ type: 'jobChanged', context }), [actor, context]);
+  useEffect(() => afterFrame(() => actor.send({ type: 'jobChanged', context })), [actor, context]);
   return actor;
 }
 
@@ -32,4 +33,11 @@ export interface ClockProps {
   clock: JobClock;
 }
 
-export const useIsSettling = (clock: JobClock) => useSelector(clock, (state) => state.matches('settling'));
+/** The machine ignores a second tap at once. Its buttons can wait a frame to show that. */
+export function useIsSettling(clock: JobClock) {
+  const subscribe = useCallback(
+    (changed: () => void) => clock.subscribe(() => void afterFrame(changed)).unsubscribe,
+    [clock],
+  );
+  return useSyncExternalStore(subscribe, () => clock.getSnapshot().matches('settling'));
+}

@@ -1,9 +1,42 @@
-import { useState } from 'react';
+import type { Job } from '@workshop/core/api/jobs';
+import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useProfile, useServerData } from '../../contexts/serverData';
-import { jobOverlay, jobsOverlay } from './overlay';
+import { useSession } from '../../contexts/session';
+import { afterFrame } from '../../services/after-frame';
+import { jobOverlay, jobsOverlay, shownJobs, watchJobs } from './overlay';
 
-/** Today's jobs in planner order, with the phone's waiting taps already counted. */
-export const useJobs = () => useServerData('listJobs', {}, { overlay: jobsOverlay });
+/**
+ * Something about today's jobs, which are in planner order with the phone's waiting taps already counted.
+ * The caller renders again only when the answer changes, so wrap a `pick` that makes a list in `useShallow`.
+ */
+export function useJobs<Answer>(pick: (jobs: Job[]) => Answer): Answer {
+  const session = useSession();
+  const subscribe = useCallback((changed: () => void) => watchJobs(session, changed), [session]);
+  return useSyncExternalStore(subscribe, () => pick(shownJobs(session)));
+}
+
+/** Hears of today's jobs at first and after each change, once the screen has been drawn. */
+export function useJobsWatcher(watcher: (jobs: Job[], before: Job[]) => void) {
+  const session = useSession();
+  const tell = useEffectEvent(watcher);
+  useEffect(() => {
+    let told: Job[] | undefined;
+    let cancel: (() => void) | undefined;
+    const tellSoon = () =>
+      (cancel ??= afterFrame(() => {
+        cancel = undefined;
+        const jobs = shownJobs(session);
+        if (jobs !== told) tell(jobs, told ?? []);
+        told = jobs;
+      }));
+    tellSoon();
+    const stop = watchJobs(session, tellSoon);
+    return () => {
+      stop();
+      cancel?.();
+    };
+  }, [session]);
+}
 
 /** Any job. A technician's own come from today's stored list, so they open offline, and only those can be clocked. */
 export function useJob(jobId: string) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatSize, mayRemoveDocument } from '@workshop/core/media';
 import { briefDate } from '@workshop/core/report-words';
-import { Pressable, View } from 'react-native';
-import { confirm, IconButton, Text } from '../../components';
+import { View } from 'react-native';
+import { confirm, IconButton, Text, Touchable } from '../../components';
 import { useProfile } from '../../contexts/serverData';
-import { pressedLook, space, themedStyles } from '../../styles';
+import { space, themedStyles } from '../../styles';
 import type { Attachment } from '../attachments/attachment';
 import { Thumbnail } from '../attachments/Thumbnail';
 import { UploadProgress } from '../attachments/UploadProgress';
@@ -53,14 +53,13 @@ export function DocumentRow({ jobId, document, editable }: Props) {
   return (
     <View style={styles.row}>
       {media ? (
-        <Pressable
-          role="button"
+        <Touchable
           aria-label={`Open ${fileName}`}
           onPress={() => navigation.navigate('DocumentViewer', { mediaId: id })}
-          style={({ pressed }) => [styles.main, pressed && pressedLook]}
+          style={styles.main}
         >
           {content}
-        </Pressable>
+        </Touchable>
       ) : (
         <View style={styles.main}>{content}</View>
       )}

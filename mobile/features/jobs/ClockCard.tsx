@@ -1,24 +1,20 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Card, Icon, Row, Text, type IconName } from '../../components';
-import { pressedLook, space, TOUCH_TARGET } from '../../styles';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Icon, Row, Text, Touchable, type IconName } from '../../components';
+import { space, TOUCH_TARGET } from '../../styles';
 import { JobFlags, StatusBadge } from '../clock/JobBadges';
 import { CountdownRing } from '../clock/Timers';
 import { TimelineSheet } from '../timeline/Timeline';
 
 function CornerButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
   return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      style={({ pressed }) => [styles.corner, pressed && pressedLook]}
-    >
+    <Touchable onPress={onPress} style={styles.corner}>
       <Icon name={icon} size={22} tone="quiet" />
       <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -34,19 +30,14 @@ function Description({ text }: { text: string }) {
       </Text>
     );
   return (
-    <Pressable
-      role="button"
-      aria-expanded={open}
-      onPress={() => setOpen(!open)}
-      style={({ pressed }) => [styles.longDescription, pressed && pressedLook]}
-    >
+    <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.longDescription}>
       <Text variant="label" numberOfLines={open ? undefined : 2} style={styles.description}>
         {text}
       </Text>
       <Text variant="tag" tone="action">
         {open ? 'Show less' : 'Show all'}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -67,7 +58,7 @@ export function ClockCard({ job, onShrink, children }: Props) {
         <StatusBadge job={job} />
       </Row>
       <JobFlags job={job} />
-      <View style={styles.dial}>
+      <Box style={styles.dial}>
         <CountdownRing job={job} />
         {onShrink && (
           <Row spread style={styles.corners}>
@@ -75,7 +66,7 @@ export function ClockCard({ job, onShrink, children }: Props) {
             <CornerButton icon="chevron-up" label="Shrink" onPress={onShrink} />
           </Row>
         )}
-      </View>
+      </Box>
       {children}
       {showsTimeline && <TimelineSheet job={job} onClose={() => setShowsTimeline(false)} />}
     </Card>
@@ -85,7 +76,7 @@ export function ClockCard({ job, onShrink, children }: Props) {
 const styles = StyleSheet.create({
   description: { paddingTop: 2 },
   longDescription: { flex: 1, gap: 2 },
-  dial: { marginTop: space.xs },
+  dial: { position: 'relative', marginTop: space.xs },
   corner: { minWidth: 56, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   corners: { position: 'absolute', top: 0, left: -space.sm, right: -space.sm, pointerEvents: 'box-none' },
 });

@@ -1,12 +1,12 @@
+import type { Job } from '@workshop/core/api/jobs';
 import { formatHours } from '@workshop/core/clock/countdown';
-import { memo } from 'react';
+import { sum } from '@workshop/core/money';
 import { Header, TotalsStrip } from '../../components';
 import { useTimeWords } from '../clock/useTimeWords';
 import { VoiceButton } from '../voice/VoiceButton';
 import { useSales } from './useSales';
 
-/** Takes figures and not the jobs, so that a clocking does not draw it again. */
-export const DayHeader = memo(function DayHeader({ count, minutes }: { count?: number; minutes?: number }) {
+export function DayHeader({ jobs }: { jobs: Job[] | undefined }) {
   const words = useTimeWords();
   const { approved } = useSales();
   return (
@@ -14,11 +14,11 @@ export const DayHeader = memo(function DayHeader({ count, minutes }: { count?: n
       <Header title="My Jobs" caption={words.date(words.today)} right={<VoiceButton />} />
       <TotalsStrip
         totals={[
-          { label: count === 1 ? 'Job' : 'Jobs', value: count ?? '–' },
-          { label: 'Allotted', value: minutes === undefined ? '–' : formatHours(minutes) },
+          { label: jobs?.length === 1 ? 'Job' : 'Jobs', value: jobs?.length ?? '–' },
+          { label: 'Allotted', value: jobs ? formatHours(sum(jobs.map((job) => job.allottedMinutes))) : '–' },
           { label: 'Approved today', value: approved },
         ]}
       />
     </>
   );
-});
+}

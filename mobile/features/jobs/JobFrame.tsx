@@ -1,11 +1,23 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { isOpen } from '@workshop/core/clock/overlay';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import type { JobTab } from '../../app/routes';
-import { BackHeader, Banner, Notice, Plate, Row, Screen, Text, useColumn, useIsWide } from '../../components';
+import {
+  BackHeader,
+  Banner,
+  Box,
+  Notice,
+  Plate,
+  Row,
+  Screen,
+  Text,
+  Touchable,
+  useColumn,
+  useIsWide,
+} from '../../components';
 import { useProfile } from '../../contexts/serverData';
-import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { ControllerButtons } from '../board/ControllerButtons';
 import { ClockButtons, RoundClockButton } from '../clock/ClockButtons';
 import { ClockQuestions } from '../clock/ClockQuestions';
@@ -48,14 +60,9 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
 
   const headerClock = !wide && !showsRing && (
     <>
-      <Pressable
-        role="button"
-        aria-label="Show the clock"
-        onPress={() => showRing(true)}
-        style={({ pressed }) => [styles.headerTimer, pressed && pressedLook]}
-      >
+      <Touchable aria-label="Show the clock" onPress={() => showRing(true)} style={styles.headerTimer}>
         <TimeLeft job={job} size="heading" bare />
-      </Pressable>
+      </Touchable>
       {controls && <RoundClockButton {...controls} />}
     </>
   );
@@ -111,7 +118,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
 
 function Panes({ wide, children }: { wide: boolean; children: ReactNode }) {
   const styles = useStyles();
-  return <View style={[styles.panes, wide && styles.sideBySide, useColumn()]}>{children}</View>;
+  return <Box style={[styles.panes, wide && styles.sideBySide, useColumn()]}>{children}</Box>;
 }
 
 const useStyles = themedStyles(({ colours }) => ({

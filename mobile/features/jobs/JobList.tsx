@@ -1,87 +1,59 @@
-import type { Job } from '@workshop/core/api/jobs';
 import { isOpen } from '@workshop/core/clock/overlay';
-import { createContext, memo, use } from 'react';
-import { FlatList, RefreshControl } from 'react-native';
-import { shallow } from 'zustand/shallow';
-import { Button, EmptyState, Notice, Stack, useListStyle } from '../../components';
+import { memo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { Button, EmptyState, Notice, ScrollBody, useFrameLater } from '../../components';
 import { useIsOnline } from '../../contexts/session';
-import { useTheme } from '../../styles';
 import { ForgottenClock, useForgottenJob } from '../clock/ForgottenClock';
+import { useJobs } from '../clock/useJobs';
 import { useToday } from '../clock/useTick';
 import { JobCard } from './JobCard';
 import { useRefresh } from './useRefresh';
 
-const JobsContext = createContext<Job[]>([]);
+/** Enough to fill a phone's screen. The rest follow a frame later. */
+const FIRST_CARDS = 4;
 
-function ListedJob({ id }: { id: string }) {
-  const job = use(JobsContext).find((each) => each.id === id);
-  return job && <JobCard job={job} />;
-}
+const ListedJob = memo(function ListedJob({ id }: { id: string }) {
+  const job = useJobs((jobs) => jobs.find((each) => each.id === id));
+  // A card that another's tap has paused follows a frame later, with the message that says so.
+  const earlier = useFrameLater(job);
+  const pausedByAnother = job?.status === 'paused' && !job.pauseReason && !job.clockedOff;
+  return job && <JobCard job={(pausedByAnother && earlier) || job} />;
+});
 
-interface ListProps {
-  ids: string[];
-  forgotten: Job | undefined;
-  outOfDate: boolean;
-}
-
-const List = memo(
-  function List({ ids, forgotten, outOfDate }: ListProps) {
-    const { refreshing, onRefresh } = useRefresh();
-    const { colours } = useTheme();
-    return (
-      <FlatList
-        data={ids}
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={(id) => id}
-        renderItem={({ item }) => <ListedJob id={item} />}
-        contentContainerStyle={useListStyle()}
-        refreshControl={
-          <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={colours.quiet} />
-        }
-        ListHeaderComponent={
-          forgotten || outOfDate ? (
-            <Stack>
-              {forgotten && <ForgottenClock job={forgotten} />}
-              {outOfDate && (
-                <Notice
-                  tone="recommended"
-                  title="This list is from an earlier day"
-                  message="Today's jobs appear once the phone reaches the server. You can still clock on to these."
-                />
-              )}
-            </Stack>
-          ) : null
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="car-outline"
-            title="No jobs allocated today"
-            message="A job appears here as soon as your controller allocates it."
-          >
-            <Button
-              label="Check again"
-              icon="refresh"
-              variant="plain"
-              busy={refreshing}
-              onPress={onRefresh}
-            />
-          </EmptyState>
-        }
-      />
-    );
-  },
-  ({ ids, ...rest }, { ids: nextIds, ...nextRest }) => shallow(ids, nextIds) && shallow(rest, nextRest),
-);
-
-/** The list knows only the order. Jobs reach their cards by context, so a tap draws two cards and not the list. */
-export function JobList({ jobs }: { jobs: Job[] }) {
+/** The list knows only the order, so a tap draws two cards and not the list. */
+export const JobList = memo(function JobList() {
+  const ids = useJobs(useShallow((jobs) => jobs.map(({ id }) => id)));
+  const forgotten = useForgottenJob();
   const today = useToday();
   const online = useIsOnline();
   // Today's own list marks every unfinished job from an earlier day as carried over.
-  const outOfDate = !online && jobs.some((job) => job.plannedDate < today && isOpen(job) && !job.carriedOver);
-  return (
-    <JobsContext value={jobs}>
-      <List ids={jobs.map(({ id }) => id)} forgotten={useForgottenJob(jobs)} outOfDate={outOfDate} />
-    </JobsContext>
+  const outOfDate = useJobs(
+    (jobs) => !online && jobs.some((job) => job.plannedDate < today && isOpen(job) && !job.carriedOver),
   );
-}
+  const { refreshing, onRefresh } = useRefresh();
+  const drawn = useFrameLater(true, false);
+  return (
+    <ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
+      {forgotten && <ForgottenClock job={forgotten} />}
+      {outOfDate && (
+        <Notice
+          tone="recommended"
+          title="This list is from an earlier day"
+          message="Today's jobs appear once the phone reaches the server. You can still clock on to these."
+        />
+      )}
+      {(drawn ? ids : ids.slice(0, FIRST_CARDS)).map((id) => (
+        <ListedJob key={id} id={id} />
+      ))}
+      {ids.length === 0 && (
+        <EmptyState
+          icon="car-outline"
+          title="No jobs allocated today"
+          message="A job appears here as soon as your controller allocates it."
+        >
+          <Button label="Check again" icon="refresh" variant="plain" busy={refreshing} onPress={onRefresh} />
+        </EmptyState>
+      )}
+    </ScrollBody>
+  );
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import { memo, useEffect, useRef } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { Badge, Row, toast } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { useJobs } from '../clock/useJobs';
@@ -34,6 +35,8 @@ function JobWatcher({ job }: { job: Job }) {
 
 /** Tells a technician who is paused for parts as soon as the parts team answers. */
 export function PartsNewsWatcher() {
-  const waiting = useJobs().data?.filter(({ pauseReason }) => pauseReason === 'awaiting_parts');
-  return waiting?.map((job) => <JobWatcher key={job.id} job={job} />);
+  const waiting = useJobs(
+    useShallow((jobs) => jobs.filter(({ pauseReason }) => pauseReason === 'awaiting_parts')),
+  );
+  return waiting.map((job) => <JobWatcher key={job.id} job={job} />);
 }

@@ -1,10 +1,10 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { PHOTO_PIXELS } from '@workshop/core/media';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { confirm, IconButton } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { confirm, IconButton, Touchable } from '../../components';
 import { pickPhotos } from '../../services/files/pickers';
-import { pressedLook, space } from '../../styles';
+import { space } from '../../styles';
 import type { Attachment, Stage } from '../attachments/attachment';
 import { Thumbnail } from '../attachments/Thumbnail';
 import { useAttachmentEdits } from '../attachments/useAttachmentEdits';
@@ -41,15 +41,13 @@ export function PhotoStrip({ item: { id, jobId, label }, editable }: Props) {
   return (
     <View style={styles.strip}>
       {photos.map((photo, index) => (
-        <Pressable
+        <Touchable
           key={photo.id}
-          role="button"
           aria-label={`Photo ${index + 1} of ${label}${stageWords[photo.stage] ?? ''}`}
           onPress={() => setEnlargedId(photo.id)}
-          style={({ pressed }) => pressed && pressedLook}
         >
           <Thumbnail attachment={photo} icon="image-outline" />
-        </Pressable>
+        </Touchable>
       ))}
       {editable && (
         <>

@@ -1,10 +1,10 @@
 import type { MenuItem } from '@workshop/core/api/menu';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import type { MenuIndex } from '@workshop/core/menu';
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, SectionHeading, sheetListProps } from '../../components';
+import { Box, EmptyState, SectionHeading, sheetListProps, useFrameLater } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { space } from '../../styles';
 import { MenuRow } from './MenuRow';
@@ -48,20 +48,23 @@ export function WorkList({ index, store, item, similar, make, onPick }: Props) {
     [index, search, item, similar, make],
   );
   // The rows below keep their old words for that moment, which costs less than removing them and making them again.
-  const earlier = useDeferredValue(entries);
+  const earlier = useFrameLater(entries);
   const shown =
     earlier === entries
       ? entries
       : [...entries.slice(0, FIRST_ROWS), ...earlier.slice(FIRST_ROWS, entries.length)];
   const list = useRef<FlatList>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+  const scrolled = useRef(false);
+  useEffect(() => {
+    if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search]);
 
   const renderEntry = useCallback(
     ({ item: entry }: { item: Entry }) =>
       typeof entry === 'string' ? (
-        <View style={styles.heading}>
+        <Box style={styles.heading}>
           <SectionHeading minor title={entry} />
-        </View>
+        </Box>
       ) : (
         <MenuRow work={entry} dealership={dealership} onPick={onPick} />
       ),
@@ -87,6 +90,7 @@ export function WorkList({ index, store, item, similar, make, onPick }: Props) {
       data={shown}
       keyExtractor={byPlace}
       renderItem={renderEntry}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       windowSize={3}
     />
   );

@@ -15,15 +15,19 @@ export interface UnsentAction {
 
 export const changesText = (count: number) => counted(count, 'change');
 
-/** Counts only, so that the banner renders again only when its words change. */
-export const useUnsentCounts = () =>
+/** Work that is simply on its way is not counted, so that the banner renders again only when its words change. */
+export const useUnsentCounts = (online: boolean) =>
   useStore(
     useSession().outbox.state,
-    useShallow(({ actions, troubles }) => ({
-      waiting: actions.filter(({ state }) => state === 'waiting').length,
-      rejected: actions.filter(({ state }) => state === 'rejected').length,
-      struggling: Object.keys(troubles).length > 0,
-    })),
+    useShallow(({ actions, troubles }) => {
+      const struggling = Object.keys(troubles).length > 0;
+      const count = (wanted: Action['state']) => actions.filter(({ state }) => state === wanted).length;
+      return {
+        waiting: struggling || !online ? count('waiting') : 0,
+        rejected: count('rejected'),
+        struggling,
+      };
+    }),
   );
 
 /** Everything that has not reached the server: the rejected first, and otherwise in the order of the taps. */

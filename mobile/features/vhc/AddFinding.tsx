@@ -1,8 +1,8 @@
 import { newFinding } from '@workshop/core/api/vhc';
 import { MAX_NOTE } from '@workshop/core/api/vhc-template';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, FormSegmented, FormText, Sheet, useSchemaForm } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Button, FormSegmented, FormText, Sheet, useSchemaForm } from '../../components';
 import { useSession } from '../../contexts/session';
 import { space } from '../../styles';
 import { useInspection } from './inspection';
@@ -15,10 +15,10 @@ const options = newFinding.shape.status.options.map(statusOption);
 export const AddFinding = memo(function AddFinding({ jobId }: { jobId: string }) {
   const [open, setOpen] = useState(false);
   return (
-    <View style={styles.foot}>
+    <Box style={styles.foot}>
       <Button variant="plain" icon="add" label="Add a finding" onPress={() => setOpen(true)} />
       {open && <FindingSheet jobId={jobId} onClose={() => setOpen(false)} />}
-    </View>
+    </Box>
   );
 });
 

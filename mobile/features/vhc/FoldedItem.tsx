@@ -1,8 +1,7 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { memo } from 'react';
-import { Pressable } from 'react-native';
-import { Icon, Text } from '../../components';
-import { pressedLook, radius, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { Icon, Text, Touchable } from '../../components';
+import { radius, space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { dotted } from '../jobs/words';
 import { useInspection } from './inspection';
 import { measured } from './itemWords';
@@ -14,12 +13,11 @@ export const FoldedItem = memo(function FoldedItem({ item }: { item: VhcItem }) 
   const styles = useStyles();
   const state = dotted('OK', measured(item));
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={`${item.label}: ${state}`}
       aria-expanded={false}
       onPress={() => actions.holdOpen(item, true)}
-      style={({ pressed }) => [styles.row, pressed && pressedLook]}
+      style={styles.row}
     >
       <Icon name={statusLook.ok.icon} tone="ok" />
       <Text variant="small" grow>
@@ -28,7 +26,7 @@ export const FoldedItem = memo(function FoldedItem({ item }: { item: VhcItem }) 
       <Text variant="label" tone="ok" tabular>
         {state}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 });
 

@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
-import { Badge, Button, Icon, Text } from '../../components';
-import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { Badge, Box, Button, Icon, Text, Touchable } from '../../components';
+import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { HEADING_HEIGHT, useInspection } from './inspection';
 import { statusLook } from './statusLook';
 import type { Section } from './useSections';
@@ -11,7 +10,7 @@ export const GroupHeading = memo(function GroupHeading({ section }: { section: S
   const actions = useInspection();
   const styles = useStyles();
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Text role="heading" aria-level={2} variant="heading" grow>
         {name}
       </Text>
@@ -35,19 +34,18 @@ export const GroupHeading = memo(function GroupHeading({ section }: { section: S
         />
       ) : (
         okCount > 0 && (
-          <Pressable
-            role="button"
+          <Touchable
             aria-label={`${okCount} OK, ${name}`}
             aria-expanded={!folded}
             onPress={() => actions.fold(name, !folded)}
-            style={({ pressed }) => [styles.finished, pressed && pressedLook]}
+            style={styles.finished}
           >
             <Badge label={`${okCount} OK`} {...statusLook.ok} />
             <Icon name={folded ? 'chevron-down' : 'chevron-up'} tone="quiet" />
-          </Pressable>
+          </Touchable>
         )
       )}
-    </View>
+    </Box>
   );
 });
 

@@ -2,9 +2,8 @@ import type { VhcItem, VhcStatus } from '@workshop/core/api/vhc-records';
 import { isFinding, statusWords } from '@workshop/core/vhc';
 import { editErrors } from '@workshop/core/vhc-edits';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
-import { Badge, Card, Icon, IconButton, Row, Text, toast } from '../../components';
-import { pressedLook, space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { Badge, Box, Card, Icon, IconButton, Row, Text, toast, Touchable } from '../../components';
+import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { QuotedWork } from '../quote/QuotedWork';
 import { askForMore } from './askForMore';
@@ -47,14 +46,14 @@ export const ItemCard = memo(function ItemCard({ item, pointedOut }: Props) {
   return (
     <Card aria-label={label} stripe={statusLook[status].tone} style={pointedOut && styles.pointedOut}>
       <Row style={!gauge || gauge.threeReadings ? styles.tightTitle : null}>
-        <View style={styles.title}>
+        <Box style={styles.title}>
           <Text variant="strong">{label}</Text>
           {lastVisit && (
             <Text variant="caption" tone="quiet">
               {lastVisit}
             </Text>
           )}
-        </View>
+        </Box>
         {fields && !gauge.threeReadings && <OneReading {...fields} />}
         <IconButton
           icon="ellipsis-vertical"
@@ -94,17 +93,16 @@ function Evidence({ item }: { item: VhcItem }) {
   const skipped = item.status === 'not_checked';
   return (
     <Row wrap>
-      <Pressable
-        role="button"
+      <Touchable
         aria-label={item.note ? `${skipped ? 'Reason' : 'Note'}: ${item.note}` : 'Add a note'}
         onPress={() => actions.openSheet(skipped ? 'notChecked' : 'note', item)}
-        style={({ pressed }) => [styles.note, pressed && pressedLook]}
+        style={styles.note}
       >
         <Icon name="create-outline" size={18} tone={item.note ? 'quiet' : 'action'} />
         <Text variant={item.note ? 'small' : 'label'} tone={item.note ? 'text' : 'action'} grow>
           {item.note ?? 'Add a note'}
         </Text>
-      </Pressable>
+      </Touchable>
       {!skipped && <PhotoStrip item={item} editable />}
     </Row>
   );

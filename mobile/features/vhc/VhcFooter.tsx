@@ -4,10 +4,10 @@ import { stageOf } from '@workshop/core/report-progress';
 import { SET_ALL_ITEMS } from '@workshop/core/review';
 import { quotedTotals } from '@workshop/core/vhc';
 import { memo } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import { Badge, Button, Footer, Row, Text, useKeyboardShown } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Badge, Button, Footer, Row, Text, Touchable, useKeyboardShown } from '../../components';
 import { useProfile } from '../../contexts/serverData';
-import { pressedLook, space, TOUCH_TARGET } from '../../styles';
+import { space, TOUCH_TARGET } from '../../styles';
 import { useMoney } from '../quote/useMoney';
 import { SentButton } from '../report/SentButton';
 import { stageLook } from '../report/stageLook';
@@ -72,12 +72,11 @@ function standing({ report, items }: Vhc) {
 
 function SetAllItems({ left, onPress }: { left: number; onPress: () => void }) {
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={`${SET_ALL_ITEMS}, ${left} left`}
       accessibilityHint="Goes to the first item that is not set"
       onPress={onPress}
-      style={({ pressed }) => [styles.setAll, pressed && pressedLook]}
+      style={styles.setAll}
     >
       <Text variant="small" tone="quiet">
         {SET_ALL_ITEMS}
@@ -85,7 +84,7 @@ function SetAllItems({ left, onPress }: { left: number; onPress: () => void }) {
       <Text variant="label" tone="action">
         {` · ${left} left`}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Loaded, Stack } from '../../components';
+import { Loaded, Stack, useFrameLater } from '../../components';
 import { space } from '../../styles';
 import { EarlierWork } from '../follow-ups/EarlierWork';
 import { ReportStatus } from '../report/ReportStatus';
@@ -24,7 +24,7 @@ function HealthCheck({ job, vhc }: { job: Job; vhc: Vhc }) {
   const { items } = vhc;
   const { list, sheet, actions } = useInspectionState(job.id, vhc);
   // The tapped card is drawn first; the totals and notices around it follow a frame later.
-  const settled = useDeferredValue(vhc);
+  const settled = useFrameLater(vhc);
   return (
     <InspectionContext value={actions}>
       <SummaryBar items={settled.items} />

@@ -1,7 +1,8 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { allSet } from '@workshop/core/review';
 import { groupsOf } from '@workshop/core/vhc';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
+import { useFrameLater } from '../../components';
 import { createSharer } from '../../contexts/serverData';
 import type { ListState } from './listState';
 
@@ -25,7 +26,7 @@ export interface Section {
   undoIds?: string[];
 }
 
-export function sectionsOf(items: VhcItem[], state: ListState, cardLimit = Infinity): Section[] {
+function sectionsOf(items: VhcItem[], state: ListState, cardLimit = Infinity): Section[] {
   let cards = 0;
   return groupsOf(items).map(({ name, items: members }) => {
     const folded = state.folded.includes(name) && allSet(members);
@@ -48,6 +49,6 @@ export function sectionsOf(items: VhcItem[], state: ListState, cardLimit = Infin
 /** The list by group. A section or row that has not changed keeps its object, and so does not render again. */
 export function useSections(items: VhcItem[], state: ListState): Section[] {
   const [share] = useState(createSharer);
-  const drawAll = useDeferredValue(true, false);
+  const drawAll = useFrameLater(true, false);
   return share(sectionsOf(items, state, drawAll ? Infinity : FIRST_CARDS));
 }

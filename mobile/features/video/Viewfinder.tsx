@@ -2,9 +2,9 @@ import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation
 import { SECOND } from '@workshop/core/calendar';
 import { formatClipLength, MAX_SECONDS } from '@workshop/core/media';
 import { useEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text, toast } from '../../components';
+import { Icon, Text, toast, Touchable } from '../../components';
 import type { CameraControls, CameraStatus } from '../../services/video/camera-types';
 import { VideoCamera } from '../../services/video/VideoCamera';
 import { pressedLook, radius, space, TOUCH_TARGET } from '../../styles';
@@ -68,15 +68,10 @@ export function Viewfinder({ status, onStatus, onRecorded }: Props) {
     <View role="main" style={styles.screen}>
       {cameraOn && <VideoCamera ref={camera} onStatus={onStatus} />}
       <View style={styles.top}>
-        <Pressable
-          role="button"
-          aria-label="Close"
-          onPress={navigation.goBack}
-          style={({ pressed }) => [styles.close, pressed && pressedLook]}
-        >
+        <Touchable aria-label="Close" onPress={navigation.goBack} style={styles.close}>
           <Icon name="close" size={24} colour={WHITE} />
-        </Pressable>
-        <Text role="heading" variant="heading" grow style={styles.light}>
+        </Touchable>
+        <Text role="heading" aria-level={1} variant="heading" grow style={styles.light}>
           Record video
         </Text>
         <View role="timer" style={[styles.time, recording && styles.live]}>
@@ -89,15 +84,14 @@ export function Viewfinder({ status, onStatus, onRecorded }: Props) {
         <Text variant="label" centred style={styles.light}>
           {hintFor(status, seconds)}
         </Text>
-        <Pressable
-          role="button"
+        <Touchable
           aria-label={recording ? 'Stop recording' : 'Start recording'}
           disabled={disabled}
           onPress={recording ? stop : start}
-          style={({ pressed }) => [styles.shutter, (pressed || disabled) && pressedLook]}
+          style={[styles.shutter, disabled && pressedLook]}
         >
           <View style={recording ? styles.square : styles.disc} />
-        </Pressable>
+        </Touchable>
       </View>
     </View>
   );

@@ -85,7 +85,7 @@ interface Props {
 }
 
 export function VoiceSheet({ listener, hasRecogniser, onClose }: Props) {
-  const jobs = useJobs().data ?? [];
+  const jobs = useJobs((all) => all);
   const clock = useClocking();
   const online = useIsOnline();
   // Settled as each attempt starts: a signal that comes and goes must not open the microphone or drop an answer.

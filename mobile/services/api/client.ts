@@ -1,8 +1,9 @@
-import { api, type Call, type RouteName } from '@workshop/core/api';
+import type { Call, RouteName } from '@workshop/core/api';
 import type { Grant } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
 import { urlPath, type AnyInput } from '@workshop/core/api/route';
 import type { Connection, HttpRequest, TimedAnswer } from './connection';
+import { routes } from './outline';
 
 function sendJson(
   connection: Connection,
@@ -10,7 +11,7 @@ function sendJson(
   input: AnyInput,
   headers: Record<string, string> = {},
 ) {
-  const { method, path } = api[name];
+  const { method, path } = routes[name];
   const json = input.body && {
     headers: { ...headers, 'content-type': 'application/json' },
     body: JSON.stringify(input.body),

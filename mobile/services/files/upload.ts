@@ -1,9 +1,9 @@
-import { api } from '@workshop/core/api';
 import { Refusal } from '@workshop/core/api/answer';
 import type { Media, UploadFields } from '@workshop/core/api/media';
 import { SECOND } from '@workshop/core/calendar';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
+import { routes } from '../api/outline';
 import type { Device } from '../device';
 import { keptFileUri, releaseFile } from './kept-files';
 import { sendFile } from './send-file';
@@ -29,7 +29,7 @@ function watchForStall() {
 }
 
 export async function uploadFile(client: ApiClient, given: UploadFields, uri: string): Promise<Media> {
-  const url = client.connection.serverUrl + api.uploadMedia.path;
+  const url = client.connection.serverUrl + routes.uploadMedia.path;
   const fields = Object.fromEntries(Object.entries(given).filter(([, value]) => value !== undefined));
   const stall = watchForStall();
   const onProgress = (fraction: number) => {

@@ -1,5 +1,6 @@
-import { api, type Input, type Output, type RoutesWhere } from '@workshop/core/api';
-import type { Lane, Route } from '@workshop/core/api/route';
+import type { Input, Output, RoutesWhere } from '@workshop/core/api';
+import type { Lane } from '@workshop/core/api/route';
+import { routes } from '../api/outline';
 
 export type QueuedRoute = RoutesWhere<{ lane: Lane }>;
 
@@ -34,7 +35,7 @@ export interface ActionOf<Name extends QueuedRoute> extends Intent<Name> {
 
 export type Action = { [Name in QueuedRoute]: ActionOf<Name> }[QueuedRoute];
 
-export const laneOf = (action: Pick<Intent, 'route'>) => (api[action.route] as Route).lane as Lane;
+export const laneOf = (action: Pick<Intent, 'route'>) => routes[action.route].lane as Lane;
 
 /** When the user tapped, in server time. */
 export const tappedAt = (action: Pick<Action, 'deviceTime' | 'clockOffset'>) =>

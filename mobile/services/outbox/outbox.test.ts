@@ -317,9 +317,16 @@ describe('a running job that is reallocated', () => {
 });
 
 describe('after an upgrade', () => {
+  async function upgrade(phone) {
+    const { query } = phone.session.device.store;
+    await query(`update snapshots set snapshot = json_remove(snapshot, '$.shape')`);
+    await query(`update preferences set value = json_remove(value, '$.shape') where name = 'signedIn'`);
+    await phone.restart();
+  }
+
   test('every stored record that still fits is shown as it was', async ({ phone }) => {
     await phone.goOffline();
-    await phone.restart();
+    await upgrade(phone);
     const rows = await phone.session.device.store.query('select key, snapshot from snapshots');
     expect(rows.length).toBeGreaterThan(15);
     for (const { key, snapshot } of rows) {
@@ -333,7 +340,7 @@ describe('after an upgrade', () => {
     await phone.goOffline();
     const sql = `update snapshots set snapshot = json_remove(snapshot, '$.value[0].vehicle') where key like '%listJobs%'`;
     await phone.session.device.store.query(sql);
-    await phone.restart();
+    await upgrade(phone);
     expect(shownJobs(phone.session)).toEqual([]);
     await phone.goOnline();
     await until(() => expect(shownJobs(phone.session)[0].vehicle.make).toBe('Ford'));
@@ -348,7 +355,7 @@ describe('after an upgrade', () => {
     await phone.outbox.add(note(job, 'Kept'));
     const sql = `update preferences set value = json_remove(value, '$.grant.dealership.timeZone') where name = 'signedIn'`;
     await phone.session.device.store.query(sql);
-    await phone.restart();
+    await upgrade(phone);
     expect(phone.session).toBeUndefined();
     phone.line = undefined;
     await phone.signIn('tech');

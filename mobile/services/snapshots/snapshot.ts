@@ -1,5 +1,6 @@
-import { api, type Output, type RoutesWhere } from '@workshop/core/api';
-import { makesStale, type AnyInput, type Change, type Route } from '@workshop/core/api/route';
+import type { Output, RoutesWhere } from '@workshop/core/api';
+import { makesStale, type AnyInput, type Change } from '@workshop/core/api/route';
+import { routes, type RouteOutline } from '../api/outline';
 import type { Action, ActionOf, QueuedRoute } from '../outbox/action';
 
 export type ReadRoute = RoutesWhere<{ method: 'GET' }>;
@@ -12,18 +13,20 @@ export interface Snapshot<Value = unknown> {
   includes: string[];
 }
 
-export const routeOf = ([name]: SnapshotKey): Route => api[name];
+export const TODAYS_JOBS: SnapshotKey = ['listJobs', {}];
 
-const isUnderJob = (route: Route) => route.path.startsWith('/jobs/:id');
+export const routeOf = ([name]: SnapshotKey) => routes[name];
+
+const isUnderJob = (route: RouteOutline) => route.path.startsWith('/jobs/:id');
 
 /** The job that a read is about: `/jobs/:id/…` or `?jobId=`. */
 export const jobIdOf = (key: SnapshotKey) =>
   (isUnderJob(routeOf(key)) ? key[1].params?.id : key[1].query?.jobId) as string | undefined;
 
 /** The inputs under which a stored route is fetched ahead for these jobs. */
-export function inputsAhead(route: Route, jobIds: string[]): AnyInput[] {
+export function inputsAhead(route: RouteOutline, jobIds: string[]): AnyInput[] {
   if (isUnderJob(route)) return jobIds.map((id) => ({ params: { id } }));
-  if (route.query && 'jobId' in route.query.shape) return jobIds.map((jobId) => ({ query: { jobId } }));
+  if (route.takesJobId) return jobIds.map((jobId) => ({ query: { jobId } }));
   return [{}];
 }
 
@@ -35,7 +38,7 @@ export function isStaleAfter(key: SnapshotKey, change: Change): boolean {
 export const changeBy = ({ route, jobId }: Action): Change => ({
   topic: 'job',
   jobId,
-  aspect: (api[route] as Route).aspect,
+  aspect: routes[route].aspect,
 });
 
 /** Whether the action belongs in this snapshot and is not known to be there yet. */

@@ -1,10 +1,11 @@
 import { hashKey, QueryClient, queryOptions, type Query } from '@tanstack/react-query';
-import { api, type RouteName } from '@workshop/core/api';
+import type { RouteName } from '@workshop/core/api';
 import { Refusal } from '@workshop/core/api/answer';
 import type { Job } from '@workshop/core/api/jobs';
-import type { AnyInput, Change, Role, Route } from '@workshop/core/api/route';
+import type { AnyInput, Change, Role } from '@workshop/core/api/route';
 import { MINUTE } from '@workshop/core/calendar';
 import type { ApiClient } from '../api/client';
+import { inTodaysShape, routes, SHAPE } from '../api/outline';
 import type { Outbox } from '../outbox/outbox';
 import type { LocalStore } from '../store/local-store';
 import {
@@ -14,14 +15,16 @@ import {
   isStaleAfter,
   jobIdOf,
   routeOf,
+  TODAYS_JOBS,
   type ReadRoute,
   type Snapshot,
   type SnapshotKey,
 } from './snapshot';
 
+type StoredRow = Record<'key' | 'value' | 'includes' | 'shape', string>;
+
 const keyOf = (query: Query) => query.queryKey as SnapshotKey;
 const isInUse = (query: Query) => query.isActive() || routeOf(keyOf(query)).stored === true;
-const todaysJobs: SnapshotKey = ['listJobs', {}];
 
 /** One user's reads: cached by react-query, and kept on the phone for routes marked `stored`. */
 export class Snapshots {
@@ -54,20 +57,20 @@ export class Snapshots {
   }
 
   async load() {
-    const sql = 'select key, snapshot from snapshots where owner = ?';
-    for (const row of await this.store.query<{ key: string; snapshot: string }>(sql, this.owner)) {
+    const sql = `select key, snapshot -> 'value' as value, snapshot -> 'includes' as includes,
+                 snapshot ->> 'shape' as shape from snapshots where owner = ?`;
+    for (const row of await this.store.query<StoredRow>(sql, this.owner)) {
       const key = JSON.parse(row.key) as SnapshotKey;
-      if (!(key[0] in api)) continue;
-      const stored = JSON.parse(row.snapshot) as Snapshot;
       // An earlier release's record may lack a field that the screens now rely on. It is fetched again.
-      const value = routeOf(key).response.safeParse(stored.value);
-      if (!value.success) continue;
-      const snapshot = { ...stored, value: value.data };
-      this.saved.set(row.key, JSON.stringify(snapshot.value));
+      const value = key[0] in routes ? inTodaysShape(key[0], JSON.parse(row.value), row.shape) : undefined;
+      if (value === undefined) continue;
+      const snapshot = { value, includes: JSON.parse(row.includes) as string[] };
+      if (row.shape === SHAPE) this.saved.set(row.key, row.value);
       const query = this.queries
         .getQueryCache()
         .build(this.queries, this.queries.defaultQueryOptions(this.options(key)));
-      query.setData(snapshot, { manual: true, updatedAt: 0 });
+      // It counts as fresh, since the session refreshes everything once the first screen is drawn.
+      query.setData(snapshot, { manual: true });
     }
   }
 
@@ -87,13 +90,11 @@ export class Snapshots {
   async storeAhead(role: Role) {
     const ensure = (key: SnapshotKey) =>
       this.queries.prefetchQuery({ ...this.options(key), staleTime: Infinity });
-    if (role === 'technician') await ensure(todaysJobs);
-    const jobs = role === 'technician' ? this.queries.getQueryData<Snapshot<Job[]>>(todaysJobs)?.value : [];
+    if (role === 'technician') await ensure(TODAYS_JOBS);
+    const jobs = role === 'technician' ? this.queries.getQueryData<Snapshot<Job[]>>(TODAYS_JOBS)?.value : [];
     if (!jobs || this.closed) return;
     const jobIds = jobs.map(({ id }) => id);
-    const stored = Object.entries<Route>(api).filter(
-      ([, route]) => route.stored && route.access.includes(role),
-    );
+    const stored = Object.entries(routes).filter(([, route]) => route.stored && route.access.includes(role));
     const keys = stored.flatMap(([name, route]) =>
       inputsAhead(route, jobIds).map((input): SnapshotKey => [name as ReadRoute, input]),
     );
@@ -130,7 +131,7 @@ export class Snapshots {
     );
     const call = this.client.call as (name: RouteName, input: AnyInput) => Promise<unknown>;
     const snapshot = { value: await call(...key), includes: sent.map(({ id }) => id) };
-    if (hashKey(key) === hashKey(todaysJobs) && !signal.aborted && !this.closed)
+    if (hashKey(key) === hashKey(TODAYS_JOBS) && !signal.aborted && !this.closed)
       await this.onJobsFetched(snapshot.value as Job[]);
     if (routeOf(key).stored && !signal.aborted && !this.closed)
       await this.save(hashKey(key), snapshot).catch(console.warn);
@@ -146,7 +147,7 @@ export class Snapshots {
       'insert or replace into snapshots values (?, ?, ?)',
       this.owner,
       key,
-      JSON.stringify(snapshot),
+      JSON.stringify({ ...snapshot, shape: SHAPE }),
     );
   }
 

@@ -17,6 +17,11 @@ const migrations = [
   `create table preferences (name text primary key, value text not null);
    create table actions (position integer primary key autoincrement, id text not null unique, owner text not null, action text not null);
    create table snapshots (owner text not null, key text not null, snapshot text not null, primary key (owner, key));`,
+  // With no index and no counter, saving a tap writes one page and not three.
+  `create table queue (position integer primary key, id text not null, owner text not null, action text not null);
+   insert into queue select position, id, owner, action from actions;
+   drop table actions;
+   alter table queue rename to actions;`,
 ];
 
 const givesNoRows = (sql: string) => /^(insert|update|delete)\b/.test(sql) && !/\breturning\b/.test(sql);
@@ -61,8 +66,8 @@ export async function openLocalStore(db: SqlDatabase) {
 
   return {
     query,
-    /** Deleted rows stay in the log until it is emptied. */
-    scrub: () => query('pragma wal_checkpoint(truncate)'),
+    /** Deleted rows stay in the log until it is emptied, and the next start must read all of it. */
+    emptyLog: () => query('pragma wal_checkpoint(truncate)'),
     async getPreference<Value>(name: string): Promise<Value | undefined> {
       const [row] = await query<{ value: string }>('select value from preferences where name = ?', name);
       return row && (JSON.parse(row.value) as Value);

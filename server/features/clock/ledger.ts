@@ -10,7 +10,7 @@ import { presentEvent, toClocking, type CorrectionRow, type EventRow, type Techn
 import { storeIntervals } from './store-intervals';
 
 export type NewEvent = Omit<EventRow, 'techId' | 'jobId' | 'sequence' | 'received'>;
-export type NewCorrection = Omit<CorrectionRow, 'techId' | 'jobId' | 'sequence' | 'reachesTo' | 'madeAt'>;
+type NewCorrection = Omit<CorrectionRow, 'techId' | 'jobId' | 'sequence' | 'reachesTo' | 'madeAt'>;
 
 /** Enough for a phone to find its own last tap in a snapshot, beside another device's. */
 const RECENT_EVENTS = 10;

@@ -1,0 +1,3 @@
+export { SlidingPanel as Panel } from './SlidingPanel';
+
+export const fetchPanel = () => undefined;

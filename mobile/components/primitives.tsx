@@ -1,0 +1,47 @@
+import type { ComponentType, ReactNode } from 'react';
+import {
+  Pressable,
+  Text,
+  View,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type TextProps,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { pressedLook } from '../styles';
+
+// The kit is drawn with these three. They offer only what their browser twins can do with one plain element.
+// One that holds an absolute child, or lies over one, must say `position: 'relative'`.
+
+type Spoken<Props> = Pick<Props, Extract<keyof Props, `aria-${string}` | 'role' | 'testID'>>;
+
+export type BoxProps = Spoken<ViewProps> &
+  Pick<ViewProps, 'style' | 'children' | 'accessible' | 'collapsable'>;
+
+export type WordsProps = Spoken<TextProps> &
+  Pick<
+    TextProps,
+    'style' | 'children' | 'numberOfLines' | 'selectable' | 'allowFontScaling' | 'maxFontSizeMultiplier'
+  >;
+
+/** A press from a keyboard or a screen reader has no place. */
+export type Press = { nativeEvent: Partial<Pick<GestureResponderEvent['nativeEvent'], 'pageX' | 'pageY'>> };
+
+export interface TouchableProps extends Spoken<PressableProps>, Pick<PressableProps, 'accessibilityHint'> {
+  onPress: (press: Press) => void;
+  disabled?: boolean;
+  /** For the taps that are timed. In a browser it answers a touch sooner, and leaves the focus where it was. */
+  quick?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export const Box: ComponentType<BoxProps> = View;
+export const Words: ComponentType<WordsProps> = Text;
+
+/** A button unless given another role. It dims while it is held. */
+export function Touchable({ style, quick, ...rest }: TouchableProps) {
+  return <Pressable role="button" {...rest} style={({ pressed }) => [style, pressed && pressedLook]} />;
+}

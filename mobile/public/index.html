@@ -1,0 +1,26 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+    <script defer src="/app/locale.js"></script>
+  </head>
+  <body>
+    <noscript>Workshop Technician needs JavaScript. Turn it on, and reload the page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

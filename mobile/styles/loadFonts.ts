@@ -1,0 +1,4 @@
+import { loadAsync } from 'expo-font';
+import { fontFiles } from './fontFiles';
+
+export const loadFonts = (): Promise<unknown> => loadAsync(fontFiles);
