@@ -60,6 +60,14 @@ test('a waiting customer and a due time are imported, and last while the planner
   expect(await tech.job('1043')).toMatchObject({ customerWaiting: false, dueTime: null });
   await send('jobs', file('04/02/2027'));
   expect(await tech.job('1043')).toMatchObject(promised);
+
+  server.clock.advance(DAY);
+  await send('jobs', `${HEADINGS}\n1043,05/02/2027,Dan Whitlock,LK68XYZ,Service,1`);
+  expect(await tech.job('1043')).toMatchObject({
+    plannedDate: '2027-02-05',
+    customerWaiting: false,
+    dueTime: null,
+  });
 });
 
 test('good rows land and bad rows are listed by row and column; a dry run says the same and saves nothing', async ({

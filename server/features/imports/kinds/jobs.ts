@@ -1,8 +1,10 @@
+import { dayAt } from '@workshop/core/calendar';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { toFlag } from '../../../platform/database/columns';
 import type { JobRow } from '../../../platform/tables/jobs';
 import type { Work } from '../../../platform/work';
 import { lockJob } from '../../jobs/access';
+import { promisesOn } from '../../jobs/promises';
 import { changeJob, createJob, type JobChanges, type JobFields } from '../../jobs/write';
 import { Problem, type Entry, type Kind, type Outcome, type Row } from '../kind';
 import { vehicleFields } from './common-fields';
@@ -73,6 +75,17 @@ async function addJob(work: Work, { key, values, incomplete }: Entry<Values>): P
   return 'created';
 }
 
+/** A new day revives a lapsed due time or waiting customer only if the row still says so. */
+function unstatedPromises(
+  work: Work,
+  job: JobRow,
+  { stated, changed }: Pick<Entry<Values>, 'stated' | 'changed'>,
+) {
+  if (changed.plannedDate === undefined) return {};
+  const promises = Object.entries(promisesOn(dayAt(work.now, work.dealership.timeZone), job));
+  return Object.fromEntries(promises.filter(([name]) => stated[name as keyof Values] === undefined));
+}
+
 async function updateJob(
   work: Work,
   job: JobRow,
@@ -88,7 +101,10 @@ async function updateJob(
     );
   }
   const vehicle = await saveVehicleOf(work, registration, registration === plate ? changed : stated);
-  const { cancelled, ...fields } = { ...jobChangesOf(changed), vehicleId: vehicle.id };
+  const { cancelled, ...fields } = {
+    ...jobChangesOf({ ...unstatedPromises(work, job, { stated, changed }), ...changed }),
+    vehicleId: vehicle.id,
+  };
   const differing = (Object.keys(fields) as (keyof typeof fields)[]).filter(
     (name) => fields[name] !== job[name],
   );
