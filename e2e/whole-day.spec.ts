@@ -15,8 +15,9 @@ const sheet = (page) => page.getByRole('dialog').last();
 /** Two taps on one spot, with time between them for the first to change the screen. */
 async function doubleTap(page, name) {
   await button(page, name).click({ trial: true });
-  const { x, y, width, height } = await button(page, name).boundingBox();
-  await page.mouse.click(x + width / 2, y + height / 2, { clickCount: 2, delay: 30 });
+  // Near the top edge, where a button that moves down leaves something else under the thumb.
+  const { x, y, width } = await button(page, name).boundingBox();
+  await page.mouse.click(x + width / 2, y + 4, { clickCount: 2, delay: 30 });
 }
 
 async function confirmOnline(customer, choices, label) {

@@ -1,6 +1,5 @@
 import type { Role } from '@workshop/core/api/route';
 import type { ComponentType } from 'react';
-import { useFrameLater } from '../components';
 import { TakenAwayNews } from '../features/clock/TakenAwayNews';
 import { TimeReminders } from '../features/clock/TimeReminders';
 import { PartsNewsWatcher } from '../features/parts/UnreadNotes';
@@ -23,6 +22,5 @@ const watchers: Record<Role, ComponentType[]> = {
 };
 
 export function Watchers({ role }: { role: Role }) {
-  const drawn = useFrameLater(true, false);
-  return drawn && watchers[role].map((Watcher, index) => <Watcher key={index} />);
+  return watchers[role].map((Watcher, index) => <Watcher key={index} />);
 }

@@ -32,7 +32,7 @@ function BaseButton({ label, onPress, icon, iconSize, ink, busy, disabled, child
       aria-busy={busy}
       {...rest}
       disabled={disabled || busy}
-      onPress={rest.quick ? onPress : shielded(onPress)}
+      onPress={shielded(onPress, rest.quick)}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[ink]} />

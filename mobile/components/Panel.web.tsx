@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { observable, toast } from './prompts';
 import type { PanelProps, SlidingPanel } from './SlidingPanel';
 
@@ -11,9 +11,12 @@ export const fetchPanel = () => void load().catch(console.warn);
 
 export function Panel(props: PanelProps) {
   const loaded = useSyncExternalStore(code.subscribe, code.get);
+  const giveUp = useEffectEvent(() => {
+    toast('Part of the app did not load. Check your connection and try again.', { tone: 'urgent' });
+    void props.onDismiss();
+  });
   useEffect(() => {
-    if (!loaded)
-      load().catch(() => toast('Part of the app did not load. Reload the page.', { tone: 'urgent' }));
+    if (!loaded) load().catch(() => giveUp());
   }, [loaded]);
   return loaded ? <loaded.SlidingPanel {...props} /> : null;
 }

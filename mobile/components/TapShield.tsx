@@ -9,19 +9,23 @@ const REACH = 28;
 
 const AWAY = { x: -REACH, y: -REACH };
 const lastTap = observable(AWAY);
+let lastQuickTap = AWAY;
 let lifting: ReturnType<typeof setTimeout> | undefined;
 
 /**
  * Wraps a press so that a double tap counts once. The first tap often puts a new button under the thumb,
  * such as Send on the preview, and the second would press it unseen. Taps elsewhere are not held up.
+ * After a `quick` press the spot is only kept from other shielded presses, since covering it takes a frame.
  */
-export const shielded = (onPress: () => void) => (press?: Press) => {
+export const shielded = (onPress: () => void, quick?: boolean) => (press?: Press) => {
   const { pageX: x, pageY: y } = press?.nativeEvent ?? {};
+  if (!x || !y) return onPress();
+  if (Math.abs(x - lastQuickTap.x) < REACH && Math.abs(y - lastQuickTap.y) < REACH) return;
   onPress();
-  if (!x || !y) return;
-  lastTap.set({ x, y });
+  if (quick) lastQuickTap = { x, y };
+  else lastTap.set({ x, y });
   clearTimeout(lifting);
-  lifting = setTimeout(() => lastTap.set(AWAY), DOUBLE_TAP_MS);
+  lifting = setTimeout(() => lastTap.set((lastQuickTap = AWAY)), DOUBLE_TAP_MS);
 };
 
 /** Covers the spot that was just tapped. It goes last in whatever fills the window. */

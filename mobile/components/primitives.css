@@ -56,6 +56,7 @@
   cursor: default;
 }
 
+/* As `pressedLook`. */
 button.box:enabled:active {
   opacity: 0.65;
 }

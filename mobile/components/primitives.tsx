@@ -32,7 +32,7 @@ export type Press = { nativeEvent: Partial<Pick<GestureResponderEvent['nativeEve
 export interface TouchableProps extends Spoken<PressableProps>, Pick<PressableProps, 'accessibilityHint'> {
   onPress: (press: Press) => void;
   disabled?: boolean;
-  /** For the taps that are timed. In a browser it answers a touch sooner, and leaves the focus where it was. */
+  /** For the commonest taps. In a browser it answers a touch sooner, and leaves the focus where it was. */
   quick?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -10,7 +10,8 @@ function askForFrame() {
     clearTimeout(limit);
     asked = false;
     const due = [...waiting];
-    setTimeout(() => due.forEach((work) => waiting.delete(work) && work()));
+    // Each has a microtask of its own, so that one that throws stops no other.
+    setTimeout(() => due.forEach((work) => queueMicrotask(() => waiting.delete(work) && work())));
   };
   const frame = requestAnimationFrame(drawing);
   // An app that is out of view draws no frames.

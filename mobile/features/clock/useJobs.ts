@@ -15,21 +15,21 @@ export function useJobs<Answer>(pick: (jobs: Job[]) => Answer): Answer {
   return useSyncExternalStore(subscribe, () => pick(shownJobs(session)));
 }
 
-/** Hears of today's jobs at first and after each change, once the screen has been drawn. */
+/** Hears of today's jobs at first, and of each change once the screen has been drawn. */
 export function useJobsWatcher(watcher: (jobs: Job[], before: Job[]) => void) {
   const session = useSession();
   const tell = useEffectEvent(watcher);
   useEffect(() => {
-    let told: Job[] | undefined;
+    let told = shownJobs(session);
     let cancel: (() => void) | undefined;
     const tellSoon = () =>
       (cancel ??= afterFrame(() => {
         cancel = undefined;
         const jobs = shownJobs(session);
-        if (jobs !== told) tell(jobs, told ?? []);
+        if (jobs !== told) tell(jobs, told);
         told = jobs;
       }));
-    tellSoon();
+    tell(told, []);
     const stop = watchJobs(session, tellSoon);
     return () => {
       stop();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import type { Vhc } from '@workshop/core/api/vhc-records';
 import { Button, Notice, Text } from '../../components';
+import { useProfile } from '../../contexts/serverData';
 import { CallRequests } from './CallRequests';
 import { Decisions } from './Decisions';
 import { DeliveryCard } from './DeliveryCard';
@@ -12,6 +13,7 @@ import { useSendPlan } from './useSendPlan';
 /** Where the health check stands with the customer, for the top of the VHC tab. Nothing, for a first draft. */
 export function ReportStatus({ job, vhc }: { job: Job; vhc: Vhc }) {
   const navigation = useNavigation();
+  const { role } = useProfile().user;
   const { report, reports } = vhc;
   const plan = useSendPlan(vhc);
   const awaited = report.sentAt !== null && !report.confirmedAt;
@@ -41,7 +43,7 @@ export function ReportStatus({ job, vhc }: { job: Job; vhc: Vhc }) {
           message="Send it as a further report. Approved work is left out."
         />
       )}
-      <SpokenDecision job={job} vhc={vhc} />
+      {role === 'controller' && <SpokenDecision job={job} vhc={vhc} />}
       <Decisions job={job} reports={reports} />
     </>
   );

@@ -1,15 +1,8 @@
-import { newFinding } from '@workshop/core/api/vhc';
-import { MAX_NOTE } from '@workshop/core/api/vhc-template';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Button, FormSegmented, FormText, Sheet, useSchemaForm } from '../../components';
-import { useSession } from '../../contexts/session';
+import { Box, Button } from '../../components';
 import { space } from '../../styles';
-import { useInspection } from './inspection';
-import { addFinding } from './intents';
-import { statusOption } from './statusLook';
-
-const options = newFinding.shape.status.options.map(statusOption);
+import { FindingSheet } from './FindingSheet';
 
 /** The foot of the list, for something that the template does not cover. */
 export const AddFinding = memo(function AddFinding({ jobId }: { jobId: string }) {
@@ -21,36 +14,5 @@ export const AddFinding = memo(function AddFinding({ jobId }: { jobId: string })
     </Box>
   );
 });
-
-function FindingSheet({ jobId, onClose }: { jobId: string; onClose: () => void }) {
-  const { enqueue, goTo } = useInspection();
-  const { device } = useSession();
-  const { control, handleSubmit, formState } = useSchemaForm(newFinding, { label: '', note: '' });
-  const save = handleSubmit(async (finding) => {
-    const id = device.newId();
-    if (!(await enqueue(addFinding(jobId, id, finding)))) return;
-    onClose();
-    goTo(id);
-  });
-  return (
-    <Sheet
-      title="Add a finding"
-      caption="Something that is not on the list"
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={<Button label="Add finding" busy={formState.isSubmitting} onPress={save} />}
-    >
-      <FormText
-        control={control}
-        name="label"
-        label="What you found"
-        placeholder="Loose heat shield"
-        autoFocus
-      />
-      <FormSegmented control={control} name="status" label="Status" options={options} />
-      <FormText control={control} name="note" label="Note for the customer" multiline counter={MAX_NOTE} />
-    </Sheet>
-  );
-}
 
 const styles = StyleSheet.create({ foot: { padding: space.gutter, paddingTop: space.md } });
