@@ -36,7 +36,9 @@ export interface ClockProps {
 /** The machine ignores a second tap at once. Its buttons can wait a frame to show that. */
 export function useIsSettling(clock: JobClock) {
   const subscribe = useCallback(
-    (changed: () => void) => clock.subscribe(() => void afterFrame(changed)).unsubscribe,
+    (changed: () => void) =>
+      // Asking for a frame while the tap is being saved would hold up its result.
+      clock.subscribe((state) => void (state.matches('saving') || afterFrame(changed))).unsubscribe,
     [clock],
   );
   return useSyncExternalStore(subscribe, () => clock.getSnapshot().matches('settling'));
