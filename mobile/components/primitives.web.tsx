@@ -63,7 +63,7 @@ export function Touchable({ style, testID, onPress, quick, accessibilityHint, ..
       {...(rest as Attributes)}
       data-testid={testID}
       {...styled('box', style)}
-      {...(quick && !rest.disabled && quickTap(onPress))}
+      ref={quick ? quickTap(onPress) : undefined}
       onClick={onPress}
     />
   );

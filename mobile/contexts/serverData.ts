@@ -25,6 +25,8 @@ interface ReadOptions<Name extends ReadRoute> {
   pollEvery?: number | false;
 }
 
+const NO_ACTIONS: Action[] = [];
+
 /** The outbox's actions that match. The component renders again only when that list changes. */
 export const useActions = (matching: (action: Action) => boolean) =>
   useStore(
@@ -63,7 +65,7 @@ export function useServerData<Name extends ReadRoute>(
         ? expectedActions(state.actions).filter(
             (each) => overlay[each.route] && isMissingFrom(key, snapshot, each),
           )
-        : [],
+        : NO_ACTIONS,
     ),
   );
   const value = (snapshot as Snapshot<Output<Name>> | undefined)?.value;
