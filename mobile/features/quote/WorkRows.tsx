@@ -7,7 +7,7 @@ import { space } from '../../styles';
 import { MenuRow } from './MenuRow';
 
 /** As many as show above the keyboard. */
-const FIRST_ROWS = 6;
+const FIRST_ROWS = 4;
 
 /** A piece of work, or a heading. */
 export type Entry = MenuItem | string;
@@ -49,7 +49,7 @@ const List = memo(function List({ entries, search, onPick }: Props) {
       data={useMemo(() => entries.slice(FIRST_ROWS), [entries])}
       keyExtractor={(_, place) => String(place)}
       renderItem={({ item }) => <Row entry={item} onPick={onPick} />}
-      initialNumToRender={FIRST_ROWS}
+      initialNumToRender={2 * FIRST_ROWS}
       windowSize={3}
     />
   );
