@@ -1,13 +1,11 @@
-import type { Job } from '@workshop/core/api/jobs';
 import { remindersFor } from '@workshop/core/clock/countdown';
 import { spacePlate } from '@workshop/core/plate';
 import { useEffect } from 'react';
 import { useSession } from '../../contexts/session';
 import { setReminders } from '../../services/reminders';
 import { dotted } from '../jobs/words';
+import { runningIn } from './overlay';
 import { useJobsWatcher } from './useJobs';
-
-const runningIn = (jobs: Job[]) => jobs.find(({ runningSince }) => runningSince !== null);
 
 /** Keeps the phone's reminders in step with the running job, wherever it was started, paused or given more time. */
 export function TimeReminders() {

@@ -5,7 +5,7 @@ import { ranOvernight } from '@workshop/core/clock/countdown';
 import { isHold } from '@workshop/core/clock/intervals';
 import type { Session } from '../../services/session';
 import { clockIntent } from './intents';
-import { shownJobs } from './overlay';
+import { runningIn, shownJobs } from './overlay';
 
 /** A phone that is in touch hears of a move sooner than this, and the server's own pause is then right. */
 const LATE_NEWS = MINUTE;
@@ -16,7 +16,7 @@ const LATE_NEWS = MINUTE;
  */
 export async function keepTimeWorked(session: Session, fetched: Job[]) {
   const { client, connection, device, outbox, profile } = session;
-  const job = shownJobs(session).find(({ runningSince }) => runningSince !== null);
+  const job = runningIn(shownJobs(session));
   if (!job?.runningSince || fetched.some(({ id, runningSince }) => id === job.id && runningSince !== null))
     return;
 

@@ -26,6 +26,8 @@ export const jobsOverlay: Overlay<'listJobs'> = {
 
 export const jobOverlay: Overlay<'getJob'> = { completeJob: completed };
 
+export const runningIn = (jobs: Job[]) => jobs.find(({ runningSince }) => runningSince !== null);
+
 const TODAYS_JOBS_HASH = hashKey(TODAYS_JOBS);
 const NO_JOBS: Job[] = [];
 const lastShown = new WeakMap<Outbox, { snapshot: Snapshot<Job[]>; actions: unknown; jobs: Job[] }>();
