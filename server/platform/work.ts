@@ -51,8 +51,8 @@ export async function transact<Result>(
 ): Promise<Result> {
   const { dealership, sessionId } = scope;
   let effects: (() => void)[] = [];
-  const announce = (change: Omit<Announcement, 'dealershipId'>) =>
-    void effects.push(() => services.live.announce({ ...change, dealershipId: dealership.id, sessionId }));
+  const announce = (change: Omit<Announcement, 'dealershipId' | 'sessionId'>) =>
+    void effects.push(() => services.live.announce({ dealershipId: dealership.id, sessionId, ...change }));
   let result: Result;
   try {
     result = await inTransaction(services, scope, (db) => {

@@ -4,7 +4,7 @@ import { fromJson, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { appendToFeed } from '../planner/append-to-feed';
-import { insertEvent, updateClock, upsertClock } from './queries';
+import { insertEvent, selectLockedClock, updateClock } from './queries';
 import { lastIntervalBefore, replayFrom, type Rewrite } from './replay';
 import { presentEvent, toClocking, type CorrectionRow, type EventRow, type TechnicianClock } from './rows';
 import { storeIntervals } from './store-intervals';
@@ -16,8 +16,16 @@ type NewCorrection = Omit<CorrectionRow, 'techId' | 'jobId' | 'sequence' | 'reac
 const RECENT_EVENTS = 10;
 
 /** Makes every other writer of this technician's time wait until the commit, on any server. */
-export const lockClock = async ({ db }: Work, techId: string) =>
-  (await upsertClock(db, { techId }))[0] as TechnicianClock;
+export async function lockClock(work: Work, techId: string): Promise<TechnicianClock> {
+  const [clock] = await selectLockedClock(work.db, { techId });
+  if (clock) return clock;
+  await work.db
+    .insertInto('technicianClocks')
+    .values({ techId, sequence: 0, newestAt: 0, correctedUntil: 0, lastTaps: toJson({}) })
+    .onConflict((existing) => existing.doNothing())
+    .execute();
+  return lockClock(work, techId);
+}
 
 async function rewriteFor(work: Work, clock: TechnicianClock, event: EventRow): Promise<Rewrite> {
   // The usual event is the technician's newest, and can change only their latest interval.
@@ -33,7 +41,7 @@ async function rewriteFor(work: Work, clock: TechnicianClock, event: EventRow): 
 /** Records an event, with `clock` and `job` locked, and brings intervals, jobs and the planner's feed up to date. */
 export async function addEvent(work: Work, clock: TechnicianClock, job: JobRow, given: NewEvent) {
   const { techId } = clock;
-  const event = { ...given, techId, jobId: job.id, sequence: clock.sequence + 1, received: work.now };
+  const event = { techId, jobId: job.id, sequence: clock.sequence + 1, received: work.now, ...given };
   await insertEvent(work.db, event);
   const recentEventIds = toJson([...fromJson(job.recentEventIds), event.id].slice(-RECENT_EVENTS));
   const updated = await storeIntervals(work, techId, await rewriteFor(work, clock, event), job, {
@@ -42,7 +50,7 @@ export async function addEvent(work: Work, clock: TechnicianClock, job: JobRow, 
   const moved = { ...clock, sequence: event.sequence, newestAt: Math.max(clock.newestAt, event.at) };
   await updateClock(work.db, moved);
   const presented = presentEvent(event);
-  await appendToFeed(work, job.id, 'clocking', { ...presented, workedSeconds: updated.workedMs / SECOND });
+  await appendToFeed(work, job.id, 'clocking', { workedSeconds: updated.workedMs / SECOND, ...presented });
   return { event: presented, job: updated, clock: moved };
 }
 

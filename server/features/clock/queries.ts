@@ -1,18 +1,11 @@
-import { toJson } from '../../platform/database/columns';
 import { compiledOnce } from '../../platform/database/compiled-once';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { EventRow, IntervalRow, TechnicianClock } from './rows';
 
 // The queries that every clock event runs.
 
-export const upsertClock = compiledOnce((db, { techId }: { techId: string }) =>
-  db
-    .insertInto('technicianClocks')
-    .values({ techId, sequence: 0, newestAt: 0, correctedUntil: 0, lastTaps: toJson({}) })
-    .onConflict((existing) =>
-      existing.column('techId').doUpdateSet((row) => ({ sequence: row.ref('technicianClocks.sequence') })),
-    )
-    .returningAll(),
+export const selectLockedClock = compiledOnce((db, { techId }: { techId: string }) =>
+  db.selectFrom('technicianClocks').selectAll().where('techId', '=', techId).forNoKeyUpdate(),
 );
 
 export const updateClock = compiledOnce((db, { techId, ...clock }: TechnicianClock) =>

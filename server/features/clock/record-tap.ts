@@ -37,8 +37,8 @@ function stamp(work: UserWork, clock: TechnicianClock, job: JobRow, tap: ClockEv
       : { at: job.runningSince, deviceTime: Infinity };
   const { at, doubtful } = stampTap(tap, work.now, previous ?? start);
   const deviceTime = Date.parse(tap.deviceTime);
-  const kept = Object.fromEntries(Object.entries(others).slice(1 - REMEMBERED_DEVICES));
-  return { at, doubtful, deviceTime, lastTaps: toJson({ ...kept, [device]: { at, deviceTime } }) };
+  const kept = [...Object.entries(others), [device, { at, deviceTime }] as const].slice(-REMEMBERED_DEVICES);
+  return { at, doubtful, deviceTime, lastTaps: toJson(Object.fromEntries(kept)) };
 }
 
 /**

@@ -66,7 +66,7 @@ export async function storeIntervals(
       stored?.startedAt === row.startedAt && stored.jobId === row.jobId && stored.sequence === row.sequence;
     if (stored)
       await updateInterval(db, sameStart ? { id: row.id, endedAt: row.endedAt, stop: row.stop, flags } : row);
-    else await insertInterval(db, { ...row, techId, dealershipId: dealership.id });
+    else await insertInterval(db, { techId, dealershipId: dealership.id, ...row });
   }
   for (const { id, jobId } of stale.values()) {
     touched.add(jobId);
@@ -74,7 +74,7 @@ export async function storeIntervals(
   }
 
   const update = async (row: JobRow, more: Partial<JobRow> = {}) => {
-    const changes = { ...(touched.has(row.id) && summary(row, techId, rewrite)), ...more };
+    const changes = Object.assign(touched.has(row.id) ? summary(row, techId, rewrite) : {}, more);
     if (Object.keys(changes).length) await updateJob(db, { id: row.id, ...changes });
     return { ...row, ...changes };
   };

@@ -78,11 +78,11 @@ export async function saveMenuItem(
 ): Promise<MenuItem> {
   work.changed('menu');
   const locked = await work.db
-    .updateTable('menuItems')
-    .set(({ ref }) => ({ name: ref('name') }))
+    .selectFrom('menuItems')
+    .selectAll()
     .where('id', '=', id)
     .where('dealershipId', '=', work.dealership.id)
-    .returningAll()
+    .forNoKeyUpdate()
     .executeTakeFirst();
   if (!locked) return createMenuItem(work, id, given);
   const row = toMenuRow({ ...toMenuItem(locked), ...given });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { orderedId } from '@workshop/core/ordered-id';
 import type { Insertable } from 'kysely';
 import { toJson } from '../../platform/database/columns';
 import { compiledOnce } from '../../platform/database/compiled-once';
@@ -21,7 +22,7 @@ export async function appendToFeed(
   data: object,
 ) {
   await insertEntry(db, {
-    id: randomUUID(),
+    id: orderedId(now, randomUUID()),
     dealershipId: dealership.id,
     jobId,
     kind,

@@ -1,6 +1,14 @@
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, SqliteDriver, type TransactionSettings } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  SqliteDialect,
+  SqliteDriver,
+  SqliteQueryCompiler,
+  type SelectModifierNode,
+  type TransactionSettings,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
@@ -15,6 +23,13 @@ export const openDatabase = async (
   log: Logger,
   sqliteFile = sqliteFileIn(dataDir),
 ) => (databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(sqliteFile));
+
+/** SQLite has no row locks to ask for, and needs none: a writer holds the whole database. */
+class CompilerWithoutRowLocks extends SqliteQueryCompiler {
+  protected override visitSelectModifier(node: SelectModifierNode) {
+    if (node.modifier !== 'ForNoKeyUpdate') super.visitSelectModifier(node);
+  }
+}
 
 function sqliteDialect(sqlite: Sqlite.Database): SqliteDialect {
   // An import rewrites the same index pages again and again, and a checkpoint copies each only once.
@@ -39,7 +54,10 @@ function sqliteDialect(sqlite: Sqlite.Database): SqliteDialect {
       if (sqlite.inTransaction) statements.memo('rollback').run();
     }
   }
-  return Object.assign(new SqliteDialect(config), { createDriver: () => new Driver(config) });
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new Driver(config),
+    createQueryCompiler: () => new CompilerWithoutRowLocks(),
+  });
 }
 
 export function openSqlite(file: string): Database {

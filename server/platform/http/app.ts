@@ -79,8 +79,9 @@ export async function buildApp(
   });
   // The route's pattern stands in for the address, which may hold a link's token or a registration.
   app.addHook('onResponse', ({ log, method, routeOptions, caller }, { statusCode, elapsedTime }, done) => {
-    const entry = { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) };
-    log[routeOptions.url === '/health' ? 'debug' : 'info']({ ...entry, userId: caller?.user.id }, 'Answered');
+    const { url: route } = routeOptions;
+    const entry = { method, route, status: statusCode, ms: Math.round(elapsedTime), userId: caller?.user.id };
+    log[route === '/health' ? 'debug' : 'info'](entry, 'Answered');
     done();
   });
   secureTransport(app);

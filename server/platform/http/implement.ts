@@ -69,8 +69,8 @@ export const transactAs = <Result>(
   timing: ActionFields = {},
   scope: Pick<Scope, 'sharesCommit' | 'aspect'> = {},
 ) =>
-  transact(http.server.services, { ...http.caller, reading: http.method === 'GET', ...scope }, (work) =>
-    run({ ...work, user: http.caller.user, tappedAt: tapTime(timing, work.now) }),
+  transact(http.server.services, { reading: http.method === 'GET', ...http.caller, ...scope }, (work) =>
+    run({ user: http.caller.user, tappedAt: tapTime(timing, work.now), ...work }),
   );
 
 /** Serves a route for signed-in staff: role checked, input validated, one transaction, and queued writes applied once. */
