@@ -51,24 +51,30 @@ function readMatch(line: string): Match | undefined {
   return text ? { text, score: Number(/ T (-?\d+)/.exec(line)?.[1]), segments } : undefined;
 }
 
-/** The best match in each grammar, in order. */
+export interface Search {
+  grammar: string;
+  /** How unlikely a path may become, against the best, before it is dropped: within a word, and at its end. */
+  beams: { sound: number; word: number };
+}
+
+/** The best match of each search, in order. */
 export async function matchGrammars(
   samples: Int16Array,
   modelDir: string,
-  [first, ...others]: readonly [string, ...string[]],
+  [first, ...others]: readonly [Search, ...Search[]],
 ) {
   const speech = trimToSpeech(denoise(samples));
   if (!speech) return [];
   const folder = await mkdtemp(path.join(tmpdir(), 'workshop-voice-'));
   const write = (name: string, content: string | Int16Array) => writeFile(path.join(folder, name), content);
 
-  async function search(name: string, grammar: string, source: Record<string, string>) {
+  async function search(name: string, { grammar, beams }: Search, source: Record<string, string>) {
     await write(`${name}.gram`, grammar);
     const files = { hmm: modelDir, dict: 'words', ctl: 'list', cepdir: '.', logfn: `${name}.log` };
     // Scoring every sound in every frame is what makes the grammars' scores comparable.
     const scoring = { compallsen: 'yes', bestpath: 'no', remove_silence: 'no', silprob: 0.3 };
-    const beams = { beam: 1e-60, pbeam: 1e-60, wbeam: 1e-40 };
-    const options = { ...files, ...scoring, ...beams, ...source, jsgf: `${name}.gram`, hypseg: name };
+    const pruning = { beam: beams.sound, pbeam: beams.sound, wbeam: beams.word };
+    const options = { ...files, ...scoring, ...pruning, ...source, jsgf: `${name}.gram`, hypseg: name };
     await promisify(execFile)('pocketsphinx_batch', flags(options), {
       cwd: folder,
       timeout: TIME_LIMIT_MS,
@@ -88,7 +94,7 @@ export async function matchGrammars(
     // Scoring the sounds is most of the work, so the first search logs its scores and the others reuse them.
     const match = await search('first', first, { adcin: 'yes', cepext: '.raw', senlogdir: '.', ...adapted });
     const reuse = { senin: 'yes', cepext: '.sen' };
-    const rest = await Promise.all(others.map((grammar, index) => search(`other${index}`, grammar, reuse)));
+    const rest = await Promise.all(others.map((other, index) => search(`other${index}`, other, reuse)));
     return [match, ...rest];
   } finally {
     await rm(folder, { recursive: true, force: true, maxRetries: 3 });

@@ -15,6 +15,10 @@ const LEAD_TO_NAME = 500;
 /** With this lead the nearest job is not worth suggesting, even if noise hides which number was said. */
 const LEAD_TO_DOUBT = 1500;
 
+const COMMAND_BEAMS = { sound: 1e-60, word: 1e-40 };
+/** Any sound may follow any other, so a path that has fallen behind has no way to win later. */
+const SOUND_BEAMS = { sound: 1e-20, word: 1e-15 };
+
 const NOTHING: Transcript = { text: '', sure: false };
 
 /** The narrow grammar may suggest. Acting needs the strict one to have heard the same, and clearly. */
@@ -43,7 +47,10 @@ function judge(
 }
 
 export async function recognise(samples: Int16Array, jobs: readonly PhraseJob[], modelDir: string) {
-  const grammars = [narrowGrammar(jobs), STRICT_GRAMMAR, SOUNDS_GRAMMAR] as const;
-  const [narrow, strict, sounds] = await matchGrammars(samples, modelDir, grammars);
+  const [narrow, strict, sounds] = await matchGrammars(samples, modelDir, [
+    { grammar: narrowGrammar(jobs), beams: COMMAND_BEAMS },
+    { grammar: STRICT_GRAMMAR, beams: COMMAND_BEAMS },
+    { grammar: SOUNDS_GRAMMAR, beams: SOUND_BEAMS },
+  ]);
   return judge({ narrow, strict, sounds }, jobs);
 }
