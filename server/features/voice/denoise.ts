@@ -16,15 +16,19 @@ const MEMORY = 0.88;
 const fft = new FFT(FRAME);
 const WINDOW = Float32Array.from({ length: FRAME }, (_, index) => Math.sin((Math.PI * index) / FRAME));
 const BINS = FRAME / 2 + 1;
+const windowed = new Float32Array(FRAME);
 
 function frameAt(samples: Int16Array, start: number) {
   const spectrum = new Float32Array(2 * FRAME);
-  const sound = WINDOW.map((weight, index) => weight * (samples[start + index] ?? 0));
-  fft.realTransform(spectrum, sound);
-  const power = new Float32Array(BINS).map(
-    (_, bin) => (spectrum[2 * bin] ?? 0) ** 2 + (spectrum[2 * bin + 1] ?? 0) ** 2,
-  );
-  return { start, spectrum, power, energy: power.reduce((sum, part) => sum + part) };
+  for (let at = 0; at < FRAME; at++) windowed[at] = (WINDOW[at] ?? 0) * (samples[start + at] ?? 0);
+  fft.realTransform(spectrum, windowed);
+  const power = new Float32Array(BINS);
+  let energy = 0;
+  for (let bin = 0; bin < BINS; bin++) {
+    power[bin] = (spectrum[2 * bin] ?? 0) ** 2 + (spectrum[2 * bin + 1] ?? 0) ** 2;
+    energy += power[bin] ?? 0;
+  }
+  return { start, spectrum, power, energy };
 }
 
 function noiseIn(frames: ReturnType<typeof frameAt>[]): Float32Array {
@@ -46,19 +50,23 @@ export function denoise(samples: Int16Array): Int16Array {
   const cleaned = new Float32Array(samples.length);
 
   for (const { start, spectrum, power } of frames) {
-    power.forEach((heard, bin) => {
-      const overNoise = heard / (noise[bin] ?? 1);
+    for (let bin = 0; bin < BINS; bin++) {
+      const overNoise = (power[bin] ?? 0) / (noise[bin] ?? 1);
       const ratio = MEMORY * (lastRatio[bin] ?? 0) + (1 - MEMORY) * Math.max(0, overNoise - 1);
       const gain = Math.max(LEAST_GAIN, ratio / (1 + ratio));
       lastRatio[bin] = gain * gain * overNoise;
       spectrum[2 * bin] = gain * (spectrum[2 * bin] ?? 0);
       spectrum[2 * bin + 1] = gain * (spectrum[2 * bin + 1] ?? 0);
-    });
+    }
     fft.completeSpectrum(spectrum);
     fft.inverseTransform(sound, spectrum);
     for (let at = Math.max(0, start); at < Math.min(samples.length, start + FRAME); at++) {
       cleaned[at] = (cleaned[at] ?? 0) + (WINDOW[at - start] ?? 0) * (sound[2 * (at - start)] ?? 0);
     }
   }
-  return new Int16Array(cleaned.map((sum) => Math.max(-32768, Math.min(32767, (sum * 2 * HOP) / FRAME))));
+  const clipped = new Int16Array(cleaned.length);
+  for (let at = 0; at < cleaned.length; at++) {
+    clipped[at] = Math.max(-32768, Math.min(32767, ((cleaned[at] ?? 0) * 2 * HOP) / FRAME));
+  }
+  return clipped;
 }
