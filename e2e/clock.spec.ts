@@ -232,6 +232,23 @@ test('a touch clocks on once, and one that scrolls the list clocks nothing', asy
   expect(await tech.job('1043')).toMatchObject({ status: 'allocated' });
 });
 
+test('each clock button answers a touch, though it takes the place of the last', async ({ device, api }) => {
+  const tech = await api('tech');
+  const page = await device({ as: 'tech' });
+  async function touch(name) {
+    // Any sooner, it would count as the second half of a double tap.
+    await page.waitForTimeout(500);
+    await button(page, name).tap();
+  }
+
+  for (const name of ['Clock on to job 1042', 'Pause job 1042', 'Break']) await touch(name);
+  await expect(card(page, '1042')).toContainText('Paused');
+  await card(page, '1042').getByText('Ford Focus').tap();
+  for (const name of ['Clock on', 'Pause', 'Awaiting parts', 'Clock on', 'Clock off']) await touch(name);
+  await expect.poll(async () => (await tech.job('1042')).recentEventIds).toHaveLength(6);
+  expect(await tech.job('1042')).toMatchObject({ status: 'paused', clockedOff: true });
+});
+
 test('the countdown’s digits are equally wide, so it does not jitter', async ({ device }) => {
   const page = await device({ as: 'tech' });
   const widths = await card(page, '1042')

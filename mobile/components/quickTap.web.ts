@@ -6,34 +6,33 @@ import type { Press } from './primitives';
 const SLOP = 10;
 /** A touch this soon after scrolling may be meant only to stop it. */
 const SCROLL_REST_MS = 150;
-const TOUCH_EVENTS = ['touchstart', 'touchmove', 'touchend', 'touchcancel'];
-const POINTER_EVENTS = [
+const KEPT_FROM_REACT = [
   'pointerover',
-  'pointerdown',
   'gotpointercapture',
-  'pointerup',
   'lostpointercapture',
   'pointerout',
+  'touchstart',
+  'touchmove',
+  'touchcancel',
 ];
 
 const presses = new WeakMap<Element, (press: Press) => void>();
 let scrolledAt = -Infinity;
 let down: PointerEvent | undefined;
 
-const keepFromReact = (event: Event) => event.stopPropagation();
-
-/** The ref for a quick button. */
-export const quickTap = (onPress: (press: Press) => void) => (button: HTMLButtonElement | null) => {
-  if (!button) return;
-  if (!presses.has(button)) {
-    for (const type of TOUCH_EVENTS) button.addEventListener(type, keepFromReact, { passive: true });
-  }
+/** The ref for a quick button. It lets go again, as the same element may next be a button that is not quick. */
+export const quickTap = (onPress: (press: Press) => void) => (button: HTMLButtonElement) => {
   presses.set(button, onPress);
+  return () => void presses.delete(button);
 };
 
 function pressOf({ target }: Event) {
   const button = target instanceof Element ? target.closest('button:enabled') : null;
   return button && presses.get(button);
+}
+
+function keepFromReact(event: Event) {
+  if (pressOf(event)) event.stopPropagation();
 }
 
 function lifted(up: PointerEvent, start: PointerEvent) {
@@ -42,17 +41,31 @@ function lifted(up: PointerEvent, start: PointerEvent) {
   const press = pressOf(start);
   if (!press) return;
   // On the element itself, as the press may have taken it out of the page by then.
-  start.target?.addEventListener('touchend', (end) => end.preventDefault(), { once: true });
+  start.target?.addEventListener('touchend', withoutClick, { once: true });
   press({ nativeEvent: up });
+}
+
+function withoutClick(end: Event) {
+  end.preventDefault();
+  end.stopPropagation();
 }
 
 const FIRST = { capture: true, passive: true };
 addEventListener('scroll', ({ timeStamp }) => (scrolledAt = timeStamp), FIRST);
 addEventListener(
   'pointerdown',
-  (event) => (down = event.pointerType === 'touch' && event.isPrimary ? event : undefined),
+  (event) => {
+    keepFromReact(event);
+    down = event.pointerType === 'touch' && event.isPrimary ? event : undefined;
+  },
   FIRST,
 );
-addEventListener('pointerup', (event) => down && lifted(event, down), FIRST);
-for (const type of POINTER_EVENTS)
-  addEventListener(type, (event) => pressOf(event) && keepFromReact(event), FIRST);
+addEventListener(
+  'pointerup',
+  (event) => {
+    keepFromReact(event);
+    if (down) lifted(event, down);
+  },
+  FIRST,
+);
+for (const type of KEPT_FROM_REACT) addEventListener(type, keepFromReact, FIRST);
