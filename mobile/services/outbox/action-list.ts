@@ -2,6 +2,7 @@ import type { LocalStore } from '../store/local-store';
 import type { Action } from './action';
 
 const BATCH_TIME = 200;
+const APPEND = 'insert into actions (id, owner, action) values (?, ?, ?)';
 
 /** One owner's actions in the order of their taps, in memory and in the phone's database. */
 export class ActionList {
@@ -21,10 +22,13 @@ export class ActionList {
     this.show((this.all = rows.map((row) => JSON.parse(row.action) as Action)));
   }
 
+  prepare() {
+    this.store.prepare(APPEND).catch(console.warn);
+  }
+
   /** Saved before it is shown. */
   async append(action: Action) {
-    const sql = 'insert into actions (id, owner, action) values (?, ?, ?)';
-    await this.store.query(sql, action.id, this.owner, JSON.stringify(action));
+    await this.store.query(APPEND, action.id, this.owner, JSON.stringify(action));
     this.show((this.all = [...this.all, action]));
   }
 

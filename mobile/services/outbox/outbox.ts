@@ -73,6 +73,7 @@ export class Outbox {
     await this.list.load();
     this.restored = new Set(this.actions.map(({ id }) => id));
     await this.taps.load(this.actions);
+    this.device.afterFrame?.(() => this.list.prepare());
   }
 
   /** Resolves with the action's id once it is safe on the phone. */

@@ -29,9 +29,13 @@ const givesNoRows = (sql: string) => /^(insert|update|delete)\b/.test(sql) && !/
 /** `getAllAsync` makes up to four trips to SQLite's thread, each of which may wait behind a render. A kept statement makes one. */
 function keptWrites(db: SqlDatabase) {
   const statements = new Map<string, SqlStatement>();
-  return async (sql: string, params: SqlValue[]): Promise<[]> => {
+  async function prepare(sql: string) {
     const statement = statements.get(sql) ?? (await db.prepareAsync(sql));
     statements.set(sql, statement);
+    return statement;
+  }
+  async function write(sql: string, params: SqlValue[]): Promise<[]> {
+    const statement = await prepare(sql);
     try {
       await statement.executeAsync(params);
       return [];
@@ -41,7 +45,8 @@ function keptWrites(db: SqlDatabase) {
       await statement.finalizeAsync().catch(() => undefined);
       throw error;
     }
-  };
+  }
+  return { prepare, write };
 }
 
 export async function openLocalStore(db: SqlDatabase) {
@@ -53,19 +58,21 @@ export async function openLocalStore(db: SqlDatabase) {
     await db.execAsync(`begin; ${migration} pragma user_version = ${index + 1}; commit;`);
   }
 
-  const write = keptWrites(db);
+  const { prepare, write } = keptWrites(db);
   // One statement at a time, so that taps are saved in the order in which they were made.
   let previous: Promise<unknown> = Promise.resolve();
-  function query<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> {
-    const result = previous.then(() =>
-      givesNoRows(sql) ? write(sql, params) : db.getAllAsync<Row>(sql, params),
-    );
+  function inTurn<Result>(run: () => Promise<Result>) {
+    const result = previous.then(run);
     previous = result.catch(() => undefined);
     return result;
   }
+  const query = <Row>(sql: string, ...params: SqlValue[]) =>
+    inTurn((): Promise<Row[]> => (givesNoRows(sql) ? write(sql, params) : db.getAllAsync<Row>(sql, params)));
 
   return {
     query,
+    /** Spares a write's first use the wait for this. */
+    prepare: (sql: string) => inTurn(() => prepare(sql)),
     /** Deleted rows stay in the log until it is emptied, and the next start must read all of it. */
     emptyLog: () => query('pragma wal_checkpoint(truncate)'),
     async getPreference<Value>(name: string): Promise<Value | undefined> {
