@@ -1,8 +1,18 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
-import { currentQuestion, currentToast, overlayHosts } from './prompts';
+import { StyleSheet } from 'react-native';
+import { useFills } from '../styles';
+import { Box } from './primitives';
+import { currentQuestion, currentToast, openSheets, overlayHosts } from './prompts';
 import { QuestionDialog } from './QuestionDialog';
 import { TapShield } from './TapShield';
 import { ToastBar, useToastLife } from './ToastBar';
+
+/** Dims this level of the pile while a sheet is open above it. */
+function Scrim({ level }: { level: number }) {
+  const { scrim } = useFills();
+  const covered = useSyncExternalStore(openSheets.subscribe, () => openSheets.get().length > level);
+  return covered && <Box testID="scrim" style={[StyleSheet.absoluteFill, scrim]} />;
+}
 
 /**
  * Shows the current toast and question. A modal covers everything mounted before it,
@@ -10,20 +20,18 @@ import { ToastBar, useToastLife } from './ToastBar';
  */
 export function Overlays() {
   const id = useId();
-  useEffect(() => {
-    overlayHosts.set([...overlayHosts.get(), id]);
-    return () => overlayHosts.set(overlayHosts.get().filter((host) => host !== id));
-  }, [id]);
+  useEffect(() => overlayHosts.add(id), [id]);
   const hosts = useSyncExternalStore(overlayHosts.subscribe, overlayHosts.get);
   const toast = useSyncExternalStore(currentToast.subscribe, currentToast.get);
   const question = useSyncExternalStore(currentQuestion.subscribe, currentQuestion.get);
   useToastLife(hosts[0] === id ? toast : null);
-  if (hosts.at(-1) !== id) return null;
+  const onTop = hosts.at(-1) === id;
   return (
     <>
-      {toast && <ToastBar toast={toast} overSheet={hosts.length > 1} />}
-      {question && <QuestionDialog question={question} />}
-      <TapShield />
+      {hosts.includes(id) && <Scrim level={hosts.indexOf(id)} />}
+      {onTop && toast && <ToastBar toast={toast} overSheet={hosts.length > 1} />}
+      {onTop && question && <QuestionDialog question={question} />}
+      {onTop && <TapShield />}
     </>
   );
 }

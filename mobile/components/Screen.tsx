@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { Platform, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, space, themedStyles, useTheme } from '../styles';
 import { Box } from './primitives';
@@ -32,11 +32,13 @@ export function ScrollBody({ children, onRefresh, refreshing = false }: BodyProp
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useListStyle()}
+      style={layout.scroller}
+      contentContainerStyle={[useListStyle(), layout.scrolled]}
       refreshControl={
-        onRefresh && (
+        // In a browser it cannot be pulled, and is only a second scroller around this one.
+        onRefresh && Platform.OS !== 'web' ? (
           <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={colours.quiet} />
-        )
+        ) : undefined
       }
     >
       {children}
@@ -87,6 +89,9 @@ export function Screen({ header, footer, scroll = true, width = 'page', children
 
 const layout = StyleSheet.create({
   fill: { position: 'relative', flex: 1 },
+  // A browser lays out the child of a flex box twice.
+  scroller: Platform.select({ web: { display: 'block' as 'flex', flexBasis: 0 }, default: {} }),
+  scrolled: Platform.select({ web: { minHeight: '100%', marginHorizontal: 'auto' }, default: {} }),
   content: { flexGrow: 1, paddingHorizontal: space.gutter, paddingTop: space.lg, gap: space.md },
   gutters: { paddingHorizontal: space.gutter },
   actions: { gap: space.sm },

@@ -1,19 +1,32 @@
 import { NavigationRouteContext } from '@react-navigation/native';
-import { use, useState, type ReactNode } from 'react';
+import {
+  memo,
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { afterFrame } from '../services/after-frame';
 import { space, themedStyles } from '../styles';
 import { IconButton } from './Button';
 import { Layer } from './Layer';
 import { Overlays } from './Overlays';
 import { Panel } from './Panel';
-import { confirmDiscard } from './prompts';
+import { Box } from './primitives';
+import { confirmDiscard, openSheets } from './prompts';
 import { Text, TEXT_GROWTH, TextGrowth } from './Text';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props {
   /** Leave out to show the sheet for as long as it is mounted. */
   open?: boolean;
+  /** Hides it. Taking a sheet down is slow, so one whose tap must show at once is unmounted a frame later. */
+  closing?: boolean;
   onClose: () => void;
   title: string;
   caption?: string;
@@ -38,19 +51,36 @@ export const sheetListProps = {
  * The sheet lives in a native layer, not a portal. Its content therefore stays in the caller's tree:
  * contexts and navigation reach it, and a text field's state can be held outside without losing keystrokes.
  */
-export function Sheet({ open = true, ...props }: Props) {
-  if (!open) return null;
+export const Sheet = ({ open = true, ...props }: Props) => (open ? <StagedSheet {...props} /> : null);
+
+/** The screen dims in the tap's own frame, and the sheet, which takes several to build, follows. */
+function StagedSheet(props: Props) {
+  const { closing } = props;
+  const id = useId();
+  const [dimmed, setDimmed] = useState(false);
+  useEffect(() => afterFrame(() => setDimmed(true)), []);
+  useLayoutEffect(() => (closing ? undefined : openSheets.add(id)), [id, closing]);
+  if (!dimmed) return null;
   // A button in a header or footer may hold the sheet.
   return (
     <TextGrowth value={TEXT_GROWTH.content}>
-      <OpenSheet {...props} />
+      <StillOnceClosing id={id} {...props} />
     </TextGrowth>
   );
+}
+
+const StillOnceClosing = memo(OpenSheet, (_, { closing = false }) => closing);
+
+function HiddenOnceClosing({ id, children }: { id: string; children: ReactNode }) {
+  const styles = useStyles();
+  const open = useSyncExternalStore(openSheets.subscribe, () => openSheets.get().includes(id));
+  return <Box style={[styles.fill, !open && styles.hidden]}>{children}</Box>;
 }
 
 const TALL = 0.88;
 
 function OpenSheet({
+  id,
   onClose,
   title,
   caption,
@@ -60,7 +90,7 @@ function OpenSheet({
   gap = 'md',
   dirty,
   children,
-}: Props) {
+}: Props & { id: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A screen on the bottom bar sees no bottom inset, but its sheet covers the bar.
@@ -80,53 +110,60 @@ function OpenSheet({
   return (
     <Layer label={title} onRequestClose={requestClose}>
       {dirty && <LeaveGuard />}
-      <Panel
-        contentHeight={scroll ? topHeight + bodyHeight + footerHeight : tallest}
-        tallest={tallest}
-        onDismiss={requestClose}
-      >
-        <View style={styles.fill}>
-          <View style={styles.top} onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}>
-            <View style={styles.titleRow}>
-              <View style={styles.fill}>
-                <Text role="heading" aria-level={1} variant="heading" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
-                  {title}
-                </Text>
-                {caption ? (
-                  <Text variant="small" tone="quiet" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
-                    {caption}
+      <HiddenOnceClosing id={id}>
+        <Panel
+          contentHeight={scroll ? topHeight + bodyHeight + footerHeight : tallest}
+          tallest={tallest}
+          onDismiss={requestClose}
+        >
+          <View style={styles.fill}>
+            <View style={styles.top} onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}>
+              <View style={styles.titleRow}>
+                <View style={styles.fill}>
+                  <Text
+                    role="heading"
+                    aria-level={1}
+                    variant="heading"
+                    maxFontSizeMultiplier={TEXT_GROWTH.bar}
+                  >
+                    {title}
                   </Text>
-                ) : null}
+                  {caption ? (
+                    <Text variant="small" tone="quiet" maxFontSizeMultiplier={TEXT_GROWTH.bar}>
+                      {caption}
+                    </Text>
+                  ) : null}
+                </View>
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  tone="quiet"
+                  onPress={requestClose}
+                  style={styles.close}
+                />
               </View>
-              <IconButton
-                icon="close"
-                label="Close"
-                tone="quiet"
-                onPress={requestClose}
-                style={styles.close}
-              />
+              {header}
             </View>
-            {header}
-          </View>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.body, gap === 'md' && styles.spaced]}
-              onContentSizeChange={(_width, contentHeight) => setBodyHeight(contentHeight)}
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.body, gap === 'md' && styles.spaced]}
+                onContentSizeChange={(_width, contentHeight) => setBodyHeight(contentHeight)}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            <View
+              style={[footer ? styles.footer : null, { paddingBottom: bottom }]}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fill}>{children}</View>
-          )}
-          <View
-            style={[footer ? styles.footer : null, { paddingBottom: bottom }]}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            <TextGrowth value={TEXT_GROWTH.bar}>{footer}</TextGrowth>
+              <TextGrowth value={TEXT_GROWTH.bar}>{footer}</TextGrowth>
+            </View>
           </View>
-        </View>
-      </Panel>
+        </Panel>
+      </HiddenOnceClosing>
       <Overlays />
     </Layer>
   );
@@ -142,6 +179,7 @@ function ScreenGuard() {
 
 const useStyles = themedStyles(({ colours }) => ({
   fill: { flex: 1 },
+  hidden: { opacity: 0 },
   top: { paddingHorizontal: space.gutter, paddingBottom: space.xs, gap: space.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   close: { marginRight: -space.md },

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, themedStyles } from '../styles';
 import { Box } from './primitives';
+import { shielded } from './TapShield';
 
 const GRIP_HEIGHT = 20;
 const SLIDE = { duration: 180 };
@@ -17,7 +18,7 @@ export interface PanelProps {
   children: ReactNode;
 }
 
-/** The moving part of a sheet, over its scrim. */
+/** The moving part of a sheet, and the space outside it. */
 export function SlidingPanel({ contentHeight, tallest, onDismiss, children }: PanelProps) {
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
@@ -27,8 +28,13 @@ export function SlidingPanel({ contentHeight, tallest, onDismiss, children }: Pa
   const dismiss = async () => void ((await onDismiss()) || sheet.current?.expand());
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(press) => shielded(dismiss)(press)}
+          style={StyleSheet.absoluteFill}
+        />
         <Box style={[styles.column, { marginTop: top }]}>
           <BottomSheet
             ref={sheet}
@@ -70,7 +76,6 @@ function Ground() {
 
 const useStyles = themedStyles(({ colours }) => ({
   fill: { flex: 1 },
-  scrim: { flex: 1, backgroundColor: colours.scrim },
   column: {
     position: 'relative',
     flex: 1,

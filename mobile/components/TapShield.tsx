@@ -4,28 +4,31 @@ import { Box, type Press } from './primitives';
 import { observable } from './prompts';
 
 const DOUBLE_TAP_MS = 350;
+const QUICKEST_SECOND_TAP_MS = 70;
 /** How far the second half of a gloved double tap may land from the first. */
 const REACH = 28;
 
 const AWAY = { x: -REACH, y: -REACH };
 const lastTap = observable(AWAY);
 let lastQuickTap = AWAY;
-let lifting: ReturnType<typeof setTimeout> | undefined;
+let timers: ReturnType<typeof setTimeout>[] = [];
 
 /**
  * Wraps a press so that a double tap counts once. The first tap often puts a new button under the thumb,
  * such as Send on the preview, and the second would press it unseen. Taps elsewhere are not held up.
- * After a `quick` press the spot is only kept from other shielded presses, since covering it takes a frame.
+ * Covering the spot takes a frame, so after a `quick` press it is at first only kept from other shielded presses.
  */
 export const shielded = (onPress: () => void, quick?: boolean) => (press?: Press) => {
   const { pageX: x, pageY: y } = press?.nativeEvent ?? {};
   if (!x || !y) return onPress();
   if (Math.abs(x - lastQuickTap.x) < REACH && Math.abs(y - lastQuickTap.y) < REACH) return;
   onPress();
-  if (quick) lastQuickTap = { x, y };
-  else lastTap.set({ x, y });
-  clearTimeout(lifting);
-  lifting = setTimeout(() => lastTap.set((lastQuickTap = AWAY)), DOUBLE_TAP_MS);
+  const cover = () => lastTap.set({ x, y });
+  timers.forEach(clearTimeout);
+  timers = [setTimeout(() => lastTap.set((lastQuickTap = AWAY)), DOUBLE_TAP_MS)];
+  if (!quick) return cover();
+  lastQuickTap = { x, y };
+  timers.push(setTimeout(cover, QUICKEST_SECOND_TAP_MS));
 };
 
 /** Covers the spot that was just tapped. It goes last in whatever fills the window. */

@@ -40,6 +40,23 @@ test('a toast runs its action and leaves', async () => {
   expect(screen.queryByText('Line removed')).not.toBeOnTheScreen();
 });
 
+test('the screen is dimmed before a sheet is built, and no longer once it is closing', async () => {
+  const sheet = (closing) => (
+    <AppFrame>
+      <Sheet closing={closing} title="Pause" onClose={jest.fn()} />
+    </AppFrame>
+  );
+  render(sheet(false));
+  expect(screen.getByTestId('scrim')).toBeOnTheScreen();
+  expect(screen.queryByText('Pause')).not.toBeOnTheScreen();
+  expect(await screen.findByText('Pause')).toBeVisible();
+  expect(screen.getAllByTestId('scrim', { includeHiddenElements: true })).toHaveLength(1);
+
+  screen.rerender(sheet(true));
+  expect(screen.getByText('Pause')).not.toBeVisible();
+  expect(screen.queryByTestId('scrim', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
 test('a sheet with typed text asks before it closes', async () => {
   function Note() {
     const [open, setOpen] = useState(true);
@@ -51,7 +68,7 @@ test('a sheet with typed text asks before it closes', async () => {
     );
   }
   show(<Note />);
-  fireEvent.changeText(screen.getByLabelText('Note'), 'Worn');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Worn');
   await press('Close');
   await press('Keep editing');
   expect(screen.getByDisplayValue('Worn')).toBeTruthy();
@@ -80,7 +97,7 @@ test('a form shows its errors beside the fields, then submits parsed values', as
 
   fireEvent.changeText(screen.getByLabelText('Name'), ' Sam ');
   await press('Bay: Bay 0');
-  fireEvent.changeText(screen.getByLabelText('Search'), '27');
+  fireEvent.changeText(await screen.findByLabelText('Search'), '27');
   await press('Bay 27', 'radio');
   await press('Save');
   await waitFor(() => expect(save).toHaveBeenCalledWith({ name: 'Sam', bay: '27' }));

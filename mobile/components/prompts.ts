@@ -16,6 +16,16 @@ export function observable<Value>(value: Value) {
   };
 }
 
+/** Ids in the order in which they were added. `add` returns the way to take one out. */
+function pile() {
+  const { get, set, subscribe } = observable<readonly string[]>([]);
+  function add(id: string) {
+    set([...get(), id]);
+    return () => set(get().filter((each) => each !== id));
+  }
+  return { get, add, subscribe };
+}
+
 export interface Toast {
   message: string;
   tone?: 'ok' | 'recommended' | 'urgent';
@@ -37,7 +47,9 @@ export interface OpenQuestion extends Question<unknown> {
 export const currentToast = observable<Toast | null>(null);
 export const currentQuestion = observable<OpenQuestion | null>(null);
 /** The mounted `Overlays`, from the bottom of the pile of sheets to its top. */
-export const overlayHosts = observable<readonly string[]>([]);
+export const overlayHosts = pile();
+/** Each dims what lies under it. */
+export const openSheets = pile();
 
 /** Shows a short message, in place of the last one. */
 export function toast(message: string, options: Omit<Toast, 'message'> = {}): void {

@@ -11,6 +11,6 @@ const paints = <Name extends keyof Palette>(names: Name[], property: 'color' | '
 
 export const useInks = paints([...TONES, 'text', 'onFill'], 'color');
 export const useFills = paints(
-  [...TONES, ...TONES.map((tone) => `${tone}Tint` as const), 'line'],
+  [...TONES, ...TONES.map((tone) => `${tone}Tint` as const), 'line', 'scrim'],
   'backgroundColor',
 );

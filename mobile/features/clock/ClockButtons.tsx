@@ -1,18 +1,17 @@
 import { Button, IconButton, Row } from '../../components';
 import { useIsSettling, type ClockProps } from './useJobClock';
+import { useClockOf } from './useJobs';
 
 /** The one thing to do next. It keeps its place as the job starts and stops, so nothing moves under the thumb. */
 function useMainAction({ job, clock }: ClockProps) {
-  const disabled = useIsSettling(clock);
-  return job.runningSince
-    ? ({ disabled, label: 'Pause', icon: 'pause', onPress: () => clock.send({ type: 'pause' }) } as const)
-    : ({
-        quick: true,
-        disabled,
-        label: 'Clock on',
-        icon: 'play',
-        onPress: () => clock.send({ type: 'clockOn' }),
-      } as const);
+  const running = job.runningSince !== null;
+  return {
+    quick: true,
+    disabled: useIsSettling(clock),
+    label: running ? 'Pause' : 'Clock on',
+    icon: running ? 'pause' : 'play',
+    onPress: () => clock.send({ type: running ? 'pause' : 'clockOn' }),
+  } as const;
 }
 
 export function CardClockButton(props: ClockProps) {
@@ -21,23 +20,25 @@ export function CardClockButton(props: ClockProps) {
   return <Button {...action} aria-label={label} variant="plain" compact />;
 }
 
-export const RoundClockButton = (props: ClockProps) => (
-  <IconButton {...useMainAction(props)} variant="filled" />
+export const RoundClockButton = ({ job, clock }: ClockProps) => (
+  <IconButton {...useMainAction({ job: useClockOf(job), clock })} variant="filled" />
 );
 
-export function ClockButtons(props: ClockProps) {
-  const action = useMainAction(props);
+export function ClockButtons({ job: given, clock }: ClockProps) {
+  const job = useClockOf(given);
+  const action = useMainAction({ job, clock });
   return (
     <Row>
       <Button {...action} grow />
-      {props.job.runningSince && (
+      {job.runningSince && (
         <Button
+          quick
           label="Clock off"
           icon="stop"
           variant="plain"
           grow
           disabled={action.disabled}
-          onPress={() => props.clock.send({ type: 'clockOff' })}
+          onPress={() => clock.send({ type: 'clockOff' })}
         />
       )}
     </Row>

@@ -1,14 +1,14 @@
-import { useSelector } from '@xstate/react';
 import { pauseReasons } from '@workshop/core/clock/intervals';
-import { Button, Divider, Sheet } from '../../components';
+import { Button, Divider, Sheet, useFrameLater } from '../../components';
 import { FinishTimeSheet } from './FinishTimeSheet';
 import { PAUSE_ICONS } from './JobBadges';
-import type { ClockProps } from './useJobClock';
+import { useClockState, type ClockProps } from './useJobClock';
 import { PAUSE_WORDS } from './words';
 
-function PauseSheet({ job, clock }: ClockProps) {
+function PauseSheet({ job, clock, closing }: ClockProps & { closing: boolean }) {
   return (
     <Sheet
+      closing={closing}
       title={`Pause job ${job.plannerRef}`}
       caption="The clock runs until you choose a reason."
       onClose={() => clock.send({ type: 'dismiss' })}
@@ -16,6 +16,7 @@ function PauseSheet({ job, clock }: ClockProps) {
       {pauseReasons.map((reason) => (
         <Button
           key={reason}
+          quick
           variant="plain"
           icon={PAUSE_ICONS[reason]}
           label={PAUSE_WORDS[reason]}
@@ -24,6 +25,7 @@ function PauseSheet({ job, clock }: ClockProps) {
       ))}
       <Divider />
       <Button
+        quick
         variant="link"
         icon="stop"
         label="Finished? Clock off"
@@ -35,8 +37,9 @@ function PauseSheet({ job, clock }: ClockProps) {
 
 /** Whatever the clock machine is asking the technician. */
 export function ClockQuestions(props: ClockProps) {
-  const askingReason = useSelector(props.clock, (state) => state.matches({ running: 'askingReason' }));
-  const askingWhen = useSelector(props.clock, (state) => state.matches({ running: 'askingWhenStopped' }));
-  if (askingReason) return <PauseSheet {...props} />;
-  return askingWhen ? <FinishTimeSheet {...props} /> : null;
+  const question = useClockState(props.clock, ({ value }) => typeof value === 'object' && value.running);
+  const askingReason = question === 'askingReason';
+  const askedReason = useFrameLater(askingReason);
+  if (question === 'askingWhenStopped') return <FinishTimeSheet {...props} />;
+  return askingReason || askedReason ? <PauseSheet {...props} closing={!askingReason} /> : null;
 }

@@ -2,7 +2,7 @@ import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
 import type { Job } from '@workshop/core/api/jobs';
 import { toIso } from '@workshop/core/calendar';
 import { isOpen, withTap } from '@workshop/core/clock/overlay';
-import { expectedActions, tappedAt, type ActionOf } from '../../services/outbox/action';
+import { expectedActions, tappedAt, type Action, type ActionOf } from '../../services/outbox/action';
 import type { Outbox } from '../../services/outbox/outbox';
 import type { Session } from '../../services/session';
 import {
@@ -19,7 +19,7 @@ function completed(job: Job, action: ActionOf<'completeJob'>): Job {
   return { ...job, status: 'complete', carriedOver: false, completedAt: toIso(tappedAt(action)) };
 }
 
-export const jobsOverlay: Overlay<'listJobs'> = {
+const jobsOverlay: Overlay<'listJobs'> = {
   recordClockEvent: (jobs, action) => withTap(jobs, waitingTap(action)),
   completeJob: (jobs, action) => jobs.map((job) => completed(job, action)),
 };
@@ -30,7 +30,10 @@ export const runningIn = (jobs: Job[]) => jobs.find(({ runningSince }) => runnin
 
 const TODAYS_JOBS_HASH = hashKey(TODAYS_JOBS);
 const NO_JOBS: Job[] = [];
-const lastShown = new WeakMap<Outbox, { snapshot: Snapshot<Job[]>; actions: unknown; jobs: Job[] }>();
+const lastShown = new WeakMap<
+  Outbox,
+  { snapshot: Snapshot<Job[]>; actions: readonly Action[]; jobs: Job[] }
+>();
 
 /** Today's jobs as the screen shows them. It is worked out once for each change, and an unchanged job keeps its object. */
 export function shownJobs({ snapshots, outbox }: Pick<Session, 'snapshots' | 'outbox'>): Job[] {
@@ -39,8 +42,25 @@ export function shownJobs({ snapshots, outbox }: Pick<Session, 'snapshots' | 'ou
   const { actions } = outbox;
   const last = lastShown.get(outbox);
   if (last?.snapshot === snapshot && last.actions === actions) return last.jobs;
-  const missing = expectedActions(actions).filter((action) => isMissingFrom(TODAYS_JOBS, snapshot, action));
-  const jobs = replaceEqualDeep(last?.jobs, applyOverlay(jobsOverlay, snapshot.value, missing));
+  const overlaid = (jobs: Job[], counts: (action: Action) => boolean) =>
+    applyOverlay(
+      jobsOverlay,
+      jobs,
+      expectedActions(actions).filter(
+        (action) => counts(action) && isMissingFrom(TODAYS_JOBS, snapshot, action),
+      ),
+    );
+  // A new tap is laid over what was shown, so that it costs the same however many are waiting.
+  const hasOneMore =
+    last?.snapshot === snapshot &&
+    actions.length === last.actions.length + 1 &&
+    last.actions.every((action, index) => action === actions[index]);
+  const jobs = hasOneMore
+    ? overlaid(last.jobs, (action) => action === actions.at(-1))
+    : replaceEqualDeep(
+        last?.jobs,
+        overlaid(snapshot.value, () => true),
+      );
   lastShown.set(outbox, { snapshot, actions, jobs });
   return jobs;
 }

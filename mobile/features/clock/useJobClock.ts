@@ -2,6 +2,7 @@ import { useActorRef } from '@xstate/react';
 import type { Job } from '@workshop/core/api/jobs';
 import { isForgotten } from '@workshop/core/clock/countdown';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
+import type { SnapshotFrom } from 'xstate';
 import { useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { afterFrame } from '../../services/after-frame';
@@ -16,7 +17,8 @@ export function useJobClock(job: Job) {
   const context = useMemo(
     (): ClockContext => ({
       status: job.status,
-      save: (request) => clock(job, request),
+      // The machine's next step can wait until the tap has been drawn.
+      save: (request) => clock(job, request).then(() => new Promise<void>(afterFrame)),
       wasLeftOn: () => isForgotten(job, connection.serverNow(), timeZone),
     }),
     [job, clock, connection, timeZone],
@@ -33,13 +35,18 @@ export interface ClockProps {
   clock: JobClock;
 }
 
-/** The machine ignores a second tap at once. Its buttons can wait a frame to show that. */
-export function useIsSettling(clock: JobClock) {
+/**
+ * Something about the machine's state. The start of a save is not announced, as a frame drawn then would hold up
+ * the tap's result. So a question stays up until its answer has changed the job.
+ */
+export function useClockState<Answer>(clock: JobClock, pick: (state: SnapshotFrom<JobClock>) => Answer) {
   const subscribe = useCallback(
     (changed: () => void) =>
-      // Asking for a frame while the tap is being saved would hold up its result.
-      clock.subscribe((state) => void (state.matches('saving') || afterFrame(changed))).unsubscribe,
+      clock.subscribe((state) => void (state.matches('saving') || changed())).unsubscribe,
     [clock],
   );
-  return useSyncExternalStore(subscribe, () => clock.getSnapshot().matches('settling'));
+  return useSyncExternalStore(subscribe, () => pick(clock.getSnapshot()));
 }
+
+/** The machine ignores a second tap at once. Its buttons can wait a frame to show that. */
+export const useIsSettling = (clock: JobClock) => useClockState(clock, (state) => state.matches('settling'));

@@ -1,18 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useProfile, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { afterFrame } from '../../services/after-frame';
-import { jobOverlay, jobsOverlay, shownJobs, watchJobs } from './overlay';
+import { jobOverlay, shownJobs, watchJobs } from './overlay';
 
 /**
  * Something about today's jobs, which are in planner order with the phone's waiting taps already counted.
  * The caller renders again only when the answer changes, so wrap a `pick` that makes a list in `useShallow`.
+ * It follows a change by a frame.
  */
 export function useJobs<Answer>(pick: (jobs: Job[]) => Answer): Answer {
   const session = useSession();
-  const subscribe = useCallback((changed: () => void) => watchJobs(session, changed), [session]);
+  const subscribe = useCallback(
+    (changed: () => void) => watchJobs(session, () => afterFrame(changed)),
+    [session],
+  );
   return useSyncExternalStore(subscribe, () => pick(shownJobs(session)));
+}
+
+/**
+ * One of the technician's jobs for today, for the parts that show its clock. A tap on it is drawn at once on the
+ * screen in view. Everything else, such as the job that the tap has paused, follows by a frame.
+ */
+export function useTappedJob(jobId: string | undefined): Job | undefined {
+  const session = useSession();
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (changed: () => void) =>
+      watchJobs(session, () => {
+        if (session.outbox.actions.at(-1)?.jobId === jobId && navigation.isFocused()) changed();
+        else afterFrame(changed);
+      }),
+    [session, navigation, jobId],
+  );
+  return useSyncExternalStore(subscribe, () => shownJobs(session).find(({ id }) => id === jobId));
+}
+
+/** `job`, without waiting a frame for its own taps. */
+export function useClockOf(job: Job): Job {
+  const isTechnician = useProfile().user.role === 'technician';
+  return useTappedJob(isTechnician ? job.id : undefined) ?? job;
 }
 
 /** Hears of today's jobs at first, and of each change once the screen has been drawn. */
@@ -41,8 +70,8 @@ export function useJobsWatcher(watcher: (jobs: Job[], before: Job[]) => void) {
 /** Any job. A technician's own come from today's stored list, so they open offline, and only those can be clocked. */
 export function useJob(jobId: string) {
   const isTechnician = useProfile().user.role === 'technician';
-  const today = useServerData('listJobs', {}, { overlay: jobsOverlay, enabled: isTechnician });
-  const own = isTechnician ? today.data?.find(({ id }) => id === jobId) : undefined;
+  const today = useServerData('listJobs', {}, { enabled: isTechnician });
+  const own = useJobs((jobs) => (isTechnician ? jobs.find(({ id }) => id === jobId) : undefined));
   const single = useServerData('getJob', { params: { id: jobId } }, { overlay: jobOverlay, enabled: !own });
   // A job that leaves the list stays on screen while it is fetched alone, so that nothing being typed is lost.
   const [lastOwn, setLastOwn] = useState(own);

@@ -1,10 +1,11 @@
 import type { Job } from '@workshop/core/api/jobs';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Card, Icon, Row, Text, Touchable, type IconName } from '../../components';
 import { space, TOUCH_TARGET } from '../../styles';
 import { JobFlags, StatusBadge } from '../clock/JobBadges';
 import { CountdownRing } from '../clock/Timers';
+import { useClockOf } from '../clock/useJobs';
 import { TimelineSheet } from '../timeline/Timeline';
 
 function CornerButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
@@ -17,6 +18,17 @@ function CornerButton({ icon, label, onPress }: { icon: IconName; label: string;
     </Touchable>
   );
 }
+
+const Corners = memo(function Corners({ job, onShrink }: { job: Job; onShrink: () => void }) {
+  const [showsTimeline, setShowsTimeline] = useState(false);
+  return (
+    <Row spread style={styles.corners}>
+      <CornerButton icon="list" label="Timeline" onPress={() => setShowsTimeline(true)} />
+      <CornerButton icon="chevron-up" label="Shrink" onPress={onShrink} />
+      {showsTimeline && <TimelineSheet job={job} onClose={() => setShowsTimeline(false)} />}
+    </Row>
+  );
+});
 
 /** A planner's longer descriptions would push the clock off the screen, so they open on a tap. */
 const LONG_DESCRIPTION = 70;
@@ -49,8 +61,8 @@ interface Props {
   children?: ReactNode;
 }
 
-export function ClockCard({ job, onShrink, children }: Props) {
-  const [showsTimeline, setShowsTimeline] = useState(false);
+export function ClockCard({ job: given, onShrink, children }: Props) {
+  const job = useClockOf(given);
   return (
     <Card aria-label="Clock">
       <Row align="flex-start">
@@ -60,15 +72,9 @@ export function ClockCard({ job, onShrink, children }: Props) {
       <JobFlags job={job} />
       <Box style={styles.dial}>
         <CountdownRing job={job} />
-        {onShrink && (
-          <Row spread style={styles.corners}>
-            <CornerButton icon="list" label="Timeline" onPress={() => setShowsTimeline(true)} />
-            <CornerButton icon="chevron-up" label="Shrink" onPress={onShrink} />
-          </Row>
-        )}
+        {onShrink && <Corners job={given} onShrink={onShrink} />}
       </Box>
       {children}
-      {showsTimeline && <TimelineSheet job={job} onClose={() => setShowsTimeline(false)} />}
     </Card>
   );
 }

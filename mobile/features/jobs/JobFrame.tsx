@@ -22,7 +22,8 @@ import { ControllerButtons } from '../board/ControllerButtons';
 import { ClockButtons, RoundClockButton } from '../clock/ClockButtons';
 import { ClockQuestions } from '../clock/ClockQuestions';
 import { TimeLeft } from '../clock/Timers';
-import { useJobClock } from '../clock/useJobClock';
+import { useJobClock, type ClockProps } from '../clock/useJobClock';
+import { useClockOf } from '../clock/useJobs';
 import { Timeline } from '../timeline/Timeline';
 import { ClockCard } from './ClockCard';
 import { JobTabs, tabFor } from './JobTabs';
@@ -60,9 +61,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
 
   const headerClock = !wide && !showsRing && (
     <>
-      <Touchable aria-label="Show the clock" onPress={() => showRing(true)} style={styles.headerTimer}>
-        <TimeLeft job={job} size="heading" bare />
-      </Touchable>
+      <HeaderTimer job={job} onPress={() => showRing(true)} />
       {controls && <RoundClockButton {...controls} />}
     </>
   );
@@ -111,10 +110,23 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
         )}
         <JobTabs job={job} role={role} tab={tab} onSelect={onSelectTab} />
       </Panes>
-      <ClockQuestions job={job} clock={clock} />
+      <DetailQuestions job={job} clock={clock} />
     </Screen>
   );
 }
+
+function HeaderTimer({ job, onPress }: { job: Job; onPress: () => void }) {
+  return (
+    <Touchable aria-label="Show the clock" onPress={onPress} style={useStyles().headerTimer}>
+      <TimeLeft job={useClockOf(job)} size="heading" bare />
+    </Touchable>
+  );
+}
+
+/** A question closes in the frame that shows its answer. */
+const DetailQuestions = ({ job, clock }: ClockProps) => (
+  <ClockQuestions job={useClockOf(job)} clock={clock} />
+);
 
 function Panes({ wide, children }: { wide: boolean; children: ReactNode }) {
   const styles = useStyles();

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button, EmptyState, Notice, ScrollBody, useFrameLater } from '../../components';
 import { useIsOnline } from '../../contexts/session';
 import { ForgottenClock, useForgottenJob } from '../clock/ForgottenClock';
-import { useJobs } from '../clock/useJobs';
+import { useJobs, useTappedJob } from '../clock/useJobs';
 import { useToday } from '../clock/useTick';
 import { JobCard } from './JobCard';
 import { useRefresh } from './useRefresh';
@@ -13,11 +13,8 @@ import { useRefresh } from './useRefresh';
 const FIRST_CARDS = 4;
 
 const ListedJob = memo(function ListedJob({ id }: { id: string }) {
-  const job = useJobs((jobs) => jobs.find((each) => each.id === id));
-  // A card that another's tap has paused follows a frame later, with the message that says so.
-  const earlier = useFrameLater(job);
-  const pausedByAnother = job?.status === 'paused' && !job.pauseReason && !job.clockedOff;
-  return job && <JobCard job={(pausedByAnother && earlier) || job} />;
+  const job = useTappedJob(id);
+  return job && <JobCard job={job} />;
 });
 
 /** The list knows only the order, so a tap draws two cards and not the list. */

@@ -108,6 +108,21 @@ describe('sending', () => {
     expect((await tech.job('1042')).runningSince).toBe('2027-02-03T09:00:00.000Z');
   });
 
+  test('taps shown one by one leave the jobs as a restart finds them', async ({ server, phone }) => {
+    await phone.goOffline();
+    const [first, second] = shownJobs(phone.session);
+    const shown = [];
+    for (const tap of [clock(first, 'on'), note(first, 'One'), clock(second, 'on'), clock(second, 'off')]) {
+      await phone.outbox.add(tap);
+      shown.push(shownJobs(phone.session));
+      server.clock.advance(MINUTE);
+    }
+    expect(shown.at(-1).map(({ workedSeconds }) => workedSeconds)).toEqual([120, 60, 0]);
+
+    await phone.restart();
+    expect(shownJobs(phone.session)).toEqual(shown.at(-1));
+  });
+
   test('an action that cannot be saved is neither shown nor sent', async ({ phone, job }) => {
     await phone.session.device.store.query('pragma query_only = on');
     await expect(phone.outbox.add(note(job, 'Lost?'))).rejects.toThrow();

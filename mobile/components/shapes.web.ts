@@ -1,0 +1,2 @@
+export const Svg = 'svg';
+export const Circle = 'circle';
