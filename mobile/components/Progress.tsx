@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, useFills, type Tone } from '../styles';
 import { Box } from './primitives';
@@ -14,6 +15,7 @@ export const fraction = (value: number) => Math.min(1, Math.max(0, value || 0));
 export function ProgressBar({ value, label, tone = 'action' }: ProgressProps) {
   const fills = useFills();
   const percent = Math.round(fraction(value) * 100);
+  const filled = useMemo(() => ({ width: `${percent}%` as const }), [percent]);
   return (
     <Box
       role="progressbar"
@@ -23,7 +25,7 @@ export function ProgressBar({ value, label, tone = 'action' }: ProgressProps) {
       aria-valuenow={percent}
       style={[styles.track, fills.line]}
     >
-      <Box style={[styles.fill, fills[tone], { width: `${percent}%` }]} />
+      <Box style={[styles.fill, fills[tone], filled]} />
     </Box>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../styles';
 import { Box } from './primitives';
@@ -17,10 +17,11 @@ export function Ring({ value, tone = 'action', size = 176, thickness = 12, child
   const centre = size / 2;
   const circle = { cx: centre, cy: centre, r: centre - thickness / 2, strokeWidth: thickness, fill: 'none' };
   const length = 2 * Math.PI * circle.r;
+  const square = useMemo(() => ({ width: size, height: size }), [size]);
   return (
-    <Box style={[styles.ring, { width: size, height: size }]}>
+    <Box style={[styles.ring, square]}>
       <Box aria-hidden style={styles.drawing}>
-        <Svg width={size} height={size}>
+        <Svg {...square}>
           <Circle {...circle} stroke={colours.line} />
           {value > 0 && (
             <Circle

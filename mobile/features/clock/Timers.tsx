@@ -1,6 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { formatHours, type Countdown } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, ProgressBar, Ring, Stack, Text } from '../../components';
 import type { Tone } from '../../styles';
@@ -58,12 +59,13 @@ export function TimeBar({ job }: Props) {
 const RING_SIZE = 168;
 
 /** The largest type in which the digits clear the ring. */
-const digitSize = (text: string) => (text.length <= 5 ? 40 : Math.floor(208 / text.length));
+const digitSize = (count: number) => (count <= 5 ? 40 : Math.floor(208 / count));
 
 export function CountdownRing({ job }: Props) {
   const countdown = useCountdown(job);
   const { text, phase, shareLeft, workedText, spoken } = countdown;
   const tone = toneOf(job, countdown);
+  const digits = useMemo(() => ({ fontSize: digitSize(text.length) }), [text.length]);
   const allotted = job.approvedMinutes
     ? `${formatHours(job.plannedMinutes)} planned + ${formatHours(job.approvedMinutes)} approved`
     : formatHours(job.allottedMinutes);
@@ -71,13 +73,7 @@ export function CountdownRing({ job }: Props) {
     <Stack gap="sm">
       <Ring size={RING_SIZE} value={phase === 'overrun' ? 1 : shareLeft} tone={tone}>
         <Box accessible role="timer" aria-label={spoken} style={styles.face}>
-          <Text
-            variant="display"
-            tone={inkOf(tone)}
-            tabular
-            allowFontScaling={false}
-            style={{ fontSize: digitSize(text) }}
-          >
+          <Text variant="display" tone={inkOf(tone)} tabular allowFontScaling={false} style={digits}>
             {text}
           </Text>
           <Text variant="small" tone="quiet" maxFontSizeMultiplier={1.4}>

@@ -9,14 +9,10 @@ import { jobOverlay, shownJobs, watchJobs } from './overlay';
 /**
  * Something about today's jobs, which are in planner order with the phone's waiting taps already counted.
  * The caller renders again only when the answer changes, so wrap a `pick` that makes a list in `useShallow`.
- * It follows a change by a frame.
  */
 export function useJobs<Answer>(pick: (jobs: Job[]) => Answer): Answer {
   const session = useSession();
-  const subscribe = useCallback(
-    (changed: () => void) => watchJobs(session, () => afterFrame(changed)),
-    [session],
-  );
+  const subscribe = useCallback((changed: () => void) => watchJobs(session, changed), [session]);
   return useSyncExternalStore(subscribe, () => pick(shownJobs(session)));
 }
 
@@ -28,11 +24,13 @@ export function useTappedJob(jobId: string | undefined): Job | undefined {
   const session = useSession();
   const navigation = useNavigation();
   const subscribe = useCallback(
-    (changed: () => void) =>
-      watchJobs(session, () => {
-        if (session.outbox.actions.at(-1)?.jobId === jobId && navigation.isFocused()) changed();
-        else afterFrame(changed);
-      }),
+    (changed: () => void) => {
+      const stops = [
+        watchJobs(session, changed),
+        session.outbox.clocked.subscribe((tap) => tap.jobId === jobId && navigation.isFocused() && changed()),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
     [session, navigation, jobId],
   );
   return useSyncExternalStore(subscribe, () => shownJobs(session).find(({ id }) => id === jobId));

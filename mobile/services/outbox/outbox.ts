@@ -36,6 +36,8 @@ interface OutboxState {
 /** One user's writes to one server: saved before they are shown, sent in order in each lane, and never dropped. */
 export class Outbox {
   readonly state = createStore<OutboxState>(() => ({ actions: [], troubles: {} }));
+  /** The latest clocking, as soon as it is saved. `state`, which far more of the screen follows, has it a frame later. */
+  readonly clocked = createStore<{ jobId?: string }>(() => ({}));
   private readonly lanes: Record<Lane, LaneState> = {
     clock: { failures: 0 },
     edits: { failures: 0 },
@@ -53,7 +55,7 @@ export class Outbox {
     private readonly client: ApiClient,
     owner: string,
   ) {
-    this.list = new ActionList(device.store, owner, (actions) => this.state.setState({ actions }));
+    this.list = new ActionList(device.store, owner, this.show);
     this.taps = new TapClock(device, client.connection, owner);
   }
 
@@ -83,11 +85,17 @@ export class Outbox {
     const saved = this.list.append(action);
     this.lastSave = saved.catch(() => undefined);
     await saved;
+    const { afterFrame = (work) => work() } = this.device;
+    if (laneOf(action) === 'clock') {
+      this.clocked.setState({ jobId: action.jobId });
+      afterFrame(this.show);
+    } else this.show();
     // The tap's result is drawn first, as starting a request takes a good part of a frame.
-    if (this.device.afterFrame) this.device.afterFrame(this.resume);
-    else this.advance();
+    afterFrame(this.resume);
     return action.id;
   }
+
+  private readonly show = () => this.state.setState({ actions: this.actions });
 
   /** Resolves with the actions that have been tapped but not yet shown, once they are saved. */
   async stillSaving(): Promise<Action[]> {
