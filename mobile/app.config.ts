@@ -13,7 +13,7 @@ const photosPermission =
 const config: ExpoConfig = {
   name: 'Workshop Technician',
   slug: 'workshop-technician',
-  version: '0.2.0',
+  version: '0.2.1',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
