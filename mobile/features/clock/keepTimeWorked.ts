@@ -26,7 +26,8 @@ export async function keepTimeWorked(session: Session, fetched: Job[]) {
   const last = timeline?.intervals.filter(({ techId }) => techId === profile.user.id).at(-1);
   if (!last?.endedAt || !isHold(last.stop) || last.corrected) return;
   // A clock-on that is still on its way began after that pause, and has nothing to do with it.
-  if (Date.parse(last.endedAt) < Date.parse(job.runningSince)) return;
+  const since = Date.parse(job.runningSince);
+  if (Date.parse(last.startedAt) < since && Date.parse(last.endedAt) <= since) return;
 
   const now = connection.serverNow();
   const forgotten = ranOvernight(Date.parse(last.startedAt), now, profile.dealership.timeZone);

@@ -38,13 +38,19 @@ export function checkScreen({ server, diary, plan, phones, jobIds }, phone) {
   }
 }
 
+function checkLatePause({ jobId, at }, events) {
+  const holds = events.filter(
+    (event) => event.source === 'planner' && event.jobId === jobId && event.at < at,
+  );
+  expect(holds, 'the move behind a late pause').not.toEqual([]);
+}
+
 async function checkClockings({ server, controller, diary, plan, userId, jobIds }) {
-  const events = await server.db
-    .selectFrom('clockEvents')
-    .select(['id', 'at', 'flags'])
-    .where('techId', '=', userId)
-    .where('source', '=', 'tap')
-    .execute();
+  const all = await server.db.selectFrom('clockEvents').selectAll().where('techId', '=', userId).execute();
+  // The technician always gives a reason. A phone gives none when it hears late that its running job was taken away.
+  const isPhonesOwn = ({ type, reason }) => type === 'pause' && reason === null;
+  for (const own of all.filter(isPhonesOwn)) checkLatePause(own, all);
+  const events = all.filter((event) => event.source === 'tap' && !isPhonesOwn(event));
   expect(events.map(({ id }) => id).sort()).toEqual(diary.clockings.map(({ id }) => id).sort());
   for (const tap of diary.clockings) {
     const { at, flags } = events.find(({ id }) => id === tap.id);
