@@ -3,15 +3,13 @@ import { ActivityIndicator } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET, useFills, useTheme, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './primitives';
-import { shielded } from './TapShield';
 import { Text, type Ink } from './Text';
 import { useIsNarrow } from './useRoom';
 
 export type ButtonVariant = 'filled' | 'plain' | 'danger' | 'link';
 
-interface CommonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
+interface CommonProps extends Omit<TouchableProps, 'children'> {
   label: string;
-  onPress: () => void;
   icon?: IconName;
   busy?: boolean;
   /** Recolours the fill, or the text of a button that has none. */
@@ -24,16 +22,10 @@ interface BaseProps extends Omit<CommonProps, 'tone'> {
   children?: ReactNode;
 }
 
-function BaseButton({ label, onPress, icon, iconSize, ink, busy, disabled, children, ...rest }: BaseProps) {
+function BaseButton({ label, icon, iconSize, ink, busy, disabled, children, ...rest }: BaseProps) {
   const { colours } = useTheme();
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={busy}
-      {...rest}
-      disabled={disabled || busy}
-      onPress={shielded(onPress, rest.quick)}
-    >
+    <Touchable aria-label={label} aria-busy={busy} {...rest} disabled={disabled || busy}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[ink]} />
       ) : (

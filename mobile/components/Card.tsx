@@ -1,6 +1,5 @@
 import { radius, space, themedStyles, useFills, type Tone } from '../styles';
 import { Box, Touchable, type BoxProps } from './primitives';
-import { shielded } from './TapShield';
 
 interface Props extends BoxProps {
   stripe?: Tone;
@@ -32,7 +31,7 @@ export function Card({
       style={[styles.card, grow && styles.grow, style]}
     >
       {onPress ? (
-        <Touchable aria-label={label} onPress={shielded(onPress)} style={body}>
+        <Touchable aria-label={label} onPress={onPress} style={body}>
           {children}
         </Touchable>
       ) : (

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { pressedLook, space, themedStyles, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
 import { Box, Touchable, type TouchableProps } from './primitives';
-import { shielded } from './TapShield';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { useIsCramped } from './useRoom';
@@ -57,7 +56,7 @@ export function ListRow({
   return (
     <Box style={[styles.row, !last && styles.lined]}>
       {onPress ? (
-        <Touchable {...rest} onPress={shielded(onPress)} style={[styles.main, rest.disabled && pressedLook]}>
+        <Touchable {...rest} onPress={onPress} style={[styles.main, rest.disabled && pressedLook]}>
           {content}
         </Touchable>
       ) : (

@@ -43,6 +43,7 @@ export function Segmented<Value extends string | number>({
               key={own}
               role="radio"
               quick
+              repeatable
               aria-label={label}
               aria-checked={chosen}
               disabled={disabled}

@@ -4,8 +4,8 @@ import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, themedStyles } from '../styles';
+import { shielded } from './doubleTap';
 import { Box } from './primitives';
-import { shielded } from './TapShield';
 
 const GRIP_HEIGHT = 20;
 const SLIDE = { duration: 180 };

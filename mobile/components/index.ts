@@ -24,7 +24,6 @@ export { Sheet, sheetListProps } from './Sheet';
 export { showRefusal } from './showRefusal';
 export { EmptyState, ErrorState, Loaded, LoadFailure, LoadingState, messageOf } from './States';
 export { TabStrip } from './TabStrip';
-export { shielded } from './TapShield';
 export { Text } from './Text';
 export { SearchField, TextField } from './TextField';
 export { TotalsStrip } from './TotalsStrip';

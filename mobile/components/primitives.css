@@ -52,11 +52,11 @@
   touch-action: manipulation;
 }
 
-:where(button.box:disabled) {
+:where(button.box:disabled, button.box[aria-disabled='true']) {
   cursor: default;
 }
 
 /* As `pressedLook`. */
-button.box:enabled:active {
+button.box:enabled:not([aria-disabled='true']):active {
   opacity: 0.65;
 }

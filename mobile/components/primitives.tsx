@@ -11,6 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { pressedLook } from '../styles';
+import { shielded } from './doubleTap';
 
 // The kit is drawn with these three. They offer only what their browser twins can do with one plain element.
 // One that holds an absolute child, or lies over one, must say `position: 'relative'`.
@@ -30,10 +31,12 @@ export type WordsProps = Spoken<TextProps> &
 export type Press = { nativeEvent: Partial<Pick<GestureResponderEvent['nativeEvent'], 'pageX' | 'pageY'>> };
 
 export interface TouchableProps extends Spoken<PressableProps>, Pick<PressableProps, 'accessibilityHint'> {
-  onPress: (press: Press) => void;
+  onPress: () => void;
   disabled?: boolean;
   /** For the commonest taps. In a browser it answers a touch sooner, and leaves the focus where it was. */
   quick?: boolean;
+  /** Lets a second tap on the same spot through at once, where a double tap otherwise counts as one. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -42,6 +45,13 @@ export const Box: ComponentType<BoxProps> = View;
 export const Words: ComponentType<WordsProps> = Text;
 
 /** A button unless given another role. It dims while it is held. */
-export function Touchable({ style, quick, ...rest }: TouchableProps) {
-  return <Pressable role="button" {...rest} style={({ pressed }) => [style, pressed && pressedLook]} />;
+export function Touchable({ style, onPress, quick, repeatable, ...rest }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      onPress={shielded(onPress, { quick, repeatable })}
+      style={({ pressed }) => [style, pressed && pressedLook]}
+    />
+  );
 }

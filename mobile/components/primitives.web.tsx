@@ -1,5 +1,6 @@
 import type { CSSProperties, HTMLAttributes } from 'react';
 import { StyleSheet } from 'react-native';
+import { shielded } from './doubleTap';
 import type { BoxProps, TouchableProps, WordsProps } from './primitives';
 import { quickTap } from './quickTap.web';
 import './primitives.css';
@@ -55,7 +56,17 @@ export function Words({
   return <span {...(rest as Attributes)} data-testid={testID} {...look} />;
 }
 
-export function Touchable({ style, testID, onPress, quick, accessibilityHint, ...rest }: TouchableProps) {
+export function Touchable({
+  style,
+  testID,
+  onPress,
+  quick,
+  repeatable,
+  disabled,
+  accessibilityHint,
+  ...rest
+}: TouchableProps) {
+  const press = disabled ? undefined : shielded(onPress, { quick, repeatable });
   return (
     <button
       type="button"
@@ -63,8 +74,10 @@ export function Touchable({ style, testID, onPress, quick, accessibilityHint, ..
       {...(rest as Attributes)}
       data-testid={testID}
       {...styled('box', style)}
-      ref={quick ? quickTap(onPress) : undefined}
-      onClick={onPress}
+      // A clock button is off for a moment after each press, and `disabled` would drop the keyboard's focus.
+      {...(quick ? { 'aria-disabled': disabled } : { disabled })}
+      ref={quick && press ? quickTap(press) : undefined}
+      onClick={press}
     />
   );
 }

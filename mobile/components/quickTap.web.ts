@@ -27,7 +27,7 @@ export const quickTap = (onPress: (press: Press) => void) => (button: HTMLButton
 };
 
 function pressOf({ target }: Event) {
-  const button = target instanceof Element ? target.closest('button:enabled') : null;
+  const button = target instanceof Element ? target.closest('button') : null;
   return button && presses.get(button);
 }
 

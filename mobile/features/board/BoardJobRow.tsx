@@ -3,7 +3,7 @@ import { formatHours } from '@workshop/core/clock/countdown';
 import { spacePlate } from '@workshop/core/plate';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Row, shielded, Text, Touchable } from '../../components';
+import { Row, Text, Touchable } from '../../components';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { JobFlags } from '../clock/JobBadges';
 import { TimeBar, TimeLeft } from '../clock/Timers';
@@ -23,11 +23,7 @@ export const BoardJobRow = memo(function BoardJobRow({ job, onOpen, first, detai
   const started = job.status !== 'allocated' && job.status !== 'cancelled';
   return (
     <View style={[styles.row, !first && styles.lined]}>
-      <Touchable
-        testID={`job-${job.plannerRef}`}
-        onPress={shielded(() => onOpen(job.id))}
-        style={styles.main}
-      >
+      <Touchable testID={`job-${job.plannerRef}`} onPress={() => onOpen(job.id)} style={styles.main}>
         <Row spread wrap>
           <Text variant="label">{dotted(spacePlate(job.vehicle.registration), `Job ${job.plannerRef}`)}</Text>
           {started ? (
