@@ -120,6 +120,8 @@ test('Acceptance 3: clocking on to B pauses A, offline too, and a clock left on 
   await page.reload();
   const question = page.getByRole('dialog', { name: 'When did you stop work?' });
   await expect(question).toContainText('You clocked on yesterday at 09:40');
+  await button(question, 'Close').click();
+  await button(page, 'Clock on to job 1042').click();
   await question.getByLabel('Finish time').fill('5.15');
   await button(question, 'Clock off').click();
   await expect(question.getByRole('alert')).toContainText('Work started at 09:40');
@@ -127,6 +129,7 @@ test('Acceptance 3: clocking on to B pauses A, offline too, and a clock left on 
   await screenshot(page, 'forgotten');
   await button(question, 'Clock off at 10:30').click();
   await expect(card(page, '1043')).toContainText(/Clocked off.*10:\d\d left.*Carried over/);
+  await expect(card(page, '1042')).toContainText('In progress');
   await expect(card(page, '1044')).toBeHidden();
 });
 
@@ -247,6 +250,20 @@ test('each clock button answers a touch, though it takes the place of the last',
   for (const name of ['Clock on', 'Pause', 'Awaiting parts', 'Clock on', 'Clock off']) await touch(name);
   await expect.poll(async () => (await tech.job('1042')).recentEventIds).toHaveLength(6);
   expect(await tech.job('1042')).toMatchObject({ status: 'paused', clockedOff: true });
+});
+
+test('the keyboard keeps its place through clocking on and pausing', async ({ device }) => {
+  const page = await device({ as: 'tech' });
+  await button(page, 'Clock on to job 1043').press('Enter');
+  await expect.poll(() => button(page, 'Pause job 1043').isEnabled()).toBe(true);
+  await expect(button(page, 'Pause job 1043')).toBeFocused();
+  await expect(async () => {
+    await button(page, 'Pause job 1043').press('Enter');
+    await expect(button(page, 'Break')).toBeVisible({ timeout: 2000 });
+  }).toPass();
+  await button(page, 'Break').press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(button(page, 'Clock on to job 1043')).toBeFocused();
 });
 
 test('the countdown’s digits are equally wide, so it does not jitter', async ({ device }) => {

@@ -1,5 +1,6 @@
 import type { Role } from '@workshop/core/api/route';
 import type { ComponentType } from 'react';
+import { FinishTimeQuestion } from '../features/clock/FinishTimeQuestion';
 import { TakenAwayNews } from '../features/clock/TakenAwayNews';
 import { TimeReminders } from '../features/clock/TimeReminders';
 import { PartsNewsWatcher } from '../features/parts/UnreadNotes';
@@ -7,10 +8,11 @@ import { PriceChangeWatcher } from '../features/quote/PriceChangeWatcher';
 import { AnswerWatcher } from '../features/report/AnswerWatcher';
 import { ReviewNewsWatcher, ReviewQueueWatcher } from '../features/review/ReviewWatchers';
 
-/** Components that draw nothing and run whichever screen is open, such as reminders and toasts for news. */
+/** Components that run whichever screen is open, such as reminders and toasts for news. */
 const watchers: Record<Role, ComponentType[]> = {
   technician: [
     TimeReminders,
+    FinishTimeQuestion,
     TakenAwayNews,
     AnswerWatcher,
     PartsNewsWatcher,

@@ -1,3 +1,4 @@
+import type { Job } from '@workshop/core/api/jobs';
 import { formatLength } from '@workshop/core/clock/countdown';
 import { typedEnd } from '@workshop/core/clock/typed-times';
 import { useWatch } from 'react-hook-form';
@@ -5,11 +6,16 @@ import { z } from 'zod';
 import { Button, FormText, Sheet, Text, useSchemaForm } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
-import type { ClockProps } from './useJobClock';
+import type { Finish } from './finishTime';
 import { useTimeWords } from './useTimeWords';
 
+interface Props {
+  job: Job;
+  onAnswer: (finish?: Finish) => void;
+}
+
 /** Asks when work really stopped, on a job whose clock was left running. */
-export function FinishTimeSheet({ job, clock }: ClockProps) {
+export function FinishTimeSheet({ job, onAnswer }: Props) {
   const { connection } = useSession();
   const { timeZone } = useProfile().dealership;
   const words = useTimeWords();
@@ -17,21 +23,17 @@ export function FinishTimeSheet({ job, clock }: ClockProps) {
   const finish = typedEnd(Date.parse(since), connection.serverNow, timeZone);
   const form = useSchemaForm(z.object({ stoppedAt: finish }), { stoppedAt: '' });
   const typed = finish.safeParse(useWatch({ control: form.control, name: 'stoppedAt' })).data;
-  const submit = form.handleSubmit(({ stoppedAt }) => clock.send({ type: 'stopStated', stoppedAt }));
-  if (!since) return null;
+  const submit = form.handleSubmit(({ stoppedAt }) => onAnswer({ stoppedAt }));
   return (
     <Sheet
       title="When did you stop work?"
       caption={`Job ${job.plannerRef}`}
-      onClose={() => clock.send({ type: 'dismiss' })}
+      dirty={form.formState.isDirty}
+      onClose={() => onAnswer()}
       footer={
         <>
           <Button label={typed ? `Clock off at ${words.time(typed)}` : 'Clock off'} onPress={submit} />
-          <Button
-            label="I worked until now"
-            variant="link"
-            onPress={() => clock.send({ type: 'stopStated' })}
-          />
+          <Button label="I worked until now" variant="link" onPress={() => onAnswer({})} />
         </>
       }
     >

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import { isForgotten } from '@workshop/core/clock/countdown';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Button, Notice } from '../../components';
 import { useProfile } from '../../contexts/serverData';
-import { ClockQuestions } from './ClockQuestions';
-import { useJobClock } from './useJobClock';
+import { dismissFinishQuestion } from './finishTime';
+import { useLateClockOff } from './useClocking';
 import { useJobs } from './useJobs';
 import { useMinute } from './useTick';
 import { useTimeWords } from './useTimeWords';
@@ -18,22 +18,25 @@ export function useForgottenJob(): Job | undefined {
 
 /** Asks each time that My Jobs comes into view, until it is answered. */
 export function ForgottenClock({ job }: { job: Job }) {
-  const clock = useJobClock(job);
+  const { id, plannerRef } = job;
+  const clockOffLate = useLateClockOff();
   const words = useTimeWords();
   const focused = useIsFocused();
-  useEffect(() => clock.send({ type: focused ? 'askWhenStopped' : 'dismiss' }), [clock, focused]);
+  const ask = useCallback(() => void clockOffLate({ id, plannerRef }), [clockOffLate, id, plannerRef]);
+  useEffect(() => {
+    if (!focused) return;
+    ask();
+    return dismissFinishQuestion;
+  }, [ask, focused]);
   if (!job.runningSince) return null;
   return (
-    <>
-      <Notice
-        tone="recommended"
-        icon="moon"
-        title={`Job ${job.plannerRef} was left running`}
-        message={`You clocked on ${words.moment(job.runningSince)} and did not clock off.`}
-      >
-        <Button label="Say when you stopped" compact onPress={() => clock.send({ type: 'askWhenStopped' })} />
-      </Notice>
-      <ClockQuestions job={job} clock={clock} />
-    </>
+    <Notice
+      tone="recommended"
+      icon="moon"
+      title={`Job ${plannerRef} was left running`}
+      message={`You clocked on ${words.moment(job.runningSince)} and did not clock off.`}
+    >
+      <Button label="Say when you stopped" compact onPress={ask} />
+    </Notice>
   );
 }

@@ -37,12 +37,10 @@ test('a question closes when the job is stopped somewhere else', () => {
   expect(state()).toBe('stopped');
 });
 
-test.each(['pause', 'clockOff'])('%s on a clock that was left on asks when work stopped', (type) => {
-  const { saved, send, state } = start('in_progress', { leftOn: true });
-  send(type);
-  expect(state()).toEqual({ running: 'askingWhenStopped' });
-  send('stopStated', { stoppedAt: 5 });
-  expect(saved).toEqual([{ type: 'off', stoppedAt: 5 }]);
+test('a pause on a clock that was left on clocks it off, with no reason asked', () => {
+  const { saved, send } = start('in_progress', { leftOn: true });
+  send('pause');
+  expect(saved).toEqual([{ type: 'off' }]);
 });
 
 test('a finished job cannot be clocked on until it is reopened', () => {

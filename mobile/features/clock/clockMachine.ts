@@ -10,9 +10,8 @@ export interface ClockContext {
 
 type MachineEvent =
   | { type: 'jobChanged'; context: ClockContext }
-  | { type: 'clockOn' | 'pause' | 'clockOff' | 'askWhenStopped' | 'dismiss' }
-  | { type: 'reasonChosen'; reason: PauseReason }
-  | { type: 'stopStated'; stoppedAt?: number };
+  | { type: 'clockOn' | 'pause' | 'clockOff' | 'dismiss' }
+  | { type: 'reasonChosen'; reason: PauseReason };
 
 /** The buttons change places after a tap, so the second half of a gloved double tap must miss them. */
 export const DOUBLE_TAP_MS = 400;
@@ -20,7 +19,7 @@ export const DOUBLE_TAP_MS = 400;
 function requestOf(event: MachineEvent): ClockRequest {
   if (event.type === 'clockOn') return { type: 'on' };
   if (event.type === 'reasonChosen') return { type: 'pause', reason: event.reason };
-  return { type: 'off', stoppedAt: event.type === 'stopStated' ? event.stoppedAt : undefined };
+  return { type: 'off' };
 }
 
 /**
@@ -62,13 +61,12 @@ export const clockMachine = setup({
       states: {
         working: {
           on: {
-            pause: [{ guard: 'wasLeftOn', target: 'askingWhenStopped' }, 'askingReason'],
-            clockOff: [{ guard: 'wasLeftOn', target: 'askingWhenStopped' }, '#clock.saving'],
-            askWhenStopped: 'askingWhenStopped',
+            // Saving asks when work stopped, and that is reason enough.
+            pause: [{ guard: 'wasLeftOn', target: '#clock.saving' }, 'askingReason'],
+            clockOff: '#clock.saving',
           },
         },
         askingReason: { on: { reasonChosen: '#clock.saving', clockOff: '#clock.saving' } },
-        askingWhenStopped: { on: { stopStated: '#clock.saving' } },
       },
     },
     saving: {

@@ -9,7 +9,7 @@ import { afterFrame } from '../../services/after-frame';
 import { clockMachine, type ClockContext } from './clockMachine';
 import { useClocking } from './useClocking';
 
-/** Runs the clock machine for one job on one screen. `ClockQuestions` shows what it asks. */
+/** Runs the clock machine for one job on one screen. `ReasonQuestion` shows what it asks. */
 export function useJobClock(job: Job) {
   const { connection } = useSession();
   const { timeZone } = useProfile().dealership;

@@ -5,7 +5,7 @@ import { isOpen } from '@workshop/core/clock/overlay';
 import { memo } from 'react';
 import { Card, Plate, Row, Stack, Text } from '../../components';
 import { CardClockButton } from '../clock/ClockButtons';
-import { ClockQuestions } from '../clock/ClockQuestions';
+import { ReasonQuestion } from '../clock/ReasonQuestion';
 import { JobFlags, StatusBadge, statusLook } from '../clock/JobBadges';
 import { TimeBar, TimeLeft } from '../clock/Timers';
 import { useJobClock } from '../clock/useJobClock';
@@ -68,7 +68,7 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }) {
         <JobFlags job={job} />
         <UnreadNotesBadge jobId={job.id} />
       </Card>
-      <ClockQuestions job={job} clock={clock} />
+      <ReasonQuestion job={job} clock={clock} />
     </>
   );
 });

@@ -20,7 +20,7 @@ import { useProfile } from '../../contexts/serverData';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { ControllerButtons } from '../board/ControllerButtons';
 import { ClockButtons, RoundClockButton } from '../clock/ClockButtons';
-import { ClockQuestions } from '../clock/ClockQuestions';
+import { ReasonQuestion } from '../clock/ReasonQuestion';
 import { TimeLeft } from '../clock/Timers';
 import { useJobClock, type ClockProps } from '../clock/useJobClock';
 import { useClockOf } from '../clock/useJobs';
@@ -110,7 +110,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
         )}
         <JobTabs job={job} role={role} tab={tab} onSelect={onSelectTab} />
       </Panes>
-      <DetailQuestions job={job} clock={clock} />
+      <DetailQuestion job={job} clock={clock} />
     </Screen>
   );
 }
@@ -124,9 +124,7 @@ function HeaderTimer({ job, onPress }: { job: Job; onPress: () => void }) {
 }
 
 /** A question closes in the frame that shows its answer. */
-const DetailQuestions = ({ job, clock }: ClockProps) => (
-  <ClockQuestions job={useClockOf(job)} clock={clock} />
-);
+const DetailQuestion = ({ job, clock }: ClockProps) => <ReasonQuestion job={useClockOf(job)} clock={clock} />;
 
 function Panes({ wide, children }: { wide: boolean; children: ReactNode }) {
   const styles = useStyles();

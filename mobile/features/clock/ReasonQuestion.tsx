@@ -1,6 +1,5 @@
 import { pauseReasons } from '@workshop/core/clock/intervals';
 import { Button, Divider, Sheet, useFrameLater } from '../../components';
-import { FinishTimeSheet } from './FinishTimeSheet';
 import { PAUSE_ICONS } from './JobBadges';
 import { useClockState, type ClockProps } from './useJobClock';
 import { PAUSE_WORDS } from './words';
@@ -35,11 +34,9 @@ function PauseSheet({ job, clock, closing }: ClockProps & { closing: boolean }) 
   );
 }
 
-/** Whatever the clock machine is asking the technician. */
-export function ClockQuestions(props: ClockProps) {
-  const question = useClockState(props.clock, ({ value }) => typeof value === 'object' && value.running);
-  const askingReason = question === 'askingReason';
-  const askedReason = useFrameLater(askingReason);
-  if (question === 'askingWhenStopped') return <FinishTimeSheet {...props} />;
-  return askingReason || askedReason ? <PauseSheet {...props} closing={!askingReason} /> : null;
+/** Shows while the clock machine is asking for a reason. */
+export function ReasonQuestion(props: ClockProps) {
+  const asking = useClockState(props.clock, (state) => state.matches({ running: 'askingReason' }));
+  const asked = useFrameLater(asking);
+  return asking || asked ? <PauseSheet {...props} closing={!asking} /> : null;
 }

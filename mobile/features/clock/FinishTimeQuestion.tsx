@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { dismissFinishQuestion, finishQuestion } from './finishTime';
+import { FinishTimeSheet } from './FinishTimeSheet';
+import { useJobs } from './useJobs';
+
+/** Shows `askWhenStopped`, and withdraws it if the clock is stopped somewhere else. */
+export function FinishTimeQuestion() {
+  const question = useStore(finishQuestion);
+  const job = useJobs((jobs) => jobs.find(({ id, runningSince }) => id === question?.jobId && runningSince));
+  useEffect(() => void (job || question?.answer()), [job, question]);
+  useEffect(() => dismissFinishQuestion, []);
+  return question && job ? <FinishTimeSheet job={job} onAnswer={question.answer} /> : null;
+}
