@@ -1,5 +1,5 @@
-import { DAY, HOUR, MINUTE } from '@workshop/core/calendar';
-import { palettes } from '@workshop/core/palette';
+import { DAY, HOUR, MINUTE } from '@workshop/core/time/calendar';
+import { palettes } from '@workshop/core/look/palette';
 import { tap } from '../server/features/clock/testing/tap';
 import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { DAY } from '@workshop/core/calendar';
+import { DAY } from '@workshop/core/time/calendar';
 import { tap } from '../server/features/clock/testing/tap';
 import { drawImage, upload } from '../server/features/media/testing/uploads';
 import { customerAt, PADS, quotedCheck, TYRE } from '../server/features/reports/testing/sent-report';

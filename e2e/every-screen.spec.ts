@@ -6,7 +6,7 @@ import { accessFaults } from './support/checks';
 import { planTour, visit } from './support/tour';
 
 // The app's package is CommonJS to Node, which cannot import its exports by name.
-const { screenMap, screensFor } = createRequire(import.meta.url)('../mobile/app/screen-map.ts');
+const { screenMap, screensFor } = createRequire(import.meta.url)('../mobile/app/navigation/screen-map.ts');
 
 const SMALL_PHONE = { width: 320, height: 568 };
 

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { dayAt } from '@workshop/core/calendar';
+import { dayAt } from '@workshop/core/time/calendar';
 import { execa } from 'execa';
 import { builtProgram } from '../scripts/lib/project';
 import { startServerProcess } from '../scripts/lib/server-process';

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@workshop/core/calendar';
+import { DAY, HOUR } from '@workshop/core/time/calendar';
 import { expect, expectAccessible, screenshot, signIn, test } from './support';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });

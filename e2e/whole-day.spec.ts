@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@workshop/core/calendar';
+import { DAY, HOUR, MINUTE } from '@workshop/core/time/calendar';
 import { fixture } from '../server/features/imports/testing/send-file';
 import { PADS, quotedCheck, TYRE } from '../server/features/reports/testing/sent-report';
 import { expect, goOffline, goOnline, screenshot, test } from './support';

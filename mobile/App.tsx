@@ -1,12 +1,12 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { loadAhead } from './app/load-ahead';
-import { Root } from './app/root';
-import { StartFailedScreen } from './app/start-failed';
+import { loadAhead } from './start-up/load-ahead';
+import { Root } from './start-up/root';
+import { StartFailedScreen } from './start-up/start-failed';
 import { AppFrame, ErrorBoundary } from './components';
 import { ThemeProvider } from './contexts/theme';
-import { startUp } from './services/start-up';
+import { startUp } from './start-up/start-up';
 
 void SplashScreen.preventAutoHideAsync();
 // Begun outside React, so that it happens once however often the app is mounted.

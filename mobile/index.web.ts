@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { openDatabase } from './services/database';
+import { openDatabase } from './services/store/database';
 
 /** SQLite's worker needs the page to be idle for a moment to start. It then loads beside React. */
 const WORKER_HEAD_START_MS = 40;

@@ -1,7 +1,7 @@
 // Makes the README's pictures from the demo, into docs/images/.
 import { mkdir } from 'node:fs/promises';
 import { chromium as browserType, type Page } from '@playwright/test';
-import { MINUTE } from '@workshop/core/calendar';
+import { MINUTE } from '@workshop/core/time/calendar';
 import { signIn } from '../e2e/support/sign-in';
 import { visit } from '../e2e/support/tour';
 import type { DemoName } from '../server/demo/accounts';

@@ -1,5 +1,5 @@
 import { randomUUID as uuid } from 'node:crypto';
-import { DAY, MINUTE } from '@workshop/core/calendar';
+import { DAY, MINUTE } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { drawImage } from './features/media/testing/uploads';
 import { recordingOf } from './features/voice/testing/speech';

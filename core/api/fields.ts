@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { decimalAmount } from '../money';
+import { decimalAmount } from '../quote/money';
 
 export const id = z.string().min(1).max(100);
 export const clientId = z.uuid('Must be a UUID');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { mediaKinds } from '../media';
+import { mediaKinds } from '../media/limits';
 import { clientId, done, id, instant } from './fields';
 import { controllers, roles, route, workshop } from './route';
 

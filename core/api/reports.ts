@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readContact } from '../contact';
+import { readContact } from '../people/contact';
 import { day, id, instant, money, requiredText, text } from './fields';
 import { decisionList } from './offer-records';
 import { controllers, route, workshop } from './route';

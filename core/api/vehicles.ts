@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { normaliseRegistration } from '../registration';
+import { normaliseRegistration } from '../vehicles/registration';
 import { day, done, id, text } from './fields';
 import { vehicle } from './jobs';
 import { media } from './media';

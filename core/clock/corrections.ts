@@ -1,4 +1,4 @@
-import { DAY } from '../calendar';
+import { DAY } from '../time/calendar';
 import type { Interval, Stop } from './intervals';
 
 /** The most that a controller can enter, or accept, as one stretch of work. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { MINUTE, SECOND, toIso } from '../calendar';
+import { MINUTE, SECOND, toIso } from '../time/calendar';
 import { countdownAt, formatHours, isForgotten, remindersFor } from './countdown';
 
 const paused = (allottedMinutes, workedMs) => ({

@@ -1,6 +1,6 @@
 import type { Job } from '../api/jobs';
-import { dayAt, HOUR, MINUTE, SECOND } from '../calendar';
-import { counted } from '../plural';
+import { dayAt, HOUR, MINUTE, SECOND } from '../time/calendar';
+import { counted } from '../text/plural';
 
 export type Timed = Pick<Job, 'allottedMinutes' | 'workedSeconds' | 'runningSince'>;
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { MINUTE, toIso } from '../calendar';
+import { MINUTE, toIso } from '../time/calendar';
 import { closedMs, deriveIntervals } from './intervals';
 import { intervalsWithTaps, withTap } from './overlay';
 

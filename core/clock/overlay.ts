@@ -1,6 +1,6 @@
 import type { ClockEventInput, Timeline, WorkedInterval } from '../api/clock';
 import type { Job } from '../api/jobs';
-import { SECOND, toIso, toIsoOrNull } from '../calendar';
+import { SECOND, toIso, toIsoOrNull } from '../time/calendar';
 import { workedAt } from './countdown';
 import { deriveIntervals } from './intervals';
 

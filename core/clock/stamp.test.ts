@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { DAY, HOUR, MINUTE, toIso } from '../calendar';
+import { DAY, HOUR, MINUTE, toIso } from '../time/calendar';
 import { stampTap } from './stamp';
 
 const at = (time) => Date.parse(`2027-02-03T${time}Z`);

@@ -1,5 +1,5 @@
-import { DAY, MINUTE } from '../calendar';
-import type { TapTiming } from '../taps';
+import { DAY, MINUTE } from '../time/calendar';
+import type { TapTiming } from '../time/taps';
 
 /** A slow request makes the two offsets differ by its delay. More than this means that the clock was changed. */
 const OFFSET_TOLERANCE = MINUTE;

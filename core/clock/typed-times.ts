@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
-import { addDays, dayAt, MINUTE, timeOn } from '../calendar';
+import { addDays, dayAt, MINUTE, timeOn } from '../time/calendar';
 import { ranOvernight } from './countdown';
 
 /** `09:41`, on the dealership's clocks. */

@@ -1,6 +1,6 @@
 import type { MenuItem } from '../api/menu';
 import type { Gauge, QuoteLine, VhcItem } from '../api/vhc-records';
-import { oneOffItem } from '../vhc-edits';
+import { oneOffItem } from '../vhc/edits';
 
 export const tread: Gauge = {
   unit: 'mm',

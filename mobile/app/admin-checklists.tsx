@@ -1,5 +1,5 @@
 import type { ChecklistTemplate } from '@workshop/core/api/checklist';
-import { counted } from '@workshop/core/plural';
+import { counted } from '@workshop/core/text/plural';
 import { useState } from 'react';
 import { BackHeader, Button, EmptyState, ListRow, Loaded, Screen, Stack, Text } from '../components';
 import { useServerData } from '../contexts/serverData';

@@ -17,7 +17,7 @@ import {
 } from '../components';
 import { useCommand, useProfile } from '../contexts/serverData';
 import { RegionFields } from '../features/admin/RegionFields';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './navigation/routes';
 
 const schema = dealershipFields.extend({ vatPercent: typedVatPercent });
 

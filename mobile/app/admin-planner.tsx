@@ -1,6 +1,6 @@
 import { importKinds } from '@workshop/core/api/imports';
-import { SECOND } from '@workshop/core/calendar';
-import { counted } from '@workshop/core/import-summary';
+import { SECOND } from '@workshop/core/time/calendar';
+import { withCommas } from '@workshop/core/text/import-summary';
 import { BackHeader, Grid, Loaded, Screen, SectionHeading, SettingsCard, Text } from '../components';
 import { useServerData } from '../contexts/serverData';
 import { copy } from '../features/planner/copy';
@@ -17,7 +17,7 @@ export function AdminPlannerScreen() {
             <LastSyncs syncs={syncs} />
             {keys.length > 0 && (
               <Text variant="small" tone="quiet">
-                Updates waiting for your DMS to fetch: {counted(feedWaiting)}
+                Updates waiting for your DMS to fetch: {withCommas(feedWaiting)}
               </Text>
             )}
             <SectionHeading title="Connect your DMS" />

@@ -1,5 +1,5 @@
 import type { User } from '@workshop/core/api/accounts';
-import { roleNames } from '@workshop/core/roles';
+import { roleNames } from '@workshop/core/people/roles';
 import { useState } from 'react';
 import {
   BackHeader,

@@ -1,4 +1,4 @@
-import { normaliseRegistration } from '@workshop/core/registration';
+import { normaliseRegistration } from '@workshop/core/vehicles/registration';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { BackHeader, EmptyState, Screen, SearchField } from '../components';

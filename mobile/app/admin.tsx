@@ -1,7 +1,7 @@
 import { Grid, Header, Screen, SectionHeading, SettingsCard, Stack } from '../components';
 import { useProfile } from '../contexts/serverData';
 import { adminSections } from '../features/admin/sections';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './navigation/routes';
 
 export function AdminScreen({ navigation }: ScreenProps<'Admin'>) {
   const { dealership } = useProfile();

@@ -14,8 +14,8 @@ import {
 import { useServerData } from '../contexts/serverData';
 import { RecordViewer } from '../features/report/RecordViewer';
 import { useVhc } from '../features/vhc/useVhc';
-import { PDF_ACTION, sharePdf } from '../services/pdf';
-import type { ScreenProps } from './routes';
+import { PDF_ACTION, sharePdf } from '../services/sharing/pdf';
+import type { ScreenProps } from './navigation/routes';
 
 export function AuthorityRecordScreen({ route }: ScreenProps<'AuthorityRecord'>) {
   const vhc = useVhc(route.params.jobId);

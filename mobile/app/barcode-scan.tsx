@@ -5,7 +5,7 @@ import { IssueSheet } from '../features/parts/QuantitySheet';
 import { CodeEntry } from '../features/scan/CodeEntry';
 import { ScannerView } from '../features/scan/ScannerView';
 import { useCodeLookup } from '../features/scan/useCodeLookup';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './navigation/routes';
 
 export function BarcodeScanScreen({ route, navigation }: ScreenProps<'BarcodeScan'>) {
   const { jobId } = route.params;

@@ -1,7 +1,7 @@
 import { BackHeader, Loaded, Screen } from '../components';
 import { useServerData } from '../contexts/serverData';
 import { DocumentPage } from '../features/documents/DocumentPage';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './navigation/routes';
 
 export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>) {
   const query = useServerData('getMedia', { params: { id: route.params.mediaId } });

@@ -3,9 +3,9 @@ import { CameraView } from 'expo-camera';
 import { ActivityIndicator } from 'react-native';
 import { App } from '../App';
 import { press, renderInFrame, startWorkshop } from '../testing/screens';
-import { screensFor } from './screen-map';
-import { screens } from './screens';
-import { StartFailedScreen } from './start-failed';
+import { screensFor } from './navigation/screen-map';
+import { screens } from './navigation/screens';
+import { StartFailedScreen } from '../start-up/start-failed';
 
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () => jest.requireActual('../testing/test-device').openSqlite(':memory:'),

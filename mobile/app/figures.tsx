@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Grid, Header, IconButton, Loaded, Screen, SectionHeading, Segmented } from '../components';
 import { useCommand, useProfile, useServerData } from '../contexts/serverData';
 import { HoursCard, SalesCard, TechnicianCard } from '../features/figures/FiguresCards';
-import { shareCsv } from '../services/share-file';
+import { shareCsv } from '../services/sharing/share-file';
 import { maxWidth } from '../styles';
 
 const periods = [

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { BackHeader, ErrorState, LoadingState, Screen } from '../components';
 import { useJob } from '../features/clock/useJobs';
 import { JobFrame } from '../features/jobs/JobFrame';
-import type { JobTab, ScreenProps } from './routes';
+import type { JobTab, ScreenProps } from './navigation/routes';
 
 export function JobDetailScreen({ route, navigation }: ScreenProps<'JobDetail'>) {
   const { jobId, tab } = route.params;

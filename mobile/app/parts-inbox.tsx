@@ -2,7 +2,7 @@ import type { InboxEntry } from '@workshop/core/api/parts';
 import { EmptyState, Grid, Header, Loaded, Screen, SectionHeading, Text } from '../components';
 import { useProfile, useServerData } from '../contexts/serverData';
 import { InboxCard, needsAnswer } from '../features/parts/InboxCard';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './navigation/routes';
 
 export function PartsInboxScreen({ navigation }: ScreenProps<'PartsInbox'>) {
   const { dealership } = useProfile();

@@ -1,8 +1,8 @@
 import { BackHeader, IconButton, Loaded, Plate, Row, Screen } from '../components';
 import { useJob } from '../features/clock/useJobs';
-import { dotted, vehicleName } from '../features/jobs/words';
+import { dotted, vehicleName } from '@workshop/core/jobs/words';
 import { PartsTab } from '../features/parts/PartsTab';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './navigation/routes';
 
 export function PartsThreadScreen({ route, navigation }: ScreenProps<'PartsThread'>) {
   const query = useJob(route.params.jobId);

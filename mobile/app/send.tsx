@@ -1,10 +1,10 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { spacePlate } from '@workshop/core/plate';
-import { isClosed, isOut } from '@workshop/core/report-progress';
+import { spacePlate } from '@workshop/core/vehicles/plate';
+import { isClosed, isOut } from '@workshop/core/report/progress';
 import { BackHeader, Loaded, Notice, Screen } from '../components';
 import { useJob } from '../features/clock/useJobs';
-import { dotted, vehicleName } from '../features/jobs/words';
+import { dotted, vehicleName } from '@workshop/core/jobs/words';
 import { CallRequests } from '../features/report/CallRequests';
 import { ChaseButtons } from '../features/report/ChaseButtons';
 import { ContactRow } from '../features/report/ContactRow';
@@ -18,7 +18,7 @@ import { SendProgress } from '../features/report/SendProgress';
 import { SpokenDecision } from '../features/report/SpokenDecision';
 import { useSendPlan } from '../features/report/useSendPlan';
 import { useVhc } from '../features/vhc/useVhc';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './navigation/routes';
 
 const TITLE = 'Send to customer';
 

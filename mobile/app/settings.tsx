@@ -1,4 +1,4 @@
-import { roleNames } from '@workshop/core/roles';
+import { roleNames } from '@workshop/core/people/roles';
 import Constants from 'expo-constants';
 import { useState } from 'react';
 import {

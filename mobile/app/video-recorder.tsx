@@ -3,7 +3,7 @@ import { CameraStep } from '../features/video/CameraStep';
 import { PreviewStep } from '../features/video/PreviewStep';
 import { useRecording } from '../features/video/useRecording';
 import { VideoCard } from '../features/video/VideoCard';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './navigation/routes';
 
 export function VideoRecorderScreen({ route, navigation }: ScreenProps<'VideoRecorder'>) {
   const { jobId } = route.params;

@@ -1,10 +1,10 @@
-import type { Day } from '@workshop/core/calendar';
+import type { Day } from '@workshop/core/time/calendar';
 import { useState } from 'react';
 import { Header, IconButton, Loaded, Screen, TotalsStrip } from '../components';
 import { useProfile, useServerData } from '../contexts/serverData';
 import { AddJobSheet } from '../features/board/AddJobSheet';
 import { BoardView } from '../features/board/BoardView';
-import { useToday } from '../features/clock/useTick';
+import { useToday } from '../contexts/useTick';
 import { useRefresh } from '../features/jobs/useRefresh';
 import { useSales } from '../features/jobs/useSales';
 

@@ -1,4 +1,4 @@
-import { spacePlate } from '@workshop/core/plate';
+import { spacePlate } from '@workshop/core/vehicles/plate';
 import { memo } from 'react';
 import { fonts, space, themedStyles } from '../styles';
 import { Box } from './primitives';

@@ -1,10 +1,10 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { createContext, use, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { Accounts } from '../services/accounts';
-import type { Session } from '../services/session';
+import type { Accounts } from '../services/account/accounts';
+import type { Session } from '../services/account/session';
 import type { Snapshot } from '../services/snapshots/snapshot';
-import { wakeOnReturn } from '../services/wake';
+import { wakeOnReturn } from '../services/api/wake';
 
 export const AccountsContext = createContext<Accounts | undefined>(undefined);
 const SessionContext = createContext<Session | undefined>(undefined);

@@ -1,4 +1,4 @@
-import { TONES, type Palette } from '@workshop/core/palette';
+import { TONES, type Palette } from '@workshop/core/look/palette';
 import { themedStyles } from './themedStyles';
 
 // A style that is made ahead is resolved once, where an inline one is resolved at every render.

@@ -1,7 +1,7 @@
-import { palettes, type Palette } from '@workshop/core/palette';
+import { palettes, type Palette } from '@workshop/core/look/palette';
 import type { TextStyle } from 'react-native';
 
-export type { Tone } from '@workshop/core/palette';
+export type { Tone } from '@workshop/core/look/palette';
 
 export interface Theme {
   dark: boolean;

@@ -5,7 +5,7 @@ import { DEMO_PASSWORD, demoAccount } from '../../server/demo/accounts';
 import { AppFrame } from '../components';
 import { AccountsContext, SessionProvider } from '../contexts/session';
 import { ThemeProvider } from '../contexts/theme';
-import { openAccounts } from '../services/accounts';
+import { openAccounts } from '../services/account/accounts';
 import { fetchFromNode, startServer } from './screen-server';
 import { createTestDevice } from './test-device';
 

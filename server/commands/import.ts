@@ -8,7 +8,7 @@ import {
   type ImportKind,
   type ImportResult,
 } from '@workshop/core/api/imports';
-import { summariseImport } from '@workshop/core/import-summary';
+import { summariseImport } from '@workshop/core/text/import-summary';
 import { Argument, Command } from 'commander';
 import { readDemoMarker } from '../demo/marker';
 import { importFile } from '../features/imports/import';

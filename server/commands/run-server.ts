@@ -1,7 +1,7 @@
 import { Server as TlsServer } from 'node:tls';
 import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
-import { SECOND } from '@workshop/core/calendar';
+import { SECOND } from '@workshop/core/time/calendar';
 import type { FastifyInstance } from 'fastify';
 import { features } from '../features';
 import { buildApp } from '../platform/http/app';

@@ -1,5 +1,5 @@
 import { Refusal } from '@workshop/core/api/answer';
-import { MINUTE } from '@workshop/core/calendar';
+import { MINUTE } from '@workshop/core/time/calendar';
 import { sql } from 'kysely';
 import type { Services } from './services';
 import { hashToken } from './tokens';

@@ -1,4 +1,4 @@
-import { HOUR } from '@workshop/core/calendar';
+import { HOUR } from '@workshop/core/time/calendar';
 import type { Services } from './services';
 
 async function removeLapsed({ db, now }: Services) {

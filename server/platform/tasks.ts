@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE, SECOND } from '@workshop/core/calendar';
+import { MINUTE, SECOND } from '@workshop/core/time/calendar';
 import { fromJson, toJson } from './database/columns';
 import { isDiskFull } from './database/failures';
 import type { Services } from './services';

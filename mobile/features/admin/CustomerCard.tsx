@@ -1,5 +1,5 @@
 import type { Customer } from '@workshop/core/api/privacy';
-import { briefDay } from '@workshop/core/report-words';
+import { briefDay } from '@workshop/core/report/words';
 import { Button, Card, confirm, Plate, Row, Text, toast, useAddressBreaks } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 

@@ -1,5 +1,5 @@
 import { roles } from '@workshop/core/api/route';
-import { roleNames } from '@workshop/core/roles';
+import { roleNames } from '@workshop/core/people/roles';
 import { FormSegmented, FormText } from '../../components';
 
 const roleOptions = roles.map((role) => ({ value: role, label: roleNames[role] }));

@@ -1,4 +1,4 @@
-import type { ScreenName } from '../../app/routes';
+import type { ScreenName } from '../../app/navigation/routes';
 import type { IconName } from '../../components';
 
 interface AdminPage {

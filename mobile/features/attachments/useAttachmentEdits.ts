@@ -1,5 +1,5 @@
 import type { UploadFields } from '@workshop/core/api/media';
-import { maxBytes, tidyFileName, tooLargeMessage, type MediaKind } from '@workshop/core/media';
+import { maxBytes, tidyFileName, tooLargeMessage, type MediaKind } from '@workshop/core/media/limits';
 import { Linking } from 'react-native';
 import { confirm, messageOf, toast } from '../../components';
 import { OUT_OF_SPACE, useEnqueue } from '../../contexts/serverData';

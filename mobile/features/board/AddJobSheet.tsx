@@ -1,4 +1,4 @@
-import type { Day } from '@workshop/core/calendar';
+import type { Day } from '@workshop/core/time/calendar';
 import { FormProvider } from 'react-hook-form';
 import type { z } from 'zod';
 import {

@@ -1,13 +1,13 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { formatHours } from '@workshop/core/clock/countdown';
-import { spacePlate } from '@workshop/core/plate';
+import { spacePlate } from '@workshop/core/vehicles/plate';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Text, Touchable } from '../../components';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { JobFlags } from '../clock/JobBadges';
 import { TimeBar, TimeLeft } from '../clock/Timers';
-import { dotted } from '../jobs/words';
+import { dotted } from '@workshop/core/jobs/words';
 
 interface Props {
   job: Job;

@@ -1,5 +1,5 @@
 import type { Board } from '@workshop/core/api/board';
-import type { Day } from '@workshop/core/calendar';
+import type { Day } from '@workshop/core/time/calendar';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Divider, Row, Stack, useIsWide } from '../../components';

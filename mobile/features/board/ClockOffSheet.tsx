@@ -1,6 +1,6 @@
 import { changeReason } from '@workshop/core/api/clock';
 import type { Job } from '@workshop/core/api/jobs';
-import { toIso } from '@workshop/core/calendar';
+import { toIso } from '@workshop/core/time/calendar';
 import { isForgotten } from '@workshop/core/clock/countdown';
 import { typedEnd } from '@workshop/core/clock/typed-times';
 import { useState } from 'react';

@@ -4,7 +4,7 @@ import { useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, SectionHeading, Text } from '../../components';
 import { space } from '../../styles';
-import { useToday } from '../clock/useTick';
+import { useToday } from '../../contexts/useTick';
 import { useTimeWords } from '../clock/useTimeWords';
 import { BoardJobRow } from './BoardJobRow';
 import { useJobChange } from './useJobChange';

@@ -6,7 +6,7 @@ import { Button, confirm, Divider, Plate, Row, Sheet, Text } from '../../compone
 import { useCommand, useServerData } from '../../contexts/serverData';
 import { JobFlags } from '../clock/JobBadges';
 import { TimeLeft } from '../clock/Timers';
-import { dotted, vehicleName } from '../jobs/words';
+import { dotted, vehicleName } from '@workshop/core/jobs/words';
 import { Timeline } from '../timeline/Timeline';
 import { ControllerButtons } from './ControllerButtons';
 import { useJobChange } from './useJobChange';

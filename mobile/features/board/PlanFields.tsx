@@ -1,4 +1,4 @@
-import { addDays } from '@workshop/core/calendar';
+import { addDays } from '@workshop/core/time/calendar';
 import { useFormContext } from 'react-hook-form';
 import { FormSelect, FormSwitch, FormText, LoadFailure, Row, Stack } from '../../components';
 import { useServerData } from '../../contexts/serverData';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Row, Stack, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { space } from '../../styles';
-import { useEachMinute } from '../clock/useTick';
-import { dotted } from '../jobs/words';
+import { useEachMinute } from '../../contexts/useTick';
+import { dotted } from '@workshop/core/jobs/words';
 import { BoardJobRow } from './BoardJobRow';
 import { offTheClock, standingOf, STANDINGS, workload } from './standing';
 

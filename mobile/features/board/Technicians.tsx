@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Board } from '@workshop/core/api/board';
-import { addDays, type Day } from '@workshop/core/calendar';
+import { addDays, type Day } from '@workshop/core/time/calendar';
 import { Button, EmptyState, IconButton, Notice, Row, SectionHeading, Stack } from '../../components';
 import { useTimeWords } from '../clock/useTimeWords';
 import { TechnicianCard } from './TechnicianCard';

@@ -1,10 +1,10 @@
 import type { BoardTechnician } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
-import { dayAt, MINUTE } from '@workshop/core/calendar';
+import { dayAt, MINUTE } from '@workshop/core/time/calendar';
 import { formatHours, formatLength, isForgotten, remainingAt } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
-import { sum } from '@workshop/core/money';
-import { counted } from '@workshop/core/plural';
+import { sum } from '@workshop/core/quote/money';
+import { counted } from '@workshop/core/text/plural';
 
 export const STANDINGS = {
   working: { label: 'Working', tone: 'action', icon: 'play' },

@@ -1,5 +1,5 @@
 import type { Media } from '@workshop/core/api/media';
-import { MAX_MEGABYTES, MAX_SECONDS, type BrandingKind } from '@workshop/core/media';
+import { MAX_MEGABYTES, MAX_SECONDS, type BrandingKind } from '@workshop/core/media/limits';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { Button, confirm, messageOf, Notice, Row, SettingsCard, useIsWide } from '../../components';

@@ -1,6 +1,6 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
 import type { Job } from '@workshop/core/api/jobs';
-import { missingItems, percentDone } from '@workshop/core/checklist';
+import { missingItems, percentDone } from '@workshop/core/jobs/checklist';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Loaded, Notice, ProgressBar, Row, Stack, Text, useListStyle } from '../../components';

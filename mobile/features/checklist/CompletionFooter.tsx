@@ -1,6 +1,6 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
 import type { Job } from '@workshop/core/api/jobs';
-import { completionBlock } from '@workshop/core/checklist';
+import { completionBlock } from '@workshop/core/jobs/checklist';
 import { Button, Footer, Text } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useCompleteJob } from './useCompleteJob';

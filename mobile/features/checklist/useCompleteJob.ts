@@ -1,6 +1,6 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
 import type { Job } from '@workshop/core/api/jobs';
-import { completionBlock } from '@workshop/core/checklist';
+import { completionBlock } from '@workshop/core/jobs/checklist';
 import { useNavigation } from '@react-navigation/native';
 import { confirm, toast } from '../../components';
 import { useEnqueue, useProfile } from '../../contexts/serverData';

@@ -7,7 +7,7 @@ import { useProfile } from '../../contexts/serverData';
 import { dismissFinishQuestion } from './finishTime';
 import { useLateClockOff } from './useClocking';
 import { useJobs } from './useJobs';
-import { useMinute } from './useTick';
+import { useMinute } from '../../contexts/useTick';
 import { useTimeWords } from './useTimeWords';
 
 export function useForgottenJob(): Job | undefined {

@@ -1,9 +1,9 @@
 import { remindersFor } from '@workshop/core/clock/countdown';
-import { spacePlate } from '@workshop/core/plate';
+import { spacePlate } from '@workshop/core/vehicles/plate';
 import { useEffect } from 'react';
 import { useSession } from '../../contexts/session';
-import { setReminders } from '../../services/reminders';
-import { dotted } from '../jobs/words';
+import { setReminders } from '../../services/notifications/reminders';
+import { dotted } from '@workshop/core/jobs/words';
 import { runningIn } from './overlay';
 import { useJobsWatcher } from './useJobs';
 

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, ProgressBar, Ring, Stack, Text } from '../../components';
 import type { Tone } from '../../styles';
-import { useCountdown } from './useTick';
+import { useCountdown } from '../../contexts/useTick';
 
 // Only these leaves follow the ticking clock, so a tick draws nothing else again.
 

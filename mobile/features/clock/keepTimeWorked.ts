@@ -1,9 +1,9 @@
 import { Refusal } from '@workshop/core/api/answer';
 import type { Job } from '@workshop/core/api/jobs';
-import { MINUTE } from '@workshop/core/calendar';
+import { MINUTE } from '@workshop/core/time/calendar';
 import { ranOvernight } from '@workshop/core/clock/countdown';
 import { isHold } from '@workshop/core/clock/intervals';
-import type { Session } from '../../services/session';
+import type { Session } from '../../services/account/session';
 import { clockIntent } from './intents';
 import { runningIn, shownJobs } from './overlay';
 

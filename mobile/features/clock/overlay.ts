@@ -1,10 +1,10 @@
 import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
 import type { Job } from '@workshop/core/api/jobs';
-import { toIso } from '@workshop/core/calendar';
+import { toIso } from '@workshop/core/time/calendar';
 import { isOpen, withTap } from '@workshop/core/clock/overlay';
 import { expectedActions, tappedAt, type Action, type ActionOf } from '../../services/outbox/action';
 import type { Outbox } from '../../services/outbox/outbox';
-import type { Session } from '../../services/session';
+import type { Session } from '../../services/account/session';
 import {
   applyOverlay,
   isMissingFrom,

@@ -1,8 +1,8 @@
-import { addDays, DAY, dayAt, timeOn, type Day } from '@workshop/core/calendar';
+import { addDays, DAY, dayAt, timeOn, type Day } from '@workshop/core/time/calendar';
 import { clockTimeAt } from '@workshop/core/clock/typed-times';
-import { dayInWords } from '@workshop/core/report-words';
+import { dayInWords } from '@workshop/core/report/words';
 import { useProfile } from '../../contexts/serverData';
-import { useToday } from './useTick';
+import { useToday } from '../../contexts/useTick';
 
 /** Days and times as the workshop says them, in its own time zone. */
 export function useTimeWords() {

@@ -2,7 +2,7 @@ import type { Media } from '@workshop/core/api/media';
 import { useState } from 'react';
 import { EmptyState, ErrorState } from '../../components';
 import { useIsOnline, useSession } from '../../contexts/session';
-import { EmbeddedPage } from '../../services/EmbeddedPage';
+import { EmbeddedPage } from '../../services/pages/EmbeddedPage';
 import { useTheme } from '../../styles';
 
 /** Android's web view cannot show a PDF, so every platform uses the server's own viewer page. */

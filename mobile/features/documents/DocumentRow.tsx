@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatSize, mayRemoveDocument } from '@workshop/core/media';
-import { briefDate } from '@workshop/core/report-words';
+import { formatSize, mayRemoveDocument } from '@workshop/core/media/limits';
+import { briefDate } from '@workshop/core/report/words';
 import { View } from 'react-native';
 import { confirm, IconButton, Text, Touchable } from '../../components';
 import { useProfile } from '../../contexts/serverData';

@@ -1,5 +1,5 @@
 import type { Job } from '@workshop/core/api/jobs';
-import { MAX_MEGABYTES } from '@workshop/core/media';
+import { MAX_MEGABYTES } from '@workshop/core/media/limits';
 import { FlatList } from 'react-native';
 import { EmptyState, ErrorState, Footer, LoadingState, Row, useListStyle } from '../../components';
 import { useProfile } from '../../contexts/serverData';

@@ -1,9 +1,9 @@
 import type { Figures, Sales } from '@workshop/core/api/figures';
-import { decimalHours, efficiency } from '@workshop/core/figures';
-import { counted } from '@workshop/core/plural';
-import { statusWords, type Severity } from '@workshop/core/vhc';
+import { decimalHours, efficiency } from '@workshop/core/jobs/figures';
+import { counted } from '@workshop/core/text/plural';
+import { statusWords, type Severity } from '@workshop/core/vhc/findings';
 import { Badge, Card, Divider, Ring, Row, Stack, Text, TONE_ICONS, useIsCramped } from '../../components';
-import { useMoney } from '../quote/useMoney';
+import { useMoney } from '../../contexts/useMoney';
 
 const hours = (seconds: number) => `${decimalHours(seconds)} h`;
 

@@ -1,11 +1,11 @@
 import type { FollowUp } from '@workshop/core/api/follow-ups';
-import { briefDay } from '@workshop/core/report-words';
-import { statusWords } from '@workshop/core/vhc';
+import { briefDay } from '@workshop/core/report/words';
+import { statusWords } from '@workshop/core/vhc/findings';
 import { Badge, Card, Plate, Row, Stack, Text, TONE_ICONS, useAddressBreaks } from '../../components';
 import { useProfile } from '../../contexts/serverData';
-import { useToday } from '../clock/useTick';
-import { dotted } from '../jobs/words';
-import { useMoney } from '../quote/useMoney';
+import { useToday } from '../../contexts/useTick';
+import { dotted } from '@workshop/core/jobs/words';
+import { useMoney } from '../../contexts/useMoney';
 import { describeAnswer } from './words';
 
 export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPress: () => void }) {

@@ -4,13 +4,13 @@ import {
   type FollowUp,
   type FollowUpChanges,
 } from '@workshop/core/api/follow-ups';
-import { addDays } from '@workshop/core/calendar';
-import { briefDay } from '@workshop/core/report-words';
+import { addDays } from '@workshop/core/time/calendar';
+import { briefDay } from '@workshop/core/report/words';
 import { Button, FormSelect, FormText, messageOf, Row, Sheet, toast, useSchemaForm } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
-import { useToday } from '../clock/useTick';
-import { dotted } from '../jobs/words';
+import { useToday } from '../../contexts/useTick';
+import { dotted } from '@workshop/core/jobs/words';
 
 const delays = { Tomorrow: 1, 'In a week': 7, 'In a month': 30, 'In three months': 91, 'In six months': 182 };
 

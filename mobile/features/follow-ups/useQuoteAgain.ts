@@ -1,9 +1,9 @@
 import type { EarlierWork } from '@workshop/core/api/follow-ups';
 import type { MenuItem } from '@workshop/core/api/menu';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { priceMenuItem } from '@workshop/core/quote';
-import { isFinding } from '@workshop/core/vhc';
-import { oneOffItem } from '@workshop/core/vhc-edits';
+import { priceMenuItem } from '@workshop/core/quote/lines';
+import { isFinding } from '@workshop/core/vhc/findings';
+import { oneOffItem } from '@workshop/core/vhc/edits';
 import { useEnqueue, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { addFinding, addLine, editItem } from '../vhc/intents';

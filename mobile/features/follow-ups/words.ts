@@ -1,5 +1,5 @@
 import type { FollowUp } from '@workshop/core/api/follow-ups';
-import { briefDate } from '@workshop/core/report-words';
+import { briefDate } from '@workshop/core/report/words';
 
 const answers = { declined: 'Declined', deferred: 'Deferred', unanswered: 'Not answered' };
 

@@ -1,4 +1,4 @@
-import { dayAt } from '@workshop/core/calendar';
+import { dayAt } from '@workshop/core/time/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Row, Text, TONE_ICONS, useIsCramped } from '../../components';

@@ -1,12 +1,12 @@
 import type { PastFinding, Visit } from '@workshop/core/api/vehicles';
-import { readingText } from '@workshop/core/measurement';
-import { briefDay } from '@workshop/core/report-words';
-import { statusWords } from '@workshop/core/vhc';
+import { readingText } from '@workshop/core/vhc/measurement';
+import { briefDay } from '@workshop/core/report/words';
+import { statusWords } from '@workshop/core/vhc/findings';
 import { Badge, Card, Icon, Row, SectionHeading, Stack, Text, TONE_ICONS } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { AddDocumentButton } from '../documents/AddDocumentButton';
 import { DocumentList } from '../documents/DocumentList';
-import { dotted } from '../jobs/words';
+import { dotted } from '@workshop/core/jobs/words';
 import { inMiles } from './forms';
 
 const decisionWords = { approved: 'Approved', declined: 'Declined', pending: null };

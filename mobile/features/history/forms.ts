@@ -1,7 +1,7 @@
 import type { Vehicle } from '@workshop/core/api/jobs';
 import { mileage, vehicleDetails } from '@workshop/core/api/vehicles';
-import { briefDay } from '@workshop/core/report-words';
-import { readWrittenDay } from '@workshop/core/written-day';
+import { briefDay } from '@workshop/core/report/words';
+import { readWrittenDay } from '@workshop/core/time/written-day';
 import { z } from 'zod';
 
 const { make, model, colour, year, fuelType } = vehicleDetails.shape;

@@ -4,7 +4,7 @@ import { AdminPlannerScreen } from '../../app/admin-planner';
 import { press, startWorkshop, type } from '../../testing/screens';
 import { HistoryTab } from './HistoryTab';
 
-jest.mock('../../services/pick-table', () => ({
+jest.mock('../../services/files/pick-table', () => ({
   pickTable: async () => ({
     name: 'history.csv',
     bytes: jest

@@ -1,5 +1,5 @@
 import type { ImportFormat, ImportKind } from '@workshop/core/api/imports';
-import { importNames } from '@workshop/core/import-summary';
+import { importNames } from '@workshop/core/text/import-summary';
 import { useState } from 'react';
 import {
   Badge,
@@ -12,7 +12,7 @@ import {
   toast,
   type IconName,
 } from '../../components';
-import { shareCsv } from '../../services/share-file';
+import { shareCsv } from '../../services/sharing/share-file';
 
 const about: Record<ImportKind, { icon: IconName; sentence: string }> = {
   jobs: {

@@ -1,5 +1,5 @@
 import type { ImportRun } from '@workshop/core/api/imports';
-import { counted } from '@workshop/core/import-summary';
+import { withCommas } from '@workshop/core/text/import-summary';
 import { LoadingState, ProgressBar, Stack, Text } from '../../components';
 
 export function ImportProgress({
@@ -15,7 +15,7 @@ export function ImportProgress({
       <Text variant="heading">{doing}…</Text>
       <ProgressBar label={doing} value={run.rowsDone / run.rowCount} />
       <Text tone="quiet" tabular>
-        {counted(run.rowsDone)} of {counted(run.rowCount)} rows. The workshop can carry on meanwhile.
+        {withCommas(run.rowsDone)} of {withCommas(run.rowCount)} rows. The workshop can carry on meanwhile.
       </Text>
     </Stack>
   );

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { Refusal } from '@workshop/core/api/answer';
 import type { ImportFormat, ImportResult } from '@workshop/core/api/imports';
-import { rowsInWords } from '@workshop/core/import-summary';
+import { rowsInWords } from '@workshop/core/text/import-summary';
 import {
   BackHeader,
   Button,

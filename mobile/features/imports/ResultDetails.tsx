@@ -1,5 +1,5 @@
 import type { ImportResult, Rejection } from '@workshop/core/api/imports';
-import { counted } from '@workshop/core/import-summary';
+import { withCommas } from '@workshop/core/text/import-summary';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { Button, ListRow, Sheet, sheetListProps, Stack, TotalsStrip } from '../../components';
@@ -8,12 +8,12 @@ export function ResultTotals({ result }: { result: ImportResult }) {
   return (
     <TotalsStrip
       totals={[
-        { label: 'New', value: counted(result.created) },
-        { label: 'Changed', value: counted(result.updated) },
-        { label: 'Same', value: counted(result.unchanged), tone: 'quiet' },
+        { label: 'New', value: withCommas(result.created) },
+        { label: 'Changed', value: withCommas(result.updated) },
+        { label: 'Same', value: withCommas(result.unchanged), tone: 'quiet' },
         {
           label: 'Rejected',
-          value: counted(result.rejectedRows),
+          value: withCommas(result.rejectedRows),
           tone: result.rejectedRows ? 'urgent' : 'quiet',
         },
       ]}
@@ -46,7 +46,7 @@ export function RejectedRows({ result: { rejected, rejectedRows } }: { result: I
         <Button
           compact
           variant="plain"
-          label={`Show ${counted(rejected.length - SHOWN_IN_PLACE)} more`}
+          label={`Show ${withCommas(rejected.length - SHOWN_IN_PLACE)} more`}
           onPress={() => setShowingAll(true)}
         />
       )}
@@ -55,7 +55,7 @@ export function RejectedRows({ result: { rejected, rejectedRows } }: { result: I
         title="Rejected rows"
         caption={
           listedRows < rejectedRows
-            ? `${counted(listedRows)} of the ${counted(rejectedRows)} are listed`
+            ? `${withCommas(listedRows)} of the ${withCommas(rejectedRows)} are listed`
             : undefined
         }
         scroll={false}

@@ -1,11 +1,11 @@
 import type { ImportKind, ImportPreview, ImportResult } from '@workshop/core/api/imports';
 import { urlPath } from '@workshop/core/api/route';
-import { MINUTE } from '@workshop/core/calendar';
+import { MINUTE } from '@workshop/core/time/calendar';
 import { useState } from 'react';
 import { messageOf, toast } from '../../components';
 import { useCommand, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
-import { pickTable, type PickedTable } from '../../services/pick-table';
+import { pickTable, type PickedTable } from '../../services/files/pick-table';
 
 export interface Upload extends PickedTable {
   kind: ImportKind;

@@ -1,6 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { formatHours } from '@workshop/core/clock/countdown';
-import { sum } from '@workshop/core/money';
+import { sum } from '@workshop/core/quote/money';
 import { Header, TotalsStrip } from '../../components';
 import { useTimeWords } from '../clock/useTimeWords';
 import { VoiceButton } from '../voice/VoiceButton';

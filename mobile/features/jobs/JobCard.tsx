@@ -10,7 +10,7 @@ import { JobFlags, StatusBadge, statusLook } from '../clock/JobBadges';
 import { TimeBar, TimeLeft } from '../clock/Timers';
 import { useJobClock } from '../clock/useJobClock';
 import { UnreadNotesBadge } from '../parts/UnreadNotes';
-import { vehicleName } from './words';
+import { vehicleName } from '@workshop/core/jobs/words';
 
 // These two take words and not the job, so that a clocking does not draw them again.
 

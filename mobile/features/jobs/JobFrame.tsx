@@ -2,7 +2,7 @@ import type { Job } from '@workshop/core/api/jobs';
 import { isOpen } from '@workshop/core/clock/overlay';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import type { JobTab } from '../../app/routes';
+import type { JobTab } from '../../app/navigation/routes';
 import {
   BackHeader,
   Banner,
@@ -28,7 +28,7 @@ import { Timeline } from '../timeline/Timeline';
 import { ClockCard } from './ClockCard';
 import { JobTabs, tabFor } from './JobTabs';
 import { useRingRoom } from './useRingRoom';
-import { dotted, vehicleName } from './words';
+import { dotted, vehicleName } from '@workshop/core/jobs/words';
 
 /** Below this width the header has room for the timer or the job number, but not both. */
 const NARROW = 380;

@@ -5,7 +5,7 @@ import { Button, EmptyState, Notice, ScrollBody, useFrameLater } from '../../com
 import { useIsOnline } from '../../contexts/session';
 import { ForgottenClock, useForgottenJob } from '../clock/ForgottenClock';
 import { useJobs, useTappedJob } from '../clock/useJobs';
-import { useToday } from '../clock/useTick';
+import { useToday } from '../../contexts/useTick';
 import { JobCard } from './JobCard';
 import { useRefresh } from './useRefresh';
 

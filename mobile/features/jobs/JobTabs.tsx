@@ -2,7 +2,7 @@ import type { Job } from '@workshop/core/api/jobs';
 import type { Role } from '@workshop/core/api/route';
 import { memo, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
-import type { JobTab } from '../../app/routes';
+import type { JobTab } from '../../app/navigation/routes';
 import { Stack, TabStrip } from '../../components';
 import { TOUCH_TARGET } from '../../styles';
 import { ChecklistTab } from '../checklist/ChecklistTab';

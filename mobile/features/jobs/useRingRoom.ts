@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { JobTab } from '../../app/routes';
+import type { JobTab } from '../../app/navigation/routes';
 import { useKeyboardShown } from '../../components';
 
 /** Below this height, at ordinary text size, the ring would leave the checklist only a row or two. */

@@ -1,4 +1,4 @@
-import { formatMoney, toMinor } from '@workshop/core/money';
+import { formatMoney, toMinor } from '@workshop/core/quote/money';
 import { useProfile, useServerData } from '../../contexts/serverData';
 
 /** Today's quoted, approved and waiting work in whole pounds: a technician's own, or the workshop's. */

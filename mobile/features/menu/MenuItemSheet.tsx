@@ -1,5 +1,5 @@
 import { menuItemFields, type MenuItem, type MenuItemFields } from '@workshop/core/api/menu';
-import { chargeFor, toMinor } from '@workshop/core/money';
+import { chargeFor, toMinor } from '@workshop/core/quote/money';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -16,7 +16,7 @@ import {
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { typedList, typedMinutes, typedMoney } from '../quote/typedFields';
-import { useMoney } from '../quote/useMoney';
+import { useMoney } from '../../contexts/useMoney';
 
 const schema = menuItemFields.extend({
   makes: typedList(/[,;]/, menuItemFields.shape.makes),

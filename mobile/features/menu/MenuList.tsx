@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MenuItem } from '@workshop/core/api/menu';
-import { MenuIndex, SEARCH_PAUSE_MS } from '@workshop/core/menu';
-import { priceMenuItem } from '@workshop/core/quote';
+import { MenuIndex, SEARCH_PAUSE_MS } from '@workshop/core/quote/menu';
+import { priceMenuItem } from '@workshop/core/quote/lines';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Badge, Button, EmptyState, ListRow, SearchField, Text, useListStyle } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { space } from '../../styles';
-import { dotted } from '../jobs/words';
-import { useMoney } from '../quote/useMoney';
+import { dotted } from '@workshop/core/jobs/words';
+import { useMoney } from '../../contexts/useMoney';
 
 const fitment = ({ makes, models }: MenuItem) => dotted(makes.join(', ') || 'Every make', models.join(', '));
 

@@ -1,8 +1,8 @@
 import type { InboxEntry } from '@workshop/core/api/parts';
-import { weekdayMoment } from '@workshop/core/report-words';
+import { weekdayMoment } from '@workshop/core/report/words';
 import { Badge, Card, Plate, Row, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
-import { dotted, vehicleName } from '../jobs/words';
+import { dotted, vehicleName } from '@workshop/core/jobs/words';
 
 const holdsUpTechnician = ({ job }: InboxEntry) => job.pauseReason === 'awaiting_parts';
 export const needsAnswer = (entry: InboxEntry) =>

@@ -1,6 +1,6 @@
 import { PARTS_NOTE_LIMIT, partsRoutes, type PartsNote } from '@workshop/core/api/parts';
 import { useIsFocused } from '@react-navigation/native';
-import { weekdayMoment } from '@workshop/core/report-words';
+import { weekdayMoment } from '@workshop/core/report/words';
 import { useEffect, useState } from 'react';
 import {
   Badge,

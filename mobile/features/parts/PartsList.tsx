@@ -1,5 +1,5 @@
 import type { Part, PartsRequest, Readiness } from '@workshop/core/api/parts';
-import { describePart } from '@workshop/core/quantity';
+import { describePart } from '@workshop/core/parts/quantity';
 import type { ComponentProps } from 'react';
 import { ask, Badge, ListRow, LoadFailure, Row, SectionHeading, Stack, Text } from '../../components';
 import { useCommand, useProfile, useServerData } from '../../contexts/serverData';

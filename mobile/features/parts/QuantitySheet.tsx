@@ -1,8 +1,8 @@
 import type { StockItem } from '@workshop/core/api/parts';
-import { describePart, readQuantity } from '@workshop/core/quantity';
+import { describePart, readQuantity } from '@workshop/core/parts/quantity';
 import { useState, type ReactNode } from 'react';
 import { Button, Notice, Row, Sheet, TextField, toast } from '../../components';
-import { dotted } from '../jobs/words';
+import { dotted } from '@workshop/core/jobs/words';
 import { usePartEdits, type PickedPart } from './useParts';
 
 interface Props<Picked> {

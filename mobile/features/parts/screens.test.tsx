@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { HOUR } from '@workshop/core/calendar';
+import { HOUR } from '@workshop/core/time/calendar';
 import { AdminChecklistsScreen } from '../../app/admin-checklists';
 import { JobDetailScreen } from '../../app/job-detail';
 import { PartsInboxScreen } from '../../app/parts-inbox';

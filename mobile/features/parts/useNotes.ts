@@ -1,6 +1,6 @@
 import type { PartsNote } from '@workshop/core/api/parts';
 import type { Role } from '@workshop/core/api/route';
-import { toIso } from '@workshop/core/calendar';
+import { toIso } from '@workshop/core/time/calendar';
 import { useServerData } from '../../contexts/serverData';
 import { tappedAt } from '../../services/outbox/action';
 import type { Overlay } from '../../services/snapshots/snapshot';

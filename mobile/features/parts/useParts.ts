@@ -1,5 +1,5 @@
 import type { Part, StockItem } from '@workshop/core/api/parts';
-import { describePart, roundQuantity } from '@workshop/core/quantity';
+import { describePart, roundQuantity } from '@workshop/core/parts/quantity';
 import { useEnqueue, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import type { Overlay } from '../../services/snapshots/snapshot';

@@ -1,5 +1,5 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { PHOTO_PIXELS } from '@workshop/core/media';
+import { PHOTO_PIXELS } from '@workshop/core/media/limits';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { confirm, IconButton, Touchable } from '../../components';

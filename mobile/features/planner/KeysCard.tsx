@@ -1,9 +1,9 @@
 import type { PlannerKey } from '@workshop/core/api/planner';
-import { briefMoment } from '@workshop/core/report-words';
+import { briefMoment } from '@workshop/core/report/words';
 import { useState } from 'react';
 import { Button, confirm, ListRow, SettingsCard, Stack, toast } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
-import { dotted } from '../jobs/words';
+import { dotted } from '@workshop/core/jobs/words';
 import { NewKeySheet } from './NewKeySheet';
 
 export function KeysCard({ keys }: { keys: PlannerKey[] }) {

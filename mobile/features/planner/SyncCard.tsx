@@ -1,10 +1,10 @@
 import type { ImportRun } from '@workshop/core/api/imports';
-import { importNames, summariseImport } from '@workshop/core/import-summary';
-import { briefMoment } from '@workshop/core/report-words';
+import { importNames, summariseImport } from '@workshop/core/text/import-summary';
+import { briefMoment } from '@workshop/core/report/words';
 import { Badge, Card, Row, Text, TONE_ICONS } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { RejectedRows } from '../imports/ResultDetails';
-import { dotted } from '../jobs/words';
+import { dotted } from '@workshop/core/jobs/words';
 
 export const hadProblems = ({ result }: ImportRun) => !result || result.rejectedRows > 0;
 

@@ -1,5 +1,5 @@
 import { toast } from '../../components';
-import { copyText } from '../../services/pass-on';
+import { copyText } from '../../services/sharing/pass-on';
 
 export async function copy(text: string) {
   if (await copyText(text).catch(() => false)) toast('Copied');

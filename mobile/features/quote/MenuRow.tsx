@@ -1,6 +1,6 @@
 import type { MenuItem } from '@workshop/core/api/menu';
-import { formatMoney, toMinor } from '@workshop/core/money';
-import { describeWork, priceMenuItem } from '@workshop/core/quote';
+import { formatMoney, toMinor } from '@workshop/core/quote/money';
+import { describeWork, priceMenuItem } from '@workshop/core/quote/lines';
 import type { Dealership } from '@workshop/core/api/accounts';
 import { memo } from 'react';
 import { Icon, ListRow, Text } from '../../components';

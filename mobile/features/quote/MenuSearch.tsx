@@ -1,4 +1,4 @@
-import { SEARCH_PAUSE_MS } from '@workshop/core/menu';
+import { SEARCH_PAUSE_MS } from '@workshop/core/quote/menu';
 import { useDebouncedCallback } from 'use-debounce';
 import { createStore, useStore } from 'zustand';
 import { SearchField } from '../../components';

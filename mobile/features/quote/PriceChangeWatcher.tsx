@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { toast } from '../../components';
 import { useSession } from '../../contexts/session';
 import type { Action } from '../../services/outbox/action';
-import { useMoney } from './useMoney';
+import { useMoney } from '../../contexts/useMoney';
 
 /** Says so when the server prices a line differently from the stored menu. The line keeps a badge too. */
 export function PriceChangeWatcher() {

@@ -1,12 +1,12 @@
 import type { QuoteLine, VhcItem } from '@workshop/core/api/vhc-records';
-import { isFinding } from '@workshop/core/vhc';
+import { isFinding } from '@workshop/core/vhc/findings';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, confirm, Divider, IconButton, Notice, Row, Stack, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { space, TOUCH_TARGET } from '../../styles';
 import { useInspection } from '../vhc/inspection';
 import { removeLine } from '../vhc/intents';
-import { useMoney } from './useMoney';
+import { useMoney } from '../../contexts/useMoney';
 
 interface Props {
   item: VhcItem;

@@ -1,6 +1,6 @@
 import type { MenuItem } from '@workshop/core/api/menu';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import type { MenuIndex } from '@workshop/core/menu';
+import type { MenuIndex } from '@workshop/core/quote/menu';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components';

@@ -1,6 +1,6 @@
 import type { MenuItem } from '@workshop/core/api/menu';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { alsoQuotedOn, priceMenuItem, replaceableLines } from '@workshop/core/quote';
+import { alsoQuotedOn, priceMenuItem, replaceableLines } from '@workshop/core/quote/lines';
 import { useRef } from 'react';
 import { ask, confirm } from '../../components';
 import { useEnqueue, useProfile } from '../../contexts/serverData';

@@ -1,6 +1,6 @@
 import type { Vehicle } from '@workshop/core/api/jobs';
 import type { MenuItem } from '@workshop/core/api/menu';
-import { fitsVehicle, MenuIndex } from '@workshop/core/menu';
+import { fitsVehicle, MenuIndex } from '@workshop/core/quote/menu';
 import { useServerData } from '../../contexts/serverData';
 
 /** Indexing a large menu takes a moment, so the last vehicle's is kept for as long as the menu is unchanged. */

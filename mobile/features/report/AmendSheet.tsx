@@ -1,8 +1,8 @@
 import { amendmentForm } from '@workshop/core/api/reports';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
-import { addDays, dayAt } from '@workshop/core/calendar';
-import { chargeOf, workName } from '@workshop/core/offer';
-import { briefDay, outcomeOf } from '@workshop/core/report-words';
+import { addDays, dayAt } from '@workshop/core/time/calendar';
+import { chargeOf, workName } from '@workshop/core/report/offer';
+import { briefDay, outcomeOf } from '@workshop/core/report/words';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import {
@@ -15,8 +15,8 @@ import {
   useSchemaForm,
 } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
-import { useMinute } from '../clock/useTick';
-import { useMoney } from '../quote/useMoney';
+import { useMinute } from '../../contexts/useTick';
+import { useMoney } from '../../contexts/useMoney';
 
 const KINDS = [
   { value: 'approve', label: 'Approve', tone: 'ok' },

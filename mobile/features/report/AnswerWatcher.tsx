@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { spacePlate } from '@workshop/core/plate';
+import { spacePlate } from '@workshop/core/vehicles/plate';
 import type { CustomerAnswer } from '@workshop/core/api/reports';
 import { toast } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useOnChange } from '../../contexts/useOnChange';
-import { buzz } from '../../services/haptics';
+import { buzz } from '../../services/device/haptics';
 import { useClocking } from '../clock/useClocking';
-import { useMoney } from '../quote/useMoney';
+import { useMoney } from '../../contexts/useMoney';
 
 /** Tells the technician of a customer's confirmation, or an amendment to it, whichever screen is open. */
 export function AnswerWatcher() {

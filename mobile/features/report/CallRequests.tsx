@@ -1,10 +1,10 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { VhcReport } from '@workshop/core/api/vhc-records';
-import { readContact } from '@workshop/core/contact';
+import { readContact } from '@workshop/core/people/contact';
 import { Linking } from 'react-native';
 import { Button, Notice, Row, toast } from '../../components';
 import { useCommand } from '../../contexts/serverData';
-import { useMinute } from '../clock/useTick';
+import { useMinute } from '../../contexts/useTick';
 import { ago } from './deliveryWords';
 
 function CallRequest({ job, reportId, askedAt }: { job: Job; reportId: string; askedAt: string }) {

@@ -1,7 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { contactForm } from '@workshop/core/api/reports';
 import type { VhcReport } from '@workshop/core/api/vhc-records';
-import { isOut } from '@workshop/core/report-progress';
+import { isOut } from '@workshop/core/report/progress';
 import { useState } from 'react';
 import {
   Button,

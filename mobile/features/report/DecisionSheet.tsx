@@ -1,8 +1,8 @@
 import { clockTime } from '@workshop/core/api/fields';
 import type { Choices, Offer } from '@workshop/core/api/offer-records';
 import { spokenDecisionForm } from '@workshop/core/api/reports';
-import { addDays, dayAt, timeOn, toIso } from '@workshop/core/calendar';
-import { chargeForChoices, chargeOf, isPriced, revisionOf, workName } from '@workshop/core/offer';
+import { addDays, dayAt, timeOn, toIso } from '@workshop/core/time/calendar';
+import { chargeForChoices, chargeOf, isPriced, revisionOf, workName } from '@workshop/core/report/offer';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -17,7 +17,7 @@ import {
 } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
-import { useMoney } from '../quote/useMoney';
+import { useMoney } from '../../contexts/useMoney';
 
 const schema = spokenDecisionForm.extend({
   at: z.union([z.literal(''), clockTime], 'Enter a time, such as 11:30'),

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
-import { approvedIn, chargeOf, isPriced, minutesOf, workName } from '@workshop/core/offer';
-import { isClosed, isOut } from '@workshop/core/report-progress';
-import { briefDay, briefMoment, methodWords, outcomeOf } from '@workshop/core/report-words';
+import { approvedIn, chargeOf, isPriced, minutesOf, workName } from '@workshop/core/report/offer';
+import { isClosed, isOut } from '@workshop/core/report/progress';
+import { briefDay, briefMoment, methodWords, outcomeOf } from '@workshop/core/report/words';
 import { useState } from 'react';
 import { Badge, Button, Card, Divider, IconButton, Row, Stack, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { useClocking } from '../clock/useClocking';
-import { dotted } from '../jobs/words';
-import { useMoney } from '../quote/useMoney';
+import { dotted } from '@workshop/core/jobs/words';
+import { useMoney } from '../../contexts/useMoney';
 import { AmendSheet } from './AmendSheet';
 
 function DecisionRow({ finding, onAmend }: { finding: ReportFinding; onAmend?: () => void }) {

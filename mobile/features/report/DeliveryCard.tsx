@@ -1,11 +1,11 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { VhcReport } from '@workshop/core/api/vhc-records';
-import { chargeOf } from '@workshop/core/offer';
-import { stageOf } from '@workshop/core/report-progress';
+import { chargeOf } from '@workshop/core/report/offer';
+import { stageOf } from '@workshop/core/report/progress';
 import type { ReactNode } from 'react';
 import { Badge, Card, Row, Text, useAddressBreaks } from '../../components';
-import { useMinute } from '../clock/useTick';
-import { useMoney } from '../quote/useMoney';
+import { useMinute } from '../../contexts/useTick';
+import { useMoney } from '../../contexts/useMoney';
 import { deliveryLines } from './deliveryWords';
 import { stageLook } from './stageLook';
 

@@ -1,6 +1,6 @@
 import type { Measurement } from '@workshop/core/api/offer-records';
-import { formatReading, gaugeLayout, limitSentence } from '@workshop/core/gauge';
-import { gaugeColours } from '@workshop/core/palette';
+import { formatReading, gaugeLayout, limitSentence } from '@workshop/core/vhc/gauge';
+import { gaugeColours } from '@workshop/core/look/palette';
 import { View } from 'react-native';
 import { Stack, Text } from '../../components';
 import { themedStyles } from '../../styles';

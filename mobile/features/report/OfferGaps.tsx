@@ -1,5 +1,5 @@
 import type { Offer, OfferedFinding } from '@workshop/core/api/offer-records';
-import { isPriced } from '@workshop/core/offer';
+import { isPriced } from '@workshop/core/report/offer';
 import { Notice } from '../../components';
 
 const names = (findings: OfferedFinding[]) => findings.map(({ label }) => label).join(', ');

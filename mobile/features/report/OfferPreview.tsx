@@ -1,12 +1,12 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { Offer, OfferedFinding, OtherItem } from '@workshop/core/api/offer-records';
-import { ADVICE_ONLY, headline, isPriced, priceRows } from '@workshop/core/offer';
-import { counted } from '@workshop/core/plural';
-import { statusWords } from '@workshop/core/vhc';
+import { ADVICE_ONLY, headline, isPriced, priceRows } from '@workshop/core/report/offer';
+import { counted } from '@workshop/core/text/plural';
+import { statusWords } from '@workshop/core/vhc/findings';
 import { useState } from 'react';
 import { Badge, Card, Icon, Row, SectionHeading, Stack, Text } from '../../components';
 import { PhotoStrip } from '../photos/PhotoStrip';
-import { useMoney } from '../quote/useMoney';
+import { useMoney } from '../../contexts/useMoney';
 import { statusLook } from '../vhc/statusLook';
 import { VideoCard } from '../video/VideoCard';
 import { Gauge } from './Gauge';

@@ -1,14 +1,14 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { HandOver, VhcReport } from '@workshop/core/api/vhc-records';
-import { readContact } from '@workshop/core/contact';
-import { spacePlate } from '@workshop/core/plate';
-import { linkMessage } from '@workshop/core/report-words';
+import { readContact } from '@workshop/core/people/contact';
+import { spacePlate } from '@workshop/core/vehicles/plate';
+import { linkMessage } from '@workshop/core/report/words';
 import { useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button, Row, Sheet, Stack, Text, toast, type IconName } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
-import { canShare, composeMail, composeText, copyText, shareMessage } from '../../services/pass-on';
+import { canShare, composeMail, composeText, copyText, shareMessage } from '../../services/sharing/pass-on';
 
 interface Way {
   way: HandOver;

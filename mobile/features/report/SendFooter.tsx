@@ -1,7 +1,7 @@
 import type { Offer } from '@workshop/core/api/offer-records';
-import { chargeOf } from '@workshop/core/offer';
+import { chargeOf } from '@workshop/core/report/offer';
 import { Button, Row, Text } from '../../components';
-import { useMoney } from '../quote/useMoney';
+import { useMoney } from '../../contexts/useMoney';
 
 interface Props {
   offer: Offer;

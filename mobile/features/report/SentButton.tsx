@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { stageOf } from '@workshop/core/report-progress';
+import { stageOf } from '@workshop/core/report/progress';
 import { Button } from '../../components';
 import { useSendPlan } from './useSendPlan';
 

@@ -1,9 +1,9 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { Offer } from '@workshop/core/api/offer-records';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { isPriced } from '@workshop/core/offer';
-import { isClosed } from '@workshop/core/report-progress';
-import { allSet } from '@workshop/core/review';
+import { isPriced } from '@workshop/core/report/offer';
+import { isClosed } from '@workshop/core/report/progress';
+import { allSet } from '@workshop/core/vhc/review';
 import { useState } from 'react';
 import { Button } from '../../components';
 import { DecisionSheet } from './DecisionSheet';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { WaitingReport } from '@workshop/core/api/reports';
-import { stageOf, waitInWords } from '@workshop/core/report-progress';
+import { stageOf, waitInWords } from '@workshop/core/report/progress';
 import { Badge, Card, LoadFailure, Plate, Row, SectionHeading, Text } from '../../components';
 import { useServerData } from '../../contexts/serverData';
-import { useMinute } from '../clock/useTick';
-import { dotted } from '../jobs/words';
-import { useMoney } from '../quote/useMoney';
+import { useMinute } from '../../contexts/useTick';
+import { dotted } from '@workshop/core/jobs/words';
+import { useMoney } from '../../contexts/useMoney';
 import { stageLook } from './stageLook';
 
 function WaitingCard({ report }: { report: WaitingReport }) {

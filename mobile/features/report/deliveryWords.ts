@@ -1,8 +1,8 @@
 import type { VhcReport } from '@workshop/core/api/vhc-records';
-import { MINUTE } from '@workshop/core/calendar';
-import { readContact } from '@workshop/core/contact';
-import { waitInWords } from '@workshop/core/report-progress';
-import { handOverWords } from '@workshop/core/report-words';
+import { MINUTE } from '@workshop/core/time/calendar';
+import { readContact } from '@workshop/core/people/contact';
+import { waitInWords } from '@workshop/core/report/progress';
+import { handOverWords } from '@workshop/core/report/words';
 
 export function ago(moment: string, now: number): string {
   const wait = now - Date.parse(moment);

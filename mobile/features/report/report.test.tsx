@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { quotedCheck } from '../../../server/features/reports/testing/sent-report';
 import { AuthorityRecordScreen } from '../../app/authority-record';
 import { SendScreen } from '../../app/send';
-import { sharePdf } from '../../services/pdf';
+import { sharePdf } from '../../services/sharing/pdf';
 import { press, startWorkshop, type } from '../../testing/screens';
 import { AnswerWatcher } from './AnswerWatcher';
 
@@ -12,7 +12,10 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
 }));
-jest.mock('../../services/pdf', () => ({ PDF_ACTION: 'Share as PDF', sharePdf: jest.fn(async () => {}) }));
+jest.mock('../../services/sharing/pdf', () => ({
+  PDF_ACTION: 'Share as PDF',
+  sharePdf: jest.fn(async () => {}),
+}));
 
 const WatchedSend = (props) => (
   <>

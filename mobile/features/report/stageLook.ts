@@ -1,4 +1,4 @@
-import type { Stage } from '@workshop/core/report-progress';
+import type { Stage } from '@workshop/core/report/progress';
 import type { IconName } from '../../components';
 import type { Tone } from '../../styles';
 

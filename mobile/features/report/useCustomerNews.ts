@@ -1,6 +1,6 @@
-import { stageOf } from '@workshop/core/report-progress';
+import { stageOf } from '@workshop/core/report/progress';
 import { useProfile, useServerData } from '../../contexts/serverData';
-import { useMoney } from '../quote/useMoney';
+import { useMoney } from '../../contexts/useMoney';
 import { stageLook } from './stageLook';
 
 type Look = (typeof stageLook)['opened'];

@@ -1,5 +1,5 @@
 import type { Vhc, VhcItem } from '@workshop/core/api/vhc-records';
-import { buildOffer, revisionOf } from '@workshop/core/offer';
+import { buildOffer, revisionOf } from '@workshop/core/report/offer';
 import { useMemo } from 'react';
 import { useActions } from '../../contexts/serverData';
 import type { Action } from '../../services/outbox/action';

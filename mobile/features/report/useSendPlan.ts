@@ -1,6 +1,6 @@
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { hasUnsentChanges, isOut, stateForReview, videoToSend } from '@workshop/core/report-progress';
-import { sendBlocker } from '@workshop/core/review';
+import { hasUnsentChanges, isOut, stateForReview, videoToSend } from '@workshop/core/report/progress';
+import { sendBlocker } from '@workshop/core/vhc/review';
 import { useProfile } from '../../contexts/serverData';
 import { useJobVideo } from '../video/useJobVideo';
 import { useOffer } from './useOffer';

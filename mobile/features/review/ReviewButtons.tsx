@@ -1,6 +1,6 @@
 import { sendBack } from '@workshop/core/api/vhc';
 import type { Vhc, VhcReport } from '@workshop/core/api/vhc-records';
-import { buildOffer, revisionOf } from '@workshop/core/offer';
+import { buildOffer, revisionOf } from '@workshop/core/report/offer';
 import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Button, toast } from '../../components';

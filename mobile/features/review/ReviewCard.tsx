@@ -1,9 +1,9 @@
 import type { ReviewEntry } from '@workshop/core/api/vhc';
-import { waitInWords } from '@workshop/core/report-progress';
-import { statusWords } from '@workshop/core/vhc';
+import { waitInWords } from '@workshop/core/report/progress';
+import { statusWords } from '@workshop/core/vhc/findings';
 import { Badge, Card, Plate, Row, Text } from '../../components';
-import { dotted, vehicleName } from '../jobs/words';
-import { useMoney } from '../quote/useMoney';
+import { dotted, vehicleName } from '@workshop/core/jobs/words';
+import { useMoney } from '../../contexts/useMoney';
 import { statusLook } from '../vhc/statusLook';
 
 interface Props {

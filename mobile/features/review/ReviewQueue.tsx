@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReviewEntry } from '@workshop/core/api/vhc';
 import { EmptyState, Grid, SectionHeading, Stack } from '../../components';
-import { useMinute } from '../clock/useTick';
+import { useMinute } from '../../contexts/useTick';
 import { ReviewCard } from './ReviewCard';
 
 /** A car appears once, under the first thing that it waits for. */

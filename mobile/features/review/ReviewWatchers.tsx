@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
-import { spacePlate } from '@workshop/core/plate';
+import { spacePlate } from '@workshop/core/vehicles/plate';
 import { toast } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useOnChange } from '../../contexts/useOnChange';

@@ -1,5 +1,5 @@
 import { aLine, anItem } from '@workshop/core/testing/vhc';
-import { withLines } from '@workshop/core/vhc-edits';
+import { withLines } from '@workshop/core/vhc/edits';
 import { expect, it } from 'vitest';
 import { newsForController, newsForTechnician } from './news';
 

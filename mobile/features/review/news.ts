@@ -1,6 +1,6 @@
 import type { ReviewEntry } from '@workshop/core/api/vhc';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { spacePlate } from '@workshop/core/plate';
+import { spacePlate } from '@workshop/core/vehicles/plate';
 
 export interface News {
   message: string;

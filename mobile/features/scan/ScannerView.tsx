@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createScanGate } from '@workshop/core/barcode';
+import { createScanGate } from '@workshop/core/parts/barcode';
 import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components';
-import { prepareBarcodeDecoder } from '../../services/barcode-decoder';
+import { prepareBarcodeDecoder } from '../../services/device/barcode-decoder';
 import { radius, space } from '../../styles';
 
 const settings: BarcodeSettings = {

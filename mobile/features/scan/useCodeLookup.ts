@@ -1,8 +1,8 @@
 import { Refusal } from '@workshop/core/api/answer';
-import { matchScan } from '@workshop/core/barcode';
+import { matchScan } from '@workshop/core/parts/barcode';
 import { useMutation } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
-import { buzz } from '../../services/haptics';
+import { buzz } from '../../services/device/haptics';
 import { preferPrepared, useParts, type PickedPart } from '../parts/useParts';
 
 /** Finds the part that a code means. Without a connection, only the job's prepared parts can be matched. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { Badge, Button, ListRow, PermissionCard, SettingsCard, Stack } from '../../components';
-import { permissions, type Permission } from '../../services/permissions';
+import { permissions, type Permission } from '../../services/device/permissions';
 
 const checkAll = () =>
   Promise.all(

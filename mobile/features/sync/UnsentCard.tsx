@@ -1,4 +1,4 @@
-import { briefMoment } from '@workshop/core/report-words';
+import { briefMoment } from '@workshop/core/report/words';
 import { memo } from 'react';
 import { Badge, Button, Card, confirm, Plate, Row, Text, toast, type IconName } from '../../components';
 import { useProfile, useServerData } from '../../contexts/serverData';

@@ -1,4 +1,4 @@
-import { counted } from '@workshop/core/plural';
+import { counted } from '@workshop/core/text/plural';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';

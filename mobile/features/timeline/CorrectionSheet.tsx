@@ -1,6 +1,6 @@
 import { changeReason, type WorkedInterval } from '@workshop/core/api/clock';
 import type { Job } from '@workshop/core/api/jobs';
-import { addDays } from '@workshop/core/calendar';
+import { addDays } from '@workshop/core/time/calendar';
 import {
   Button,
   FormSelect,
@@ -15,7 +15,7 @@ import {
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { useTimeWords } from '../clock/useTimeWords';
-import { dotted } from '../jobs/words';
+import { dotted } from '@workshop/core/jobs/words';
 import { correctionForm } from './correctionForm';
 import { IntervalFlags } from './IntervalRow';
 

@@ -3,10 +3,10 @@ import { formatLength } from '@workshop/core/clock/countdown';
 import { View } from 'react-native';
 import { Badge, IconButton, Row, Stack, Text } from '../../components';
 import { radius, space, themedStyles } from '../../styles';
-import { useEachMinute } from '../clock/useTick';
+import { useEachMinute } from '../../contexts/useTick';
 import { useTimeWords } from '../clock/useTimeWords';
 import { FLAG_WORDS, STOP_WORDS } from '../clock/words';
-import { dotted } from '../jobs/words';
+import { dotted } from '@workshop/core/jobs/words';
 
 export function IntervalFlags({ interval: { flags, corrected } }: { interval: WorkedInterval }) {
   if (flags.length === 0 && !corrected) return null;

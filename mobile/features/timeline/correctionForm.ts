@@ -1,6 +1,6 @@
 import { changeReason, type WorkedInterval } from '@workshop/core/api/clock';
 import { day } from '@workshop/core/api/fields';
-import { timeOn, toIso } from '@workshop/core/calendar';
+import { timeOn, toIso } from '@workshop/core/time/calendar';
 import { clockTimeAt, endAfter, typedTime } from '@workshop/core/clock/typed-times';
 import { z } from 'zod';
 

@@ -1,5 +1,5 @@
 import type { TemplateItem } from '@workshop/core/api/vhc-template';
-import { groupsOf } from '@workshop/core/vhc';
+import { groupsOf } from '@workshop/core/vhc/findings';
 
 const inGroupOrder = (items: TemplateItem[]) => groupsOf(items).flatMap((group) => group.items);
 

@@ -2,7 +2,7 @@ import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { memo } from 'react';
 import { Icon, Text, Touchable } from '../../components';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../styles';
-import { dotted } from '../jobs/words';
+import { dotted } from '@workshop/core/jobs/words';
 import { useInspection } from './inspection';
 import { measured } from './itemWords';
 import { statusLook } from './statusLook';

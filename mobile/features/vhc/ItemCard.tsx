@@ -1,6 +1,6 @@
 import type { VhcItem, VhcStatus } from '@workshop/core/api/vhc-records';
-import { isFinding, statusWords } from '@workshop/core/vhc';
-import { editErrors } from '@workshop/core/vhc-edits';
+import { isFinding, statusWords } from '@workshop/core/vhc/findings';
+import { editErrors } from '@workshop/core/vhc/edits';
 import { memo } from 'react';
 import { Badge, Box, Card, Icon, IconButton, Row, Text, toast, Touchable } from '../../components';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';

@@ -1,7 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { findingLabel, itemNote, notCheckedReason, priceRequest } from '@workshop/core/api/vhc';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { notCheckedReasons } from '@workshop/core/vhc-edits';
+import { notCheckedReasons } from '@workshop/core/vhc/edits';
 import { MenuSheet } from '../quote/MenuSheet';
 import { OneOffLineSheet } from '../quote/OneOffLineSheet';
 import { useInspection, type OpenSheet } from './inspection';

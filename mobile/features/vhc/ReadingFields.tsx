@@ -1,4 +1,4 @@
-import { readingNames } from '@workshop/core/measurement';
+import { readingNames } from '@workshop/core/vhc/measurement';
 import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 import { Row, Stack, Text, TextField } from '../../components';

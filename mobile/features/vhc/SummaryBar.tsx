@@ -1,10 +1,10 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { countByStatus, quotedTotals, statusWords } from '@workshop/core/vhc';
+import { countByStatus, quotedTotals, statusWords } from '@workshop/core/vhc/findings';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Box, Row, Text, useColumn } from '../../components';
 import { space } from '../../styles';
-import { useMoney } from '../quote/useMoney';
+import { useMoney } from '../../contexts/useMoney';
 import { statusLook } from './statusLook';
 
 /** How many items have each status, with the running totals of urgent and recommended work. */

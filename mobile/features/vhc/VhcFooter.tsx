@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { stageOf } from '@workshop/core/report-progress';
-import { SET_ALL_ITEMS } from '@workshop/core/review';
-import { quotedTotals } from '@workshop/core/vhc';
+import { stageOf } from '@workshop/core/report/progress';
+import { SET_ALL_ITEMS } from '@workshop/core/vhc/review';
+import { quotedTotals } from '@workshop/core/vhc/findings';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Footer, Row, Text, Touchable, useKeyboardShown } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { space, TOUCH_TARGET } from '../../styles';
-import { useMoney } from '../quote/useMoney';
+import { useMoney } from '../../contexts/useMoney';
 import { SentButton } from '../report/SentButton';
 import { stageLook } from '../report/stageLook';
 import { isUnderWay, useQueuedSend } from '../report/useSend';

@@ -1,6 +1,6 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { hasApprovedWork } from '@workshop/core/vhc';
-import { canRemove } from '@workshop/core/vhc-edits';
+import { hasApprovedWork } from '@workshop/core/vhc/findings';
+import { canRemove } from '@workshop/core/vhc/edits';
 import { ask, confirm } from '../../components';
 import type { Inspection } from './inspection';
 import { removeFinding } from './intents';

@@ -1,6 +1,6 @@
 import type { ItemChanges } from '@workshop/core/api/vhc';
 import type { QuoteLine, Vhc, VhcItem } from '@workshop/core/api/vhc-records';
-import { isFinding } from '@workshop/core/vhc';
+import { isFinding } from '@workshop/core/vhc/findings';
 import { createContext, use, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useEnqueue } from '../../contexts/serverData';
 import { useAnchors } from './useAnchors';

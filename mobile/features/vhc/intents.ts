@@ -1,8 +1,8 @@
 import type { ItemChanges, NewFinding, PricedWork } from '@workshop/core/api/vhc';
 import type { QuoteLine, VhcItem, VhcReport } from '@workshop/core/api/vhc-records';
-import { readingText } from '@workshop/core/measurement';
-import { statusWords } from '@workshop/core/vhc';
-import { editedItem } from '@workshop/core/vhc-edits';
+import { readingText } from '@workshop/core/vhc/measurement';
+import { statusWords } from '@workshop/core/vhc/findings';
+import { editedItem } from '@workshop/core/vhc/edits';
 import type { Intent } from '../../services/outbox/action';
 
 /** An action on a one-off finding waits for the finding itself to reach the server. */

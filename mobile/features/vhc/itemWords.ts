@@ -1,7 +1,7 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { readingText, suggestedStatus } from '@workshop/core/measurement';
-import { briefDay } from '@workshop/core/report-words';
-import { statusWords } from '@workshop/core/vhc';
+import { readingText, suggestedStatus } from '@workshop/core/vhc/measurement';
+import { briefDay } from '@workshop/core/report/words';
+import { statusWords } from '@workshop/core/vhc/findings';
 
 export const measured = ({ value, unit }: Pick<VhcItem, 'value' | 'unit'>) =>
   value === null ? '' : `${readingText(value)} ${unit}`;

@@ -1,6 +1,6 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { allSet } from '@workshop/core/review';
-import { groupsOf } from '@workshop/core/vhc';
+import { allSet } from '@workshop/core/vhc/review';
+import { groupsOf } from '@workshop/core/vhc/findings';
 
 /**
  * What is folded away. An OK item is one line unless it is held open. A finished group's lines fold into its heading

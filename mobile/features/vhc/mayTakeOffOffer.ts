@@ -1,5 +1,5 @@
 import type { QuoteLine, VhcReport } from '@workshop/core/api/vhc-records';
-import { isOut } from '@workshop/core/report-progress';
+import { isOut } from '@workshop/core/report/progress';
 import { confirm } from '../../components';
 
 /** Taking work off the offer withdraws the link that shows it, which one stray tap must not do. */

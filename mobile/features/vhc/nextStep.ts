@@ -1,8 +1,8 @@
 import type { Role } from '@workshop/core/api/route';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { buildOffer, revisionOf } from '@workshop/core/offer';
-import { hasUnsentChanges, stateForReview } from '@workshop/core/report-progress';
-import { allSet, needsReview } from '@workshop/core/review';
+import { buildOffer, revisionOf } from '@workshop/core/report/offer';
+import { hasUnsentChanges, stateForReview } from '@workshop/core/report/progress';
+import { allSet, needsReview } from '@workshop/core/vhc/review';
 
 export type NextStep = 'setItems' | 'handOver' | 'awaitReview' | 'review' | 'send' | 'nothing';
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { formatMoney, toMinor } from '@workshop/core/money';
-import { buildOffer, revisionOf } from '@workshop/core/offer';
-import { priceMenuItem, replaceableLines } from '@workshop/core/quote';
-import { isFinding, quotedTotals } from '@workshop/core/vhc';
-import { editErrors } from '@workshop/core/vhc-edits';
+import { formatMoney, toMinor } from '@workshop/core/quote/money';
+import { buildOffer, revisionOf } from '@workshop/core/report/offer';
+import { priceMenuItem, replaceableLines } from '@workshop/core/quote/lines';
+import { isFinding, quotedTotals } from '@workshop/core/vhc/findings';
+import { editErrors } from '@workshop/core/vhc/edits';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
-import { createJob } from '../../../server/features/jobs/write';
+import { createJob } from '../../../server/features/planning/write';
 import { customerAt } from '../../../server/features/reports/testing/sent-report';
 import { transact } from '../../../server/platform/work';
 import { test } from '../../../server/testing/fixtures';

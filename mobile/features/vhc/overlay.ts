@@ -1,6 +1,6 @@
 import type { QuoteLine, Vhc, VhcItem, VhcReport } from '@workshop/core/api/vhc-records';
-import { allSet, stateAfterEdit } from '@workshop/core/review';
-import { editedItem, isVisibleEdit, oneOffItem, restOkStep, withLines } from '@workshop/core/vhc-edits';
+import { allSet, stateAfterEdit } from '@workshop/core/vhc/review';
+import { editedItem, isVisibleEdit, oneOffItem, restOkStep, withLines } from '@workshop/core/vhc/edits';
 import type { Overlay } from '../../services/snapshots/snapshot';
 
 function withReport(vhc: Vhc, changes: Partial<VhcReport>): Vhc {

@@ -1,5 +1,5 @@
 import type { VhcStatus } from '@workshop/core/api/vhc-records';
-import { statusWords } from '@workshop/core/vhc';
+import { statusWords } from '@workshop/core/vhc/findings';
 import { TONE_ICONS, type IconName } from '../../components';
 import type { Tone } from '../../styles';
 

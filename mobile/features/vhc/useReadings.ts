@@ -1,7 +1,7 @@
 import type { ItemChanges } from '@workshop/core/api/vhc';
 import type { Gauge, VhcItem } from '@workshop/core/api/vhc-records';
-import { parseReading, readingText, statusAfterMeasuring } from '@workshop/core/measurement';
-import { editedItem } from '@workshop/core/vhc-edits';
+import { parseReading, readingText, statusAfterMeasuring } from '@workshop/core/vhc/measurement';
+import { editedItem } from '@workshop/core/vhc/edits';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 

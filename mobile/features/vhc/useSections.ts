@@ -1,6 +1,6 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { allSet } from '@workshop/core/review';
-import { groupsOf } from '@workshop/core/vhc';
+import { allSet } from '@workshop/core/vhc/review';
+import { groupsOf } from '@workshop/core/vhc/findings';
 import { useState } from 'react';
 import { useFrameLater } from '../../components';
 import { createSharer } from '../../contexts/serverData';

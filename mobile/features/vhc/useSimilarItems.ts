@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Vhc, VhcItem } from '@workshop/core/api/vhc-records';
-import { isFinding } from '@workshop/core/vhc';
+import { isFinding } from '@workshop/core/vhc/findings';
 import { useState } from 'react';
 import type { Snapshot } from '../../services/snapshots/snapshot';
 

@@ -1,4 +1,4 @@
-import { formatClipLength } from '@workshop/core/media';
+import { formatClipLength } from '@workshop/core/media/limits';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Badge, Button, Notice, Row, Sheet, Stack, Text } from '../../components';

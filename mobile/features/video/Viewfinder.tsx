@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { SECOND } from '@workshop/core/calendar';
-import { formatClipLength, MAX_SECONDS } from '@workshop/core/media';
+import { SECOND } from '@workshop/core/time/calendar';
+import { formatClipLength, MAX_SECONDS } from '@workshop/core/media/limits';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

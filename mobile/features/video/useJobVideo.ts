@@ -1,4 +1,4 @@
-import { SECOND } from '@workshop/core/calendar';
+import { SECOND } from '@workshop/core/time/calendar';
 import { useEffect } from 'react';
 import { useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';

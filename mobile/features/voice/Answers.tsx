@@ -1,7 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
-import { SECOND } from '@workshop/core/calendar';
+import { SECOND } from '@workshop/core/time/calendar';
 import { pauseReasons } from '@workshop/core/clock/intervals';
-import type { Command } from '@workshop/core/phrase';
+import type { Command } from '@workshop/core/voice/phrase';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Button, ProgressBar, Row, Stack, Text } from '../../components';
 import { useSession } from '../../contexts/session';

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Card, Plate, Row, Stack, Text } from '../../components';
 import { useSession } from '../../contexts/session';
 import { say } from '../../services/audio/speaker';
-import { vehicleName } from '../jobs/words';
+import { vehicleName } from '@workshop/core/jobs/words';
 import { aloud } from './words';
 
 /** The answer to a command, shown and said once. */

@@ -1,6 +1,6 @@
 import type { ClockSource } from '@workshop/core/api/clock';
 import type { Job } from '@workshop/core/api/jobs';
-import { jobNumber, understand, type Command } from '@workshop/core/phrase';
+import { jobNumber, understand, type Command } from '@workshop/core/voice/phrase';
 import { useState } from 'react';
 import { Button, Notice, PermissionCard, Sheet, Text } from '../../components';
 import { useIsOnline } from '../../contexts/session';

@@ -1,7 +1,7 @@
 import { NoAnswer, Refusal } from '@workshop/core/api/answer';
 import { TRANSCRIBE_PATH } from '@workshop/core/api/route';
 import type { Transcript } from '@workshop/core/api/voice';
-import { SECOND } from '@workshop/core/calendar';
+import { SECOND } from '@workshop/core/time/calendar';
 import type { AudioRecorder } from 'expo-audio';
 import { useMemo } from 'react';
 import { useSession } from '../../contexts/session';

@@ -1,8 +1,8 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { countdownAt } from '@workshop/core/clock/countdown';
-import type { Command, Understanding } from '@workshop/core/phrase';
+import type { Command, Understanding } from '@workshop/core/voice/phrase';
 import { PAUSE_WORDS } from '../clock/words';
-import { vehicleName } from '../jobs/words';
+import { vehicleName } from '@workshop/core/jobs/words';
 import type { Obstacle } from './listener';
 
 /** Digit by digit, as it is printed on the job card, where a speech engine would say "one thousand and…". */

@@ -1,9 +1,9 @@
 import { NoAnswer, readAnswer, type Answer } from '@workshop/core/api/answer';
 import { SERVER_TIME_HEADER } from '@workshop/core/api/route';
-import { SECOND } from '@workshop/core/calendar';
+import { SECOND } from '@workshop/core/time/calendar';
 import { createStore } from 'zustand/vanilla';
-import { backoff } from '../backoff';
-import type { Device } from '../device';
+import { backoff } from './backoff';
+import type { Device } from '../device/device';
 
 export interface TimedAnswer extends Answer {
   /** The value of `SERVER_TIME_HEADER`. */

@@ -1,4 +1,4 @@
-import { hasFinishedSpeaking, LEVEL_STEP, LONGEST_RECORDING } from '@workshop/core/speech-span';
+import { hasFinishedSpeaking, LEVEL_STEP, LONGEST_RECORDING } from '@workshop/core/voice/speech-span';
 import {
   getRecordingPermissionsAsync,
   RecordingPresets,

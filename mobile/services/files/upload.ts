@@ -1,10 +1,10 @@
 import { Refusal } from '@workshop/core/api/answer';
 import type { Media, UploadFields } from '@workshop/core/api/media';
-import { SECOND } from '@workshop/core/calendar';
+import { SECOND } from '@workshop/core/time/calendar';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import { routes } from '../api/outline';
-import type { Device } from '../device';
+import type { Device } from '../device/device';
 import { keptFileUri, releaseFile } from './kept-files';
 import { sendFile } from './send-file';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, MINUTE, SECOND } from '@workshop/core/calendar';
+import { HOUR, MINUTE, SECOND } from '@workshop/core/time/calendar';
 import { describe, expect, vi } from 'vitest';
 import { DEMO_PASSWORD, demoAccount } from '../../../server/demo/accounts';
 import { endSessions } from '../../../server/features/auth/sessions';
@@ -7,8 +7,8 @@ import { test as withServer } from '../../../server/testing/fixtures';
 import { clockIntent } from '../../features/clock/intents';
 import { shownJobs } from '../../features/clock/overlay';
 import { createTestDevice } from '../../testing/test-device';
-import { openAccounts } from '../accounts';
-import { backoff } from '../backoff';
+import { openAccounts } from '../account/accounts';
+import { backoff } from '../api/backoff';
 import { draftPreference } from '../video/draft';
 import { expectedActions, standings } from './action';
 

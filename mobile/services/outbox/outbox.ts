@@ -1,11 +1,11 @@
 import type { RouteName } from '@workshop/core/api';
 import { Refusal } from '@workshop/core/api/answer';
 import { lanes, type AnyInput, type Lane } from '@workshop/core/api/route';
-import { SECOND, toIso } from '@workshop/core/calendar';
+import { SECOND, toIso } from '@workshop/core/time/calendar';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
-import { backoff } from '../backoff';
-import type { Device } from '../device';
+import { backoff } from '../api/backoff';
+import type { Device } from '../device/device';
 import { laneOf, needsAction, standings, type Action, type Intent, type QueuedRoute } from './action';
 import { ActionList } from './action-list';
 import { TapClock } from './tap-clock';

@@ -1,7 +1,7 @@
 import type { Lane } from '@workshop/core/api/route';
-import { SECOND, toIso } from '@workshop/core/calendar';
+import { SECOND, toIso } from '@workshop/core/time/calendar';
 import type { Connection } from '../api/connection';
-import type { Device } from '../device';
+import type { Device } from '../device/device';
 import { laneOf, tappedAt, type Action } from './action';
 
 /**

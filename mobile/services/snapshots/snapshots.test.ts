@@ -2,7 +2,7 @@ import { expect, vi } from 'vitest';
 import { DEMO_PASSWORD } from '../../../server/demo/accounts';
 import { test } from '../../../server/testing/fixtures';
 import { createTestDevice } from '../../testing/test-device';
-import { openAccounts } from '../accounts';
+import { openAccounts } from '../account/accounts';
 
 test('storing the day ahead leaves the store free for a tap', async ({ server }) => {
   const device = await createTestDevice();

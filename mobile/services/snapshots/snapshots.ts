@@ -3,7 +3,7 @@ import type { RouteName } from '@workshop/core/api';
 import { Refusal } from '@workshop/core/api/answer';
 import type { Job } from '@workshop/core/api/jobs';
 import type { AnyInput, Change, Role } from '@workshop/core/api/route';
-import { MINUTE } from '@workshop/core/calendar';
+import { MINUTE } from '@workshop/core/time/calendar';
 import type { ApiClient } from '../api/client';
 import { inTodaysShape, routes, SHAPE } from '../api/outline';
 import type { Outbox } from '../outbox/outbox';

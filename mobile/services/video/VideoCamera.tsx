@@ -1,4 +1,4 @@
-import { MAX_SECONDS } from '@workshop/core/media';
+import { MAX_SECONDS } from '@workshop/core/media/limits';
 import { Camera, CameraView } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';

@@ -8,7 +8,7 @@ import { inspect } from '../../../server/features/vhc/testing/inspect';
 import { openLog } from '../../../server/platform/log';
 import { readSettings } from '../../../server/platform/settings';
 import { scratchFolder } from '../../../server/testing/scratch';
-import { openAccounts } from '../../services/accounts';
+import { openAccounts } from '../../services/account/accounts';
 import { createTestDevice } from '../test-device';
 import { openSiteAt } from './site';
 

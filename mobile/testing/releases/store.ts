@@ -12,7 +12,7 @@ import { PADS, quotedCheck } from '../../../server/features/reports/testing/sent
 import { inspect } from '../../../server/features/vhc/testing/inspect';
 import { readSettings } from '../../../server/platform/settings';
 import { clockIntent } from '../../features/clock/intents';
-import { openAccounts } from '../../services/accounts';
+import { openAccounts } from '../../services/account/accounts';
 import { createTestDevice } from '../test-device';
 import { openSiteAt, STORED_ORIGIN } from './site';
 

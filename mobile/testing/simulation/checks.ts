@@ -1,4 +1,4 @@
-import { MINUTE } from '@workshop/core/calendar';
+import { MINUTE } from '@workshop/core/time/calendar';
 import { workedAt } from '@workshop/core/clock/countdown';
 import { expect } from 'vitest';
 import { shownJobs } from '../../features/clock/overlay';

@@ -1,6 +1,6 @@
 import { startSession } from '../../../server/features/auth/sessions';
 import type { TestServer } from '../../../server/testing/test-server';
-import { openAccounts } from '../../services/accounts';
+import { openAccounts } from '../../services/account/accounts';
 import { clockOffsetPreference } from '../../services/api/connection';
 import { expectedActions } from '../../services/outbox/action';
 import { applyOverlay, isMissingFrom } from '../../services/snapshots/snapshot';

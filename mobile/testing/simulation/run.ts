@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { DAY, dayAt, HOUR, MINUTE, SECOND } from '@workshop/core/calendar';
+import { DAY, dayAt, HOUR, MINUTE, SECOND } from '@workshop/core/time/calendar';
 import { vi } from 'vitest';
 import { endSessions } from '../../../server/features/auth/sessions';
 import { between, pick, seededRandom } from '../../../server/testing/random';

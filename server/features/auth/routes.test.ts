@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@workshop/core/calendar';
+import { DAY, HOUR, MINUTE } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';
 

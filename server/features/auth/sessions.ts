@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Grant } from '@workshop/core/api/accounts';
-import { DAY, HOUR } from '@workshop/core/calendar';
+import { DAY, HOUR } from '@workshop/core/time/calendar';
 import type { Database } from '../../platform/database/open';
 import { loadDealership, toUser } from '../../platform/accounts';
 import { signedOut } from '../../platform/http/caller';

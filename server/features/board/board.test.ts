@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE, toIso } from '@workshop/core/calendar';
+import { DAY, MINUTE, toIso } from '@workshop/core/time/calendar';
 import { describe, expect } from 'vitest';
 import { test } from '../../testing/fixtures';
 import { tap } from '../clock/testing/tap';

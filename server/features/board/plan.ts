@@ -1,12 +1,12 @@
-import { dayAt } from '@workshop/core/calendar';
+import { dayAt } from '@workshop/core/time/calendar';
 import { toFlag } from '../../platform/database/columns';
 import type { Request } from '../../platform/http/implement';
 import { conflict, invalidField } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
-import { promisesOn } from '../jobs/promises';
-import { changeJob, createJob, nextPosition, saveVehicle } from '../jobs/write';
+import { dueAndWaitingOn } from '../jobs/due-and-waiting';
+import { changeJob, createJob, nextPosition, saveVehicle } from '../planning/write';
 
 async function requireTechnician({ db, dealership }: Work, id: string | null | undefined) {
   if (!id) return;
@@ -34,7 +34,8 @@ export async function replanJob(work: Work, { params, body }: Request<'changeJob
   }
   const { allocatedTechId = job.allocatedTechId, plannedDate = job.plannedDate } = body;
   // A new day must not revive a due time or a waiting customer that had lapsed.
-  const kept = plannedDate !== job.plannedDate && promisesOn(dayAt(work.now, work.dealership.timeZone), job);
+  const kept =
+    plannedDate !== job.plannedDate && dueAndWaitingOn(dayAt(work.now, work.dealership.timeZone), job);
   const { customerWaiting, ...changes } = { ...kept, ...body };
   await requireTechnician(work, changes.allocatedTechId);
   const moves = allocatedTechId !== job.allocatedTechId || plannedDate !== job.plannedDate;

@@ -1,5 +1,5 @@
 import type { Board } from '@workshop/core/api/board';
-import { dayAt, toIsoOrNull, type Day } from '@workshop/core/calendar';
+import { dayAt, toIsoOrNull, type Day } from '@workshop/core/time/calendar';
 import { sql } from 'kysely';
 import type { Work } from '../../platform/work';
 import { namedIntervals, presentInterval } from '../clock/timeline';

@@ -1,9 +1,9 @@
-import { toIso } from '@workshop/core/calendar';
-import { completionBlock } from '@workshop/core/checklist';
+import { toIso } from '@workshop/core/time/calendar';
+import { completionBlock } from '@workshop/core/jobs/checklist';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
-import { appendToFeed } from '../planner/append-to-feed';
+import { appendToFeed } from '../feed/append';
 import { loadChecklist } from './items';
 
 const setStatus = ({ db }: UserWork, job: JobRow, fields: Pick<JobRow, 'status' | 'completedAt'>) =>

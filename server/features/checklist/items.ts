@@ -1,6 +1,6 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
-import { toIsoOrNull } from '@workshop/core/calendar';
-import { laterTapWins } from '@workshop/core/taps';
+import { toIsoOrNull } from '@workshop/core/time/calendar';
+import { laterTapWins } from '@workshop/core/time/taps';
 import type { Selectable } from 'kysely';
 import { fromJson, toFlag, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';

@@ -3,7 +3,7 @@ import { implement } from '../../platform/http/implement';
 import { conflict, notFound } from '../../platform/refusals';
 import { findJob, lockJob } from '../jobs/access';
 import { presentJob } from '../jobs/read';
-import { changeJob } from '../jobs/write';
+import { changeJob } from '../planning/write';
 import { completeJob, reopenJob } from './completion';
 import { addChecklistItem, loadChecklist, removeChecklistItem, tickChecklistItem } from './items';
 import { changeTemplate } from './set-up';

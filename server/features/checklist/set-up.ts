@@ -1,5 +1,5 @@
 import type { ChecklistTemplate } from '@workshop/core/api/checklist';
-import { templateFor } from '@workshop/core/checklist';
+import { templateFor } from '@workshop/core/jobs/checklist';
 import { toFlag } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';

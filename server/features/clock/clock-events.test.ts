@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, MINUTE, toIso } from '@workshop/core/calendar';
+import { HOUR, MINUTE, toIso } from '@workshop/core/time/calendar';
 import { countdownAt } from '@workshop/core/clock/countdown';
 import { describe, expect } from 'vitest';
 import { test } from '../../testing/fixtures';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@workshop/core/api/answer';
-import { MINUTE, toIso } from '@workshop/core/calendar';
+import { MINUTE, toIso } from '@workshop/core/time/calendar';
 import { applyCorrections } from '@workshop/core/clock/corrections';
 import { closedMs, deriveIntervals } from '@workshop/core/clock/intervals';
 import fc from 'fast-check';

@@ -1,9 +1,9 @@
-import { SECOND, toIso } from '@workshop/core/calendar';
+import { SECOND, toIso } from '@workshop/core/time/calendar';
 import { deriveIntervals } from '@workshop/core/clock/intervals';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
-import { appendToFeed } from '../planner/append-to-feed';
+import { appendToFeed } from '../feed/append';
 import { insertEvent, selectLockedClock, updateClock } from './queries';
 import { lastIntervalBefore, replayFrom, type Rewrite } from './replay';
 import { presentEvent, toClocking, type CorrectionRow, type EventRow, type TechnicianClock } from './rows';

@@ -1,5 +1,5 @@
 import type { ClockEvent } from '@workshop/core/api/clock';
-import { toIso } from '@workshop/core/calendar';
+import { toIso } from '@workshop/core/time/calendar';
 import type { Correction } from '@workshop/core/clock/corrections';
 import type { Clocking, Interval } from '@workshop/core/clock/intervals';
 import { fromJson } from '../../platform/database/columns';

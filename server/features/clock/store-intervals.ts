@@ -7,7 +7,7 @@ import { toFlag, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
-import { appendToFeed } from '../planner/append-to-feed';
+import { appendToFeed } from '../feed/append';
 import { insertInterval, updateInterval, updateJob } from './queries';
 import type { Rewrite } from './replay';
 

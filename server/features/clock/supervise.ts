@@ -1,4 +1,4 @@
-import { MINUTE } from '@workshop/core/calendar';
+import { MINUTE } from '@workshop/core/time/calendar';
 import { LONGEST_STRETCH, overlaps, type Span } from '@workshop/core/clock/corrections';
 import { clockTimeAt, NOT_YET } from '@workshop/core/clock/typed-times';
 import { toJson } from '../../platform/database/columns';

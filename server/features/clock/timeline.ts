@@ -1,5 +1,5 @@
 import type { ClockChange, Timeline, WorkedInterval } from '@workshop/core/api/clock';
-import { toIso, toIsoOrNull } from '@workshop/core/calendar';
+import { toIso, toIsoOrNull } from '@workshop/core/time/calendar';
 import type { Span } from '@workshop/core/clock/corrections';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';

@@ -1,7 +1,7 @@
 import type { Confirmation } from '@workshop/core/api/customer-link';
 import type { DecisionList } from '@workshop/core/api/offer-records';
-import { formatMoney, toMinor } from '@workshop/core/money';
-import { chargeForChoices } from '@workshop/core/offer';
+import { formatMoney, toMinor } from '@workshop/core/quote/money';
+import { chargeForChoices } from '@workshop/core/report/offer';
 import { fromJson, toJson } from '../../platform/database/columns';
 import { conflict, notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';

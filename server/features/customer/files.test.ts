@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { DAY } from '@workshop/core/calendar';
+import { DAY } from '@workshop/core/time/calendar';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { transact } from '../../platform/work';

@@ -1,7 +1,7 @@
 import type { Dealership } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
 import type { Offer } from '@workshop/core/api/offer-records';
-import { isClosed } from '@workshop/core/report-progress';
+import { isClosed } from '@workshop/core/report/progress';
 import type { FastifyRequest } from 'fastify';
 import { spendAttempt } from '../../platform/attempts';
 import { fromJson } from '../../platform/database/columns';

@@ -1,8 +1,8 @@
 import type { CustomerReport } from '@workshop/core/api/customer-link';
 import type { Choices } from '@workshop/core/api/offer-records';
-import { toIso, toIsoOrNull } from '@workshop/core/calendar';
-import { toDecimal } from '@workshop/core/money';
-import { chargeOf } from '@workshop/core/offer';
+import { toIso, toIsoOrNull } from '@workshop/core/time/calendar';
+import { toDecimal } from '@workshop/core/quote/money';
+import { chargeOf } from '@workshop/core/report/offer';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
 import { findingRows, linkPath, toFinding } from '../reports/queries';

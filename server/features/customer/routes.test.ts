@@ -1,4 +1,4 @@
-import { DAY } from '@workshop/core/calendar';
+import { DAY } from '@workshop/core/time/calendar';
 import { describe, expect } from 'vitest';
 import { test } from '../../testing/fixtures';
 import { customerAt, PADS, quotedCheck, TYRE } from '../reports/testing/sent-report';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Dealership, User } from '@workshop/core/api/accounts';
-import { defaultVhcTemplate } from '@workshop/core/default-vhc-template';
+import { defaultVhcTemplate } from '@workshop/core/vhc/default-template';
 import { toFlag } from '../../platform/database/columns';
 import { toUser } from '../../platform/accounts';
 import { invalidField } from '../../platform/refusals';

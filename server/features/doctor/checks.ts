@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { access, constants, mkdtemp, rm, statfs, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { DAY } from '@workshop/core/calendar';
+import { DAY } from '@workshop/core/time/calendar';
 import { readDemoMarker } from '../../demo/marker';
 import { openDatabase, sqliteFileIn } from '../../platform/database/open';
 import { readCertificate } from '../../platform/http/transport';

@@ -1,7 +1,7 @@
 import type { Figures, FiguresReport, Period } from '@workshop/core/api/figures';
-import { dayAt, SECOND, timeOn } from '@workshop/core/calendar';
-import { addTallies, noFigures, periodStart, shareOut } from '@workshop/core/figures';
-import { toDecimal } from '@workshop/core/money';
+import { dayAt, SECOND, timeOn } from '@workshop/core/time/calendar';
+import { addTallies, noFigures, periodStart, shareOut } from '@workshop/core/jobs/figures';
+import { toDecimal } from '@workshop/core/quote/money';
 import { sql } from 'kysely';
 import type { UserWork } from '../../platform/http/implement';
 import { isSold, latestFindings } from '../reports/overview';

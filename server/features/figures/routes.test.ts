@@ -1,5 +1,5 @@
-import { DAY, MINUTE } from '@workshop/core/calendar';
-import { toDecimal, toMinor } from '@workshop/core/money';
+import { DAY, MINUTE } from '@workshop/core/time/calendar';
+import { toDecimal, toMinor } from '@workshop/core/quote/money';
 import { parse } from 'csv-parse/sync';
 import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';

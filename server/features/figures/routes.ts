@@ -1,5 +1,5 @@
 import type { Figures, FiguresReport } from '@workshop/core/api/figures';
-import { decimalHours, efficiency } from '@workshop/core/figures';
+import { decimalHours, efficiency } from '@workshop/core/jobs/figures';
 import { stringify } from 'csv-stringify/sync';
 import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';

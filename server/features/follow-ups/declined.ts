@@ -1,7 +1,7 @@
 import type { EarlierWork, FollowUp } from '@workshop/core/api/follow-ups';
-import { DAY, dayAt, toIso, toIsoOrNull } from '@workshop/core/calendar';
-import { usualDueDate } from '@workshop/core/follow-ups';
-import { toDecimal } from '@workshop/core/money';
+import { DAY, dayAt, toIso, toIsoOrNull } from '@workshop/core/time/calendar';
+import { usualDueDate } from '@workshop/core/report/follow-ups';
+import { toDecimal } from '@workshop/core/quote/money';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferedFindingRow } from '../../platform/tables/offers';

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@workshop/core/calendar';
+import { DAY, MINUTE } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { seedDemo } from '../../demo/seed';
 import { test } from '../../testing/fixtures';

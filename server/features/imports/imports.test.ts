@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY } from '@workshop/core/calendar';
+import { DAY } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { test as base } from '../../testing/fixtures';
 import { quotedCheck } from '../reports/testing/sent-report';

@@ -1,5 +1,5 @@
 import type { ImportResult, ImportRun } from '@workshop/core/api/imports';
-import { DAY, toIso } from '@workshop/core/calendar';
+import { DAY, toIso } from '@workshop/core/time/calendar';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';

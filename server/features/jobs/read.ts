@@ -1,9 +1,9 @@
 import type { Job } from '@workshop/core/api/jobs';
-import { dayAt, timeOn, toIsoOrNull, type Day } from '@workshop/core/calendar';
+import { dayAt, timeOn, toIsoOrNull, type Day } from '@workshop/core/time/calendar';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
-import { promisesOn } from './promises';
+import { dueAndWaitingOn } from './due-and-waiting';
 
 const isStarted = (job: JobRow) => job.status === 'in_progress' || job.status === 'paused';
 const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
@@ -18,7 +18,7 @@ export async function presentJobs({ db, dealership, now }: Work, rows: JobRow[])
     const vehicle = vehicles.get(row.vehicleId);
     if (!vehicle) return [];
     // Spreading a row this wide is a third of the cost of a day's list.
-    return Object.assign({}, row, promisesOn(today, row), {
+    return Object.assign({}, row, dueAndWaitingOn(today, row), {
       vehicle,
       carriedOver: row.plannedDate < today && isStarted(row),
       allottedMinutes: row.plannedMinutes + row.approvedMinutes,

@@ -1,4 +1,4 @@
-import { DAY } from '@workshop/core/calendar';
+import { DAY } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { seedDemo } from '../../demo/seed';
 import { test } from '../../testing/fixtures';

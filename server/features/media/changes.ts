@@ -1,4 +1,4 @@
-import { isBranding, isClip, mayRemoveDocument } from '@workshop/core/media';
+import { isBranding, isClip, mayRemoveDocument } from '@workshop/core/media/limits';
 import { fromJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { forbidden } from '../../platform/refusals';

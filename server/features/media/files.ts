@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { HOUR } from '@workshop/core/calendar';
+import { HOUR } from '@workshop/core/time/calendar';
 import { toJson } from '../../platform/database/columns';
 import type { Services } from '../../platform/services';
 import type { Task } from '../../platform/tasks';

@@ -1,6 +1,12 @@
 import { open, writeFile } from 'node:fs/promises';
 import { Refusal } from '@workshop/core/api/answer';
-import { isClip, MAX_SECONDS, PHOTO_PIXELS, type ClipKind, type MediaKind } from '@workshop/core/media';
+import {
+  isClip,
+  MAX_SECONDS,
+  PHOTO_PIXELS,
+  type ClipKind,
+  type MediaKind,
+} from '@workshop/core/media/limits';
 import { fileTypeFromFile } from 'file-type';
 import { CONTAINERS, probeClip, UnusableClip } from '../video/ffmpeg/probe';
 import { requireVideoTools } from '../video/support';

@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { Refusal } from '@workshop/core/api/answer';
 import type { Media } from '@workshop/core/api/media';
-import { HOUR, toIso } from '@workshop/core/calendar';
+import { HOUR, toIso } from '@workshop/core/time/calendar';
 import type { Database } from '../../platform/database/open';
 import type { Services } from '../../platform/services';
 import type { MediaRow } from '../../platform/tables/media';

@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import { Refusal } from '@workshop/core/api/answer';
-import { maxBytes, type MediaKind } from '@workshop/core/media';
+import { maxBytes, type MediaKind } from '@workshop/core/media/limits';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { invalidField } from '../../platform/refusals';

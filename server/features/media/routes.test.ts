@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
-import { DAY, HOUR } from '@workshop/core/calendar';
+import { DAY, HOUR } from '@workshop/core/time/calendar';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { samplePdf } from '../../demo/sample-pdf';

@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@workshop/core/api/answer';
-import { isClip, maxBytes, tidyFileName, tooLargeMessage, type MediaKind } from '@workshop/core/media';
+import { isClip, maxBytes, tidyFileName, tooLargeMessage, type MediaKind } from '@workshop/core/media/limits';
 import { conflict } from '../../platform/refusals';
 import type { MediaRow } from '../../platform/tables/media';
 import { addTask } from '../../platform/tasks';

@@ -1,7 +1,7 @@
 import { api } from '@workshop/core/api';
 import { errorBody } from '@workshop/core/api/fields';
 import { uploadFields, type Media, type UploadFields } from '@workshop/core/api/media';
-import { isBranding } from '@workshop/core/media';
+import { isBranding } from '@workshop/core/media/limits';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { requireRole } from '../../platform/http/caller';

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { palettes, type Palette } from '@workshop/core/palette';
+import { palettes, type Palette } from '@workshop/core/look/palette';
 import type { FastifyInstance } from 'fastify';
 import { readAsset } from '../../assets';
 

@@ -1,6 +1,6 @@
 import { clientId } from '@workshop/core/api/fields';
 import { menuItemFields, type MenuItem, type MenuItemFields } from '@workshop/core/api/menu';
-import { toDecimal, toMinor } from '@workshop/core/money';
+import { toDecimal, toMinor } from '@workshop/core/quote/money';
 import { fromJson, toFlag, toJson } from '../../platform/database/columns';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
 import type { Tables } from '../../platform/tables';

@@ -1,4 +1,4 @@
-import { fitsVehicle } from '@workshop/core/menu';
+import { fitsVehicle } from '@workshop/core/quote/menu';
 import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';
 import { listMenu, saveMenuItem } from './menu';

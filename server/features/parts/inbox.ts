@@ -1,6 +1,6 @@
 import { openStatuses } from '@workshop/core/api/jobs';
 import type { InboxEntry } from '@workshop/core/api/parts';
-import { dayAt, toIsoOrNull } from '@workshop/core/calendar';
+import { dayAt, toIsoOrNull } from '@workshop/core/time/calendar';
 import { isOpen } from '@workshop/core/clock/overlay';
 import type { Work } from '../../platform/work';
 import { jobsOn, presentJobs } from '../jobs/read';

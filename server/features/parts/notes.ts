@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { PartsNote } from '@workshop/core/api/parts';
-import { toIso } from '@workshop/core/calendar';
+import { toIso } from '@workshop/core/time/calendar';
 import { toFlag } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Part, Readiness } from '@workshop/core/api/parts';
-import { partKey } from '@workshop/core/barcode';
-import { toIso, toIsoOrNull } from '@workshop/core/calendar';
-import { describePart, roundQuantity } from '@workshop/core/quantity';
+import { partKey } from '@workshop/core/parts/barcode';
+import { toIso, toIsoOrNull } from '@workshop/core/time/calendar';
+import { describePart, roundQuantity } from '@workshop/core/parts/quantity';
 import { sql } from 'kysely';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict, notFound } from '../../platform/refusals';
 import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
-import { appendToFeed } from '../planner/append-to-feed';
+import { appendToFeed } from '../feed/append';
 import { partNotFound } from '../stock/routes';
 import { addNote } from './notes';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE, toIso } from '@workshop/core/calendar';
+import { MINUTE, toIso } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { transact } from '../../platform/work';
 import { test } from '../../testing/fixtures';

@@ -1,5 +1,5 @@
-import { toIso } from '@workshop/core/calendar';
-import { describePart } from '@workshop/core/quantity';
+import { toIso } from '@workshop/core/time/calendar';
+import { describePart } from '@workshop/core/parts/quantity';
 import type { FastifyInstance } from 'fastify';
 import { implement, type UserWork } from '../../platform/http/implement';
 import { conflict, notFound } from '../../platform/refusals';

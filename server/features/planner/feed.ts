@@ -1,5 +1,5 @@
 import { id, instant } from '@workshop/core/api/fields';
-import { toIso } from '@workshop/core/calendar';
+import { toIso } from '@workshop/core/time/calendar';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { fromJson } from '../../platform/database/columns';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Dealership } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
 import type { PlannerKey } from '@workshop/core/api/planner';
-import { MINUTE, toIso, toIsoOrNull } from '@workshop/core/calendar';
+import { MINUTE, toIso, toIsoOrNull } from '@workshop/core/time/calendar';
 import type { FastifyRequest } from 'fastify';
 import { loadDealership } from '../../platform/accounts';
 import { bearerToken } from '../../platform/http/caller';

@@ -1,13 +1,13 @@
 import { appendFile, readFile, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { readAnswer } from '@workshop/core/api/answer';
-import { MINUTE, SECOND } from '@workshop/core/calendar';
+import { MINUTE, SECOND } from '@workshop/core/time/calendar';
 import { expect, vi } from 'vitest';
 import { transact } from '../../platform/work';
 import { test as base } from '../../testing/fixtures';
 import { tap } from '../clock/testing/tap';
 import { fixture } from '../imports/testing/send-file';
-import { appendToFeed } from './append-to-feed';
+import { appendToFeed } from '../feed/append';
 import { folderWatcher } from './watched-folder';
 
 async function connect(server, controller) {

@@ -1,4 +1,4 @@
-import { SECOND } from '@workshop/core/calendar';
+import { SECOND } from '@workshop/core/time/calendar';
 import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';
 import { presentRun, runsOf } from '../imports/runs';

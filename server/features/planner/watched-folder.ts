@@ -1,7 +1,7 @@
 import { mkdir, open, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { importKinds } from '@workshop/core/api/imports';
-import { MINUTE, SECOND } from '@workshop/core/calendar';
+import { MINUTE, SECOND } from '@workshop/core/time/calendar';
 import { loadDealership } from '../../platform/accounts';
 import type { Services } from '../../platform/services';
 import { addTask } from '../../platform/tasks';

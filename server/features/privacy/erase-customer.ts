@@ -1,4 +1,4 @@
-import { readContact } from '@workshop/core/contact';
+import { readContact } from '@workshop/core/people/contact';
 import { sql } from 'kysely';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';

@@ -1,6 +1,6 @@
 import type { Customer } from '@workshop/core/api/privacy';
-import { readContact } from '@workshop/core/contact';
-import { normaliseRegistration } from '@workshop/core/registration';
+import { readContact } from '@workshop/core/people/contact';
+import { normaliseRegistration } from '@workshop/core/vehicles/registration';
 import type { Work } from '../../platform/work';
 
 const MOST_CUSTOMERS = 50;

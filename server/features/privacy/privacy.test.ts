@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dayAt, MINUTE } from '@workshop/core/calendar';
+import { dayAt, MINUTE } from '@workshop/core/time/calendar';
 import getPort from 'get-port';
 import { expect, onTestFinished, vi } from 'vitest';
 import { DEMO_PASSWORD } from '../../demo/accounts';

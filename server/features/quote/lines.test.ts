@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { quotedTotals } from '@workshop/core/vhc';
+import { quotedTotals } from '@workshop/core/vhc/findings';
 import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';
 import { inspect } from '../vhc/testing/inspect';

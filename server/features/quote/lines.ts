@@ -1,9 +1,9 @@
 import type { OneOffLine, PricedWork } from '@workshop/core/api/vhc';
 import type { QuoteLine } from '@workshop/core/api/vhc-records';
-import { fitsVehicle } from '@workshop/core/menu';
-import { toMinor } from '@workshop/core/money';
-import { priceMenuItem, priceWork } from '@workshop/core/quote';
-import { isFinding } from '@workshop/core/vhc';
+import { fitsVehicle } from '@workshop/core/quote/menu';
+import { toMinor } from '@workshop/core/quote/money';
+import { priceMenuItem, priceWork } from '@workshop/core/quote/lines';
+import { isFinding } from '@workshop/core/vhc/findings';
 import { toFlag } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict, notFound } from '../../platform/refusals';

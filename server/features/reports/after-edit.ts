@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readContact } from '@workshop/core/contact';
-import { buildOffer, hasLostWork } from '@workshop/core/offer';
+import { readContact } from '@workshop/core/people/contact';
+import { buildOffer, hasLostWork } from '@workshop/core/report/offer';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { loadItems } from '../vhc/queries';

@@ -1,11 +1,11 @@
 import type { Choice } from '@workshop/core/api/offer-records';
-import { toDecimal } from '@workshop/core/money';
+import { toDecimal } from '@workshop/core/quote/money';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferedFindingRow } from '../../platform/tables/offers';
 import type { Work } from '../../platform/work';
 import { addApprovedWork, removeApprovedWork } from '../parts/approved-work';
-import { appendToFeed } from '../planner/append-to-feed';
+import { appendToFeed } from '../feed/append';
 
 /** Says where on the car the work is, unless its name already does. */
 const describeWork = (name: string, finding: string) =>

@@ -1,7 +1,7 @@
-import { isOut } from '@workshop/core/report-progress';
+import { isOut } from '@workshop/core/report/progress';
 import { fromJson } from '../../platform/database/columns';
 import type { Work } from '../../platform/work';
-import { changeJob } from '../jobs/write';
+import { changeJob } from '../planning/write';
 import { emailLink } from './email';
 import { publish } from './freeze';
 import { findOffer, type JobReport } from './queries';

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { HOUR } from '@workshop/core/calendar';
+import { HOUR } from '@workshop/core/time/calendar';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';

@@ -1,10 +1,10 @@
 import { html } from '@remix-run/html-template';
 import type { Dealership } from '@workshop/core/api/accounts';
-import { readContact } from '@workshop/core/contact';
-import { headline } from '@workshop/core/offer';
-import { palettes } from '@workshop/core/palette';
-import { spacePlate } from '@workshop/core/plate';
-import { dayInWords } from '@workshop/core/report-words';
+import { readContact } from '@workshop/core/people/contact';
+import { headline } from '@workshop/core/report/offer';
+import { palettes } from '@workshop/core/look/palette';
+import { spacePlate } from '@workshop/core/vehicles/plate';
+import { dayInWords } from '@workshop/core/report/words';
 import { isRefusedMail, type Mail, sendMail } from '../../platform/mail';
 import type { Services } from '../../platform/services';
 import type { JobRow } from '../../platform/tables/jobs';

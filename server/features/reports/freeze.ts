@@ -1,7 +1,7 @@
 import type { Offer } from '@workshop/core/api/offer-records';
-import { formatMoney } from '@workshop/core/money';
-import { chargeOf, isPriced, minutesOf, revisionOf, workName } from '@workshop/core/offer';
-import { LINK_LIFETIME } from '@workshop/core/report-progress';
+import { formatMoney } from '@workshop/core/quote/money';
+import { chargeOf, isPriced, minutesOf, revisionOf, workName } from '@workshop/core/report/offer';
+import { LINK_LIFETIME } from '@workshop/core/report/progress';
 import { toFlag, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferedFindingRow } from '../../platform/tables/offers';

@@ -1,8 +1,8 @@
 import { openStatuses } from '@workshop/core/api/jobs';
 import type { ReportOverview } from '@workshop/core/api/reports';
-import { DAY, dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/calendar';
-import { sum, toDecimal } from '@workshop/core/money';
-import { isClosed } from '@workshop/core/report-progress';
+import { DAY, dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/time/calendar';
+import { sum, toDecimal } from '@workshop/core/quote/money';
+import { isClosed } from '@workshop/core/report/progress';
 import type { ExpressionBuilder } from 'kysely';
 import type { UserWork } from '../../platform/http/implement';
 import type { Tables } from '../../platform/tables';

@@ -1,5 +1,5 @@
 import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
-import { toIsoOrNull } from '@workshop/core/calendar';
+import { toIsoOrNull } from '@workshop/core/time/calendar';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
 import { notFound } from '../../platform/refusals';

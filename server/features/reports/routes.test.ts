@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE } from '@workshop/core/calendar';
-import { buildOffer, revisionOf } from '@workshop/core/offer';
-import { stageOf } from '@workshop/core/report-progress';
+import { MINUTE } from '@workshop/core/time/calendar';
+import { buildOffer, revisionOf } from '@workshop/core/report/offer';
+import { stageOf } from '@workshop/core/report/progress';
 import { describe, expect } from 'vitest';
 import { test } from '../../testing/fixtures';
 import { tap } from '../clock/testing/tap';

@@ -1,5 +1,5 @@
 import type { VhcReport } from '@workshop/core/api/vhc-records';
-import { handOverWords } from '@workshop/core/report-words';
+import { handOverWords } from '@workshop/core/report/words';
 import type { FastifyInstance } from 'fastify';
 import { implement, implementBare, transactAs, type UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';

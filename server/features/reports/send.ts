@@ -1,9 +1,9 @@
 import { Refusal } from '@workshop/core/api/answer';
 import type { Offer } from '@workshop/core/api/offer-records';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { buildOffer, revisionOf } from '@workshop/core/offer';
-import { isOut, stateForReview, videoToSend } from '@workshop/core/report-progress';
-import { sendBlocker } from '@workshop/core/review';
+import { buildOffer, revisionOf } from '@workshop/core/report/offer';
+import { isOut, stateForReview, videoToSend } from '@workshop/core/report/progress';
+import { sendBlocker } from '@workshop/core/vhc/review';
 import { toUser } from '../../platform/accounts';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';

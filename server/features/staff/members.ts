@@ -7,7 +7,7 @@ import type { Work } from '../../platform/work';
 import { endSessions } from '../auth/sessions';
 import { lockDealership } from '../dealerships/lock';
 import { lockJob } from '../jobs/access';
-import { changeJob } from '../jobs/write';
+import { changeJob } from '../planning/write';
 
 /** A deleted account keeps its row for the clock events' sake, but is nobody. */
 export const selectStaff = ({ db, dealership }: Work) =>

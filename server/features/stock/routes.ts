@@ -1,5 +1,5 @@
 import { Refusal } from '@workshop/core/api/answer';
-import { readingsOf } from '@workshop/core/barcode';
+import { readingsOf } from '@workshop/core/parts/barcode';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../../platform/database/open';
 import { implement, implementBare } from '../../platform/http/implement';

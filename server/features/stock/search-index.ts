@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { partKey } from '@workshop/core/barcode';
+import { partKey } from '@workshop/core/parts/barcode';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../platform/database/open';
 import { stockVersionName } from './write';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { StockItem } from '@workshop/core/api/parts';
-import { barcodeKey, partKey } from '@workshop/core/barcode';
+import { barcodeKey, partKey } from '@workshop/core/parts/barcode';
 import type { Work } from '../../platform/work';
 
 export const stockVersionName = (dealershipId: string) => `stock ${dealershipId}`;

@@ -1,13 +1,13 @@
 import type { Vehicle } from '@workshop/core/api/jobs';
 import type { VehicleDetails } from '@workshop/core/api/vehicles';
-import { normaliseRegistration } from '@workshop/core/registration';
-import { laterTapWins, type FieldTaps } from '@workshop/core/taps';
+import { normaliseRegistration } from '@workshop/core/vehicles/registration';
+import { laterTapWins, type FieldTaps } from '@workshop/core/time/taps';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
-import { saveVehicle } from '../jobs/write';
+import { saveVehicle } from '../planning/write';
 
 export const findVehicle = ({ db, dealership }: Work, registration: string): Promise<Vehicle | undefined> =>
   db

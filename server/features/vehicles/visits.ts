@@ -1,5 +1,5 @@
 import type { Visit } from '@workshop/core/api/vehicles';
-import type { Severity } from '@workshop/core/vhc';
+import type { Severity } from '@workshop/core/vhc/findings';
 import type { Caller } from '../../platform/http/caller';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';

@@ -1,4 +1,4 @@
-import { allSet, stateAfterEdit } from '@workshop/core/review';
+import { allSet, stateAfterEdit } from '@workshop/core/vhc/review';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { reconcileReports } from '../reports/after-edit';

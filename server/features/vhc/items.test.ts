@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE, toIso } from '@workshop/core/calendar';
+import { DAY, MINUTE, toIso } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { seedDemo } from '../../demo/seed';
 import { test } from '../../testing/fixtures';

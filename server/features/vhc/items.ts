@@ -1,7 +1,7 @@
 import type { ItemChanges, NewFinding } from '@workshop/core/api/vhc';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { MAX_VHC_ITEMS } from '@workshop/core/api/vhc-template';
-import { laterTapWins } from '@workshop/core/taps';
+import { laterTapWins } from '@workshop/core/time/taps';
 import {
   canRemove,
   completeChanges,
@@ -9,7 +9,7 @@ import {
   isVisibleEdit,
   ONE_OFF_GROUP,
   restOkStep,
-} from '@workshop/core/vhc-edits';
+} from '@workshop/core/vhc/edits';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict, invalidField, notFound } from '../../platform/refusals';

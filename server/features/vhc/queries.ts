@@ -1,6 +1,6 @@
 import type { QuoteLine, Vhc, VhcItem } from '@workshop/core/api/vhc-records';
 import type { TemplateItem } from '@workshop/core/api/vhc-template';
-import { toDecimal } from '@workshop/core/money';
+import { toDecimal } from '@workshop/core/quote/money';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
 import { notFound } from '../../platform/refusals';

@@ -1,5 +1,5 @@
-import { MINUTE } from '@workshop/core/calendar';
-import { buildOffer, revisionOf } from '@workshop/core/offer';
+import { MINUTE } from '@workshop/core/time/calendar';
+import { buildOffer, revisionOf } from '@workshop/core/report/offer';
 import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';
 import { inspect } from './testing/inspect';

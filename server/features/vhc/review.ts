@@ -1,11 +1,11 @@
 import { openStatuses } from '@workshop/core/api/jobs';
 import type { ReviewEntry } from '@workshop/core/api/vhc';
 import type { Vhc, VhcReport } from '@workshop/core/api/vhc-records';
-import { toIso } from '@workshop/core/calendar';
-import { toDecimal } from '@workshop/core/money';
-import { buildOffer, chargeOf, revisionOf } from '@workshop/core/offer';
-import { allSet, SET_ALL_ITEMS } from '@workshop/core/review';
-import { openPriceRequests } from '@workshop/core/vhc';
+import { toIso } from '@workshop/core/time/calendar';
+import { toDecimal } from '@workshop/core/quote/money';
+import { buildOffer, chargeOf, revisionOf } from '@workshop/core/report/offer';
+import { allSet, SET_ALL_ITEMS } from '@workshop/core/vhc/review';
+import { openPriceRequests } from '@workshop/core/vhc/findings';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict, notFound } from '../../platform/refusals';
 import type { VhcReportRow } from '../../platform/tables/vhc';

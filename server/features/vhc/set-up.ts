@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { openStatuses } from '@workshop/core/api/jobs';
-import { itemsForFuel } from '@workshop/core/fuel';
+import { itemsForFuel } from '@workshop/core/vehicles/fuel';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';

@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { MAX_SECONDS } from '@workshop/core/media';
+import { MAX_SECONDS } from '@workshop/core/media/limits';
 import { fileTypeFromFile } from 'file-type';
 import type { Services } from '../../platform/services';
 import { MissingFileError } from '../../platform/storage';

@@ -4,7 +4,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { LEVEL_STEP, speechSpan } from '@workshop/core/speech-span';
+import { LEVEL_STEP, speechSpan } from '@workshop/core/voice/speech-span';
 import { frequencyWarp, NOISE_TRANSFORM } from './adaptation';
 import { denoise } from './denoise';
 import { DICTIONARY } from './lexicon';

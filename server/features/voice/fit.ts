@@ -2,7 +2,7 @@
  * A fit is how much better some words score, per frame of speech, than any run of sounds does. Commands in quiet
  * come out near +15, commands in noise near 0, and other speech near -25.
  */
-import { readNumber } from '@workshop/core/spoken-number';
+import { readNumber } from '@workshop/core/voice/spoken-number';
 import type { Match, Segment } from './decoder';
 
 const wordsOf = ({ segments }: Match) => segments.filter(({ word }) => word);

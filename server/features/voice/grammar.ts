@@ -1,6 +1,6 @@
 /** The grammars that pocketsphinx listens with, in JSGF, and the words they need. */
-import { jobNumber, type PhraseJob } from '@workshop/core/phrase';
-import { DIGIT_WORDS, TEEN_WORDS, TENS_WORDS, waysToSay } from '@workshop/core/spoken-number';
+import { jobNumber, type PhraseJob } from '@workshop/core/voice/phrase';
+import { DIGIT_WORDS, TEEN_WORDS, TENS_WORDS, waysToSay } from '@workshop/core/voice/spoken-number';
 import { PHONES } from './lexicon';
 
 /** Longer references are listened for by their last digits alone, which is how people say them. */

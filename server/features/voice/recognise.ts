@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transcript } from '@workshop/core/api/voice';
-import { jobNumber, parsePhrase, understand, type PhraseJob } from '@workshop/core/phrase';
+import { jobNumber, parsePhrase, understand, type PhraseJob } from '@workshop/core/voice/phrase';
 import { matchGrammars, type Match } from './decoder';
 import { openingFit, weakestDigitFit, wholeFit } from './fit';
 import { narrowGrammar, SOUNDS_GRAMMAR, STRICT_GRAMMAR } from './grammar';

@@ -1,7 +1,7 @@
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { understand } from '@workshop/core/phrase';
+import { understand } from '@workshop/core/voice/phrase';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { seededRandom } from '../../testing/random';
 import { startTestServer } from '../../testing/test-server';

@@ -4,7 +4,7 @@ import { Refusal } from '@workshop/core/api/answer';
 import { errorBody } from '@workshop/core/api/fields';
 import { TRANSCRIBE_PATH } from '@workshop/core/api/route';
 import { MAX_RECORDING_BYTES, MAX_RECORDING_SECONDS, transcript } from '@workshop/core/api/voice';
-import { dayAt } from '@workshop/core/calendar';
+import { dayAt } from '@workshop/core/time/calendar';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { requireRole } from '../../platform/http/caller';

@@ -1,4 +1,4 @@
-import { SECOND } from '@workshop/core/calendar';
+import { SECOND } from '@workshop/core/time/calendar';
 import type { Client } from 'pg';
 import type { Logger } from 'pino';
 import { outageBehind } from './failures';

@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { SERVER_TIME_HEADER } from '@workshop/core/api/route';
-import { MINUTE, SECOND } from '@workshop/core/calendar';
+import { MINUTE, SECOND } from '@workshop/core/time/calendar';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { startHousekeeping } from '../housekeeping';

@@ -2,7 +2,7 @@ import { api, type Api, type Output, type RouteName } from '@workshop/core/api';
 import type { User } from '@workshop/core/api/accounts';
 import { actionFields, errorBody, id, type ActionFields } from '@workshop/core/api/fields';
 import { paramNames, type ParamsOf, type Role, type Route } from '@workshop/core/api/route';
-import { tapTime } from '@workshop/core/taps';
+import { tapTime } from '@workshop/core/time/taps';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { transact, type Scope, type Work } from '../work';

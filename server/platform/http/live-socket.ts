@@ -1,5 +1,5 @@
 import type { Change } from '@workshop/core/api/route';
-import { SECOND } from '@workshop/core/calendar';
+import { SECOND } from '@workshop/core/time/calendar';
 import type { FastifyInstance } from 'fastify';
 import { findCaller } from './caller';
 

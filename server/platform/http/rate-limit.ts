@@ -1,5 +1,5 @@
 import { Refusal } from '@workshop/core/api/answer';
-import { MINUTE } from '@workshop/core/calendar';
+import { MINUTE } from '@workshop/core/time/calendar';
 import type { FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { spendAttempt } from '../attempts';

@@ -1,4 +1,4 @@
-import type { Minor } from '@workshop/core/money';
+import type { Minor } from '@workshop/core/quote/money';
 import type { Flag, Json } from '../database/columns';
 
 export interface CatalogueTables {

@@ -1,5 +1,5 @@
 import type { ChecklistItem, ChecklistTemplate } from '@workshop/core/api/checklist';
-import type { FieldTaps } from '@workshop/core/taps';
+import type { FieldTaps } from '@workshop/core/time/taps';
 import type { Generated } from 'kysely';
 import type { Flag, Json } from '../database/columns';
 

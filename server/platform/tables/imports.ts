@@ -1,5 +1,5 @@
 import type { ImportResult, ImportRun } from '@workshop/core/api/imports';
-import type { FieldTaps } from '@workshop/core/taps';
+import type { FieldTaps } from '@workshop/core/time/taps';
 import type { Generated } from 'kysely';
 import type { Flag, Json } from '../database/columns';
 

@@ -1,4 +1,4 @@
-import type { MediaKind } from '@workshop/core/media';
+import type { MediaKind } from '@workshop/core/media/limits';
 
 export interface MediaTables {
   media: {

@@ -1,7 +1,7 @@
 import type { CustomerDecision, VhcItem, VhcReport, VhcStatus } from '@workshop/core/api/vhc-records';
 import type { TemplateItem } from '@workshop/core/api/vhc-template';
-import type { Minor } from '@workshop/core/money';
-import type { FieldTaps } from '@workshop/core/taps';
+import type { Minor } from '@workshop/core/quote/money';
+import type { FieldTaps } from '@workshop/core/time/taps';
 import type { Generated, Selectable } from 'kysely';
 import type { Flag, Json } from '../database/columns';
 

@@ -1,4 +1,4 @@
-import { defaultVhcTemplate } from '@workshop/core/default-vhc-template';
+import { defaultVhcTemplate } from '@workshop/core/vhc/default-template';
 import { NOW, PASSWORD, TODAY, type Member } from './dealership';
 
 /** A valid request for a route, and who may make it. `$job` and the like name records, and `$new` is a fresh UUID. */

@@ -1,7 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { Choice, OfferedFinding } from '@workshop/core/api/offer-records';
-import { type Charge, formatMoney, toDecimal } from '@workshop/core/money';
-import { chargeForChoices, chargeOf, isPriced, workName } from '@workshop/core/offer';
+import { type Charge, formatMoney, toDecimal } from '@workshop/core/quote/money';
+import { chargeForChoices, chargeOf, isPriced, workName } from '@workshop/core/report/offer';
 import { icons } from './icons';
 import type { PageView, Retry } from './view';
 

@@ -1,11 +1,11 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { Measurement, Offer, OfferedFinding, OtherItem } from '@workshop/core/api/offer-records';
-import { formatReading, gaugeLayout, limitSentence } from '@workshop/core/gauge';
-import { formatMoney } from '@workshop/core/money';
-import { ADVICE_ONLY, isPriced, priceRows } from '@workshop/core/offer';
-import { gaugeColours } from '@workshop/core/palette';
-import { counted } from '@workshop/core/plural';
-import { statusWords } from '@workshop/core/vhc';
+import { formatReading, gaugeLayout, limitSentence } from '@workshop/core/vhc/gauge';
+import { formatMoney } from '@workshop/core/quote/money';
+import { ADVICE_ONLY, isPriced, priceRows } from '@workshop/core/report/offer';
+import { gaugeColours } from '@workshop/core/look/palette';
+import { counted } from '@workshop/core/text/plural';
+import { statusWords } from '@workshop/core/vhc/findings';
 import { icons } from './icons';
 
 export const badge = (tone: string, icon: SafeHtml | null, label: string): SafeHtml =>

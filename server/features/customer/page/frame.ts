@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { type Palette, palettes } from '@workshop/core/palette';
-import { spacePlate } from '@workshop/core/plate';
+import { type Palette, palettes } from '@workshop/core/look/palette';
+import { spacePlate } from '@workshop/core/vehicles/plate';
 import { readAsset } from '../../../assets';
 import type { Letterhead } from './view';
 

@@ -1,8 +1,8 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
-import { formatMoney } from '@workshop/core/money';
-import { approvedIn, chargeOf, isPriced, workName } from '@workshop/core/offer';
-import { briefDay, methodWords, momentInWords, outcomeOf } from '@workshop/core/report-words';
+import { formatMoney } from '@workshop/core/quote/money';
+import { approvedIn, chargeOf, isPriced, workName } from '@workshop/core/report/offer';
+import { briefDay, methodWords, momentInWords, outcomeOf } from '@workshop/core/report/words';
 import { totalRow } from './deciding';
 import { badge } from './findings';
 import { icons } from './icons';

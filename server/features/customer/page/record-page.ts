@@ -1,6 +1,6 @@
 import { html } from '@remix-run/html-template';
-import { spacePlate } from '@workshop/core/plate';
-import { momentInWords } from '@workshop/core/report-words';
+import { spacePlate } from '@workshop/core/vehicles/plate';
+import { momentInWords } from '@workshop/core/report/words';
 import type { OfferTables, ReportEventKind } from '../../../platform/tables/offers';
 import { findingCard, otherItems, tally } from './findings';
 import { htmlDocument, masthead, notice } from './frame';

@@ -1,8 +1,8 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { OfferedFinding } from '@workshop/core/api/offer-records';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
-import { approvedIn, headline, isPriced } from '@workshop/core/offer';
-import { dayInWords } from '@workshop/core/report-words';
+import { approvedIn, headline, isPriced } from '@workshop/core/report/offer';
+import { dayInWords } from '@workshop/core/report/words';
 import { choiceButtons, confirmForm, runningTotal } from './deciding';
 import { badge, findingCard, otherItems, tally } from './findings';
 import { htmlDocument, masthead, notice, phoneLink } from './frame';

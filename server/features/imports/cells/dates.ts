@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, type Day } from '@workshop/core/calendar';
-import { briefDay } from '@workshop/core/report-words';
-import { readWrittenDay } from '@workshop/core/written-day';
+import { addDays, type Day } from '@workshop/core/time/calendar';
+import { briefDay } from '@workshop/core/report/words';
+import { readWrittenDay } from '@workshop/core/time/written-day';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { LRUCache } from 'lru-cache';

@@ -1,5 +1,5 @@
 import { MAX_MILEAGE, YEARS } from '@workshop/core/api/vehicles';
-import { toMinor, type Minor } from '@workshop/core/money';
+import { toMinor, type Minor } from '@workshop/core/quote/money';
 import { CellError, plain, quoted, showing, type Cell, type CellContext, type CellReader } from './cell';
 
 type Mark = '.' | ',';

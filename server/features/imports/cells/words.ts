@@ -1,4 +1,4 @@
-import { normaliseRegistration } from '@workshop/core/registration';
+import { normaliseRegistration } from '@workshop/core/vehicles/registration';
 import { CellError, plain, quoted, type CellReader } from './cell';
 
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!)$/;

@@ -1,5 +1,5 @@
-import { formatMoney } from '@workshop/core/money';
-import { briefDay } from '@workshop/core/report-words';
+import { formatMoney } from '@workshop/core/quote/money';
+import { briefDay } from '@workshop/core/report/words';
 import type { CellContext } from '../cells/cell';
 import { day } from '../cells/dates';
 import { hours, minutes } from '../cells/durations';

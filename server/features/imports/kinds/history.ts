@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import { dayAt } from '@workshop/core/calendar';
+import { dayAt } from '@workshop/core/time/calendar';
 import type { Work } from '../../../platform/work';
 import { plain } from '../cells/cell';
 import { serialNumber, text } from '../cells/words';

@@ -1,11 +1,11 @@
-import { dayAt } from '@workshop/core/calendar';
+import { dayAt } from '@workshop/core/time/calendar';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { toFlag } from '../../../platform/database/columns';
 import type { JobRow } from '../../../platform/tables/jobs';
 import type { Work } from '../../../platform/work';
 import { lockJob } from '../../jobs/access';
-import { promisesOn } from '../../jobs/promises';
-import { changeJob, createJob, type JobChanges, type JobFields } from '../../jobs/write';
+import { dueAndWaitingOn } from '../../jobs/due-and-waiting';
+import { changeJob, createJob, type JobChanges, type JobFields } from '../../planning/write';
 import { Problem, type Entry, type Kind, type Outcome, type Row } from '../kind';
 import { vehicleFields } from './common-fields';
 import { jobFields } from './job-fields';
@@ -82,7 +82,7 @@ function unstatedPromises(
   { stated, changed }: Pick<Entry<Values>, 'stated' | 'changed'>,
 ) {
   if (changed.plannedDate === undefined) return {};
-  const promises = Object.entries(promisesOn(dayAt(work.now, work.dealership.timeZone), job));
+  const promises = Object.entries(dueAndWaitingOn(dayAt(work.now, work.dealership.timeZone), job));
   return Object.fromEntries(promises.filter(([name]) => stated[name as keyof Values] === undefined));
 }
 

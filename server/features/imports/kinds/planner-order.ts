@@ -1,6 +1,6 @@
 import type { Work } from '../../../platform/work';
 import { lockJob } from '../../jobs/access';
-import { changeJob } from '../../jobs/write';
+import { changeJob } from '../../planning/write';
 import { recall, remember } from '../memory';
 
 /** One technician's jobs for one day. */

@@ -1,4 +1,4 @@
-import { partKey } from '@workshop/core/barcode';
+import { partKey } from '@workshop/core/parts/barcode';
 import { saveStockItems } from '../../stock/write';
 import { quantity } from '../cells/numbers';
 import { reference, serialNumber, text } from '../cells/words';

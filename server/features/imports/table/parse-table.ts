@@ -1,4 +1,4 @@
-import { partKey } from '@workshop/core/barcode';
+import { partKey } from '@workshop/core/parts/barcode';
 import type { Cell, Conventions } from '../cells/cell';
 import { dayFirstNote, isMonthFirst } from '../cells/dates';
 import { decimalMarkOf } from '../cells/numbers';

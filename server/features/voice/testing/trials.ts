@@ -1,6 +1,6 @@
 /** Seeded trials for the recogniser: a job list, something said, and what should come of it. */
-import { jobNumber, type PhraseJob } from '@workshop/core/phrase';
-import { waysToSay } from '@workshop/core/spoken-number';
+import { jobNumber, type PhraseJob } from '@workshop/core/voice/phrase';
+import { waysToSay } from '@workshop/core/voice/spoken-number';
 import { between, pick, type Random } from '../../../testing/random';
 import { atSpeed, speak, withNoise, withSilence, workshopNoise, type Speaker } from './speech';
 import { RATE } from '../tools';

@@ -1,0 +1,68 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import type { ConfirmationMethod, HandOver, ReportFinding } from '../api/vhc-records';
+import { type Day, timeOn } from '../time/calendar';
+import { isPriced } from './offer';
+import type { Tone } from '../look/palette';
+
+const at = (pattern: string) => (time: number | string, timeZone: string) =>
+  format(new TZDate(new Date(time), timeZone), pattern);
+
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** `Wednesday 13 January`. Every page shows one, and a kept format is many times quicker than `at`. */
+export function dayInWords(time: number | string, timeZone: string): string {
+  const words =
+    dayFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', { timeZone, weekday: 'long', day: 'numeric', month: 'long' });
+  dayFormats.set(timeZone, words);
+  return words.format(new Date(time)).replace(',', '');
+}
+
+/** `13 January 2027 at 09:41` */
+export const momentInWords = at("d MMMM yyyy 'at' HH:mm");
+/** `13 Jan, 09:41` */
+export const briefMoment = at('d MMM, HH:mm');
+/** `Wed 09:41` */
+export const weekdayMoment = at('EEE HH:mm');
+/** `13 Jan 2027` */
+export const briefDate = at('d MMM yyyy');
+/** The same, for a day that has no time. */
+export const briefDay = (day: Day) => briefDate(timeOn(day, 'UTC'), 'UTC');
+
+export const methodWords: Record<ConfirmationMethod, string> = {
+  link: 'online',
+  phone: 'by phone',
+  in_person: 'in person',
+};
+
+/** What is known to have happened, which is never that the customer received it. */
+export const handOverWords: Record<HandOver, string> = {
+  text: 'Put in a text message',
+  mail: 'Put in an e-mail on a staff device',
+  share: 'Handed to the share sheet',
+  copy: 'Link copied',
+  qr: 'QR code shown',
+  device: 'Opened on a staff device',
+};
+
+/** How a finding of a confirmed report stands, in the same words for staff and customer. */
+export function outcomeOf(finding: ReportFinding): { label: string; tone: Tone } {
+  if (!isPriced(finding)) return { label: 'Advice', tone: 'quiet' };
+  if (finding.decision === 'approved') return { label: 'Approved', tone: 'ok' };
+  if (finding.amendment === 'cancel') return { label: 'Cancelled', tone: 'quiet' };
+  if (finding.amendment === 'defer') return { label: 'Deferred', tone: 'quiet' };
+  return { label: 'Declined', tone: 'quiet' };
+}
+
+interface Invitation {
+  firstName: string;
+  plate: string;
+  dealership: string;
+  link: string;
+}
+
+/** The words that go with the link in a text message or the share sheet. */
+export const linkMessage = ({ firstName, plate, dealership, link }: Invitation): string =>
+  `Hello${firstName ? ` ${firstName}` : ''}, this is ${dealership}. The health check for ${plate} is ready. ` +
+  `See what we found and tell us what you would like done: ${link}`;

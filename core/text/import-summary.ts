@@ -1,0 +1,21 @@
+import type { ImportKind, ImportResult } from '../api/imports';
+
+export const importNames: Record<ImportKind, string> = {
+  jobs: 'Jobs',
+  menu: 'Menu',
+  stock: 'Stock',
+  vehicles: 'Vehicles',
+  history: 'History',
+};
+
+export const withCommas = (count: number) => count.toLocaleString('en-GB');
+export const rowsInWords = (count: number) => `${withCommas(count)} ${count === 1 ? 'row' : 'rows'}`;
+
+/** `"3 new, 1 changed, 2 rejected"` */
+export function summariseImport({ created, updated, unchanged, rejectedRows }: ImportResult): string {
+  const counts = Object.entries({ new: created, changed: updated, unchanged, rejected: rejectedRows });
+  const parts = counts
+    .filter(([, count]) => count > 0)
+    .map(([word, count]) => `${withCommas(count)} ${word}`);
+  return parts.join(', ') || 'No rows';
+}

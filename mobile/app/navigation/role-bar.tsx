@@ -1,0 +1,65 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { Role } from '@workshop/core/api/route';
+import { useMemo, type ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomBar, type IconName } from '../../components';
+import { useServerData } from '../../contexts/serverData';
+import { screenMap } from './screen-map';
+
+const ICONS = {
+  MyJobs: 'construct-outline',
+  Workshop: 'grid-outline',
+  Review: 'shield-checkmark-outline',
+  PartsInbox: 'file-tray-full-outline',
+  Figures: 'stats-chart-outline',
+  Admin: 'options-outline',
+  Settings: 'settings-outline',
+} satisfies Record<string, IconName>;
+
+type BarScreen = keyof typeof ICONS;
+
+/** The first is the role's home. */
+export const bars: Record<Role, [BarScreen, ...BarScreen[]]> = {
+  technician: ['MyJobs', 'Figures', 'Settings'],
+  controller: ['Workshop', 'Review', 'Figures', 'Admin', 'Settings'],
+  parts: ['PartsInbox', 'Settings'],
+};
+
+export const isOnBar = (name: string): name is BarScreen => name in ICONS;
+
+interface Props {
+  role: Role;
+  current: BarScreen;
+  children: ReactNode;
+}
+
+export function WithRoleBar({ role, current, children }: Props) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  const reviews = useServerData('listReviewQueue', {}, { enabled: role === 'controller' }).data;
+
+  // Home stays mounted beneath the others, so it keeps its place and the back button returns to it.
+  const select = (name: BarScreen) =>
+    navigation.dispatch((state) => {
+      const home = state.routes.slice(0, 1);
+      const routes = name === bars[role][0] ? home : [...home, { name }];
+      return CommonActions.reset({ ...state, index: routes.length - 1, routes } as typeof state);
+    });
+
+  return (
+    <>
+      <SafeAreaInsetsContext value={aboveBar}>{children}</SafeAreaInsetsContext>
+      <BottomBar
+        items={bars[role].map((key) => ({
+          key,
+          label: screenMap[key].title,
+          icon: ICONS[key],
+          waiting: key === 'Review' ? reviews?.length : undefined,
+        }))}
+        current={current}
+        onSelect={(name) => name !== current && select(name)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Role } from '@workshop/core/api/route';
+import type { ComponentType } from 'react';
+import { FinishTimeQuestion } from '../../features/clock/FinishTimeQuestion';
+import { TakenAwayNews } from '../../features/clock/TakenAwayNews';
+import { TimeReminders } from '../../features/clock/TimeReminders';
+import { PartsNewsWatcher } from '../../features/parts/UnreadNotes';
+import { PriceChangeWatcher } from '../../features/quote/PriceChangeWatcher';
+import { AnswerWatcher } from '../../features/report/AnswerWatcher';
+import { ReviewNewsWatcher, ReviewQueueWatcher } from '../../features/review/ReviewWatchers';
+
+/** Components that run whichever screen is open, such as reminders and toasts for news. */
+const watchers: Record<Role, ComponentType[]> = {
+  technician: [
+    TimeReminders,
+    FinishTimeQuestion,
+    TakenAwayNews,
+    AnswerWatcher,
+    PartsNewsWatcher,
+    PriceChangeWatcher,
+    ReviewNewsWatcher,
+  ],
+  controller: [PriceChangeWatcher, ReviewQueueWatcher],
+  parts: [],
+};
+
+export function Watchers({ role }: { role: Role }) {
+  return watchers[role].map((Watcher, index) => <Watcher key={index} />);
+}

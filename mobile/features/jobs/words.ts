@@ -1,6 +1,0 @@
-import type { Job } from '@workshop/core/api/jobs';
-
-export const vehicleName = ({ vehicle }: Job) => `${vehicle.make} ${vehicle.model}`.trim();
-
-/** Joins whichever of the parts are known. */
-export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');

@@ -1,9 +1,0 @@
-import { formatMoney, toMinor, type Minor } from '@workshop/core/money';
-import { useProfile } from '../../contexts/serverData';
-
-/** Writes minor units, or the API's decimal text, in the dealership's currency. */
-export function useMoney() {
-  const { currency } = useProfile().dealership;
-  return (amount: Minor | string) =>
-    formatMoney(typeof amount === 'string' ? toMinor(amount) : amount, currency);
-}
