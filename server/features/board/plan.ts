@@ -6,7 +6,8 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { dueAndWaitingOn } from '../jobs/due-and-waiting';
-import { changeJob, createJob, nextPosition, saveVehicle } from '../planning/write';
+import { changeJob, createJob, nextPosition } from '../planning/write';
+import { saveVehicle } from '../vehicles/save';
 
 async function requireTechnician({ db, dealership }: Work, id: string | null | undefined) {
   if (!id) return;

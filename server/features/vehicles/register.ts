@@ -7,7 +7,7 @@ import type { UserWork } from '../../platform/http/implement';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
-import { saveVehicle } from '../planning/write';
+import { saveVehicle } from './save';
 
 export const findVehicle = ({ db, dealership }: Work, registration: string): Promise<Vehicle | undefined> =>
   db
