@@ -2,7 +2,7 @@ import type { Input } from '@workshop/core/api';
 import { createStore } from 'zustand/vanilla';
 import { publicCall } from '../api/client';
 import { Connection } from '../api/connection';
-import { inTodaysShape, SHAPE } from '../api/outline';
+import { parseStoredAnswer } from '../api/routes';
 import type { Device } from '../device/device';
 import { openSession, type Session, type SignedIn } from './session';
 import { draftPreference } from '../video/draft';
@@ -19,7 +19,7 @@ interface AccountState {
 export async function openAccounts(device: Device) {
   const { store } = device;
   const state = createStore<AccountState>(() => ({}));
-  const remember = (signedIn: SignedIn) => store.setPreference(SIGNED_IN, { ...signedIn, shape: SHAPE });
+  const remember = (signedIn: SignedIn) => store.setPreference(SIGNED_IN, signedIn);
 
   async function begin(signedIn: SignedIn) {
     const isCurrent = () => state.getState().session === session;
@@ -41,9 +41,9 @@ export async function openAccounts(device: Device) {
     ]);
   }
 
-  const stored = await store.getPreference<SignedIn & { shape?: string }>(SIGNED_IN);
+  const stored = await store.getPreference<SignedIn>(SIGNED_IN);
   // If an earlier release's profile no longer fits, signing in again renews it and resumes the queue.
-  const grant = stored && inTodaysShape('signIn', stored.grant, stored.shape);
+  const grant = stored && parseStoredAnswer('signIn', stored.grant);
   if (stored && grant) await begin({ ...stored, grant });
 
   return {

@@ -3,7 +3,7 @@ import type { Grant } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
 import { urlPath, type AnyInput } from '@workshop/core/api/route';
 import type { Connection, HttpRequest, TimedAnswer } from './connection';
-import { routes } from './outline';
+import { routes } from './routes';
 
 function sendJson(
   connection: Connection,

@@ -3,7 +3,7 @@ import type { Media, UploadFields } from '@workshop/core/api/media';
 import { SECOND } from '@workshop/core/time/calendar';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
-import { routes } from '../api/outline';
+import { routes } from '../api/routes';
 import type { Device } from '../device/device';
 import { keptFileUri, releaseFile } from './kept-files';
 import { sendFile } from './send-file';

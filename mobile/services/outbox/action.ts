@@ -1,6 +1,6 @@
 import type { Input, Output, RoutesWhere } from '@workshop/core/api';
 import type { Lane } from '@workshop/core/api/route';
-import { routes } from '../api/outline';
+import { routes } from '../api/routes';
 
 export type QueuedRoute = RoutesWhere<{ lane: Lane }>;
 

@@ -1,6 +1,6 @@
 import type { Output, RoutesWhere } from '@workshop/core/api';
-import { makesStale, type AnyInput, type Change } from '@workshop/core/api/route';
-import { routes, type RouteOutline } from '../api/outline';
+import { makesStale, type AnyInput, type Change, type Route } from '@workshop/core/api/route';
+import { routes } from '../api/routes';
 import type { Action, ActionOf, QueuedRoute } from '../outbox/action';
 
 export type ReadRoute = RoutesWhere<{ method: 'GET' }>;
@@ -17,16 +17,16 @@ export const TODAYS_JOBS: SnapshotKey = ['listJobs', {}];
 
 export const routeOf = ([name]: SnapshotKey) => routes[name];
 
-const isUnderJob = (route: RouteOutline) => route.path.startsWith('/jobs/:id');
+const isUnderJob = (route: Route) => route.path.startsWith('/jobs/:id');
 
 /** The job that a read is about: `/jobs/:id/…` or `?jobId=`. */
 export const jobIdOf = (key: SnapshotKey) =>
   (isUnderJob(routeOf(key)) ? key[1].params?.id : key[1].query?.jobId) as string | undefined;
 
 /** The inputs under which a stored route is fetched ahead for these jobs. */
-export function inputsAhead(route: RouteOutline, jobIds: string[]): AnyInput[] {
+export function inputsAhead(route: Route, jobIds: string[]): AnyInput[] {
   if (isUnderJob(route)) return jobIds.map((id) => ({ params: { id } }));
-  if (route.takesJobId) return jobIds.map((jobId) => ({ query: { jobId } }));
+  if (route.query && 'jobId' in route.query.shape) return jobIds.map((jobId) => ({ query: { jobId } }));
   return [{}];
 }
 

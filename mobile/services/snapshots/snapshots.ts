@@ -5,7 +5,7 @@ import type { Job } from '@workshop/core/api/jobs';
 import type { AnyInput, Change, Role } from '@workshop/core/api/route';
 import { MINUTE } from '@workshop/core/time/calendar';
 import type { ApiClient } from '../api/client';
-import { inTodaysShape, routes, SHAPE } from '../api/outline';
+import { parseStoredAnswer, routes } from '../api/routes';
 import type { Outbox } from '../outbox/outbox';
 import type { LocalStore } from '../store/local-store';
 import {
@@ -21,7 +21,7 @@ import {
   type SnapshotKey,
 } from './snapshot';
 
-type StoredRow = Record<'key' | 'value' | 'includes' | 'shape', string>;
+type StoredRow = Record<'key' | 'value' | 'includes', string>;
 
 const keyOf = (query: Query) => query.queryKey as SnapshotKey;
 const isInUse = (query: Query) => query.isActive() || routeOf(keyOf(query)).stored === true;
@@ -57,15 +57,15 @@ export class Snapshots {
   }
 
   async load() {
-    const sql = `select key, snapshot -> 'value' as value, snapshot -> 'includes' as includes,
-                 snapshot ->> 'shape' as shape from snapshots where owner = ?`;
+    const sql = `select key, snapshot -> 'value' as value, snapshot -> 'includes' as includes
+                 from snapshots where owner = ?`;
     for (const row of await this.store.query<StoredRow>(sql, this.owner)) {
       const key = JSON.parse(row.key) as SnapshotKey;
       // An earlier release's record may lack a field that the screens now rely on. It is fetched again.
-      const value = key[0] in routes ? inTodaysShape(key[0], JSON.parse(row.value), row.shape) : undefined;
+      const value = key[0] in routes ? parseStoredAnswer(key[0], JSON.parse(row.value)) : undefined;
       if (value === undefined) continue;
       const snapshot = { value, includes: JSON.parse(row.includes) as string[] };
-      if (row.shape === SHAPE) this.saved.set(row.key, row.value);
+      this.saved.set(row.key, row.value);
       const query = this.queries
         .getQueryCache()
         .build(this.queries, this.queries.defaultQueryOptions(this.options(key)));
@@ -147,7 +147,7 @@ export class Snapshots {
       'insert or replace into snapshots values (?, ?, ?)',
       this.owner,
       key,
-      JSON.stringify({ ...snapshot, shape: SHAPE }),
+      JSON.stringify(snapshot),
     );
   }
 
