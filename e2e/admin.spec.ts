@@ -16,14 +16,14 @@ test('a controller runs the staff and the dealership’s settings, and erases a 
   await press(page, 'Manage staff');
   await page.getByRole('button', { name: /Dan Whitlock/ }).waitFor();
   await look(page, 'staff');
-  await page.getByRole('button', { name: /Dan Whitlock/ }).click();
-  await page.getByRole('radio', { name: 'Parts advisor' }).click();
+  await page.getByRole('button', { name: /Dan Whitlock/ }).tap();
+  await page.getByRole('radio', { name: 'Parts advisor' }).tap();
   await look(page, 'staff-member');
   await press(page, 'Save');
   await press(page, 'Change role');
   await expect(tech.getByRole('heading', { name: 'Parts Inbox' })).toBeVisible();
 
-  await page.getByRole('button', { name: /Dan Whitlock/ }).click();
+  await page.getByRole('button', { name: /Dan Whitlock/ }).tap();
   await press(page, 'Reset password');
   await page.getByLabel('New password').fill('a fresh start');
   await press(page, 'Set password');
@@ -48,9 +48,9 @@ test('a controller runs the staff and the dealership’s settings, and erases a 
   await press(page, 'Back');
 
   await press(page, 'Edit dealership');
-  await page.getByRole('button', { name: /^Currency/ }).click();
+  await page.getByRole('button', { name: /^Currency/ }).tap();
   await page.getByRole('searchbox').fill('eur');
-  await page.getByRole('radio', { name: 'Euro EUR' }).click();
+  await page.getByRole('radio', { name: 'Euro EUR' }).tap();
   await page.getByLabel('VAT rate').fill('23');
   await look(page, 'dealership');
   await press(page, 'Back');
@@ -78,7 +78,7 @@ test('a technician keeps a theme, changes their password, and deletes their acco
   const page = await device({ as: 'tech', at: '/app/settings', permissions: ['camera'] });
   await expect(page.getByText('Denied')).toBeVisible();
   await look(page, 'settings');
-  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('radio', { name: 'Dark' }).tap();
   await press(page, 'Change password');
   await page.getByLabel('Current password').fill('demo-workshop');
   await page.getByLabel('New password').fill('a fresh start');
@@ -93,9 +93,9 @@ test('a technician keeps a theme, changes their password, and deletes their acco
   const clockOn = page.getByRole('button', { name: 'Clock on to job 1042' });
   await clockOn.waitFor();
   await goOffline(page);
-  await clockOn.click();
+  await clockOn.tap();
   await expect(page.getByRole('button', { name: 'Pause job 1042' })).toBeVisible();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).tap();
   await press(page, 'Delete my account');
   await expect(page.getByText('One change has not reached the server')).toBeVisible();
   await press(page, 'Cancel');

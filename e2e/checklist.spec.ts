@@ -7,13 +7,13 @@ test('Acceptance 5: an unticked mandatory item blocks Complete job and is highli
   const job = await (await api('tech')).job('1042');
   const phone = await device({ as: 'tech' });
   const button = (name) => phone.getByRole('button', { name, exact: true });
-  await phone.getByTestId('job-1042').getByText('Ford Focus').click();
-  await button('Clock on').click();
-  await phone.getByRole('checkbox', { name: 'Drain oil' }).click();
+  await phone.getByTestId('job-1042').getByText('Ford Focus').tap();
+  await button('Clock on').tap();
+  await phone.getByRole('checkbox', { name: 'Drain oil' }).tap();
   await expect(phone.getByText('12% complete')).toBeVisible();
   await screenshot(phone, 'checklist');
 
-  await button('Complete job').click();
+  await button('Complete job').tap();
   const wheelNuts = phone.getByRole('checkbox', { name: 'Torque wheel nuts' });
   await expect(phone.getByText('Tick “Torque wheel nuts” first.')).toBeVisible();
   await expect(wheelNuts).toContainText('Still to do');
@@ -23,10 +23,10 @@ test('Acceptance 5: an unticked mandatory item blocks Complete job and is highli
 
   // Both in one go, so that the tick cannot have been saved yet.
   await wheelNuts.evaluate(
-    (tick, complete) => [tick, complete].forEach((control) => control.click()),
+    (tick, complete) => [tick, complete].forEach((control) => control.tap()),
     await button('Complete job').elementHandle(),
   );
-  await button('Clock off and complete').click();
+  await button('Clock off and complete').tap();
   await expect(phone.getByTestId('job-1042')).toContainText('Complete');
 
   const desk = await device({ as: 'controller', size: 'desk', at: `/app/jobs/${job.id}` });
@@ -44,14 +44,14 @@ test('Acceptance 10: an item ticked in airplane mode syncs, and shows on a secon
   await expect(oil(phone)).not.toBeChecked();
 
   await goOffline(phone);
-  await oil(phone).click();
-  await phone.getByRole('button', { name: 'Note on Drain oil' }).click();
+  await oil(phone).tap();
+  await phone.getByRole('button', { name: 'Note on Drain oil' }).tap();
   await phone.getByRole('textbox', { name: 'Note' }).fill('Sump plug <worn> & replaced');
-  await phone.getByRole('button', { name: 'Save note' }).click();
-  await phone.getByRole('button', { name: 'Add an item' }).click();
+  await phone.getByRole('button', { name: 'Save note' }).tap();
+  await phone.getByRole('button', { name: 'Add an item' }).tap();
   await phone.getByRole('textbox', { name: 'What is to be done' }).fill('Refit roof bars');
-  await phone.getByRole('button', { name: 'Add to checklist' }).click();
-  await phone.getByRole('checkbox', { name: 'Refit roof bars' }).click();
+  await phone.getByRole('button', { name: 'Add to checklist' }).tap();
+  await phone.getByRole('checkbox', { name: 'Refit roof bars' }).tap();
   await expect(oil(phone)).toBeChecked();
   await expect(phone.getByText('Offline – will sync')).toBeVisible();
   await expect(oil(second)).not.toBeChecked();

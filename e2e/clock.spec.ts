@@ -37,14 +37,14 @@ test('Acceptance 2: two minutes into an hour, a pause leaves 58:00; later the ri
 }) => {
   const tech = await api('tech');
   const page = await device({ as: 'tech', clockWrongBy: 3 * HOUR });
-  await card(page, '1043').getByText('Front brake judder').click();
+  await card(page, '1043').getByText('Front brake judder').tap();
   const ring = page.getByRole('group', { name: 'Clock' });
   await clock.freeze();
-  await button(ring, 'Clock on').click();
+  await button(ring, 'Clock on').tap();
   await expect.poll(async () => (await tech.job('1043')).status).toBe('in_progress');
   await clock.advance(2 * MINUTE + 400);
   await expect(ring.getByRole('timer')).toHaveText(/^58:00/);
-  await button(ring, 'Pause').click();
+  await button(ring, 'Pause').tap();
   // The sheet cannot slide in while time stands still.
   await button(page, 'Awaiting parts').dispatchEvent('click');
   await expect(ring).toContainText('Paused');
@@ -56,7 +56,7 @@ test('Acceptance 2: two minutes into an hour, a pause leaves 58:00; later the ri
     .toMatchObject({ status: 'paused', pauseReason: 'awaiting_parts' });
   await screenshot(page, 'job-paused');
 
-  await button(ring, 'Clock on').click();
+  await button(ring, 'Clock on').tap();
   await expect.poll(async () => (await tech.job('1043')).status).toBe('in_progress');
   const ringColour = ring.locator('circle').last();
   await expect(ringColour).toHaveAttribute('stroke', palettes.light.action);
@@ -69,21 +69,21 @@ test('Acceptance 2: two minutes into an hour, a pause leaves 58:00; later the ri
   await expectAccessible(page);
   await screenshot(page, 'job-overrun');
 
-  await button(ring, 'Timeline').click();
+  await button(ring, 'Timeline').tap();
   await expect(page.getByRole('listitem')).toHaveText([
     /09:00 – 09:02.*Awaiting parts · 30 min/,
     /09:32 – now1 h/,
   ]);
   await screenshot(page, 'timeline');
-  await button(page, 'Close').click();
+  await button(page, 'Close').tap();
 
-  await page.getByRole('tab', { name: 'VHC' }).click();
+  await page.getByRole('tab', { name: 'VHC' }).tap();
   await expect(ring).toBeHidden();
   await expect(button(page, 'Show the clock')).toHaveText(/^\+04:/);
   await screenshot(page, 'job-shrunk');
-  await button(page, 'Pause').click();
+  await button(page, 'Pause').tap();
   await screenshot(page, 'pause');
-  await button(page, 'Finished? Clock off').click();
+  await button(page, 'Finished? Clock off').tap();
   await expect.poll(() => tech.job('1043')).toMatchObject({ status: 'paused', clockedOff: true });
 });
 
@@ -94,13 +94,13 @@ test('Acceptance 3: clocking on to B pauses A, offline too, and a clock left on 
 }) => {
   const tech = await api('tech');
   const page = await device({ as: 'tech' });
-  await button(page, 'Clock on to job 1042').click();
+  await button(page, 'Clock on to job 1042').tap();
   await expect(card(page, '1042')).toContainText('In progress');
   await expect.poll(async () => (await tech.job('1042')).status).toBe('in_progress');
 
   await goOffline(page);
   await clock.advance(40 * MINUTE);
-  await button(page, 'Clock on to job 1043').click();
+  await button(page, 'Clock on to job 1043').tap();
   await expect(page.getByText('Job 1042 is paused.')).toBeVisible();
   await expect(card(page, '1042')).toContainText(/Paused.*(49:\d\d|50:00) left/);
   await expect(card(page, '1043')).toContainText('In progress');
@@ -120,14 +120,14 @@ test('Acceptance 3: clocking on to B pauses A, offline too, and a clock left on 
   await page.reload();
   const question = page.getByRole('dialog', { name: 'When did you stop work?' });
   await expect(question).toContainText('You clocked on yesterday at 09:40');
-  await button(question, 'Close').click();
-  await button(page, 'Clock on to job 1042').click();
+  await button(question, 'Close').tap();
+  await button(page, 'Clock on to job 1042').tap();
   await question.getByLabel('Finish time').fill('5.15');
-  await button(question, 'Clock off').click();
+  await button(question, 'Clock off').tap();
   await expect(question.getByRole('alert')).toContainText('Work started at 09:40');
   await question.getByLabel('Finish time').fill('1030');
   await screenshot(page, 'forgotten');
-  await button(question, 'Clock off at 10:30').click();
+  await button(question, 'Clock off at 10:30').tap();
   await expect(card(page, '1043')).toContainText(/Clocked off.*10:\d\d left.*Carried over/);
   await expect(card(page, '1042')).toContainText('In progress');
   await expect(card(page, '1044')).toBeHidden();

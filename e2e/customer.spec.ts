@@ -23,29 +23,29 @@ test('Acceptance 7: the customer approves one item and confirms, and the technic
   await tap(tech, job, 'pause', { reason: 'awaiting_authority' });
 
   const phone = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc` });
-  await button(phone, 'Send to customer').click();
+  await button(phone, 'Send to customer').tap();
   await expect(text(phone, 'Sam, 2 things need your decision')).toBeVisible();
   await expect(text(phone, `${TYRE}. A photo shows`)).toBeVisible();
   await screenshot(phone, 'send-preview');
-  await button(phone, 'Send now').click();
+  await button(phone, 'Send now').tap();
   await expect(text(phone, 'Not with the customer yet')).toBeVisible();
   await screenshot(phone, 'send-ready');
   await expectAccessible(phone);
-  await button(phone, 'QR code').click();
+  await button(phone, 'QR code').tap();
   const link = await text(phone, /\/v\/[\w-]{32}$/).innerText();
   await screenshot(phone, 'send-qr');
-  await button(phone, 'Close').click();
+  await button(phone, 'Close').tap();
 
   const page = await device({ at: link });
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sam, 2 things need your decision');
   await expect(text(phone, 'Not opened')).toBeVisible();
   await screenshot(page, 'page-top');
-  await page.getByRole('link', { name: `${PADS}, photo 1` }).click();
+  await page.getByRole('link', { name: `${PADS}, photo 1` }).tap();
   await expect(page.getByRole('dialog').getByRole('img')).toHaveJSProperty('naturalWidth', 800);
-  await button(page, 'Close').click();
+  await button(page, 'Close').tap();
   await expect(text(phone, 'Opened just now')).toBeVisible();
 
-  await Promise.all([page.waitForResponse(/decisions/), button(page, `Approve ${PADS}`).click()]);
+  await Promise.all([page.waitForResponse(/decisions/), button(page, `Approve ${PADS}`).tap()]);
   await page.reload();
   await expect(button(page, `Approve ${PADS}`)).toHaveAttribute('aria-pressed', 'true');
   await expect(page.getByRole('listitem').filter({ hasText: 'Mid-range tyre' })).toContainText(
@@ -56,11 +56,11 @@ test('Acceptance 7: the customer approves one item and confirms, and the technic
   await expectAccessible(page);
 
   await goOffline(page);
-  await button(page, 'Confirm and agree to pay £189.00').click();
+  await button(page, 'Confirm and agree to pay £189.00').tap();
   await expect(page.getByRole('alert')).toContainText('Check your signal');
   await goOnline(page);
-  await button(phone, 'Back').click();
-  await button(page, 'Confirm and agree to pay £189.00').click();
+  await button(phone, 'Back').tap();
+  await button(page, 'Confirm and agree to pay £189.00').tap();
   await expect(text(page, `Confirmed by ${NAME}, online`)).toBeVisible();
   await expect(page.getByRole('button', { name: /Approve|Decline|Confirm/ })).toHaveCount(0);
 
@@ -69,7 +69,7 @@ test('Acceptance 7: the customer approves one item and confirms, and the technic
   await expect(decisions).toContainText(/Confirmed by Zoë.+£189.00.+Approved.+£118.50.+Declined/);
   await expect(decisions.getByRole('button')).toHaveCount(0);
   await screenshot(phone, 'confirmed');
-  await button(phone, 'Resume: the customer has answered').click();
+  await button(phone, 'Resume: the customer has answered').tap();
   await expect.poll(() => tech.job('1042')).toMatchObject({ status: 'in_progress', allottedMinutes: 138 });
 
   await screenshot(page, 'page-record', { fullPage: true });
@@ -100,8 +100,8 @@ test('the page works with no JavaScript, by keyboard, at 320 px and at 200% text
   await expectAccessible(small);
 
   const plain = await device({ at: link, javaScript: false });
-  await button(plain, `Approve ${PADS}`).click();
-  await button(plain, 'Ask us to call you').click();
+  await button(plain, `Approve ${PADS}`).tap();
+  await button(plain, 'Ask us to call you').tap();
   await expect(text(plain, 'We will call you')).toBeVisible();
   await plain.getByLabel('Your full name').fill(NAME);
   await plain.keyboard.press('Enter');
@@ -126,7 +126,7 @@ test('Send waits for a connection and for photos, can be cancelled, and stops if
   await goOffline(phone);
   const [chooser] = await Promise.all([
     phone.waitForEvent('filechooser'),
-    button(phone, `Choose photos of ${PADS}`).click(),
+    button(phone, `Choose photos of ${PADS}`).tap(),
   ]);
   await chooser.setFiles({
     name: 'pads.jpg',
@@ -134,8 +134,8 @@ test('Send waits for a connection and for photos, can be cancelled, and stops if
     buffer: await drawImage().jpeg().toBuffer(),
   });
   await expect(button(phone, /Photo 1 of/)).toBeVisible();
-  await button(phone, 'Send to customer').click();
-  await button(phone, 'Send now').click();
+  await button(phone, 'Send to customer').tap();
+  await button(phone, 'Send now').tap();
   await goOnline(phone);
   await expect(button(phone, 'QR code')).toBeVisible();
   expect((await customerAt((await job.report()).link).read()).items[0].photoUrls).toHaveLength(1);
@@ -143,19 +143,19 @@ test('Send waits for a connection and for photos, can be cancelled, and stops if
   await job.edit(TYRE, { status: 'ok' });
   await expect(text(phone, 'Offered work was removed.')).toBeVisible();
   await goOffline(phone);
-  await button(phone, 'Send now').click();
+  await button(phone, 'Send now').tap();
   await expect(text(phone, 'It goes as soon as this phone has a connection.')).toBeVisible();
   await screenshot(phone, 'send-waiting');
-  await button(phone, 'Cancel sending').click();
+  await button(phone, 'Cancel sending').tap();
 
-  await button(phone, 'Send now').click();
+  await button(phone, 'Send now').tap();
   await job.edit(PADS, { note: 'Reworded at the desk.' });
   await goOnline(phone);
   await expect(text(phone, 'The health check has changed since you looked')).toBeVisible();
   await expect(text(phone, 'Reworded at the desk.')).toBeVisible();
   expect((await job.report()).state).toBe('draft');
 
-  await button(phone, 'Send now').click();
+  await button(phone, 'Send now').tap();
   await expect(button(phone, 'QR code')).toBeVisible();
   expect((await customerAt((await job.report()).link).read()).items[0].note).toBe('Reworded at the desk.');
 });
@@ -180,7 +180,7 @@ test('a link is passed on by share sheet, e-mail or clipboard, or opened on the 
       }),
   });
   async function passOn(way, noted) {
-    await button(phone, way).click();
+    await button(phone, way).tap();
     await expect(phone.getByRole('group', { name: 'With the customer' })).toContainText(noted);
     return phone.evaluate('window.passedOn');
   }
@@ -205,13 +205,13 @@ test('a stray tap on work that the customer has been offered asks before it with
   const phone = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc` });
   const ok = phone.getByRole('radiogroup', { name: `${TYRE} status` }).getByRole('radio', { name: 'OK' });
   for (const control of [ok, button(phone, 'Remove Mid-range tyre, fitted')]) {
-    await control.click();
-    await button(phone, 'Keep the work').click();
+    await control.tap();
+    await button(phone, 'Keep the work').tap();
   }
   expect((await customer.read()).state).toBe('sent');
 
-  await ok.click();
-  await button(phone, 'Withdraw the link').click();
+  await ok.tap();
+  await button(phone, 'Withdraw the link').tap();
   await expect.poll(customer.page).toContain('This link has been withdrawn');
 });
 
@@ -225,30 +225,30 @@ test('a controller answers a call, records the decision, amends it and opens the
   await customer.post('call');
   await expect(text(desk, 'Wants a call')).toBeVisible();
   await screenshot(desk, 'board');
-  await text(desk, 'Wants a call').click();
+  await text(desk, 'Wants a call').tap();
   await expect(button(desk, 'Ring 07700900123')).toBeVisible();
   await screenshot(desk, 'wants-call');
 
-  await button(desk, 'Record a decision').click();
+  await button(desk, 'Record a decision').tap();
   const choose = (label: string, name: string) =>
-    desk.getByRole('radiogroup', { name: label }).getByRole('radio', { name }).click();
+    desk.getByRole('radiogroup', { name: label }).getByRole('radio', { name }).tap();
   await choose(PADS, 'Approved');
   await desk.getByLabel('Who decided').fill('Jo Example');
-  await button(desk, 'Record £189.00 approved').click();
+  await button(desk, 'Record £189.00 approved').tap();
   await expect(text(desk, 'Choose what they said')).toBeVisible();
   await screenshot(desk, 'record-decision');
   await choose(TYRE, 'Declined');
-  await button(desk, 'Record £189.00 approved').click();
+  await button(desk, 'Record £189.00 approved').tap();
 
-  await button(desk, `Amend ${TYRE}`).click();
+  await button(desk, `Amend ${TYRE}`).tap();
   await desk.getByLabel('Who approved it').fill('Jo Example');
   await desk.getByLabel('Reason').fill('Rang back');
   await screenshot(desk, 'amend');
-  await button(desk, 'Save the amendment').click();
+  await button(desk, 'Save the amendment').tap();
   await expect(text(desk, 'Adds 66 min to the job')).toBeVisible();
   await screenshot(desk, 'amended');
 
-  await button(desk, 'Authority record').click();
+  await button(desk, 'Authority record').tap();
   const record = desk.frameLocator('iframe').locator('main');
   await expect(record).toContainText('Confirmed by Jo Example, by phone');
   await expect(record).toContainText('Amended by Helen Marsh at the request of Jo Example');

@@ -71,7 +71,7 @@ test('so do the sign-in screen, and a question over a sheet', async ({ device })
   await signIn(page, 'controller');
   await visit(page, { path: 'admin/staff', presses: ['Add a person'] });
   await page.getByLabel('Name', { exact: true }).fill('Unsaved');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Close' }).tap();
   await page.getByRole('button', { name: /^Discard/ }).waitFor();
   await inspect(page);
 });

@@ -12,14 +12,14 @@ test('work declined last time is quoted again in one tap, at today’s price', a
   const earlier = phone.getByRole('group', { name: 'Not approved last time: Nearside rear tyre' });
   await expect(earlier).toContainText('£118.50');
   await screenshot(phone, 'earlier-work');
-  await earlier.getByRole('button', { name: 'Quote again at £126.00' }).click();
+  await earlier.getByRole('button', { name: 'Quote again at £126.00' }).tap();
   await expect(earlier).toBeHidden();
   await expect
     .poll(() => job.item('Nearside rear tyre'))
     .toMatchObject({ status: 'recommended', quoteLines: [{ priceTotal: '126.00' }] });
 
   await phone.goto('/app/figures');
-  await phone.getByRole('radio', { name: 'This week' }).click();
+  await phone.getByRole('radio', { name: 'This week' }).tap();
   await expect(phone.getByRole('group', { name: 'Hours' })).toContainText(/Allotted4\.10 h.*Worked3\.75 h/);
   await expect(phone.getByText('109%')).toBeVisible();
   await screenshot(phone, 'figures');

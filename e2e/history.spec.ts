@@ -21,7 +21,7 @@ test('Acceptance 12: History fills in a new registration from the vehicle lookup
   const page = await device({ as: 'tech', at: `/app/jobs/${(await controller.job('7001')).id}` });
 
   const lookup = page.waitForResponse(/\/vehicles\/lookup\?registration=HK70RZU/);
-  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByRole('tab', { name: 'History' }).tap();
   expect((await lookup).status()).toBe(200);
   await expect(page.getByTestId('vehicle-make')).toContainText('Mazda');
   await expect(page.getByTestId('vehicle-colour')).toContainText('Red');
@@ -41,17 +41,17 @@ test('a vehicle that the register lacks is left blank, and is entered by hand wh
   await screenshot(page, 'history-unknown');
   await goOffline(page);
 
-  await page.getByRole('button', { name: 'Enter details' }).click();
+  await page.getByRole('button', { name: 'Enter details' }).tap();
   await page.getByRole('textbox', { name: 'Make' }).fill('Škoda');
   await page.getByRole('textbox', { name: 'MOT expiry' }).fill('31/2/27');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save' }).tap();
   await expect(page.getByText('Enter a date, such as 14/03/2027')).toBeVisible();
   await screenshot(page, 'history-details');
   await page.getByRole('textbox', { name: 'MOT expiry' }).fill('1/3/27');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: 'Record mileage' }).click();
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await page.getByRole('button', { name: 'Record mileage' }).tap();
   await page.getByRole('textbox', { name: 'Odometer reading' }).fill('48,250');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save' }).tap();
   await expect(page.getByText('48,250 miles')).toBeVisible();
   await expect(page.getByTestId('vehicle-make')).toContainText('Škoda');
 
@@ -94,7 +94,7 @@ test.describe('with the demo’s history', () => {
     await page.getByText('Front discs lipped').scrollIntoViewIfNeeded();
     await screenshot(page, 'history-visits');
 
-    await oldest(page).getByText('Battery warranty.pdf').click();
+    await oldest(page).getByText('Battery warranty.pdf').tap();
     await expect(page.getByRole('heading', { name: 'Battery warranty.pdf' })).toBeVisible();
   });
 });

@@ -18,7 +18,7 @@ test('the web app works over TLS, with live updates, and runs no injected script
       await device({ origin: server.url, as: 'tech' }),
     ];
     await expect(tablet.getByRole('button', { name: 'Clock on to job 1042' })).toBeVisible();
-    await phone.getByRole('button', { name: 'Clock on to job 1042' }).click();
+    await phone.getByRole('button', { name: 'Clock on to job 1042' }).tap();
     await expect(tablet.getByRole('button', { name: 'Pause job 1042' })).toBeVisible();
 
     // A page of its own, since a device fails the test on any breach of the policy.

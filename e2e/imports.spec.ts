@@ -11,7 +11,7 @@ test('a controller previews a file, matches a heading, imports it and sees the r
   const page = await device({ as: 'controller', at: '/app/admin/imports' });
   const tech = await api('tech');
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Template for stock' }).click();
+  await page.getByRole('button', { name: 'Template for stock' }).tap();
   expect(await readFile(await (await download).path(), 'utf8')).toBe(
     'Part number,Description,On hand,Barcode\r\n',
   );
@@ -27,8 +27,8 @@ test('a controller previews a file, matches a heading, imports it and sees the r
   );
   await expect(page.getByText('No column was found for: Job number')).toBeVisible();
   await screenshot(page, 'import-headings');
-  await page.getByRole('button', { name: 'Card: Not imported' }).click();
-  await page.getByRole('radio', { name: 'Job number' }).click();
+  await page.getByRole('button', { name: 'Card: Not imported' }).tap();
+  await page.getByRole('radio', { name: 'Job number' }).tap();
 
   await expect(page.getByText('Row 3 · plannedDate')).toBeVisible();
   await expect(page.getByText('1.5 is read as 90 minutes')).toBeVisible();
@@ -44,7 +44,7 @@ test('a controller previews a file, matches a heading, imports it and sees the r
     await held;
     await route.fulfill({ response });
   });
-  await page.getByRole('button', { name: 'Import 1 row' }).click();
+  await page.getByRole('button', { name: 'Import 1 row' }).tap();
   await expect(page.getByText('4 of 4 rows')).toBeVisible();
   await press(page, 'Back');
   await press(page, 'Stay');

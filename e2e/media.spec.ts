@@ -64,11 +64,11 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   const tech = await api('tech');
   const job = await quotedCheck(tech);
   const page = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc`, camera, keepsAppFiles: true });
-  await button(page, 'Record video').click();
-  await button(page, 'Start recording').click();
+  await button(page, 'Record video').tap();
+  await button(page, 'Start recording').tap();
   await expect(page.getByRole('timer').filter({ hasText: '/ 3:00' })).not.toHaveText('0:00 / 3:00');
   await screenshot(page, 'recording');
-  await button(page, 'Stop recording').click();
+  await button(page, 'Stop recording').tap();
   await expect(page.getByLabel('Your recording')).toBeVisible();
 
   // A recording outlives a restart both before and after it is submitted.
@@ -76,10 +76,10 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   await expect(page.getByLabel('Your recording')).toHaveJSProperty('videoWidth', 320);
   await screenshot(page, 'preview');
   await goOffline(page);
-  await button(page, 'Submit').click();
+  await button(page, 'Submit').tap();
   await expect(page.getByText('Waiting for a connection').last()).toBeVisible();
   await screenshot(page, 'submitted');
-  await button(page, 'Back to the health check').click();
+  await button(page, 'Back to the health check').tap();
   await restart(page);
   await expect(page.getByRole('group', { name: 'Video' })).toContainText('Waiting for a connection');
   const letProcess = holdNextRead(server);
@@ -89,7 +89,7 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   await expect(page.getByText('Ready', { exact: true })).toBeVisible(PROCESSING);
   await screenshot(page, 'video-ready');
 
-  await button(page, 'Play the video').click();
+  await button(page, 'Play the video').tap();
   await expect(page.locator('video')).toHaveJSProperty('ended', true, PROCESSING);
   const [red, green] = await page.locator('video').evaluate(async (video) => {
     await new Promise((resolve) => Object.assign(video, { onseeked: resolve, currentTime: 0 }));
@@ -111,7 +111,7 @@ test('Acceptance 11: a submitted video goes from processing to ready and starts 
   const letFinish = holdNextRead(server);
   await upload(server, tech, { jobId: job.id, kind: 'video' }, portrait);
   await page.goto(`/app/jobs/${job.id}/send`);
-  await button(page, 'Send when the video is ready').click();
+  await button(page, 'Send when the video is ready').tap();
   await expect(page.getByText('Waiting for the video')).toBeVisible();
   letFinish();
   await expect.poll(async () => (await job.report()).link, PROCESSING).not.toBeNull();
@@ -139,13 +139,13 @@ test('a report can go ahead of its video, and a video that fails offers Retry', 
   await upload(server, tech, { jobId: job.id, kind: 'video' }, await readFile(clip));
 
   const page = await device({ as: 'tech', at: `/app/jobs/${job.id}?tab=vhc` });
-  await button(page, 'Send to customer').click();
-  await button(page, 'Send now without the video').click();
+  await button(page, 'Send to customer').tap();
+  await button(page, 'Send now without the video').tap();
   await expect.poll(job.report).toMatchObject({ state: 'sent', videoId: null });
-  await button(page, 'Back').click();
+  await button(page, 'Back').tap();
   letRead('junk');
   await expect(page.getByText('The video could not be prepared')).toBeVisible(PROCESSING);
-  await button(page, 'Retry').click();
+  await button(page, 'Retry').tap();
   await expect(button(page, 'Play the video')).toBeVisible(PROCESSING);
 });
 
@@ -174,26 +174,26 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
   await chooseFiles(page, 'Take a photo of Nearside front tyre', photo);
   await expect(button(page, 'Photo 1 of Nearside front tyre, waiting to upload')).toBeVisible();
   await restart(page);
-  await button(page, 'Photo 1 of Nearside front tyre, waiting to upload').click();
+  await button(page, 'Photo 1 of Nearside front tyre, waiting to upload').tap();
   await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 1600);
   await screenshot(page, 'photo');
-  await button(page, 'Close').click();
+  await button(page, 'Close').tap();
   await screenshot(page, 'photo-waiting');
   await goOnline(page);
-  await button(page, 'Photo 1 of Nearside front tyre').click(PROCESSING);
+  await button(page, 'Photo 1 of Nearside front tyre').tap(PROCESSING);
   const [{ url, vhcItemId }] = await stored();
   expect(vhcItemId).toBe(job.tyreId);
   expect((await sharp(await (await page.request.get(server.url + url)).body()).metadata()).width).toBe(1600);
-  await button(page, 'Remove photo').click();
-  await button(page, 'Remove').click();
+  await button(page, 'Remove photo').tap();
+  await button(page, 'Remove').tap();
   await expect.poll(stored).toEqual([]);
 
-  await button(page, 'Record video').click();
+  await button(page, 'Record video').tap();
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await screenshot(page, 'camera-denied');
-  await button(page, 'Back').last().click();
+  await button(page, 'Back').last().tap();
 
-  await page.getByRole('tab', { name: 'Documents' }).click();
+  await page.getByRole('tab', { name: 'Documents' }).tap();
   await expect(page.getByText('No documents yet')).toBeVisible();
   await screenshot(page, 'documents-empty');
   const pdf = await samplePdf(['Wiring diagram', 'Fuse 12 feeds the horn.'], ['Second page']);
@@ -220,26 +220,26 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
   await expect(button(page, 'Open Photo.jpg')).toBeVisible();
   await screenshot(page, 'documents');
   await expectAccessible(page);
-  await button(page, 'Remove Half.pdf').click();
+  await button(page, 'Remove Half.pdf').tap();
   await expect(page.getByText('Half.pdf')).toHaveCount(0);
 
   const viewer = page.frameLocator('iframe');
-  await page.getByRole('button', { name: 'Open Horn circuit' }).click();
+  await page.getByRole('button', { name: 'Open Horn circuit' }).tap();
   await expect(viewer.getByText('Fuse 12 feeds the horn.')).toBeVisible();
   await expect(viewer.getByText('Page 1 of 2')).toBeVisible();
   await screenshot(page, 'pdf');
   const sheetWidth = async () => (await viewer.locator('.page').first().boundingBox()).width;
   const fitted = await sheetWidth();
-  await button(viewer, 'Zoom in').click();
+  await button(viewer, 'Zoom in').tap();
   expect((await sheetWidth()) / fitted).toBeCloseTo(1.41, 1);
-  await button(page, 'Back').last().click();
-  await button(page, 'Open Photo.jpg').click();
+  await button(page, 'Back').last().tap();
+  await button(page, 'Open Photo.jpg').tap();
   await expect(viewer.getByRole('img')).toHaveJSProperty('naturalWidth', 2000);
 
-  await button(page, 'Back').last().click();
+  await button(page, 'Back').last().tap();
   await goOffline(page);
   await expect(page.getByText('Offline – will sync')).toBeVisible();
-  await button(page, 'Open Photo.jpg').click();
+  await button(page, 'Open Photo.jpg').tap();
   await expect(page.getByText('Documents need a connection')).toBeVisible();
   await goOnline(page);
   await expect(viewer.getByRole('img')).toBeVisible();

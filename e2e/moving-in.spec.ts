@@ -75,12 +75,12 @@ test('a dealership goes from an empty folder to a confirmed report, which surviv
 
   const phone = await device({ origin, as: { email: 'tech@hill.example', password: 'torque wrench' } });
   await press(phone, 'Clock on to job 5101');
-  await phone.getByText('AB12 CDE').first().click();
-  await phone.getByRole('tab', { name: 'VHC' }).click();
+  await phone.getByText('AB12 CDE').first().tap();
+  await phone.getByRole('tab', { name: 'VHC' }).tap();
   const brakes = phone.getByRole('group', { name: 'Rear brake pads', exact: true });
-  await brakes.getByRole('radio', { name: 'Urgent' }).click();
+  await brakes.getByRole('radio', { name: 'Urgent' }).tap();
   await press(brakes, 'Add work');
-  await phone.getByRole('dialog').getByRole('button', { name: 'Rear brake shoes, fitted' }).click();
+  await phone.getByRole('dialog').getByRole('button', { name: 'Rear brake shoes, fitted' }).tap();
   for (const group of VHC_GROUPS) await press(phone, `Rest OK, ${group}`);
   await press(phone, 'Send to customer');
   await press(phone, 'Send now');

@@ -4,8 +4,8 @@ import { button, expect, expectAccessible, goOffline, goOnline, screenshot, sign
 const banner = (page) => button(page, /Offline – will sync/);
 
 async function openTab(page, plannerRef, tab) {
-  await page.getByTestId(`job-${plannerRef}`).getByRole('button').first().click();
-  await page.getByRole('tab', { name: tab }).click();
+  await page.getByTestId(`job-${plannerRef}`).getByRole('button').first().tap();
+  await page.getByRole('tab', { name: tab }).tap();
 }
 
 test("the app starts offline with today's jobs, and keeps unsent work for its own user", async ({
@@ -21,23 +21,23 @@ test("the app starts offline with today's jobs, and keeps unsent work for its ow
   await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
   await expect(page.getByTestId('job-1044')).toBeVisible();
   await goOffline(page);
-  await button(page, 'Clock on to job 1042').click();
+  await button(page, 'Clock on to job 1042').tap();
   await expect(banner(page)).toContainText('1 change');
 
   await page.reload();
   await expect(page.getByTestId('job-1042')).toContainText('In progress');
   await openTab(page, '1044', 'Checklist');
-  await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox').first().tap();
   await expect(banner(page)).toContainText('2 changes');
-  await banner(page).click();
+  await banner(page).tap();
   await expect(page.getByRole('group', { name: 'Clock on to job 1042' })).toContainText('Waiting');
   await expectAccessible(page);
   await screenshot(page, 'outbox-waiting');
 
   await page.goto('/app/settings');
-  await button(page, 'Sign out').click();
+  await button(page, 'Sign out').tap();
   await expect(page.getByText('2 changes have not reached the server')).toBeVisible();
-  await button(page, 'Sign out anyway').click();
+  await button(page, 'Sign out anyway').tap();
   await goOnline(page);
   await signIn(page, 'tech2');
   await expect(page.getByTestId('job-1045')).toBeVisible();
@@ -47,7 +47,7 @@ test("the app starts offline with today's jobs, and keeps unsent work for its ow
   expect((await controller.job('1042')).status).toBe('allocated');
 
   await page.goto('/app/settings');
-  await button(page, 'Sign out').click();
+  await button(page, 'Sign out').tap();
   await signIn(page, 'tech');
   await expect.poll(async () => (await controller.job('1042')).status).toBe('in_progress');
   await expect
@@ -64,7 +64,7 @@ test('five actions queued before the refresh token is revoked all arrive after s
   await expect(page.getByTestId('job-1044')).toBeVisible();
   await goOffline(page);
   for (const plannerRef of ['1042', '1043', '1044', '1042', '1043']) {
-    await button(page, `Clock on to job ${plannerRef}`).click();
+    await button(page, `Clock on to job ${plannerRef}`).tap();
     await expect(button(page, `Pause job ${plannerRef}`)).toBeEnabled();
   }
   await expect(banner(page)).toContainText('5 changes');
@@ -87,16 +87,16 @@ test('a rejected action shows its reason, and can be tried again or discarded', 
   await openTab(page, '1042', 'Checklist');
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await goOffline(page);
-  await button(page, 'Add an item').click();
+  await button(page, 'Add an item').tap();
   await page.getByLabel('What is to be done').fill('Refit the undertray');
-  await button(page, 'Add to checklist').click();
-  await button(page, 'Complete job').click();
-  await button(page, 'Complete').click();
+  await button(page, 'Add to checklist').tap();
+  await button(page, 'Complete job').tap();
+  await button(page, 'Complete').tap();
   await expect(banner(page)).toContainText('2 changes');
 
   await controller.call('completeJob', { params });
   await goOnline(page);
-  await button(page, /1 change not accepted/).click();
+  await button(page, /1 change not accepted/).tap();
   const refused = page.getByRole('group', { name: /Refit the undertray/ });
   const complete = page.getByRole('group', { name: 'Complete job 1042' });
   await expect(refused).toContainText('This job is complete.');
@@ -105,13 +105,13 @@ test('a rejected action shows its reason, and can be tried again or discarded', 
   await screenshot(page, 'outbox-rejected');
 
   await controller.call('reopenJob', { params });
-  await button(refused, 'Discard').click();
+  await button(refused, 'Discard').tap();
   await expect(page.getByText('This also stops 1 change waiting for it.')).toBeVisible();
   await screenshot(page, 'outbox-discard');
-  await button(page.getByRole('dialog'), 'Discard').click();
+  await button(page.getByRole('dialog'), 'Discard').tap();
   await expect(complete).toContainText('Stopped, because');
   expect((await tech.job('1042')).status).not.toBe('complete');
-  await button(complete, 'Try again').click();
+  await button(complete, 'Try again').tap();
   await expect(page.getByText('Everything is synced')).toBeVisible();
   expect((await tech.job('1042')).status).toBe('complete');
 });

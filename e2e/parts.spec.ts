@@ -6,8 +6,8 @@ const OIL_FILTER = '036000291452';
 const onHand = async (tech, barcode) => (await tech.call('findStockItem', { query: { barcode } })).onHand;
 
 async function openScanner(phone) {
-  await button(phone, 'Issue part').click();
-  await button(phone, 'Scan a barcode').click();
+  await button(phone, 'Issue part').tap();
+  await button(phone, 'Scan a barcode').tap();
 }
 
 test('Acceptance 9: a scanned part is listed as issued, and stock falls by one', async ({
@@ -33,11 +33,11 @@ test('Acceptance 9: a scanned part is listed as issued, and stock falls by one',
     ['-1', 'Enter more than 0'],
   ]) {
     await quantity.fill(typed);
-    await button(phone, 'Issue').click();
+    await button(phone, 'Issue').tap();
     await expect(phone.getByText(error)).toBeVisible();
   }
   await quantity.fill('1');
-  await button(phone, 'Issue').click();
+  await button(phone, 'Issue').tap();
 
   await expect(phone.getByRole('tabpanel')).toContainText(/OF-1001 · Qty 1\W*Issued/);
   await expect(phone.getByRole('tabpanel')).toContainText(/OF-1001 · Qty 1\W*Prepared/);
@@ -58,21 +58,21 @@ test('a denied camera offers manual entry, and more than is on hand warns and te
   await expect(phone.getByText('Scanning needs the camera.')).toBeVisible();
   const code = phone.getByRole('textbox', { name: 'Barcode or part number' });
   await code.fill('5012345678900');
-  await button(phone, 'Find part').click();
+  await button(phone, 'Find part').tap();
   await expect(phone.getByText('Part not found')).toBeVisible();
   await screenshot(phone, 'scan-denied');
   await code.fill('bt 096');
-  await button(phone, 'Find part').click();
+  await button(phone, 'Find part').tap();
   await phone.getByRole('textbox', { name: 'Quantity' }).fill('2');
   await expect(phone.getByText('Only 1 on hand.')).toBeVisible();
-  await button(phone, 'Issue anyway').click();
+  await button(phone, 'Issue anyway').tap();
   await expect(phone.getByText('with 1 on hand. Please check the stock.')).toBeVisible();
 
-  await button(phone, 'Issue part').click();
+  await button(phone, 'Issue part').tap();
   await phone.getByRole('searchbox', { name: 'Search stock' }).fill('oil 5w30');
-  await phone.getByRole('button', { name: /Engine oil 5W-30/ }).click();
+  await phone.getByRole('button', { name: /Engine oil 5W-30/ }).tap();
   await phone.getByRole('textbox', { name: 'Quantity' }).fill('4,3');
-  await button(phone, 'Issue').click();
+  await button(phone, 'Issue').tap();
   await expect.poll(() => onHand(tech, 'OIL-5W30')).toBe(175.7);
 });
 
@@ -88,16 +88,16 @@ test('a note written offline reaches the Parts Inbox, and the technician hears w
   await tap(tech, job, 'pause', { reason: 'awaiting_parts' });
   const desk = await device({ as: 'parts', size: 'desk' });
   const phone = await device({ as: 'tech' });
-  await phone.getByTestId('job-1043').getByText('Volkswagen Golf').click();
-  await phone.getByRole('tab', { name: 'Parts' }).click();
+  await phone.getByTestId('job-1043').getByText('Volkswagen Golf').tap();
+  await phone.getByRole('tab', { name: 'Parts' }).tap();
   await expect(phone.getByText('No parts are listed')).toBeVisible();
 
   await goOffline(phone);
-  await button(phone, 'Note to parts').click();
+  await button(phone, 'Note to parts').tap();
   await phone.getByRole('textbox', { name: 'Note' }).fill('Front discs are warped. Have we a pair?');
-  await button(phone, 'Send note').click();
+  await button(phone, 'Send note').tap();
   await expect(phone.getByText('Waiting to send')).toBeVisible();
-  await button(phone, 'Back').click();
+  await button(phone, 'Back').tap();
   await goOnline(phone);
 
   const card = desk.getByRole('button', { name: /Job 1043/ });
@@ -120,7 +120,7 @@ test('a note written offline reaches the Parts Inbox, and the technician hears w
 
   await expect(phone.getByText('Parts, job 1043: Prepared: 2 × Front brake disc, vented')).toBeVisible();
   await expect(phone.getByTestId('job-1043')).toContainText('News from parts');
-  await button(phone, 'Open').click();
+  await button(phone, 'Open').tap();
   await expect(phone.getByText('New', { exact: true })).toBeVisible();
   await expect(desk.getByText('Read', { exact: true })).toBeVisible();
   await screenshot(phone, 'parts-tab');

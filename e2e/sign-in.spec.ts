@@ -10,18 +10,18 @@ test('signing in shows its errors inline, survives an expired token, and returns
 }) => {
   const page = await device();
   const submit = page.getByRole('button', { name: 'Sign in', exact: true });
-  await submit.click();
+  await submit.tap();
   await expect(page.getByText('Enter an e-mail address')).toBeVisible();
   await page.getByLabel('E-mail').fill(' Tech@Demo.example');
   await page.getByLabel('Password', { exact: true }).fill('not the password');
-  await submit.click();
+  await submit.tap();
   await expect(page.getByRole('alert')).toContainText('Wrong e-mail or password.');
   await expectAccessible(page);
   await screenshot(page, 'sign-in');
 
   await signIn(page, 'tech');
   await expect(heading(page, 'My Jobs')).toBeVisible();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).tap();
   await expect(page).toHaveURL('/app/settings');
 
   await clock.advance(2 * HOUR);
@@ -49,11 +49,11 @@ test('each role has its own bar, the browser’s back button works, and a second
   await expect(heading(parts, 'Parts Inbox')).toBeVisible();
 
   const page = await device({ as: 'controller', at: '/app/admin/staff' });
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back' }).tap();
   await expect(heading(page, 'Admin')).toBeVisible();
   await expect(bar(page)).toHaveText([/Workshop/, /Review/, /Figures/, /Admin/, /Settings/]);
-  await page.getByRole('tab', { name: 'Workshop' }).click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('tab', { name: 'Workshop' }).tap();
+  await page.getByRole('tab', { name: 'Settings' }).tap();
   await expect(page).toHaveURL('/app/settings');
   await page.goBack();
   await expect(heading(page, 'Workshop')).toBeVisible();
@@ -63,6 +63,6 @@ test('each role has its own bar, the browser’s back button works, and a second
   await expect(second.getByText('The app is open in another tab')).toBeVisible();
   await screenshot(second, 'second-tab');
   await page.close();
-  await second.getByRole('button', { name: 'Try again' }).click();
+  await second.getByRole('button', { name: 'Try again' }).tap();
   await expect(heading(second, 'Workshop')).toBeVisible();
 });

@@ -7,12 +7,12 @@ const PADS = 'Front brake pads';
 const TYRE = 'Nearside front tyre';
 
 const card = (page, label) => page.getByRole('group', { name: label, exact: true });
-const setStatus = (page, label, name) => card(page, label).getByRole('radio', { name }).click();
+const setStatus = (page, label, name) => card(page, label).getByRole('radio', { name }).tap();
 const vhcTab = (job) => `/app/jobs/${job.id}?tab=vhc`;
 
 async function addWork(page, label, work) {
-  await button(card(page, label), 'Add work').click();
-  await page.getByRole('dialog', { name: 'Add work' }).getByRole('button', { name: work }).click();
+  await button(card(page, label), 'Add work').tap();
+  await page.getByRole('dialog', { name: 'Add work' }).getByRole('button', { name: work }).tap();
 }
 
 test('a 30-item health check with two findings is quoted and sent in 20 taps or fewer', async ({
@@ -25,20 +25,20 @@ test('a 30-item health check with two findings is quoted and sent in 20 taps or 
     addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),
   );
 
-  await page.getByRole('tab', { name: 'VHC' }).click();
+  await page.getByRole('tab', { name: 'VHC' }).tap();
   await expect(page.getByLabel('0 of 30 set')).toBeVisible();
   await screenshot(page, 'fresh');
   await setStatus(page, TYRE, 'Recommended');
   await addWork(page, TYRE, 'Mid-range tyre, fitted');
   await setStatus(page, PADS, 'Urgent');
   await addWork(page, PADS, 'Front brake pads, fitted');
-  for (const group of VHC_GROUPS) await button(page, `Rest OK, ${group}`).click();
+  for (const group of VHC_GROUPS) await button(page, `Rest OK, ${group}`).tap();
   await expect(page.getByRole('group', { name: 'Urgent: 1, £189.00' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Recommended: 1, £118.50' })).toBeVisible();
   await expect(page.getByText('Quoted £307.50')).toBeVisible();
   await screenshot(page, 'finished');
-  await button(page, 'Send to customer').click();
-  await page.getByRole('button', { name: /^Send/ }).last().click();
+  await button(page, 'Send to customer').tap();
+  await page.getByRole('button', { name: /^Send/ }).last().tap();
 
   await expect.poll(async () => (await job.vhc()).report.state).toBe('sent');
   expect((await job.vhc()).report.findings.map(({ label, lines }) => [label, lines[0].priceTotal])).toEqual([
@@ -62,17 +62,17 @@ test('Acceptance 6: with one item unset, Send is disabled and says "Set all item
 
   await expect(button(page, 'Send to customer')).toBeDisabled();
   await expect(card(page, 'Seat belts')).not.toBeInViewport();
-  await page.getByText('Set all items', { exact: true }).click();
+  await page.getByText('Set all items', { exact: true }).tap();
   await expect(card(page, 'Seat belts')).toBeInViewport({ ratio: 0.9 });
   await screenshot(page, 'set-all-items');
 
-  await button(page, 'More for Seat belts').click();
+  await button(page, 'More for Seat belts').tap();
   await screenshot(page, 'more');
-  await button(page, 'Not checked').click();
-  await button(page, 'Save').click();
+  await button(page, 'Not checked').tap();
+  await button(page, 'Save').tap();
   await expect(page.getByText('Say why it could not be checked')).toBeVisible();
   await screenshot(page, 'not-checked-sheet');
-  await button(page, 'The car was too full for us to reach it.').click();
+  await button(page, 'The car was too full for us to reach it.').tap();
   await expect(button(page, 'Send to customer')).toBeEnabled();
   await screenshot(page, 'not-checked');
   await expect.poll(async () => (await job.item('Seat belts')).status).toBe('not_checked');
@@ -84,7 +84,7 @@ test('Acceptance 8: Add work on an urgent brake item gives a quote line with a c
 }) => {
   const job = await inspect(await api('tech'), '1042');
   const page = await device({ as: 'tech', at: vhcTab(job) });
-  await button(page, 'Rest OK, Tyres').click();
+  await button(page, 'Rest OK, Tyres').tap();
 
   const pads = card(page, PADS);
   await pads.getByRole('textbox').fill('25');
@@ -93,16 +93,16 @@ test('Acceptance 8: Add work on an urgent brake item gives a quote line with a c
   await pads.getByRole('textbox').fill('2,0');
   await page.keyboard.press('Enter');
   await expect(pads.getByRole('radio', { name: 'Urgent' })).toBeChecked();
-  await button(pads, 'Add a note').click();
+  await button(pads, 'Add a note').tap();
   await screenshot(page, 'note');
-  await page.getByRole('button', { name: 'Worn close to the backing plate' }).click();
+  await page.getByRole('button', { name: 'Worn close to the backing plate' }).tap();
 
-  await button(pads, 'Add work').click();
+  await button(pads, 'Add work').tap();
   const menu = page.getByRole('dialog', { name: 'Add work' });
   await expect(menu.getByRole('button', { name: /£/ }).first()).toContainText('Front brake pads, fitted');
   await screenshot(page, 'menu');
   await expectAccessible(page);
-  await menu.getByRole('button', { name: 'Front brake pads, fitted' }).click();
+  await menu.getByRole('button', { name: 'Front brake pads, fitted' }).tap();
   await expect(pads).toContainText(/Front brake pads, fitted\s*£189\.00/);
   await screenshot(page, 'quoted');
   await expectAccessible(page);
@@ -114,24 +114,24 @@ test('Acceptance 8: Add work on an urgent brake item gives a quote line with a c
       quoteLines: [{ priceTotal: '189.00' }],
     });
 
-  await button(pads, 'Add work').click();
+  await button(pads, 'Add work').tap();
   await menu.getByRole('searchbox').fill('run flat');
   await expect(menu.getByText('Nothing matches')).toBeVisible();
   await screenshot(page, 'menu-empty');
   await menu.getByRole('searchbox').fill('frnt disks');
-  await menu.getByRole('button', { name: 'Front pads and discs' }).click();
+  await menu.getByRole('button', { name: 'Front pads and discs' }).tap();
   await expect(page.getByText('Replace or add?')).toBeVisible();
   await screenshot(page, 'replace-or-add');
-  await button(page, 'Replace').click();
+  await button(page, 'Replace').tap();
   await expect(page.getByText('Quoted £389.00')).toBeVisible();
 
   await setStatus(page, PADS, 'OK');
   await expect(page.getByText('Quoted £0.00')).toBeVisible();
-  await button(page, `${PADS}: OK · 2.0 mm`).click();
+  await button(page, `${PADS}: OK · 2.0 mm`).tap();
   await expect(pads).toContainText('2.0 mm suggests Urgent');
   await screenshot(page, 'overruled');
   await setStatus(page, PADS, 'Urgent');
-  await button(pads, 'Remove Front pads and discs').click();
+  await button(pads, 'Remove Front pads and discs').tap();
   await expect.poll(() => job.item(PADS)).toMatchObject({ status: 'urgent', quoteLines: [] });
 });
 
@@ -151,8 +151,8 @@ test('inspecting and quoting work offline, and a price that has changed is point
   await page
     .getByRole('button', { name: /AB12 ?CDE/ })
     .first()
-    .click();
-  await page.getByRole('tab', { name: 'VHC' }).click();
+    .tap();
+  await page.getByRole('tab', { name: 'VHC' }).tap();
 
   await page.getByLabel(`${TYRE}, inner, mm`).fill('1.4');
   await page.keyboard.press('Enter');
@@ -166,18 +166,18 @@ test('inspecting and quoting work offline, and a price that has changed is point
   await setStatus(page, 'Offside front tyre', 'Recommended');
   await addWork(page, 'Offside front tyre', 'Four-wheel alignment');
   await expect(page.getByText('Charge for it twice?')).toBeVisible();
-  await button(page, 'Cancel').click();
-  await button(page, 'Close').click();
+  await button(page, 'Cancel').tap();
+  await button(page, 'Close').tap();
 
   await setStatus(page, 'Nearside rear tyre', 'OK');
-  await button(page, 'Rest OK, Tyres').click();
-  await button(page, 'Undo Rest OK, Tyres').click();
+  await button(page, 'Rest OK, Tyres').tap();
+  await button(page, 'Undo Rest OK, Tyres').tap();
   await expect(page.getByLabel('3 of 30 set')).toBeVisible();
-  await button(page, 'Add a finding').click();
+  await button(page, 'Add a finding').tap();
   await page.getByLabel('What you found').fill('Leak under the engine');
-  await page.getByRole('dialog').getByRole('radio', { name: 'Recommended' }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Recommended' }).tap();
   await screenshot(page, 'finding');
-  await button(page, 'Add finding').click();
+  await button(page, 'Add finding').tap();
   await expect(card(page, 'Leak under the engine')).toBeInViewport();
   await addWork(page, 'Leak under the engine', 'Leak investigation');
   await expect(page.getByText('Quoted £144.00')).toBeVisible();
@@ -212,12 +212,12 @@ test('a controller prices, sends back, rewords, reviews and sends a health check
   ]);
   await expect(desk.getByText('Nothing to review')).toBeVisible();
 
-  await button(tech, 'Add work').click();
+  await button(tech, 'Add work').tap();
   await tech.getByRole('searchbox').fill('Front caliper');
-  await button(tech, 'Ask for a price').click();
+  await button(tech, 'Ask for a price').tap();
   await screenshot(tech, 'ask-price');
-  await button(tech, 'Ask the controller').click();
-  await button(tech, 'Hand to review').click();
+  await button(tech, 'Ask the controller').tap();
+  await button(tech, 'Hand to review').tap();
   await expect(button(tech, 'Waiting for review')).toBeDisabled();
   await screenshot(tech, 'waiting');
 
@@ -240,7 +240,7 @@ test('a controller prices, sends back, rewords, reviews and sends a health check
   await expect(tech.getByText('AB12 CDE was sent back: Check the hose too')).toBeVisible();
   await expect(tech.getByText('Check the hose too', { exact: true })).toBeVisible();
   await screenshot(tech, 'sent-back');
-  await button(tech, 'Hand to review').click();
+  await button(tech, 'Hand to review').tap();
 
   await expect(button(desk, 'Send back')).toBeVisible();
   await button(desk, 'Mark reviewed').click();
@@ -269,18 +269,18 @@ test('a controller prices, sends back, rewords, reviews and sends a health check
 test('a controller changes the menu and the template in Admin', async ({ api, device }) => {
   const job = await inspect(await api('tech'), '1042');
   const page = await device({ as: 'controller', at: '/app/admin/menu' });
-  await button(page, 'Add a menu item').click();
+  await button(page, 'Add a menu item').tap();
   await page.getByLabel('Name', { exact: true }).fill('Tow bar, fitted');
   await page.getByLabel('Parts price').fill('lots');
   await page.getByLabel('Labour price').fill('120');
   await page.getByLabel('Labour time').fill('60');
   await page.getByLabel('Makes').fill('Ford, Škoda');
-  await button(page, 'Save').click();
+  await button(page, 'Save').tap();
   await expect(page.getByText('Enter an amount, such as 189.00')).toBeVisible();
   await page.getByLabel('Parts price').fill('300');
   await expect(page.getByText('The customer pays £420.00, of which £70.00 is VAT.')).toBeVisible();
   await screenshot(page, 'admin-menu-item');
-  await button(page, 'Save').click();
+  await button(page, 'Save').tap();
   await expect(page.getByRole('dialog')).toBeHidden();
   await screenshot(page, 'admin-menu');
   await page.getByRole('searchbox').fill('tow skoda');
@@ -288,18 +288,18 @@ test('a controller changes the menu and the template in Admin', async ({ api, de
   await expectAccessible(page);
 
   await page.goto('/app/admin/vhc-template');
-  await page.getByRole('button', { name: /^Front brake pads/ }).click();
+  await page.getByRole('button', { name: /^Front brake pads/ }).tap();
   await page.getByLabel('Urgent below').fill('6');
-  await button(page, 'Save').click();
+  await button(page, 'Save').tap();
   await expect(page.getByText('Must be at least the urgent limit')).toBeVisible();
   await screenshot(page, 'admin-template-item');
   await page.getByLabel('Urgent below').fill('2,5');
-  await button(page, 'Save').click();
-  await button(page, 'Move the group Brakes up').click();
+  await button(page, 'Save').tap();
+  await button(page, 'Move the group Brakes up').tap();
   await expect(button(page, 'Move the group Tyres up')).toBeEnabled();
-  await button(page, 'Add to Brakes').click();
+  await button(page, 'Add to Brakes').tap();
   await page.getByLabel('Item', { exact: true }).fill('Brake servo');
-  await button(page, 'Save').click();
+  await button(page, 'Save').tap();
   await expect(button(page, 'Brake servo')).toBeVisible();
   await screenshot(page, 'admin-template');
   await expectAccessible(page);

@@ -16,7 +16,7 @@ const noteSpeech = (page) =>
   });
 
 async function openVoice(page) {
-  await page.getByRole('button', { name: 'Voice clock-on' }).click();
+  await page.getByRole('button', { name: 'Voice clock-on' }).tap();
   return page.getByRole('dialog', { name: 'Voice clock-on' });
 }
 
@@ -67,7 +67,7 @@ test('with the microphone denied, or offline, a tap list says why', async ({ dev
   const sheet = await openVoice(page);
   await expect(sheet.getByText('The microphone is switched off')).toBeVisible();
   await screenshot(page, 'voice-denied');
-  await sheet.getByRole('button', { name: /Clock on to job 1043/ }).click();
+  await sheet.getByRole('button', { name: /Clock on to job 1043/ }).tap();
   await expect.poll(() => clockings(server)).toEqual([{ plannerRef: '1043', type: 'on', source: 'tap' }]);
 
   await goOffline(page);
@@ -75,6 +75,6 @@ test('with the microphone denied, or offline, a tap list says why', async ({ dev
   await openVoice(page);
   await expect(sheet.getByText('Voice needs a connection')).toBeVisible();
   await screenshot(page, 'voice-offline');
-  await sheet.getByRole('button', { name: /Clock on to job 1044/ }).click();
+  await sheet.getByRole('button', { name: /Clock on to job 1044/ }).tap();
   await expect(page.getByTestId('job-1044')).toContainText('In progress');
 });

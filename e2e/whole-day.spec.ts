@@ -1,23 +1,25 @@
 import { DAY, HOUR, MINUTE } from '@workshop/core/time/calendar';
 import { fixture } from '../server/features/imports/testing/send-file';
 import { PADS, quotedCheck, TYRE } from '../server/features/reports/testing/sent-report';
-import { expect, goOffline, goOnline, screenshot, test } from './support';
+import { activate, expect, goOffline, goOnline, screenshot, test } from './support';
 
 const shown = (locator) => locator.filter({ visible: true });
 const button = (scope, name) => shown(scope.getByRole('button', { name, exact: true }));
-const press = (scope, name) => button(scope, name).click();
+const press = (scope, name) => activate(button(scope, name));
 const text = (scope, words) => shown(scope.getByText(words)).first();
-const openTab = (page, name) => shown(page.getByRole('tab', { name })).click();
+const openTab = (page, name) => activate(shown(page.getByRole('tab', { name })));
 const job = (page, number) => shown(page.getByTestId(`job-${number}`));
 const finding = (page, name) => page.getByRole('group', { name, exact: true });
 const sheet = (page) => page.getByRole('dialog').last();
 
 /** Two taps on one spot, with time between them for the first to change the screen. */
 async function doubleTap(page, name) {
-  await button(page, name).click({ trial: true });
+  await button(page, name).tap({ trial: true });
   // Near the top edge, where a button that moves down leaves something else under the thumb.
   const { x, y, width } = await button(page, name).boundingBox();
-  await page.mouse.click(x + width / 2, y + 4, { clickCount: 2, delay: 30 });
+  await page.touchscreen.tap(x + width / 2, y + 4);
+  await page.evaluate('new Promise(requestAnimationFrame)');
+  await page.touchscreen.tap(x + width / 2, y + 4);
 }
 
 async function confirmOnline(customer, choices, label) {
@@ -55,7 +57,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
 
   await test.step('the first car is inspected, quoted and sent from a Wi-Fi dead spot', async () => {
     await doubleTap(phone, 'Clock on to job 5101');
-    await text(phone, 'Job 5101').click();
+    await text(phone, 'Job 5101').tap();
     await openTab(phone, 'VHC');
     await finding(phone, TYRE).waitFor();
     await goOffline(phone);
@@ -63,7 +65,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await phone.keyboard.press('Tab');
     await press(finding(phone, TYRE), 'Add work');
     await press(sheet(phone), /^Mid-range tyre/);
-    await finding(phone, PADS).getByRole('radio', { name: 'Urgent' }).click();
+    await finding(phone, PADS).getByRole('radio', { name: 'Urgent' }).tap();
     await press(finding(phone, PADS), 'Add work');
     await press(sheet(phone), /^Front brake pads, fitted/);
     const { items } = await tech.call('getVhc', { params: { id: (await tech.job('5101')).id } });
@@ -111,7 +113,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
   });
 
   await test.step('the controller gives the running job to someone else', async () => {
-    await text(phone, 'Job 1043').click();
+    await text(phone, 'Job 1043').tap();
     await expect(button(phone, 'Complete job')).toBeVisible();
     await job(desk, '1043').click();
     await press(desk, 'Change job');
@@ -128,7 +130,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
 
   await test.step('parts are asked for, prepared and issued, and the job is completed', async () => {
     await press(phone, 'Clock on to job 5101');
-    await text(phone, 'Job 5101').click();
+    await text(phone, 'Job 5101').tap();
     await openTab(phone, 'Parts');
     await press(phone, 'Note to parts');
     await sheet(phone).getByRole('textbox').fill('Pads for the Focus, please');
@@ -148,7 +150,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
 
     await openTab(phone, 'Checklist');
     for (const name of ['Drain oil', 'Torque wheel nuts', 'Front brake pads, fitted']) {
-      await phone.getByRole('checkbox', { name }).click();
+      await phone.getByRole('checkbox', { name }).tap();
     }
     await press(phone, 'Complete job');
     await press(phone, 'Clock off and complete');
@@ -165,7 +167,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
 
   await test.step('Zoë’s check is reviewed, and she asks for a call and decides by phone', async () => {
     const check = await quotedCheck(tech, '5102');
-    await text(phone, 'Job 5102').click();
+    await text(phone, 'Job 5102').tap();
     await openTab(phone, 'VHC');
     await press(phone, 'Hand to review');
     await expect(shown(desk.getByRole('tab', { name: 'Review, 1 waiting' }))).toBeVisible();

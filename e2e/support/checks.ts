@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { touchScreens } from './controls';
 
 /** Collects what must fail any test: an uncaught error, a breach of the content policy, or a request to another origin. */
 export function watchForFaults(context: BrowserContext, origin: string, faults: string[]) {
@@ -15,6 +16,18 @@ export function watchForFaults(context: BrowserContext, origin: string, faults: 
   context.on('console', (message) => {
     if (message.text().includes('Content Security Policy')) faults.push(message.text());
   });
+}
+
+/** A mouse takes another path through the app than a finger, so a press with one fails a test on a phone. */
+export async function allowOnlyTouch(context: BrowserContext, faults: string[]) {
+  const fault = 'A phone was pressed with a mouse. Use tap() in place of click():';
+  touchScreens.add(context);
+  context.on('console', (message) => {
+    if (message.text().startsWith(fault)) faults.push(message.text());
+  });
+  await context.addInitScript(`addEventListener('pointerdown', ({ pointerType, target }) => {
+    if (pointerType === 'mouse') console.error(${JSON.stringify(fault)}, target.textContent);
+  }, true)`);
 }
 
 /** What the page is showing that breaks WCAG 2.1 AA. */

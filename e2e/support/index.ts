@@ -8,12 +8,12 @@ import {
   type TestServer,
   type TestServerOptions,
 } from '../../server/testing/test-server';
-import { watchForFaults } from './checks';
+import { allowOnlyTouch, watchForFaults } from './checks';
 import { sharedClock } from './shared-clock';
 import { signIn, type Account } from './sign-in';
 
 export { expectAccessible, screenshot } from './checks';
-export { button, chooseFiles, csvFile, press } from './controls';
+export { activate, button, chooseFiles, csvFile, press } from './controls';
 export { expect, signIn };
 
 interface DeviceOptions extends FakeHardware {
@@ -92,6 +92,7 @@ export const test = base.extend<Fixtures>({
       });
       contexts.push(context);
       watchForFaults(context, origin, faults);
+      if (size !== 'desk') await allowOnlyTouch(context, faults);
       await context.grantPermissions(permissions);
       if (origin === server.url) await clock.join(context, options.clockWrongBy);
       const page = await context.newPage();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DEMO_PASSWORD, demoAccount, type DemoName } from '../../server/demo/accounts';
+import { press } from './controls';
 
 export type Account = DemoName | { email: string; password: string };
 
@@ -10,6 +11,6 @@ export async function signIn(page: Page, account: Account) {
   const passwordField = page.getByLabel('Password', { exact: true });
   await page.getByLabel(/^e-?mail/i).fill(email);
   await passwordField.fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await press(page, 'Sign in');
   await passwordField.waitFor({ state: 'hidden' });
 }

@@ -3,6 +3,7 @@ import type { DemoName } from '../../server/demo/accounts';
 import { tap } from '../../server/features/clock/testing/tap';
 import { PADS, quotedCheck } from '../../server/features/reports/testing/sent-report';
 import type { TestServer } from '../../server/testing/test-server';
+import { activate, button } from './controls';
 
 interface Stop {
   /** The address, under `/app/`. */
@@ -72,8 +73,8 @@ export async function planTour(server: TestServer) {
 /** Waits until nothing is loading and no sheet is sliding. */
 async function settled(page: Page) {
   await expect(page.getByRole('progressbar').and(page.locator(':not([aria-valuenow])'))).toHaveCount(0);
-  const close = page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true });
-  if (await close.count()) await close.last().click({ trial: true });
+  const close = button(page.getByRole('dialog'), 'Close');
+  if (await close.count()) await activate(close.last(), { trial: true });
 }
 
 /** Goes to a stop as the browser's own buttons would, which is much quicker than starting the app again. */
@@ -83,7 +84,7 @@ export async function visit(page: Page, { path, presses }: Stop) {
     dispatchEvent(new PopStateEvent('popstate'));
     new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)))`);
   for (const name of presses) {
-    await page.getByRole('button', { name, exact: true }).first().click();
+    await activate(button(page, name).first());
     await page.getByRole('dialog').last().waitFor();
   }
   await settled(page);
