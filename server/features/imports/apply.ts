@@ -3,24 +3,19 @@ import type { Dealership } from '@workshop/core/api/accounts';
 import type { ImportKind, ImportResult } from '@workshop/core/api/imports';
 import type { Services } from '../../platform/services';
 import { transact, type Work } from '../../platform/work';
-import { Problem, type Entry, type Fields, type Importer, type Keyed, type Outcome } from './kind';
+import { examiner, keyReader, type Candidate } from './examine';
+import { Problem, type Entry, type Fields, type Importer, type Outcome } from './kind';
 import { kinds } from './kinds';
 import { lockSubject, recall, remember } from './memory';
-import { rowReader } from './rows';
-import { rowsOf, type NumberedRow, type Table } from './table/table';
-
-const MAX_PROBLEMS_LISTED = 1000;
+import { recordBatches } from './records';
+import type { Table } from './table/table';
+import { Tally } from './tally';
 
 export interface Target {
   services: Services;
   dealership: Dealership;
   kind: ImportKind;
   dryRun?: boolean;
-}
-
-interface Candidate extends Keyed<object> {
-  number: number;
-  incomplete?: Problem;
 }
 
 /** Saves a table's good rows in short transactions, letting other requests run between them. */
@@ -32,42 +27,28 @@ export async function applyTable(
   const { services, dealership } = target;
   const kind = kinds[target.kind];
   const importer = await transact(services, { dealership }, async (work) => kind.begin(work));
-  const read = rowReader(kind.fields, table.columns, { ...dealership, ...table.conventions });
-  const { result, count, reject } = tally(kind.fields, table);
-  const isRepeat = repeatFinder(kind.fields);
-
-  function examine([number, cells]: NumberedRow): Candidate | Problem[] {
-    const reading = read(cells);
-    if ('problems' in reading) return reading.problems;
-    const record = importer.identify(reading.row);
-    if (record instanceof Problem) return [record];
-    const repeat = isRepeat(number, record);
-    return repeat ? [repeat] : { ...record, number, incomplete: reading.incomplete };
-  }
+  const context = { ...dealership, ...table.conventions };
+  const reading = { fields: kind.fields, columns: table.columns, context, importer };
+  const tally = new Tally(kind.fields, table);
+  const examine = examiner(reading, tally);
 
   let rowsDone = 0;
-  for (const page of table.pages) {
-    const rows = rowsOf(page);
-    while (rows.length > 0) {
-      const batch = rows.splice(0, kind.batchRows);
-      const candidates: Candidate[] = [];
-      for (const row of batch) {
-        const found = examine(row);
-        if (Array.isArray(found)) reject(row[0], found);
-        else candidates.push(found);
-      }
-      if (candidates.length > 0) {
-        const outcomes = await inTransaction(target, (work) =>
-          saveBatch(work, target.kind, importer, candidates),
-        );
-        candidates.forEach(({ number }, at) => count(number, outcomes[at] ?? 'unchanged'));
-      }
-      await afterBatch((rowsDone += batch.length));
-      await nextTurn();
+  for await (const batch of recordBatches(table, kind.batchRows, keyReader(reading))) {
+    const candidates = batch.flatMap((rows) => examine(rows) ?? []);
+    if (candidates.length > 0) {
+      const outcomes = await inTransaction(target, (work) =>
+        saveBatch(work, target.kind, importer, candidates),
+      );
+      candidates.forEach(({ rows, notes }, at) => {
+        const outcome = outcomes[at] ?? 'unchanged';
+        tally.count(rows, outcome);
+        if (!(outcome instanceof Problem)) for (const note of notes) tally.note(note.row ?? rows[0], note);
+      });
     }
+    await afterBatch((rowsDone += batch.flat().length));
+    await nextTurn();
   }
-  result.rejected.sort((one, other) => one.row - other.row);
-  return result;
+  return tally.result();
 }
 
 class Rehearsal extends Error {
@@ -106,14 +87,14 @@ async function saveBatch(
     kind,
     batch.map(({ key }) => key),
   );
-  const entries = batch.map(({ key, values, incomplete }): Entry<object> => {
+  const entries = batch.map(({ key, values, incomplete, note }): Entry<object> => {
     const last = lastImport.get(key) ?? {};
     const changed: Record<string, unknown> = {};
     // A blank that was always blank is no change, so it never wipes what somebody typed in the app.
     for (const [name, value] of Object.entries(values)) {
       if (value !== undefined && value !== (last[name] ?? null)) changed[name] = value;
     }
-    return { key, stated: values, changed, values: { ...last, ...changed }, incomplete };
+    return { key, stated: values, changed, values: { ...last, ...changed }, incomplete, note };
   });
   const outcomes = await importer.save(work, entries);
   const taken = entries.filter(
@@ -121,46 +102,4 @@ async function saveBatch(
   );
   await remember(work, kind, taken);
   return outcomes;
-}
-
-/** The first row for a record counts. Taking the last would make each repeat of the file a change. */
-function repeatFinder(fields: Fields) {
-  const firstRows = new Map<string, number>();
-  const keyField = Object.keys(fields).find((name) => fields[name]?.identifies) ?? '';
-  return (number: number, { key }: Keyed<object>): Problem | undefined => {
-    const first = firstRows.get(key);
-    if (first !== undefined)
-      return new Problem(keyField, `Row ${first} already has this, and only that row was used.`);
-    firstRows.set(key, number);
-    return undefined;
-  };
-}
-
-function tally(fields: Fields, { columns, notes }: Table) {
-  const result: ImportResult = {
-    created: 0,
-    updated: 0,
-    unchanged: 0,
-    rejected: [],
-    rejectedRows: 0,
-    notes,
-    ignoredColumns: columns.filter(({ field, heading }) => heading && !field).map(({ heading }) => heading),
-  };
-  const headingOf = (name: string) =>
-    (
-      columns.find(({ field }) => field === name) ??
-      columns.find(({ field }) => field && fields[field]?.insteadOf === name)
-    )?.heading ?? name;
-
-  function reject(row: number, problems: Problem[]) {
-    result.rejectedRows += 1;
-    for (const { field, message } of problems.slice(0, MAX_PROBLEMS_LISTED - result.rejected.length)) {
-      result.rejected.push({ row, column: headingOf(field), message });
-    }
-  }
-  function count(row: number, outcome: Outcome) {
-    if (outcome instanceof Problem) reject(row, [outcome]);
-    else result[outcome] += 1;
-  }
-  return { result, count, reject };
 }

@@ -11,6 +11,8 @@ export interface Field<Value = unknown> {
   required?: true;
   /** Names the record, so it may never be blank. */
   identifies?: true;
+  /** Optional, but the row means something else without it, so a cell that cannot be read rejects the row. */
+  strict?: true;
   /** Another way to give that field, as hours are for minutes. */
   insteadOf?: string;
   /** Spells out a value in the preview, so that a misread date or amount is seen. */
@@ -34,7 +36,19 @@ export class Problem {
   constructor(
     readonly field: string,
     readonly message: string,
+    /** Which of a record's rows. The first, unless given. */
+    readonly row?: number,
   ) {}
+}
+
+/** Says something about a row that lands. It is kept after an erasure, so it never quotes a person's details. */
+export type Note = (field: string, message: string, row?: number) => void;
+
+/** One of the rows that make up a record. */
+export interface Part<Values> {
+  number: number;
+  values: Values;
+  note: Note;
 }
 
 export interface Keyed<Values> {
@@ -52,20 +66,27 @@ export interface Entry<Values> {
   changed: Partial<Values>;
   /** Set when the row lacks something that a new record needs. */
   incomplete?: Problem;
+  note?: Note;
 }
 
 export type Outcome = 'created' | 'updated' | 'unchanged' | Problem;
 
 /** One import's use of a kind. */
 export interface Importer<Of extends Fields, Values> {
-  identify(row: Row<Of>): Keyed<Values> | Problem;
+  identify(row: Row<Of>, note: Note): Keyed<Values> | Problem;
+  /** Makes one record of all the rows with one key, wherever they stand. Without it, a key's later rows are rejected. */
+  merging?: {
+    /** Every field that the key depends on. `identify` must find the key in a row that has no others. */
+    by: string[];
+    merge(parts: [Part<Values>, ...Part<Values>[]]): Values | Problem;
+  };
   /** Returns an outcome for each entry, in order. */
   save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]>;
 }
 
 export interface Kind<Of extends Fields = Fields, Values extends object = object> {
   fields: Of;
-  /** As many rows as can be saved in about 20 ms, because a clocking may be waiting behind the transaction. */
+  /** As many records as can be saved in about 20 ms, because a clocking may be waiting behind the transaction. */
   batchRows: number;
   /** Where the file's order means nothing. Sorted rows reach an index together, which saves most of the writing. */
   sortBy?: string;

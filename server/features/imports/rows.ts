@@ -2,9 +2,13 @@ import { CellError, type Cell, type CellContext } from './cells/cell';
 import { Problem, type Field, type Fields, type Row } from './kind';
 import type { Column } from './table/table';
 
-type ReadRow = { row: Row<Fields>; incomplete?: Problem } | { problems: Problem[] };
+/** `unread` holds the optional cells that could not be read, and `absent` the required fields with no value. */
+type ReadRow = { row: Row<Fields>; unread: Problem[]; absent: string[] } | { problems: Problem[] };
 
 const isEssential = (field: Field) => Boolean(field.required ?? field.identifies);
+
+export const missing = (fields: Fields, name: string) =>
+  new Problem(name, `${fields[name]?.label} is missing.`);
 
 /** What stops a file with these columns from being read at all, if anything does. */
 export function headingProblem(fields: Fields, columns: Column[]): string | null {
@@ -27,9 +31,10 @@ export function rowReader(fields: Fields, columns: Column[], context: CellContex
     const field = name === null ? undefined : fields[name];
     if (name === null || !field) return [];
     const target = field.insteadOf ?? name;
-    return { at, name, field, target, essential: isEssential(fields[target] ?? field) };
+    const essential = isEssential(fields[target] ?? field);
+    return { at, name, field, target, essential, strict: essential || (fields[target] ?? field).strict };
   });
-  const essentials = Object.entries(fields).filter(([, field]) => isEssential(field));
+  const essentials = Object.entries(fields).flatMap(([name, field]) => (isEssential(field) ? name : []));
 
   return (cells: (Cell | null)[]): ReadRow => {
     if (cells.length > width && cells.slice(width).some((cell) => cell !== '')) {
@@ -39,7 +44,8 @@ export function rowReader(fields: Fields, columns: Column[], context: CellContex
     }
     const row: Record<string, unknown> = {};
     const problems: Problem[] = [];
-    for (const { at, name, field, target, essential } of used) {
+    const unread: Problem[] = [];
+    for (const { at, name, field, target, essential, strict } of used) {
       const cell = cells[at];
       if (cell === null) continue;
       if (cell === undefined || cell === '') {
@@ -53,15 +59,16 @@ export function rowReader(fields: Fields, columns: Column[], context: CellContex
         row[target] = value;
       } catch (error) {
         if (!(error instanceof CellError)) throw error;
-        problems.push(new Problem(name, error.message));
+        (strict ? problems : unread).push(new Problem(name, error.message));
       }
     }
     if (problems.length > 0) return { problems };
 
-    const absent = essentials.filter(([name]) => row[name] === undefined);
-    const [name, field] = absent.find(([, { identifies }]) => identifies) ?? absent[0] ?? [];
-    if (!name || !field) return { row };
-    const incomplete = new Problem(name, `${field.label} is missing.`);
-    return field.identifies ? { problems: [incomplete] } : { row, incomplete };
+    // Not given, so it clears nothing that is stored.
+    for (const { field } of unread) delete row[fields[field]?.insteadOf ?? field];
+
+    const absent = essentials.filter((name) => row[name] === undefined);
+    const unnamed = absent.find((name) => fields[name]?.identifies);
+    return unnamed ? { problems: [missing(fields, unnamed)] } : { row, unread, absent };
   };
 }

@@ -37,6 +37,7 @@ const fields = {
     read: serialNumber(60),
     headings: [...JOB_NUMBER_HEADINGS, 'Invoice No', 'Invoice'],
     example: '4870',
+    strict: true,
   },
   mileage: vehicleFields.mileage,
   findings: {

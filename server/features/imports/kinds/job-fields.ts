@@ -130,7 +130,7 @@ export const jobFields = {
     headings: ['Time Due Out', 'Due Out', 'Promised Time', 'Promise Time', 'Ready By', 'Collection Time'],
     example: '11:30',
   },
-  cancelled: { label: 'Cancelled', read: yesOrNo, headings: ['Canceled'], example: 'no' },
+  cancelled: { label: 'Cancelled', read: yesOrNo, headings: ['Canceled'], example: 'no', strict: true },
   status: {
     label: 'Status',
     read: isCancelled,
@@ -143,6 +143,7 @@ export const jobFields = {
     label: 'Approved minutes included',
     headings: ['Approved Minutes'],
     example: '48',
+    strict: true,
   },
   approvedHoursIncluded: {
     ...hoursField,

@@ -27,8 +27,9 @@ const fields = {
     read: names,
     headings: ['Make', 'Manufacturer', 'Franchise'],
     example: 'Ford, Kia',
+    strict: true,
   },
-  models: { label: 'Models', read: names, headings: ['Model'], example: 'Focus, Ceed' },
+  models: { label: 'Models', read: names, headings: ['Model'], example: 'Focus, Ceed', strict: true },
   labourMinutes: {
     ...minutesField,
     label: 'Labour minutes',
@@ -53,8 +54,14 @@ const fields = {
     headings: ['Labour £', 'Labor Price', 'Labour Total', 'Labour Value', 'Labour Charge'],
     required: true,
   },
-  outsideVat: { label: 'Outside VAT', read: yesOrNo, headings: ['VAT Exempt', 'No VAT'], example: 'no' },
-  active: { label: 'Active', read: yesOrNo, headings: ['Enabled', 'In Use'], example: 'yes' },
+  outsideVat: {
+    label: 'Outside VAT',
+    read: yesOrNo,
+    headings: ['VAT Exempt', 'No VAT'],
+    example: 'no',
+    strict: true,
+  },
+  active: { label: 'Active', read: yesOrNo, headings: ['Enabled', 'In Use'], example: 'yes', strict: true },
 } satisfies Fields;
 
 type MenuRow = Tables['menuItems'];
