@@ -1,7 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { loadAhead } from './start-up/load-ahead';
 import { Root } from './start-up/root';
 import { StartFailedScreen } from './start-up/start-failed';
 import { AppFrame, ErrorBoundary } from './components';
@@ -14,10 +13,7 @@ const starting = startUp();
 
 export function App() {
   const [started, setStarted] = useState<Awaited<typeof starting>>();
-  useEffect(() => {
-    void starting.then(setStarted);
-    loadAhead();
-  }, []);
+  useEffect(() => void starting.then(setStarted), []);
   useEffect(() => started && SplashScreen.hide(), [started]);
   if (!started) return null;
 

@@ -2,15 +2,3 @@ declare module '*.wasm' {
   const asset: number;
   export default asset;
 }
-
-declare module '*.css';
-
-declare module '*.ttf' {
-  const asset: number;
-  export default asset;
-}
-
-declare module '*.woff2' {
-  const asset: number;
-  export default asset;
-}

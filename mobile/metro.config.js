@@ -4,8 +4,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The web build holds app.config.ts, which Metro's cache does not watch.
 config.cacheVersion = JSON.stringify(getConfig(__dirname).exp);
-// In the browser, SQLite and the barcode decoder are WebAssembly, and fonts are WOFF.
-config.resolver.assetExts.push('wasm', 'woff2');
+// In the browser, SQLite and the barcode decoder are WebAssembly.
+config.resolver.assetExts.push('wasm');
 // A module is run when it is first used, so that start-up does not pay for sheets, forms and cameras.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -1,8 +1,6 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { radius, space, useFills, type Tone } from '../styles';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useTheme, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
-import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -11,17 +9,17 @@ interface Props {
   icon?: IconName;
 }
 
-export const Badge = memo(function Badge({ label, tone = 'quiet', icon }: Props) {
-  const fills = useFills();
+export function Badge({ label, tone = 'quiet', icon }: Props) {
+  const { colours } = useTheme();
   return (
-    <Box style={[styles.badge, fills[`${tone}Tint`]]}>
+    <View style={[styles.badge, { backgroundColor: colours[`${tone}Tint`] }]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Text variant="tag" tone={tone} style={styles.label}>
         {label}
       </Text>
-    </Box>
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,7 +1,8 @@
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, radius, space, themedStyles } from '../styles';
 import { Icon, type IconName } from './Icon';
-import { Box, Touchable } from './primitives';
+import { Touchable } from './Touchable';
 import { Text } from './Text';
 import { useKeyboardShown } from './useKeyboardShown';
 
@@ -17,8 +18,8 @@ export function BottomBar<Key extends string>({ items, current, onSelect }: Prop
   // It would ride above the keyboard, in the room that the typing needs.
   if (useKeyboardShown()) return null;
   return (
-    <Box role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
-      <Box role="tablist" style={styles.row}>
+    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+      <View role="tablist" style={styles.row}>
         {items.map(({ key, label, icon, waiting }) => {
           const selected = key === current;
           const tone = selected ? 'action' : 'quiet';
@@ -41,17 +42,17 @@ export function BottomBar<Key extends string>({ items, current, onSelect }: Prop
                 {label}
               </Text>
               {waiting ? (
-                <Box style={styles.count}>
+                <View style={styles.count}>
                   <Text variant="tag" tone="onFill" tabular maxFontSizeMultiplier={1.2}>
                     {waiting}
                   </Text>
-                </Box>
+                </View>
               ) : null}
             </Touchable>
           );
         })}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
@@ -59,7 +60,6 @@ const useStyles = themedStyles(({ colours }) => ({
   bar: { borderTopWidth: 1, borderColor: colours.line, backgroundColor: colours.card },
   row: { flexDirection: 'row', width: '100%', maxWidth: maxWidth.page, alignSelf: 'center' },
   item: {
-    position: 'relative',
     flex: 1,
     minHeight: 60,
     alignItems: 'center',

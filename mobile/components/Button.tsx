@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { radius, space, themedStyles, TOUCH_TARGET, useFills, useTheme, type Tone } from '../styles';
+import { radius, space, themedStyles, TOUCH_TARGET, useTheme, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
-import { Touchable, type TouchableProps } from './primitives';
+import { Touchable, type TouchableProps } from './Touchable';
 import { Text, type Ink } from './Text';
 import { useIsNarrow } from './useRoom';
 
@@ -46,7 +46,8 @@ interface ButtonProps extends CommonProps {
 
 export function Button({ variant = 'filled', tone, compact, grow, style, ...rest }: ButtonProps) {
   const styles = useStyles();
-  const fill = useFills()[tone ?? (variant === 'danger' ? 'urgent' : 'action')];
+  const { colours } = useTheme();
+  const fill = { backgroundColor: colours[tone ?? (variant === 'danger' ? 'urgent' : 'action')] };
   const filled = variant === 'filled' || variant === 'danger';
   const squeezed = useIsNarrow() && (grow || compact);
   const small = compact || squeezed;
@@ -85,7 +86,7 @@ interface IconButtonProps extends CommonProps {
 
 export function IconButton({ variant = 'bare', tone, style, ...rest }: IconButtonProps) {
   const styles = useStyles();
-  const fills = useFills();
+  const { colours } = useTheme();
   const filled = variant === 'filled';
   return (
     <BaseButton
@@ -95,7 +96,7 @@ export function IconButton({ variant = 'bare', tone, style, ...rest }: IconButto
       style={[
         styles.icon,
         variant === 'plain' && styles.plain,
-        filled && [styles.round, fills[tone ?? 'action']],
+        filled && [styles.round, { backgroundColor: colours[tone ?? 'action'] }],
         rest.disabled && styles.faded,
         style,
       ]}

@@ -1,13 +1,14 @@
-import { radius, space, themedStyles, useFills, type Tone } from '../styles';
-import { Box, Touchable, type BoxProps } from './primitives';
+import { View, type ViewProps } from 'react-native';
+import { radius, space, themedStyles, useTheme, type Tone } from '../styles';
+import { Touchable } from './Touchable';
 
-interface Props extends BoxProps {
+interface Props extends ViewProps {
   stripe?: Tone;
   /** Fills its cell of a `Grid`, so that cards side by side are equally tall. */
   grow?: boolean;
   /** Makes the card one button. Buttons cannot nest, so a card's own buttons go in `actions`. */
   onPress?: () => void;
-  actions?: BoxProps['children'];
+  actions?: ViewProps['children'];
 }
 
 export function Card({
@@ -21,10 +22,10 @@ export function Card({
   ...rest
 }: Props) {
   const styles = useStyles();
-  const fills = useFills();
+  const { colours } = useTheme();
   const body = [styles.body, stripe && styles.besideStripe];
   return (
-    <Box
+    <View
       role={label && !onPress ? 'group' : undefined}
       aria-label={onPress ? undefined : label}
       {...rest}
@@ -35,11 +36,11 @@ export function Card({
           {children}
         </Touchable>
       ) : (
-        <Box style={body}>{children}</Box>
+        <View style={body}>{children}</View>
       )}
-      {actions ? <Box style={[styles.actions, stripe && styles.besideStripe]}>{actions}</Box> : null}
-      {stripe && <Box style={[styles.stripe, fills[stripe]]} />}
-    </Box>
+      {actions ? <View style={[styles.actions, stripe && styles.besideStripe]}>{actions}</View> : null}
+      {stripe && <View style={[styles.stripe, { backgroundColor: colours[stripe] }]} />}
+    </View>
   );
 }
 
@@ -47,7 +48,6 @@ const STRIPE = 6;
 
 const useStyles = themedStyles(({ colours }) => ({
   card: {
-    position: 'relative',
     backgroundColor: colours.card,
     borderColor: colours.line,
     borderWidth: 1,

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../styles';
-import { Box } from './primitives';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -24,11 +23,11 @@ export function Field({
   children,
 }: FieldProps & { counter?: string; children: ReactNode }) {
   return (
-    <Box style={[styles.field, style]}>
+    <View style={[styles.field, style]}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error || hint || counter ? (
-        <Box style={styles.notes}>
+        <View style={styles.notes}>
           <Text role={error ? 'alert' : undefined} variant="small" tone={error ? 'urgent' : 'quiet'} grow>
             {error || hint}
           </Text>
@@ -37,9 +36,9 @@ export function Field({
               {counter}
             </Text>
           ) : null}
-        </Box>
+        </View>
       ) : null}
-    </Box>
+    </View>
   );
 }
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { space, themedStyles } from '../styles';
 import { IconButton } from './Button';
-import { Box } from './primitives';
 import { useColumn } from './Screen';
 import { Text } from './Text';
 
@@ -16,9 +16,9 @@ interface HeaderProps {
 export function Header({ title, caption, right }: HeaderProps) {
   const styles = useStyles();
   return (
-    <Box style={styles.header}>
-      <Box style={[styles.row, useColumn()]}>
-        <Box style={styles.titles}>
+    <View style={styles.header}>
+      <View style={[styles.row, useColumn()]}>
+        <View style={styles.titles}>
           {caption ? (
             <Text variant="small" tone="quiet" numberOfLines={1}>
               {caption}
@@ -27,10 +27,10 @@ export function Header({ title, caption, right }: HeaderProps) {
           <Text role="heading" aria-level={1} variant="title">
             {title}
           </Text>
-        </Box>
+        </View>
         {right}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
@@ -45,28 +45,28 @@ export function BackHeader({ title, caption, right }: BackHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <Box style={styles.header}>
-      <Box style={[styles.row, styles.backRow, useColumn()]}>
+    <View style={styles.header}>
+      <View style={[styles.row, styles.backRow, useColumn()]}>
         <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} style={styles.back} />
-        <Box style={styles.titles}>
+        <View style={styles.titles}>
           {typeof title === 'string' ? (
             <Text role="heading" aria-level={1} variant="heading" numberOfLines={2}>
               {title}
             </Text>
           ) : (
-            <Box role="heading" aria-level={1}>
+            <View role="heading" aria-level={1}>
               {title}
-            </Box>
+            </View>
           )}
           {caption ? (
             <Text variant="small" tone="quiet" numberOfLines={1}>
               {caption}
             </Text>
           ) : null}
-        </Box>
+        </View>
         {right}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
@@ -80,7 +80,7 @@ interface SectionProps {
 export function SectionHeading({ title, right, minor }: SectionProps) {
   const styles = useStyles();
   return (
-    <Box style={styles.section}>
+    <View style={styles.section}>
       <Text
         role="heading"
         aria-level={2}
@@ -91,7 +91,7 @@ export function SectionHeading({ title, right, minor }: SectionProps) {
         {title}
       </Text>
       {right}
-    </Box>
+    </View>
   );
 }
 

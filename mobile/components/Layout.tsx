@@ -1,29 +1,19 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, themedStyles } from '../styles';
-import { Box, type BoxProps } from './primitives';
 import { useIsWide } from './useRoom';
 
-interface StackProps extends BoxProps {
+interface StackProps extends ViewProps {
   gap?: keyof typeof space | 'none';
   align?: ViewStyle['alignItems'];
   grow?: boolean;
 }
 
-const gaps = StyleSheet.create(
-  Object.fromEntries(Object.entries({ ...space, none: 0 }).map(([name, gap]) => [name, { gap }])),
-);
-
 export function Stack({ gap = 'md', align, grow, style, ...rest }: StackProps) {
   return (
-    <Box
+    <View
       {...rest}
-      style={[
-        gaps[gap],
-        align && (align === 'center' ? flex.centred : { alignItems: align }),
-        grow && flex.grow,
-        style,
-      ]}
+      style={[{ gap: gap === 'none' ? 0 : space[gap], alignItems: align }, grow && flex.grow, style]}
     />
   );
 }
@@ -56,19 +46,18 @@ export function Grid({ columns = 2, gap = 'md', children }: GridProps) {
   const width = `${100 / (useIsWide() ? columns : 1)}%` as const;
   const padding = space[gap] / 2;
   return (
-    <Box style={[flex.row, flex.wrap, { margin: -padding }]}>
-      {Children.map(children, (child) => child && <Box style={{ width, padding }}>{child}</Box>)}
-    </Box>
+    <View style={[flex.row, flex.wrap, { margin: -padding }]}>
+      {Children.map(children, (child) => child && <View style={{ width, padding }}>{child}</View>)}
+    </View>
   );
 }
 
 export function Divider() {
-  return <Box style={useStyles().divider} />;
+  return <View style={useStyles().divider} />;
 }
 
 const flex = StyleSheet.create({
   grow: { flex: 1 },
-  centred: { alignItems: 'center' },
   row: { flexDirection: 'row' },
   spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { pressedLook, space, themedStyles, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
-import { Box, Touchable, type TouchableProps } from './primitives';
+import { Touchable, type TouchableProps } from './Touchable';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { useIsCramped } from './useRoom';
@@ -36,7 +37,7 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} size={26} tone={iconTone} />}
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text variant={rest.role ? 'body' : 'strong'}>{title}</Text>
         {detail ? (
           <Text variant="small" tone="quiet">
@@ -48,24 +49,24 @@ export function ListRow({
             {right}
           </Row>
         ) : null}
-      </Box>
+      </View>
       {stacked ? null : right}
       {right == null && onPress && !rest.role && !actions && <Icon name="chevron-forward" tone="quiet" />}
     </>
   );
   return (
-    <Box style={[styles.row, !last && styles.lined]}>
+    <View style={[styles.row, !last && styles.lined]}>
       {onPress ? (
         <Touchable {...rest} onPress={onPress} style={[styles.main, rest.disabled && pressedLook]}>
           {content}
         </Touchable>
       ) : (
-        <Box testID={rest.testID} style={styles.main}>
+        <View testID={rest.testID} style={styles.main}>
           {content}
-        </Box>
+        </View>
       )}
       {actions}
-    </Box>
+    </View>
   );
 }
 
@@ -101,9 +102,9 @@ export function SwitchRow({ label, value, onChange, ...rest }: Omit<ToggleProps,
       onPress={() => onChange(!value)}
       // Drawn, because the whole row is the control: a native switch inside it would be a second one.
       right={
-        <Box style={[styles.track, value && styles.trackOn]}>
-          <Box style={styles.thumb} />
-        </Box>
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={styles.thumb} />
+        </View>
       }
     />
   );

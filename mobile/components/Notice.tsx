@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { radius, space, TOUCH_TARGET, useFills, type Tone } from '../styles';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, TOUCH_TARGET, useTheme, type Tone } from '../styles';
 import { Icon, type IconName } from './Icon';
-import { Box, Touchable } from './primitives';
+import { Touchable } from './Touchable';
 import { Text } from './Text';
 
 export const TONE_ICONS = {
@@ -24,15 +24,15 @@ interface NoticeProps {
 
 /** A tinted message inside a screen or a form. */
 export function Notice({ message, title, tone = 'action', icon, children }: NoticeProps) {
-  const fills = useFills();
+  const { colours } = useTheme();
   return (
-    <Box
+    <View
       role={tone === 'urgent' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.notice, fills[`${tone}Tint`]]}
+      style={[styles.notice, { backgroundColor: colours[`${tone}Tint`] }]}
     >
       <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
-      <Box style={styles.words}>
+      <View style={styles.words}>
         {title ? (
           <Text variant="label" tone={tone}>
             {title}
@@ -40,8 +40,8 @@ export function Notice({ message, title, tone = 'action', icon, children }: Noti
         ) : null}
         <Text variant="small">{message}</Text>
         {children}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
@@ -55,7 +55,7 @@ interface BannerProps {
 
 /** A filled strip across the top of the app, for a state that outlasts the screen. */
 export function Banner({ message, detail, tone = 'recommended', icon, onPress }: BannerProps) {
-  const fill = useFills()[tone];
+  const fill = { backgroundColor: useTheme().colours[tone] };
   const content = (
     <>
       <Icon name={icon ?? TONE_ICONS[tone]} tone="onFill" />
@@ -70,15 +70,15 @@ export function Banner({ message, detail, tone = 'recommended', icon, onPress }:
     </>
   );
   return (
-    <Box role="status" aria-live="polite">
+    <View role="status" aria-live="polite">
       {onPress ? (
         <Touchable onPress={onPress} style={[styles.banner, fill]}>
           {content}
         </Touchable>
       ) : (
-        <Box style={[styles.banner, fill]}>{content}</Box>
+        <View style={[styles.banner, fill]}>{content}</View>
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,17 +1,17 @@
 import { spacePlate } from '@workshop/core/vehicles/plate';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { fonts, space, themedStyles } from '../styles';
-import { Box } from './primitives';
 import { Text } from './Text';
 
 export const Plate = memo(function Plate({ registration }: { registration: string }) {
   const styles = useStyles();
   return (
-    <Box style={styles.hug}>
+    <View style={styles.hug}>
       <Text numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.plate}>
         {spacePlate(registration)}
       </Text>
-    </Box>
+    </View>
   );
 });
 

@@ -1,7 +1,5 @@
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import { radius, useFills, type Tone } from '../styles';
-import { Box } from './primitives';
+import { StyleSheet, View } from 'react-native';
+import { radius, useTheme, type Tone } from '../styles';
 
 export interface ProgressProps {
   /** From 0 to 1. Anything outside is drawn as empty or full. */
@@ -13,20 +11,19 @@ export interface ProgressProps {
 export const fraction = (value: number) => Math.min(1, Math.max(0, value || 0));
 
 export function ProgressBar({ value, label, tone = 'action' }: ProgressProps) {
-  const fills = useFills();
+  const { colours } = useTheme();
   const percent = Math.round(fraction(value) * 100);
-  const filled = useMemo(() => ({ width: `${percent}%` as const }), [percent]);
   return (
-    <Box
+    <View
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, fills.line]}
+      style={[styles.track, { backgroundColor: colours.line }]}
     >
-      <Box style={[styles.fill, fills[tone], filled]} />
-    </Box>
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colours[tone] }]} />
+    </View>
   );
 }
 

@@ -1,9 +1,8 @@
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Svg } from 'react-native-svg';
 import { useTheme } from '../styles';
-import { Box } from './primitives';
 import { fraction, type ProgressProps } from './Progress';
-import { Circle, Svg } from './shapes';
 
 interface RingProps extends Omit<ProgressProps, 'label'> {
   size?: number;
@@ -17,10 +16,10 @@ export function Ring({ value, tone = 'action', size = 176, thickness = 12, child
   const centre = size / 2;
   const circle = { cx: centre, cy: centre, r: centre - thickness / 2, strokeWidth: thickness, fill: 'none' };
   const length = 2 * Math.PI * circle.r;
-  const square = useMemo(() => ({ width: size, height: size }), [size]);
+  const square = { width: size, height: size };
   return (
-    <Box style={[styles.ring, square]}>
-      <Box aria-hidden style={styles.drawing}>
+    <View style={[styles.ring, square]}>
+      <View aria-hidden style={styles.drawing}>
         <Svg {...square}>
           <Circle {...circle} stroke={colours.line} />
           {value > 0 && (
@@ -32,13 +31,13 @@ export function Ring({ value, tone = 'action', size = 176, thickness = 12, child
             />
           )}
         </Svg>
-      </Box>
+      </View>
       {children}
-    </Box>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { position: 'relative', alignItems: 'center', justifyContent: 'center', alignSelf: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center', alignSelf: 'center' },
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -1,8 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Platform, RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, space, themedStyles, useTheme } from '../styles';
-import { Box } from './primitives';
 import { TEXT_GROWTH, TextGrowth } from './Text';
 import { useIsWide } from './useRoom';
 
@@ -32,8 +31,7 @@ export function ScrollBody({ children, onRefresh, refreshing = false }: BodyProp
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      style={layout.scroller}
-      contentContainerStyle={[useListStyle(), layout.scrolled]}
+      contentContainerStyle={useListStyle()}
       refreshControl={
         // In a browser it cannot be pulled, and is only a second scroller around this one.
         onRefresh && Platform.OS !== 'web' ? (
@@ -51,13 +49,13 @@ export function Footer({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Box style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
-      <Box style={[layout.gutters, useColumn()]}>
-        <Box style={[layout.actions, useIsWide() && layout.deskActions]}>
+    <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+      <View style={[layout.gutters, useColumn()]}>
+        <View style={[layout.actions, useIsWide() && layout.deskActions]}>
           <TextGrowth value={TEXT_GROWTH.bar}>{children}</TextGrowth>
-        </Box>
-      </Box>
-    </Box>
+        </View>
+      </View>
+    </View>
   );
 }
 
@@ -74,24 +72,21 @@ export function Screen({ header, footer, scroll = true, width = 'page', children
   const styles = useStyles();
   return (
     <WidthContext value={width}>
-      <Box role="main" style={styles.screen}>
+      <View role="main" style={styles.screen}>
         <TextGrowth value={TEXT_GROWTH.bar}>{header}</TextGrowth>
         {scroll ? (
           <ScrollBody {...refresh}>{children}</ScrollBody>
         ) : (
-          <Box style={layout.fill}>{children}</Box>
+          <View style={layout.fill}>{children}</View>
         )}
         {footer ? <Footer>{footer}</Footer> : null}
-      </Box>
+      </View>
     </WidthContext>
   );
 }
 
 const layout = StyleSheet.create({
-  fill: { position: 'relative', flex: 1 },
-  // A browser lays out the child of a flex box twice.
-  scroller: Platform.select({ web: { display: 'block' as 'flex', flexBasis: 0 }, default: {} }),
-  scrolled: Platform.select({ web: { minHeight: '100%', marginHorizontal: 'auto' }, default: {} }),
+  fill: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.gutter, paddingTop: space.lg, gap: space.md },
   gutters: { paddingHorizontal: space.gutter },
   actions: { gap: space.sm },

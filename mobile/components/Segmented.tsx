@@ -1,7 +1,8 @@
-import { pressedLook, radius, space, themedStyles, TOUCH_TARGET, useFills, type Tone } from '../styles';
+import { View } from 'react-native';
+import { pressedLook, radius, space, themedStyles, TOUCH_TARGET, useTheme, type Tone } from '../styles';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
-import { Box, Touchable } from './primitives';
+import { Touchable } from './Touchable';
 import { Text, TEXT_GROWTH } from './Text';
 import { useIsNarrow } from './useRoom';
 
@@ -30,19 +31,18 @@ export function Segmented<Value extends string | number>({
   ...field
 }: ChoiceProps<Value>) {
   const styles = useStyles();
-  const fills = useFills();
+  const { colours } = useTheme();
   // With each icon above its word, three choices still share one line.
   const stacked = useIsNarrow() && options.length > 2;
   return (
     <Field {...field}>
-      <Box role="radiogroup" aria-label={field.label} style={styles.group}>
+      <View role="radiogroup" aria-label={field.label} style={styles.group}>
         {options.map(({ value: own, label, icon, tone = 'action' }) => {
           const chosen = own === value;
           return (
             <Touchable
               key={own}
               role="radio"
-              quick
               repeatable
               aria-label={label}
               aria-checked={chosen}
@@ -51,7 +51,7 @@ export function Segmented<Value extends string | number>({
               style={[
                 styles.option,
                 stacked && styles.stacked,
-                chosen && [styles.chosen, fills[tone]],
+                chosen && [styles.chosen, { backgroundColor: colours[tone] }],
                 disabled && !chosen && pressedLook,
               ]}
             >
@@ -62,7 +62,7 @@ export function Segmented<Value extends string | number>({
             </Touchable>
           );
         })}
-      </Box>
+      </View>
     </Field>
   );
 }

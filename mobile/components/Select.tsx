@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { Field, useBoxStyles } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
-import { Touchable } from './primitives';
+import { Touchable } from './Touchable';
 import type { ChoiceProps } from './Segmented';
 import { Sheet, sheetListProps } from './Sheet';
 import { EmptyState } from './States';

@@ -1,30 +1,31 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { useMemo, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, themedStyles } from '../styles';
-import { shielded } from './doubleTap';
-import { Box } from './primitives';
+import { guardTap, isSecondTap } from './doubleTap';
 
 const GRIP_HEIGHT = 20;
+const MOST_OF_WINDOW = 0.88;
 const SLIDE = { duration: 180 };
 
-export interface PanelProps {
-  contentHeight: number;
-  tallest: number;
+interface Props {
+  /** Takes all the height that it may, where it otherwise fits its content. */
+  tall: boolean;
   /** The user has dragged it down or tapped outside. Resolves to whether it may go. */
   onDismiss: () => Promise<boolean>;
   children: ReactNode;
 }
 
 /** The moving part of a sheet, and the space outside it. */
-export function SlidingPanel({ contentHeight, tallest, onDismiss, children }: PanelProps) {
+export function SlidingPanel({ tall, onDismiss, children }: Props) {
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
   const { top } = useSafeAreaInsets();
-  const height = Math.ceil(Math.min(GRIP_HEIGHT + contentHeight, tallest));
-  const snapPoints = useMemo(() => [height], [height]);
+  // What the keyboard and the status bar leave.
+  const [room, setRoom] = useState(Infinity);
+  const maxHeight = Math.min(useWindowDimensions().height * MOST_OF_WINDOW, room) - GRIP_HEIGHT;
   const dismiss = async () => void ((await onDismiss()) || sheet.current?.expand());
   return (
     <GestureHandlerRootView style={styles.fill}>
@@ -32,18 +33,24 @@ export function SlidingPanel({ contentHeight, tallest, onDismiss, children }: Pa
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={(press) => shielded(dismiss)(press)}
-          style={StyleSheet.absoluteFill}
+          testID="scrim"
+          onPress={(press) => {
+            if (isSecondTap(press)) return;
+            guardTap(press);
+            void dismiss();
+          }}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
         />
-        <Box style={[styles.column, { marginTop: top }]}>
+        <View
+          style={[styles.column, { marginTop: top }]}
+          onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+        >
           <BottomSheet
             ref={sheet}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            snapPoints={snapPoints}
             animationConfigs={SLIDE}
-            enableDynamicSizing={false}
             enableContentPanningGesture={false}
             enableOverDrag={false}
             overDragResistanceFactor={0}
@@ -52,9 +59,9 @@ export function SlidingPanel({ contentHeight, tallest, onDismiss, children }: Pa
             handleComponent={Grip}
             backgroundComponent={Ground}
           >
-            {children}
+            <BottomSheetView style={tall ? { height: maxHeight } : { maxHeight }}>{children}</BottomSheetView>
           </BottomSheet>
-        </Box>
+        </View>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );
@@ -64,20 +71,20 @@ export function SlidingPanel({ contentHeight, tallest, onDismiss, children }: Pa
 function Grip() {
   const styles = useStyles();
   return (
-    <Box style={styles.grip}>
-      <Box style={styles.gripBar} />
-    </Box>
+    <View style={styles.grip}>
+      <View style={styles.gripBar} />
+    </View>
   );
 }
 
 function Ground() {
-  return <Box style={[StyleSheet.absoluteFill, useStyles().ground]} />;
+  return <View style={[StyleSheet.absoluteFill, useStyles().ground]} />;
 }
 
 const useStyles = themedStyles(({ colours }) => ({
   fill: { flex: 1 },
+  scrim: { backgroundColor: colours.scrim },
   column: {
-    position: 'relative',
     flex: 1,
     width: '100%',
     maxWidth: 600,

@@ -1,11 +1,10 @@
 import { Refusal } from '@workshop/core/api/answer';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { maxWidth, radius, space, useFills, useTheme, type Tone } from '../styles';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { maxWidth, radius, space, useTheme, type Tone } from '../styles';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Notice } from './Notice';
-import { Box } from './primitives';
 import { Text } from './Text';
 
 interface EmptyProps {
@@ -25,12 +24,12 @@ export function EmptyState({
   tone = 'action',
   children,
 }: EmptyProps) {
-  const fills = useFills();
+  const { colours } = useTheme();
   return (
-    <Box style={styles.state}>
-      <Box style={[styles.disc, fills[`${tone}Tint`]]}>
+    <View style={styles.state}>
+      <View style={[styles.disc, { backgroundColor: colours[`${tone}Tint`] }]}>
         <Icon name={icon} size={32} tone={tone} />
-      </Box>
+      </View>
       <Text role="heading" aria-level={2} variant="heading" centred>
         {title}
       </Text>
@@ -39,17 +38,17 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {children ? <Box style={styles.buttons}>{children}</Box> : null}
-    </Box>
+      {children ? <View style={styles.buttons}>{children}</View> : null}
+    </View>
   );
 }
 
 export function LoadingState({ label = 'Loading' }: { label?: string }) {
   return (
-    <Box style={styles.state}>
+    <View style={styles.state}>
       <ActivityIndicator aria-label={label} size="large" color={useTheme().colours.action} />
       <Text tone="quiet">{label}…</Text>
-    </Box>
+    </View>
   );
 }
 

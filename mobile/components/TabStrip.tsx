@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { space, themedStyles, TOUCH_TARGET } from '../styles';
-import { Box, Touchable } from './primitives';
+import { Touchable } from './Touchable';
 import { useColumn } from './Screen';
 import { Text, TEXT_GROWTH } from './Text';
 
@@ -23,7 +23,7 @@ export function TabStrip<Key extends string>({ tabs, current, onSelect }: Props<
   );
   useEffect(() => void reveal(), [reveal]);
   return (
-    <Box style={styles.strip}>
+    <View style={styles.strip}>
       <ScrollView
         ref={strip}
         horizontal
@@ -50,11 +50,11 @@ export function TabStrip<Key extends string>({ tabs, current, onSelect }: Props<
             >
               {label}
             </Text>
-            {dot && <Box style={styles.dot} />}
+            {dot && <View style={styles.dot} />}
           </Touchable>
         ))}
       </ScrollView>
-    </Box>
+    </View>
   );
 }
 

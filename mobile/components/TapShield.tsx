@@ -1,28 +1,21 @@
-import { useSyncExternalStore } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { coveredSpot, REACH } from './doubleTap';
-import { Box } from './primitives';
+import { useLayoutEffect } from 'react';
+import { View } from 'react-native';
+import { coverWholeReach, useTapGuard } from './doubleTap';
 
-/** Covers the spot that was just tapped. It goes last in whatever fills the window. */
+/** Keeps the second half of a double tap from text fields and links too. It goes last in the topmost layer. */
 export function TapShield() {
-  const { x, y } = useSyncExternalStore(coveredSpot.subscribe, coveredSpot.get);
-  // It waits off the screen, since moving it costs far less than adding it.
+  const covered = useTapGuard((guard) => guard.covered);
+  useLayoutEffect(() => {
+    coverWholeReach();
+    return coverWholeReach;
+  }, []);
+  if (!covered) return null;
+  const { left, top, right, bottom } = covered;
   return (
-    <Box
+    <View
       aria-hidden
       collapsable={false}
-      style={[styles.shield, { transform: [{ translateX: x }, { translateY: y }] }]}
+      style={{ position: 'absolute', left, top, width: right - left, height: bottom - top }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  shield: {
-    position: 'absolute',
-    top: -REACH,
-    left: -REACH,
-    width: 2 * REACH,
-    height: 2 * REACH,
-    ...Platform.select({ web: { willChange: 'transform' } }),
-  },
-});

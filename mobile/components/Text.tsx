@@ -1,7 +1,6 @@
 import { createContext, memo, use } from 'react';
-import { StyleSheet } from 'react-native';
-import { typeScale, useInks, type Tone } from '../styles';
-import { Words, type WordsProps } from './primitives';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { typeScale, useTheme, type Tone } from '../styles';
 
 /** A tone, the ordinary text colour, or the colour for text on a filled tone. */
 export type Ink = Tone | 'text' | 'onFill';
@@ -17,7 +16,7 @@ const VARIANT_GROWTH: Partial<Record<keyof typeof typeScale, number>> = {
   heading: 1.6,
 };
 
-interface Props extends WordsProps {
+interface Props extends TextProps {
   variant?: keyof typeof typeScale;
   tone?: Ink;
   /** Digits of equal width, for time and money. */
@@ -36,15 +35,15 @@ export const Text = memo(function Text({
   style,
   ...rest
 }: Props) {
-  const inks = useInks();
+  const { colours } = useTheme();
   const growth = use(TextGrowth);
   return (
-    <Words
+    <NativeText
       maxFontSizeMultiplier={Math.min(growth, VARIANT_GROWTH[variant] ?? growth)}
       {...rest}
       style={[
         variants[variant],
-        inks[tone],
+        { color: colours[tone] },
         tabular && styles.tabular,
         centred && styles.centred,
         grow && styles.grow,

@@ -1,10 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, space, themedStyles, TOUCH_TARGET, useTheme } from '../styles';
 import { IconButton } from './Button';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
-import { Box } from './primitives';
 import { Text } from './Text';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -41,7 +40,7 @@ export function TextField({
   const count = counter === undefined ? undefined : `${input.value?.length ?? 0} / ${counter}`;
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error} counter={count} style={style}>
-      <Box
+      <View
         style={[
           boxes.box,
           focused && !invalid && boxes.focused,
@@ -73,8 +72,8 @@ export function TextField({
             {unit}
           </Text>
         ) : null}
-        {right ? <Box style={styles.right}>{right}</Box> : null}
-      </Box>
+        {right ? <View style={styles.right}>{right}</View> : null}
+      </View>
     </Field>
   );
 }

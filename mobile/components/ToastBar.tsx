@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, radius, space, themedStyles, themes, TOUCH_TARGET, useTheme } from '../styles';
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
-import { Box, Touchable } from './primitives';
-import { currentToast, type Toast } from './prompts';
+import { Touchable } from './Touchable';
+import { endToast, type Toast } from './prompts';
 import { Text } from './Text';
 
 const BRIEF_MS = 3500;
@@ -19,7 +19,7 @@ export function useToastLife(toast: Toast | null) {
     if (!toast) return;
     const { message, tone = 'ok', action } = toast;
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => currentToast.set(null), action || tone !== 'ok' ? LONG_MS : BRIEF_MS);
+    const timer = setTimeout(endToast, action || tone !== 'ok' ? LONG_MS : BRIEF_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 }
@@ -32,19 +32,19 @@ export function ToastBar({ toast, overSheet }: { toast: Toast; overSheet: boolea
 
   const place = overSheet ? { top: insets.top + space.md } : { bottom: insets.bottom + ABOVE_FOOTER };
   return (
-    <Box style={[styles.place, place]}>
-      <Box role={tone === 'urgent' ? 'alert' : 'status'} style={styles.toast}>
-        <Box style={styles.words}>
+    <View style={[styles.place, place]}>
+      <View role={tone === 'urgent' ? 'alert' : 'status'} style={styles.toast}>
+        <View style={styles.words}>
           <Icon name={TONE_ICONS[tone]} colour={inverse[tone]} />
           <Text variant="label" grow style={styles.message}>
             {message}
           </Text>
-        </Box>
+        </View>
         {action && (
           <Touchable
             style={styles.action}
             onPress={() => {
-              currentToast.set(null);
+              endToast();
               action.onPress();
             }}
           >
@@ -53,8 +53,8 @@ export function ToastBar({ toast, overSheet }: { toast: Toast; overSheet: boolea
             </Text>
           </Touchable>
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { maxWidth, space, themedStyles, type Tone } from '../styles';
-import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Total {
@@ -11,20 +11,20 @@ interface Total {
 export function TotalsStrip({ totals }: { totals: readonly Total[] }) {
   const styles = useStyles();
   return (
-    <Box style={styles.strip}>
-      <Box style={styles.row}>
+    <View style={styles.strip}>
+      <View style={styles.row}>
         {totals.map(({ label, value, tone = 'action' }) => (
-          <Box key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.total}>
+          <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.total}>
             <Text variant="figure" tone={tone} centred>
               {value}
             </Text>
             <Text variant="caption" tone="quiet" centred>
               {label}
             </Text>
-          </Box>
+          </View>
         ))}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,33 +1,55 @@
-import type { Press, TouchableProps } from './primitives';
-import { observable } from './prompts';
+import type { GestureResponderEvent, View } from 'react-native';
+import { create } from 'zustand';
+
+// A tap often puts a new button under the thumb, such as Send on the preview, and the second half of a gloved
+// double tap would press it unseen. So the spot that was tapped takes no taps for a moment.
 
 const DOUBLE_TAP_MS = 350;
-const QUICKEST_SECOND_TAP_MS = 70;
-/** How far the second half of a gloved double tap may land from the first. */
-export const REACH = 28;
+/** How far the second half of a double tap may land from the first. */
+const REACH = 28;
 
-const AWAY = { x: -REACH, y: -REACH };
-export const coveredSpot = observable(AWAY);
-let lastQuickTap = AWAY;
-let timers: ReturnType<typeof setTimeout>[] = [];
+interface Area {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
 
-/**
- * Wraps a press so that a double tap counts once. The first tap often puts a new button under the thumb,
- * such as Send on the preview, and the second would press it unseen. Taps elsewhere are not held up.
- * Covering the spot takes a frame, so after a `quick` press it is at first only kept from other buttons.
- */
-export const shielded =
-  (onPress: () => void, { quick, repeatable }: Pick<TouchableProps, 'quick' | 'repeatable'> = {}) =>
-  (press?: Press) => {
-    const { pageX: x, pageY: y } = press?.nativeEvent ?? {};
-    if (!x || !y) return onPress();
-    if (Math.abs(x - lastQuickTap.x) < REACH && Math.abs(y - lastQuickTap.y) < REACH) return;
-    onPress();
-    if (repeatable) return;
-    const cover = () => coveredSpot.set({ x, y });
-    timers.forEach(clearTimeout);
-    timers = [setTimeout(() => coveredSpot.set((lastQuickTap = AWAY)), DOUBLE_TAP_MS)];
-    if (!quick) return cover();
-    lastQuickTap = { x, y };
-    timers.push(setTimeout(cover, QUICKEST_SECOND_TAP_MS));
-  };
+/** `reach` lies around the last tap, and `covered` is the part of it that takes no taps. */
+export const useTapGuard = create<{ reach?: Area; covered?: Area }>(() => ({}));
+let release: ReturnType<typeof setTimeout> | undefined;
+
+/** A press from a keyboard or a screen reader has no place. */
+function placeOf(press?: GestureResponderEvent) {
+  const { pageX: x, pageY: y } = press?.nativeEvent ?? {};
+  return x && y ? { x, y } : undefined;
+}
+
+const overlap = (one: Area, other: Area) => ({
+  left: Math.max(one.left, other.left),
+  top: Math.max(one.top, other.top),
+  right: Math.min(one.right, other.right),
+  bottom: Math.min(one.bottom, other.bottom),
+});
+
+export function isSecondTap(press: GestureResponderEvent): boolean {
+  const place = placeOf(press);
+  const { covered } = useTapGuard.getState();
+  if (!place || !covered) return false;
+  const { x, y } = place;
+  return x >= covered.left && x < covered.right && y >= covered.top && y < covered.bottom;
+}
+
+/** Covers the tapped spot, as far as the control's own edges, so that its neighbours still work. */
+export function guardTap(press: GestureResponderEvent, control?: View | null): void {
+  const place = placeOf(press);
+  if (!place) return;
+  const { x, y } = place;
+  const reach = { left: x - REACH, top: y - REACH, right: x + REACH, bottom: y + REACH };
+  useTapGuard.setState({ reach, covered: control ? overlap(reach, control.getBoundingClientRect()) : reach });
+  clearTimeout(release);
+  release = setTimeout(() => useTapGuard.setState({}, true), DOUBLE_TAP_MS);
+}
+
+/** When a sheet or a question comes or goes, the control has no neighbours left: all around it is new. */
+export const coverWholeReach = () => useTapGuard.setState(({ reach }) => ({ covered: reach }));

@@ -1,30 +1,5 @@
+import { create } from 'zustand';
 import type { ButtonVariant } from './Button';
-
-/** A value outside React, so that a toast or a question can be raised from anywhere. */
-export function observable<Value>(value: Value) {
-  const listeners = new Set<() => void>();
-  return {
-    get: () => value,
-    set(next: Value) {
-      value = next;
-      listeners.forEach((listener) => listener());
-    },
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
-}
-
-/** Ids in the order in which they were added. `add` returns the way to take one out. */
-function pile() {
-  const { get, set, subscribe } = observable<readonly string[]>([]);
-  function add(id: string) {
-    set([...get(), id]);
-    return () => set(get().filter((each) => each !== id));
-  }
-  return { get, add, subscribe };
-}
 
 export interface Toast {
   message: string;
@@ -44,29 +19,38 @@ export interface OpenQuestion extends Question<unknown> {
   answer: (index?: number) => void;
 }
 
-export const currentToast = observable<Toast | null>(null);
-export const currentQuestion = observable<OpenQuestion | null>(null);
-/** The mounted `Overlays`, from the bottom of the pile of sheets to its top. */
-export const overlayHosts = pile();
-/** Each dims what lies under it. */
-export const openSheets = pile();
+interface Prompts {
+  toast: Toast | null;
+  question: OpenQuestion | null;
+  /** The mounted `Overlays`, from the bottom of the pile of sheets to its top. */
+  hosts: string[];
+}
+
+/** Kept outside React, so that a toast or a question can be raised from anywhere. */
+export const usePrompts = create<Prompts>(() => ({ toast: null, question: null, hosts: [] }));
+
+/** Returns the way to take it out again. */
+export function addOverlayHost(id: string): () => void {
+  usePrompts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+  return () => usePrompts.setState(({ hosts }) => ({ hosts: hosts.filter((each) => each !== id) }));
+}
+
+export const endToast = () => usePrompts.setState({ toast: null });
 
 /** Shows a short message, in place of the last one. */
 export function toast(message: string, options: Omit<Toast, 'message'> = {}): void {
-  currentToast.set({ message, ...options });
+  usePrompts.setState({ toast: { message, ...options } });
 }
 
 /** Resolves to the chosen value, or to undefined when the question is dismissed. */
 export function ask<const Answer>(question: Question<Answer>): Promise<Answer | undefined> {
-  currentQuestion.get()?.answer();
+  usePrompts.getState().question?.answer();
   return new Promise((resolve) => {
-    currentQuestion.set({
-      ...question,
-      answer(index) {
-        currentQuestion.set(null);
-        resolve(index === undefined ? undefined : question.choices[index]?.value);
-      },
-    });
+    function answer(index?: number) {
+      usePrompts.setState({ question: null });
+      resolve(index === undefined ? undefined : question.choices[index]?.value);
+    }
+    usePrompts.setState({ question: { ...question, answer } });
   });
 }
 

@@ -17,7 +17,6 @@
         display: flex;
       }
     </style>
-    <script defer src="/app/locale.js"></script>
   </head>
   <body>
     <noscript>Workshop Technician needs JavaScript. Turn it on, and reload the page.</noscript>

@@ -1,5 +1,6 @@
+import { loadAsync } from 'expo-font';
 import type { ThemeChoice } from '../contexts/theme';
-import { loadFonts } from '../styles/loadFonts';
+import { fontFiles } from '../styles/fontFiles';
 import { openAccounts } from '../services/account/accounts';
 import { keepAppFiles } from '../services/install/app-files';
 import { openPhone } from '../services/device/phone';
@@ -19,7 +20,7 @@ async function openStoredState() {
 
 /** All that the first screen needs. None of it waits for the server, and the system font will do if Inter fails. */
 export async function startUp() {
-  const [stored] = await Promise.allSettled([openStoredState(), loadFonts()]);
+  const [stored] = await Promise.allSettled([openStoredState(), loadAsync(fontFiles)]);
   keepAppFiles();
   return stored;
 }

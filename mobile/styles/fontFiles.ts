@@ -2,6 +2,6 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import ionicons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+import Ionicons from '@expo/vector-icons/Ionicons';
 
-export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ionicons };
+export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };

@@ -6,7 +6,6 @@ import { useClockOf } from './useJobs';
 function useMainAction({ job, clock }: ClockProps) {
   const running = job.runningSince !== null;
   return {
-    quick: true,
     disabled: useIsSettling(clock),
     label: running ? 'Pause' : 'Clock on',
     icon: running ? 'pause' : 'play',
@@ -32,7 +31,6 @@ export function ClockButtons({ job: given, clock }: ClockProps) {
       <Button {...action} grow />
       {job.runningSince && (
         <Button
-          quick
           label="Clock off"
           icon="stop"
           variant="plain"

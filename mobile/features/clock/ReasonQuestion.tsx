@@ -1,13 +1,12 @@
 import { pauseReasons } from '@workshop/core/clock/intervals';
-import { Button, Divider, Sheet, useFrameLater } from '../../components';
+import { Button, Divider, Sheet } from '../../components';
 import { PAUSE_ICONS } from './JobBadges';
 import { useClockState, type ClockProps } from './useJobClock';
 import { PAUSE_WORDS } from './words';
 
-function PauseSheet({ job, clock, closing }: ClockProps & { closing: boolean }) {
+function PauseSheet({ job, clock }: ClockProps) {
   return (
     <Sheet
-      closing={closing}
       title={`Pause job ${job.plannerRef}`}
       caption="The clock runs until you choose a reason."
       onClose={() => clock.send({ type: 'dismiss' })}
@@ -15,7 +14,6 @@ function PauseSheet({ job, clock, closing }: ClockProps & { closing: boolean }) 
       {pauseReasons.map((reason) => (
         <Button
           key={reason}
-          quick
           variant="plain"
           icon={PAUSE_ICONS[reason]}
           label={PAUSE_WORDS[reason]}
@@ -24,7 +22,6 @@ function PauseSheet({ job, clock, closing }: ClockProps & { closing: boolean }) 
       ))}
       <Divider />
       <Button
-        quick
         variant="link"
         icon="stop"
         label="Finished? Clock off"
@@ -37,6 +34,5 @@ function PauseSheet({ job, clock, closing }: ClockProps & { closing: boolean }) 
 /** Shows while the clock machine is asking for a reason. */
 export function ReasonQuestion(props: ClockProps) {
   const asking = useClockState(props.clock, (state) => state.matches({ running: 'askingReason' }));
-  const asked = useFrameLater(asking);
-  return asking || asked ? <PauseSheet {...props} closing={!asking} /> : null;
+  return asking ? <PauseSheet {...props} /> : null;
 }

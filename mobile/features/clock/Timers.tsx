@@ -2,8 +2,8 @@ import type { Job } from '@workshop/core/api/jobs';
 import { formatHours, type Countdown } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box, ProgressBar, Ring, Stack, Text } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar, Ring, Stack, Text } from '../../components';
 import type { Tone } from '../../styles';
 import { useCountdown } from '../../contexts/useTick';
 
@@ -72,14 +72,14 @@ export function CountdownRing({ job }: Props) {
   return (
     <Stack gap="sm">
       <Ring size={RING_SIZE} value={phase === 'overrun' ? 1 : shareLeft} tone={tone}>
-        <Box accessible role="timer" aria-label={spoken} style={styles.face}>
+        <View accessible role="timer" aria-label={spoken} style={styles.face}>
           <Text variant="display" tone={inkOf(tone)} tabular allowFontScaling={false} style={digits}>
             {text}
           </Text>
           <Text variant="small" tone="quiet" maxFontSizeMultiplier={1.4}>
             {wordFor(job, countdown, ['remaining', 'overrun'])}
           </Text>
-        </Box>
+        </View>
       </Ring>
       <Text variant="small" tone="quiet" tabular centred>
         {workedText} worked of {allotted}

@@ -1,7 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box, Card, Icon, Row, Text, Touchable, type IconName } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Row, Text, Touchable, type IconName } from '../../components';
 import { space, TOUCH_TARGET } from '../../styles';
 import { JobFlags, StatusBadge } from '../clock/JobBadges';
 import { CountdownRing } from '../clock/Timers';
@@ -70,10 +70,10 @@ export function ClockCard({ job: given, onShrink, children }: Props) {
         <StatusBadge job={job} />
       </Row>
       <JobFlags job={job} />
-      <Box style={styles.dial}>
+      <View style={styles.dial}>
         <CountdownRing job={job} />
         {onShrink && <Corners job={given} onShrink={onShrink} />}
-      </Box>
+      </View>
       {children}
     </Card>
   );
@@ -82,7 +82,7 @@ export function ClockCard({ job: given, onShrink, children }: Props) {
 const styles = StyleSheet.create({
   description: { paddingTop: 2 },
   longDescription: { flex: 1, gap: 2 },
-  dial: { position: 'relative', marginTop: space.xs },
+  dial: { marginTop: space.xs },
   corner: { minWidth: 56, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   corners: { position: 'absolute', top: 0, left: -space.sm, right: -space.sm, pointerEvents: 'box-none' },
 });

@@ -1,12 +1,11 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { isOpen } from '@workshop/core/clock/overlay';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { JobTab } from '../../app/navigation/routes';
 import {
   BackHeader,
   Banner,
-  Box,
   Notice,
   Plate,
   Row,
@@ -128,7 +127,7 @@ const DetailQuestion = ({ job, clock }: ClockProps) => <ReasonQuestion job={useC
 
 function Panes({ wide, children }: { wide: boolean; children: ReactNode }) {
   const styles = useStyles();
-  return <Box style={[styles.panes, wide && styles.sideBySide, useColumn()]}>{children}</Box>;
+  return <View style={[styles.panes, wide && styles.sideBySide, useColumn()]}>{children}</View>;
 }
 
 const useStyles = themedStyles(({ colours }) => ({

@@ -1,7 +1,7 @@
 import type { MenuItem } from '@workshop/core/api/menu';
 import { createContext, memo, use, useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { Box, SectionHeading, sheetListProps, useFrameLater } from '../../components';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionHeading, sheetListProps, useFrameLater } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { space } from '../../styles';
 import { MenuRow } from './MenuRow';
@@ -23,9 +23,9 @@ function Row({ entry, onPick }: { entry: Entry } & Pick<Props, 'onPick'>) {
   const { dealership } = useProfile();
   if (typeof entry !== 'string') return <MenuRow work={entry} dealership={dealership} onPick={onPick} />;
   return (
-    <Box style={styles.heading}>
+    <View style={styles.heading}>
       <SectionHeading minor title={entry} />
-    </Box>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box, Button } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components';
 import { space } from '../../styles';
 import { FindingSheet } from './FindingSheet';
 
@@ -8,10 +8,10 @@ import { FindingSheet } from './FindingSheet';
 export const AddFinding = memo(function AddFinding({ jobId }: { jobId: string }) {
   const [open, setOpen] = useState(false);
   return (
-    <Box style={styles.foot}>
+    <View style={styles.foot}>
       <Button variant="plain" icon="add" label="Add a finding" onPress={() => setOpen(true)} />
       {open && <FindingSheet jobId={jobId} onClose={() => setOpen(false)} />}
-    </Box>
+    </View>
   );
 });
 

@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { Badge, Box, Button, Icon, Text, Touchable } from '../../components';
+import { View } from 'react-native';
+import { Badge, Button, Icon, Text, Touchable } from '../../components';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { HEADING_HEIGHT, useInspection } from './inspection';
 import { statusLook } from './statusLook';
@@ -10,7 +11,7 @@ export const GroupHeading = memo(function GroupHeading({ section }: { section: S
   const actions = useInspection();
   const styles = useStyles();
   return (
-    <Box style={styles.heading}>
+    <View style={styles.heading}>
       <Text role="heading" aria-level={2} variant="heading" grow>
         {name}
       </Text>
@@ -45,7 +46,7 @@ export const GroupHeading = memo(function GroupHeading({ section }: { section: S
           </Touchable>
         )
       )}
-    </Box>
+    </View>
   );
 });
 

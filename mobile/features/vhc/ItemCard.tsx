@@ -2,7 +2,8 @@ import type { VhcItem, VhcStatus } from '@workshop/core/api/vhc-records';
 import { isFinding, statusWords } from '@workshop/core/vhc/findings';
 import { editErrors } from '@workshop/core/vhc/edits';
 import { memo } from 'react';
-import { Badge, Box, Card, Icon, IconButton, Row, Text, toast, Touchable } from '../../components';
+import { View } from 'react-native';
+import { Badge, Card, Icon, IconButton, Row, Text, toast, Touchable } from '../../components';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { QuotedWork } from '../quote/QuotedWork';
@@ -46,14 +47,14 @@ export const ItemCard = memo(function ItemCard({ item, pointedOut }: Props) {
   return (
     <Card aria-label={label} stripe={statusLook[status].tone} style={pointedOut && styles.pointedOut}>
       <Row style={!gauge || gauge.threeReadings ? styles.tightTitle : null}>
-        <Box style={styles.title}>
+        <View style={styles.title}>
           <Text variant="strong">{label}</Text>
           {lastVisit && (
             <Text variant="caption" tone="quiet">
               {lastVisit}
             </Text>
           )}
-        </Box>
+        </View>
         {fields && !gauge.threeReadings && <OneReading {...fields} />}
         <IconButton
           icon="ellipsis-vertical"

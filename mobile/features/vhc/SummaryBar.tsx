@@ -1,8 +1,8 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { countByStatus, quotedTotals, statusWords } from '@workshop/core/vhc/findings';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Badge, Box, Row, Text, useColumn } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Row, Text, useColumn } from '../../components';
 import { space } from '../../styles';
 import { useMoney } from '../../contexts/useMoney';
 import { statusLook } from './statusLook';
@@ -48,9 +48,9 @@ interface TallyProps {
 
 const Tally = memo(function Tally({ status, count, total }: TallyProps) {
   return (
-    <Box accessible role="group" aria-label={`${statusWords[status]}: ${count}${total ? `, ${total}` : ''}`}>
+    <View accessible role="group" aria-label={`${statusWords[status]}: ${count}${total ? `, ${total}` : ''}`}>
       <Badge label={total ? `${count} · ${total}` : String(count)} {...statusLook[status]} />
-    </Box>
+    </View>
   );
 });
 

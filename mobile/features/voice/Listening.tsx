@@ -1,5 +1,5 @@
-import { ActivityIndicator, Animated } from 'react-native';
-import { Box, Button, Icon, Stack, Text } from '../../components';
+import { ActivityIndicator, Animated, View } from 'react-native';
+import { Button, Icon, Stack, Text } from '../../components';
 import { radius, themedStyles, useTheme } from '../../styles';
 import { EXAMPLE } from './words';
 
@@ -21,16 +21,16 @@ export function Listening({ stage, level, exampleRef, onFinish }: Props) {
   const scale = level.interpolate({ inputRange: [0, 1], outputRange: [0.72, 1] });
   return (
     <Stack>
-      <Box aria-hidden style={styles.stage}>
+      <View aria-hidden style={styles.stage}>
         {listening && <Animated.View style={[styles.halo, { transform: [{ scale }] }]} />}
-        <Box style={[styles.disc, !listening && { backgroundColor: colours.quiet }]}>
+        <View style={[styles.disc, !listening && { backgroundColor: colours.quiet }]}>
           {stage === 'thinking' ? (
             <ActivityIndicator size="large" color={colours.onFill} />
           ) : (
             <Icon name="mic" size={40} tone="onFill" />
           )}
-        </Box>
-      </Box>
+        </View>
+      </View>
       <Text role="status" aria-live="polite" variant="heading" centred>
         {TITLES[stage]}
       </Text>
@@ -46,7 +46,7 @@ const HALO = 144;
 const DISC = 88;
 
 const useStyles = themedStyles(({ colours }) => ({
-  stage: { position: 'relative', height: HALO, alignItems: 'center', justifyContent: 'center' },
+  stage: { height: HALO, alignItems: 'center', justifyContent: 'center' },
   halo: {
     position: 'absolute',
     width: HALO,
@@ -56,7 +56,6 @@ const useStyles = themedStyles(({ colours }) => ({
     opacity: 0.2,
   },
   disc: {
-    position: 'relative',
     width: DISC,
     height: DISC,
     borderRadius: radius.pill,

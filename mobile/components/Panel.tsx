@@ -1,3 +1,0 @@
-export { SlidingPanel as Panel } from './SlidingPanel';
-
-export const fetchPanel = () => undefined;

@@ -1,0 +1,31 @@
+import { useRef, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { pressedLook } from '../styles';
+import { guardTap, isSecondTap } from './doubleTap';
+
+export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'disabled' | 'style' | 'children'> {
+  onPress: () => void;
+  disabled?: boolean;
+  /** Lets a second tap on the same spot through at once, where a double tap otherwise counts as one. */
+  repeatable?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A button unless given another role. It dims while it is held. */
+export function Touchable({ style, onPress, repeatable, ...rest }: TouchableProps) {
+  const control = useRef<View>(null);
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      ref={control}
+      onPress={(press) => {
+        if (isSecondTap(press)) return;
+        if (!repeatable) guardTap(press, control.current);
+        onPress();
+      }}
+      style={({ pressed }) => [style, pressed && pressedLook]}
+    />
+  );
+}

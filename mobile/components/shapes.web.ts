@@ -1,2 +1,0 @@
-export const Svg = 'svg';
-export const Circle = 'circle';

@@ -1,4 +1,0 @@
-import { loadAsync } from 'expo-font';
-import { fontFiles } from './fontFiles';
-
-export const loadFonts = (): Promise<unknown> => loadAsync(fontFiles);
