@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { layeredFeatures } from './eslint-layers.js';
 
 const forbid = (message, ...group) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
@@ -76,4 +77,5 @@ export default defineConfig(
     rules: phoneRules,
   },
   { files: ['server/**'], rules: forbid('The server does not depend on the app.', '**/mobile/**') },
+  layeredFeatures(tests),
 );

@@ -1,13 +1,16 @@
 import type { Feature } from '../platform/http/app';
 import { authRoutes } from './auth/routes';
+import { authorityRoutes } from './authority/routes';
 import { boardRoutes } from './board/routes';
 import { checklistRoutes } from './checklist/routes';
 import { clockRoutes } from './clock/routes';
+import { contactRoutes } from './contact/routes';
 import { customerRoutes } from './customer/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { figuresRoutes } from './figures/routes';
 import { followUpRoutes } from './follow-ups/routes';
 import { importRoutes } from './imports/routes';
+import { inspectionRoutes } from './inspection/routes';
 import { jobRoutes } from './jobs/routes';
 import { mediaRoutes } from './media/routes';
 import { menuRoutes } from './menu/routes';
@@ -18,8 +21,8 @@ import { quoteRoutes } from './quote/routes';
 import { reportRoutes } from './reports/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
+import { uploadRoutes } from './uploads/routes';
 import { vehicleRoutes } from './vehicles/routes';
-import { vhcRoutes } from './vhc/routes';
 import { videoRoutes } from './video/routes';
 import { voiceRoutes } from './voice/routes';
 
@@ -31,13 +34,16 @@ export const features: Feature[] = [
   jobRoutes,
   clockRoutes,
   boardRoutes,
-  vhcRoutes,
+  inspectionRoutes,
   mediaRoutes,
+  uploadRoutes,
   videoRoutes,
   menuRoutes,
   quoteRoutes,
   reportRoutes,
+  contactRoutes,
   customerRoutes,
+  authorityRoutes,
   checklistRoutes,
   stockRoutes,
   partsRoutes,

@@ -9,7 +9,7 @@ import type { Work } from '../../platform/work';
 import { confirmReport, toChoices, visitEnded } from '../reports/decide';
 import { recordEvent } from '../reports/events';
 import { changeOffer, findingRows } from '../reports/queries';
-import type { Link } from './link';
+import type { Link } from '../reports/read-link';
 
 const confirmedAlready = () =>
   conflict('already_confirmed', 'This report has already been confirmed. Ring us to change anything.');

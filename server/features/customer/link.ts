@@ -1,29 +1,16 @@
 import type { Dealership } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
-import type { Offer } from '@workshop/core/api/offer-records';
-import { isClosed } from '@workshop/core/report/progress';
 import type { FastifyRequest } from 'fastify';
 import { spendAttempt } from '../../platform/attempts';
-import { fromJson } from '../../platform/database/columns';
-import type { Database } from '../../platform/database/open';
 import { loadDealership } from '../../platform/accounts';
 import type { Services } from '../../platform/services';
 import type { JobRow } from '../../platform/tables/jobs';
-import type { OfferRow } from '../../platform/tables/offers';
 import { transact, type Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
-import type { PageView } from './page/view';
+import { type Link, readLink } from '../reports/read-link';
 
 const WRONG_LINKS = { most: 30, minutes: 15 };
 const CHANGES = { most: 300, minutes: 15 };
-
-export interface Link {
-  token: string;
-  row: OfferRow;
-  offer: Offer;
-  dealership: Dealership;
-  job: PageView['job'] & { contact: string };
-}
 
 /** A link that does not work, and what to tell its holder. */
 export class DeadLink extends Refusal {
@@ -54,36 +41,6 @@ const withdrawn = (dealership: Dealership) =>
     'The workshop has updated your health check or already has your decision. Look for a newer link from us.',
     dealership,
   );
-
-/** The report behind a working link. */
-export async function readLink(db: Database, token: string, now: number): Promise<Link | undefined> {
-  const found = await db
-    .selectFrom('offers')
-    .innerJoin('jobs', 'jobs.id', 'offers.jobId')
-    .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
-    .selectAll('offers')
-    .select(['customerFirstName', 'customerContact', 'status', 'registration', 'make', 'model'])
-    .where('token', '=', token)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  if (!found) return undefined;
-  const {
-    customerFirstName: firstName,
-    customerContact: contact,
-    status,
-    registration,
-    make,
-    model,
-    ...row
-  } = found;
-  return {
-    token,
-    row,
-    offer: fromJson(row.content),
-    dealership: await loadDealership(db, row.dealershipId),
-    job: { registration, make, model, firstName, contact, closed: isClosed({ status }) },
-  };
-}
 
 /** Only wrong links count against an address, since a waiting room of customers shares one. */
 export async function linkOf({ server: { services }, params, ip }: FastifyRequest): Promise<Link> {

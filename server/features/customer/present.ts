@@ -6,7 +6,7 @@ import { chargeOf } from '@workshop/core/report/offer';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
 import { findingRows, linkPath, toFinding } from '../reports/queries';
-import type { Link } from './link';
+import type { Link } from '../reports/read-link';
 import type { PageView } from './page/view';
 
 export async function viewOf(db: Database, { token, row, offer, dealership, job }: Link): Promise<PageView> {

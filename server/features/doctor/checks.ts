@@ -11,7 +11,7 @@ import { openLog } from '../../platform/log';
 import { transportUrl } from '../../platform/mail';
 import { isLoopback, transportProblem, type Settings } from '../../platform/settings';
 import { openStorage } from '../../platform/storage';
-import { findVideoTools } from '../video/ffmpeg/tools';
+import { findVideoTools } from '../ffmpeg/tools';
 import { missingSpeechTools } from '../voice/tools';
 
 /** `limited` runs with a feature off. `broken` must be put right before a dealership can work. */

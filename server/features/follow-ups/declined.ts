@@ -14,7 +14,7 @@ const MOST_FOLLOW_UPS = 200;
  * Priced findings that were not approved and still stand. One lapses when a later visit finds the same item OK or
  * offers it again. The job `viewedFrom` is not counted as such a visit, since the phone knows its health check better.
  */
-function standingFindings({ db }: Work, viewedFrom = '') {
+function outstandingFindings({ db }: Work, viewedFrom = '') {
   return db
     .selectFrom('jobs')
     .innerJoin('offeredFindings as found', 'found.jobId', 'jobs.id')
@@ -73,7 +73,7 @@ const present = (row: OfferedFindingRow) => ({
 });
 
 export async function earlierWork(work: Work, job: JobRow): Promise<EarlierWork[]> {
-  const rows = await standingFindings(work, job.id)
+  const rows = await outstandingFindings(work, job.id)
     .select(['item.key', 'item.note'])
     .where('jobs.vehicleId', '=', job.vehicleId)
     .where('jobs.id', '!=', job.id)
@@ -101,7 +101,7 @@ export async function earlierWork(work: Work, job: JobRow): Promise<EarlierWork[
 
 export async function followUps(work: Work, onlyBookings: boolean): Promise<FollowUp[]> {
   const dayOf = (time: number) => dayAt(time, work.dealership.timeZone);
-  const open = standingFindings(work)
+  const open = outstandingFindings(work)
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
     .leftJoin('followUps', (own) =>
       own.onRef('followUps.reportId', '=', 'found.reportId').onRef('followUps.itemId', '=', 'found.itemId'),

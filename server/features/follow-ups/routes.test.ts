@@ -96,19 +96,19 @@ test('a booking request outlives a link that is withdrawn after the visit', asyn
   const customer = await job.send();
   await controller.call('changeJob', { params: { id: job.id }, body: { cancelled: true } });
   await customer.post('book', { itemId: job.tyreId });
-  const standing = [
+  const outstanding = [
     [TYRE, 'unanswered', '2027-02-03'],
     [PADS, 'unanswered', '2027-02-10'],
   ];
 
   await controller.call('correctContact', { params: job.params, body: { contact: '07700 900999' } });
-  expect(await list(controller)).toEqual(standing);
+  expect(await list(controller)).toEqual(outstanding);
   const file = 'WIP,Date,Reg,Work,Hours,Mobile\n1042,03/02/2027,AB12CDE,Service,1,07700 900998';
   await sendFile(server, controller, 'jobs', file);
   expect((await job.report()).link).toBeNull();
-  expect(await list(controller)).toEqual(standing);
+  expect(await list(controller)).toEqual(outstanding);
   await job.edit(PADS, { status: 'ok' });
-  expect(await list(controller)).toEqual([standing[0]]);
+  expect(await list(controller)).toEqual([outstanding[0]]);
 });
 
 test('a booking request follows its finding to a further report', async ({ tech, controller }) => {

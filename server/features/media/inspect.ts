@@ -8,8 +8,8 @@ import {
   type MediaKind,
 } from '@workshop/core/media/limits';
 import { fileTypeFromFile } from 'file-type';
-import { CONTAINERS, probeClip, UnusableClip } from '../video/ffmpeg/probe';
-import { requireVideoTools } from '../video/support';
+import { CONTAINERS, probeClip, UnusableClip } from '../ffmpeg/probe';
+import { requireVideoTools } from '../ffmpeg/support';
 
 /** What an upload turned out to be, and the local files to store for it. */
 interface Inspected {

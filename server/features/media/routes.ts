@@ -2,17 +2,14 @@ import { id } from '@workshop/core/api/fields';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { implement } from '../../platform/http/implement';
-import { checkMaySeeJob, findMedia, lockOwner } from './access';
-import { removeMedia } from './changes';
+import { checkMaySeeJob, findMedia } from './access';
 import { sweepFiles } from './files';
 import { findByPass, mediaPresenter } from './links';
 import { sendMedia } from './send';
-import { uploadRoute } from './upload';
 import { documentViewer } from './viewer';
 
 export async function mediaRoutes(app: FastifyInstance) {
   app.runTasks(sweepFiles);
-  await app.register(uploadRoute);
   await app.register(documentViewer);
 
   implement(app, 'getMedia', async (work, { params, http }) => {
@@ -31,12 +28,6 @@ export async function mediaRoutes(app: FastifyInstance) {
       .orderBy('id')
       .execute();
     return rows.map(await mediaPresenter(work, http.caller));
-  });
-
-  implement(app, 'removeMedia', async (work, { params }) => {
-    await lockOwner(work, (await findMedia(work, params.id)).jobId);
-    await removeMedia(work, await findMedia(work, params.id));
-    return { ok: true };
   });
 
   implement(app, 'getBranding', async (work, { http }) => {

@@ -10,8 +10,8 @@ import { conflict, notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import { presentJob } from '../jobs/read';
 import { findMenuItem } from '../menu/menu';
-import { vhcEdited } from '../vhc/edited';
-import { lockItem } from '../vhc/items';
+import { vhcEdited } from '../inspection/edited';
+import { lockItem } from '../inspection/items';
 import { toQuoteLine } from '../vhc/queries';
 
 const MAX_LINES = 20;

@@ -10,10 +10,10 @@ import type { Services } from '../../platform/services';
 import type { JobRow } from '../../platform/tables/jobs';
 import { addTask, type Task } from '../../platform/tasks';
 import { transact, type Work } from '../../platform/work';
-import { type Link, readLink } from '../customer/link';
 import { lockJob } from '../jobs/access';
 import { recordEvent } from './events';
 import { changeOffer, findOffer, linkUrl } from './queries';
+import { type Link, readLink } from './read-link';
 
 interface Errand {
   token: string;

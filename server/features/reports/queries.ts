@@ -60,7 +60,7 @@ export async function loadReports({ db, now, services }: Work, jobId: string): P
 
   return reports.map(({ id, state, sendBackNote, setback, heldRevision }) => {
     const offer = offers.find(({ reportId }) => reportId === id);
-    const standing = offer?.token || offer?.confirmedAt ? offer : undefined;
+    const inForce = offer?.token || offer?.confirmedAt ? offer : undefined;
     const linked = offer?.token ? offer : undefined;
     const working = linked && linked.expiresAt > now ? linked.token : null;
     return {
@@ -70,8 +70,8 @@ export async function loadReports({ db, now, services }: Work, jobId: string): P
       sendBackNote,
       setback,
       waitingForVideo: heldRevision !== null,
-      videoId: standing?.videoId ?? null,
-      revision: standing?.revision ?? null,
+      videoId: inForce?.videoId ?? null,
+      revision: inForce?.revision ?? null,
       linkToken: working,
       link: working && linkUrl(services.settings, working),
       sentAt: toIsoOrNull(linked?.sentAt ?? null),
@@ -119,3 +119,10 @@ export const findReport = async (work: Work, id: string) =>
 /** Every change to a report, an item or a link first locks the job, which is what settles their races. */
 export const lockReport = async (work: Work, id: string) =>
   reportOf(work, await lockJob(work, await jobIdOf(work, id)), id);
+
+/** Makes a change under the job's lock, and answers with the report as it then stands. */
+export async function changeReport(work: Work, id: string, change: (subject: JobReport) => Promise<unknown>) {
+  const subject = await lockReport(work, id);
+  await change(subject);
+  return (await reportOf(work, subject.job, id)).report;
+}

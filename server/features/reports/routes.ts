@@ -1,23 +1,14 @@
 import type { VhcReport } from '@workshop/core/api/vhc-records';
 import { handOverWords } from '@workshop/core/report/words';
 import type { FastifyInstance } from 'fastify';
-import { implement, implementBare, transactAs, type UserWork } from '../../platform/http/implement';
+import { implement } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
-import { gatherRecord, renderRecord } from './authority-record';
-import { correctContact } from './correct-contact';
 import { amendDecision, recordSpokenDecision } from './decide';
 import { emailLink, linkEmail } from './email';
 import { recordEvent } from './events';
 import { reportOverview } from './overview';
-import { changeOffer, type JobReport, lockReport, reportOf } from './queries';
+import { changeOffer, changeReport, lockReport } from './queries';
 import { NO_HOLD, sendReport, setHold } from './send';
-
-/** Makes a change under the job's lock, and answers with the report as it then stands. */
-async function changeReport(work: UserWork, id: string, change: (subject: JobReport) => Promise<unknown>) {
-  const subject = await lockReport(work, id);
-  await change(subject);
-  return (await reportOf(work, subject.job, id)).report;
-}
 
 function openToken(report: VhcReport): string {
   if (!report.linkToken) throw conflict('no_link', 'This report has no working link. Send it again.');
@@ -42,10 +33,6 @@ export function reportRoutes(app: FastifyInstance) {
       if (!report.waitingForVideo) throw conflict('not_waiting', 'It is no longer waiting for the video.');
       return setHold(work, report.id, NO_HOLD);
     }),
-  );
-
-  implement(app, 'correctContact', (work, { params, body }) =>
-    changeReport(work, params.id, (subject) => correctContact(work, subject, body.contact)),
   );
 
   implement(app, 'remindCustomer', (work, { params }) =>
@@ -83,11 +70,6 @@ export function reportRoutes(app: FastifyInstance) {
 
   implement(app, 'amendDecision', (work, { params, body }) =>
     changeReport(work, params.id, (subject) => amendDecision(work, subject, params.itemId, body)),
-  );
-
-  // Photos are read from the store, which is too slow for a transaction.
-  implementBare(app, 'getAuthorityRecord', async ({ params, http }) =>
-    renderRecord(app.services, await transactAs(http, (work) => gatherRecord(work, params.id))),
   );
 
   implement(app, 'getReportOverview', reportOverview);

@@ -1,12 +1,10 @@
-import type { QuoteLine, Vhc, VhcItem } from '@workshop/core/api/vhc-records';
+import type { QuoteLine, VhcItem } from '@workshop/core/api/vhc-records';
 import type { TemplateItem } from '@workshop/core/api/vhc-template';
 import { toDecimal } from '@workshop/core/quote/money';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
 import { notFound } from '../../platform/refusals';
 import type { QuoteLineRow, VhcItemRow } from '../../platform/tables/vhc';
-import type { Work } from '../../platform/work';
-import { loadReports } from '../reports/queries';
 
 export const toQuoteLine = (row: QuoteLineRow): QuoteLine => ({
   ...row,
@@ -94,11 +92,4 @@ export async function loadItem(db: Database, id: string): Promise<{ row: VhcItem
   const [item] = row ? await presentItems(db, row.jobId, [row]) : [];
   if (!row || !item) throw notFound('That item');
   return { row, item };
-}
-
-export async function loadVhc(work: Work, jobId: string): Promise<Vhc> {
-  const reports = await loadReports(work, jobId);
-  const report = reports.at(-1);
-  if (!report) throw notFound('A health check for that job');
-  return { report, reports, items: await loadItems(work.db, jobId) };
 }

@@ -7,10 +7,10 @@ import { transact } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { keyOf, sweepFiles, withScratch } from '../media/files';
 import { releaseHeldSend } from '../reports/send';
-import { UnusableClip } from './ffmpeg/probe';
-import { ProgramFailed, ProgramTimedOut } from './ffmpeg/run';
+import { UnusableClip } from '../ffmpeg/probe';
+import { ProgramFailed, ProgramTimedOut } from '../ffmpeg/run';
 import { renderBranding, renderRecording } from './render';
-import { requireVideoTools } from './support';
+import { requireVideoTools } from '../ffmpeg/support';
 
 const findUnprocessed = ({ db }: Services, id: string) =>
   db

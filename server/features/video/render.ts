@@ -8,7 +8,7 @@ import type { Services } from '../../platform/services';
 import { MissingFileError } from '../../platform/storage';
 import type { MediaRow } from '../../platform/tables/media';
 import { keyOf, type FilePart } from '../media/files';
-import type { Clip, Orientation } from './ffmpeg/arguments';
+import type { Clip, Orientation } from '../ffmpeg/arguments';
 import {
   drawPoster,
   encoderFingerprint,
@@ -16,8 +16,8 @@ import {
   joinSegments,
   type Encoder,
   type Segment,
-} from './ffmpeg/pipeline';
-import { checkLength, CONTAINERS, probeClip } from './ffmpeg/probe';
+} from '../ffmpeg/pipeline';
+import { checkLength, CONTAINERS, probeClip } from '../ffmpeg/probe';
 
 interface Studio {
   services: Services;

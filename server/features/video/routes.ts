@@ -4,7 +4,7 @@ import { addTask } from '../../platform/tasks';
 import { findMedia, lockOwner } from '../media/access';
 import { mediaPresenter } from '../media/links';
 import { processClip } from './process';
-import { unavailableMessage, videoTools } from './support';
+import { unavailableMessage, videoTools } from '../ffmpeg/support';
 
 export function videoRoutes(app: FastifyInstance) {
   app.runTasks(processClip);

@@ -42,7 +42,7 @@ function title(view: PageView): string {
   return isDeciding(view) ? headline(view.offer, firstName) : 'Your vehicle health check';
 }
 
-function standing(view: PageView, retry?: Retry): SafeHtml | null {
+function outcomeNotice(view: PageView, retry?: Retry): SafeHtml | null {
   const { report, dealership, job, offer } = view;
   if (report.confirmedAt) {
     const goingAhead = approvedIn(report.findings).length > 0 && !job.closed;
@@ -91,7 +91,7 @@ export function reportPage(view: PageView, retry?: Retry): string {
         <small>Health check · ${job.make} ${job.model}</small>
         <h1>${title(view)}</h1>
       </div>
-      ${standing(view, retry)}${tally(offer)}
+      ${outcomeNotice(view, retry)}${tally(offer)}
       ${
         report.videoId
           ? html`<video

@@ -1,6 +1,7 @@
 import type { Dealership } from '@workshop/core/api/accounts';
 import type { Choices, Offer } from '@workshop/core/api/offer-records';
 import type { VhcReport } from '@workshop/core/api/vhc-records';
+import type { LinkedJob } from '../../reports/read-link';
 
 export type Letterhead = Pick<Dealership, 'name' | 'phone' | 'currency' | 'timeZone' | 'logoId'>;
 
@@ -9,7 +10,7 @@ export interface PageView {
   /** The link's path, under which its forms and media live. */
   base: string;
   dealership: Letterhead;
-  job: { registration: string; make: string; model: string; firstName: string; closed: boolean };
+  job: LinkedJob;
   offer: Offer;
   choices: Choices;
   report: Pick<

@@ -4,10 +4,10 @@ import { conflict } from '../../platform/refusals';
 import type { Services } from '../../platform/services';
 import type { MediaRow } from '../../platform/tables/media';
 import type { Work } from '../../platform/work';
-import { recordPage, recordTitle, type RecordView } from '../customer/page/record-page';
+import { recordPage, recordTitle, type RecordView } from './record-page';
 import { presentJob } from '../jobs/read';
 import { keyOf } from '../media/files';
-import { findOffer, findReport } from './queries';
+import { findOffer, findReport } from '../reports/queries';
 
 interface Gathered {
   view: RecordView;

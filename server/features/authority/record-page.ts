@@ -1,11 +1,11 @@
 import { html } from '@remix-run/html-template';
 import { spacePlate } from '@workshop/core/vehicles/plate';
 import { momentInWords } from '@workshop/core/report/words';
-import type { OfferTables, ReportEventKind } from '../../../platform/tables/offers';
-import { findingCard, otherItems, tally } from './findings';
-import { htmlDocument, masthead, notice } from './frame';
-import { outcomeLine, outcomeSummary, signedBy } from './outcome';
-import type { PageView } from './view';
+import type { OfferTables, ReportEventKind } from '../../platform/tables/offers';
+import { findingCard, otherItems, tally } from '../customer/page/findings';
+import { htmlDocument, masthead, notice } from '../customer/page/frame';
+import { outcomeLine, outcomeSummary, signedBy } from '../customer/page/outcome';
+import type { PageView } from '../customer/page/view';
 
 export type RecordEvent = OfferTables['reportEvents'] & { staffName: string | null };
 

@@ -2,7 +2,7 @@ import { MINUTE } from '@workshop/core/time/calendar';
 import { buildOffer, revisionOf } from '@workshop/core/report/offer';
 import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';
-import { inspect } from './testing/inspect';
+import { inspect } from '../vhc/testing/inspect';
 
 const PADS = 'Front brake pads';
 

@@ -2,9 +2,9 @@ import { isOut } from '@workshop/core/report/progress';
 import { fromJson } from '../../platform/database/columns';
 import type { Work } from '../../platform/work';
 import { changeJob } from '../planning/write';
-import { emailLink } from './email';
-import { publish } from './freeze';
-import { findOffer, type JobReport } from './queries';
+import { emailLink } from '../reports/email';
+import { publish } from '../reports/freeze';
+import { findOffer, type JobReport } from '../reports/queries';
 
 /** Changes the job's contact and, if the report is out, sends the same offer there on a new link. */
 export async function correctContact(work: Work, { job, report }: JobReport, contact: string) {

@@ -3,7 +3,7 @@ import { DAY, MINUTE, toIso } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { seedDemo } from '../../demo/seed';
 import { test } from '../../testing/fixtures';
-import { inspect } from './testing/inspect';
+import { inspect } from '../vhc/testing/inspect';
 
 const PADS = 'Front brake pads';
 const TYRE = 'Nearside front tyre';

@@ -9,11 +9,11 @@ import { transactAs } from '../../platform/http/implement';
 import { invalidField, notFound } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 import { findJob } from '../jobs/access';
-import { checkMayBrand, lockOwner } from './access';
+import { checkMayBrand, lockOwner } from '../media/access';
 import { mediaAdded } from './changes';
-import { mediaPresenter } from './links';
-import { acceptUploads, missingField, readUpload } from './receive';
-import { findRepeat, recordMedia, stageFile } from './store';
+import { mediaPresenter } from '../media/links';
+import { acceptUploads, missingField, readUpload } from '../media/receive';
+import { findRepeat, recordMedia, stageFile } from '../media/store';
 
 function checkedFields(data: UploadFields): UploadFields {
   if (isBranding(data.kind) && data.jobId) throw invalidField('jobId', 'Branding belongs to no job.');
@@ -63,7 +63,7 @@ async function upload(http: FastifyRequest): Promise<Media> {
   });
 }
 
-export async function uploadRoute(app: FastifyInstance) {
+export async function receiveFiles(app: FastifyInstance) {
   const { path, summary, access, body, response } = api.uploadMedia;
   await acceptUploads(app);
   app.post(path, {

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
-import { describeVideo, ffmpeg, H264, makeClip, makePortraitClip, scenesOf } from '../testing/clips';
+import { describeVideo, ffmpeg, H264, makeClip, makePortraitClip, scenesOf } from '../video/testing/clips';
 import { drawPoster, encodeSegment, joinSegments } from './pipeline';
 import { checkLength, probeClip, UnusableClip } from './probe';
 import { run } from './run';

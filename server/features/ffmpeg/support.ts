@@ -1,5 +1,5 @@
 import { conflict } from '../../platform/refusals';
-import { findVideoTools, type VideoTools } from './ffmpeg/tools';
+import { findVideoTools, type VideoTools } from './tools';
 
 let found: Promise<VideoTools> | undefined;
 

@@ -12,7 +12,7 @@ import type { VhcReportRow } from '../../platform/tables/vhc';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { presentJobs } from '../jobs/read';
-import { loadVhc } from './queries';
+import { loadVhc } from './load';
 
 /**
  * Locks the job and gives its health check. A phone with no signal may name a report that has since been

@@ -8,9 +8,9 @@ import type { Work } from '../../platform/work';
 import { findJob } from '../jobs/access';
 import { offersOf } from '../reports/queries';
 import { releaseHeldSend } from '../reports/send';
-import { vhcEdited } from '../vhc/edited';
+import { vhcEdited } from '../inspection/edited';
 import { processClip } from '../video/process';
-import { eraseMedia } from './store';
+import { eraseMedia } from '../media/store';
 
 const BRANDING_COLUMNS = { logo: 'logoId', intro: 'introClipId', outro: 'outroClipId' } as const;
 

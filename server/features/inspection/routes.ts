@@ -3,12 +3,12 @@ import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';
 import { findJob } from '../jobs/access';
 import { addFinding, markRestOk, removeFinding, updateItem } from './items';
-import { loadVhc } from './queries';
+import { loadVhc } from './load';
 import { handOver, markReviewed, reviewQueue, sendBack } from './review';
-import { refitVhcs } from './set-up';
-import { currentTemplate, replaceTemplate } from './template';
+import { refitVhcs } from '../vhc/set-up';
+import { currentTemplate, replaceTemplate } from '../vhc/template';
 
-export function vhcRoutes(app: FastifyInstance) {
+export function inspectionRoutes(app: FastifyInstance) {
   implement(app, 'getVhc', async (work, { params }) => loadVhc(work, (await findJob(work, params.id)).id));
 
   // Parsing again leaves out the action's own fields, which are not the item's.

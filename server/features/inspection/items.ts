@@ -17,7 +17,7 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { VhcItemRow } from '../../platform/tables/vhc';
 import { lockJob } from '../jobs/access';
 import { vhcEdited } from './edited';
-import { loadItem } from './queries';
+import { loadItem } from '../vhc/queries';
 
 const MAX_ONE_OFFS = 50;
 
