@@ -23,7 +23,7 @@ test('Acceptance 5: an unticked mandatory item blocks Complete job and is highli
 
   // Both in one go, so that the tick cannot have been saved yet.
   await wheelNuts.evaluate(
-    (tick, complete) => [tick, complete].forEach((control) => control.tap()),
+    (tick, complete) => [tick, complete].forEach((control) => control.click()),
     await button('Complete job').elementHandle(),
   );
   await button('Clock off and complete').tap();
