@@ -6,7 +6,7 @@ import { changesText, useUnsentActions } from '../features/sync/useUnsentWork';
 export function OutboxScreen() {
   const { outbox } = useSession();
   const unsent = useUnsentActions();
-  const canSend = unsent.some(({ standing }) => standing === 'ready');
+  const canSend = unsent.some(({ readiness }) => readiness === 'ready');
   return (
     <Screen
       scroll={false}

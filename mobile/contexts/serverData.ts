@@ -1,7 +1,7 @@
-import { keepPreviousData, replaceEqualDeep, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import type { Call, Input, Output } from '@workshop/core/api';
 import type { AnyInput } from '@workshop/core/api/route';
-import { use, useCallback, useMemo, useState } from 'react';
+import { use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { messageOf, toast } from '../components';
@@ -15,6 +15,7 @@ import {
   type SnapshotKey,
 } from '../services/snapshots/snapshot';
 import { ProfileContext, useSession } from './session';
+import { useStableParts } from './useStableParts';
 
 interface ReadOptions<Name extends ReadRoute> {
   /** A constant, declared outside the component. */
@@ -34,11 +35,8 @@ export const useActions = (matching: (action: Action) => boolean) =>
     useShallow(({ actions }) => actions.filter(matching)),
   );
 
-/** Hands back the earlier copy of each part that is unchanged, so that memoised rows do not render again. */
-export function createSharer() {
-  let previous: unknown;
-  return <Value>(next: Value) => (previous = replaceEqualDeep(previous, next)) as Value;
-}
+/** With no overlay it does not matter which actions a snapshot includes, and a change in them need render nothing. */
+const valueAlone = ({ value }: Snapshot): Snapshot => ({ value, includes: [] });
 
 /** The last snapshot of a read, with the waiting actions laid over it. It follows live updates. */
 export function useServerData<Name extends ReadRoute>(
@@ -55,6 +53,7 @@ export function useServerData<Name extends ReadRoute>(
   } = useQuery({
     ...useSession().snapshots.options(key),
     enabled,
+    select: overlay ? undefined : valueAlone,
     refetchInterval: pollEvery,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
@@ -63,17 +62,13 @@ export function useServerData<Name extends ReadRoute>(
     useShallow((state) =>
       overlay && snapshot
         ? expectedActions(state.actions).filter(
-            (each) => overlay[each.route] && isMissingFrom(key, snapshot, each),
+            (each) => each.route in overlay && isMissingFrom(key, snapshot, each),
           )
         : NO_ACTIONS,
     ),
   );
   const value = (snapshot as Snapshot<Output<Name>> | undefined)?.value;
-  const [share] = useState(createSharer);
-  const data = useMemo(
-    () => (overlay && value !== undefined ? share(applyOverlay(overlay, value, actions)) : value),
-    [overlay, value, actions, share],
-  );
+  const data = useStableParts(overlay && value !== undefined ? applyOverlay(overlay, value, actions) : value);
   return { data, error, refetch };
 }
 
@@ -88,11 +83,8 @@ export const OUT_OF_SPACE = 'That was not saved: this phone may be out of space.
 /** Queues a write that works offline. Resolves with its id, or with nothing after saying that it could not be saved. */
 export function useEnqueue() {
   const { outbox } = useSession();
-  return useCallback(
-    <Name extends QueuedRoute>(intent: Intent<Name>) =>
-      outbox.add(intent).catch(() => void toast(OUT_OF_SPACE, { tone: 'urgent' })),
-    [outbox],
-  );
+  return <Name extends QueuedRoute>(intent: Intent<Name>) =>
+    outbox.add(intent).catch(() => void toast(OUT_OF_SPACE, { tone: 'urgent' }));
 }
 
 interface CommandOptions<Result> {

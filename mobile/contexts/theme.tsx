@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { themes, type Theme } from '../styles/tokens';
 
@@ -19,18 +19,12 @@ interface Props {
 export function ThemeProvider({ initial = 'system', onChoose, children }: Props) {
   const [choice, setChoice] = useState(initial);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const chooser = useMemo(
-    () => ({
-      choice,
-      choose(next: ThemeChoice) {
-        setChoice(next);
-        onChoose?.(next);
-      },
-    }),
-    [choice, onChoose],
-  );
+  function choose(next: ThemeChoice) {
+    setChoice(next);
+    onChoose?.(next);
+  }
   return (
-    <ChoiceContext value={chooser}>
+    <ChoiceContext value={{ choice, choose }}>
       <ThemeContext value={themes[choice === 'system' ? system : choice]}>{children}</ThemeContext>
     </ChoiceContext>
   );

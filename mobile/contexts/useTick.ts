@@ -1,6 +1,6 @@
 import { dayAt, MINUTE, SECOND, type Day } from '@workshop/core/time/calendar';
 import { countdownAt, workedAt, type Timed } from '@workshop/core/clock/countdown';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useProfile } from './serverData';
 import { useSession } from './session';
@@ -11,26 +11,23 @@ import { useSession } from './session';
  */
 function useReading<Value>(origin: number | null, step: number, read: (now: number) => Value): Value {
   const { connection } = useSession();
-  const subscribe = useCallback(
-    (changed: () => void) => {
-      if (origin === null) return () => undefined;
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const tick = () => {
-        clearTimeout(timer);
-        changed();
-        timer = setTimeout(tick, step - (Math.abs(connection.serverNow() - origin) % step));
-      };
-      tick();
-      const stopFollowingOffset = connection.state.subscribe(tick);
-      const appState = AppState.addEventListener('change', tick);
-      return () => {
-        clearTimeout(timer);
-        stopFollowingOffset();
-        appState.remove();
-      };
-    },
-    [connection, origin, step],
-  );
+  const subscribe = (changed: () => void) => {
+    if (origin === null) return () => undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const tick = () => {
+      clearTimeout(timer);
+      changed();
+      timer = setTimeout(tick, step - (Math.abs(connection.serverNow() - origin) % step));
+    };
+    tick();
+    const stopFollowingOffset = connection.state.subscribe(tick);
+    const appState = AppState.addEventListener('change', tick);
+    return () => {
+      clearTimeout(timer);
+      stopFollowingOffset();
+      appState.remove();
+    };
+  };
   return useSyncExternalStore(subscribe, () => read(connection.serverNow()));
 }
 

@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { randomUUID } from 'node:crypto';
+import { v7 as uuidv7 } from 'uuid';
 import { openLocalStore } from '../services/store/local-store';
 
 /** As much of an expo-sqlite database as the app uses. */
@@ -23,5 +23,11 @@ export function openSqlite(file) {
 /** A phone without the hardware: the app's own SQL on better-sqlite3. Open accounts on it twice for a restart. */
 export async function createTestDevice({ file = ':memory:', ...overrides } = {}) {
   const store = await openLocalStore(openSqlite(file));
-  return { store, fetch: (url, init) => fetch(url, init), now: Date.now, newId: randomUUID, ...overrides };
+  return {
+    store,
+    fetch: (url, init) => fetch(url, init),
+    now: Date.now,
+    newId: () => uuidv7(),
+    ...overrides,
+  };
 }

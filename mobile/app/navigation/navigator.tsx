@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Role } from '@workshop/core/api/route';
-import { memo, useMemo, type ComponentType } from 'react';
+import { type ComponentType } from 'react';
 import { ErrorBoundary } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { SyncBanner } from '../../features/sync/SyncBanner';
@@ -21,18 +21,14 @@ export function Navigator() {
   return <RoleNavigator key={role} role={role} />;
 }
 
-const RoleNavigator = memo(function RoleNavigator({ role }: { role: Role }) {
+function RoleNavigator({ role }: { role: Role }) {
   const { dark, colours } = useTheme();
-  const linking = useMemo(() => linkingFor(role), [role]);
-  const theme = useMemo(() => {
-    const base = dark ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: colours.page } };
-  }, [dark, colours]);
+  const base = dark ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
-      theme={theme}
-      linking={linking}
+      theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
+      linking={linkingFor(role)}
       documentTitle={{
         formatter: (options) => [options?.title, 'Workshop Technician'].filter(Boolean).join(' · '),
       }}
@@ -67,4 +63,4 @@ const RoleNavigator = memo(function RoleNavigator({ role }: { role: Role }) {
       </Stack.Navigator>
     </NavigationContainer>
   );
-});
+}

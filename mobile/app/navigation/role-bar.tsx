@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { Role } from '@workshop/core/api/route';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar, type IconName } from '../../components';
 import { useServerData } from '../../contexts/serverData';
@@ -36,7 +36,7 @@ interface Props {
 export function WithRoleBar({ role, current, children }: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  const aboveBar = { ...insets, bottom: 0 };
   const reviews = useServerData('listReviewQueue', {}, { enabled: role === 'controller' }).data;
 
   // Home stays mounted beneath the others, so it keeps its place and the back button returns to it.

@@ -5,7 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Text, Touchable } from '../../components';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
-import { JobFlags } from '../clock/JobBadges';
+import { JobFlags } from '../job-flags/JobFlags';
 import { TimeBar, TimeLeft } from '../clock/Timers';
 import { dotted } from '@workshop/core/jobs/words';
 

@@ -4,7 +4,7 @@ import { formatHours } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { Button, confirm, Divider, Plate, Row, Sheet, Text } from '../../components';
 import { useCommand, useServerData } from '../../contexts/serverData';
-import { JobFlags } from '../clock/JobBadges';
+import { JobFlags } from '../job-flags/JobFlags';
 import { TimeLeft } from '../clock/Timers';
 import { dotted, vehicleName } from '@workshop/core/jobs/words';
 import { Timeline } from '../timeline/Timeline';

@@ -8,7 +8,7 @@ import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { useMinute } from '../../contexts/useTick';
 import { useTimeWords } from '../clock/useTimeWords';
-import { FLAG_WORDS } from '../clock/words';
+import { FLAG_WORDS } from '@workshop/core/clock/words';
 import { dotted } from '@workshop/core/jobs/words';
 import { CorrectionSheet } from '../timeline/CorrectionSheet';
 import { IntervalFlags } from '../timeline/IntervalRow';

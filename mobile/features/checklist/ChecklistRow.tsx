@@ -1,5 +1,5 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
-import { memo, type Ref } from 'react';
+import { type Ref } from 'react';
 import { View } from 'react-native';
 import { Badge, CheckRow, IconButton, Row } from '../../components';
 import { radius, space, themedStyles } from '../../styles';
@@ -20,14 +20,7 @@ function Requirement({ item, blocking }: Pick<Props, 'item' | 'blocking'>) {
   return item.mandatory ? <Badge label="Mandatory" tone="quiet" /> : null;
 }
 
-export const ChecklistRow = memo(function ChecklistRow({
-  item,
-  blocking,
-  readOnly,
-  onTick,
-  onOpen,
-  ref,
-}: Props) {
+export function ChecklistRow({ item, blocking, readOnly, onTick, onOpen, ref }: Props) {
   const styles = useStyles();
   return (
     <View ref={ref} collapsable={false} style={[styles.row, blocking && styles.blocking]}>
@@ -55,7 +48,7 @@ export const ChecklistRow = memo(function ChecklistRow({
       />
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(({ colours }) => ({
   row: { marginHorizontal: -space.sm, paddingLeft: space.sm, borderRadius: radius.control },

@@ -1,5 +1,4 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
-import { useMemo } from 'react';
 import { useEnqueue, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import type { Overlay } from '../../services/snapshots/snapshot';
@@ -27,31 +26,29 @@ export const useChecklist = (jobId: string) =>
 export function useChecklistEdits(jobId: string) {
   const enqueue = useEnqueue();
   const { device } = useSession();
-  return useMemo(() => {
-    const edit = ({ key }: ChecklistItem, body: { done: boolean } | { note: string }, summary: string) =>
-      enqueue({
-        route: 'tickChecklistItem',
-        input: { params: { id: jobId, key }, body },
+  const edit = ({ key }: ChecklistItem, body: { done: boolean } | { note: string }, summary: string) =>
+    enqueue({
+      route: 'tickChecklistItem',
+      input: { params: { id: jobId, key }, body },
+      jobId,
+      summary,
+      needs: [key],
+    });
+  return {
+    tick: (item: ChecklistItem, done: boolean) =>
+      edit(item, { done }, `${done ? 'Ticked' : 'Unticked'} “${item.label}”`),
+    note: (item: ChecklistItem, note: string) =>
+      edit(item, { note }, `Note on “${item.label}”: ${note || 'cleared'}`),
+    add(step: Pick<ChecklistItem, 'label' | 'mandatory'>) {
+      const key = device.newId();
+      const input = { params: { id: jobId }, body: { ...step, key } };
+      return enqueue({
+        route: 'addChecklistItem',
+        input,
         jobId,
-        summary,
-        needs: [key],
+        summary: `Added “${step.label}” to the checklist`,
+        creates: key,
       });
-    return {
-      tick: (item: ChecklistItem, done: boolean) =>
-        edit(item, { done }, `${done ? 'Ticked' : 'Unticked'} “${item.label}”`),
-      note: (item: ChecklistItem, note: string) =>
-        edit(item, { note }, `Note on “${item.label}”: ${note || 'cleared'}`),
-      add(step: Pick<ChecklistItem, 'label' | 'mandatory'>) {
-        const key = device.newId();
-        const input = { params: { id: jobId }, body: { ...step, key } };
-        return enqueue({
-          route: 'addChecklistItem',
-          input,
-          jobId,
-          summary: `Added “${step.label}” to the checklist`,
-          creates: key,
-        });
-      },
-    };
-  }, [jobId, enqueue, device]);
+    },
+  };
 }

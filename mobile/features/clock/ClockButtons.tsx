@@ -1,12 +1,10 @@
 import { Button, IconButton, Row } from '../../components';
-import { useIsSettling, type ClockProps } from './useJobClock';
-import { useClockOf } from './useJobs';
+import type { ClockProps } from './useJobClock';
 
 /** The one thing to do next. It keeps its place as the job starts and stops, so nothing moves under the thumb. */
-function useMainAction({ job, clock }: ClockProps) {
+function mainAction({ job, clock }: ClockProps) {
   const running = job.runningSince !== null;
   return {
-    disabled: useIsSettling(clock),
     label: running ? 'Pause' : 'Clock on',
     icon: running ? 'pause' : 'play',
     onPress: () => clock.send({ type: running ? 'pause' : 'clockOn' }),
@@ -14,18 +12,15 @@ function useMainAction({ job, clock }: ClockProps) {
 }
 
 export function CardClockButton(props: ClockProps) {
-  const action = useMainAction(props);
+  const action = mainAction(props);
   const label = `${action.label}${props.job.runningSince ? '' : ' to'} job ${props.job.plannerRef}`;
   return <Button {...action} aria-label={label} variant="plain" compact />;
 }
 
-export const RoundClockButton = ({ job, clock }: ClockProps) => (
-  <IconButton {...useMainAction({ job: useClockOf(job), clock })} variant="filled" />
-);
+export const RoundClockButton = (props: ClockProps) => <IconButton {...mainAction(props)} variant="filled" />;
 
-export function ClockButtons({ job: given, clock }: ClockProps) {
-  const job = useClockOf(given);
-  const action = useMainAction({ job, clock });
+export function ClockButtons({ job, clock }: ClockProps) {
+  const action = mainAction({ job, clock });
   return (
     <Row>
       <Button {...action} grow />
@@ -35,7 +30,6 @@ export function ClockButtons({ job: given, clock }: ClockProps) {
           icon="stop"
           variant="plain"
           grow
-          disabled={action.disabled}
           onPress={() => clock.send({ type: 'clockOff' })}
         />
       )}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import { isForgotten } from '@workshop/core/clock/countdown';
-import { useCallback, useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Button, Notice } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { dismissFinishQuestion } from './finishTime';
@@ -22,12 +22,13 @@ export function ForgottenClock({ job }: { job: Job }) {
   const clockOffLate = useLateClockOff();
   const words = useTimeWords();
   const focused = useIsFocused();
-  const ask = useCallback(() => void clockOffLate({ id, plannerRef }), [clockOffLate, id, plannerRef]);
+  const ask = () => void clockOffLate(job);
+  const askOnArrival = useEffectEvent(ask);
   useEffect(() => {
     if (!focused) return;
-    ask();
+    askOnArrival();
     return dismissFinishQuestion;
-  }, [ask, focused]);
+  }, [id, focused]);
   if (!job.runningSince) return null;
   return (
     <Notice

@@ -1,10 +1,14 @@
 import { pauseReasons } from '@workshop/core/clock/intervals';
+import { useSelector } from '@xstate/react';
 import { Button, Divider, Sheet } from '../../components';
-import { PAUSE_ICONS } from './JobBadges';
-import { useClockState, type ClockProps } from './useJobClock';
-import { PAUSE_WORDS } from './words';
+import { PAUSE_ICONS } from './StatusBadge';
+import type { ClockProps } from './useJobClock';
+import { PAUSE_WORDS } from '@workshop/core/clock/words';
 
-function PauseSheet({ job, clock }: ClockProps) {
+/** Shows while the clock machine is asking for a reason. */
+export function ReasonQuestion({ job, clock }: ClockProps) {
+  const asking = useSelector(clock, (state) => state.matches({ running: 'askingReason' }));
+  if (!asking) return null;
   return (
     <Sheet
       title={`Pause job ${job.plannerRef}`}
@@ -29,10 +33,4 @@ function PauseSheet({ job, clock }: ClockProps) {
       />
     </Sheet>
   );
-}
-
-/** Shows while the clock machine is asking for a reason. */
-export function ReasonQuestion(props: ClockProps) {
-  const asking = useClockState(props.clock, (state) => state.matches({ running: 'askingReason' }));
-  return asking ? <PauseSheet {...props} /> : null;
 }

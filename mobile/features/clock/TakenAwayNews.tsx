@@ -1,5 +1,5 @@
 import { toast } from '../../components';
-import { runningIn } from './overlay';
+import { runningIn } from '../../services/clock/shown-jobs';
 import { useJobsWatcher } from './useJobs';
 
 /** A running job that is reallocated or cancelled just leaves the list, and the technician would not know that they are off the clock. */

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useSession } from '../../contexts/session';
 import { setReminders } from '../../services/notifications/reminders';
 import { dotted } from '@workshop/core/jobs/words';
-import { runningIn } from './overlay';
+import { runningIn } from '../../services/clock/shown-jobs';
 import { useJobsWatcher } from './useJobs';
 
 /** Keeps the phone's reminders in step with the running job, wherever it was started, paused or given more time. */

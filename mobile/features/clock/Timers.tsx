@@ -1,7 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { formatHours, type Countdown } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Ring, Stack, Text } from '../../components';
 import type { Tone } from '../../styles';
@@ -65,7 +64,7 @@ export function CountdownRing({ job }: Props) {
   const countdown = useCountdown(job);
   const { text, phase, shareLeft, workedText, spoken } = countdown;
   const tone = toneOf(job, countdown);
-  const digits = useMemo(() => ({ fontSize: digitSize(text.length) }), [text.length]);
+  const digits = { fontSize: digitSize(text.length) };
   const allotted = job.approvedMinutes
     ? `${formatHours(job.plannedMinutes)} planned + ${formatHours(job.approvedMinutes)} approved`
     : formatHours(job.allottedMinutes);

@@ -1,6 +1,6 @@
 import type { Job, PauseReason } from '@workshop/core/api/jobs';
 import { assign, fromPromise, not, setup } from 'xstate';
-import type { ClockRequest } from './intents';
+import type { ClockRequest } from '../../services/clock/intents';
 
 export interface ClockContext {
   status: Job['status'];
@@ -12,9 +12,6 @@ type MachineEvent =
   | { type: 'jobChanged'; context: ClockContext }
   | { type: 'clockOn' | 'pause' | 'clockOff' | 'dismiss' }
   | { type: 'reasonChosen'; reason: PauseReason };
-
-/** The buttons change places after a tap, so the second half of a gloved double tap must miss them. */
-export const DOUBLE_TAP_MS = 400;
 
 function requestOf(event: MachineEvent): ClockRequest {
   if (event.type === 'clockOn') return { type: 'on' };
@@ -76,10 +73,9 @@ export const clockMachine = setup({
           ({ context, event }) =>
           () =>
             context.save(requestOf(event)),
-        onDone: 'settling',
+        onDone: 'following',
         onError: 'following',
       },
     },
-    settling: { after: { [DOUBLE_TAP_MS]: 'following' } },
   },
 });

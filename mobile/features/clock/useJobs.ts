@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
-import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
 import { useProfile, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
-import { afterFrame } from '../../services/after-frame';
-import { jobOverlay, shownJobs, watchJobs } from './overlay';
+import { jobOverlay, shownJobs, watchJobs } from '../../services/clock/shown-jobs';
 
 /**
  * Something about today's jobs, which are in planner order with the phone's waiting taps already counted.
@@ -12,57 +10,19 @@ import { jobOverlay, shownJobs, watchJobs } from './overlay';
  */
 export function useJobs<Answer>(pick: (jobs: Job[]) => Answer): Answer {
   const session = useSession();
-  const subscribe = useCallback((changed: () => void) => watchJobs(session, changed), [session]);
+  const subscribe = (changed: () => void) => watchJobs(session, changed);
   return useSyncExternalStore(subscribe, () => pick(shownJobs(session)));
 }
 
-/**
- * One of the technician's jobs for today, for the parts that show its clock. A tap on it is drawn at once on the
- * screen in view. Everything else, such as the job that the tap has paused, follows by a frame.
- */
-export function useTappedJob(jobId: string | undefined): Job | undefined {
-  const session = useSession();
-  const navigation = useNavigation();
-  const subscribe = useCallback(
-    (changed: () => void) => {
-      const stops = [
-        watchJobs(session, changed),
-        session.outbox.clocked.subscribe((tap) => tap.jobId === jobId && navigation.isFocused() && changed()),
-      ];
-      return () => stops.forEach((stop) => stop());
-    },
-    [session, navigation, jobId],
-  );
-  return useSyncExternalStore(subscribe, () => shownJobs(session).find(({ id }) => id === jobId));
-}
-
-/** `job`, without waiting a frame for its own taps. */
-export function useClockOf(job: Job): Job {
-  const isTechnician = useProfile().user.role === 'technician';
-  return useTappedJob(isTechnician ? job.id : undefined) ?? job;
-}
-
-/** Hears of today's jobs at first, and of each change once the screen has been drawn. */
+/** Hears of today's jobs at first, and then of each change. */
 export function useJobsWatcher(watcher: (jobs: Job[], before: Job[]) => void) {
-  const session = useSession();
+  const jobs = useJobs((all) => all);
+  const told = useRef<Job[]>([]);
   const tell = useEffectEvent(watcher);
   useEffect(() => {
-    let told = shownJobs(session);
-    let cancel: (() => void) | undefined;
-    const tellSoon = () =>
-      (cancel ??= afterFrame(() => {
-        cancel = undefined;
-        const jobs = shownJobs(session);
-        if (jobs !== told) tell(jobs, told);
-        told = jobs;
-      }));
-    tell(told, []);
-    const stop = watchJobs(session, tellSoon);
-    return () => {
-      stop();
-      cancel?.();
-    };
-  }, [session]);
+    tell(jobs, told.current);
+    told.current = jobs;
+  }, [jobs]);
 }
 
 /** Any job. A technician's own come from today's stored list, so they open offline, and only those can be clocked. */

@@ -1,11 +1,11 @@
 import type { Job } from '@workshop/core/api/jobs';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Row, Text, Touchable, type IconName } from '../../components';
 import { space, TOUCH_TARGET } from '../../styles';
-import { JobFlags, StatusBadge } from '../clock/JobBadges';
+import { JobFlags } from '../job-flags/JobFlags';
+import { StatusBadge } from '../clock/StatusBadge';
 import { CountdownRing } from '../clock/Timers';
-import { useClockOf } from '../clock/useJobs';
 import { TimelineSheet } from '../timeline/Timeline';
 
 function CornerButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
@@ -19,7 +19,7 @@ function CornerButton({ icon, label, onPress }: { icon: IconName; label: string;
   );
 }
 
-const Corners = memo(function Corners({ job, onShrink }: { job: Job; onShrink: () => void }) {
+function Corners({ job, onShrink }: { job: Job; onShrink: () => void }) {
   const [showsTimeline, setShowsTimeline] = useState(false);
   return (
     <Row spread style={styles.corners}>
@@ -28,7 +28,7 @@ const Corners = memo(function Corners({ job, onShrink }: { job: Job; onShrink: (
       {showsTimeline && <TimelineSheet job={job} onClose={() => setShowsTimeline(false)} />}
     </Row>
   );
-});
+}
 
 /** A planner's longer descriptions would push the clock off the screen, so they open on a tap. */
 const LONG_DESCRIPTION = 70;
@@ -61,8 +61,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function ClockCard({ job: given, onShrink, children }: Props) {
-  const job = useClockOf(given);
+export function ClockCard({ job, onShrink, children }: Props) {
   return (
     <Card aria-label="Clock">
       <Row align="flex-start">
@@ -72,7 +71,7 @@ export function ClockCard({ job: given, onShrink, children }: Props) {
       <JobFlags job={job} />
       <View style={styles.dial}>
         <CountdownRing job={job} />
-        {onShrink && <Corners job={given} onShrink={onShrink} />}
+        {onShrink && <Corners job={job} onShrink={onShrink} />}
       </View>
       {children}
     </Card>

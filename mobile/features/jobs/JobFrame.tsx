@@ -21,8 +21,7 @@ import { ControllerButtons } from '../board/ControllerButtons';
 import { ClockButtons, RoundClockButton } from '../clock/ClockButtons';
 import { ReasonQuestion } from '../clock/ReasonQuestion';
 import { TimeLeft } from '../clock/Timers';
-import { useJobClock, type ClockProps } from '../clock/useJobClock';
-import { useClockOf } from '../clock/useJobs';
+import { useJobClock } from '../clock/useJobClock';
 import { Timeline } from '../timeline/Timeline';
 import { ClockCard } from './ClockCard';
 import { JobTabs, tabFor } from './JobTabs';
@@ -109,7 +108,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
         )}
         <JobTabs job={job} role={role} tab={tab} onSelect={onSelectTab} />
       </Panes>
-      <DetailQuestion job={job} clock={clock} />
+      <ReasonQuestion job={job} clock={clock} />
     </Screen>
   );
 }
@@ -117,13 +116,10 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
 function HeaderTimer({ job, onPress }: { job: Job; onPress: () => void }) {
   return (
     <Touchable aria-label="Show the clock" onPress={onPress} style={useStyles().headerTimer}>
-      <TimeLeft job={useClockOf(job)} size="heading" bare />
+      <TimeLeft job={job} size="heading" bare />
     </Touchable>
   );
 }
-
-/** A question closes in the frame that shows its answer. */
-const DetailQuestion = ({ job, clock }: ClockProps) => <ReasonQuestion job={useClockOf(job)} clock={clock} />;
 
 function Panes({ wide, children }: { wide: boolean; children: ReactNode }) {
   const styles = useStyles();

@@ -1,24 +1,20 @@
 import { isOpen } from '@workshop/core/clock/overlay';
-import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { Button, EmptyState, Notice, ScrollBody, useFrameLater } from '../../components';
+import { Button, EmptyState, Notice, ScrollBody } from '../../components';
 import { useIsOnline } from '../../contexts/session';
 import { ForgottenClock, useForgottenJob } from '../clock/ForgottenClock';
-import { useJobs, useTappedJob } from '../clock/useJobs';
+import { useJobs } from '../clock/useJobs';
 import { useToday } from '../../contexts/useTick';
 import { JobCard } from './JobCard';
 import { useRefresh } from './useRefresh';
 
-/** Enough to fill a phone's screen. The rest follow a frame later. */
-const FIRST_CARDS = 4;
-
-const ListedJob = memo(function ListedJob({ id }: { id: string }) {
-  const job = useTappedJob(id);
+function ListedJob({ id }: { id: string }) {
+  const job = useJobs((jobs) => jobs.find((each) => each.id === id));
   return job && <JobCard job={job} />;
-});
+}
 
 /** The list knows only the order, so a tap draws two cards and not the list. */
-export const JobList = memo(function JobList() {
+export function JobList() {
   const ids = useJobs(useShallow((jobs) => jobs.map(({ id }) => id)));
   const forgotten = useForgottenJob();
   const today = useToday();
@@ -28,7 +24,6 @@ export const JobList = memo(function JobList() {
     (jobs) => !online && jobs.some((job) => job.plannedDate < today && isOpen(job) && !job.carriedOver),
   );
   const { refreshing, onRefresh } = useRefresh();
-  const drawn = useFrameLater(true, false);
   return (
     <ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
       {forgotten && <ForgottenClock job={forgotten} />}
@@ -39,7 +34,7 @@ export const JobList = memo(function JobList() {
           message="Today's jobs appear once the phone reaches the server. You can still clock on to these."
         />
       )}
-      {(drawn ? ids : ids.slice(0, FIRST_CARDS)).map((id) => (
+      {ids.map((id) => (
         <ListedJob key={id} id={id} />
       ))}
       {ids.length === 0 && (
@@ -53,4 +48,4 @@ export const JobList = memo(function JobList() {
       )}
     </ScrollBody>
   );
-});
+}

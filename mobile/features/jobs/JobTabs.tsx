@@ -1,6 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { Role } from '@workshop/core/api/route';
-import { memo, type ComponentType } from 'react';
+import { type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import type { JobTab } from '../../app/navigation/routes';
 import { Stack, TabStrip } from '../../components';
@@ -38,7 +38,7 @@ interface Props {
   onSelect: (key: JobTab) => void;
 }
 
-export const JobTabs = memo(function JobTabs({ job, role, tab, onSelect }: Props) {
+export function JobTabs({ job, role, tab, onSelect }: Props) {
   const hasNews = useUnreadNotes(job.id).length > 0;
   return (
     <Stack grow gap="none" style={styles.tabs}>
@@ -52,7 +52,7 @@ export const JobTabs = memo(function JobTabs({ job, role, tab, onSelect }: Props
       </Stack>
     </Stack>
   );
-});
+}
 
 // On a short screen the open ring can take all but the strip.
 const styles = StyleSheet.create({ tabs: { minHeight: TOUCH_TARGET + 1, overflow: 'hidden' } });

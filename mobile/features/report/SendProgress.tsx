@@ -5,7 +5,7 @@ import { useCommand } from '../../contexts/serverData';
 import { useIsOnline, useSession } from '../../contexts/session';
 import type { QueuedSend } from './useSend';
 
-function QueuedNotice({ action, standing }: QueuedSend) {
+function QueuedNotice({ action, readiness }: QueuedSend) {
   const { outbox } = useSession();
   const navigation = useNavigation();
   const online = useIsOnline();
@@ -14,14 +14,14 @@ function QueuedNotice({ action, standing }: QueuedSend) {
   };
   const cancel = <Button compact variant="plain" label="Cancel sending" onPress={discard} />;
 
-  if (standing === 'rejected') {
+  if (readiness === 'rejected') {
     return (
       <Notice tone="urgent" title="Not sent" message={action.rejection?.message ?? ''}>
         <Button compact variant="plain" label="Dismiss" onPress={discard} />
       </Notice>
     );
   }
-  if (standing === 'held') {
+  if (readiness === 'held') {
     return (
       <Notice
         tone="urgent"
@@ -40,7 +40,7 @@ function QueuedNotice({ action, standing }: QueuedSend) {
       </Notice>
     );
   }
-  if (online && standing === 'ready') return <Notice icon="send" message="Sending…" />;
+  if (online && readiness === 'ready') return <Notice icon="send" message="Sending…" />;
   if (action.unanswered) {
     const message =
       'It may have reached the customer already. This phone checks when it has a connection, and will not send it twice.';

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useStore } from 'zustand';
 import { useActions, useEnqueue } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
-import { standings, type Action } from '../../services/outbox/action';
+import { withReadiness, type Action } from '../../services/outbox/action';
 import { vhcOverlay } from '../vhc/overlay';
 import { isPhotoChange } from './useOffer';
 
@@ -11,17 +11,17 @@ import { isPhotoChange } from './useOffer';
 export function useQueuedSend(report: VhcReport) {
   const { outbox } = useSession();
   const action = useActions((each) => each.route === 'sendReport' && each.jobId === report.jobId).at(-1);
-  const standing = useStore(outbox.state, ({ actions }) =>
-    action ? [...standings(actions)].find(([each]) => each.id === action.id)?.[1] : undefined,
+  const readiness = useStore(outbox.state, ({ actions }) =>
+    action ? [...withReadiness(actions)].find(([each]) => each.id === action.id)?.[1] : undefined,
   );
   const shown = action?.route === 'sendReport' && action.answer?.link && action.answer.link === report.link;
-  return action && !shown ? { action, standing: standing ?? 'ready' } : undefined;
+  return action && !shown ? { action, readiness: readiness ?? 'ready' } : undefined;
 }
 
 export type QueuedSend = NonNullable<ReturnType<typeof useQueuedSend>>;
 
 export const isUnderWay = (report: VhcReport, queued: QueuedSend | undefined): boolean =>
-  report.waitingForVideo || (queued !== undefined && queued.standing !== 'rejected');
+  report.waitingForVideo || (queued !== undefined && queued.readiness !== 'rejected');
 
 const isVideoUpload = (action: Action) =>
   action.route === 'uploadMedia' && action.input.body.kind === 'video';

@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import { Banner, useFrameLater } from '../../components';
+import { Banner } from '../../components';
 import { useIsOnline } from '../../contexts/session';
 import { changesText, useUnsentCounts } from './useUnsentWork';
 
 /** Above every screen. Work that is simply on its way shows nothing, so the screen does not jump at each tap. */
 export function SyncBanner() {
   const online = useIsOnline();
-  // The count follows the tap that raised it by a frame.
-  return <Banners online={online} {...useFrameLater(useUnsentCounts(online))} />;
-}
-
-type Props = ReturnType<typeof useUnsentCounts> & { online: boolean };
-
-const Banners = memo(function Banners({ online, waiting, rejected, struggling }: Props) {
+  const { waiting, rejected, struggling } = useUnsentCounts(online);
   const navigation = useNavigation();
   const open = () => navigation.navigate('Outbox', undefined, { pop: true });
   const count = waiting > 0 ? changesText(waiting) : undefined;
@@ -34,4 +27,4 @@ const Banners = memo(function Banners({ online, waiting, rejected, struggling }:
       )}
     </>
   );
-});
+}

@@ -1,14 +1,13 @@
 import { briefMoment } from '@workshop/core/report/words';
-import { memo } from 'react';
 import { Badge, Button, Card, confirm, Plate, Row, Text, toast, type IconName } from '../../components';
 import { useProfile, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
-import { needsAction, tappedAt, type Action, type Standing } from '../../services/outbox/action';
+import { needsAction, tappedAt, type Action, type Readiness } from '../../services/outbox/action';
 import type { Outbox } from '../../services/outbox/outbox';
 import type { Tone } from '../../styles';
 import { changesText, type UnsentAction } from './useUnsentWork';
 
-const LOOKS: Record<Standing, { label: string; tone: Tone; icon: IconName; reason?: string }> = {
+const LOOKS: Record<Readiness, { label: string; tone: Tone; icon: IconName; reason?: string }> = {
   ready: { label: 'Waiting', tone: 'quiet', icon: 'time-outline' },
   waiting: { label: 'Waiting', tone: 'quiet', icon: 'time-outline', reason: 'Goes after an earlier change.' },
   held: {
@@ -56,13 +55,13 @@ function JobLabel({ jobId }: { jobId: string }) {
   );
 }
 
-export const UnsentCard = memo(function UnsentCard({ action, standing, trouble }: UnsentAction) {
+export function UnsentCard({ action, readiness, trouble }: UnsentAction) {
   const { outbox } = useSession();
   const { timeZone } = useProfile().dealership;
-  const { reason, ...badge } = LOOKS[standing];
+  const { reason, ...badge } = LOOKS[readiness];
   const why =
     action.rejection?.message ?? (trouble && `This phone keeps trying. Last time: “${trouble}”`) ?? reason;
-  const rejected = standing === 'rejected';
+  const rejected = readiness === 'rejected';
 
   return (
     <Card stripe={badge.tone} aria-label={action.summary}>
@@ -89,4 +88,4 @@ export const UnsentCard = memo(function UnsentCard({ action, standing, trouble }
       </Row>
     </Card>
   );
-});
+}

@@ -1,14 +1,13 @@
 import { counted } from '@workshop/core/text/plural';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useActions } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
-import { laneOf, standings, type Action, type Standing } from '../../services/outbox/action';
+import { laneOf, withReadiness, type Action, type Readiness } from '../../services/outbox/action';
 
 export interface UnsentAction {
   action: Action;
-  standing: Standing;
+  readiness: Readiness;
   /** Why it keeps failing, if it does. */
   trouble?: string;
 }
@@ -34,14 +33,12 @@ export const useUnsentCounts = (online: boolean) =>
 export function useUnsentActions(): UnsentAction[] {
   const actions = useActions(({ state }) => state !== 'sent');
   const troubles = useStore(useSession().outbox.state, (state) => state.troubles);
-  return useMemo(() => {
-    const all = [...standings(actions)].map(([action, standing]) => {
-      const trouble = troubles[laneOf(action)];
-      return { action, standing, trouble: trouble?.id === action.id ? trouble.message : undefined };
-    });
-    return [
-      ...all.filter(({ standing }) => standing === 'rejected'),
-      ...all.filter(({ standing }) => standing !== 'rejected'),
-    ];
-  }, [actions, troubles]);
+  const all = [...withReadiness(actions)].map(([action, readiness]) => {
+    const trouble = troubles[laneOf(action)];
+    return { action, readiness, trouble: trouble?.id === action.id ? trouble.message : undefined };
+  });
+  return [
+    ...all.filter(({ readiness }) => readiness === 'rejected'),
+    ...all.filter(({ readiness }) => readiness !== 'rejected'),
+  ];
 }

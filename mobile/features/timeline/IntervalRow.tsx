@@ -5,7 +5,7 @@ import { Badge, IconButton, Row, Stack, Text } from '../../components';
 import { radius, space, themedStyles } from '../../styles';
 import { useEachMinute } from '../../contexts/useTick';
 import { useTimeWords } from '../clock/useTimeWords';
-import { FLAG_WORDS, STOP_WORDS } from '../clock/words';
+import { FLAG_WORDS, STOP_WORDS } from '@workshop/core/clock/words';
 import { dotted } from '@workshop/core/jobs/words';
 
 export function IntervalFlags({ interval: { flags, corrected } }: { interval: WorkedInterval }) {

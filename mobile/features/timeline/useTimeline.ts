@@ -1,6 +1,6 @@
 import { intervalsWithTaps } from '@workshop/core/clock/overlay';
 import { useActions, useProfile, useServerData } from '../../contexts/serverData';
-import { waitingTap } from '../clock/intents';
+import { waitingTap } from '../../services/clock/intents';
 
 /** A tap on another job can end this one's interval, so all waiting taps count here, not only this job's. */
 export function useTimeline(jobId: string) {

@@ -1,9 +1,8 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { allSet } from '@workshop/core/vhc/review';
 import { groupsOf } from '@workshop/core/vhc/findings';
-import { useState } from 'react';
 import { useFrameLater } from '../../components';
-import { createSharer } from '../../contexts/serverData';
+import { useStableParts } from '../../contexts/useStableParts';
 import type { ListState } from './listState';
 
 /** Enough to fill a screen. The rest follow in the background, so that a long check opens as fast as a short one. */
@@ -48,7 +47,6 @@ function sectionsOf(items: VhcItem[], state: ListState, cardLimit = Infinity): S
 
 /** The list by group. A section or row that has not changed keeps its object, and so does not render again. */
 export function useSections(items: VhcItem[], state: ListState): Section[] {
-  const [share] = useState(createSharer);
   const drawAll = useFrameLater(true, false);
-  return share(sectionsOf(items, state, drawAll ? Infinity : FIRST_CARDS));
+  return useStableParts(sectionsOf(items, state, drawAll ? Infinity : FIRST_CARDS));
 }

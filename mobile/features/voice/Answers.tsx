@@ -5,7 +5,7 @@ import type { Command } from '@workshop/core/voice/phrase';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Button, ProgressBar, Row, Stack, Text } from '../../components';
 import { useSession } from '../../contexts/session';
-import { PAUSE_WORDS } from '../clock/words';
+import { PAUSE_WORDS } from '@workshop/core/clock/words';
 import { Headline, Target } from './Target';
 import { commandWords, spokenConfirmation } from './words';
 

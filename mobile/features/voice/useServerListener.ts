@@ -3,7 +3,8 @@ import { TRANSCRIBE_PATH } from '@workshop/core/api/route';
 import type { Transcript } from '@workshop/core/api/voice';
 import { SECOND } from '@workshop/core/time/calendar';
 import type { AudioRecorder } from 'expo-audio';
-import { useMemo } from 'react';
+import pLimit from 'p-limit';
+import { useState } from 'react';
 import { useSession } from '../../contexts/session';
 import type { ApiClient } from '../../services/api/client';
 import { mayUseMicrophone, recordUtterance, useSpeechRecorder } from '../../services/audio/microphone';
@@ -54,19 +55,14 @@ async function hear(recorder: AudioRecorder, client: ApiClient, events: ListenEv
 
 function serverListener(recorder: AudioRecorder, client: ApiClient): Listener {
   // There is one recorder, so a new command waits until the last has let go of it.
-  let previous: Promise<unknown> = Promise.resolve();
-  return {
-    listen(events = {}) {
-      const words = previous.then(() => hear(recorder, client, events));
-      previous = words.catch(() => undefined);
-      return words;
-    },
-  };
+  const inTurn = pLimit(1);
+  return { listen: (events = {}) => inTurn(() => hear(recorder, client, events)) };
 }
 
 /** Records on the phone and asks the dealership's own server for the words. Neither keeps the sound. */
 export function useServerListener(): Listener {
   const recorder = useSpeechRecorder();
   const { client } = useSession();
-  return useMemo(() => serverListener(recorder, client), [recorder, client]);
+  const [listener] = useState(() => serverListener(recorder, client));
+  return listener;
 }

@@ -1,7 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { countdownAt } from '@workshop/core/clock/countdown';
 import type { Command, Understanding } from '@workshop/core/voice/phrase';
-import { PAUSE_WORDS } from '../clock/words';
+import { PAUSE_WORDS } from '@workshop/core/clock/words';
 import { vehicleName } from '@workshop/core/jobs/words';
 import type { Obstacle } from './listener';
 

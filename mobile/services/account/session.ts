@@ -1,7 +1,7 @@
 import type { Grant } from '@workshop/core/api/accounts';
 import type { Change } from '@workshop/core/api/route';
 import { dayAt, MINUTE, SECOND } from '@workshop/core/time/calendar';
-import { keepTimeWorked } from '../../features/clock/keepTimeWorked';
+import { keepTimeWorked } from '../clock/keep-time-worked';
 import { ApiClient } from '../api/client';
 import { clockOffsetPreference, Connection } from '../api/connection';
 import type { Device } from '../device/device';
@@ -83,8 +83,7 @@ export async function openSession(
   const live =
     device.openSocket &&
     listenForChanges(device.openSocket, client, {
-      // On a quick network this comes before the first screen is drawn, and dozens of requests would hold that up.
-      connected: () => (device.afterFrame ? device.afterFrame(catchUp) : catchUp()),
+      connected: catchUp,
       changed(change) {
         markStale(change);
         void refreshStale();

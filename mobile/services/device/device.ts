@@ -9,8 +9,6 @@ export interface Device {
   now: () => number;
   newId: () => string;
   openSocket?: (url: string) => WebSocket;
-  /** Puts off work until the screen has been drawn. */
-  afterFrame?: (work: () => void) => void;
   /** Carries the files lane, whose actions name a file that is kept on the phone until `release`. */
   files?: {
     upload(action: Action, client: ApiClient): Promise<unknown>;

@@ -1,7 +1,6 @@
-import { orderedId } from '@workshop/core/ordered-id';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { Platform } from 'react-native';
-import { afterFrame } from '../after-frame';
+import { v7 as uuidv7 } from 'uuid';
 import { openDatabase } from '../store/database';
 import type { Device } from './device';
 import { filesLane } from '../files/upload';
@@ -15,9 +14,9 @@ export async function openPhone(): Promise<Device> {
     store: await openLocalStore(db),
     fetch: (url, init) => fetch(url, init),
     now: () => Date.now(),
-    newId: () => orderedId(Date.now(), randomUUID()),
+    // Ids that sort by time go at the end of the server's indexes. Hermes has no `crypto` for uuid to draw on.
+    newId: () => uuidv7({ random: getRandomValues(new Uint8Array(16)) }),
     openSocket: (url) => new WebSocket(url),
-    afterFrame,
     files: filesLane,
   };
 }

@@ -13,24 +13,22 @@ export class ActionList {
   constructor(
     private readonly store: LocalStore,
     private readonly owner: string,
-    private readonly show: () => void,
+    private readonly show: (actions: readonly Action[]) => void,
   ) {}
 
   async load() {
     const sql = 'select action from actions where owner = ? order by position';
     const rows = await this.store.query<{ action: string }>(sql, this.owner);
     this.all = rows.map((row) => JSON.parse(row.action) as Action);
-    this.show();
-  }
-
-  prepare() {
+    this.show(this.all);
     this.store.prepare(APPEND).catch(console.warn);
   }
 
-  /** Counts once it is saved. The caller then shows it. */
+  /** Is shown once it is saved. */
   async append(action: Action) {
     await this.store.query(APPEND, action.id, this.owner, JSON.stringify(action));
     this.all = [...this.all, action];
+    this.show(this.all);
   }
 
   /**
@@ -50,7 +48,7 @@ export class ActionList {
     if (this.unsaved.size === 0) return;
     const changed = this.all.filter(({ id }) => this.unsaved.has(id));
     this.unsaved.clear();
-    this.show();
+    this.show(this.all);
     const sql = `update actions set action = changed.value from json_each(?) as changed
                  where actions.id = changed.key`;
     const byId = Object.fromEntries(changed.map((action) => [action.id, action]));
@@ -60,7 +58,7 @@ export class ActionList {
   async remove(actions: readonly Action[]) {
     const ids = new Set(actions.map(({ id }) => id));
     this.all = this.all.filter(({ id }) => !ids.has(id));
-    this.show();
+    this.show(this.all);
     const sql = 'delete from actions where id in (select value from json_each(?))';
     await this.store.query(sql, JSON.stringify([...ids]));
   }

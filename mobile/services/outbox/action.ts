@@ -44,21 +44,21 @@ export const tappedAt = (action: Pick<Action, 'deviceTime' | 'clockOffset'>) =>
 export const needsAction = (action: Action, needed: Action) =>
   action.needs?.some((id) => id === needed.id || id === needed.creates) ?? false;
 
-export type Standing = 'ready' | 'waiting' | 'held' | 'rejected';
+export type Readiness = 'ready' | 'waiting' | 'held' | 'rejected';
 
 /** Each unsent action in order, with whether it can go, waits for another, or is held by one that was rejected. */
-export function* standings(actions: readonly Action[]): Generator<[Action, Standing]> {
+export function* withReadiness(actions: readonly Action[]): Generator<[Action, Readiness]> {
   const stuck = new Set<string>();
   const unsent = new Set<string>();
   for (const action of actions) {
     if (action.state === 'sent') continue;
     const needsAny = (ids: Set<string>) => action.needs?.some((id) => ids.has(id));
-    let standing: Standing = 'ready';
-    if (action.state === 'rejected') standing = 'rejected';
-    else if (needsAny(stuck)) standing = 'held';
-    else if (needsAny(unsent)) standing = 'waiting';
-    yield [action, standing];
-    const ids = standing === 'rejected' || standing === 'held' ? stuck : unsent;
+    let readiness: Readiness = 'ready';
+    if (action.state === 'rejected') readiness = 'rejected';
+    else if (needsAny(stuck)) readiness = 'held';
+    else if (needsAny(unsent)) readiness = 'waiting';
+    yield [action, readiness];
+    const ids = readiness === 'rejected' || readiness === 'held' ? stuck : unsent;
     ids.add(action.id);
     if (action.creates) ids.add(action.creates);
   }
@@ -68,8 +68,8 @@ export function* standings(actions: readonly Action[]): Generator<[Action, Stand
 export function expectedActions(actions: readonly Action[]): readonly Action[] {
   if (!actions.some(({ state }) => state === 'rejected')) return actions;
   const stuck = new Set<Action>();
-  for (const [action, standing] of standings(actions)) {
-    if (standing === 'rejected' || standing === 'held') stuck.add(action);
+  for (const [action, readiness] of withReadiness(actions)) {
+    if (readiness === 'rejected' || readiness === 'held') stuck.add(action);
   }
   return actions.filter((action) => !stuck.has(action));
 }

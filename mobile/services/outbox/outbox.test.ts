@@ -4,13 +4,13 @@ import { describe, expect, vi } from 'vitest';
 import { DEMO_PASSWORD, demoAccount } from '../../../server/demo/accounts';
 import { endSessions } from '../../../server/features/auth/sessions';
 import { test as withServer } from '../../../server/testing/fixtures';
-import { clockIntent } from '../../features/clock/intents';
-import { shownJobs } from '../../features/clock/overlay';
+import { clockIntent } from '../clock/intents';
+import { shownJobs } from '../clock/shown-jobs';
 import { createTestDevice } from '../../testing/test-device';
 import { openAccounts } from '../account/accounts';
 import { backoff } from '../api/backoff';
 import { draftPreference } from '../video/draft';
-import { expectedActions, standings } from './action';
+import { expectedActions, withReadiness } from './action';
 
 const until = (check) => vi.waitFor(check, { timeout: 20_000, interval: 10 });
 const noSignal = () => Promise.reject(new TypeError('Network request failed'));
@@ -30,7 +30,7 @@ async function openPhone(server) {
       return phone.session.outbox;
     },
     unsent: () =>
-      [...standings(phone.outbox.actions)].map(([{ summary }, standing]) => `${summary}: ${standing}`),
+      [...withReadiness(phone.outbox.actions)].map(([{ summary }, readiness]) => `${summary}: ${readiness}`),
     drained: () => until(() => expect(phone.unsent()).toEqual([])),
     async signIn(name) {
       await phone.accounts.signIn(server.url, { email: demoAccount(name).email, password: DEMO_PASSWORD });

@@ -6,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import { backoff } from '../api/backoff';
 import type { Device } from '../device/device';
-import { laneOf, needsAction, standings, type Action, type Intent, type QueuedRoute } from './action';
+import { laneOf, needsAction, withReadiness, type Action, type Intent, type QueuedRoute } from './action';
 import { ActionList } from './action-list';
 import { TapClock } from './tap-clock';
 
@@ -36,8 +36,6 @@ interface OutboxState {
 /** One user's writes to one server: saved before they are shown, sent in order in each lane, and never dropped. */
 export class Outbox {
   readonly state = createStore<OutboxState>(() => ({ actions: [], troubles: {} }));
-  /** The latest clocking, as soon as it is saved. `state`, which far more of the screen follows, has it a frame later. */
-  readonly clocked = createStore<{ jobId?: string }>(() => ({}));
   private readonly lanes: Record<Lane, LaneState> = {
     clock: { failures: 0 },
     edits: { failures: 0 },
@@ -55,7 +53,7 @@ export class Outbox {
     private readonly client: ApiClient,
     owner: string,
   ) {
-    this.list = new ActionList(device.store, owner, this.show);
+    this.list = new ActionList(device.store, owner, (actions) => this.state.setState({ actions }));
     this.taps = new TapClock(device, client.connection, owner);
   }
 
@@ -75,7 +73,6 @@ export class Outbox {
     await this.list.load();
     this.restored = new Set(this.actions.map(({ id }) => id));
     await this.taps.load(this.actions);
-    this.device.afterFrame?.(() => this.list.prepare());
   }
 
   /** Resolves with the action's id once it is safe on the phone. */
@@ -85,17 +82,9 @@ export class Outbox {
     const saved = this.list.append(action);
     this.lastSave = saved.catch(() => undefined);
     await saved;
-    const { afterFrame = (work) => work() } = this.device;
-    if (laneOf(action) === 'clock') {
-      this.clocked.setState({ jobId: action.jobId });
-      afterFrame(this.show);
-    } else this.show();
-    // The tap's result is drawn first, as starting a request takes a good part of a frame.
-    afterFrame(this.resume);
+    this.advance();
     return action.id;
   }
-
-  private readonly show = () => this.state.setState({ actions: this.actions });
 
   /** Resolves with the actions that have been tapped but not yet shown, once they are saved. */
   async stillSaving(): Promise<Action[]> {
@@ -188,8 +177,8 @@ export class Outbox {
   }
 
   private readyIn(name: Lane, except?: Action): Action | undefined {
-    for (const [action, standing] of standings(this.actions)) {
-      if (standing === 'ready' && laneOf(action) === name && action.id !== except?.id) return action;
+    for (const [action, readiness] of withReadiness(this.actions)) {
+      if (readiness === 'ready' && laneOf(action) === name && action.id !== except?.id) return action;
     }
     return undefined;
   }

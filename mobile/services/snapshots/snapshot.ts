@@ -47,12 +47,41 @@ export const isMissingFrom = (key: SnapshotKey, snapshot: Snapshot, action: Acti
   isStaleAfter(key, changeBy(action)) &&
   !snapshot.includes.includes(action.id);
 
+/** `Reads` must name every route that can be queued, so a new one does not compile until it says where it shows. */
+type ForEachQueuedRoute<Reads extends Record<QueuedRoute, ReadRoute | 'the outbox itself'>> = Reads;
+
+/** The reads that show each write before the server has it. Their overlays must have a step for it. */
+type ShownIn = ForEachQueuedRoute<{
+  recordClockEvent: 'listJobs';
+  completeJob: 'listJobs' | 'getJob';
+  tickChecklistItem: 'getChecklist';
+  addChecklistItem: 'getChecklist';
+  updateVhcItem: 'getVhc';
+  markRestOk: 'getVhc';
+  addFinding: 'getVhc';
+  removeFinding: 'getVhc';
+  addQuoteLine: 'getVhc';
+  removeQuoteLine: 'getVhc';
+  handOverVhc: 'getVhc';
+  addPart: 'listParts';
+  issuePart: 'listParts';
+  addPartsNote: 'listPartsNotes';
+  uploadMedia: 'listJobMedia';
+  // Screens draw these from the waiting action: see `mergeAttachments`, `useSend` and `useJobVehicle`.
+  removeMedia: 'the outbox itself';
+  sendReport: 'the outbox itself';
+  saveJobVehicle: 'the outbox itself';
+}>;
+
 /**
  * How each kind of waiting action changes a read. An action whose answer was lost may be in the snapshot already,
  * so each of these must change nothing in that case: set fields, and add records only by their id.
  */
 export type Overlay<Name extends ReadRoute> = {
-  [Write in QueuedRoute]?: (value: Output<Name>, action: ActionOf<Write>) => Output<Name>;
+  [Write in QueuedRoute as Name extends ShownIn[Write] ? Write : never]: (
+    value: Output<Name>,
+    action: ActionOf<Write>,
+  ) => Output<Name>;
 };
 
 export function applyOverlay<Name extends ReadRoute>(
@@ -60,7 +89,7 @@ export function applyOverlay<Name extends ReadRoute>(
   value: Output<Name>,
   actions: readonly Action[],
 ) {
-  const steps = overlay as Record<
+  const steps = overlay as object as Record<
     string,
     ((value: Output<Name>, action: Action) => Output<Name>) | undefined
   >;

@@ -4,6 +4,7 @@ import { Refusal } from '@workshop/core/api/answer';
 import type { Job } from '@workshop/core/api/jobs';
 import type { AnyInput, Change, Role } from '@workshop/core/api/route';
 import { MINUTE } from '@workshop/core/time/calendar';
+import pLimit from 'p-limit';
 import type { ApiClient } from '../api/client';
 import { parseStoredAnswer, routes } from '../api/routes';
 import type { Outbox } from '../outbox/outbox';
@@ -36,7 +37,7 @@ export class Snapshots {
     },
   });
   private readonly saved = new Map<string, string>();
-  private writing: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private closed = false;
 
   constructor(
@@ -141,7 +142,8 @@ export class Snapshots {
   /** Most reads of a job are the same after an action, and those cost no write. */
   private async save(key: string, snapshot: Snapshot) {
     const value = JSON.stringify(snapshot.value);
-    if (this.saved.get(key) === value) return void (await this.writing);
+    // The same value may still be on its way to the disk.
+    if (this.saved.get(key) === value) return this.inTurn(() => undefined);
     this.saved.set(key, value);
     await this.write(
       'insert or replace into snapshots values (?, ?, ?)',
@@ -153,9 +155,7 @@ export class Snapshots {
 
   /** Hands the store one write at a time, so that a tap never queues behind a whole day's snapshots. */
   private write(sql: string, ...params: string[]) {
-    const written = this.writing.then(() => (this.closed ? undefined : this.store.query(sql, ...params)));
-    this.writing = written.catch(() => undefined);
-    return written;
+    return this.inTurn(() => (this.closed ? undefined : this.store.query(sql, ...params)));
   }
 
   private async forgetSentActions() {

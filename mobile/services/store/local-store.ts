@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 type SqlValue = string | number | null;
 
 interface SqlStatement {
@@ -60,12 +62,7 @@ export async function openLocalStore(db: SqlDatabase) {
 
   const { prepare, write } = keptWrites(db);
   // One statement at a time, so that taps are saved in the order in which they were made.
-  let previous: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(run: () => Promise<Result>) {
-    const result = previous.then(run);
-    previous = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = pLimit(1);
   const query = <Row>(sql: string, ...params: SqlValue[]) =>
     inTurn((): Promise<Row[]> => (givesNoRows(sql) ? write(sql, params) : db.getAllAsync<Row>(sql, params)));
 

@@ -11,7 +11,7 @@ import { backUp } from '../../../server/features/backup/back-up';
 import { PADS, quotedCheck } from '../../../server/features/reports/testing/sent-report';
 import { inspect } from '../../../server/features/vhc/testing/inspect';
 import { readSettings } from '../../../server/platform/settings';
-import { clockIntent } from '../../features/clock/intents';
+import { clockIntent } from '../../services/clock/intents';
 import { openAccounts } from '../../services/account/accounts';
 import { createTestDevice } from '../test-device';
 import { openSiteAt, STORED_ORIGIN } from './site';

@@ -1,9 +1,9 @@
 import { MINUTE } from '@workshop/core/time/calendar';
 import { workedAt } from '@workshop/core/clock/countdown';
 import { expect } from 'vitest';
-import { shownJobs } from '../../features/clock/overlay';
+import { shownJobs } from '../../services/clock/shown-jobs';
 import { vhcOverlay } from '../../features/vhc/overlay';
-import { standings } from '../../services/outbox/action';
+import { withReadiness } from '../../services/outbox/action';
 import { vhcKey } from './technician';
 
 /** The rule in its plainest form, on the true times: "on" stops whatever runs, and a stop stops only its own job. */
@@ -112,7 +112,7 @@ function checkPhones({ diary, phones }) {
     const { actions } = phone.session.outbox;
     const refused = diary.refused.filter((each) => each.phone === phone);
     expect(
-      [...standings(actions)].map(([{ id }, standing]) => [id, standing]),
+      [...withReadiness(actions)].map(([{ id }, readiness]) => [id, readiness]),
       'what is left',
     ).toEqual(
       refused.flatMap(({ actionIds: [add, issue] }) => [

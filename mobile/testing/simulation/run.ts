@@ -5,7 +5,7 @@ import { vi } from 'vitest';
 import { endSessions } from '../../../server/features/auth/sessions';
 import { between, pick, seededRandom } from '../../../server/testing/random';
 import type { TestDevice, TestServer } from '../../../server/testing/test-server';
-import { standings } from '../../services/outbox/action';
+import { withReadiness } from '../../services/outbox/action';
 import { checkEnd, checkScreen } from './checks';
 import { createNetwork } from './network';
 import { createPhone } from './phone';
@@ -18,7 +18,7 @@ const LONGEST_TIMER = 31 * SECOND;
 
 const isBusy = ({ session }) =>
   !session?.connection.state.getState().online ||
-  [...standings(session.outbox.actions)].some(([, standing]) => standing === 'ready');
+  [...withReadiness(session.outbox.actions)].some(([, readiness]) => readiness === 'ready');
 
 /** A new technician with two jobs, on a morning of their own. */
 async function setUp(server: TestServer, controller: TestDevice) {

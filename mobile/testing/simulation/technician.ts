@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pick, type Random } from '../../../server/testing/random';
-import { clockIntent } from '../../features/clock/intents';
-import { shownJobs } from '../../features/clock/overlay';
+import { clockIntent } from '../../services/clock/intents';
+import { shownJobs } from '../../services/clock/shown-jobs';
 import { addFinding, editItem } from '../../features/vhc/intents';
 import { vhcOverlay } from '../../features/vhc/overlay';
 import type { Phone } from './phone';

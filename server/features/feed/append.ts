@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { orderedId } from '@workshop/core/ordered-id';
 import type { Insertable } from 'kysely';
+import { v7 as uuidv7 } from 'uuid';
 import { toJson } from '../../platform/database/columns';
 import { compiledOnce } from '../../platform/database/compiled-once';
 import type { Tables } from '../../platform/tables';
@@ -22,7 +21,7 @@ export async function appendToFeed(
   data: object,
 ) {
   await insertEntry(db, {
-    id: orderedId(now, randomUUID()),
+    id: uuidv7({ msecs: now }),
     dealershipId: dealership.id,
     jobId,
     kind,

@@ -2,8 +2,8 @@ import type { ClockSource } from '@workshop/core/api/clock';
 import type { Job, PauseReason } from '@workshop/core/api/jobs';
 import { toIso } from '@workshop/core/time/calendar';
 import type { WaitingTap } from '@workshop/core/clock/overlay';
-import { tappedAt, type ActionOf, type Intent } from '../../services/outbox/action';
-import { PAUSE_WORDS } from './words';
+import { tappedAt, type ActionOf, type Intent } from '../outbox/action';
+import { PAUSE_WORDS } from '@workshop/core/clock/words';
 
 export type ClockRequest =
   { type: 'on' } | { type: 'pause'; reason?: PauseReason } | { type: 'off'; stoppedAt?: number };

@@ -2,16 +2,10 @@ import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
 import type { Job } from '@workshop/core/api/jobs';
 import { toIso } from '@workshop/core/time/calendar';
 import { isOpen, withTap } from '@workshop/core/clock/overlay';
-import { expectedActions, tappedAt, type Action, type ActionOf } from '../../services/outbox/action';
-import type { Outbox } from '../../services/outbox/outbox';
-import type { Session } from '../../services/account/session';
-import {
-  applyOverlay,
-  isMissingFrom,
-  TODAYS_JOBS,
-  type Overlay,
-  type Snapshot,
-} from '../../services/snapshots/snapshot';
+import { expectedActions, tappedAt, type Action, type ActionOf } from '../outbox/action';
+import type { Outbox } from '../outbox/outbox';
+import type { Session } from '../account/session';
+import { applyOverlay, isMissingFrom, TODAYS_JOBS, type Overlay, type Snapshot } from '../snapshots/snapshot';
 import { waitingTap } from './intents';
 
 function completed(job: Job, action: ActionOf<'completeJob'>): Job {
@@ -39,28 +33,11 @@ const lastShown = new WeakMap<
 export function shownJobs({ snapshots, outbox }: Pick<Session, 'snapshots' | 'outbox'>): Job[] {
   const snapshot = snapshots.queries.getQueryCache().get<Snapshot<Job[]>>(TODAYS_JOBS_HASH)?.state.data;
   if (!snapshot) return NO_JOBS;
-  const { actions } = outbox;
+  const { actions } = outbox.state.getState();
   const last = lastShown.get(outbox);
   if (last?.snapshot === snapshot && last.actions === actions) return last.jobs;
-  const overlaid = (jobs: Job[], counts: (action: Action) => boolean) =>
-    applyOverlay(
-      jobsOverlay,
-      jobs,
-      expectedActions(actions).filter(
-        (action) => counts(action) && isMissingFrom(TODAYS_JOBS, snapshot, action),
-      ),
-    );
-  // A new tap is laid over what was shown, so that it costs the same however many are waiting.
-  const hasOneMore =
-    last?.snapshot === snapshot &&
-    actions.length === last.actions.length + 1 &&
-    last.actions.every((action, index) => action === actions[index]);
-  const jobs = hasOneMore
-    ? overlaid(last.jobs, (action) => action === actions.at(-1))
-    : replaceEqualDeep(
-        last?.jobs,
-        overlaid(snapshot.value, () => true),
-      );
+  const unseen = expectedActions(actions).filter((action) => isMissingFrom(TODAYS_JOBS, snapshot, action));
+  const jobs = replaceEqualDeep(last?.jobs, applyOverlay(jobsOverlay, snapshot.value, unseen));
   lastShown.set(outbox, { snapshot, actions, jobs });
   return jobs;
 }

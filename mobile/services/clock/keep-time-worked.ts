@@ -3,9 +3,9 @@ import type { Job } from '@workshop/core/api/jobs';
 import { MINUTE } from '@workshop/core/time/calendar';
 import { ranOvernight } from '@workshop/core/clock/countdown';
 import { isHold } from '@workshop/core/clock/intervals';
-import type { Session } from '../../services/account/session';
+import type { Session } from '../account/session';
 import { clockIntent } from './intents';
-import { runningIn, shownJobs } from './overlay';
+import { runningIn, shownJobs } from './shown-jobs';
 
 /** A phone that is in touch hears of a move sooner than this, and the server's own pause is then right. */
 const LATE_NEWS = MINUTE;

@@ -1,5 +1,5 @@
-import type { PauseReason } from '@workshop/core/api/jobs';
-import type { Flag, Stop } from '@workshop/core/clock/intervals';
+import type { PauseReason } from '../api/jobs';
+import type { Flag, Stop } from './intervals';
 
 export const PAUSE_WORDS: Record<PauseReason, string> = {
   awaiting_parts: 'Awaiting parts',

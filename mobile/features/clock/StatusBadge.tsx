@@ -1,0 +1,32 @@
+import type { Job, PauseReason } from '@workshop/core/api/jobs';
+import { Badge, type IconName } from '../../components';
+import type { Tone } from '../../styles';
+
+export interface Look {
+  label: string;
+  tone: Tone;
+  icon: IconName;
+}
+
+const STATUS_LOOKS: Record<Job['status'], Look> = {
+  allocated: { label: 'Allocated', tone: 'quiet', icon: 'ellipse-outline' },
+  in_progress: { label: 'In progress', tone: 'action', icon: 'play' },
+  paused: { label: 'Paused', tone: 'recommended', icon: 'pause' },
+  complete: { label: 'Complete', tone: 'ok', icon: 'checkmark-circle' },
+  cancelled: { label: 'Cancelled', tone: 'urgent', icon: 'close-circle' },
+};
+
+export const PAUSE_ICONS: Record<PauseReason, IconName> = {
+  awaiting_parts: 'cube-outline',
+  awaiting_authority: 'call-outline',
+  break: 'cafe-outline',
+};
+
+export function statusLook({ status, clockedOff, allocatedTechId }: Job): Look {
+  if (status === 'paused' && clockedOff) return { label: 'Clocked off', tone: 'quiet', icon: 'stop' };
+  if (status === 'allocated' && !allocatedTechId)
+    return { ...STATUS_LOOKS.allocated, label: 'Not allocated' };
+  return STATUS_LOOKS[status];
+}
+
+export const StatusBadge = ({ job }: { job: Job }) => <Badge {...statusLook(job)} />;

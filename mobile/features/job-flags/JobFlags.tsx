@@ -1,0 +1,38 @@
+import type { Job } from '@workshop/core/api/jobs';
+import { isOpen } from '@workshop/core/clock/overlay';
+import { PAUSE_WORDS } from '@workshop/core/clock/words';
+import { Badge, Row } from '../../components';
+import { PAUSE_ICONS, statusLook, type Look } from '../clock/StatusBadge';
+import { useCustomerNews } from '../report/useCustomerNews';
+
+/** What else to know about an unfinished job, most pressing first. */
+function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>): Look[] {
+  const { pauseReason, customerWaiting, dueTime, carriedOver } = job;
+  const answered = pauseReason === 'awaiting_authority' && news?.endsPause;
+  const flags: (Look | false | undefined)[] = [
+    pauseReason !== null &&
+      !answered && {
+        label: PAUSE_WORDS[pauseReason],
+        tone: 'recommended',
+        icon: PAUSE_ICONS[pauseReason],
+      },
+    news?.look,
+    customerWaiting && { label: 'Customer waiting', tone: 'recommended', icon: 'person' },
+    dueTime !== null && { label: `Due ${dueTime}`, tone: 'quiet', icon: 'time-outline' },
+    carriedOver && { label: 'Carried over', tone: 'quiet', icon: 'return-down-forward' },
+  ];
+  return flags.flatMap((flag) => flag || []);
+}
+
+export function JobFlags({ job, withStatus }: { job: Job; withStatus?: boolean }) {
+  const news = useCustomerNews(job.id);
+  const looks = [...(withStatus ? [statusLook(job)] : []), ...(isOpen(job) ? flagsOf(job, news) : [])];
+  if (looks.length === 0) return null;
+  return (
+    <Row wrap gap="xs">
+      {looks.map((look) => (
+        <Badge key={look.label} {...look} />
+      ))}
+    </Row>
+  );
+}
