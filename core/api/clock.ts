@@ -22,6 +22,7 @@ export type ClockEventInput = z.infer<typeof clockEventInput>;
 const clockEvent = z.object({
   id,
   jobId: id,
+  lineId: id.nullable().describe('With "on": the line that the time is booked to'),
   techId: id,
   type: z.enum(clockTypes),
   reason: z.enum(stops).nullable(),
@@ -94,7 +95,12 @@ export const clockRoutes = {
     path: '/jobs/:id/clock-off',
     summary: 'Clock off the technician who is on a job, now or at an earlier time',
     access: controllers,
-    body: z.object({ id: clientId, stoppedAt: instant.optional(), reason: changeReason }),
+    body: z.object({
+      id: clientId,
+      techId: id.optional().describe('Needed when several technicians are clocked on'),
+      stoppedAt: instant.optional(),
+      reason: changeReason,
+    }),
     response: job,
   }),
   correctInterval: route({

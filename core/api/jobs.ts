@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pauseReasons } from '../clock/intervals';
+import { payTypes } from '../jobs/lines';
 import { day, id, instant } from './fields';
 import { roles, route } from './route';
 
@@ -22,6 +23,18 @@ export type PauseReason = z.infer<typeof pauseReason>;
 /** The statuses of a job that is neither complete nor cancelled. */
 export const openStatuses = ['allocated', 'in_progress', 'paused'] as const;
 
+export const jobLine = z.object({
+  id,
+  code: z.string(),
+  description: z.string(),
+  minutes: z.number().describe('0 while the line has no time yet'),
+  payType: z.enum(payTypes),
+  techId: id.nullable().describe("Who does it: the line's own technician, else the job's"),
+  techName: z.string().nullable(),
+  workedSeconds: z.number(),
+});
+export type JobLine = z.infer<typeof jobLine>;
+
 export const job = z.object({
   id,
   dealershipId: id,
@@ -31,7 +44,9 @@ export const job = z.object({
   customerFirstName: z.string(),
   customerContact: z.string(),
   customerWaiting: z.boolean(),
-  description: z.string(),
+  description: z.string().describe("The lines' descriptions, joined"),
+  lines: z.array(jobLine),
+  linesVersion: z.number().default(1).describe('Rises with each change to the lines'),
   jobType: z.string(),
   allocatedTechId: id.nullable(),
   plannedDate: day,
@@ -43,8 +58,9 @@ export const job = z.object({
   status: z.enum([...openStatuses, 'complete', 'cancelled']),
   pauseReason: pauseReason.nullable(),
   clockedOff: z.boolean().describe('Paused by a clock-off, and not by a pause'),
-  workedSeconds: z.number(),
-  runningSince: instant.nullable(),
+  workedSeconds: z.number().describe("Everyone's closed intervals"),
+  running: z.array(z.object({ techId: id, since: instant })),
+  runningSince: instant.nullable().describe('The earliest of `running`'),
   recentEventIds: z.array(id).describe('Tells a device which of its waiting clock events are counted here'),
   completedAt: instant.nullable(),
   checklistTemplateId: id.nullable(),

@@ -17,6 +17,7 @@ export interface Correction extends Span {
   id: string;
   sequence: number;
   jobId: string;
+  lineId: string | null;
   /** The times that it replaces; null when it adds time that was never clocked. */
   was: Span | null;
   stop: Stop;
@@ -39,14 +40,14 @@ function outside(interval: Interval, span: Span, laterId: string): Interval[] {
 }
 
 function correct(intervals: Interval[], correction: Correction): Interval[] {
-  const { id, sequence, jobId, was, startedAt, endedAt, stop } = correction;
+  const { id, sequence, jobId, lineId, was, startedAt, endedAt, stop } = correction;
   const remaining = intervals.flatMap((interval) =>
     was && interval.jobId === jobId ? outside(interval, was, `${id}.1`) : interval,
   );
   if (startedAt === endedAt) return remaining;
   return [
     ...remaining.flatMap((interval) => outside(interval, correction, `${id}.2`)),
-    { id, sequence, jobId, startedAt, endedAt, stop, flags: [], corrected: true },
+    { id, sequence, jobId, lineId, startedAt, endedAt, stop, flags: [], corrected: true },
   ];
 }
 

@@ -5,12 +5,12 @@ import { countdownAt, formatHours, isForgotten, remindersFor } from './countdown
 const paused = (allottedMinutes, workedMs) => ({
   allottedMinutes,
   workedSeconds: workedMs / 1000,
-  runningSince: null,
+  running: [],
 });
 const running = (allottedMinutes, since) => ({
   allottedMinutes,
   workedSeconds: 0,
-  runningSince: toIso(since),
+  running: [{ techId: 'dan', since: toIso(since) }],
 });
 
 test.each([
@@ -23,7 +23,7 @@ test.each([
   [60, 60 * MINUTE + 400, '00:00', 'closing', 'less than a minute left'],
   [60, 64 * MINUTE + 10 * SECOND, '+04:10', 'overrun', '4 minutes over'],
   [30, 121 * MINUTE, '+1:31:00', 'overrun', '1 hour 31 minutes over'],
-  [0, 0, '00:00', 'closing', 'less than a minute left'],
+  [0, 4 * MINUTE, '04:00', 'untimed', 'no time allotted yet'],
 ])('%d min allotted and %d ms worked shows %s', (minutes, worked, text, phase, spoken) => {
   expect(countdownAt(paused(minutes, worked), 0)).toMatchObject({ text, phase, spoken });
 });
@@ -58,4 +58,11 @@ test('reminders come ten minutes before the end and at the end, while the job ru
   expect(remindersFor(running(60, 0), 55 * MINUTE)).toEqual([{ kind: 'overrun', inMs: 5 * MINUTE }]);
   expect(remindersFor(running(60, 0), 61 * MINUTE)).toEqual([]);
   expect(remindersFor(paused(60, 0), 0)).toEqual([]);
+});
+
+test('two clocks draw the time down twice as fast, and a job with no time yet has no reminders', () => {
+  const shared = { ...running(120, 0), running: ['dan', 'priya'].map((techId) => ({ techId, since: toIso(0) })) };
+  expect(countdownAt(shared, 20 * MINUTE).text).toBe('1:20:00');
+  expect(remindersFor(shared, 20 * MINUTE).map(({ inMs }) => inMs / MINUTE)).toEqual([35, 40]);
+  expect(remindersFor(running(0, 0), 0)).toEqual([]);
 });

@@ -2,15 +2,21 @@ import type { Job } from '../api/jobs';
 import { dayAt, HOUR, MINUTE, SECOND } from '../time/calendar';
 import { counted } from '../text/plural';
 
-export type Timed = Pick<Job, 'allottedMinutes' | 'workedSeconds' | 'runningSince'>;
+export type Timed = Pick<Job, 'allottedMinutes' | 'workedSeconds' | 'running'>;
 
-export function workedAt(
-  { workedSeconds, runningSince }: Omit<Timed, 'allottedMinutes'>,
-  now: number,
-): number {
-  const running = runningSince === null ? 0 : Math.max(0, now - Date.parse(runningSince));
-  return Math.round(workedSeconds * SECOND) + running;
-}
+/** Everyone's time on the job. */
+export const workedAt = ({ workedSeconds, running }: Omit<Timed, 'allottedMinutes'>, now: number): number =>
+  running.reduce(
+    (worked, { since }) => worked + Math.max(0, now - Date.parse(since)),
+    Math.round(workedSeconds * SECOND),
+  );
+
+/** When this technician's own clock started on the job, if it is running. */
+export const runningSinceFor = ({ running }: Pick<Job, 'running'>, techId: string): string | null =>
+  running.find((clock) => clock.techId === techId)?.since ?? null;
+
+/** The planner may send a job before its hours. Until then there is nothing to count down or overrun. */
+export const hasNoTimeYet = ({ allottedMinutes }: Pick<Job, 'allottedMinutes'>) => allottedMinutes === 0;
 
 export const remainingAt = (job: Timed, now: number): number =>
   job.allottedMinutes * MINUTE - workedAt(job, now);
@@ -46,8 +52,8 @@ export interface Countdown {
   text: string;
   /** `58 minutes left`, or `4 minutes over`. */
   spoken: string;
-  /** `closing` is the last tenth of the allotted time. */
-  phase: 'ample' | 'closing' | 'overrun';
+  /** `closing` is the last tenth of the allotted time. An `untimed` job has none yet, and counts up. */
+  phase: 'ample' | 'closing' | 'overrun' | 'untimed';
   /** The share of the allotted time that is left, from 1 to 0. */
   shareLeft: number;
   /** The worked time, which adds up with `text` to the allotted time. */
@@ -57,6 +63,10 @@ export interface Countdown {
 export function countdownAt(job: Timed, now: number): Countdown {
   const allotted = job.allottedMinutes * 60;
   const worked = Math.floor(workedAt(job, now) / SECOND);
+  const workedText = formatSeconds(worked);
+  if (hasNoTimeYet(job)) {
+    return { text: workedText, spoken: 'no time allotted yet', phase: 'untimed', shareLeft: 0, workedText };
+  }
   const left = allotted - worked;
   const over = left < 0;
   return {
@@ -64,7 +74,7 @@ export function countdownAt(job: Timed, now: number): Countdown {
     spoken: `${spokenDuration(Math.abs(left) * SECOND)} ${over ? 'over' : 'left'}`,
     phase: over ? 'overrun' : left * 10 <= allotted ? 'closing' : 'ample',
     shareLeft: left > 0 ? left / allotted : 0,
-    workedText: formatSeconds(worked),
+    workedText,
   };
 }
 
@@ -85,13 +95,14 @@ interface Reminder {
   inMs: number;
 }
 
-/** The reminders still to come for a job. One that is not running has none. */
+/** The reminders still to come for a job. Each running clock brings them sooner, and with none there are none. */
 export function remindersFor(job: Timed, now: number): Reminder[] {
-  if (job.runningSince === null) return [];
+  const rate = job.running.length;
+  if (rate === 0 || hasNoTimeYet(job)) return [];
   const remaining = remainingAt(job, now);
   const reminders: Reminder[] = [
-    { kind: 'warning', inMs: remaining - WARNING_LEAD },
-    { kind: 'overrun', inMs: remaining },
+    { kind: 'warning', inMs: (remaining - WARNING_LEAD) / rate },
+    { kind: 'overrun', inMs: remaining / rate },
   ];
   return reminders.filter(({ inMs }) => inMs >= SECOND);
 }

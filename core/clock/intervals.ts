@@ -20,6 +20,7 @@ export interface Clocking {
   /** The order of arrival, which settles events stamped in the same millisecond. */
   sequence: number;
   jobId: string;
+  lineId: string | null;
   type: ClockType;
   at: number;
   reason: Stop | null;
@@ -33,6 +34,7 @@ export interface Interval {
   id: string;
   sequence: number;
   jobId: string;
+  lineId: string | null;
   startedAt: number;
   endedAt: number | null;
   stop: Stop | null;
@@ -56,11 +58,12 @@ function end(interval: Interval, at: number, stop: Stop, added: Flag[]): Interva
 }
 
 function afterOn(last: Interval | undefined, event: Clocking): Interval[] {
-  const { id, sequence, jobId, at } = event;
+  const { id, sequence, jobId, lineId, at } = event;
   const opened = {
     id,
     sequence,
     jobId,
+    lineId,
     startedAt: at,
     endedAt: null,
     stop: null,

@@ -5,10 +5,11 @@ import { closedMs, deriveIntervals } from './intervals';
 import { intervalsWithTaps, withTap } from './overlay';
 
 const withWaitingTaps = (jobs, taps) => taps.reduce(withTap, jobs);
-const fresh = (id) => ({ id, status: 'allocated', workedSeconds: 0, runningSince: null, recentEventIds: [] });
+const fresh = (id) => ({ id, status: 'allocated', workedSeconds: 0, running: [], runningSince: null, recentEventIds: [] });
 const tap = (minute, type, jobId, more = {}) => ({
   id: `tap${minute}`,
   jobId,
+  techId: 'me',
   type,
   at: minute * MINUTE,
   ...more,
@@ -26,6 +27,17 @@ test('waiting taps show at once and leave other jobs as they were', () => {
   expect(c).toBe(jobs[2]);
 });
 
+test("a tap on a shared job leaves the colleague's clock running", () => {
+  const theirs = { techId: 'them', since: toIso(0) };
+  const shared = { ...fresh('A'), status: 'in_progress', running: [theirs], runningSince: theirs.since };
+  const [both] = withWaitingTaps([shared], [tap(5, 'on', 'A')]);
+  expect(both.running).toEqual([theirs, { techId: 'me', since: toIso(5 * MINUTE) }]);
+  expect(withWaitingTaps([both], [tap(15, 'pause', 'A', { reason: 'break' })])).toMatchObject([
+    { status: 'in_progress', running: [theirs], workedSeconds: 600, pauseReason: null },
+  ]);
+  expect(withWaitingTaps([shared, fresh('B')], [tap(5, 'on', 'B')])[0]).toBe(shared);
+});
+
 test('the phone agrees with the server, however many of the waiting taps have already arrived', () => {
   const anyTaps = fc.array(fc.tuple(fc.constantFrom('on', 'on', 'pause', 'off'), fc.constantFrom('A', 'B')));
   const onServer = (taps) => {
@@ -39,6 +51,7 @@ test('the phone agrees with the server, however many of the waiting taps have al
         ...fresh(id),
         status: open ? 'in_progress' : own.length ? 'paused' : 'allocated',
         workedSeconds: own.reduce((sum, one) => sum + closedMs(one), 0) / 1000,
+        running: open ? [{ techId: 'me', since: toIso(open.startedAt) }] : [],
         runningSince: open ? toIso(open.startedAt) : null,
         recentEventIds: taps.flatMap((one) => (one.jobId === id ? [one.id] : [])),
       };

@@ -1,27 +1,45 @@
 import type { ClockEventInput, Timeline, WorkedInterval } from '../api/clock';
 import type { Job } from '../api/jobs';
 import { SECOND, toIso, toIsoOrNull } from '../time/calendar';
-import { workedAt } from './countdown';
+import { runningSinceFor, workedAt } from './countdown';
 import { deriveIntervals } from './intervals';
 
 /** A tap that is still on the phone, with its time in server time. */
-export type WaitingTap = Pick<ClockEventInput, 'id' | 'jobId' | 'type' | 'reason'> & { at: number };
+export type WaitingTap = Pick<ClockEventInput, 'id' | 'jobId' | 'type' | 'reason'> & { techId: string; at: number };
 
 export const isOpen = ({ status }: Pick<Job, 'status'>): boolean =>
   status !== 'complete' && status !== 'cancelled';
 
-function stopped(job: Job, at: number, how: Pick<Job, 'pauseReason' | 'clockedOff'>): Job {
-  if (job.runningSince === null) return job;
-  return { ...job, ...how, status: 'paused', runningSince: null, workedSeconds: workedAt(job, at) / SECOND };
+type Stopped = Pick<Job, 'pauseReason' | 'clockedOff'>;
+const NO_REASON: Stopped = { pauseReason: null, clockedOff: false };
+
+/** A job is in progress while anyone's clock runs on it. */
+function withClocks(job: Job, running: Job['running'], stopped = NO_REASON): Job {
+  const [earliest] = running;
+  return earliest
+    ? { ...job, ...NO_REASON, running, runningSince: earliest.since, status: 'in_progress' }
+    : { ...job, ...stopped, running, runningSince: null, status: 'paused' };
 }
 
-function afterTap(job: Job, { jobId, type, reason = null, at }: WaitingTap): Job {
-  if (type !== 'on') {
-    return job.id === jobId ? stopped(job, at, { pauseReason: reason, clockedOff: type === 'off' }) : job;
-  }
-  if (job.id !== jobId) return stopped(job, at, { pauseReason: null, clockedOff: false });
-  if (job.runningSince !== null || !isOpen(job)) return job;
-  return { ...job, status: 'in_progress', runningSince: toIso(at), pauseReason: null, clockedOff: false };
+function stop(job: Job, { techId, at }: WaitingTap, how?: Stopped): Job {
+  const own = job.running.filter((clock) => clock.techId === techId);
+  if (own.length === 0) return job;
+  const workedSeconds = workedAt({ ...job, running: own }, at) / SECOND;
+  const others = job.running.filter((clock) => clock.techId !== techId);
+  return withClocks({ ...job, workedSeconds }, others, how);
+}
+
+function afterTap(job: Job, tap: WaitingTap): Job {
+  const { jobId, techId, type, reason = null, at } = tap;
+  if (type !== 'on')
+    return job.id === jobId ? stop(job, tap, { pauseReason: reason, clockedOff: type === 'off' }) : job;
+  if (job.id !== jobId) return stop(job, tap);
+  if (runningSinceFor(job, techId) !== null || !isOpen(job)) return job;
+  const running = [...job.running, { techId, since: toIso(at) }];
+  return withClocks(
+    job,
+    running.sort((a, b) => Date.parse(a.since) - Date.parse(b.since)),
+  );
 }
 
 /**
@@ -30,6 +48,8 @@ function afterTap(job: Job, { jobId, type, reason = null, at }: WaitingTap): Job
  */
 export const withTap = (jobs: Job[], tap: WaitingTap): Job[] =>
   jobs.some((job) => job.recentEventIds.includes(tap.id)) ? jobs : jobs.map((job) => afterTap(job, tap));
+
+const NOT_KNOWN_HERE = { lineId: null, leavesJobId: null, flags: [] };
 
 /** A job's intervals with the technician's waiting taps, on this job or another, added at the end. */
 export function intervalsWithTaps(
@@ -41,9 +61,9 @@ export function intervalsWithTaps(
   const countedUntil = last ? Date.parse(last.endedAt ?? last.startedAt) : -Infinity;
   const events = taps
     .filter(({ id, at }) => at >= countedUntil && !recentEventIds.includes(id))
-    .map((tap, sequence) => ({ ...tap, sequence, reason: tap.reason ?? null, leavesJobId: null, flags: [] }));
+    .map((tap, sequence) => ({ ...tap, ...NOT_KNOWN_HERE, sequence, reason: tap.reason ?? null }));
   const open =
-    last?.endedAt === null ? { ...last, sequence: 0, startedAt: countedUntil, endedAt: null } : undefined;
+    last?.endedAt === null ? { ...last, lineId: null, sequence: 0, startedAt: countedUntil, endedAt: null } : undefined;
   const added = deriveIntervals(events, open)
     .filter((interval) => interval.jobId === jobId)
     .map((one) => ({

@@ -25,7 +25,7 @@ async function auditVisit({ db, storage }: Services, { jobId, mediaIds, confirme
     assert.equal(rows.length, expected, `Job ${jobId} has ${rows.length} rows in ${table}`);
   }
   const job = await db.selectFrom('jobs').selectAll().where('id', '=', jobId).executeTakeFirstOrThrow();
-  assert.deepEqual([job.approvedMinutes, job.runningSince], [confirmed ? minutes : 0, null]);
+  assert.deepEqual([job.approvedMinutes, job.running], [confirmed ? minutes : 0, '[]']);
   const items = await db.selectFrom('vhcItems').select('status').where('jobId', '=', jobId).execute();
   assert.deepEqual(
     items.filter(({ status }) => status !== 'ok'),

@@ -1,10 +1,12 @@
 import type { Dealership } from '@workshop/core/api/accounts';
 import type { Aspect, Topic } from '@workshop/core/api/route';
+import { fromJson } from './database/columns';
 import { lostARace } from './database/failures';
 import type { Database } from './database/open';
 import { withSharedCommit } from './database/shared-commit';
 import type { Announcement } from './live';
 import type { Services } from './services';
+import type { JobRow } from './tables/jobs';
 
 /** One transaction for one dealership. Query through `db` alone: on SQLite, `services.db` would wait for ever. */
 export interface Work {
@@ -14,7 +16,7 @@ export interface Work {
   services: Services;
   afterCommit(effect: () => void): void;
   /** Tells the phones concerned, once the transaction has committed. */
-  jobChanged(job: { id: string; allocatedTechId: string | null }, ...otherTechIds: (string | null)[]): void;
+  jobChanged(job: Pick<JobRow, 'id' | 'allocatedTechId' | 'sharedWith'>, ...otherTechIds: (string | null)[]): void;
   changed(topic: Exclude<Topic, 'job'>): void;
 }
 
@@ -69,7 +71,7 @@ export async function transact<Result>(
             topic: 'job',
             jobId: job.id,
             aspect: scope.aspect,
-            techIds: [job.allocatedTechId, ...others].filter((id) => id !== null),
+            techIds: [job.allocatedTechId, ...fromJson(job.sharedWith), ...others].filter((id) => id !== null),
           }),
       });
     });

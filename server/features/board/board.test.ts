@@ -41,7 +41,11 @@ describe('planning', () => {
     expect(refs(await tech.call('listJobs'))).toEqual(['1044', '1042', '1043']);
     await expect(other.call('orderJobs', order)).rejects.toMatchObject({ status: 404 });
     const allocatedTechId = tech2.user.id;
-    expect(await change(controller, a, { allocatedTechId })).toEqual({ ...a, allocatedTechId });
+    expect(await change(controller, a, { allocatedTechId })).toEqual({
+      ...a,
+      allocatedTechId,
+      lines: [{ ...a.lines[0], techId: allocatedTechId, techName: tech2.user.displayName }],
+    });
     expect(refs(await tech2.call('listJobs'))).toEqual(['1045', '1046', '1042']);
   });
 

@@ -4,6 +4,7 @@ import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import { appendToFeed } from '../feed/append';
+import { worksOn } from '../jobs/technicians';
 import { loadChecklist } from './items';
 
 const setStatus = ({ db }: UserWork, job: JobRow, fields: Pick<JobRow, 'status' | 'completedAt'>) =>
@@ -18,7 +19,7 @@ const setStatus = ({ db }: UserWork, job: JobRow, fields: Pick<JobRow, 'status' 
 export async function completeJob(work: UserWork, job: JobRow): Promise<JobRow> {
   if (job.status === 'complete') return job;
   const { user, tappedAt } = work;
-  if (user.role === 'technician' && job.allocatedTechId !== user.id) {
+  if (user.role === 'technician' && !worksOn(job, user.id)) {
     throw conflict('job_moved', 'This job has been moved to someone else, who will complete it.');
   }
   const block = completionBlock(job, await loadChecklist(work, job.id));

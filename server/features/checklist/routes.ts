@@ -3,10 +3,9 @@ import { implement } from '../../platform/http/implement';
 import { conflict, notFound } from '../../platform/refusals';
 import { findJob, lockJob } from '../jobs/access';
 import { presentJob } from '../jobs/read';
-import { changeJob } from '../planning/write';
 import { completeJob, reopenJob } from './completion';
 import { addChecklistItem, loadChecklist, removeChecklistItem, tickChecklistItem } from './items';
-import { changeTemplate } from './set-up';
+import { changeTemplate, chooseTemplate } from './set-up';
 import { loadTemplates, saveTemplate } from './templates';
 
 const jobComplete = () => conflict('job_complete', 'This job is complete. A controller can reopen it.');
@@ -42,7 +41,7 @@ export function checklistRoutes(app: FastifyInstance) {
     const templates = await loadTemplates(work);
     if (checklistTemplateId && !templates.some(({ id }) => id === checklistTemplateId))
       throw notFound('That checklist');
-    return presentJob(work, await changeJob(work, job, { checklistTemplateId }));
+    return presentJob(work, await chooseTemplate(work, job, checklistTemplateId));
   });
 
   implement(app, 'completeJob', async (work, { params }) =>

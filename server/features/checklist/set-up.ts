@@ -57,11 +57,19 @@ const jobsNotBegun = ({ db, dealership }: Work) =>
       ),
     );
 
-/** After the planner has changed a job. A new job type reaches only a job that has not begun; the controller's choice always does. */
+/** After a job's plan has changed. A new job type, or a template edited while the job was cancelled, reaches it if it has not begun. */
 export async function refitChecklist(work: Work, before: JobRow, job: JobRow) {
-  const retyped =
-    job.jobType !== before.jobType && (await jobsNotBegun(work).where('id', '=', job.id).executeTakeFirst());
-  if (retyped || job.checklistTemplateId !== before.checklistTemplateId) await fitChecklist(work, job);
+  if (job.jobType === before.jobType && before.status !== 'cancelled') return;
+  if (await jobsNotBegun(work).where('id', '=', job.id).executeTakeFirst()) await fitChecklist(work, job);
+}
+
+/** The controller's choice for a locked job, which reaches it even once it has begun. */
+export async function chooseTemplate(work: Work, job: JobRow, checklistTemplateId: string | null) {
+  if (checklistTemplateId === job.checklistTemplateId) return job;
+  await work.db.updateTable('jobs').set({ checklistTemplateId }).where('id', '=', job.id).execute();
+  const changed = { ...job, checklistTemplateId };
+  await fitChecklist(work, changed);
+  return changed;
 }
 
 /** Makes a change to a template, and passes it on to the jobs that use it and have not begun. */

@@ -6,8 +6,10 @@ import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import { lockJob } from '../jobs/access';
+import { runningSinceOf } from '../jobs/technicians';
 import { holdOn, pauseNow } from './holds';
 import { addEvent, lockClock } from './ledger';
+import { lineToBook } from './line-to-book';
 import { selectEvent } from './queries';
 import { presentEvent, type TechnicianClock } from './rows';
 
@@ -31,10 +33,8 @@ export async function firstAnswer({ db }: UserWork, id: string, techId: string) 
 function stamp(work: UserWork, clock: TechnicianClock, job: JobRow, tap: ClockEventInput, device: string) {
   const { [device]: previous, ...others } = fromJson(clock.lastTaps);
   // A device that has just signed in again has no earlier tap, but its stop still follows the start.
-  const start =
-    tap.type === 'on' || job.runningSince === null
-      ? undefined
-      : { at: job.runningSince, deviceTime: Infinity };
+  const since = tap.type === 'on' ? undefined : runningSinceOf(job, clock.techId);
+  const start = since === undefined ? undefined : { at: since, deviceTime: Infinity };
   const { at, doubtful } = stampTap(tap, work.now, previous ?? start);
   const deviceTime = Date.parse(tap.deviceTime);
   const kept = [...Object.entries(others), [device, { at, deviceTime }] as const].slice(-REMEMBERED_DEVICES);
@@ -66,6 +66,7 @@ export async function recordTap(work: UserWork, tap: ClockEventInput, device: st
   const added = await addEvent(work, { ...clock, lastTaps }, job, {
     id: tap.id,
     type: tap.type,
+    lineId: tap.type === 'on' ? await lineToBook(work, job, work.user.id) : null,
     reason: tap.type === 'pause' ? (tap.reason ?? null) : null,
     leavesJobId: tap.leavesJobId ?? null,
     at: Math.min(stated ?? at, at),

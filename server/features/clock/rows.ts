@@ -13,9 +13,9 @@ export type IntervalRow = ClockTables['clockIntervals'];
 export const toClocking = (row: EventRow): Clocking => ({ ...row, flags: fromJson(row.flags) });
 
 export function toInterval(row: IntervalRow): Interval {
-  const { id, sequence, jobId, startedAt, endedAt, stop } = row;
+  const { id, sequence, jobId, lineId, startedAt, endedAt, stop } = row;
   const flags = row.flags ? fromJson(row.flags) : [];
-  return { id, sequence, jobId, startedAt, endedAt, stop, flags, corrected: row.corrected === 1 };
+  return { id, sequence, jobId, lineId, startedAt, endedAt, stop, flags, corrected: row.corrected === 1 };
 }
 
 export const toCorrection = ({ wasStartedAt, wasEndedAt, ...row }: CorrectionRow): Correction => ({
@@ -24,7 +24,7 @@ export const toCorrection = ({ wasStartedAt, wasEndedAt, ...row }: CorrectionRow
 });
 
 export function presentEvent(row: EventRow): ClockEvent {
-  const { id, jobId, techId, type, reason, source } = row;
+  const { id, jobId, lineId, techId, type, reason, source } = row;
   const times = { at: toIso(row.at), deviceTime: toIso(row.deviceTime), received: toIso(row.received) };
-  return { id, jobId, techId, type, reason, source, ...times, flags: fromJson(row.flags) };
+  return { id, jobId, lineId, techId, type, reason, source, ...times, flags: fromJson(row.flags) };
 }

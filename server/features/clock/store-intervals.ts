@@ -3,27 +3,31 @@ import { pauseReason } from '@workshop/core/api/jobs';
 import { ranOvernight } from '@workshop/core/clock/countdown';
 import { closedMs, withFlags, type Interval } from '@workshop/core/clock/intervals';
 import { isOpen } from '@workshop/core/clock/overlay';
-import { toFlag, toJson } from '../../platform/database/columns';
+import { fromJson, toFlag, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
+import { worksOn } from '../jobs/technicians';
 import { appendToFeed } from '../feed/append';
 import { insertInterval, updateInterval, updateJob } from './queries';
 import type { Rewrite } from './replay';
 
 const total = (intervals: Interval[]) => intervals.reduce((sum, interval) => sum + closedMs(interval), 0);
 
-/** A job's status follows its own technician. Late work by an earlier one only adds to its time. */
+/** A job is in progress while any of its technicians is clocked on. Late work by an earlier one only adds to its time. */
 function clockState(job: JobRow, techId: string, latest: Interval | undefined): Partial<JobRow> {
   if (!isOpen(job)) return {};
-  if (job.allocatedTechId !== techId) return job.status === 'allocated' ? { status: 'paused' } : {};
-  if (!latest) return { status: 'paused', runningSince: null };
-  const { startedAt, endedAt, stop } = latest;
+  if (!worksOn(job, techId)) return job.status === 'allocated' ? { status: 'paused' } : {};
+  const running = fromJson(job.running).filter((clock) => clock.techId !== techId);
+  if (latest?.endedAt === null) running.push({ techId, since: latest.startedAt });
+  const stop = running.length > 0 ? null : latest?.stop;
   return {
-    status: endedAt === null ? 'in_progress' : 'paused',
-    runningSince: endedAt === null ? startedAt : null,
-    pauseReason: pauseReason.options.find((reason) => reason === stop) ?? null,
-    clockedOff: toFlag(stop === 'off' || stop === 'controller'),
+    status: running.length > 0 ? 'in_progress' : 'paused',
+    running: toJson(running.sort((a, b) => a.since - b.since)),
+    ...(stop !== undefined && {
+      pauseReason: pauseReason.options.find((reason) => reason === stop) ?? null,
+      clockedOff: toFlag(stop === 'off' || stop === 'controller'),
+    }),
   };
 }
 

@@ -1,38 +1,51 @@
 import { MINUTE } from '@workshop/core/time/calendar';
 import { LONGEST_STRETCH, overlaps, type Span } from '@workshop/core/clock/corrections';
 import { clockTimeAt, NOT_YET } from '@workshop/core/clock/typed-times';
-import { toJson } from '../../platform/database/columns';
+import { fromJson, toJson } from '../../platform/database/columns';
 import type { Request, UserWork } from '../../platform/http/implement';
 import { conflict, invalidField } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import { findJob, lockJob } from '../jobs/access';
+import { runningSinceOf } from '../jobs/technicians';
 import { addCorrection, addEvent, lockClock } from './ledger';
+import { lineToBook } from './line-to-book';
+import { selectEvent } from './queries';
 import { firstAnswer, idUsed } from './record-tap';
 import { lastIntervalBefore } from './replay';
 
 const clockTime = ({ dealership }: UserWork, time: number) => clockTimeAt(time, dealership.timeZone);
 
-export async function clockOffTechnician(work: UserWork, { params, body }: Request<'clockOffTechnician'>) {
-  const { allocatedTechId: techId } = await findJob(work, params.id);
-  const clock = techId === null ? undefined : await lockClock(work, techId);
-  const job = await lockJob(work, params.id);
-  if (clock && (await firstAnswer(work, body.id, clock.techId))) return job;
-  if (!clock || job.allocatedTechId !== techId || job.runningSince === null) {
-    throw conflict('not_running', `Nobody is clocked on to job ${job.plannerRef}.`);
-  }
+const notRunning = ({ plannerRef }: JobRow, techId: string | undefined) =>
+  conflict('not_running', `${techId ? 'That technician is not' : 'Nobody is'} clocked on to job ${plannerRef}.`);
 
-  const at = body.stoppedAt ? Date.parse(body.stoppedAt) : Math.max(work.now, job.runningSince);
+/** Whom a clock-off is for: whoever it names, else whoever it was for the first time, else the one who is clocked on. */
+async function whoToClockOff(work: UserWork, { params, body }: Request<'clockOffTechnician'>) {
+  const job = await findJob(work, params.id);
+  const [repeated] = await selectEvent(work.db, { id: body.id });
+  if (repeated?.jobId === job.id) return repeated.techId;
+  const [clock, another] = fromJson(job.running).filter(({ techId }) => techId === (body.techId ?? techId));
+  if (!clock) throw notRunning(job, body.techId);
+  if (another) throw invalidField('techId', 'Several technicians are clocked on. Choose one.');
+  return clock.techId;
+}
+
+export async function clockOffTechnician(work: UserWork, request: Request<'clockOffTechnician'>) {
+  const { params, body } = request;
+  const clock = await lockClock(work, await whoToClockOff(work, request));
+  const job = await lockJob(work, params.id);
+  if (await firstAnswer(work, body.id, clock.techId)) return job;
+  const since = runningSinceOf(job, clock.techId);
+  if (since === undefined) throw notRunning(job, body.techId);
+
+  const at = body.stoppedAt ? Date.parse(body.stoppedAt) : Math.max(work.now, since);
   if (body.stoppedAt && at > work.now) throw invalidField('stoppedAt', NOT_YET);
-  if (at < job.runningSince) {
-    throw invalidField(
-      'stoppedAt',
-      `Work started at ${clockTime(work, job.runningSince)}, so it stopped after that`,
-    );
-  }
+  if (at < since)
+    throw invalidField('stoppedAt', `Work started at ${clockTime(work, since)}, so it stopped after that`);
   const added = await addEvent(work, clock, job, {
     id: body.id,
     type: 'off',
     reason: 'controller',
+    lineId: null,
     leavesJobId: null,
     at,
     deviceTime: work.now,
@@ -106,6 +119,7 @@ export async function correctInterval(work: UserWork, { params, body }: Request<
   return addCorrection(work, clock, job, {
     id,
     ...(await fitBetweenOthers(work, techId, span, intervalId)),
+    lineId: was?.lineId ?? (await lineToBook(work, job, techId)),
     wasStartedAt: was?.startedAt ?? null,
     wasEndedAt: was?.endedAt ?? null,
     stop: was?.stop ?? 'off',

@@ -16,6 +16,7 @@ import { conflict, invalidField, notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { VhcItemRow } from '../../platform/tables/vhc';
 import { lockJob } from '../jobs/access';
+import { worksOn } from '../jobs/technicians';
 import { vhcEdited } from './edited';
 import { loadItem } from '../vhc/queries';
 
@@ -33,7 +34,7 @@ export async function lockItem(work: UserWork, id: string) {
 function lateness({ user }: UserWork, job: JobRow): Pick<Partial<VhcItem>, 'changedAfter'> {
   if (user.role !== 'technician') return {};
   if (job.status === 'complete' || job.status === 'cancelled') return { changedAfter: job.status };
-  return job.allocatedTechId === user.id ? {} : { changedAfter: 'moved' };
+  return worksOn(job, user.id) ? {} : { changedAfter: 'moved' };
 }
 
 const tapsOf = ({ taps }: Pick<VhcItemRow, 'taps'>) => (taps === null ? {} : fromJson(taps));

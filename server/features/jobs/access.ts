@@ -4,6 +4,7 @@ import type { UserWork } from '../../platform/http/implement';
 import { notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
+import { worksOn } from './technicians';
 
 type JobKey = Pick<JobRow, 'id' | 'dealershipId'>;
 
@@ -12,7 +13,7 @@ const selectJob = (db: Database, { id, dealershipId }: JobKey) =>
 
 async function checked(work: Work | UserWork, job: JobRow | undefined): Promise<JobRow> {
   if (!job) throw notFound('That job');
-  if (!('user' in work) || work.user.role !== 'technician' || job.allocatedTechId === work.user.id)
+  if (!('user' in work) || work.user.role !== 'technician' || worksOn(job, work.user.id))
     return job;
   const onceTheirs = await work.db
     .selectFrom('allocations')

@@ -1,31 +1,38 @@
 import type { Job } from '@workshop/core/api/jobs';
-import { dayAt, timeOn, toIsoOrNull, type Day } from '@workshop/core/time/calendar';
+import { dayAt, timeOn, toIso, toIsoOrNull, type Day } from '@workshop/core/time/calendar';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { dueAndWaitingOn } from './due-and-waiting';
+import { presentLines } from './lines';
+import { workedOnBy } from './technicians';
 
 const isStarted = (job: JobRow) => job.status === 'in_progress' || job.status === 'paused';
 const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 
-export async function presentJobs({ db, dealership, now }: Work, rows: JobRow[]): Promise<Job[]> {
+export async function presentJobs(work: Work, rows: JobRow[]): Promise<Job[]> {
+  const { db, dealership, now } = work;
   if (rows.length === 0) return [];
   const today = dayAt(now, dealership.timeZone);
   const vehicleIds = rows.map((row) => row.vehicleId);
   const found = await db.selectFrom('vehicles').selectAll().where('id', 'in', vehicleIds).execute();
   const vehicles = new Map(found.map((vehicle) => [vehicle.id, vehicle]));
+  const lines = await presentLines(work, rows);
   return rows.flatMap((row) => {
     const vehicle = vehicles.get(row.vehicleId);
     if (!vehicle) return [];
+    const running = fromJson(row.running).map(({ techId, since }) => ({ techId, since: toIso(since) }));
     // Spreading a row this wide is a third of the cost of a day's list.
     return Object.assign({}, row, dueAndWaitingOn(today, row), {
       vehicle,
+      lines: lines.get(row.id) ?? [],
       carriedOver: row.plannedDate < today && isStarted(row),
       allottedMinutes: row.plannedMinutes + row.approvedMinutes,
       clockedOff: row.clockedOff === 1,
       recentEventIds: fromJson(row.recentEventIds),
       workedSeconds: row.workedMs / 1000,
-      runningSince: toIsoOrNull(row.runningSince),
+      running,
+      runningSince: running[0]?.since ?? null,
       completedAt: toIsoOrNull(row.completedAt),
     });
   });
@@ -39,7 +46,7 @@ export const dayAsked = ({ now, dealership }: Work, date: string): Day =>
 /** The day's jobs in planner order. Today's also has other days' jobs that are started, or were finished today. */
 export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: string): Promise<JobRow[]> {
   let ours = db.selectFrom('jobs').selectAll().where('dealershipId', '=', dealership.id);
-  if (techId) ours = ours.where('allocatedTechId', '=', techId);
+  if (techId) ours = ours.where(workedOnBy(techId));
   let jobs = ours
     .where('plannedDate', '=', day)
     .where('status', '!=', 'cancelled')

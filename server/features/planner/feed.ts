@@ -1,4 +1,5 @@
 import { id, instant } from '@workshop/core/api/fields';
+import { jobLine } from '@workshop/core/api/jobs';
 import { toIso } from '@workshop/core/time/calendar';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -6,6 +7,7 @@ import { fromJson } from '../../platform/database/columns';
 import { conflict } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 import { lockSubject } from '../imports/memory';
+import { linesOf } from '../jobs/lines';
 
 export const feedQuery = z.object({
   after: z.coerce.number().int().min(0).default(0),
@@ -21,6 +23,8 @@ export const feedPage = z.object({
       at: instant,
       plannerRef: z.string(),
       registration: z.string(),
+      /** The job's lines as they stand now. */
+      lines: z.array(jobLine.pick({ id: true, code: true, description: true, minutes: true, payType: true })),
       /** Whoever clocked, issued or completed. A deleted account keeps its id and loses the rest. */
       person: z.object({ id, name: z.string(), email: z.string().nullable() }).nullable(),
       data: z.record(z.string(), z.unknown()),
@@ -84,6 +88,7 @@ export async function readFeed(
     .innerJoin('jobs', 'jobs.id', 'feedEntries.jobId')
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
     .select(['feedEntries.id', 'feedEntries.position', 'kind', 'at', 'data', 'plannerRef', 'registration'])
+    .select('jobId')
     .where('feedEntries.position', '>', query.after)
     .orderBy('feedEntries.position')
     .limit(query.limit + 1)
@@ -93,11 +98,12 @@ export async function readFeed(
     .select(['id', 'displayName as name', 'email'])
     .where('dealershipId', '=', work.dealership.id)
     .execute();
+  const lines = await linesOf(work, [...new Set(rows.map(({ jobId }) => jobId))]);
 
-  const entries = rows.slice(0, query.limit).map(({ position, at, data: stored, ...entry }) => {
+  const entries = rows.slice(0, query.limit).map(({ position, jobId, at, data: stored, ...entry }) => {
     const data = fromJson(stored) as Record<string, unknown>;
     const person = staff.find((each) => each.id === personIdIn(data)) ?? null;
-    return { ...entry, cursor: position ?? 0, at: toIso(at), person, data };
+    return { ...entry, cursor: position ?? 0, at: toIso(at), lines: lines.get(jobId) ?? [], person, data };
   });
   return { entries, cursor: entries.at(-1)?.cursor ?? query.after, more: rows.length > query.limit };
 }

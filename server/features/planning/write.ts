@@ -1,15 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@workshop/core/api/answer';
-import { dayAt } from '@workshop/core/time/calendar';
+import { dayAt, toIso } from '@workshop/core/time/calendar';
+import type { UserWork } from '../../platform/http/implement';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { fitChecklist, refitChecklist } from '../checklist/set-up';
 import { holdJob } from '../clock/holds';
+import { appendToFeed } from '../feed/append';
+import { lockJob } from '../jobs/access';
+import { linesOf } from '../jobs/lines';
+import { techniciansOn } from '../jobs/technicians';
 import { withdrawStaleLinks } from '../reports/after-edit';
 import { refitVhcs, setUpVhc } from '../vhc/set-up';
+import { planLines, storeLines, summariseLines, type WorkFields } from './lines';
+import { openJobsOf, recordAllocations, unavailableAmong } from './technicians';
 
-type Essential = 'plannerRef' | 'vehicleId' | 'description' | 'plannedDate' | 'plannedMinutes';
+type Essential = 'plannerRef' | 'vehicleId' | 'plannedDate';
 type Optional =
+  | 'visit'
   | 'customerFirstName'
   | 'customerContact'
   | 'customerWaiting'
@@ -17,19 +25,13 @@ type Optional =
   | 'allocatedTechId'
   | 'position'
   | 'dueTime'
-  | 'checklistTemplateId'
   | 'mileage';
-export type JobFields = Pick<JobRow, Essential> & Partial<Pick<JobRow, Optional>>;
-export type JobChanges = Partial<JobFields> & { cancelled?: boolean };
-
-async function recordAllocation({ db }: Work, job: JobRow) {
-  if (!job.allocatedTechId) return;
-  await db
-    .insertInto('allocations')
-    .values({ jobId: job.id, techId: job.allocatedTechId })
-    .onConflict((existing) => existing.doNothing())
-    .execute();
-}
+export type JobFields = Pick<JobRow, Essential> & Partial<Pick<JobRow, Optional>> & WorkFields;
+export type JobChanges = Partial<JobFields> & {
+  cancelled?: boolean;
+  /** The planner knows of its own cancellations, so they stay out of the feed. */
+  fromPlanner?: boolean;
+};
 
 export async function nextPosition({ db, dealership }: Work, plannedDate: string) {
   const { last } = await db
@@ -41,13 +43,21 @@ export async function nextPosition({ db, dealership }: Work, plannedDate: string
   return (last ?? 0) + 1;
 }
 
+export function numberTaken(plannerRef: string) {
+  const message = `There is already a job ${plannerRef}.`;
+  return new Refusal(409, 'job_exists', message, { plannerRef: message });
+}
+
 /** The one way that a planned job comes to be, whether from a file, the planner's API or the board. */
-export async function createJob(work: Work, fields: JobFields): Promise<JobRow> {
+export async function createJob(work: Work, given: JobFields): Promise<JobRow> {
+  const { lines: _, ...fields } = given;
+  const planned = { ...fields, id: randomUUID(), allocatedTechId: fields.allocatedTechId ?? null };
+  const lines = await planLines(work, planned, [], given);
   const job = await work.db
     .insertInto('jobs')
     .values({
-      ...fields,
-      id: randomUUID(),
+      ...planned,
+      ...summariseLines(planned, lines),
       dealershipId: work.dealership.id,
       customerFirstName: fields.customerFirstName ?? '',
       customerContact: fields.customerContact ?? '',
@@ -55,14 +65,12 @@ export async function createJob(work: Work, fields: JobFields): Promise<JobRow> 
       position: fields.position ?? (await nextPosition(work, fields.plannedDate)),
       createdAt: work.now,
     })
-    .onConflict((existing) => existing.columns(['dealershipId', 'plannerRef']).doNothing())
+    .onConflict((existing) => existing.columns(['dealershipId', 'plannerRef', 'visit']).doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!job) {
-    const message = `There is already a job ${fields.plannerRef}.`;
-    throw new Refusal(409, 'job_exists', message, { plannerRef: message });
-  }
-  await recordAllocation(work, job);
+  if (!job) throw numberTaken(fields.plannerRef);
+  await storeLines(work, job.id, [], lines);
+  await recordAllocations(work, job);
   await setUpVhc(work, job);
   await fitChecklist(work, job);
   work.jobChanged(job);
@@ -75,20 +83,52 @@ function statusAfter(job: JobRow, cancelled: boolean | undefined): JobRow['statu
   return job.status;
 }
 
-/** The one way that a job's plan changes. Pass the row from `lockJob`. Reassigning or cancelling pauses it. */
+/** Who has the job, and its lines, after a change. Anyone in `leaving` is taken off both. */
+async function replan(work: Work, job: JobRow, changes: JobChanges, leaving: string[]) {
+  const unlessLeaving = (techId: string | null) => (techId && leaving.includes(techId) ? null : techId);
+  const { allocatedTechId: wanted = job.allocatedTechId } = changes;
+  const allocatedTechId = unlessLeaving(wanted);
+  const stored = (await linesOf(work, [job.id])).get(job.id) ?? [];
+  const lines = (await planLines(work, { ...job, allocatedTechId }, stored, changes)).map((line) => ({
+    ...line,
+    techId: unlessLeaving(line.techId),
+  }));
+  const relined = await storeLines(work, job.id, stored, lines);
+  // Imported history has no lines, and keeps its own description.
+  const summary = lines.length > 0 ? summariseLines({ allocatedTechId }, lines) : { sharedWith: job.sharedWith };
+  return { allocatedTechId, linesVersion: job.linesVersion + Number(relined), ...summary };
+}
+
+const announceCancellation = (work: Work | UserWork, job: JobRow) =>
+  appendToFeed(work, job.id, 'cancellation', {
+    status: job.status === 'cancelled' ? 'cancelled' : 'restored',
+    by: 'user' in work ? work.user.id : null,
+    at: toIso(work.now),
+    workedSeconds: job.workedMs / 1000,
+    jobApprovedMinutes: job.approvedMinutes,
+  });
+
+/** The one way that a job's plan changes. Pass the row from `lockJob`. Whoever loses the job is paused. */
 export async function changeJob(
   work: Work,
   locked: JobRow,
-  { cancelled, ...fields }: JobChanges,
+  changes: JobChanges,
+  leaving: string[] = [],
 ): Promise<JobRow> {
-  const { allocatedTechId = locked.allocatedTechId } = fields;
-  const takenAway = cancelled || allocatedTechId !== locked.allocatedTechId;
-  const job = takenAway ? await holdJob(work, locked, cancelled ? 'cancelled' : 'moved') : locked;
+  const { cancelled, fromPlanner, lines: _, ...fields } = changes;
+  // Nobody takes a cancelled job off a technician who leaves, so that is done when it comes back.
+  const restored = cancelled === false && locked.status === 'cancelled';
+  const gone = restored ? await unavailableAmong(work, techniciansOn(locked)) : [];
+  const plan = await replan(work, locked, changes, [...leaving, ...gone]);
+  const job = await (cancelled
+    ? holdJob(work, locked, 'cancelled', [])
+    : holdJob(work, locked, 'moved', techniciansOn(plan)));
   const today = dayAt(work.now, work.dealership.timeZone);
   const changed = await work.db
     .updateTable('jobs')
     .set({
       ...fields,
+      ...plan,
       ...(fields.dueTime !== undefined && { dueTimeSetOn: today }),
       ...(fields.customerWaiting !== undefined && { waitingSetOn: today }),
       status: statusAfter(job, cancelled),
@@ -96,10 +136,16 @@ export async function changeJob(
     .where('id', '=', job.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await recordAllocation(work, changed);
-  if (changed.vehicleId !== job.vehicleId) await refitVhcs(work, changed);
+  await recordAllocations(work, changed);
+  if (restored || changed.vehicleId !== job.vehicleId) await refitVhcs(work, changed);
   await refitChecklist(work, job, changed);
   await withdrawStaleLinks(work, job, changed);
-  work.jobChanged(changed, job.allocatedTechId);
+  if (changed.status !== job.status && !fromPlanner) await announceCancellation(work, changed);
+  work.jobChanged(changed, ...techniciansOn(job));
   return changed;
+}
+
+/** Takes a technician off their open jobs and lines. Otherwise those would be on nobody's list, and a clock would never stop. */
+export async function releaseTechnician(work: Work, techId: string) {
+  for (const { id } of await openJobsOf(work, techId)) await changeJob(work, await lockJob(work, id), {}, [techId]);
 }

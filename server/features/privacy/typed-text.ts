@@ -15,6 +15,7 @@ interface Place<Table extends keyof Tables> {
 /** Every column in which a person's details can turn up, typed by staff or copied from elsewhere. */
 const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   jobs: { by: 'id', text: ['description'] },
+  jobLines: { by: 'jobId', text: ['description'] },
   vhcItems: { by: 'jobId', text: ['label', 'note', 'priceRequest'] },
   quoteLines: { by: 'jobId', text: ['name'] },
   vhcReports: { by: 'jobId', text: ['sendBackNote'] },

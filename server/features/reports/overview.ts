@@ -6,6 +6,7 @@ import { isClosed } from '@workshop/core/report/progress';
 import type { ExpressionBuilder } from 'kysely';
 import type { UserWork } from '../../platform/http/implement';
 import type { Tables } from '../../platform/tables';
+import { workedOnBy } from '../jobs/technicians';
 import { stateAt } from './queries';
 
 /** `via` is the table whose index should lead, so that the cost follows today's work and not the years before. */
@@ -26,7 +27,7 @@ function offersInView({ db, dealership, user }: UserWork, via: 'offers' | 'jobs'
         .as('pausedAt'),
     )
     .where(`${via}.dealershipId`, '=', dealership.id)
-    .$if(user.role === 'technician', (query) => query.where('allocatedTechId', '=', user.id));
+    .$if(user.role === 'technician', (query) => query.where(workedOnBy(user.id)));
 }
 
 const pricedFindings = ({ db }: UserWork) =>

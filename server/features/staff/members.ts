@@ -1,13 +1,11 @@
 import type { User } from '@workshop/core/api/accounts';
-import { openStatuses } from '@workshop/core/api/jobs';
 import { toFlag } from '../../platform/database/columns';
 import { toUser } from '../../platform/accounts';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 import { endSessions } from '../auth/sessions';
 import { lockDealership } from '../dealerships/lock';
-import { lockJob } from '../jobs/access';
-import { changeJob } from '../planning/write';
+import { releaseTechnician } from '../planning/write';
 
 /** A deleted account keeps its row for the clock events' sake, but is nobody. */
 export const selectStaff = ({ db, dealership }: Work) =>
@@ -34,18 +32,6 @@ async function requireAnotherController(work: Work, leaving: User) {
   );
 }
 
-/** Otherwise their jobs would be on nobody's list, and a running clock would never stop. */
-async function returnJobsToBoard(work: Work, techId: string) {
-  const open = await work.db
-    .selectFrom('jobs')
-    .select('id')
-    .where('allocatedTechId', '=', techId)
-    .where('status', 'in', openStatuses)
-    .orderBy('id')
-    .execute();
-  for (const { id } of open) await changeJob(work, await lockJob(work, id), { allocatedTechId: null });
-}
-
 async function requireFreeEmail({ db }: Work, email: string) {
   if (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) {
     throw invalidField('email', 'That e-mail address already has an account');
@@ -62,7 +48,7 @@ export async function changeMember(
   const { displayName, email, role, active } = changed;
   if (member.active && (!active || role !== member.role)) {
     if (member.role === 'controller') await requireAnotherController(work, member);
-    if (member.role === 'technician') await returnJobsToBoard(work, member.id);
+    if (member.role === 'technician') await releaseTechnician(work, member.id);
   }
   if (email !== member.email) await requireFreeEmail(work, email);
   if (!active) await endSessions(work.db, member.id);

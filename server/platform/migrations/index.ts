@@ -14,6 +14,7 @@ import { clock } from './011-clock';
 import { followUps } from './012-follow-ups';
 import { promiseDays } from './013-promise-days';
 import { olderZoneNames } from './014-older-zone-names';
+import { jobLines } from './015-job-lines';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -32,6 +33,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   followUps,
   promiseDays,
   olderZoneNames,
+  jobLines,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -7,6 +7,8 @@ interface Owned {
   id: string;
   techId: string;
   jobId: string;
+  /** The line that the time is booked to. Null on an event that only stops the clock. */
+  lineId: string | null;
   sequence: number;
 }
 

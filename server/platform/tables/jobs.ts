@@ -1,4 +1,5 @@
 import type { Job, PauseReason, Vehicle } from '@workshop/core/api/jobs';
+import type { PayType } from '@workshop/core/jobs/lines';
 import type { Generated, Selectable } from 'kysely';
 import type { Flag, Json } from '../database/columns';
 
@@ -8,14 +9,20 @@ export interface JobTables {
     id: string;
     dealershipId: string;
     plannerRef: string;
+    /** Counts from 1, as a planner may book a finished job's number again for the car's return. */
+    visit: Generated<number>;
     vehicleId: string;
     customerFirstName: string;
     customerContact: string;
     customerWaiting: Generated<Flag>;
     customerErasedAt: number | null;
+    /** Follows from the job's lines, like `plannedMinutes` and `sharedWith`. */
     description: string;
+    linesVersion: Generated<number>;
     jobType: string;
     allocatedTechId: string | null;
+    /** The other technicians who have the job on their list. */
+    sharedWith: Generated<Json<string[]>>;
     plannedDate: string;
     position: number;
     dueTime: string | null;
@@ -29,11 +36,23 @@ export interface JobTables {
     clockedOff: Generated<Flag>;
     recentEventIds: Generated<Json<string[]>>;
     workedMs: Generated<number>;
-    runningSince: number | null;
+    /** The clocks that are running on it, earliest first. */
+    running: Generated<Json<{ techId: string; since: number }[]>>;
     completedAt: number | null;
     checklistTemplateId: string | null;
     mileage: number | null;
     createdAt: number;
+  };
+  jobLines: {
+    id: string;
+    jobId: string;
+    position: number;
+    code: string;
+    description: string;
+    minutes: number;
+    payType: PayType;
+    /** Null for the job's own technician. */
+    techId: string | null;
   };
   /** Everyone who was ever allocated the job, since their late work on it is still taken. */
   allocations: { jobId: string; techId: string };
@@ -51,4 +70,5 @@ export interface JobTables {
   };
 }
 
+export type LineRow = JobTables['jobLines'];
 export type JobRow = Selectable<JobTables['jobs']>;

@@ -71,7 +71,7 @@ async function addJob(work: Work, { key, values, incomplete }: Entry<Values>): P
   const { cancelled, ...fields } = jobChangesOf(values);
   const vehicle = await saveVehicleOf(work, values.registration ?? '', values);
   const job = await createJob(work, { ...fields, plannerRef: key, vehicleId: vehicle.id } as JobFields);
-  if (cancelled) await changeJob(work, job, { cancelled });
+  if (cancelled) await changeJob(work, job, { cancelled, fromPlanner: true });
   return 'created';
 }
 
@@ -106,7 +106,7 @@ async function updateJob(
     vehicleId: vehicle.id,
   };
   const differing = (Object.keys(fields) as (keyof typeof fields)[]).filter(
-    (name) => fields[name] !== job[name],
+    (name) => fields[name] !== job[name as keyof JobRow],
   );
   const statusDiffers =
     cancelled !== undefined && job.status !== 'complete' && cancelled !== (job.status === 'cancelled');
@@ -114,6 +114,7 @@ async function updateJob(
   await changeJob(work, job, {
     ...Object.fromEntries(differing.map((name) => [name, fields[name]])),
     cancelled,
+    fromPlanner: true,
   });
   return 'updated';
 }

@@ -57,7 +57,7 @@ async function refreshOpenJobs(work: Work, vehicleIds: string[]) {
   if (vehicleIds.length === 0) return;
   const jobs = await work.db
     .selectFrom('jobs')
-    .select(['id', 'allocatedTechId', 'vehicleId'])
+    .select(['id', 'allocatedTechId', 'sharedWith', 'vehicleId'])
     .where('vehicleId', 'in', vehicleIds)
     .where('status', 'in', openStatuses)
     .execute();
