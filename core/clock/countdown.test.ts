@@ -47,7 +47,7 @@ test.each([
   ['2027-02-03T23:00Z', '2027-02-04T01:00Z', false],
   ['2027-06-30T15:30Z', '2027-06-30T23:30Z', true],
 ])('on at %s and still running at %s: forgotten is %s', (since, now, forgotten) => {
-  expect(isForgotten(running(60, Date.parse(since)), Date.parse(now), 'Europe/London')).toBe(forgotten);
+  expect(isForgotten({ runningSince: since }, Date.parse(now), 'Europe/London')).toBe(forgotten);
 });
 
 test('reminders come ten minutes before the end and at the end, while the job runs', () => {

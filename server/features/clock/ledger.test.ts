@@ -12,7 +12,7 @@ import { tap } from './testing/tap';
 const RUNS = Number(process.env.LEDGER_RUNS ?? 4);
 
 const anyStep = fc.record({
-  kind: fc.constantFrom('on', 'on', 'on', 'pause', 'off', 'move', 'cancel', 'correct', 'correct', 'clockOff'),
+  kind: fc.constantFrom('on', 'on', 'on', 'pause', 'off', 'move', 'share', 'cancel', 'correct', 'correct', 'clockOff'),
   who: fc.nat(1),
   job: fc.nat(2),
   wait: fc.nat(4),
@@ -27,9 +27,16 @@ async function take({ kind, who, job: index, ago, pick }, { server, techs, contr
   const signed = { id: randomUUID(), reason: 'Checked' };
   if (kind === 'move')
     return controller.call('changeJob', { params, body: { allocatedTechId: tech.user.id } });
+  if (kind === 'share') {
+    const lines = [
+      { code: 'A', description: 'Service', minutes: 60 },
+      { code: 'B', description: 'MOT', minutes: 45, techId: tech.user.id },
+    ];
+    return controller.call('changeJob', { params, body: { lines: pick < 7 ? lines : lines.slice(0, 1) } });
+  }
   if (kind === 'cancel') return controller.call('changeJob', { params, body: { cancelled: pick < 3 } });
   if (kind === 'clockOff')
-    return controller.call('clockOffTechnician', { params, body: { ...signed, stoppedAt: toIso(then) } });
+    return controller.call('clockOffTechnician', { params, body: { ...signed, stoppedAt: toIso(then), techId: pick % 2 ? tech.user.id : undefined } });
   if (kind !== 'correct') {
     return tap(tech, job, kind, { deviceTime: toIso(then), clockOffset: 0, leavesJobId: jobs[pick]?.id });
   }
@@ -76,15 +83,17 @@ test(
             );
           });
           expect(byId(stored.map(toInterval))).toEqual(byId(replayed));
+          const lineIds = (await all('jobLines')).map(({ id }) => id);
           for (const job of await all('jobs')) {
             const own = stored.filter(({ jobId }) => jobId === job.id);
             const open = own
               .filter(({ endedAt }) => endedAt === null)
-              .map(({ techId, startedAt }) => [techId, startedAt]);
+              .map(({ techId, startedAt }) => `${techId} ${startedAt}`);
+            const running = JSON.parse(job.running).map(({ techId, since }) => `${techId} ${since}`);
             expect(job.workedMs).toBe(own.reduce((sum, interval) => sum + closedMs(interval), 0));
-            expect(open).toEqual(
-              job.status === 'in_progress' ? [[job.allocatedTechId, job.runningSince]] : [],
-            );
+            expect(running.sort()).toEqual(open.sort());
+            expect(job.status === 'in_progress').toBe(open.length > 0);
+            for (const { lineId } of own) expect(lineIds).toContain(lineId);
           }
         }
       } finally {
