@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { addOverlayHost, usePrompts } from './prompts';
+import { addOverlayHost, useOpenQuestion, usePrompts } from './prompts';
 import { QuestionDialog } from './QuestionDialog';
 import { TapShield } from './TapShield';
 import { ToastBar, useToastLife } from './ToastBar';
@@ -11,7 +11,8 @@ import { ToastBar, useToastLife } from './ToastBar';
 export function Overlays() {
   const id = useId();
   useEffect(() => addOverlayHost(id), [id]);
-  const { hosts, toast, question } = usePrompts();
+  const { hosts, toast } = usePrompts();
+  const question = useOpenQuestion();
   useToastLife(hosts[0] === id ? toast : null);
   if (hosts.at(-1) !== id) return null;
   return (

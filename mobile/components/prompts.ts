@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { ButtonVariant } from './Button';
+import { questionSlot, type Asked } from './questionSlot';
 
 export interface Toast {
   message: string;
@@ -14,20 +15,20 @@ interface Question<Answer> {
   cancelLabel?: string;
 }
 
-export interface OpenQuestion extends Question<unknown> {
-  /** Takes the index of the choice, or nothing for Cancel. */
-  answer: (index?: number) => void;
-}
+/** Its answer is the index of a choice. */
+export type OpenQuestion = Asked<Question<unknown>, number>;
+
+const choiceQuestion = questionSlot<Question<unknown>, number>();
+export const useOpenQuestion = choiceQuestion.useAsked;
 
 interface Prompts {
   toast: Toast | null;
-  question: OpenQuestion | null;
   /** The mounted `Overlays`, from the bottom of the pile of sheets to its top. */
   hosts: string[];
 }
 
-/** Kept outside React, so that a toast or a question can be raised from anywhere. */
-export const usePrompts = create<Prompts>(() => ({ toast: null, question: null, hosts: [] }));
+/** Kept outside React, so that a toast can be raised from anywhere. */
+export const usePrompts = create<Prompts>(() => ({ toast: null, hosts: [] }));
 
 /** Returns the way to take it out again. */
 export function addOverlayHost(id: string): () => void {
@@ -43,15 +44,9 @@ export function toast(message: string, options: Omit<Toast, 'message'> = {}): vo
 }
 
 /** Resolves to the chosen value, or to undefined when the question is dismissed. */
-export function ask<const Answer>(question: Question<Answer>): Promise<Answer | undefined> {
-  usePrompts.getState().question?.answer();
-  return new Promise((resolve) => {
-    function answer(index?: number) {
-      usePrompts.setState({ question: null });
-      resolve(index === undefined ? undefined : question.choices[index]?.value);
-    }
-    usePrompts.setState({ question: { ...question, answer } });
-  });
+export async function ask<const Answer>(question: Question<Answer>): Promise<Answer | undefined> {
+  const index = await choiceQuestion.ask(question);
+  return index === undefined ? undefined : question.choices[index]?.value;
 }
 
 interface Confirmation extends Omit<Question<true>, 'choices'> {

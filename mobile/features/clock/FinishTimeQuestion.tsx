@@ -1,12 +1,11 @@
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
-import { dismissFinishQuestion, finishQuestion } from './finishTime';
+import { dismissFinishQuestion, useFinishQuestion } from './finishTime';
 import { FinishTimeSheet } from './FinishTimeSheet';
 import { useJobs } from './useJobs';
 
 /** Shows `askWhenStopped`, and withdraws it if the clock is stopped somewhere else. */
 export function FinishTimeQuestion() {
-  const question = useStore(finishQuestion);
+  const question = useFinishQuestion();
   const job = useJobs((jobs) => jobs.find(({ id, runningSince }) => id === question?.jobId && runningSince));
   useEffect(() => void (job || question?.answer()), [job, question]);
   useEffect(() => dismissFinishQuestion, []);

@@ -21,7 +21,7 @@ function useSaveTap() {
 export function useLateClockOff() {
   const save = useSaveTap();
   return async (job: Named) => {
-    const finish = await askWhenStopped(job.id);
+    const finish = await askWhenStopped({ jobId: job.id });
     return finish !== undefined && save(job, { type: 'off', ...finish }, 'tap');
   };
 }

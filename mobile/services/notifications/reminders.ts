@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { checkNotifications } from './permission';
 
@@ -59,11 +60,10 @@ async function replace(reminders: Reminder[], from: number) {
   }
 }
 
-let latest = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Withdraws the earlier reminders and sets these. Calls take turns, so a quick pause cannot be overtaken by its clock-on. */
 export function setReminders(reminders: Reminder[]): Promise<void> {
   const from = Date.now();
-  latest = latest.then(() => replace(reminders, from)).catch(console.warn);
-  return latest;
+  return inTurn(() => replace(reminders, from)).catch(console.warn);
 }
