@@ -28,6 +28,7 @@ const followUp = declinedWork.extend({
   jobId: id,
   plannerRef: z.string(),
   registration: z.string(),
+  vin: z.string().nullable().default(null),
   customerFirstName: z.string(),
   customerContact: z.string(),
   dueDate: day,

@@ -6,7 +6,8 @@ import { roles, route } from './route';
 
 export const vehicle = z.object({
   id,
-  registration: z.string(),
+  registration: z.string().describe('Empty for a car with no plate'),
+  vin: z.string().nullable().default(null),
   make: z.string(),
   model: z.string(),
   colour: z.string().nullable(),

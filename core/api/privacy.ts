@@ -5,7 +5,15 @@ import { controllers, roles, route } from './route';
 const customer = z.object({
   firstName: z.string(),
   contact: z.string(),
-  jobs: z.array(z.object({ id, plannerRef: z.string(), registration: z.string(), plannedDate: day })),
+  jobs: z.array(
+    z.object({
+      id,
+      plannerRef: z.string(),
+      registration: z.string(),
+      vin: z.string().nullable().default(null),
+      plannedDate: day,
+    }),
+  ),
 });
 export type Customer = z.infer<typeof customer>;
 
@@ -30,7 +38,7 @@ export const privacyRoutes = {
   findCustomers: route({
     method: 'POST',
     path: '/customers/search',
-    summary: 'Find customers by first name, phone, e-mail, registration or job number',
+    summary: 'Find customers by first name, phone, e-mail, registration, VIN or job number',
     access: controllers,
     body: customerSearch,
     response: z.array(customer),

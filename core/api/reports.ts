@@ -37,7 +37,13 @@ export const amendmentForm = z
     message: 'Enter the name of the person who approved it',
   });
 
-const jobHeading = z.object({ reportId: id, jobId: id, registration: z.string(), firstName: z.string() });
+const jobHeading = z.object({
+  reportId: id,
+  jobId: id,
+  registration: z.string(),
+  vin: z.string().nullable().default(null),
+  firstName: z.string(),
+});
 
 const waitingReport = jobHeading.extend({
   /** When it first went out. Sending it again does not restart the wait. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { normaliseRegistration } from '../vehicles/registration';
+import { normaliseRegistration, plateOf } from '../vehicles/registration';
+import { isVin, SHORTEST_VIN_SEARCH, VIN_LENGTH, vinOf } from '../vehicles/vin';
 import { day, done, id, text } from './fields';
 import { vehicle } from './jobs';
 import { media } from './media';
@@ -12,6 +13,12 @@ export const YEARS = { min: 1885, max: 2100 };
 const MILES = 'Enter whole miles, such as 48250';
 export const mileage = z.int(MILES).min(0, MILES).max(MAX_MILEAGE, 'That is more than any odometer shows');
 const YEAR = 'Enter a year, such as 2019';
+
+/** As typed in a form, where it may be left blank. */
+export const vin = text(40).refine((typed) => {
+  const stored = vinOf(typed);
+  return stored === null || isVin(stored);
+}, `Enter all ${VIN_LENGTH} letters and digits, or leave it blank`);
 
 export const vehicleDetails = z.object({
   make: text(60),
@@ -50,17 +57,52 @@ export const visit = z.object({
 });
 export type Visit = z.infer<typeof visit>;
 
-const byRegistration = z.object({
-  registration: text(40).refine(normaliseRegistration, 'Enter a registration'),
+const vehicleQuery = z
+  .object({
+    registration: text(40),
+    vin: text(40).describe(`The whole VIN, or at least its last ${SHORTEST_VIN_SEARCH} characters`),
+    id,
+  })
+  .partial()
+  .refine((query) => normaliseRegistration(Object.values(query).join('')), {
+    path: ['registration'],
+    message: 'Enter a registration or a VIN',
+  });
+export type VehicleQuery = z.infer<typeof vehicleQuery>;
+
+export const newPlate = z.object({
+  registration: text(20).refine(plateOf, 'Enter the new registration'),
+  ifTaken: z
+    .enum(['join', 'move'])
+    .optional()
+    .describe(
+      'Where another vehicle has the plate: `join` if it is the same car, or `move` to take the plate from it',
+    ),
 });
 
 export const vehicleRoutes = {
+  searchVehicles: route({
+    method: 'GET',
+    path: '/vehicles',
+    summary: 'Find vehicles by a present or former registration, or by the end of the VIN',
+    access: controllers,
+    query: z.object({ search: text(40) }),
+    response: z.array(vehicle),
+  }),
+  changePlate: route({
+    method: 'PUT',
+    path: '/vehicles/:id/registration',
+    summary: 'Give a vehicle a new plate. It keeps its history',
+    access: controllers,
+    body: newPlate,
+    response: done,
+  }),
   lookUpVehicle: route({
     method: 'GET',
     path: '/vehicles/lookup',
     summary: "A vehicle's details from the dealership's own register, or 404",
     access: roles,
-    query: byRegistration,
+    query: vehicleQuery,
     response: vehicle.omit({ id: true }),
   }),
   getVehicleHistory: route({
@@ -68,7 +110,7 @@ export const vehicleRoutes = {
     path: '/vehicles/history',
     summary: "A vehicle's visits, latest first",
     access: controllers,
-    query: byRegistration,
+    query: vehicleQuery,
     response: z.array(visit),
   }),
   getJobHistory: route({

@@ -29,7 +29,7 @@ export function AdminErasureScreen() {
         control={form.control}
         name="search"
         label="Customer"
-        hint="First name, phone, e-mail, registration or job number."
+        hint="First name, phone, e-mail, registration, VIN or job number."
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

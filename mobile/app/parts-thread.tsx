@@ -11,7 +11,7 @@ export function PartsThreadScreen({ route, navigation }: ScreenProps<'PartsThrea
     <BackHeader
       title={
         <Row>
-          <Plate registration={job.vehicle.registration} />
+          <Plate vehicle={job.vehicle} />
         </Row>
       }
       caption={dotted(vehicleName(job), `Job ${job.plannerRef}`, job.description)}

@@ -1,6 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { spacePlate } from '@workshop/core/vehicles/plate';
+import { vehicleLabel } from '@workshop/core/vehicles/label';
 import { isClosed, isOut } from '@workshop/core/report/progress';
 import { BackHeader, Loaded, Notice, Screen } from '../components';
 import { useJob } from '../features/clock/useJobs';
@@ -46,7 +46,7 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
       header={
         <BackHeader
           title={changed ? TITLE : settled}
-          caption={dotted(spacePlate(job.vehicle.registration), vehicleName(job))}
+          caption={dotted(vehicleLabel(job.vehicle), vehicleName(job))}
         />
       }
       footer={

@@ -41,9 +41,9 @@ export function CustomerCard({ customer, onErased }: { customer: Customer; onEra
       <Text variant="small" tone="quiet">
         {withBreaks(contact) || 'No contact details'}
       </Text>
-      {jobs.map(({ id, plannerRef, registration, plannedDate }) => (
+      {jobs.map(({ id, plannerRef, plannedDate, ...vehicle }) => (
         <Row key={id}>
-          <Plate registration={registration} />
+          <Plate vehicle={vehicle} />
           <Text variant="small" tone="quiet" grow>
             Job {plannerRef} · {briefDay(plannedDate)}
           </Text>

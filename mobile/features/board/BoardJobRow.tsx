@@ -1,6 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { formatHours } from '@workshop/core/clock/countdown';
-import { spacePlate } from '@workshop/core/vehicles/plate';
+import { vehicleLabel } from '@workshop/core/vehicles/label';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Text, Touchable } from '../../components';
@@ -25,7 +25,7 @@ export const BoardJobRow = memo(function BoardJobRow({ job, onOpen, first, detai
     <View style={[styles.row, !first && styles.lined]}>
       <Touchable testID={`job-${job.plannerRef}`} onPress={() => onOpen(job.id)} style={styles.main}>
         <Row spread wrap>
-          <Text variant="label">{dotted(spacePlate(job.vehicle.registration), `Job ${job.plannerRef}`)}</Text>
+          <Text variant="label">{dotted(vehicleLabel(job.vehicle), `Job ${job.plannerRef}`)}</Text>
           {started ? (
             <TimeLeft job={job} size={job.runningSince ? 'figure' : 'label'} />
           ) : (

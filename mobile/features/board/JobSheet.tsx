@@ -101,7 +101,7 @@ export function JobSheet({ job, jobs, onClose }: Props) {
       }
     >
       <Row spread wrap>
-        <Plate registration={job.vehicle.registration} />
+        <Plate vehicle={job.vehicle} />
         <Text variant="strong" grow>
           {technician?.displayName}
         </Text>

@@ -1,5 +1,5 @@
 import { remindersFor } from '@workshop/core/clock/countdown';
-import { spacePlate } from '@workshop/core/vehicles/plate';
+import { vehicleLabel } from '@workshop/core/vehicles/label';
 import { useEffect } from 'react';
 import { useSession } from '../../contexts/session';
 import { setReminders } from '../../services/notifications/reminders';
@@ -20,7 +20,7 @@ export function TimeReminders() {
             reminder.kind === 'warning'
               ? `10 minutes left on job ${job.plannerRef}`
               : `Job ${job.plannerRef} is now over its time`,
-          body: dotted(spacePlate(job.vehicle.registration), job.description),
+          body: dotted(vehicleLabel(job.vehicle), job.description),
         }))
       : [];
     void setReminders(reminders);

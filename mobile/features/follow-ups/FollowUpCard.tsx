@@ -9,8 +9,7 @@ import { useMoney } from '../../contexts/useMoney';
 import { describeAnswer } from './words';
 
 export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPress: () => void }) {
-  const { registration, label, status, work, price, dueDate, customerFirstName, customerContact, note } =
-    followUp;
+  const { label, status, work, price, dueDate, customerFirstName, customerContact, note } = followUp;
   const { timeZone } = useProfile().dealership;
   const money = useMoney();
   const withBreaks = useAddressBreaks();
@@ -18,7 +17,7 @@ export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPres
   return (
     <Card grow stripe={status} onPress={onPress}>
       <Row spread>
-        <Plate registration={registration} />
+        <Plate vehicle={followUp} />
         <Text variant="figure">{money(price)}</Text>
       </Row>
       <Stack gap="none">

@@ -10,7 +10,7 @@ export function VehicleRecord({ registration }: { registration: string }) {
   const visits = useServerData('getVehicleHistory', input);
   return (
     <>
-      <Plate registration={registration} />
+      <Plate vehicle={{ registration }} />
       {lookup.error instanceof Refusal && lookup.error.status === 404 ? (
         <Notice message="The register has no details for this registration. Check it, or import your vehicles under Imports." />
       ) : (

@@ -26,7 +26,7 @@ export function JobCard({ job }: { job: Job }) {
       >
         <Row spread wrap>
           <Row wrap>
-            <Plate registration={job.vehicle.registration} />
+            <Plate vehicle={job.vehicle} />
             <Text variant="small" tone="quiet">{`Job ${job.plannerRef}`}</Text>
           </Row>
           <StatusBadge job={job} />

@@ -72,7 +72,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
         <BackHeader
           title={
             <Row>
-              <Plate registration={job.vehicle.registration} />
+              <Plate vehicle={job.vehicle} />
               {!(headerClock && narrow) && (
                 <Text variant="small" tone="quiet" numberOfLines={1} grow>
                   Job {job.plannerRef}

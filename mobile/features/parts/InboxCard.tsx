@@ -16,7 +16,7 @@ export function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress: () =
     <Card grow stripe={holdsUp ? 'urgent' : needsAnswer(entry) ? 'action' : 'quiet'} onPress={onPress}>
       <Row spread wrap>
         <Row wrap>
-          <Plate registration={job.vehicle.registration} />
+          <Plate vehicle={job.vehicle} />
           <Text variant="small" tone="quiet">{`Job ${job.plannerRef}`}</Text>
         </Row>
         {lastAt && (

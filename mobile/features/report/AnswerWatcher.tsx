@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { spacePlate } from '@workshop/core/vehicles/plate';
+import { vehicleLabel } from '@workshop/core/vehicles/label';
 import type { CustomerAnswer } from '@workshop/core/api/reports';
 import { toast } from '../../components';
 import { useServerData } from '../../contexts/serverData';
@@ -23,7 +23,7 @@ export function AnswerWatcher() {
     const news = amended
       ? `the approved work has changed to ${money(approved)}`
       : `${firstName || 'The customer'} ${outcome}`;
-    toast(`${spacePlate(answer.registration)}: ${news}`, {
+    toast(`${vehicleLabel(answer)}: ${news}`, {
       tone: amended ? 'recommended' : 'ok',
       action: answer.pausedForAuthority
         ? { label: 'Resume', onPress: () => void clock({ id: jobId, plannerRef }, { type: 'on' }) }

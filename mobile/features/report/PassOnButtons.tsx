@@ -1,7 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { HandOver, VhcReport } from '@workshop/core/api/vhc-records';
 import { readContact } from '@workshop/core/people/contact';
-import { spacePlate } from '@workshop/core/vehicles/plate';
+import { nameForCustomer } from '@workshop/core/vehicles/label';
 import { linkMessage } from '@workshop/core/report/words';
 import { useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
@@ -29,7 +29,7 @@ export function PassOnButtons({ job, report, link }: { job: Job; report: VhcRepo
     },
   );
   const { phone, email } = readContact(job.customerContact);
-  const plate = spacePlate(job.vehicle.registration);
+  const plate = nameForCustomer(job.vehicle);
   const message = linkMessage({ firstName: job.customerFirstName, plate, dealership: dealership.name, link });
 
   const ways: Way[] = [
@@ -40,7 +40,7 @@ export function PassOnButtons({ job, report, link }: { job: Job; report: VhcRepo
       way: 'mail',
       label: 'E-mail',
       icon: 'mail-outline',
-      open: () => composeMail(email ?? '', `Your vehicle health check for ${plate}`, message),
+      open: () => composeMail(email ?? '', `The health check for ${plate}`, message),
     },
     { way: 'copy', label: 'Copy link', icon: 'copy-outline', open: () => copyText(link) },
     { way: 'device', label: 'Open here', icon: 'open-outline', open: () => Linking.openURL(link) },

@@ -15,7 +15,7 @@ function WaitingCard({ report }: { report: WaitingReport }) {
   return (
     <Card onPress={() => navigation.navigate('Send', { jobId: report.jobId })}>
       <Row spread wrap>
-        <Plate registration={report.registration} />
+        <Plate vehicle={report} />
         <Text variant="strong" tabular>
           {report.state === 'confirmed' ? 'Confirmed' : money(report.total)}
         </Text>

@@ -19,7 +19,7 @@ export function ReviewCard({ entry, now, onPress }: Props) {
   return (
     <Card grow stripe={findings[0] ?? 'ok'} onPress={onPress}>
       <Row spread wrap>
-        <Plate registration={job.vehicle.registration} />
+        <Plate vehicle={job.vehicle} />
         <Text variant="figure">{money(entry.quoted)}</Text>
       </Row>
       <Text variant="small" tone="quiet">

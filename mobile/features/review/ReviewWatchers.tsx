@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
-import { spacePlate } from '@workshop/core/vehicles/plate';
+import { vehicleLabel } from '@workshop/core/vehicles/label';
 import { toast } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useOnChange } from '../../contexts/useOnChange';
@@ -22,7 +22,7 @@ function useNews<Value>(
 
 function JobWatcher({ job }: { job: Job }) {
   useNews(useServerData('getVhc', { params: { id: job.id } }).data, (before, after) => ({
-    ...newsForTechnician(before, after, spacePlate(job.vehicle.registration)),
+    ...newsForTechnician(before, after, vehicleLabel(job.vehicle)),
     jobId: job.id,
   }));
   return null;

@@ -1,6 +1,6 @@
 import type { ReviewEntry } from '@workshop/core/api/vhc';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { spacePlate } from '@workshop/core/vehicles/plate';
+import { vehicleLabel } from '@workshop/core/vehicles/label';
 
 export interface News {
   message: string;
@@ -27,7 +27,7 @@ export function newsForTechnician(before: Vhc, after: Vhc, car: string): News | 
 export function newsForController(before: ReviewEntry[], after: ReviewEntry[]) {
   for (const { job, state, priceRequests } of after) {
     const known = before.find((entry) => entry.job.id === job.id);
-    const car = spacePlate(job.vehicle.registration);
+    const car = vehicleLabel(job.vehicle);
     const wanted = priceRequests.find((work) => !known?.priceRequests.includes(work));
     if (wanted) return { jobId: job.id, message: `${car} needs a price: ${wanted}` };
     const handedOver = state === 'ready' && known?.state !== 'ready' && known?.state !== 'reviewed';

@@ -47,7 +47,7 @@ function JobLabel({ jobId }: { jobId: string }) {
   const job = listed ?? fetched;
   return (
     <Row wrap grow>
-      {job && <Plate registration={job.vehicle.registration} />}
+      {job && <Plate vehicle={job.vehicle} />}
       <Text variant="small" tone="quiet">
         {job ? `Job ${job.plannerRef}` : 'A job no longer on your list'}
       </Text>

@@ -27,7 +27,7 @@ export function Target({ job, onPress, children }: { job: Job; onPress?: () => v
     <Card stripe="action" onPress={onPress} aria-label={onPress && label}>
       <Row spread wrap>
         <Row wrap>
-          <Plate registration={job.vehicle.registration} />
+          <Plate vehicle={job.vehicle} />
           <Text variant="small" tone="quiet">
             Job {job.plannerRef}
           </Text>

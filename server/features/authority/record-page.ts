@@ -1,5 +1,6 @@
 import { html } from '@remix-run/html-template';
-import { spacePlate } from '@workshop/core/vehicles/plate';
+import { dotted } from '@workshop/core/jobs/words';
+import { makeAndModel, vehicleLabel } from '@workshop/core/vehicles/label';
 import { momentInWords } from '@workshop/core/report/words';
 import type { OfferTables, ReportEventKind } from '../../platform/tables/offers';
 import { findingCard, otherItems, tally } from '../customer/page/findings';
@@ -10,7 +11,7 @@ import type { PageView } from '../customer/page/view';
 export type RecordEvent = OfferTables['reportEvents'] & { staffName: string | null };
 
 export interface RecordView extends Pick<PageView, 'dealership' | 'offer' | 'report'> {
-  job: Pick<PageView['job'], 'registration' | 'make' | 'model'> & { plannerRef: string };
+  job: Pick<PageView['job'], 'registration' | 'make' | 'model'> & { plannerRef: string; vin: string | null };
   reportId: string;
   sequence: number;
   events: RecordEvent[];
@@ -35,7 +36,7 @@ const HEADINGS: Record<ReportEventKind, (event: RecordEvent) => string> = {
 };
 
 export const recordTitle = ({ job, sequence }: RecordView): string =>
-  `Authority record, ${spacePlate(job.registration)}, job ${job.plannerRef}${sequence > 1 ? `, report ${sequence}` : ''}`;
+  `Authority record, ${vehicleLabel(job)}, job ${job.plannerRef}${sequence > 1 ? `, report ${sequence}` : ''}`;
 
 /** `photos` holds data URIs, so that the record is whole wherever it is printed or kept. */
 export function recordPage(view: RecordView, photos: Map<string, string>): string {
@@ -61,7 +62,9 @@ export function recordPage(view: RecordView, photos: Map<string, string>): strin
   const body = html`${masthead(dealership, job.registration)}
     <main>
       <div>
-        <small>${job.make} ${job.model} · Job ${job.plannerRef} · Report ${view.sequence}</small>
+        <small
+          >${dotted(makeAndModel(job), job.vin && `VIN ${job.vin}`, `Job ${job.plannerRef}`, `Report ${view.sequence}`)}</small
+        >
         <h1>Authority record</h1>
         <small>
           Made on ${momentInWords(view.madeAt, dealership.timeZone)}. Times are ${dealership.timeZone}. Prices

@@ -109,6 +109,7 @@ export async function followUps(work: Work, onlyBookings: boolean): Promise<Foll
     .select([
       'plannerRef',
       'registration',
+      'vin',
       'customerFirstName',
       'customerContact',
       'dueDate',

@@ -9,6 +9,8 @@ export interface Field<Value = unknown> {
   example: string;
   /** A file must have the column, and a new record the value. Blank, it leaves an existing record's value alone. */
   required?: true;
+  /** A file with that field's column can do without this required one. */
+  unless?: string;
   /** Names the record, so it may never be blank. */
   identifies?: true;
   /** Optional, but the row means something else without it, so a cell that cannot be read rejects the row. */

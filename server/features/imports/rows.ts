@@ -18,7 +18,9 @@ export function headingProblem(fields: Fields, columns: Column[]): string | null
   if (repeated) return `More than one column is headed "${repeated.heading}".`;
 
   const given = new Set(columns.map(({ field }) => field && (fields[field]?.insteadOf ?? field)));
-  const missing = Object.entries(fields).filter(([name, field]) => isEssential(field) && !given.has(name));
+  const missing = Object.entries(fields).filter(
+    ([name, field]) => isEssential(field) && !given.has(name) && !given.has(field.unless ?? name),
+  );
   if (missing.length === 0) return null;
   const labels = missing.map(([, { label }]) => label).join(', ');
   return `No column was found for: ${labels}.`;

@@ -1,4 +1,4 @@
-import { clientId, day, errorBody, id, requiredText, text } from '@workshop/core/api/fields';
+import { clientId, day, errorBody, id, text } from '@workshop/core/api/fields';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
@@ -6,30 +6,41 @@ import { transact, type Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { acceptUploads, readUpload } from '../media/receive';
 import { findRepeat, recordMedia, stageFile } from '../media/store';
-import { findVehicle } from '../vehicles/register';
+import { findVehicle, formerHolders } from '../vehicles/find';
+import { isSameVisit, wasWorkedOn } from '../vehicles/same-visit';
 
 const documentFields = z.object({
   id: clientId,
-  registration: requiredText(40),
+  registration: text(40).optional(),
+  vin: text(40).optional(),
   plannerRef: text(60).optional(),
   date: day.optional(),
 });
 const stored = z.object({ id, fileName: z.string(), mime: z.string(), sizeBytes: z.number() });
 
-async function findJobId(work: Work, { registration, plannerRef, date }: z.infer<typeof documentFields>) {
-  const vehicle = await findVehicle(work, registration);
+async function findJobId(
+  work: Work,
+  { registration, vin, plannerRef, date }: z.infer<typeof documentFields>,
+) {
+  const vehicle = await findVehicle(work, { registration, vin });
+  // An old invoice bears the plate that the car had then.
+  const vehicles = [vehicle ?? [], vin ? [] : await formerHolders(work, registration ?? '')].flat();
   const jobs = await work.db
     .selectFrom('jobs')
     .leftJoin('pastJobs', 'pastJobs.jobId', 'jobs.id')
-    .select(['id', 'plannerRef', 'reference', 'plannedDate'])
-    .where('vehicleId', '=', vehicle?.id ?? '')
+    .select(['id', 'plannerRef', 'reference', 'plannedDate', 'status', 'workedMs', 'completedAt'])
+    .where('vehicleId', 'in', ['', ...vehicles.map((each) => each.id)])
     .execute();
-  const [first, second] = jobs.filter(
+  const matching = jobs.filter(
     (job) =>
       (!plannerRef || plannerRef === (job.reference ?? job.plannerRef)) &&
       (!date || date === job.plannedDate),
   );
-  if (!first) throw notFound('A job with that registration, number and date');
+  // A booking that nobody clocked shows in history only as the DMS's own record of it.
+  const isRecordedByDms = (job: (typeof jobs)[number]) =>
+    !wasWorkedOn(job) && matching.some((past) => isSameVisit(job, past.reference, past.plannedDate));
+  const [first, second] = matching.filter((job) => !isRecordedByDms(job));
+  if (!first) throw notFound('A job with that vehicle, number and date');
   if (second) throw conflict('several_jobs', 'Several jobs match. Give both plannerRef and date.');
   return first.id;
 }
@@ -39,6 +50,7 @@ async function upload(http: FastifyRequest) {
   const dealership = http.plannerOf;
   const sent = await readUpload(http);
   const fields = sent.fieldsAs(documentFields);
+  if (!fields.registration && !fields.vin) throw invalidField('registration', 'Give registration or vin.');
   if (!fields.plannerRef && !fields.date) throw invalidField('plannerRef', 'Give plannerRef, date or both.');
 
   const jobId = await transact(services, { dealership }, (work) => findJobId(work, fields));

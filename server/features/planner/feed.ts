@@ -25,6 +25,7 @@ export const feedPage = z.object({
       registration: z.string(),
       /** The job's lines as they stand now. */
       lines: z.array(jobLine.pick({ id: true, code: true, description: true, minutes: true, payType: true })),
+      vin: z.string().nullable(),
       /** Whoever clocked, issued or completed. A deleted account keeps its id and loses the rest. */
       person: z.object({ id, name: z.string(), email: z.string().nullable() }).nullable(),
       data: z.record(z.string(), z.unknown()),
@@ -87,8 +88,8 @@ export async function readFeed(
   const rows = await entriesOf(work)
     .innerJoin('jobs', 'jobs.id', 'feedEntries.jobId')
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
-    .select(['feedEntries.id', 'feedEntries.position', 'kind', 'at', 'data', 'plannerRef', 'registration'])
-    .select('jobId')
+    .select(['feedEntries.id', 'feedEntries.position', 'kind', 'at', 'data', 'plannerRef'])
+    .select(['jobId', 'registration', 'vin'])
     .where('feedEntries.position', '>', query.after)
     .orderBy('feedEntries.position')
     .limit(query.limit + 1)

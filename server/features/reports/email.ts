@@ -3,6 +3,7 @@ import type { Dealership } from '@workshop/core/api/accounts';
 import { readContact } from '@workshop/core/people/contact';
 import { headline } from '@workshop/core/report/offer';
 import { palettes } from '@workshop/core/look/palette';
+import { makeAndModel } from '@workshop/core/vehicles/label';
 import { spacePlate } from '@workshop/core/vehicles/plate';
 import { dayInWords } from '@workshop/core/report/words';
 import { isRefusedMail, type Mail, sendMail } from '../../platform/mail';
@@ -22,15 +23,16 @@ interface Errand {
 
 function compose(link: Link, dealership: Dealership, url: string, reminder: boolean): Omit<Mail, 'to'> {
   const plate = spacePlate(link.job.registration);
+  const vehicle = [makeAndModel(link.job) || 'vehicle', plate].filter(Boolean).join(', ');
   const opening = `${headline(link.offer, link.job.firstName)}.`;
-  const invitation = `We have checked your ${link.job.make} ${link.job.model}, ${plate}. We only do extra work that you approve.`;
+  const invitation = `We have checked your ${vehicle}. We only do extra work that you approve.`;
   const until = `The link works until ${dayInWords(link.row.expiresAt, dealership.timeZone)}.`;
   const signature = [dealership.name, dealership.phone].filter(Boolean).join(', ');
   const { action, onFill, text } = palettes.light;
   const button = `display:inline-block;padding:14px 20px;border-radius:8px;font-weight:600;text-decoration:none;background:${action};color:${onFill}`;
   return {
     senderName: dealership.name,
-    subject: `${reminder ? 'Reminder: your' : 'Your'} vehicle health check for ${plate}`,
+    subject: `${reminder ? 'Reminder: your' : 'Your'} vehicle health check${plate && ` for ${plate}`}`,
     text: [opening, invitation, url, until, signature].join('\n\n'),
     html: String(
       html`<div style="max-width:32em;font:16px/1.5 system-ui,sans-serif;color:${text}">

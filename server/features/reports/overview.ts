@@ -16,7 +16,14 @@ function offersInView({ db, dealership, user }: UserWork, via: 'offers' | 'jobs'
     .innerJoin('vhcReports', 'vhcReports.id', 'offers.reportId')
     .innerJoin('jobs', 'jobs.id', 'offers.jobId')
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
-    .select(['reportId', 'offers.jobId', 'registration', 'customerFirstName as firstName', 'jobs.status'])
+    .select([
+      'reportId',
+      'offers.jobId',
+      'registration',
+      'vin',
+      'customerFirstName as firstName',
+      'jobs.status',
+    ])
     .select(['pauseReason', 'state', 'token', 'firstSentAt', 'sentAt', 'expiresAt', 'email', 'handedOver'])
     .select(['openedAt', 'callRequestedAt', 'confirmedAt', 'plannerRef', 'setback', 'heldRevision'])
     .select((row) =>

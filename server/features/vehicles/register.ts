@@ -1,6 +1,4 @@
-import type { Vehicle } from '@workshop/core/api/jobs';
 import type { VehicleDetails } from '@workshop/core/api/vehicles';
-import { normaliseRegistration } from '@workshop/core/vehicles/registration';
 import { laterTapWins, type FieldTaps } from '@workshop/core/time/taps';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
@@ -8,14 +6,6 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { saveVehicle } from './save';
-
-export const findVehicle = ({ db, dealership }: Work, registration: string): Promise<Vehicle | undefined> =>
-  db
-    .selectFrom('vehicles')
-    .selectAll()
-    .where('dealershipId', '=', dealership.id)
-    .where('registration', '=', normaliseRegistration(registration))
-    .executeTakeFirst();
 
 async function lockTaps({ db }: Work, vehicleId: string): Promise<FieldTaps> {
   const { taps } = await db
@@ -60,10 +50,5 @@ export async function saveJobVehicle(
   const mileage = reading.changes[job.id];
   if (mileage !== undefined) await db.updateTable('jobs').set({ mileage }).where('id', '=', job.id).execute();
   const isLatest = mileage !== undefined && !(await hasLaterReading(work, job));
-  const { registration } = await db
-    .selectFrom('vehicles')
-    .select('registration')
-    .where('id', '=', job.vehicleId)
-    .executeTakeFirstOrThrow();
-  await saveVehicle(work, { registration, ...details.changes, ...(isLatest && { mileage }) });
+  await saveVehicle(work, { ...details.changes, ...(isLatest && { mileage }) }, job.vehicleId);
 }

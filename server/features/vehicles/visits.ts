@@ -4,6 +4,7 @@ import type { Caller } from '../../platform/http/caller';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { mediaPresenter } from '../media/links';
+import { isSameVisit, wasWorkedOn } from './same-visit';
 
 const MAX_VISITS = 100;
 
@@ -19,19 +20,19 @@ export async function visitsOf(
     .selectFrom('jobs')
     .leftJoin('pastJobs', 'pastJobs.jobId', 'jobs.id')
     .select(['id', 'plannerRef', 'reference', 'plannedDate', 'mileage', 'description', 'status', 'findings'])
-    .where('vehicleId', '=', vehicleId)
-    .where((job) =>
-      job.or([job('status', 'in', ['complete', 'in_progress', 'paused']), job('workedMs', '>', 0)]),
-    );
-  if (before) query = query.where('id', '!=', before.id).where('plannedDate', '<=', before.plannedDate);
-  const jobs = await query
-    .orderBy('plannedDate', 'desc')
-    .orderBy('plannerRef', 'desc')
-    .limit(MAX_VISITS)
-    .execute();
+    .select(['workedMs', 'completedAt'])
+    .where('vehicleId', '=', vehicleId);
+  if (before) query = query.where('plannedDate', '<=', before.plannedDate);
+  const stored = await query.orderBy('plannedDate', 'desc').orderBy('plannerRef', 'desc').execute();
+  const worked = stored.filter(wasWorkedOn);
+  // History may have been imported before anyone clocked on to the same job.
+  const importsOf = (job: (typeof worked)[number]) =>
+    worked.filter((past) => isSameVisit(job, past.reference, past.plannedDate));
+  const doubles = new Set(worked.filter(({ reference }) => reference === null).flatMap(importsOf));
+  const jobs = worked.filter((job) => job.id !== before?.id && !doubles.has(job)).slice(0, MAX_VISITS);
   if (jobs.length === 0) return [];
 
-  const ids = jobs.map(({ id }) => id);
+  const ids = [...jobs, ...doubles].map(({ id }) => id);
   const findings = await db
     .selectFrom('vhcItems')
     .select(['id', 'jobId', 'label', 'status', 'note', 'value', 'unit', 'customerDecision'])
@@ -61,7 +62,8 @@ export async function visitsOf(
   const present = await mediaPresenter(work, caller);
 
   return jobs.map((job) => {
-    const ofJob = ({ jobId }: { jobId: string | null }) => jobId === job.id;
+    const records = [job, ...importsOf(job)];
+    const ofJob = ({ jobId }: { jobId: string | null }) => records.some(({ id }) => id === jobId);
     return {
       jobId: job.id,
       plannerRef: job.reference ?? job.plannerRef,
@@ -71,7 +73,7 @@ export async function visitsOf(
       finished: job.status === 'complete',
       approvedWork: approved.filter(ofJob).map(({ name }) => name),
       findings: findings.filter(ofJob),
-      importedFindings: job.findings ?? '',
+      importedFindings: records.find((record) => record.findings)?.findings ?? '',
       documents: documents.filter(ofJob).map(present),
     };
   });

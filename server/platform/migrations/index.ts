@@ -15,6 +15,7 @@ import { followUps } from './012-follow-ups';
 import { promiseDays } from './013-promise-days';
 import { olderZoneNames } from './014-older-zone-names';
 import { jobLines } from './015-job-lines';
+import { vehicleIdentity } from './016-vehicle-identity';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -34,6 +35,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   promiseDays,
   olderZoneNames,
   jobLines,
+  vehicleIdentity,
 };
 
 const MIGRATION_LOCK = 7_420_001;

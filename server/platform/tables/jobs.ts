@@ -4,7 +4,12 @@ import type { Generated, Selectable } from 'kysely';
 import type { Flag, Json } from '../database/columns';
 
 export interface JobTables {
-  vehicles: Vehicle & { dealershipId: string };
+  vehicles: Vehicle & {
+    dealershipId: string;
+    /** Set while the plate is known only from imported history, to the day of the latest visit that gave it. */
+    plateSeenOn: string | null;
+  };
+  formerPlates: { dealershipId: string; registration: string; vehicleId: string; until: string };
   jobs: {
     id: string;
     dealershipId: string;
@@ -71,4 +76,6 @@ export interface JobTables {
 }
 
 export type LineRow = JobTables['jobLines'];
+export type VehicleRow = JobTables['vehicles'];
+export type FormerPlate = JobTables['formerPlates'];
 export type JobRow = Selectable<JobTables['jobs']>;

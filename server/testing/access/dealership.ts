@@ -70,6 +70,7 @@ export function recordsOf({ server, mark, userIds, headersOf, as }: TestDealersh
         }),
       ),
     registration: () => after('job', () => get('plate')),
+    vehicle: async () => (await controller('getJob', { params: await onJob() })).vehicleId,
     async runningJob() {
       const jobId = await get('job');
       await tech('recordClockEvent', {

@@ -143,6 +143,8 @@ export const accessTable: Record<string, Row> = {
   'POST /parts-notes/read': { who: ['technician', 'parts'], body: { jobId: '$job', ids: ['$note'] } },
   'GET /parts-inbox': { who: partsTeam },
 
+  'GET /vehicles': { who: controller, query: { search: '$registration' }, foreign: 200 },
+  'PUT /vehicles/:id/registration': { who: controller, params: ['$vehicle'], body: { registration: 'B2', ifTaken: 'move' } },
   'GET /vehicles/lookup': { who: staff, query: { registration: '$registration' } },
   'GET /vehicles/history': { who: controller, query: { registration: '$registration' }, foreign: 200 },
   'GET /jobs/:id/history': { who: staff, params: job },

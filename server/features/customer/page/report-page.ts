@@ -1,3 +1,5 @@
+import { dotted } from '@workshop/core/jobs/words';
+import { makeAndModel } from '@workshop/core/vehicles/label';
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { OfferedFinding } from '@workshop/core/api/offer-records';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
@@ -88,7 +90,7 @@ export function reportPage(view: PageView, retry?: Retry): string {
   const body = html`${masthead(dealership, job.registration, dealership.logoId ? `${base}/logo` : undefined)}
     <main>
       <div>
-        <small>Health check · ${job.make} ${job.model}</small>
+        <small>${dotted('Health check', makeAndModel(job))}</small>
         <h1>${title(view)}</h1>
       </div>
       ${outcomeNotice(view, retry)}${tally(offer)}

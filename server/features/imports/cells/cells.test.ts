@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { day, timeOfDay } from './dates';
 import { hours, minutes } from './durations';
-import { mileage, money, quantity, year } from './numbers';
-import { reference, registration, serialNumber, yesOrNo } from './words';
+import { money, quantity, year } from './numbers';
+import { mileage, registration } from './vehicles';
+import { reference, serialNumber, yesOrNo } from './words';
 
 const context = { timeZone: 'Europe/London', currency: 'GBP', decimalMark: null, monthFirstExample: null };
 const readers = {
@@ -95,7 +96,7 @@ test.each([
   ['money', '€93.00', 'not an amount in GBP'],
   ['money', '£', 'not an amount'],
   ['money', '(£5.00)', 'negative'],
-  ['mileage', '48250 km', 'miles'],
+  ['mileage', '48k', 'not a mileage'],
   ['year', '19', 'less than 1885'],
   ['registration', 'AB12CDE (loan)', 'not a registration'],
   ['reference', '#N/A', "spreadsheet's error"],

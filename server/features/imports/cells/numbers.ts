@@ -1,4 +1,4 @@
-import { MAX_MILEAGE, YEARS } from '@workshop/core/api/vehicles';
+import { YEARS } from '@workshop/core/api/vehicles';
 import { toMinor, type Minor } from '@workshop/core/quote/money';
 import { CellError, plain, quoted, showing, type Cell, type CellContext, type CellReader } from './cell';
 
@@ -75,12 +75,6 @@ const wholeNumber =
   };
 
 export const year = wholeNumber({ expected: 'a year, such as 2019', ...YEARS });
-
-export const mileage = wholeNumber({
-  expected: 'a whole number of miles, such as 48250',
-  units: /(miles|mls|mi)$/,
-  max: MAX_MILEAGE,
-});
 
 /** A DMS shows negative stock when parts were issued before they were booked in. */
 export const quantity = showing('decimalMark', (cell, context) =>

@@ -1,4 +1,3 @@
-import { normaliseRegistration } from '@workshop/core/vehicles/registration';
 import { CellError, plain, quoted, type CellReader } from './cell';
 
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!)$/;
@@ -41,13 +40,6 @@ export const serialNumber =
     const [, digits] = /^(\d{1,3}(?:[,. ]\d{3})+|\d+)(?:[.,]00?)?$/.exec(value) ?? [];
     return digits?.replace(/\D/g, '') ?? value;
   };
-
-export const registration: CellReader<string> = (cell) => {
-  const value = normaliseRegistration(plain(cell));
-  if (value === '' || value.length > 17 || /[^\p{L}\p{N} .·–-]/u.test(String(cell)))
-    throw new CellError(`${quoted(cell)} is not a registration.`);
-  return value;
-};
 
 const YES = new Set(['yes', 'y', 'true', 't', '1', 'x', '✓', '✔']);
 const NO = new Set(['no', 'n', 'false', 'f', '0']);

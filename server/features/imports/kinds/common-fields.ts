@@ -1,11 +1,13 @@
 import { formatMoney } from '@workshop/core/quote/money';
 import { briefDay } from '@workshop/core/report/words';
+import { VIN_LENGTH } from '@workshop/core/vehicles/vin';
 import type { CellContext } from '../cells/cell';
 import { day } from '../cells/dates';
 import { hours, minutes } from '../cells/durations';
-import { mileage, money, year } from '../cells/numbers';
-import { registration, text } from '../cells/words';
-import type { Fields } from '../kind';
+import { money, year } from '../cells/numbers';
+import { kilometres, mileage, registration, vin } from '../cells/vehicles';
+import { text } from '../cells/words';
+import { Problem, type Fields } from '../kind';
 
 export const dayField = {
   read: day,
@@ -54,9 +56,28 @@ export const registrationField = {
     'Plate',
   ],
   example: 'AB12 CDE',
+  unless: 'vin',
 };
 
+export const unnamedVehicle = new Problem(
+  'registration',
+  `Give a registration, or a VIN of ${VIN_LENGTH} letters and digits.`,
+);
+
 export const vehicleFields = {
+  vin: {
+    label: 'VIN',
+    read: vin,
+    headings: [
+      'VIN No',
+      'Vehicle VIN',
+      'Chassis No',
+      'Chassis',
+      'VIN/Chassis No',
+      'Vehicle Identification No',
+    ],
+    example: 'WF0XXXGCDX1A20001',
+  },
   make: {
     label: 'Make',
     read: text(60),
@@ -87,5 +108,23 @@ export const vehicleFields = {
     read: mileage,
     headings: ['Current Mileage', 'Last Mileage', 'Odometer', 'Odometer Reading', 'Miles'],
     example: '48250',
+  },
+  kilometres: {
+    label: 'Mileage in kilometres',
+    read: kilometres,
+    headings: [
+      'Odometer',
+      'Odometer Reading',
+      'Odo',
+      'Mileage',
+      'Current Mileage',
+      'Last Mileage',
+      '',
+    ].flatMap((name) =>
+      ['km', 'kms', 'kilometres', 'kilometers'].map((unit) => (name ? `${name} (${unit})` : unit)),
+    ),
+    example: '77650',
+    insteadOf: 'mileage',
+    describe: (miles: number) => `${miles.toLocaleString('en-GB')} miles`,
   },
 } satisfies Fields;

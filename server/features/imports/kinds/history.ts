@@ -1,15 +1,21 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { dayAt } from '@workshop/core/time/calendar';
 import type { Work } from '../../../platform/work';
 import { plain } from '../cells/cell';
 import { serialNumber, text } from '../cells/words';
-import { Problem, type Entry, type Fields, type Kind, type Outcome, type Row } from '../kind';
-import { into, saveAll } from './bulk';
-import { dayField, JOB_NUMBER_HEADINGS, registrationField, vehicleFields } from './common-fields';
-import { findVehicles, saveVehicles } from './vehicles';
+import { Problem, type Fields, type Kind, type Part, type Row } from '../kind';
+import {
+  dayField,
+  JOB_NUMBER_HEADINGS,
+  registrationField,
+  unnamedVehicle,
+  vehicleFields,
+} from './common-fields';
+import { savePastJobs } from './past-jobs';
 
 const fields = {
-  registration: { ...registrationField, identifies: true },
+  registration: { ...registrationField, required: true },
+  vin: vehicleFields.vin,
   date: {
     ...dayField,
     label: 'Date',
@@ -40,6 +46,7 @@ const fields = {
     strict: true,
   },
   mileage: vehicleFields.mileage,
+  kilometres: vehicleFields.kilometres,
   findings: {
     label: 'Findings',
     read: text(4000),
@@ -53,87 +60,31 @@ const fields = {
 type Values = Row<typeof fields>;
 
 /** A DMS reuses job numbers over the years, and some exports have none. */
-const keyOf = ({ registration, date, plannerRef, description }: Values) =>
-  `${registration} ${date} ${plannerRef ?? hash('sha1', plain(description)).slice(0, 8)}`;
+const keyOf = ({ registration, vin, date, plannerRef, description }: Values) =>
+  `${registration || vin} ${date} ${plannerRef ?? hash('sha1', plain(description)).slice(0, 8)}`;
 
-async function addMissingVehicles(work: Work, entries: Entry<Values>[]) {
-  const wanted = new Map(
-    entries.map(({ values: { registration, make, model } }) => [registration, { registration, make, model }]),
-  );
-  const known = await findVehicles(work, [...wanted.keys()]);
-  const missing = [...wanted.values()].filter(({ registration }) => !known.has(registration));
-  if (missing.length === 0) return known;
-  await saveVehicles(work, missing);
-  return findVehicles(work, [...wanted.keys()]);
-}
-
-async function save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]> {
-  const register = await addMissingVehicles(work, entries);
-  const found = await work.db
-    .selectFrom('jobs')
-    .leftJoin('pastJobs', 'pastJobs.jobId', 'jobs.id')
-    .select(['id', 'plannerRef', 'vehicleId', 'description', 'mileage', 'findings', 'customerErasedAt'])
-    .where('dealershipId', '=', work.dealership.id)
-    .where(
-      'plannerRef',
-      'in',
-      entries.flatMap(({ key, values }) => [key, values.plannerRef ?? key]),
-    )
-    .execute();
-  const jobs = new Map(found.map((job) => [job.plannerRef, job]));
-
-  const plans = entries.map(({ key, values }) => {
-    const vehicleId = register.get(values.registration)?.id;
-    const before = jobs.get(key);
-    // The app's own record of a job is fuller than the DMS's line for it, and an erased one stays redacted.
-    const leftAlone = before
-      ? before.customerErasedAt !== null
-      : jobs.get(values.plannerRef ?? '')?.vehicleId === vehicleId;
-    // These may name the customer, and no erasure would reach what is remembered of such a line.
-    if (leftAlone) Object.assign(values, { description: '', findings: '' });
-    const jobId = before?.id ?? randomUUID();
-    const job = {
-      id: jobId,
-      dealershipId: work.dealership.id,
-      plannerRef: key,
-      vehicleId,
-      plannedDate: values.date,
-      status: 'complete',
-      customerFirstName: '',
-      customerContact: '',
-      jobType: '',
-      position: 0,
-      plannedMinutes: 0,
-      createdAt: work.now,
-      description: values.description,
-      mileage: values.mileage ?? null,
-    };
-    const details = { jobId, reference: values.plannerRef ?? '', findings: values.findings ?? '' };
-    return {
-      leftAlone,
-      job: {
-        row: job,
-        existing: before && { ...job, description: before.description, mileage: before.mileage },
-      },
-      details: { row: details, existing: before && { ...details, findings: before.findings ?? '' } },
-    };
-  });
-  const ofJobs = await saveAll(
-    plans.map(({ leftAlone, job }) => (leftAlone ? 'unchanged' : job)),
-    into(work, 'jobs', ['id']),
-  );
-  const ofDetails = await saveAll(
-    plans.map(({ leftAlone, details }) => (leftAlone ? 'unchanged' : details)),
-    into(work, 'pastJobs', ['jobId']),
-  );
-  return ofJobs.map((outcome, at) => (ofDetails[at] === 'updated' ? 'updated' : outcome));
+/** An export has a row for each piece of work on an invoice. */
+function merge(parts: [Part<Values>, ...Part<Values>[]]): Values {
+  const [{ values: first }] = parts;
+  const given = <Name extends keyof Values>(name: Name) => parts.flatMap(({ values }) => values[name] ?? []);
+  const joined = (name: 'description' | 'findings') => [...new Set(given(name))].join('; ');
+  const readings = given('mileage');
+  return {
+    ...first,
+    vin: given('vin')[0] ?? first.vin,
+    make: given('make')[0] ?? first.make,
+    model: given('model')[0] ?? first.model,
+    description: joined('description'),
+    findings: joined('findings') || first.findings,
+    mileage: readings.length > 0 ? Math.max(...readings) : first.mileage,
+  };
 }
 
 /** For callers that hold a transaction already, such as the demo. */
 export const addPastJobs = (work: Work, jobs: Values[]) =>
-  save(
+  savePastJobs(
     work,
-    jobs.map((values) => ({ key: keyOf(values), values, stated: values, changed: values })),
+    jobs.map((values) => ({ key: keyOf(values), values })),
   );
 
 export const history: Kind<typeof fields, Values> = {
@@ -143,11 +94,13 @@ export const history: Kind<typeof fields, Values> = {
   begin: ({ now, dealership }) => {
     const today = dayAt(now, dealership.timeZone);
     return {
-      identify: (values) =>
-        values.date > today
-          ? new Problem('date', 'A past job cannot be dated in the future.')
-          : { key: keyOf(values), values },
-      save,
+      identify(values) {
+        if (!values.registration && !values.vin) return unnamedVehicle;
+        if (values.date > today) return new Problem('date', 'A past job cannot be dated in the future.');
+        return { key: keyOf(values), values };
+      },
+      merging: { by: ['registration', 'vin', 'date', 'plannerRef', 'description'], merge },
+      save: savePastJobs,
     };
   },
 };

@@ -6,12 +6,12 @@ import type { Work } from '../../../platform/work';
 import { lockJob } from '../../jobs/access';
 import { dueAndWaitingOn } from '../../jobs/due-and-waiting';
 import { changeJob, createJob, type JobChanges, type JobFields } from '../../planning/write';
+import { saveVehicles } from '../../vehicles/save';
 import { Problem, type Entry, type Kind, type Outcome, type Row } from '../kind';
 import { vehicleFields } from './common-fields';
 import { jobFields } from './job-fields';
 import { followPlannerOrder, listKey, type DayList } from './planner-order';
 import { technicianFinder } from './technicians';
-import { findVehicles, saveVehicles, type VehicleValues } from './vehicles';
 
 type JobLine = Row<typeof jobFields>;
 type Values = Omit<JobLine, 'technician' | 'customerPhone' | 'allottedMinutes' | 'approvedMinutesIncluded'> &
@@ -54,16 +54,13 @@ function jobChangesOf(values: Partial<Values>): JobChanges {
 }
 
 /** A job's row adds to what the register knows about its vehicle, and never blanks it. */
-async function saveVehicleOf(work: Work, registration: string, values: Partial<Values>) {
+async function saveVehicleOf(work: Work, registration: string, values: Partial<Values>, currentId?: string) {
   const details = Object.entries(withoutUndefined(values)).filter(
     ([name, value]) => name in vehicleFields && value !== null,
   );
-  const [outcome] = await saveVehicles(work, [
-    { ...Object.fromEntries(details), registration } as VehicleValues,
-  ]);
-  const vehicle = (await findVehicles(work, [registration])).get(registration);
-  if (!vehicle) throw new Error('A vehicle was not saved');
-  return { id: vehicle.id, changed: outcome !== 'unchanged' };
+  const [saved] = await saveVehicles(work, [{ ...Object.fromEntries(details), registration, currentId }]);
+  if (!saved) throw new Error('A vehicle was not saved');
+  return { id: saved.vehicle.id, changed: saved.outcome !== 'unchanged' };
 }
 
 async function addJob(work: Work, { key, values, incomplete }: Entry<Values>): Promise<Outcome> {
@@ -100,7 +97,12 @@ async function updateJob(
       `This number belongs to a ${ended} job for ${plate}. Give the new job its own.`,
     );
   }
-  const vehicle = await saveVehicleOf(work, registration, registration === plate ? changed : stated);
+  const vehicle = await saveVehicleOf(
+    work,
+    registration,
+    registration === plate ? changed : stated,
+    job.vehicleId,
+  );
   const { cancelled, ...fields } = {
     ...jobChangesOf({ ...unstatedPromises(work, job, { stated, changed }), ...changed }),
     vehicleId: vehicle.id,

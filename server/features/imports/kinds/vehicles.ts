@@ -1,82 +1,60 @@
-import { randomUUID } from 'node:crypto';
-import { openStatuses } from '@workshop/core/api/jobs';
 import type { Work } from '../../../platform/work';
-import { refitVhcs } from '../../vhc/set-up';
-import type { Kind, Row } from '../kind';
-import { into, saveAll } from './bulk';
-import { registrationField, vehicleFields } from './common-fields';
+import type { Sighting } from '../../vehicles/identity';
+import { saveVehicles } from '../../vehicles/save';
+import type { Entry, Kind, Row } from '../kind';
+import { recall } from '../memory';
+import { registrationField, unnamedVehicle, vehicleFields } from './common-fields';
 
-const fields = { registration: { ...registrationField, identifies: true as const }, ...vehicleFields };
+const fields = { registration: { ...registrationField, required: true as const }, ...vehicleFields };
 
-export type VehicleValues = Row<typeof fields>;
+type Values = Row<typeof fields>;
 
-export async function findVehicles({ db, dealership }: Work, registrations: string[]) {
-  const rows = await db
-    .selectFrom('vehicles')
-    .selectAll()
-    .where('dealershipId', '=', dealership.id)
-    .where('registration', 'in', registrations)
-    .execute();
-  return new Map(rows.map((row) => [row.registration, row]));
-}
-
-/** Adds each vehicle to the register, or changes the fields given. */
-export async function saveVehicles(work: Work, changes: VehicleValues[]) {
-  const register = await findVehicles(
-    work,
-    changes.map(({ registration }) => registration),
-  );
-  const blank = {
-    make: '',
-    model: '',
-    colour: null,
-    year: null,
-    fuelType: null,
-    motExpiry: null,
-    mileage: null,
-  };
-  const plans = changes.map((change) => {
-    const existing = register.get(change.registration);
-    const row = {
-      ...(existing ?? { id: randomUUID(), dealershipId: work.dealership.id, ...blank }),
-      ...change,
-    };
-    return { existing, row: { ...row, make: row.make ?? '', model: row.model ?? '' } };
+/** A row that gains a VIN was remembered by its plate. What it said then is still no change. */
+async function withoutRepeats(work: Work, entries: Entry<Values>[]): Promise<Partial<Values>[]> {
+  const plateOf = ({ changed }: Entry<Values>) => (changed.vin && changed.registration) || '';
+  const plates = entries.map(plateOf).filter(Boolean);
+  const byPlate =
+    plates.length > 0 ? await recall<Record<string, unknown>>(work, 'vehicles', plates) : undefined;
+  return entries.map((entry) => {
+    const last = byPlate?.get(plateOf(entry));
+    if (!last) return entry.changed;
+    const news = Object.entries(entry.changed).filter(
+      ([name, value]) => name === 'registration' || value !== last[name],
+    );
+    return Object.fromEntries(news);
   });
-  const outcomes = await saveAll(plans, into(work, 'vehicles', ['dealershipId', 'registration']));
-  const edited = plans.filter((_, at) => outcomes[at] === 'updated');
-  await refreshOpenJobs(
-    work,
-    edited.map(({ row }) => row.id),
-  );
-  return outcomes;
 }
 
-/** An open job shows its vehicle's details, and its health check depends on the fuel. */
-async function refreshOpenJobs(work: Work, vehicleIds: string[]) {
-  if (vehicleIds.length === 0) return;
-  const jobs = await work.db
-    .selectFrom('jobs')
-    .select(['id', 'allocatedTechId', 'sharedWith', 'vehicleId'])
-    .where('vehicleId', 'in', vehicleIds)
-    .where('status', 'in', openStatuses)
-    .execute();
-  for (const job of jobs) {
-    work.jobChanged(job);
-    await refitVhcs(work, job);
-  }
+async function save(work: Work, entries: Entry<Values>[]) {
+  const changed = entries.filter((entry) => Object.keys(entry.changed).length > 0);
+  const news = await withoutRepeats(work, changed);
+  const sightings = changed.map(({ stated }, at): Sighting => {
+    const identity = stated.vin ? { vin: stated.vin } : { registration: stated.registration };
+    return { ...news[at], ...identity, ifNew: stated };
+  });
+  const saved = await saveVehicles(work, sightings);
+  const outcomes = new Map(changed.map((entry, at) => [entry, saved[at]?.outcome]));
+  return entries.map((entry) => outcomes.get(entry) ?? 'unchanged');
 }
 
-export const vehicles: Kind<typeof fields, VehicleValues> = {
+export const vehicles: Kind<typeof fields, Values> = {
   fields,
   batchRows: 250,
   sortBy: 'registration',
-  begin: () => ({
-    identify: (values) => ({ key: values.registration, values }),
-    save: (work, entries) =>
-      saveVehicles(
-        work,
-        entries.map(({ key, changed }) => ({ ...changed, registration: key })),
-      ),
-  }),
+  begin() {
+    const vinsByPlate = new Map<string, string>();
+    return {
+      identify(values, note) {
+        const { registration, vin } = values;
+        if (!vin) return registration ? { key: registration, values } : unnamedVehicle;
+        if (registration && (vinsByPlate.get(registration) ?? vin) !== vin) {
+          note('registration', 'Another row gives this registration to a different VIN, so it was not read.');
+          return { key: vin, values: { ...values, registration: undefined } };
+        }
+        if (registration) vinsByPlate.set(registration, vin);
+        return { key: vin, values };
+      },
+      save,
+    };
+  },
 };

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import type { Work } from '../../../platform/work';
+import { isSameVisit, wasWorkedOn } from '../../vehicles/same-visit';
+import { saveVehicles } from '../../vehicles/save';
+import { plain } from '../cells/cell';
+import type { Keyed, Outcome } from '../kind';
+import { into, saveAll } from './bulk';
+
+interface PastJob {
+  registration?: string;
+  vin?: string | null;
+  make?: string | null;
+  model?: string | null;
+  date: string;
+  plannerRef?: string | null;
+  description: string;
+  findings?: string | null;
+  mileage?: number | null;
+}
+
+/** The stored jobs that the entries could be: those kept under their keys, and their vehicles' others. */
+async function readCandidates({ db, dealership }: Work, entries: Keyed<PastJob>[], vehicleIds: string[]) {
+  const jobs = db
+    .selectFrom('jobs')
+    .leftJoin('pastJobs', 'pastJobs.jobId', 'jobs.id')
+    .select(['id', 'plannerRef', 'vehicleId', 'plannedDate', 'status', 'workedMs', 'completedAt'])
+    .select(['description', 'mileage', 'reference', 'findings', 'customerErasedAt']);
+  const keys = entries.map(({ key }) => key);
+  const byKey = await jobs
+    .where('dealershipId', '=', dealership.id)
+    .where('plannerRef', 'in', keys)
+    .execute();
+  const ofVehicles = await jobs.where('vehicleId', 'in', [...new Set(vehicleIds)]).execute();
+  return { byKey: new Map(byKey.map((job) => [job.plannerRef, job])), ofVehicles };
+}
+
+type StoredJob = Awaited<ReturnType<typeof readCandidates>>['ofVehicles'][number];
+
+/** A DMS exports old visits under the car's present plate, so the key alone would double them after a change. */
+const isImportOf = (job: StoredJob, { date, plannerRef, description }: PastJob) =>
+  job.plannedDate === date &&
+  job.reference === (plannerRef ?? '') &&
+  (Boolean(plannerRef) || job.customerErasedAt !== null || plain(job.description) === plain(description));
+
+/** The app's own record of a job is fuller than the DMS's line for it, and an erased one stays redacted. */
+const standsFor = (job: StoredJob, { plannerRef, date }: PastJob) =>
+  isSameVisit(job, plannerRef, date) && (wasWorkedOn(job) || job.customerErasedAt !== null);
+
+export async function savePastJobs(work: Work, entries: Keyed<PastJob>[]): Promise<Outcome[]> {
+  const saved = await saveVehicles(
+    work,
+    entries.map(({ values: { registration, vin, make, model, date } }) => ({
+      registration,
+      vin,
+      make,
+      model,
+      seenOn: date,
+    })),
+  );
+  const vehicleIds = saved.map(({ vehicle }) => vehicle.id);
+  const { byKey, ofVehicles } = await readCandidates(work, entries, vehicleIds);
+
+  const plans = entries.map(({ key, values }, at) => {
+    const others = ofVehicles.filter((job) => job.vehicleId === vehicleIds[at]);
+    const before = byKey.get(key) ?? others.find((job) => isImportOf(job, values));
+    const leftAlone = before
+      ? before.customerErasedAt !== null
+      : others.some((job) => standsFor(job, values));
+    // These may name the customer, and no erasure would reach what is remembered of such a line.
+    if (leftAlone) Object.assign(values, { description: '', findings: '' });
+    const jobId = before?.id ?? randomUUID();
+    const job = {
+      id: jobId,
+      dealershipId: work.dealership.id,
+      plannerRef: key,
+      // The plate may be on another car by now, so only a VIN moves a stored visit.
+      vehicleId: before && !values.vin ? before.vehicleId : vehicleIds[at],
+      plannedDate: values.date,
+      status: 'complete',
+      customerFirstName: '',
+      customerContact: '',
+      jobType: '',
+      position: 0,
+      plannedMinutes: 0,
+      createdAt: work.now,
+      description: values.description,
+      mileage: values.mileage ?? null,
+    };
+    const details = { jobId, reference: values.plannerRef ?? '', findings: values.findings ?? '' };
+    const stored = before && {
+      plannerRef: before.plannerRef,
+      vehicleId: before.vehicleId,
+      description: before.description,
+      mileage: before.mileage,
+    };
+    return {
+      leftAlone,
+      job: { row: job, existing: stored && { ...job, ...stored } },
+      details: { row: details, existing: before && { ...details, findings: before.findings ?? '' } },
+    };
+  });
+  const ofJobs = await saveAll(
+    plans.map(({ leftAlone, job }) => (leftAlone ? 'unchanged' : job)),
+    into(work, 'jobs', ['id']),
+  );
+  const ofDetails = await saveAll(
+    plans.map(({ leftAlone, details }) => (leftAlone ? 'unchanged' : details)),
+    into(work, 'pastJobs', ['jobId']),
+  );
+  return ofJobs.map((outcome, at) => (ofDetails[at] === 'updated' ? 'updated' : outcome));
+}
