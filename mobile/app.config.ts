@@ -1,8 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 import { withAppDelegate, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { version } from './package.json';
 
 const BLUE = '#2563eb';
 const IDENTIFIER = 'app.workshoptechnician';
+
+/** The stores refuse an upload whose number is not higher than the last. Version 1.2.3 gives 1002003. */
+const buildNumber = version.split('.', 3).reduce((number, part) => number * 1000 + parseInt(part, 10), 0);
 
 // Several plugins write the same permission, so each is given the same words.
 const cameraPermission = 'The camera takes health check photos and videos, and scans part barcodes.';
@@ -13,11 +17,12 @@ const photosPermission =
 const config: ExpoConfig = {
   name: 'Workshop Technician',
   slug: 'workshop-technician',
-  version: '0.2.1',
+  version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: IDENTIFIER,
+    buildNumber: String(buildNumber),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -28,6 +33,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: IDENTIFIER,
+    versionCode: buildNumber,
     // The local database holds sign-in tokens and customers' details, which must not reach a cloud backup.
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
@@ -41,9 +47,11 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-GB', themeColor: BLUE },
   experiments: { baseUrl: '/app' },
-  // `npm run phone` sets this, so that the sign-in screen opens with the right address.
+  // The sign-in screen opens with this address. It comes from `npm run phone`, or for a release from mobile/.env.
   extra: { serverUrl: process.env.WORKSHOP_SERVER_URL },
   plugins: [
+    // Built with the iOS 27 SDK, an app with no scene manifest does not launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
