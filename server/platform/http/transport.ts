@@ -25,6 +25,7 @@ const contentPolicy = {
   // WebAssembly is the web app's SQLite and barcode decoder.
   scriptSrc: [SELF, "'wasm-unsafe-eval'"],
   workerSrc: [SELF],
+  manifestSrc: [SELF],
   // React Native for Web writes its styles into the page.
   styleSrc: [SELF, "'unsafe-inline'"],
   fontSrc: [SELF, 'data:'],
