@@ -12,7 +12,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   setNotificationHandler() {},
-  setNotificationChannelAsync() {},
+  async setNotificationChannelAsync() {},
   dismissNotificationAsync() {},
   getPermissionsAsync: () => ({ status: 'undetermined', granted: false }),
   requestPermissionsAsync: () => ({ status: 'granted', granted: true }),

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Directory, Paths } from 'expo-file-system';
 import { makeClip } from '../../server/features/video/testing/clips';
+import * as transport from '../services/files/send-file';
 import { filesLane } from '../services/files/upload';
 import { press, startWorkshop } from '../testing/screens';
 import { VideoRecorderScreen } from './video-recorder';
@@ -29,6 +30,8 @@ jest.mock('expo-camera', () => {
 afterEach(() => jest.restoreAllMocks());
 afterAll(() => Paths.document.delete());
 
+const kept = () => new Directory(Paths.document, 'uploads').list();
+
 async function openRecorder({ camera, microphone }) {
   Camera.requestCameraPermissionsAsync = async () => ({ granted: camera });
   Camera.requestMicrophonePermissionsAsync = async () => ({ granted: microphone });
@@ -47,7 +50,6 @@ async function recordFor(seconds) {
 }
 
 test('a take stops at three minutes, can be retaken, and is uploaded from disk', async () => {
-  const kept = () => new Directory(Paths.document, 'uploads').list();
   await openRecorder({ camera: true, microphone: false });
   await screen.findByText('No sound: the microphone is not allowed');
   expect(mockCamera.props).toMatchObject({ mode: 'video', facing: 'back', mute: true });
@@ -64,6 +66,20 @@ test('a take stops at three minutes, can be retaken, and is uploaded from disk',
   // No live updates reach this phone, so it learns of the result by asking.
   await screen.findByText('Ready', {}, { timeout: 50_000 });
   await waitFor(() => expect(kept()).toEqual([]));
+});
+
+test('a video whose answer never came is not sent again', async () => {
+  const { sendFile } = transport;
+  const sending = jest.spyOn(transport, 'sendFile').mockImplementationOnce(async (request) => {
+    await sendFile(request);
+    throw new Error('timeout');
+  });
+  await openRecorder({ camera: true, microphone: true });
+  await recordFor(180);
+  await press('Submit');
+  await waitFor(() => expect(sending).toHaveBeenCalled());
+  await waitFor(() => expect(kept()).toEqual([]));
+  expect(sending).toHaveBeenCalledTimes(1);
 });
 
 test('a denied camera explains itself and leads to Settings', async () => {

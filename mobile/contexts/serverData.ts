@@ -14,6 +14,7 @@ import {
   type Snapshot,
   type SnapshotKey,
 } from '../services/snapshots/snapshot';
+import { whyNotSaved } from '../services/store/why-not-saved';
 import { ProfileContext, useSession } from './session';
 import { useStableParts } from './useStableParts';
 
@@ -78,13 +79,11 @@ export function useProfile() {
   return use(ProfileContext) ?? profile;
 }
 
-export const OUT_OF_SPACE = 'That was not saved: this phone may be out of space.';
-
 /** Queues a write that works offline. Resolves with its id, or with nothing after saying that it could not be saved. */
 export function useEnqueue() {
   const { outbox } = useSession();
   return <Name extends QueuedRoute>(intent: Intent<Name>) =>
-    outbox.add(intent).catch(() => void toast(OUT_OF_SPACE, { tone: 'urgent' }));
+    outbox.add(intent).catch((error: unknown) => void toast(whyNotSaved(error), { tone: 'urgent' }));
 }
 
 interface CommandOptions<Result> {

@@ -2,15 +2,22 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { AccountsContext, SessionProvider } from '../contexts/session';
 import type { Accounts } from '../services/account/accounts';
+import { setReminders } from '../services/notifications/reminders';
 import { forgetWebAddress } from '../app/navigation/linking';
 import { Navigator } from '../app/navigation/navigator';
 import { SignInScreen } from '../app/sign-in';
 
+/** For the phone's next user. */
+function leaveNothingBehind(expiredFor?: string) {
+  void setReminders([]);
+  // Someone whose session ran out comes back to the screen that they were on.
+  if (!expiredFor) forgetWebAddress();
+}
+
 export function Root({ accounts }: { accounts: Accounts }) {
   const { session } = useStore(accounts.state);
-  // Someone whose session ran out comes back to the screen that they were on.
   useEffect(
-    () => accounts.state.subscribe((now) => void (now.session || now.expiredFor || forgetWebAddress())),
+    () => accounts.state.subscribe((now) => void (now.session || leaveNothingBehind(now.expiredFor))),
     [accounts],
   );
   return (

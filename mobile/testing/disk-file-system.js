@@ -7,8 +7,9 @@ import { SERVER_TIME_HEADER } from '@workshop/core/api/route';
 import { fetchFromNode } from './screen-server';
 
 class Entry {
+  // Android's `content://` addresses stand for a path on this disk.
   constructor(...parts) {
-    this.uri = path.join(...parts.map((part) => part.uri ?? part));
+    this.uri = path.join(...parts.map((part) => part.uri ?? part.replace(/^content:\/\//, '')));
   }
   get exists() {
     return fs.existsSync(this.uri);
@@ -25,9 +26,10 @@ export class File extends Entry {
   get size() {
     return fs.statSync(this.uri).size;
   }
+  copy = async (target) => fs.copyFileSync(this.uri, target.uri);
   move = async (target) => fs.renameSync(this.uri, target.uri);
   create = ({ overwrite }) => fs.writeFileSync(this.uri, '', { flag: overwrite ? 'w' : 'wx' });
-  write = (text) => fs.writeFileSync(this.uri, text);
+  write = (text, options) => fs.writeFileSync(this.uri, text, options);
   arrayBuffer = async () => Uint8Array.from(fs.readFileSync(this.uri)).buffer;
 
   async upload(url, { fieldName, parameters, headers }) {

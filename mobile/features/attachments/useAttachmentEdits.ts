@@ -2,10 +2,11 @@ import type { UploadFields } from '@workshop/core/api/media';
 import { maxBytes, tidyFileName, tooLargeMessage, type MediaKind } from '@workshop/core/media/limits';
 import { Linking } from 'react-native';
 import { confirm, messageOf, toast } from '../../components';
-import { OUT_OF_SPACE, useEnqueue } from '../../contexts/serverData';
+import { useEnqueue } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { keepFile, releaseFile, sizeOfFile } from '../../services/files/kept-files';
 import { CameraDenied, type PickedFile } from '../../services/files/pickers';
+import { whyNotSaved } from '../../services/store/why-not-saved';
 import type { Attachment } from './attachment';
 
 export async function checkSize({ uri }: PickedFile, kind: MediaKind) {
@@ -41,7 +42,7 @@ export function useAttachmentEdits(jobId: string) {
     await checkSize(file, details.kind);
     const [id, fileName] = [device.newId(), tidyFileName(file.name)];
     await keepFile(id, file.uri).catch((cause: unknown) => {
-      throw new Error(OUT_OF_SPACE, { cause });
+      throw new Error(whyNotSaved(cause), { cause });
     });
     if (!(await queue({ ...details, id, fileName }, describe(fileName)))) await releaseFile(id);
   }

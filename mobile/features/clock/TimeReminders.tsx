@@ -1,13 +1,15 @@
 import { remindersFor } from '@workshop/core/clock/countdown';
 import { vehicleLabel } from '@workshop/core/vehicles/label';
-import { useEffect } from 'react';
 import { useSession } from '../../contexts/session';
 import { setReminders } from '../../services/notifications/reminders';
 import { dotted } from '@workshop/core/jobs/words';
 import { runningIn } from '../../services/clock/shown-jobs';
 import { useJobsWatcher } from './useJobs';
 
-/** Keeps the phone's reminders in step with the running job, wherever it was started, paused or given more time. */
+/**
+ * Keeps the phone's reminders in step with the running job, wherever it was started, paused or given more time.
+ * Unmounting leaves them set, since that also happens when the app is swiped away.
+ */
 export function TimeReminders() {
   const { connection } = useSession();
   useJobsWatcher((jobs, before) => {
@@ -25,7 +27,5 @@ export function TimeReminders() {
       : [];
     void setReminders(reminders);
   });
-  // Signing out leaves none behind for the phone's next user.
-  useEffect(() => () => void setReminders([]), []);
   return null;
 }

@@ -16,7 +16,10 @@ export function DocumentPage({ media }: { media: Media }) {
   if (!opened && online && !failed && media.url) setOpened(media.url);
   if (!opened) {
     return online ? (
-      <ErrorState error="Check your connection and try again." onRetry={() => setFailed(false)} />
+      <ErrorState
+        error="The connection failed, or the phone closed the document to free memory."
+        onRetry={() => setFailed(false)}
+      />
     ) : (
       <EmptyState
         icon="cloud-offline-outline"

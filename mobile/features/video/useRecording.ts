@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { toast } from '../../components';
-import { OUT_OF_SPACE } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { keepFile, keptFileUri, releaseFile } from '../../services/files/kept-files';
+import { whyNotSaved } from '../../services/store/why-not-saved';
 import { draftPreference } from '../../services/video/draft';
 import { useAttachmentEdits } from '../attachments/useAttachmentEdits';
 
@@ -30,8 +30,8 @@ export function useRecording(jobId: string) {
       await device.store.setPreference(draftKey, id);
       await keepFile(id, recorded);
       setStep({ name: 'preview', id, uri: (await keptFileUri(id)) ?? recorded });
-    } catch {
-      toast(OUT_OF_SPACE, { tone: 'urgent' });
+    } catch (error) {
+      toast(whyNotSaved(error), { tone: 'urgent' });
     }
   }
 

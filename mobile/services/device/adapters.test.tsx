@@ -13,6 +13,7 @@ import { AppState, Linking, Platform, Share } from 'react-native';
 import { recordUtterance } from '../audio/microphone';
 import { removeRecording } from '../audio/recording';
 import { say } from '../audio/speaker';
+import { keepFile, keptFileUri } from '../files/kept-files';
 import { CameraDenied, pickDocuments, pickPhotos } from '../files/pickers';
 import { notificationPermission } from '../notifications/permission';
 import { composeText, shareMessage } from '../sharing/pass-on';
@@ -20,6 +21,7 @@ import { sharePdf } from '../sharing/pdf';
 import { pickTable } from '../files/pick-table';
 import { setReminders } from '../notifications/reminders';
 import { shareCsv } from '../sharing/share-file';
+import { whyNotSaved } from '../store/why-not-saved';
 import { wakeOnReturn } from '../api/wake';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../testing/disk-file-system'));
@@ -95,14 +97,53 @@ describe('pickers', () => {
   });
 });
 
+describe('keeping a file', () => {
+  test('a chosen document is kept, and on Android the user’s original stays', async () => {
+    const original = inCache('Bulletin.pdf', 'Torque settings');
+    const inExpoGo = {
+      ios: () => inCache('copy.pdf', 'Torque settings').uri,
+      android: () => '/out/of/reach.pdf',
+    };
+    getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => ({
+      assets: [
+        {
+          name: 'Bulletin.pdf',
+          uri: copyToCacheDirectory ? inExpoGo[Platform.OS]() : `content://${original.uri}`,
+        },
+      ],
+    }));
+    const [{ uri }] = await pickDocuments();
+    await keepFile('document', uri);
+    expect(readFileSync(await keptFileUri('document'), 'utf8')).toBe('Torque settings');
+    expect(original.exists).toBe(true);
+  });
+
+  test('a file that cannot be read is not blamed on space', async () => {
+    const said = await keepFile('gone', '/out/of/reach.pdf').catch(whyNotSaved);
+    expect(said).toMatch(/^That was not saved on this phone\. .*no such file/);
+  });
+
+  test.each([
+    'java.io.IOException: write failed: ENOSPC (No space left on device)',
+    'You can’t save the file “file.mov” because the volume is out of space.',
+    'Error code 13: database or disk is full',
+    'QuotaExceededError: Quota exceeded.',
+  ])('a full disk is named: %s', (message) => {
+    expect(whyNotSaved(new Error(message))).toBe('That was not saved: this phone is out of space.');
+  });
+});
+
 describe('sharing', () => {
   const lastShared = () => {
     const [uri, { mimeType }] = shareAsync.mock.lastCall;
     return [uri.split('/').at(-1), mimeType, readFileSync(uri, 'utf8')];
   };
 
-  test('a PDF is shared under its title', async () => {
-    printToFileAsync.mockImplementation(async ({ html }) => inCache('printed', html));
+  test('a PDF is shared under its title, without the printer’s own file', async () => {
+    printToFileAsync.mockImplementation(async ({ html, base64 }) => ({
+      uri: '/out/of/reach.pdf',
+      base64: base64 && btoa(html),
+    }));
     await sharePdf('Authority record 10/42', 'Approved');
     expect(lastShared()).toEqual(['Authority-record-10-42.pdf', 'application/pdf', 'Approved']);
   });
@@ -164,7 +205,7 @@ describe('sound', () => {
     Speech.stop.mockRejectedValueOnce(new Error('No voice'));
     const spoken = new Promise((resolve) => Speech.speak.mockImplementation((...call) => resolve(call)));
     say('Clocking on');
-    expect(await spoken).toEqual(['Clocking on', { language: 'en-GB' }]);
+    expect(await spoken).toEqual(['Clocking on', { language: 'en' }]);
   });
 });
 
@@ -199,6 +240,15 @@ describe('reminders', () => {
     expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
       Platform.OS === 'android' ? 1 : 0,
     );
+  });
+
+  test('a channel that cannot be made does not stop the reminder', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+    Notifications.setNotificationChannelAsync.mockRejectedValue(new Error('No channel'));
+    await setReminders([reminder]);
+    warn.mockRestore();
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
   });
 });
 

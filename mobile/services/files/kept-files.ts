@@ -10,7 +10,15 @@ export async function keepFile(id: string, uri: string): Promise<void> {
   const folder = folderOf(id);
   folder.create({ intermediates: true, idempotent: true });
   // The iOS player tells a video by its extension.
-  await new File(uri).move(new File(folder, `file${/\.\w+$/.exec(uri)?.[0] ?? ''}`));
+  const kept = new File(folder, `file${/\.\w+$/.exec(uri)?.[0] ?? ''}`);
+  const source = new File(uri);
+  try {
+    // Moving a `content://` file would delete the user's original.
+    await (uri.startsWith('content:') ? source.copy(kept) : source.move(kept));
+  } catch (error) {
+    await releaseFile(id);
+    throw error;
+  }
 }
 
 export async function keptFileUri(id: string): Promise<string | undefined> {

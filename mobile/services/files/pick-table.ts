@@ -1,6 +1,6 @@
 import { IMPORT_TOO_LARGE, MAX_IMPORT_BYTES } from '@workshop/core/api/imports';
-import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { chooseFiles } from './choose-files';
 
 export interface PickedTable {
   name: string;
@@ -10,7 +10,7 @@ export interface PickedTable {
 
 /** Any type can be picked, because phones label a CSV file in too many ways. The server goes by its content. */
 export async function pickTable(): Promise<PickedTable | undefined> {
-  const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
+  const [picked] = await chooseFiles();
   if (!picked) return undefined;
   if ((picked.size ?? 0) > MAX_IMPORT_BYTES) throw new Error(IMPORT_TOO_LARGE);
   // Only a browser gives `file`.

@@ -1,4 +1,3 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -6,6 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { chooseFiles } from './choose-files';
 
 export interface PickedFile {
   uri: string;
@@ -62,10 +62,6 @@ export async function pickOriginal(mediaTypes: 'videos' | 'images'): Promise<Pic
 const withoutHeic = (file: PickedFile) => (/\.hei[cf]$/i.test(file.name) ? toJpeg(file) : file);
 
 export async function pickDocuments(): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({
-    type: ['application/pdf', 'image/*'],
-    multiple: true,
-    base64: false,
-  });
-  return Promise.all((assets ?? []).map(withoutHeic));
+  const chosen = await chooseFiles({ type: ['application/pdf', 'image/*'], multiple: true });
+  return Promise.all(chosen.map(withoutHeic));
 }

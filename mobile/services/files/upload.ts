@@ -46,11 +46,23 @@ export async function uploadFile(client: ApiClient, given: UploadFields, uri: st
   }
 }
 
+async function findUploaded(client: ApiClient, id: string): Promise<Media | undefined> {
+  try {
+    return await client.call('getMedia', { params: { id } });
+  } catch (error) {
+    if (error instanceof Refusal && error.status === 404) return undefined;
+    throw error;
+  }
+}
+
 /** The outbox's files lane. An upload's file is kept under its media id. */
 export const filesLane: Device['files'] = {
   async upload(action, client) {
     if (action.route !== 'uploadMedia') throw new Error(`${action.route} carries no file.`);
     const { body } = action.input;
+    // Android waits only 60 seconds for an answer, and a video's upload may have outlived the app's last run.
+    const uploaded = (action.unanswered || body.kind === 'video') && (await findUploaded(client, body.id));
+    if (uploaded) return uploaded;
     const uri = await keptFileUri(body.id);
     if (!uri) throw new Refusal(410, 'file_gone', 'The file is no longer on this device. Add it again.');
     return uploadFile(client, body, uri);

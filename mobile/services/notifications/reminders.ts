@@ -26,12 +26,13 @@ Notifications.setNotificationHandler({
 let asked = false;
 
 async function mayRemind(): Promise<boolean> {
-  // Android asks for the permission only once there is a channel.
+  // Android asks for the permission only once there is a channel. If ours cannot be made, a reminder goes to
+  // the library's fallback channel.
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: 'Time left on a job',
       importance: Notifications.AndroidImportance.HIGH,
-    });
+    }).catch(console.warn);
   }
   const known = await checkNotifications();
   if (asked || known.status !== 'undetermined') return known.granted;
