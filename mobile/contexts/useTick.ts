@@ -43,9 +43,10 @@ export function useToday(): Day {
   return useEachMinute((now) => dayAt(now, timeZone));
 }
 
-/** Ticks on the job's own second, and only while it runs. Call it in a leaf, as each tick renders the caller. */
+/** Ticks on the job's own second, and only while someone's clock runs. Call it in a leaf, as each tick renders the caller. */
 export function useCountdown(job: Timed) {
-  const since = job.runningSince === null ? null : Date.parse(job.runningSince);
+  const latest = job.running.at(-1);
+  const since = latest ? Date.parse(latest.since) : null;
   const origin = since === null ? null : since - workedAt(job, since);
   const lastTick = useReading(origin, SECOND, (now) =>
     origin === null ? 0 : now - ((now - origin) % SECOND),

@@ -1,6 +1,7 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
 import type { Job } from '@workshop/core/api/jobs';
 import { completionBlock } from '@workshop/core/jobs/checklist';
+import { isOnJob } from '@workshop/core/jobs/lines';
 import { Button, Footer, Text } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useCompleteJob } from './useCompleteJob';
@@ -32,7 +33,7 @@ export function CompletionFooter({ job, items, stopped, onMissing }: Props) {
     );
   }
   // Whoever has the job now completes it.
-  if (role === 'technician' && job.allocatedTechId !== id) return null;
+  if (role === 'technician' && !isOnJob(job, id)) return null;
   const block = completionBlock(job, items);
   const incomplete = block?.code === 'checklist_incomplete';
   return (

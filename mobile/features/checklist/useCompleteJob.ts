@@ -1,6 +1,8 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
 import type { Job } from '@workshop/core/api/jobs';
 import { completionBlock } from '@workshop/core/jobs/checklist';
+import { othersClockedOn, othersYetToStart, stillClockedOn } from '@workshop/core/clock/own-clock';
+import { isOnJob } from '@workshop/core/jobs/lines';
 import { useNavigation } from '@react-navigation/native';
 import { confirm, toast } from '../../components';
 import { useEnqueue, useProfile } from '../../contexts/serverData';
@@ -17,7 +19,7 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
   const clock = useClocking();
   const navigation = useNavigation();
   const { outbox } = useSession();
-  const isOwn = useProfile().user.id === job.allocatedTechId;
+  const { user } = useProfile();
   const unanswered = useVhc(job.id).data?.reports.some(({ state }) => state === 'sent');
 
   return async () => {
@@ -26,11 +28,15 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
     const block = completionBlock(job, applyOverlay(checklistOverlay, items, justTapped));
     const running = block?.code === 'still_clocked_on';
     if (block?.code === 'checklist_incomplete') return onMissing();
-    if (block && !(running && isOwn))
-      return toast(running ? 'The technician is still clocked on.' : block.message, { tone: 'urgent' });
+    if (block && !running) return toast(block.message, { tone: 'urgent' });
+    const others = othersClockedOn(job, user.id);
+    if (others.length > 0) return toast(stillClockedOn(others), { tone: 'urgent' });
 
     const warnings = [
       running && 'You are still clocked on, and must clock off first.',
+      ...othersYetToStart(job, user.id).map(
+        (name) => `${name} has clocked no time on this job, and it will be complete for them too.`,
+      ),
       unanswered &&
         'The customer has not answered the health check. Once the job is complete, they can only ask for a booking.',
       'Only a controller can reopen it.',
@@ -55,6 +61,6 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
     )
       return;
     toast(`Job ${job.plannerRef} is complete`, { tone: 'ok' });
-    if (isOwn && navigation.canGoBack()) navigation.goBack();
+    if (isOnJob(job, user.id) && navigation.canGoBack()) navigation.goBack();
   };
 }

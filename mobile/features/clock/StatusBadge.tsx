@@ -22,9 +22,10 @@ export const PAUSE_ICONS: Record<PauseReason, IconName> = {
   break: 'cafe-outline',
 };
 
-export function statusLook({ status, clockedOff, allocatedTechId }: Job): Look {
+export function statusLook({ status, running, clockedOff, lines }: Job): Look {
+  if (running.length > 0) return STATUS_LOOKS.in_progress;
   if (status === 'paused' && clockedOff) return { label: 'Clocked off', tone: 'quiet', icon: 'stop' };
-  if (status === 'allocated' && !allocatedTechId)
+  if (status === 'allocated' && lines.every(({ techId }) => !techId))
     return { ...STATUS_LOOKS.allocated, label: 'Not allocated' };
   return STATUS_LOOKS[status];
 }

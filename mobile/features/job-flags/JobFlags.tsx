@@ -1,12 +1,14 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { isOpen } from '@workshop/core/clock/overlay';
+import { othersClockedOn } from '@workshop/core/clock/own-clock';
 import { PAUSE_WORDS } from '@workshop/core/clock/words';
 import { Badge, Row } from '../../components';
+import { useProfile } from '../../contexts/serverData';
 import { PAUSE_ICONS, statusLook, type Look } from '../clock/StatusBadge';
 import { useCustomerNews } from '../report/useCustomerNews';
 
 /** What else to know about an unfinished job, most pressing first. */
-function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>): Look[] {
+function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>, colleagues: string[]): Look[] {
   const { pauseReason, customerWaiting, dueTime, carriedOver } = job;
   const answered = pauseReason === 'awaiting_authority' && news?.endsPause;
   const flags: (Look | false | undefined)[] = [
@@ -16,6 +18,7 @@ function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>): Look[] {
         tone: 'recommended',
         icon: PAUSE_ICONS[pauseReason],
       },
+    ...colleagues.map((name): Look => ({ label: `${name} is clocked on`, tone: 'action', icon: 'people' })),
     news?.look,
     customerWaiting && { label: 'Customer waiting', tone: 'recommended', icon: 'person' },
     dueTime !== null && { label: `Due ${dueTime}`, tone: 'quiet', icon: 'time-outline' },
@@ -26,7 +29,12 @@ function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>): Look[] {
 
 export function JobFlags({ job, withStatus }: { job: Job; withStatus?: boolean }) {
   const news = useCustomerNews(job.id);
-  const looks = [...(withStatus ? [statusLook(job)] : []), ...(isOpen(job) ? flagsOf(job, news) : [])];
+  const { user } = useProfile();
+  const colleagues = user.role === 'technician' ? othersClockedOn(job, user.id) : [];
+  const looks = [
+    ...(withStatus ? [statusLook(job)] : []),
+    ...(isOpen(job) ? flagsOf(job, news, colleagues) : []),
+  ];
   if (looks.length === 0) return null;
   return (
     <Row wrap gap="xs">

@@ -1,12 +1,13 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Row, Text, Touchable, type IconName } from '../../components';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Card, Icon, Row, Stack, Text, Touchable, type IconName } from '../../components';
 import { space, TOUCH_TARGET } from '../../styles';
 import { JobFlags } from '../job-flags/JobFlags';
 import { StatusBadge } from '../clock/StatusBadge';
-import { CountdownRing } from '../clock/Timers';
+import { CountdownRing, TimeWorked } from '../clock/Timers';
 import { TimelineSheet } from '../timeline/Timeline';
+import { hasSeveralLines, PayTypeBadge } from './JobLines';
 
 function CornerButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
   return (
@@ -19,10 +20,10 @@ function CornerButton({ icon, label, onPress }: { icon: IconName; label: string;
   );
 }
 
-function Corners({ job, onShrink }: { job: Job; onShrink: () => void }) {
+function CornerButtons({ job, onShrink, style }: { job: Job; onShrink: () => void; style?: ViewStyle }) {
   const [showsTimeline, setShowsTimeline] = useState(false);
   return (
-    <Row spread style={styles.corners}>
+    <Row spread style={style}>
       <CornerButton icon="list" label="Timeline" onPress={() => setShowsTimeline(true)} />
       <CornerButton icon="chevron-up" label="Shrink" onPress={onShrink} />
       {showsTimeline && <TimelineSheet job={job} onClose={() => setShowsTimeline(false)} />}
@@ -61,18 +62,46 @@ interface Props {
   children?: ReactNode;
 }
 
-export function ClockCard({ job, onShrink, children }: Props) {
+function FullFace({ job, onShrink }: Props) {
   return (
-    <Card aria-label="Clock">
+    <>
       <Row align="flex-start">
         <Description text={job.description} />
+        {job.lines.map(({ id, payType }) => (
+          <PayTypeBadge key={id} payType={payType} />
+        ))}
         <StatusBadge job={job} />
       </Row>
       <JobFlags job={job} />
       <View style={styles.dial}>
-        <CountdownRing job={job} />
-        {onShrink && <Corners job={job} onShrink={onShrink} />}
+        <Stack gap="sm">
+          <CountdownRing job={job} />
+          <TimeWorked job={job} centred />
+        </Stack>
+        {onShrink && <CornerButtons job={job} onShrink={onShrink} style={styles.corners} />}
       </View>
+    </>
+  );
+}
+
+/** Leaves room for the job's lines beneath, which say what the work is. */
+function CompactFace({ job, onShrink }: Props) {
+  return (
+    <Row gap="md">
+      <CountdownRing job={job} small />
+      <Stack grow gap="xs">
+        <TimeWorked job={job} />
+        <JobFlags job={job} withStatus />
+        {onShrink && <CornerButtons job={job} onShrink={onShrink} />}
+      </Stack>
+    </Row>
+  );
+}
+
+export function ClockCard({ children, ...face }: Props) {
+  return (
+    <Card aria-label="Clock">
+      {hasSeveralLines(face.job) ? <CompactFace {...face} /> : <FullFace {...face} />}
       {children}
     </Card>
   );

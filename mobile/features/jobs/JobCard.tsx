@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
-import { formatHours } from '@workshop/core/clock/countdown';
+import { formatHours, hasNoTimeYet } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { Card, Plate, Row, Stack, Text } from '../../components';
+import { workSummary } from '@workshop/core/jobs/lines';
 import { CardClockButton } from '../clock/ClockButtons';
 import { ReasonQuestion } from '../clock/ReasonQuestion';
 import { JobFlags } from '../job-flags/JobFlags';
@@ -34,12 +35,12 @@ export function JobCard({ job }: { job: Job }) {
         <Stack gap="none">
           {vehicle ? <Text variant="strong">{vehicle}</Text> : null}
           <Text variant="small" tone="quiet" numberOfLines={2}>
-            {job.description}
+            {workSummary(job)}
           </Text>
         </Stack>
         <Row spread wrap>
           <Text variant="small" tone="quiet">
-            {`${formatHours(job.allottedMinutes)} allotted`}
+            {hasNoTimeYet(job) ? 'No time allotted yet' : `${formatHours(job.allottedMinutes)} allotted`}
           </Text>
           <TimeLeft job={job} />
         </Row>

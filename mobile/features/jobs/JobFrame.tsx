@@ -24,6 +24,7 @@ import { TimeLeft } from '../clock/Timers';
 import { useJobClock } from '../clock/useJobClock';
 import { Timeline } from '../timeline/Timeline';
 import { ClockCard } from './ClockCard';
+import { hasSeveralLines, JobLines, LinesSummary } from './JobLines';
 import { JobTabs, tabFor } from './JobTabs';
 import { useRingRoom } from './useRingRoom';
 import { dotted, vehicleName } from '@workshop/core/jobs/words';
@@ -90,7 +91,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
         {(wide || showsRing) && (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            style={wide ? styles.aside : styles.above}
+            style={wide ? styles.aside : [styles.above, hasSeveralLines(job) && styles.withLines]}
             contentContainerStyle={wide ? styles.asideContent : styles.aboveContent}
           >
             <ClockCard job={job} onShrink={wide ? undefined : () => showRing(false)}>
@@ -103,8 +104,12 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
               )}
               {role === 'controller' && isOpen(job) && <ControllerButtons job={job} />}
             </ClockCard>
+            {hasSeveralLines(job) && <JobLines job={job} />}
             {wide && <Timeline job={job} />}
           </ScrollView>
+        )}
+        {!wide && !showsRing && tab.key === 'checklist' && hasSeveralLines(job) && (
+          <LinesSummary job={job} onPress={() => showRing(true)} />
         )}
         <JobTabs job={job} role={role} tab={tab} onSelect={onSelectTab} />
       </Panes>
@@ -131,7 +136,14 @@ const useStyles = themedStyles(({ colours }) => ({
   panes: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   above: { flexGrow: 0, flexShrink: 1 },
-  aboveContent: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
+  // A long repair order scrolls, and leaves the tab some room.
+  withLines: { maxHeight: '64%' },
+  aboveContent: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    gap: space.sm,
+  },
   aside: { flexGrow: 0, flexShrink: 0, width: 400, borderRightWidth: 1, borderColor: colours.line },
   asideContent: { padding: space.gutter, gap: space.md },
 }));

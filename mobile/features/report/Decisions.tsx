@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
+import { isOnJob } from '@workshop/core/jobs/lines';
 import { approvedIn, chargeOf, isPriced, minutesOf, workName } from '@workshop/core/report/offer';
 import { isClosed, isOut } from '@workshop/core/report/progress';
 import { briefDay, briefMoment, methodWords, outcomeOf } from '@workshop/core/report/words';
@@ -101,7 +102,7 @@ export function Decisions({ job, reports }: { job: Job; reports: VhcReport[] }) 
   const paused = job.status === 'paused' && job.pauseReason === 'awaiting_authority';
   return (
     <>
-      {answered && paused && job.allocatedTechId === user.id && (
+      {answered && paused && isOnJob(job, user.id) && (
         <Button
           icon="play"
           label="Resume"

@@ -1,5 +1,6 @@
 import type { ClockChange, WorkedInterval } from '@workshop/core/api/clock';
 import type { Job } from '@workshop/core/api/jobs';
+import { techniciansOf } from '@workshop/core/clock/own-clock';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { Button, ListRow, Loaded, SectionHeading, Sheet, Stack, Text } from '../../components';
@@ -8,6 +9,10 @@ import { useTimeWords } from '../clock/useTimeWords';
 import { CorrectionSheet } from './CorrectionSheet';
 import { IntervalRow } from './IntervalRow';
 import { useTimeline } from './useTimeline';
+
+/** On a shared job, a technician's pause lasts until they come back, whatever a colleague does meanwhile. */
+const resumedAfter = (interval: WorkedInterval, later: WorkedInterval[]) =>
+  (later.find(({ techId }) => techId === interval.techId) ?? later[0])?.startedAt;
 
 function Intervals({
   intervals,
@@ -31,7 +36,7 @@ function Intervals({
               <IntervalRow
                 key={interval.id}
                 interval={interval}
-                resumedAt={intervals[index + 1]?.startedAt}
+                resumedAt={resumedAfter(interval, intervals.slice(index + 1))}
                 showsName={showsNames}
                 onCorrect={onCorrect && (() => onCorrect(interval))}
               />
@@ -72,7 +77,7 @@ export function Timeline({ job }: { job: Job }) {
   const isController = useProfile().user.role === 'controller';
   const timeline = useTimeline(job.id);
   const [editing, setEditing] = useState<{ techId: string; interval?: WorkedInterval }>();
-  const { allocatedTechId: techId } = job;
+  const technicians = isController ? techniciansOf(job) : [];
   const correct = (interval: WorkedInterval) => setEditing({ techId: interval.techId, interval });
   return (
     <Stack gap="sm">
@@ -84,15 +89,16 @@ export function Timeline({ job }: { job: Job }) {
           </>
         )}
       </Loaded>
-      {isController && techId && (
+      {technicians.map(({ id: techId, name }) => (
         <Button
-          label="Add missed time"
+          key={techId}
+          label={technicians.length > 1 ? `Add missed time for ${name}` : 'Add missed time'}
           icon="add"
           variant="plain"
           compact
           onPress={() => setEditing({ techId })}
         />
-      )}
+      ))}
       {editing && <CorrectionSheet {...editing} job={job} onClose={() => setEditing(undefined)} />}
     </Stack>
   );

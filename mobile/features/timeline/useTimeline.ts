@@ -7,7 +7,9 @@ export function useTimeline(jobId: string) {
   const { user } = useProfile();
   const query = useServerData('getTimeline', { params: { id: jobId } });
   const actions = useActions(({ route, state }) => route === 'recordClockEvent' && state !== 'rejected');
-  const taps = actions.flatMap((action) => (action.route === 'recordClockEvent' ? waitingTap(action) : []));
+  const taps = actions.flatMap((action) =>
+    action.route === 'recordClockEvent' ? waitingTap(action, user.id) : [],
+  );
   const mine = { jobId, techId: user.id, techName: user.displayName };
   return {
     ...query,

@@ -1,5 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { countdownAt } from '@workshop/core/clock/countdown';
+import { workSummary } from '@workshop/core/jobs/lines';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Card, Plate, Row, Stack, Text } from '../../components';
 import { useSession } from '../../contexts/session';
@@ -33,13 +34,13 @@ export function Target({ job, onPress, children }: { job: Job; onPress?: () => v
           </Text>
         </Row>
         <Text variant="strong" tabular tone={over ? 'urgent' : 'action'}>
-          {text} {over ? 'over' : 'left'}
+          {phase === 'untimed' ? 'No time yet' : `${text} ${over ? 'over' : 'left'}`}
         </Text>
       </Row>
       <Stack gap="none">
         <Text variant="strong">{vehicleName(job)}</Text>
         <Text variant="small" tone="quiet" numberOfLines={2}>
-          {job.description}
+          {workSummary(job)}
         </Text>
       </Stack>
       {children}

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Button, Notice, PermissionCard, Sheet, Text } from '../../components';
 import { useIsOnline } from '../../contexts/session';
 import { say, stopSpeaking } from '../../services/audio/speaker';
+import { runningIn } from '../../services/clock/shown-jobs';
 import { useClocking } from '../clock/useClocking';
 import { useJobs } from '../clock/useJobs';
 import { DoubtfulAnswer, PauseQuestion, SureAnswer } from './Answers';
@@ -56,7 +57,7 @@ function Heard({ words, ...choices }: Choices & { words: string }) {
     );
   }
   const { command, exact } = meaning;
-  const answer = { ...choices, command, running: choices.jobs.find((job) => job.runningSince) };
+  const answer = { ...choices, command, running: runningIn(choices.jobs) };
   if (command.type === 'pause' && !command.reason) return <PauseQuestion {...answer} />;
   if (exact) return <SureAnswer key={command.job.id} {...answer} />;
   return (

@@ -43,8 +43,8 @@ export const clockIntent = (
   },
 });
 
-export function waitingTap(action: ActionOf<'recordClockEvent'>): WaitingTap {
+export function waitingTap(action: ActionOf<'recordClockEvent'>, techId: string): WaitingTap {
   const { id, jobId, type, reason, stoppedAt } = action.input.body;
   const at = action.answer?.at ?? stoppedAt;
-  return { id, jobId, type, reason, at: at ? Date.parse(at) : tappedAt(action) };
+  return { id, jobId, techId, type, reason, at: at ? Date.parse(at) : tappedAt(action) };
 }

@@ -1,7 +1,7 @@
 import { Refusal } from '@workshop/core/api/answer';
 import type { Job } from '@workshop/core/api/jobs';
 import { MINUTE } from '@workshop/core/time/calendar';
-import { ranOvernight } from '@workshop/core/clock/countdown';
+import { ranOvernight, runningSinceFor } from '@workshop/core/clock/countdown';
 import { isHold } from '@workshop/core/clock/intervals';
 import type { Session } from '../account/session';
 import { clockIntent } from './intents';
@@ -17,8 +17,8 @@ const LATE_NEWS = MINUTE;
 export async function keepTimeWorked(session: Session, fetched: Job[]) {
   const { client, connection, device, outbox, profile } = session;
   const job = runningIn(shownJobs(session));
-  if (!job?.runningSince || fetched.some(({ id, runningSince }) => id === job.id && runningSince !== null))
-    return;
+  const stillRuns = (each: Job) => each.id === job?.id && runningSinceFor(each, profile.user.id) !== null;
+  if (!job?.runningSince || fetched.some(stillRuns)) return;
 
   const timeline = await client.call('getTimeline', { params: { id: job.id } }).catch((error: unknown) => {
     if (!(error instanceof Refusal && error.status === 404)) throw error;

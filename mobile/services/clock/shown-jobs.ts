@@ -2,6 +2,7 @@ import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
 import type { Job } from '@workshop/core/api/jobs';
 import { toIso } from '@workshop/core/time/calendar';
 import { isOpen, withTap } from '@workshop/core/clock/overlay';
+import { byOwnClock } from '@workshop/core/clock/own-clock';
 import { expectedActions, tappedAt, type Action, type ActionOf } from '../outbox/action';
 import type { Outbox } from '../outbox/outbox';
 import type { Session } from '../account/session';
@@ -13,13 +14,14 @@ function completed(job: Job, action: ActionOf<'completeJob'>): Job {
   return { ...job, status: 'complete', carriedOver: false, completedAt: toIso(tappedAt(action)) };
 }
 
-const jobsOverlay: Overlay<'listJobs'> = {
-  recordClockEvent: (jobs, action) => withTap(jobs, waitingTap(action)),
+const jobsOverlay = (techId: string): Overlay<'listJobs'> => ({
+  recordClockEvent: (jobs, action) => withTap(jobs, waitingTap(action, techId)),
   completeJob: (jobs, action) => jobs.map((job) => completed(job, action)),
-};
+});
 
 export const jobOverlay: Overlay<'getJob'> = { completeJob: completed };
 
+/** The one of `shownJobs` that the technician is clocked on to. */
 export const runningIn = (jobs: Job[]) => jobs.find(({ runningSince }) => runningSince !== null);
 
 const TODAYS_JOBS_HASH = hashKey(TODAYS_JOBS);
@@ -29,15 +31,23 @@ const lastShown = new WeakMap<
   { snapshot: Snapshot<Job[]>; actions: readonly Action[]; jobs: Job[] }
 >();
 
-/** Today's jobs as the screen shows them. It is worked out once for each change, and an unchanged job keeps its object. */
-export function shownJobs({ snapshots, outbox }: Pick<Session, 'snapshots' | 'outbox'>): Job[] {
+/**
+ * Today's jobs as the technician's screens show them: with the waiting taps counted, and by their own clock.
+ * It is worked out once for each change, and an unchanged job keeps its object.
+ */
+export function shownJobs({ snapshots, outbox, profile }: Session): Job[] {
   const snapshot = snapshots.queries.getQueryCache().get<Snapshot<Job[]>>(TODAYS_JOBS_HASH)?.state.data;
   if (!snapshot) return NO_JOBS;
   const { actions } = outbox.state.getState();
   const last = lastShown.get(outbox);
   if (last?.snapshot === snapshot && last.actions === actions) return last.jobs;
   const unseen = expectedActions(actions).filter((action) => isMissingFrom(TODAYS_JOBS, snapshot, action));
-  const jobs = replaceEqualDeep(last?.jobs, applyOverlay(jobsOverlay, snapshot.value, unseen));
+  const techId = profile.user.id;
+  const overlaid = applyOverlay(jobsOverlay(techId), snapshot.value, unseen);
+  const jobs = replaceEqualDeep(
+    last?.jobs,
+    overlaid.map((job) => byOwnClock(job, techId)),
+  );
   lastShown.set(outbox, { snapshot, actions, jobs });
   return jobs;
 }

@@ -24,6 +24,17 @@ const migrations = [
    insert into queue select position, id, owner, action from actions;
    drop table actions;
    alter table queue rename to actions;`,
+  // Each stored job becomes one line, as on the server, and its running clock is its technician's.
+  `update snapshots set snapshot = json_set(snapshot, '$.value', json((
+     select json_group_array(json_insert(value,
+       '$.lines', json_array(json_object(
+         'id', value ->> 'id', 'code', 'A', 'description', value ->> 'description',
+         'minutes', value ->> 'plannedMinutes', 'payType', 'customer', 'techId', value ->> 'allocatedTechId',
+         'techName', null, 'workedSeconds', value ->> 'workedSeconds')),
+       '$.running', json(iif(value ->> 'runningSince' is null, json_array(),
+         json_array(json_object('techId', value ->> 'allocatedTechId', 'since', value ->> 'runningSince'))))))
+     from json_each(snapshot, '$.value'))))
+   where key ->> 0 = 'listJobs';`,
 ];
 
 const givesNoRows = (sql: string) => /^(insert|update|delete)\b/.test(sql) && !/\breturning\b/.test(sql);

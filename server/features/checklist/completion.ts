@@ -1,9 +1,11 @@
 import { toIso } from '@workshop/core/time/calendar';
+import { othersClockedOn, stillClockedOn } from '@workshop/core/clock/own-clock';
 import { completionBlock } from '@workshop/core/jobs/checklist';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import { appendToFeed } from '../feed/append';
+import { presentJob } from '../jobs/read';
 import { worksOn } from '../jobs/technicians';
 import { loadChecklist } from './items';
 
@@ -23,6 +25,10 @@ export async function completeJob(work: UserWork, job: JobRow): Promise<JobRow> 
     throw conflict('job_moved', 'This job has been moved to someone else, who will complete it.');
   }
   const block = completionBlock(job, await loadChecklist(work, job.id));
+  if (block?.code === 'still_clocked_on') {
+    const others = othersClockedOn(await presentJob(work, job), user.id);
+    if (others.length > 0) throw conflict(block.code, stillClockedOn(others));
+  }
   if (block) throw conflict(block.code, block.message);
   await appendToFeed(work, job.id, 'completion', {
     status: 'complete',

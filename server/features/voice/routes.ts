@@ -4,13 +4,14 @@ import { Refusal } from '@workshop/core/api/answer';
 import { errorBody } from '@workshop/core/api/fields';
 import { TRANSCRIBE_PATH } from '@workshop/core/api/route';
 import { MAX_RECORDING_BYTES, MAX_RECORDING_SECONDS, transcript } from '@workshop/core/api/voice';
+import { byOwnClock } from '@workshop/core/clock/own-clock';
 import { dayAt } from '@workshop/core/time/calendar';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { requireRole } from '../../platform/http/caller';
 import { implementBare, transactAs } from '../../platform/http/implement';
 import { invalidField } from '../../platform/refusals';
-import { jobsOn } from '../jobs/read';
+import { jobsOn, presentJobs } from '../jobs/read';
 import { recognise } from './recognise';
 import { missingSpeechTools, RATE } from './tools';
 import { createUnpacker } from './unpacker';
@@ -58,9 +59,10 @@ export async function voiceRoutes(app: FastifyInstance) {
     if (!available()) {
       throw new Refusal(503, 'no_recogniser', 'Speech recognition is not installed on the server.');
     }
-    const jobs = await transactAs(http, (work) =>
-      jobsOn(work, dayAt(work.now, work.dealership.timeZone), work.user.id),
-    );
+    const jobs = await transactAs(http, async (work) => {
+      const rows = await jobsOn(work, dayAt(work.now, work.dealership.timeZone), work.user.id);
+      return (await presentJobs(work, rows)).map((job) => byOwnClock(job, work.user.id));
+    });
     if (inTurn.pendingCount >= MOST_WAITING) {
       throw new Refusal(429, 'busy', 'The server is busy listening to others. Try again in a moment.');
     }
