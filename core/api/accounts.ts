@@ -12,6 +12,10 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
+/** How the DMS writes a date such as 1/6/2027. */
+export const dateOrder = z.enum(['unset', 'day_first', 'month_first']);
+export type DateOrder = z.infer<typeof dateOrder>;
+
 export const dealership = z.object({
   id,
   name: z.string(),
@@ -21,6 +25,7 @@ export const dealership = z.object({
   vatPercent: z.number(),
   pricesIncludeVat: z.boolean(),
   requireReview: z.boolean(),
+  dateOrder: dateOrder.default('unset'),
   logoId: id.nullable(),
   introClipId: id.nullable(),
   outroClipId: id.nullable(),

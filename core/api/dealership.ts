@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dealership } from './accounts';
+import { dateOrder, dealership } from './accounts';
 import { requiredText, text } from './fields';
 import { controllers, route } from './route';
 
@@ -13,6 +13,7 @@ export const dealershipFields = z.object({
   vatPercent: z.number(VAT_RANGE).min(0, VAT_RANGE).max(100, VAT_RANGE).multipleOf(0.01, VAT_RANGE),
   pricesIncludeVat: z.boolean(),
   requireReview: z.boolean(),
+  dateOrder,
 });
 
 /** A VAT rate as people type it: `20`, `17.5`, `7,7` or `20%`. */

@@ -13,6 +13,8 @@ const menuItem = z.object({
   labourMinutes: z.number(),
   partsPrice: money,
   labourPrice: money,
+  /** It has no set price, so it cannot be quoted: choosing it asks a controller for one. */
+  priceOnRequest: z.boolean().default(false),
   outsideVat: z.boolean(),
   active: z.boolean(),
 });
@@ -33,6 +35,7 @@ export const menuItemFields = z.object({
   labourMinutes,
   partsPrice: money,
   labourPrice: money,
+  priceOnRequest: z.boolean(),
   outsideVat: z.boolean(),
   active: z.boolean(),
 });

@@ -71,16 +71,27 @@ const inboxEntry = z.object({
 });
 export type InboxEntry = z.infer<typeof inboxEntry>;
 
+const scan = z.object({ barcode: z.string().min(1).max(500) });
+
 const partsTeam = ['parts', 'controller'] as const;
 
 export const partsRoutes = {
   findStockItem: route({
     method: 'GET',
     path: '/stock',
-    summary: "The stock item for a scanner's raw text or a typed part number",
+    summary: "The stock item that best fits a scanner's raw text or a typed part number",
     access: roles,
-    query: z.object({ barcode: z.string().min(1).max(500) }),
+    query: scan,
     response: stockItem,
+    follows: 'stock',
+  }),
+  matchStockItems: route({
+    method: 'GET',
+    path: '/stock/matches',
+    summary: 'Every stock item that a scan fits: its exact spelling first, then those in stock',
+    access: roles,
+    query: scan,
+    response: z.array(stockItem),
     follows: 'stock',
   }),
   searchStock: route({

@@ -21,6 +21,8 @@ const plannerStatus = z.object({
   keys: z.array(plannerKey),
   /** On the server. It has a folder inside for each kind of file. */
   folder: z.string(),
+  /** Files in the watched folder that are of the wrong type or in the wrong place. */
+  ignoredFiles: z.array(z.object({ path: z.string(), message: z.string() })),
   /** What came in by the API or the folder, newest first. */
   syncs: z.array(importRun),
   /** How many entries of the outgoing feed have never been fetched. */

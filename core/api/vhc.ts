@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LONGEST_PRICE_REQUEST } from '../quote/price-request';
 import { clientId, done, id, instant, money, requiredText, text } from './fields';
 import { job } from './jobs';
 import { labourMinutes, workName } from './menu';
@@ -9,7 +10,7 @@ import { MAX_NOTE, MAX_VHC_ITEMS, vhcTemplate } from './vhc-template';
 export const findingLabel = requiredText(100, 'Say what you found');
 export const itemNote = text(MAX_NOTE);
 export const notCheckedReason = requiredText(MAX_NOTE, 'Say why it could not be checked');
-export const priceRequest = requiredText(200, 'Say what work needs a price');
+export const priceRequest = requiredText(LONGEST_PRICE_REQUEST, 'Say what work needs a price');
 
 export const itemChanges = z
   .object({

@@ -1,16 +1,29 @@
 import { SECOND } from '../time/calendar';
 
-/** A part number without its spacing, punctuation or letter case: `1k0-698-151-a` → `1K0698151A`. */
-export const partKey = (partNumber: string) => partNumber.toUpperCase().replace(/[^\p{L}\p{N}]/gu, '');
+/** Letters and digits alone, in capitals. Labels and people often leave out the rest, so codes are matched by this. */
+export const bareKey = (code: string) => code.toUpperCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+const DIGITS_WITH_POINTS = /\d+(?:[.,]\d+)*|[^\d]+/g;
+/** The points in `11.42.7.953.129` only space it out. One that stands alone among digits is a decimal point. */
+const DECIMAL = /^\d+[.,]\d+$/;
+
+/** What makes a part the same part: `1k0-698-151-a` → `1K0698151A`, but `F-7.5` → `F7.5`, which is not `F75`. */
+export function partKey(partNumber: string): string {
+  if (!/[.,]/.test(partNumber)) return bareKey(partNumber);
+  return partNumber.replace(DIGITS_WITH_POINTS, (run) =>
+    DECIMAL.test(run) ? run.replace(',', '.') : bareKey(run),
+  );
+}
 
 /** UPC, EAN and GS1 codes are one number with more or fewer leading zeros, so all are padded to 14 digits. */
 export function barcodeKey(barcode: string): string {
-  const key = partKey(barcode);
+  const key = bareKey(barcode);
   return /^\d{8,14}$/.test(key) ? key.padStart(14, '0') : key;
 }
 
-interface Reading {
+export interface Reading {
   by: 'barcode' | 'partNumber';
+  /** A `barcodeKey` or a `partKey`. */
   key: string;
 }
 
@@ -34,17 +47,30 @@ export function readingsOf(scanned: string): Reading[] {
   return readings.filter(({ key }) => key !== '');
 }
 
-export function matchScan<Item extends { partNumber: string; barcode: string | null }>(
-  scanned: string,
-  items: readonly Item[],
-) {
-  for (const { by, key } of readingsOf(scanned)) {
-    const match = items.find(
-      (item) => key === (by === 'barcode' ? barcodeKey(item.barcode ?? '') : partKey(item.partNumber)),
+interface Scannable {
+  partNumber: string;
+  barcode: string | null;
+  onHand: number | null;
+}
+
+/** The order in which to offer the items that fit a reading: its exact spelling, then what is in stock. */
+export function bestFirst<Item extends Scannable>({ key }: Reading, items: Item[]): Item[] {
+  const rank = ({ partNumber, onHand }: Item) =>
+    partKey(partNumber) === key ? 0 : (onHand ?? 0) > 0 ? 1 : 2;
+  return [...items].sort((a, b) => rank(a) - rank(b) || a.partNumber.localeCompare(b.partNumber));
+}
+
+/** Every item that the scan's most literal reading fits, best first. */
+export function matchScan<Item extends Scannable>(scanned: string, items: readonly Item[]): Item[] {
+  for (const reading of readingsOf(scanned)) {
+    const matches = items.filter(({ barcode, partNumber }) =>
+      reading.by === 'barcode'
+        ? barcodeKey(barcode ?? '') === reading.key
+        : bareKey(partNumber) === bareKey(reading.key),
     );
-    if (match) return match;
+    if (matches.length > 0) return bestFirst(reading, matches);
   }
-  return undefined;
+  return [];
 }
 
 const OUT_OF_VIEW = 2 * SECOND;

@@ -17,12 +17,12 @@ type Named = Pick<VhcItem, 'key' | 'label'>;
 export const isSameItem = (a: Named, b: Named) =>
   (a.key !== null && a.key === b.key) || sameWords(a.label, b.label);
 
-/** Today's menu items for earlier work, and the names of lines that are no longer on the vehicle's menu. */
+/** Today's menu items for earlier work, and the names of lines that the vehicle's menu no longer prices. */
 export function requote({ lines }: Pick<EarlierWork, 'lines'>, menu: readonly MenuItem[]) {
-  const found = lines.map(
-    ({ name, menuItemId }) =>
-      menu.find(({ id }) => id === menuItemId) ?? menu.find((item) => sameWords(item.name, name)) ?? name,
-  );
+  const found = lines.map(({ name, menuItemId }) => {
+    const work = menu.find(({ id }) => id === menuItemId) ?? menu.find((item) => sameWords(item.name, name));
+    return work && !work.priceOnRequest ? work : name;
+  });
   return {
     priced: found.filter((line) => typeof line !== 'string'),
     offMenu: found.filter((line) => typeof line === 'string'),

@@ -40,6 +40,7 @@ export const aMenuItem = (fields: Partial<MenuItem> = {}): MenuItem => ({
   labourMinutes: 48,
   partsPrice: '93.00',
   labourPrice: '96.00',
+  priceOnRequest: false,
   outsideVat: false,
   active: true,
   ...fields,

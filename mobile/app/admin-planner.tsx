@@ -1,7 +1,7 @@
 import { importKinds } from '@workshop/core/api/imports';
 import { SECOND } from '@workshop/core/time/calendar';
 import { withCommas } from '@workshop/core/text/import-summary';
-import { BackHeader, Grid, Loaded, Screen, SectionHeading, SettingsCard, Text } from '../components';
+import { BackHeader, Grid, Loaded, Notice, Screen, SectionHeading, SettingsCard, Text } from '../components';
 import { useServerData } from '../contexts/serverData';
 import { copy } from '../features/planner/copy';
 import { KeysCard } from '../features/planner/KeysCard';
@@ -12,8 +12,11 @@ export function AdminPlannerScreen() {
   return (
     <Screen header={<BackHeader title="Planner sync" />}>
       <Loaded query={status}>
-        {({ syncs, keys, folder, feedWaiting }) => (
+        {({ syncs, keys, folder, ignoredFiles, feedWaiting }) => (
           <>
+            {ignoredFiles.map(({ path, message }) => (
+              <Notice key={path} tone="recommended" title={`Not imported: ${path}`} message={message} />
+            ))}
             <LastSyncs syncs={syncs} />
             {keys.length > 0 && (
               <Text variant="small" tone="quiet">
@@ -27,7 +30,7 @@ export function AdminPlannerScreen() {
                 grow
                 icon="folder-open-outline"
                 title="Watched folder"
-                sentence={`For a DMS that can only export files. This folder on the server has one inside for each of ${importKinds.join(', ')}. A file saved there is imported as soon as it is finished.`}
+                sentence={`For a DMS that can only export files. This folder on the server has one inside for each of ${importKinds.join(', ')}. A file saved in one of those is imported as soon as it is finished.`}
                 button={{ label: 'Copy path', icon: 'copy-outline', onPress: () => copy(folder) }}
               >
                 <Text selectable variant="label">

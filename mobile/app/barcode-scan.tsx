@@ -1,8 +1,8 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { BackHeader, Button, LoadingState, Notice, PermissionCard, Screen, Text } from '../components';
-import { IssueSheet } from '../features/parts/QuantitySheet';
 import { CodeEntry } from '../features/scan/CodeEntry';
+import { ScannedPartSheet } from '../features/scan/ScannedPartSheet';
 import { ScannerView } from '../features/scan/ScannerView';
 import { useCodeLookup } from '../features/scan/useCodeLookup';
 import type { ScreenProps } from './navigation/routes';
@@ -11,12 +11,12 @@ export function BarcodeScanScreen({ route, navigation }: ScreenProps<'BarcodeSca
   const { jobId } = route.params;
   const [permission] = useCameraPermissions({ request: true });
   const [mode, setMode] = useState<'camera' | 'typing' | 'broken'>('camera');
-  const cameraFailed = useCallback(() => setMode('broken'), []);
+  const cameraFailed = () => setMode('broken');
   const lookup = useCodeLookup(jobId);
   const header = <BackHeader title="Scan a part" />;
   const issued = () => navigation.popTo('JobDetail', { jobId, tab: 'parts' });
   const sheet = lookup.data && (
-    <IssueSheet jobId={jobId} picked={lookup.data} onClose={lookup.reset} onIssued={issued} />
+    <ScannedPartSheet jobId={jobId} matches={lookup.data} onClose={lookup.reset} onIssued={issued} />
   );
 
   if (!permission)

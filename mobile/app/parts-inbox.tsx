@@ -1,7 +1,8 @@
+import { needsAnswer } from '@workshop/core/parts/inbox';
 import type { InboxEntry } from '@workshop/core/api/parts';
 import { EmptyState, Grid, Header, Loaded, Screen, SectionHeading, Text } from '../components';
 import { useProfile, useServerData } from '../contexts/serverData';
-import { InboxCard, needsAnswer } from '../features/parts/InboxCard';
+import { InboxCard } from '../features/parts/InboxCard';
 import type { ScreenProps } from './navigation/routes';
 
 export function PartsInboxScreen({ navigation }: ScreenProps<'PartsInbox'>) {

@@ -2,13 +2,12 @@ import type { EarlierWork } from '@workshop/core/api/follow-ups';
 import type { MenuItem } from '@workshop/core/api/menu';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { priceMenuItem } from '@workshop/core/quote/lines';
+import { priceRequestFor } from '@workshop/core/quote/price-request';
 import { isFinding } from '@workshop/core/vhc/findings';
 import { oneOffItem } from '@workshop/core/vhc/edits';
 import { useEnqueue, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { addFinding, addLine, editItem } from '../vhc/intents';
-
-const LONGEST_PRICE_REQUEST = 200;
 
 /** Raises earlier work on today's health check, as ordinary edits so that it works offline. */
 export function useQuoteAgain(jobId: string) {
@@ -42,7 +41,7 @@ export function useQuoteAgain(jobId: string) {
       );
     }
     if (offMenu.length > 0)
-      await enqueue(editItem(item, { priceRequest: offMenu.join(', ').slice(0, LONGEST_PRICE_REQUEST) }));
+      await enqueue(editItem(item, { priceRequest: priceRequestFor(item.priceRequest, offMenu) }));
     return item.id;
   };
 }

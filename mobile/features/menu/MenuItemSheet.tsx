@@ -2,6 +2,7 @@ import { menuItemFields, type MenuItem, type MenuItemFields } from '@workshop/co
 import { chargeFor, toMinor } from '@workshop/core/quote/money';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import {
   Button,
   FormSwitch,
@@ -18,13 +19,24 @@ import { useSession } from '../../contexts/session';
 import { typedList, typedMinutes, typedMoney } from '../quote/typedFields';
 import { useMoney } from '../../contexts/useMoney';
 
-const schema = menuItemFields.extend({
+const pricedItem = menuItemFields.extend({
   makes: typedList(/[,;]/, menuItemFields.shape.makes),
   models: typedList(/[,;]/, menuItemFields.shape.models),
   labourMinutes: typedMinutes,
   partsPrice: typedMoney,
   labourPrice: typedMoney,
+  priceOnRequest: z.literal(false),
 });
+const notAsked = z.string().transform(() => undefined);
+const schema = z.discriminatedUnion('priceOnRequest', [
+  pricedItem,
+  pricedItem.extend({
+    priceOnRequest: z.literal(true),
+    partsPrice: notAsked,
+    labourPrice: notAsked,
+    labourMinutes: notAsked,
+  }),
+]);
 
 /** Edits a menu item, or makes one if none is given. */
 export function MenuItemSheet({ item, onClose }: { item?: MenuItem; onClose: () => void }) {
@@ -32,26 +44,31 @@ export function MenuItemSheet({ item, onClose }: { item?: MenuItem; onClose: () 
   const money = useMoney();
   const { device } = useSession();
   const [id] = useState(() => item?.id ?? device.newId());
+  const priced = item?.priceOnRequest ? undefined : item;
   const { control, handleSubmit, formState } = useSchemaForm(schema, {
     name: item?.name ?? '',
     makes: item?.makes.join(', ') ?? '',
     models: item?.models.join(', ') ?? '',
     labourMinutes: String(item?.labourMinutes ?? ''),
-    partsPrice: item?.partsPrice ?? '',
-    labourPrice: item?.labourPrice ?? '',
+    partsPrice: priced?.partsPrice ?? '',
+    labourPrice: priced?.labourPrice ?? '',
+    priceOnRequest: item?.priceOnRequest ?? false,
     outsideVat: item?.outsideVat ?? false,
     active: item?.active ?? true,
   });
-  const save = useCommand((call, body: MenuItemFields) => call('saveMenuItem', { params: { id }, body }), {
-    onSuccess({ name }) {
-      onClose();
-      toast(`Saved “${name}”`);
+  const save = useCommand(
+    (call, body: Partial<MenuItemFields>) => call('saveMenuItem', { params: { id }, body }),
+    {
+      onSuccess({ name }) {
+        onClose();
+        toast(`Saved “${name}”`);
+      },
     },
-  });
+  );
 
-  const [parts, labour, outsideVat] = useWatch({
+  const [parts, labour, outsideVat, onRequest] = useWatch({
     control,
-    name: ['partsPrice', 'labourPrice', 'outsideVat'],
+    name: ['partsPrice', 'labourPrice', 'outsideVat', 'priceOnRequest'],
   });
   const [partsPrice, labourPrice] = [parts, labour].map((typed) => typedMoney.safeParse(typed).data);
   const charge =
@@ -70,15 +87,32 @@ export function MenuItemSheet({ item, onClose }: { item?: MenuItem; onClose: () 
       }
     >
       <FormText control={control} name="name" label="Name" hint="As the customer will read it." />
-      <Row align="flex-start">
-        <FormText control={control} name="partsPrice" label="Parts price" {...price} />
-        <FormText control={control} name="labourPrice" label="Labour price" {...price} />
-      </Row>
-      <Text variant="small" tone="quiet">
-        Enter prices {dealership.pricesIncludeVat ? 'with' : 'before'} VAT.
-        {charge && ` The customer pays ${money(charge.total)}, of which ${money(charge.vat)} is VAT.`}
-      </Text>
-      <FormText control={control} name="labourMinutes" label="Labour time" unit="min" inputMode="numeric" />
+      <FormSwitch
+        control={control}
+        name="priceOnRequest"
+        label="Price on request"
+        detail="Choosing it asks a controller for a price"
+        last
+      />
+      {!onRequest && (
+        <>
+          <Row align="flex-start">
+            <FormText control={control} name="partsPrice" label="Parts price" {...price} />
+            <FormText control={control} name="labourPrice" label="Labour price" {...price} />
+          </Row>
+          <Text variant="small" tone="quiet">
+            Enter prices {dealership.pricesIncludeVat ? 'with' : 'before'} VAT.
+            {charge && ` The customer pays ${money(charge.total)}, of which ${money(charge.vat)} is VAT.`}
+          </Text>
+          <FormText
+            control={control}
+            name="labourMinutes"
+            label="Labour time"
+            unit="min"
+            inputMode="numeric"
+          />
+        </>
+      )}
       <FormText
         control={control}
         name="makes"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { MenuItem } from '@workshop/core/api/menu';
 import { MenuIndex, SEARCH_PAUSE_MS } from '@workshop/core/quote/menu';
 import { priceMenuItem } from '@workshop/core/quote/lines';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Badge, Button, EmptyState, ListRow, SearchField, Text, useListStyle } from '../../components';
@@ -13,23 +13,11 @@ import { useMoney } from '../../contexts/useMoney';
 
 const fitment = ({ makes, models }: MenuItem) => dotted(makes.join(', ') || 'Every make', models.join(', '));
 
-export function MenuList({ menu, onOpen }: { menu: MenuItem[]; onOpen: (item: MenuItem) => void }) {
-  const navigation = useNavigation();
-  const { dealership } = useProfile();
-  const money = useMoney();
-  const listStyle = useListStyle();
-  const [typed, setTyped] = useState('');
-  const [search] = useDebounce(typed.trim(), SEARCH_PAUSE_MS);
-  // Here a make or model is searched for as well as a name.
-  const index = useMemo(
-    () =>
-      new MenuIndex(
-        menu.map((item) => ({ item, name: [item.name, ...item.makes, ...item.models].join(' ') })),
-      ),
-    [menu],
-  );
-  const shown = useMemo(() => (search ? index.search(search) : index.items), [index, search]);
+type Listed = { item: MenuItem; name: string };
+type OnOpen = (item: MenuItem) => void;
 
+export function MenuList({ menu, onOpen }: { menu: MenuItem[]; onOpen: OnOpen }) {
+  const navigation = useNavigation();
   if (menu.length === 0) {
     return (
       <EmptyState
@@ -41,6 +29,19 @@ export function MenuList({ menu, onOpen }: { menu: MenuItem[]; onOpen: (item: Me
       </EmptyState>
     );
   }
+  // Here a make or model is searched for as well as a name.
+  const listed = menu.map((item) => ({ item, name: [item.name, ...item.makes, ...item.models].join(' ') }));
+  return <SearchedMenu index={new MenuIndex(listed)} onOpen={onOpen} />;
+}
+
+/** The typing is kept here, below the index, so that a key press never builds that again. */
+function SearchedMenu({ index, onOpen }: { index: MenuIndex<Listed>; onOpen: OnOpen }) {
+  const { dealership } = useProfile();
+  const money = useMoney();
+  const listStyle = useListStyle();
+  const [typed, setTyped] = useState('');
+  const [search] = useDebounce(typed.trim(), SEARCH_PAUSE_MS);
+  const shown = search ? index.search(search) : index.items;
   return (
     <FlatList
       data={shown}
@@ -58,7 +59,7 @@ export function MenuList({ menu, onOpen }: { menu: MenuItem[]; onOpen: (item: Me
           right={
             item.active ? (
               <Text variant="strong" tabular>
-                {money(priceMenuItem(item, dealership).priceTotal)}
+                {item.priceOnRequest ? 'On request' : money(priceMenuItem(item, dealership).priceTotal)}
               </Text>
             ) : (
               <Badge label="Off the menu" />

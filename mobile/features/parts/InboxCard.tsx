@@ -1,12 +1,9 @@
 import type { InboxEntry } from '@workshop/core/api/parts';
+import { holdsUpTechnician, needsAnswer } from '@workshop/core/parts/inbox';
 import { weekdayMoment } from '@workshop/core/report/words';
 import { Badge, Card, Plate, Row, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { dotted, vehicleName } from '@workshop/core/jobs/words';
-
-const holdsUpTechnician = ({ job }: InboxEntry) => job.pauseReason === 'awaiting_parts';
-export const needsAnswer = (entry: InboxEntry) =>
-  holdsUpTechnician(entry) || entry.unreadNotes + entry.openRequests > 0;
 
 export function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress: () => void }) {
   const { job, technicianName, unreadNotes, openRequests, lastMessage, lastAt } = entry;

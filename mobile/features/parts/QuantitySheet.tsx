@@ -2,8 +2,7 @@ import type { StockItem } from '@workshop/core/api/parts';
 import { describePart, readQuantity } from '@workshop/core/parts/quantity';
 import { useState, type ReactNode } from 'react';
 import { Button, Notice, Row, Sheet, TextField, toast } from '../../components';
-import { dotted } from '@workshop/core/jobs/words';
-import { usePartEdits, type PickedPart } from './useParts';
+import { partFacts, usePartEdits, type PickedPart } from './useParts';
 
 interface Props<Picked> {
   jobId: string;
@@ -50,12 +49,7 @@ function PartSheet({
   footer: ReactNode;
   children: ReactNode;
 }) {
-  const facts = [
-    picked.partNumber,
-    'qty' in picked && `${picked.qty} on this job`,
-    picked.onHand !== null && `${picked.onHand} on hand`,
-  ];
-  return <Sheet title={picked.description} caption={dotted(...facts)} {...sheet} />;
+  return <Sheet title={picked.description} caption={partFacts(picked)} {...sheet} />;
 }
 
 export function IssueSheet({

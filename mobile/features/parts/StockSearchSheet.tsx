@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useIsOnline } from '../../contexts/session';
+import { partFacts } from './useParts';
 
 const TYPING_PAUSE = 200;
 const LONGEST_SEARCH = 100;
@@ -73,11 +74,7 @@ export function StockSearchSheet({ title, onPick, onScan, onClose }: Props) {
                 />
               }
               renderItem={({ item }) => (
-                <ListRow
-                  title={item.description}
-                  detail={`${item.partNumber} · ${item.onHand} on hand`}
-                  onPress={() => onPick(item)}
-                />
+                <ListRow title={item.description} detail={partFacts(item)} onPress={() => onPick(item)} />
               )}
             />
           )}

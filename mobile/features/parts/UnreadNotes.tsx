@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
-import { memo, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Badge, Row, toast } from '../../components';
 import { useProfile } from '../../contexts/serverData';
@@ -12,13 +12,13 @@ export function useUnreadNotes(jobId: string) {
   return useNotes(jobId).data?.filter((note) => isUnreadBy(role, note)) ?? [];
 }
 
-export const UnreadNotesBadge = memo(function UnreadNotesBadge({ jobId }: { jobId: string }) {
+export function UnreadNotesBadge({ jobId }: { jobId: string }) {
   return useUnreadNotes(jobId).length > 0 ? (
     <Row>
       <Badge label="News from parts" tone="action" icon="chatbubble" />
     </Row>
   ) : null;
-});
+}
 
 function JobWatcher({ job }: { job: Job }) {
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import type { Part, StockItem } from '@workshop/core/api/parts';
+import { dotted } from '@workshop/core/jobs/words';
 import { describePart, roundQuantity } from '@workshop/core/parts/quantity';
 import { useEnqueue, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
@@ -40,6 +41,13 @@ export const useParts = (jobId: string) => useServerData('listParts', { params: 
 
 /** A row that is already on the job, or a stock item that is not. */
 export type PickedPart = Part | StockItem;
+
+export const partFacts = (part: PickedPart) =>
+  dotted(
+    part.partNumber,
+    'qty' in part && `${part.qty} on this job`,
+    part.onHand !== null && `${part.onHand} on hand`,
+  );
 
 /** A stock item that was prepared for this job is issued from that row first. */
 export const preferPrepared = (item: StockItem, parts: readonly Part[]): PickedPart =>

@@ -8,7 +8,7 @@ import { dotted } from '@workshop/core/jobs/words';
 
 export const hadProblems = ({ result }: ImportRun) => !result || result.rejectedRows > 0;
 
-function standingOf({ result }: ImportRun) {
+function badgeFor({ result }: ImportRun) {
   if (!result) return { label: 'Failed', tone: 'urgent' } as const;
   return result.rejectedRows > 0
     ? ({ label: 'Rows rejected', tone: 'recommended' } as const)
@@ -18,12 +18,12 @@ function standingOf({ result }: ImportRun) {
 export function SyncCard({ run }: { run: ImportRun }) {
   const { timeZone } = useProfile().dealership;
   const { kind, source, fileName, startedAt, result, failure } = run;
-  const standing = standingOf(run);
+  const badge = badgeFor(run);
   return (
-    <Card stripe={standing.tone}>
+    <Card stripe={badge.tone}>
       <Row spread wrap>
         <Text variant="strong">{importNames[kind]}</Text>
-        <Badge {...standing} icon={TONE_ICONS[standing.tone]} />
+        <Badge {...badge} icon={TONE_ICONS[badge.tone]} />
       </Row>
       <Text variant="small" tone="quiet">
         {dotted(briefMoment(startedAt, timeZone), source === 'api' ? 'API' : 'Watched folder', fileName)}

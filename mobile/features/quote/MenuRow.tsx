@@ -13,8 +13,10 @@ interface Props {
 
 export const MenuRow = memo(function MenuRow({ work, dealership, onPick }: Props) {
   const priced = priceMenuItem(work, dealership);
-  const price = formatMoney(toMinor(priced.priceTotal), dealership.currency);
-  const detail = describeWork(priced);
+  const price = work.priceOnRequest
+    ? 'On request'
+    : formatMoney(toMinor(priced.priceTotal), dealership.currency);
+  const detail = work.priceOnRequest ? 'A controller gives the price' : describeWork(priced);
   return (
     <ListRow
       title={work.name}
@@ -26,7 +28,7 @@ export const MenuRow = memo(function MenuRow({ work, dealership, onPick }: Props
           <Text variant="strong" tabular>
             {price}
           </Text>
-          <Icon name="add-circle" size={30} tone="action" />
+          <Icon name={work.priceOnRequest ? 'help-circle' : 'add-circle'} size={30} tone="action" />
         </>
       }
     />

@@ -1,6 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { MenuItem } from '@workshop/core/api/menu';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
+import { priceRequestFor } from '@workshop/core/quote/price-request';
 import { useState } from 'react';
 import { Button, Loaded, Sheet } from '../../components';
 import { useProfile } from '../../contexts/serverData';
@@ -19,12 +20,19 @@ interface Props {
 
 /** Menu Pricing: the work that is priced for this vehicle, with what fits the finding on top. */
 export function MenuSheet({ job: { vehicle }, item, items, similar }: Props) {
-  const { openSheet, closeSheet } = useInspection();
+  const { openSheet, closeSheet, edit } = useInspection();
   const menu = useMenu(vehicle);
   const controller = useProfile().user.role === 'controller';
   const [store] = useState(createMenuSearch);
   const addWork = useAddWork(item, items);
-  const onPick = async (work: MenuItem) => (await addWork(work)) && closeSheet();
+
+  async function onPick(work: MenuItem) {
+    if (work.priceOnRequest && controller) return openSheet('oneOffLine', item, work.name);
+    const saved = work.priceOnRequest
+      ? edit(item, { priceRequest: priceRequestFor(item.priceRequest, [work.name]) })
+      : addWork(work);
+    if (await saved) closeSheet();
+  }
 
   return (
     <Sheet

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createScanGate } from '@workshop/core/parts/barcode';
 import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components';
 import { prepareBarcodeDecoder } from '../../services/device/barcode-decoder';
@@ -26,10 +26,7 @@ export function ScannerView({ onScan, onFailure }: Props) {
   // The browser's scanner keeps the first handler that it is given.
   const latest = useRef(onScan);
   useEffect(() => void (latest.current = onScan));
-  const sighted = useCallback(
-    ({ data }: BarcodeScanningResult) => isNewScan(data, Date.now()) && latest.current(data),
-    [isNewScan],
-  );
+  const sighted = ({ data }: BarcodeScanningResult) => isNewScan(data, Date.now()) && latest.current(data);
 
   return (
     <View style={styles.view}>

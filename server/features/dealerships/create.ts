@@ -24,6 +24,7 @@ export function createDealership<Result>(
     vatPercent: 20,
     pricesIncludeVat: true,
     requireReview: false,
+    dateOrder: 'unset',
     logoId: null,
     introClipId: null,
     outroClipId: null,

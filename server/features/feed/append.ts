@@ -20,8 +20,9 @@ export async function appendToFeed(
   kind: FeedKind,
   data: object,
 ) {
+  const id = uuidv7({ msecs: now });
   await insertEntry(db, {
-    id: uuidv7({ msecs: now }),
+    id,
     dealershipId: dealership.id,
     jobId,
     kind,
@@ -29,4 +30,5 @@ export async function appendToFeed(
     at: now,
     sequence: ++written,
   });
+  return id;
 }

@@ -16,6 +16,8 @@ export interface Target {
   dealership: Dealership;
   kind: ImportKind;
   dryRun?: boolean;
+  /** Set when a file is tried again. One that a later import has superseded gives only records that no import has. */
+  retry?: 'latest' | 'superseded';
 }
 
 /** Saves a table's good rows in short transactions, letting other requests run between them. */
@@ -26,7 +28,9 @@ export async function applyTable(
 ): Promise<ImportResult> {
   const { services, dealership } = target;
   const kind = kinds[target.kind];
-  const importer = await transact(services, { dealership }, async (work) => kind.begin(work));
+  const importer = await transact(services, { dealership }, async (work) =>
+    kind.begin(work, target.retry !== undefined),
+  );
   const context = { ...dealership, ...table.conventions };
   const reading = { fields: kind.fields, columns: table.columns, context, importer };
   const tally = new Tally(kind.fields, table);
@@ -36,9 +40,7 @@ export async function applyTable(
   for await (const batch of recordBatches(table, kind.batchRows, keyReader(reading))) {
     const candidates = batch.flatMap((rows) => examine(rows) ?? []);
     if (candidates.length > 0) {
-      const outcomes = await inTransaction(target, (work) =>
-        saveBatch(work, target.kind, importer, candidates),
-      );
+      const outcomes = await inTransaction(target, (work) => saveBatch(work, target, importer, candidates));
       candidates.forEach(({ rows, notes }, at) => {
         const outcome = outcomes[at] ?? 'unchanged';
         tally.count(rows, outcome);
@@ -77,7 +79,7 @@ async function inTransaction(
 
 async function saveBatch(
   work: Work,
-  kind: ImportKind,
+  { kind, retry }: Target,
   importer: Importer<Fields, object>,
   batch: Candidate[],
 ) {
@@ -87,7 +89,8 @@ async function saveBatch(
     kind,
     batch.map(({ key }) => key),
   );
-  const entries = batch.map(({ key, values, incomplete, note }): Entry<object> => {
+  const wanted = batch.filter(({ key }) => retry !== 'superseded' || !lastImport.has(key));
+  const entries = wanted.map(({ key, values, incomplete, note }): Entry<object> => {
     const last = lastImport.get(key) ?? {};
     const changed: Record<string, unknown> = {};
     // A blank that was always blank is no change, so it never wipes what somebody typed in the app.
@@ -96,10 +99,11 @@ async function saveBatch(
     }
     return { key, stated: values, changed, values: { ...last, ...changed }, incomplete, note };
   });
-  const outcomes = await importer.save(work, entries);
+  const outcomes = entries.length > 0 ? await importer.save(work, entries) : [];
   const taken = entries.filter(
     ({ changed }, at) => !(outcomes[at] instanceof Problem) && Object.keys(changed).length > 0,
   );
   await remember(work, kind, taken);
-  return outcomes;
+  const outcomeOf = new Map(wanted.map((candidate, at) => [candidate, outcomes[at]]));
+  return batch.map((candidate) => outcomeOf.get(candidate) ?? 'unchanged');
 }

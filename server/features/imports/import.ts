@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@workshop/core/api/answer';
 import type { ImportKind, ImportPreview, ImportResult, ImportRun } from '@workshop/core/api/imports';
+import { dayAt } from '@workshop/core/time/calendar';
 import { transact, type Work } from '../../platform/work';
 import { applyTable, type Target } from './apply';
+import type { Calendar } from './cells/date-order';
 import { kinds } from './kinds';
 import { lockSubject } from './memory';
 import { describeColumns } from './preview';
@@ -23,6 +25,12 @@ interface ImportRequest extends Target {
 
 const RECORD_PROGRESS_EVERY = 250;
 
+const RETRY_NOTES = {
+  latest: 'This file was tried again after a change in Admin.',
+  superseded:
+    'This file was tried again after a change in Admin. A later import has come in, so only new records were taken.',
+};
+
 const inWork = <Result>({ services, dealership }: Target, run: (work: Work) => Promise<Result>) =>
   transact(services, { dealership }, run);
 
@@ -33,6 +41,11 @@ export const fieldHeadings = (kind: ImportKind): FieldHeadings[] =>
     shows: read.shows,
   }));
 
+export const calendarFor = ({ services, dealership, kind }: Target): Calendar => ({
+  dateOrder: dealership.dateOrder,
+  today: kind === 'jobs' ? dayAt(services.now(), dealership.timeZone) : undefined,
+});
+
 async function tableIn(request: Target, bytes: Buffer): Promise<Table> {
   const chosen = await inWork(request, (work) => lockSubject(work, request.kind));
   return readTable({
@@ -40,6 +53,7 @@ async function tableIn(request: Target, bytes: Buffer): Promise<Table> {
     chosen,
     fields: fieldHeadings(request.kind),
     sortBy: kinds[request.kind].sortBy,
+    calendar: calendarFor(request),
   });
 }
 
@@ -91,6 +105,7 @@ export const importFile = (request: ImportRequest, read: Buffer | (() => Promise
       throw new UnreadableFile(
         `${problem} Correct the file, or preview it in Admin, under Imports, to match its headings.`,
       );
+    if (request.retry) table.notes.push(RETRY_NOTES[request.retry]);
     return apply(table);
   });
 

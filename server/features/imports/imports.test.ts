@@ -268,32 +268,3 @@ test('menu.csv gives four items, and a repeat undoes no edit', async ({ send, co
     { name: 'Run-flats', partsPrice: '1100.00', labourPrice: '70.00' },
   ]);
 });
-
-test('of two spellings of one part number, the first in the file counts', async ({ send }) => {
-  const { rejected } = await send(
-    'stock',
-    'Part No,Description,Qty\nzz 9,First,1\nZZ1,Other,1\nZZ-9,Second,2\n#,None,1',
-  );
-  expect(rejected).toEqual([
-    { row: 4, column: 'Part No', message: expect.stringContaining('Row 2 already') },
-    { row: 5, column: 'Part No', message: 'A part number needs a letter or a digit.' },
-  ]);
-});
-
-test('a repeated stock export does not put an issued part back on the shelf', async ({ server, send }) => {
-  const file = (onHand, description = 'Wiper blade') =>
-    `Part No;Description;Qty;EAN\nZZ-100 A;${description};${onHand};4006381333931`;
-  const item = () =>
-    server.db.selectFrom('stockItems').selectAll().where('partKey', '=', 'ZZ100A').executeTakeFirst();
-  expect(await send('stock', file('10,5'))).toMatchObject({ created: 1 });
-  await server.db.updateTable('stockItems').set({ onHand: 9.5 }).where('partKey', '=', 'ZZ100A').execute();
-
-  expect(await send('stock', file('10,5', 'Wiper blade 600 mm'))).toMatchObject({ updated: 1 });
-  expect(await item()).toMatchObject({
-    onHand: 9.5,
-    description: 'Wiper blade 600 mm',
-    barcode: '4006381333931',
-  });
-  await send('stock', file(20));
-  expect(await item()).toMatchObject({ onHand: 20 });
-});

@@ -92,5 +92,6 @@ export interface Kind<Of extends Fields = Fields, Values extends object = object
   batchRows: number;
   /** Where the file's order means nothing. Sorted rows reach an index together, which saves most of the writing. */
   sortBy?: string;
-  begin(work: Work): Promise<Importer<Of, Values>> | Importer<Of, Values>;
+  /** `stale` is set when a file is tried again, so that what it says may be out of date. */
+  begin(work: Work, stale: boolean): Promise<Importer<Of, Values>> | Importer<Of, Values>;
 }

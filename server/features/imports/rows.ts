@@ -1,9 +1,12 @@
-import { CellError, type Cell, type CellContext } from './cells/cell';
+import { CellError, UNCALCULATED, type Cell, type CellContext } from './cells/cell';
 import { Problem, type Field, type Fields, type Row } from './kind';
 import type { Column } from './table/table';
 
 /** `unread` holds the optional cells that could not be read, and `absent` the required fields with no value. */
 type ReadRow = { row: Row<Fields>; unread: Problem[]; absent: string[] } | { problems: Problem[] };
+
+const NO_STORED_VALUE =
+  'This formula has no stored value. Open the workbook in a spreadsheet and save it again.';
 
 const isEssential = (field: Field) => Boolean(field.required ?? field.identifies);
 
@@ -55,6 +58,7 @@ export function rowReader(fields: Fields, columns: Column[], context: CellContex
         continue;
       }
       try {
+        if (cell === UNCALCULATED) throw new CellError(NO_STORED_VALUE);
         const value = field.read(cell, context);
         if ((row[target] ?? value) !== value)
           throw new CellError('Another column of this row says otherwise.');

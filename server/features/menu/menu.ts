@@ -14,6 +14,7 @@ const toMenuItem = (row: MenuRow): MenuItem => ({
   models: fromJson(row.models),
   partsPrice: toDecimal(row.partsPrice),
   labourPrice: toDecimal(row.labourPrice),
+  priceOnRequest: row.priceOnRequest === 1,
   outsideVat: row.outsideVat === 1,
   active: row.active === 1,
 });
@@ -24,6 +25,7 @@ export const toMenuRow = (item: MenuItem): MenuRow => ({
   models: toJson(item.models),
   partsPrice: toMinor(item.partsPrice),
   labourPrice: toMinor(item.labourPrice),
+  priceOnRequest: toFlag(item.priceOnRequest),
   outsideVat: toFlag(item.outsideVat),
   active: toFlag(item.active),
 });
@@ -51,8 +53,10 @@ async function createMenuItem(work: Work, id: string, given: Partial<MenuItemFie
   const fields = menuItemFields.safeParse({
     makes: [],
     models: [],
+    priceOnRequest: false,
     outsideVat: false,
     active: true,
+    ...(given.priceOnRequest && { labourMinutes: 0, partsPrice: '0', labourPrice: '0' }),
     ...given,
   });
   if (!fields.success) {
@@ -86,6 +90,12 @@ export async function saveMenuItem(
     .executeTakeFirst();
   if (!locked) return createMenuItem(work, id, given);
   const row = toMenuRow({ ...toMenuItem(locked), ...given });
+  if (locked.priceOnRequest && !row.priceOnRequest && !(given.partsPrice && given.labourPrice)) {
+    throw invalidField(
+      given.partsPrice ? 'labourPrice' : 'partsPrice',
+      'Give both prices, now that this item has a set price',
+    );
+  }
   await work.db.updateTable('menuItems').set(row).where('id', '=', id).execute();
   return toMenuItem(row);
 }

@@ -2,17 +2,15 @@ import { openStatuses } from '@workshop/core/api/jobs';
 import type { InboxEntry } from '@workshop/core/api/parts';
 import { dayAt, toIsoOrNull } from '@workshop/core/time/calendar';
 import { isOpen } from '@workshop/core/clock/overlay';
+import { holdsUpTechnician, needsAnswer } from '@workshop/core/parts/inbox';
 import type { Work } from '../../platform/work';
 import { jobsOn, presentJobs } from '../jobs/read';
 
 const MOST_FROM_OTHER_DAYS = 200;
 
-const holdsUpTechnician = ({ job }: InboxEntry) =>
-  job.status === 'paused' && job.pauseReason === 'awaiting_parts';
-
 function urgency(entry: InboxEntry) {
   if (holdsUpTechnician(entry)) return 0;
-  if (entry.unreadNotes + entry.openRequests > 0) return 1;
+  if (needsAnswer(entry)) return 1;
   return entry.lastAt ? 2 : 3;
 }
 

@@ -114,7 +114,7 @@ export async function issuePart(
       `Issued ${describePart({ qty, description })} (${partNumber}) with ${had} on hand. Please check the stock.`,
     );
   }
-  await appendToFeed(work, part.jobId, 'issued_part', {
+  const feedEntryId = await appendToFeed(work, part.jobId, 'issued_part', {
     partId,
     partNumber,
     description,
@@ -122,4 +122,5 @@ export async function issuePart(
     issuedBy: user.id,
     issuedAt: toIso(tappedAt),
   });
+  await db.updateTable('parts').set({ feedEntryId }).where('id', '=', part.id).execute();
 }

@@ -49,7 +49,7 @@ export async function dmsRoutes(scope: FastifyInstance) {
         ...http.query,
       } as const;
       return Array.isArray(http.body)
-        ? importTable(request, tableFromJson(request.kind, http.body))
+        ? importTable(request, tableFromJson(request, http.body))
         : importFile(request, fileIn(http));
     },
   );

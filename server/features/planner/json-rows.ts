@@ -1,8 +1,10 @@
-import type { ImportKind } from '@workshop/core/api/imports';
 import { z } from 'zod';
 import { invalidField } from '../../platform/refusals';
+import type { Target } from '../imports/apply';
+import { dateEvidence } from '../imports/cells/date-order';
 import { tidyCell } from '../imports/cells/tidy';
-import { fieldHeadings } from '../imports/import';
+import { calendarFor, fieldHeadings } from '../imports/import';
+import { kinds } from '../imports/kinds';
 import { headingMatcher } from '../imports/table/headings';
 import { pagesOf, type Table } from '../imports/table/table';
 
@@ -19,7 +21,8 @@ function toCell(given: z.infer<typeof value> | undefined) {
 }
 
 /** Lets JSON take the same path as a file. A property that is left out is not given, and null is a blank cell. */
-export function tableFromJson(kind: ImportKind, rows: z.infer<typeof jsonRows>): Table {
+export function tableFromJson(target: Target, rows: z.infer<typeof jsonRows>): Table {
+  const { kind } = target;
   const names = [...new Set(rows.flatMap((row) => Object.keys(row)))];
   const match = headingMatcher(fieldHeadings(kind), []);
   const columns = names.map((heading) => {
@@ -27,9 +30,12 @@ export function tableFromJson(kind: ImportKind, rows: z.infer<typeof jsonRows>):
     if (!field) throw invalidField(heading, `"${heading}" is not a field of ${kind}. Nothing was imported.`);
     return { heading, field };
   });
+  const dateNames = columns.filter(({ field }) => kinds[kind].fields[field]?.read.shows === 'contraryDate');
+  const dates = rows.flatMap((row) => dateNames.map(({ heading }) => String(row[heading] ?? '')));
+  const { looksMonthFirst } = dateEvidence(dates, calendarFor(target)).conventions;
   return {
     columns,
-    conventions: { decimalMark: '.', monthFirstExample: null },
+    conventions: { decimalMark: '.', contraryDate: null, looksMonthFirst },
     notes: [],
     rowCount: rows.length,
     pages: pagesOf(rows.map((row, at) => [at + 1, names.map((name) => toCell(row[name]))])),

@@ -1,10 +1,11 @@
 import { SECOND } from '@workshop/core/time/calendar';
 import type { FastifyInstance } from 'fastify';
-import { implement } from '../../platform/http/implement';
+import { implement, implementBare, transactAs } from '../../platform/http/implement';
 import { presentRun, runsOf } from '../imports/runs';
 import { dmsRoutes } from './dms-routes';
 import { folderOf, importDroppedFiles } from './dropped-files';
 import { countUnfetched } from './feed';
+import { listIgnored } from './folder-listing';
 import { addKey, listKeys, revokeKey } from './keys';
 import { folderWatcher } from './watched-folder';
 
@@ -12,19 +13,27 @@ import { folderWatcher } from './watched-folder';
 const LOOK_EVERY = 5 * SECOND;
 
 export async function plannerRoutes(app: FastifyInstance) {
-  implement(app, 'getPlannerStatus', async (work) => ({
-    keys: await listKeys(work),
-    folder: folderOf(work.services, work.dealership.id),
-    syncs: (
-      await runsOf(work)
-        .selectAll()
-        .where('source', 'in', ['api', 'folder'])
-        .where('state', '!=', 'running')
-        .orderBy('number', 'desc')
-        .execute()
-    ).map(presentRun),
-    feedWaiting: await countUnfetched(work),
-  }));
+  implementBare(app, 'getPlannerStatus', async ({ http }) => {
+    const folder = folderOf(app.services, http.caller.dealership.id);
+    // Read outside the transaction, since a network share can be slow.
+    const ignoredFiles = await listIgnored(folder).catch(({ code }: NodeJS.ErrnoException) => [
+      { path: folder, message: `The server cannot read this folder (${code}). Check its permissions.` },
+    ]);
+    return transactAs(http, async (work) => ({
+      keys: await listKeys(work),
+      folder,
+      ignoredFiles,
+      syncs: (
+        await runsOf(work)
+          .selectAll()
+          .where('source', 'in', ['api', 'folder'])
+          .where('state', '!=', 'running')
+          .orderBy('number', 'desc')
+          .execute()
+      ).map(presentRun),
+      feedWaiting: await countUnfetched(work),
+    }));
+  });
 
   implement(app, 'addPlannerKey', (work, { body }) => addKey(work, body.name));
 

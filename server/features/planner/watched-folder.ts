@@ -1,40 +1,19 @@
-import { mkdir, open, readdir } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import path from 'node:path';
-import { importKinds } from '@workshop/core/api/imports';
 import { MINUTE, SECOND } from '@workshop/core/time/calendar';
 import { loadDealership } from '../../platform/accounts';
 import type { Services } from '../../platform/services';
 import { addTask } from '../../platform/tasks';
-import { transact } from '../../platform/work';
+import { transact, type Work } from '../../platform/work';
 import { lockSubject } from '../imports/memory';
-import { folderOf, importDroppedFiles, look, pathOf, type Dropped } from './dropped-files';
+import { folderOf, importDroppedFiles, pathOf, type Dropped } from './dropped-files';
+import { listExports } from './folder-listing';
+import { filesToRetry } from './retries';
 
 /** A file is taken once it has stopped changing for this long. */
 const SETTLE_TIME = 10 * SECOND;
 /** A file that ends in the middle of a line may only have stalled, and `1.5` cut to `1` would still import. */
 const UNFINISHED_SETTLE_TIME = 2 * MINUTE;
-const EXPORT_NAME = /^[^.~].*\.(csv|tsv|txt|xlsx)$/i;
-
-/** A folder that is missing is made, so that whoever sets up the export finds it ready. */
-const namesIn = (folder: string) =>
-  readdir(folder).catch(async (error: NodeJS.ErrnoException) => {
-    if (error.code !== 'ENOENT') throw error;
-    // A read-only share may lack the folders for files that its DMS does not export.
-    await mkdir(folder, { recursive: true }).catch(() => undefined);
-    return [];
-  });
-
-async function listExports(folder: string) {
-  const files = [];
-  for (const kind of importKinds) {
-    const names = await namesIn(path.join(folder, kind));
-    for (const name of names.filter((each) => EXPORT_NAME.test(each))) {
-      const found = await look(path.join(folder, kind, name));
-      if (found?.size) files.push({ kind, name, ...found });
-    }
-  }
-  return files.sort((one, other) => one.time - other.time || one.name.localeCompare(other.name));
-}
 
 async function looksFinished(file: string, size: number): Promise<boolean> {
   // A workbook that is cut short cannot be read at all, so it can do no harm.
@@ -73,33 +52,50 @@ export function folderWatcher(services: Services): () => Promise<void> {
         if (still >= UNFINISHED_SETTLE_TIME || (await looksFinished(file, size)))
           ready.push({ sighting, file: { kind, name, version } });
       }
-      if (
-        ready.length > 0 &&
-        (await queue(
-          services,
-          id,
-          ready.map(({ file }) => file),
-        ))
-      ) {
+      const dropped = ready.map(({ file }) => file);
+      if (await queue(services, id, dropped, files)) {
         for (const { sighting } of ready) sighting.queued = true;
       }
     }
   };
 }
 
+/** Those that are due another try and are still in the folder as they were. */
+async function retriesAmong(work: Work, present: Dropped[]): Promise<Dropped[]> {
+  return (await filesToRetry(work))
+    .filter((due) => present.some((file) => pathOf(file) === pathOf(due) && file.version === due.version))
+    .map(({ kind, name, version, runId }) => ({ kind, name, version, retries: runId ?? undefined }));
+}
+
 /** Refuses while earlier files are waiting, so that an older export never lands on top of a newer one. */
-async function queue(services: Services, dealershipId: string, dropped: Dropped[]): Promise<boolean> {
+async function queue(
+  services: Services,
+  dealershipId: string,
+  dropped: Dropped[],
+  present: Dropped[],
+): Promise<boolean> {
+  if (present.length === 0) return true;
   const dealership = await loadDealership(services.db, dealershipId);
   return transact(services, { dealership }, async (work) => {
+    // Most looks find nothing to do, and those write nothing.
+    if (dropped.length === 0 && (await retriesAmong(work, present)).length === 0) return true;
     await lockSubject(work, 'folder');
     const ours = work.db.selectFrom('watchedFiles').select(['path', 'version', 'waiting']);
     const known = await ours.where('dealershipId', '=', dealershipId).execute();
     if (known.some(({ waiting }) => waiting)) return false;
 
     const versions = new Map(known.map((file) => [file.path, file.version]));
-    const files = dropped.filter((file) => versions.get(pathOf(file)) !== file.version);
+    const files = [
+      ...(await retriesAmong(work, present)),
+      ...dropped.filter((file) => versions.get(pathOf(file)) !== file.version),
+    ];
     for (const file of files) {
-      const state = { version: file.version, waiting: 1 } as const;
+      const state = {
+        version: file.version,
+        waiting: 1,
+        triedWith: null,
+        superseded: file.retries ? undefined : 0,
+      } as const;
       await work.db
         .insertInto('watchedFiles')
         .values({ dealershipId, path: pathOf(file), ...state })

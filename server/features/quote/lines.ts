@@ -82,6 +82,9 @@ export const quoteMenuItem = (work: UserWork, line: NewLine & { menuItemId: stri
   addLine(work, line, async (job) => {
     const menuItem = await findMenuItem(work, line.menuItemId);
     if (!menuItem.active) throw conflict('off_menu', `${menuItem.name} is no longer on the menu.`);
+    if (menuItem.priceOnRequest) {
+      throw conflict('price_on_request', `${menuItem.name} has no set price. Ask for a price instead.`);
+    }
     const { vehicle } = await presentJob(work, job);
     if (!fitsVehicle(vehicle)(menuItem)) {
       throw conflict('wrong_vehicle', `${menuItem.name} is not priced for this make and model.`);

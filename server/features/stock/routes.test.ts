@@ -55,3 +55,22 @@ test('saving a description leaves the quantity alone', async ({ server, tech }) 
     onHand: 12,
   });
 });
+
+test('F-7.5 and F-75 are two parts, and what fits both shows both', async ({ server, tech }) => {
+  const matches = async (barcode) =>
+    (await tech.call('matchStockItems', { query: { barcode } })).map((item) => item.partNumber);
+  await save(server, tech, [
+    { partNumber: 'F-7.5', description: 'Fuse 7.5 A', barcode: '5012345678900', onHand: 0 },
+    { partNumber: 'F-75', description: 'Fuse 75 A', barcode: '5012345678900', onHand: 4 },
+    { partNumber: 'G-2.5', description: 'Grommet' },
+  ]);
+  for (const look of [matches, (q) => search(tech, q)]) {
+    expect(await look('f7.5')).toEqual(['F-7.5', 'F-75']);
+    expect(await look('F 75')).toEqual(['F-75', 'F-7.5']);
+    expect(await look('5012345678900')).toEqual(['F-75', 'F-7.5']);
+    expect(await look('G25')).toEqual(['G-2.5']);
+    expect(await look('Z99')).toEqual([]);
+  }
+  expect(await search(tech, 'grommet')).toEqual(['G-2.5']);
+  expect([await find(tech, 'F-7.5'), await find(tech, '5012345678900')]).toEqual(['F-7.5', 'F-75']);
+});

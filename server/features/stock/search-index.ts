@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { partKey } from '@workshop/core/parts/barcode';
+import { bareKey } from '@workshop/core/parts/barcode';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../platform/database/open';
 import { stockVersionName } from './write';
@@ -7,24 +7,30 @@ import { stockVersionName } from './write';
 const ROWS_PER_PAGE = 2000;
 const MEMORY_LIMIT = 64 * 2 ** 20;
 
-const searchable = (text: string) => text.normalize('NFD').split(/\s+/).map(partKey).filter(Boolean);
+const searchable = (text: string) => text.normalize('NFD').split(/\s+/).map(bareKey).filter(Boolean);
 
-/** A line per item: its key, a tab, and its description's words. Neither database can index "contains" portably. */
+type Indexed = { partKey: string; bareKey: string | null; description: string };
+
+/** The bare key leads, for matching by its start. Where the real key has a point, it follows after a space. */
+const lineFor = (item: Indexed) =>
+  `\n${item.bareKey ? `${item.bareKey} ` : ''}${item.partKey}\t${searchable(item.description).join(' ')}`;
+
+const keyIn = (line: string) => line.slice(0, line.indexOf('\t')).replace(/.* /, '');
+
+/** A line per item. Neither database can index "contains" portably. */
 async function loadPages(db: Database, dealershipId: string): Promise<string[]> {
   const pages: string[] = [];
   let after: string | undefined = '';
   while (after !== undefined) {
-    const rows: { partKey: string; description: string }[] = await db
+    const rows: Indexed[] = await db
       .selectFrom('stockItems')
-      .select(['partKey', 'description'])
+      .select(['partKey', 'bareKey', 'description'])
       .where('dealershipId', '=', dealershipId)
       .where('partKey', '>', after)
       .orderBy('partKey')
       .limit(ROWS_PER_PAGE)
       .execute();
-    pages.push(
-      rows.map((row) => `\n${row.partKey}\t${searchable(row.description).join(' ')}`).join('') + '\n',
-    );
+    pages.push(rows.map(lineFor).join('') + '\n');
     after = rows[ROWS_PER_PAGE - 1]?.partKey;
     await setImmediate();
   }
@@ -47,12 +53,12 @@ function keysMatching(pages: string[], typed: string, most: number): string[] {
   const collect = (needle: string, others: string[]) => {
     for (const line of linesWith(pages, needle)) {
       if (keys.size === most) return;
-      if (others.every((word) => line.includes(word))) keys.add(line.slice(0, line.indexOf('\t')));
+      if (others.every((word) => line.includes(word))) keys.add(keyIn(line));
     }
   };
   const [longest, ...others] = words;
   if (longest === undefined) return [];
-  collect(`\n${partKey(typed)}`, []);
+  collect(`\n${bareKey(typed)}`, []);
   collect(longest, others);
   return [...keys];
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { StockItem } from '@workshop/core/api/parts';
-import { barcodeKey, partKey } from '@workshop/core/parts/barcode';
+import { barcodeKey, bareKey, partKey } from '@workshop/core/parts/barcode';
 import type { Work } from '../../platform/work';
 
 export const stockVersionName = (dealershipId: string) => `stock ${dealershipId}`;
@@ -26,12 +26,16 @@ export async function saveStockItems(
   await db
     .insertInto('stockItems')
     .values(
-      items.map((item) => ({
-        ...item,
-        dealershipId: dealership.id,
-        partKey: partKey(item.partNumber),
-        barcodeKey: barcodeKey(item.barcode),
-      })),
+      items.map((item) => {
+        const key = partKey(item.partNumber);
+        return {
+          ...item,
+          dealershipId: dealership.id,
+          partKey: key,
+          bareKey: key.includes('.') ? bareKey(key) : null,
+          barcodeKey: barcodeKey(item.barcode),
+        };
+      }),
     )
     .onConflict((existing) =>
       existing

@@ -16,6 +16,7 @@ import { promiseDays } from './013-promise-days';
 import { olderZoneNames } from './014-older-zone-names';
 import { jobLines } from './015-job-lines';
 import { vehicleIdentity } from './016-vehicle-identity';
+import { dmsFiles } from './018-dms-files';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -36,6 +37,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   olderZoneNames,
   jobLines,
   vehicleIdentity,
+  dmsFiles,
 };
 
 const MIGRATION_LOCK = 7_420_001;

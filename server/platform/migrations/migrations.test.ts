@@ -62,6 +62,35 @@ test('a stored time zone gets the name that older phones know', async () => {
   ]);
 });
 
+test('a stored part number gets its decimal point back, in stock and in import memory', async () => {
+  const db = await emptyDatabase();
+  await migrate(db, onPostgres, ['accounts', 'platform', 'jobs', 'catalogue', 'imports']);
+  await sql`insert into dealerships (id, name, phone, currency, "timeZone", "vatPercent", "pricesIncludeVat", "requireReview")
+    values ('d', 'Motors', '', 'GBP', 'Europe/London', 20, 1, 0)`.execute(db);
+  for (const [partKey, partNumber] of [
+    ['F75', 'F-7.5'],
+    ['11427', '11.42.7'],
+  ]) {
+    await sql`insert into "stockItems" values ('d', ${partKey}, ${partNumber}, '', '', 'Part', 1)`.execute(
+      db,
+    );
+    await sql`insert into "importedRecords" values ('d', 'stock', ${partKey}, '{}')`.execute(db);
+  }
+
+  await migrate(db, onPostgres);
+
+  expect(
+    await db.selectFrom('stockItems').select(['partKey', 'bareKey']).orderBy('partKey').execute(),
+  ).toEqual([
+    { partKey: '11427', bareKey: null },
+    { partKey: 'F7.5', bareKey: 'F75' },
+  ]);
+  expect(await db.selectFrom('importedRecords').select('key').orderBy('key').execute()).toEqual([
+    { key: '11427' },
+    { key: 'F7.5' },
+  ]);
+});
+
 test("a newer version's database is refused untouched", async () => {
   const db = await emptyDatabase();
   await migrate(db, onPostgres, ['accounts']);

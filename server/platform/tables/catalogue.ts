@@ -12,6 +12,7 @@ export interface CatalogueTables {
     labourMinutes: number;
     partsPrice: Minor;
     labourPrice: Minor;
+    priceOnRequest: Flag;
     outsideVat: Flag;
     active: Flag;
   };
@@ -21,8 +22,10 @@ export interface CatalogueTables {
     barcode: string;
     description: string;
     onHand: number;
-    /** The forms that scans are matched in, from `core/barcode`. */
+    /** The forms that scans are matched in, from `core/parts/barcode`. */
     partKey: string;
+    /** Null unless it differs from `partKey`, so that its index stays small. */
+    bareKey: string | null;
     barcodeKey: string;
   };
 }

@@ -30,7 +30,17 @@ export interface ImportTables {
     lastUsedAt: number | null;
   };
   /** `version` is the size and time of the file when it was taken. */
-  watchedFiles: { dealershipId: string; path: string; version: string; waiting: Flag };
+  watchedFiles: {
+    dealershipId: string;
+    path: string;
+    version: string;
+    waiting: Flag;
+    runId: string | null;
+    /** Set if the file was not wholly taken: a hash of Admin's settings then. It is tried again once they differ. */
+    triedWith: string | null;
+    /** Another import of its kind has come in since. */
+    superseded: Generated<Flag>;
+  };
   vehicleTaps: { vehicleId: string; taps: Json<FieldTaps> };
   /** Marks a job as imported history. Such a job is complete, with no `completedAt`, so no figure counts it. */
   pastJobs: { jobId: string; reference: string; findings: string };

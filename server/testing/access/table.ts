@@ -130,6 +130,7 @@ export const accessTable: Record<string, Row> = {
   'PUT /checklist-templates/:id': { who: controller, params: ['$template'], body: checklist, foreign: 200 },
 
   'GET /stock': { who: staff, query: { barcode: '$partNumber' } },
+  'GET /stock/matches': { who: staff, query: { barcode: '$partNumber' }, foreign: 200 },
   'GET /stock/search': { who: staff, query: { q: '$partNumber' }, foreign: 200 },
   'GET /jobs/:id/parts': { who: staff, params: job },
   'POST /jobs/:id/parts': { who: staff, params: job, body: { id: '$new', partNumber: '$partNumber', qty: 1 } },

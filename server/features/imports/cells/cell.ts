@@ -1,16 +1,21 @@
+import type { DateOrder } from '@workshop/core/api/accounts';
+
 /** A number comes only from a workbook or JSON, so it needs no guessing. */
 export type Cell = string | number;
 
 /** What a file as a whole shows about how it was written, which settles values that are ambiguous alone. */
 export interface Conventions {
   decimalMark: '.' | ',' | null;
-  /** A date in the file that only makes sense with the month first. */
-  monthFirstExample: string | null;
+  /** A date in the file that only makes sense the other way round from the order in which dates are read. */
+  contraryDate: string | null;
+  /** No order is set or proved, and the dates are near today only if the month is first. */
+  looksMonthFirst: boolean;
 }
 
 export interface CellContext extends Conventions {
   timeZone: string;
   currency: string;
+  dateOrder: DateOrder;
 }
 
 /** Reads one cell that is not blank, or throws a `CellError`. */
@@ -19,6 +24,9 @@ export interface CellReader<Value> {
   /** The convention for which this column is evidence. */
   shows?: keyof Conventions;
 }
+
+/** Stands for a workbook's formula that has no stored value. */
+export const UNCALCULATED = '#UNCALCULATED!';
 
 export class CellError extends Error {}
 

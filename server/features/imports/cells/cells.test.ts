@@ -7,7 +7,7 @@ import { money, quantity, year } from './numbers';
 import { mileage, registration } from './vehicles';
 import { reference, serialNumber, yesOrNo } from './words';
 
-const context = { timeZone: 'Europe/London', currency: 'GBP', decimalMark: null, monthFirstExample: null };
+const context = { timeZone: 'Europe/London', currency: 'GBP', decimalMark: null, contraryDate: null };
 const readers = {
   day,
   timeOfDay,
@@ -109,7 +109,7 @@ test.each([
 test('the rest of the file settles an ambiguous value, or shows that it is one', () => {
   expect(quantity('1,250', { ...context, decimalMark: '.' })).toBe(1250);
   expect(quantity('1,250', { ...context, decimalMark: ',' })).toBe(1.25);
-  const american = { ...context, monthFirstExample: '2/13/2027' };
+  const american = { ...context, contraryDate: '2/13/2027' };
   expect(() => day('2/3/2027', american)).toThrow('day first or month first');
   expect(day('3/3/2027', american)).toBe('2027-03-03');
 });

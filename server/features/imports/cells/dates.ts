@@ -1,11 +1,11 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, type Day } from '@workshop/core/time/calendar';
-import { briefDay } from '@workshop/core/report/words';
+import { addDays, timeOn, type Day } from '@workshop/core/time/calendar';
 import { readWrittenDay } from '@workshop/core/time/written-day';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { LRUCache } from 'lru-cache';
 import { CellError, plain, quoted, showing, type Cell, type CellReader } from './cell';
+import { howToWriteDates, withDayFirst } from './date-order';
 
 const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'h:mma', 'h:mm:ssa', 'ha', 'HHmm'];
 
@@ -15,7 +15,6 @@ const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 const TIME_AFTER_DATE = /(?:,? |t)(\d{1,2}:\d\d(?::\d\d)?)(?:\.\d+)? ?([ap]m)?$/;
 const ZONED = /^(\d{4}-\d\d-\d\d)[t ]([\d:.]+) ?(z|[+-]\d\d:?\d\d)$/;
-const NUMERIC_DATE = /^(\d{1,2})[./-](\d{1,2})[./-]\d{2,4}\b/;
 
 /** A moment with an offset, as the dealership's own calendar and clocks show it. */
 function inLocalTime(cell: Cell, timeZone: string): string {
@@ -34,37 +33,17 @@ function parseDay(text: string): Day | false {
 // Trying each spelling is slow, and a large file repeats the same few thousand dates.
 const calendarDays = new LRUCache<string, Day | false>({ max: 20_000, memoMethod: parseDay });
 
-export function isMonthFirst(text: string): boolean {
-  const [, first, second] = NUMERIC_DATE.exec(text) ?? [];
-  return Number(first) <= 12 && Number(second) > 12 && Number(second) <= 31;
-}
+export const day = showing('contraryDate', (cell, context): Day => {
+  const text = inLocalTime(cell, context.timeZone).replace(WEEKDAY, '').replace(TIME_AFTER_DATE, '');
+  const found = text.length <= 30 && calendarDays.memo(withDayFirst(text, context));
+  if (found) return found;
+  throw new CellError(`${quoted(cell)} is not a date on the calendar. ${howToWriteDates(context.dateOrder)}`);
+});
 
-/** Says how the dates were read, unless one of them proves that the file has the day first. */
-export function dayFirstNote(dates: string[]): string | undefined {
-  const parts = dates.map((text) => {
-    const [, first, second] = NUMERIC_DATE.exec(text) ?? [];
-    return { text, first: Number(first), second: Number(second) };
-  });
-  if (parts.some(({ first, second }) => first > 12 || second > 12)) return undefined;
-  const doubtful = parts.find(({ first, second }) => first > 0 && first !== second);
-  const read = doubtful && readWrittenDay(plain(doubtful.text).replace(TIME_AFTER_DATE, ''));
-  return read ? `Dates are read day first, so ${quoted(doubtful.text)} is ${briefDay(read)}.` : undefined;
-}
-
-export const day = showing('monthFirstExample', (cell, { timeZone, monthFirstExample }): Day => {
-  const text = inLocalTime(cell, timeZone).replace(WEEKDAY, '').replace(TIME_AFTER_DATE, '');
-  const fix = 'Write dates day first, such as 03/02/2027, or as 2027-02-03.';
-  if (isMonthFirst(text)) throw new CellError(`${quoted(cell)} has the month first. ${fix}`);
-
-  const [, first, second] = NUMERIC_DATE.exec(text) ?? [];
-  if (monthFirstExample && Number(first) <= 12 && Number(first) !== Number(second)) {
-    throw new CellError(
-      `${quoted(cell)} could be day first or month first, as the file also has ${quoted(monthFirstExample)}. ${fix}`,
-    );
-  }
-  const found = text.length <= 30 && calendarDays.memo(text);
-  if (!found) throw new CellError(`${quoted(cell)} is not a date on the calendar. ${fix}`);
-  return found;
+/** A date with its time. Without one, it is the start of that day. */
+export const moment = showing('contraryDate', (cell, context): number => {
+  const timed = TIME_AFTER_DATE.test(inLocalTime(cell, context.timeZone));
+  return timeOn(day(cell, context), context.timeZone, timed ? timeOfDay(cell, context) : undefined);
 });
 
 /** `HH:MM`. The date part of a date and time is dropped. */

@@ -1,10 +1,8 @@
-import { formatMoney } from '@workshop/core/quote/money';
 import { briefDay } from '@workshop/core/report/words';
 import { VIN_LENGTH } from '@workshop/core/vehicles/vin';
-import type { CellContext } from '../cells/cell';
 import { day } from '../cells/dates';
 import { hours, minutes } from '../cells/durations';
-import { money, year } from '../cells/numbers';
+import { year } from '../cells/numbers';
 import { kilometres, mileage, registration, vin } from '../cells/vehicles';
 import { text } from '../cells/words';
 import { Problem, type Fields } from '../kind';
@@ -18,12 +16,6 @@ export const dayField = {
 const describeMinutes = (value: number) => `${value} minutes`;
 export const minutesField = { read: minutes, example: '90', describe: describeMinutes };
 export const hoursField = { read: hours, example: '1.5', describe: describeMinutes };
-
-export const moneyField = {
-  read: money,
-  example: '93.00',
-  describe: (value: number, { currency }: CellContext) => formatMoney(value, currency),
-};
 
 export const JOB_NUMBER_HEADINGS = [
   ...[

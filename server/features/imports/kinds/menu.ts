@@ -3,9 +3,10 @@ import { fromJson, toFlag, toJson, type Json } from '../../../platform/database/
 import type { Tables } from '../../../platform/tables';
 import { plain, type CellReader } from '../cells/cell';
 import { text, yesOrNo } from '../cells/words';
-import type { Fields, Kind } from '../kind';
+import { Problem, type Entry, type Fields, type Kind } from '../kind';
 import { into, saveAll } from './bulk';
-import { hoursField, minutesField, moneyField } from './common-fields';
+import { hoursField, minutesField } from './common-fields';
+import { priceFields, pricingFor, type Prices } from './menu-prices';
 
 const names: CellReader<Json<string[]>> = (cell, context) => {
   const list = text(1000)(cell, context)
@@ -35,6 +36,7 @@ const fields = {
     label: 'Labour minutes',
     headings: ['Labour Mins', 'Labor Minutes', 'Minutes', 'Mins', 'Time Mins'],
     required: true,
+    unless: 'price',
   },
   labourHours: {
     ...hoursField,
@@ -42,18 +44,7 @@ const fields = {
     headings: ['Labour Hrs', 'Labor Hours', 'Hours', 'Hrs', 'Time Hrs'],
     insteadOf: 'labourMinutes',
   },
-  partsPrice: {
-    ...moneyField,
-    label: 'Parts price',
-    headings: ['Parts £', 'Part Price', 'Parts Total', 'Parts Value', 'Parts'],
-    required: true,
-  },
-  labourPrice: {
-    ...moneyField,
-    label: 'Labour price',
-    headings: ['Labour £', 'Labor Price', 'Labour Total', 'Labour Value', 'Labour Charge'],
-    required: true,
-  },
+  ...priceFields,
   outsideVat: {
     label: 'Outside VAT',
     read: yesOrNo,
@@ -65,17 +56,45 @@ const fields = {
 } satisfies Fields;
 
 type MenuRow = Tables['menuItems'];
-type Values = Partial<Omit<MenuRow, 'id' | 'dealershipId'>>;
+type Details = Partial<
+  Pick<MenuRow, 'name' | 'makes' | 'models' | 'labourMinutes' | 'outsideVat' | 'active'>
+>;
+type Values = Details & Prices;
 
 const EVERY = toJson<string[]>([]);
 
 /** The same work is priced apart for different vehicles, so those are part of an item's name. */
-function keyOf({ name = '', makes = EVERY, models = EVERY }: Values): string {
+function keyOf({ name = '', makes = EVERY, models = EVERY }: Details): string {
   const parts = [plain(name), ...[makes, models].map((list) => fromJson(list).map(plain).sort())];
   return hash('sha1', JSON.stringify(parts));
 }
 
 const flag = (value: boolean | null | undefined) => (typeof value === 'boolean' ? toFlag(value) : undefined);
+
+function planFor(
+  entry: Entry<Values>,
+  existing: MenuRow | undefined,
+  ids: Pick<MenuRow, 'id' | 'dealershipId'>,
+) {
+  const pricing = pricingFor(entry, existing);
+  if (pricing instanceof Problem) return pricing;
+  const { price, ...given } = existing ? entry.changed : entry.values;
+  const { partsPrice, labourPrice, priceOnRequest } = pricing;
+  if (!existing && given.labourMinutes === undefined && !priceOnRequest) {
+    if (!price) return new Problem('labourMinutes', 'Labour minutes is missing.');
+    entry.note?.('price', 'No labour time is given, so approving this work adds no time to the job.');
+  }
+  const blank = {
+    ...ids,
+    name: '',
+    makes: EVERY,
+    models: EVERY,
+    labourMinutes: 0,
+    outsideVat: 0,
+    active: 1,
+  } as const;
+  return { existing, row: { ...(existing ?? blank), ...given, partsPrice, labourPrice, priceOnRequest } };
+}
 
 export const menu: Kind<typeof fields, Values> = {
   fields,
@@ -105,17 +124,10 @@ export const menu: Kind<typeof fields, Values> = {
       async save(work, entries) {
         const ids = entries.map(({ key }) => idOf(key));
         const found = await work.db.selectFrom('menuItems').selectAll().where('id', 'in', ids).execute();
-        const items = new Map<string, Values>(found.map((item) => [item.id, item]));
-        const plans = entries.map(({ key, values, changed, incomplete }) => {
-          const id = idOf(key);
-          const existing = items.get(id);
-          if (existing) return { existing, row: { ...existing, ...changed } };
-          return (
-            incomplete ?? {
-              existing,
-              row: { id, dealershipId: dealership.id, outsideVat: 0, active: 1, ...values } as Values,
-            }
-          );
+        const items = new Map(found.map((item) => [item.id, item]));
+        const plans = entries.map((entry) => {
+          const id = idOf(entry.key);
+          return planFor(entry, items.get(id), { id, dealershipId: dealership.id });
         });
         return saveAll(plans, into(work, 'menuItems', ['id']));
       },

@@ -1,4 +1,6 @@
-export const MAX_UNPACKED_MB = 256;
+/** The workbook reader's time grows with the square of a sheet's rows, and it runs out of stack well short of a million. */
+export const MAX_WORKBOOK_ROWS = 250_000;
+export const MAX_UNPACKED_MB = 100;
 export const MAX_ROWS = 1_000_000;
 export const MAX_COLUMNS = 200;
 

@@ -1,15 +1,16 @@
 import { partKey } from '@workshop/core/parts/barcode';
 import type { Cell, Conventions } from '../cells/cell';
-import { dayFirstNote, isMonthFirst } from '../cells/dates';
+import { dateEvidence } from '../cells/date-order';
 import { decimalMarkOf } from '../cells/numbers';
 import { tidyCell } from '../cells/tidy';
 import { MAX_COLUMNS, MAX_ROWS, UnreadableFile } from './file';
-import { headingMatcher, type FieldHeadings } from './headings';
+import { headingMatcher } from './headings';
 import { sheetsOf, type Sheet } from './sheets';
 import { pagesOf, type Column, type NumberedRow, type Table, type TableRequest } from './table';
 
 /** Finds the table in a file, under any title and on any sheet, and says which field each column holds. */
-export async function parseTable({ bytes, fields, chosen, sortBy }: TableRequest): Promise<Table> {
+export async function parseTable(request: TableRequest): Promise<Table> {
+  const { bytes, fields, chosen, sortBy } = request;
   const match = headingMatcher(fields, chosen);
   const found = bytes.length > 0 && findHeadingRow(await sheetsOf(bytes), match);
   if (!found) throw new UnreadableFile('The file is empty.');
@@ -35,7 +36,7 @@ export async function parseTable({ bytes, fields, chosen, sortBy }: TableRequest
   }
   return {
     columns,
-    ...conventionsOf(rows, columns, fields, sheet.separator),
+    ...conventionsOf(rows, columns, request, sheet.separator),
     rowCount: rows.length,
     pages: pagesOf(
       sorted(
@@ -81,7 +82,7 @@ function holdsData(cells: Cell[], headings: string[]): boolean {
 function conventionsOf(
   rows: NumberedRow[],
   columns: Column[],
-  fields: FieldHeadings[],
+  { fields, calendar }: TableRequest,
   separator: string | undefined,
 ): Pick<Table, 'conventions' | 'notes'> {
   const textShowing = (convention: keyof Conventions) =>
@@ -93,12 +94,6 @@ function conventionsOf(
   const marks = new Set(textShowing('decimalMark').map(decimalMarkOf).filter(Boolean));
   // A spreadsheet that writes decimal commas never separates its values with commas.
   const [mark = separator === ',' ? '.' : null] = marks;
-  const dates = textShowing('monthFirstExample');
-  return {
-    conventions: {
-      decimalMark: marks.size > 1 ? null : mark,
-      monthFirstExample: dates.find(isMonthFirst) ?? null,
-    },
-    notes: [dayFirstNote(dates) ?? []].flat(),
-  };
+  const { conventions, notes } = dateEvidence(textShowing('contraryDate'), calendar);
+  return { conventions: { ...conventions, decimalMark: marks.size > 1 ? null : mark }, notes };
 }

@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { unzipSync, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 import { encode } from 'iconv-lite';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
+import { UNCALCULATED } from '../cells/cell';
+import { editedWorkbook } from '../testing/edited-workbook';
 import { parseTable } from './parse-table';
 import { readTable } from './read-table';
 import { rowsOf } from './table';
@@ -11,9 +13,14 @@ const fields = [
   { field: 'partNumber', headings: ['Part No', 'Code'] },
   { field: 'description', headings: [] },
   { field: 'onHand', headings: ['Qty'], shows: 'decimalMark' },
-  { field: 'counted', headings: [], shows: 'monthFirstExample' },
+  { field: 'counted', headings: [], shows: 'contraryDate' },
 ];
-const request = (bytes, chosen = []) => ({ bytes: Buffer.from(bytes), fields, chosen });
+const request = (bytes, chosen = []) => ({
+  bytes: Buffer.from(bytes),
+  fields,
+  chosen,
+  calendar: { dateOrder: 'unset' },
+});
 const read = (...args) => parseTable(request(...args));
 const rows = (table) => table.pages.flatMap(rowsOf);
 const matched = (table) => table.columns.map(({ field }) => field);
@@ -80,7 +87,7 @@ test.each([
   ['Code;Qty\nA;1,250\nB;2.5', { decimalMark: '.' }],
   ['Code;Qty\nA;1,250', { decimalMark: null }],
   ['Code,Qty\nA,"1,250"', { decimalMark: '.' }],
-  ['Code,Counted\nA,2/3/27\nB,2/13/27', { monthFirstExample: '2/13/27' }],
+  ['Code,Counted\nA,2/3/27\nB,2/13/27', { contraryDate: '2/13/27' }],
 ])('%j shows its conventions', async (file, conventions) => {
   expect((await read(file)).conventions).toMatchObject(conventions);
 });
@@ -105,20 +112,39 @@ test('a workbook is read in its own process, from whichever sheet has the table'
   expect(rows(await readTable(request(bytes)))).toEqual([[4, ['', 'A1', 1.25, '2027-02-03 00:00', '1:30']]]);
 });
 
-test("a workbook's error cell is not taken for a blank", async () => {
-  const parts = unzipSync(
-    await writeWorkbook([
+test.each([
+  ['<c r="B2" t="e"><v>#N/A</v></c>', '#N/A'],
+  ['<c r="B2"><f>3+4</f></c>', UNCALCULATED],
+  ['<c r="B2" t="n"><f>3+4</f><v></v></c>', UNCALCULATED],
+  ['<c r="B2" t="str"><f t="shared" si="0"/></c>', UNCALCULATED],
+  ['<c r="B2"><f>3+4</f><v /></c>', UNCALCULATED],
+  ['<c r="B2"><f>3+4</f><v>7</v></c>', 7],
+  ['<c r="B2" t="str"><f>""</f><v></v></c>', undefined],
+])("a workbook's cell %s is %s", async (xml, value) => {
+  const bytes = await editedWorkbook(
+    [
       ['Code', 'Qty'],
       ['A1', 7],
-    ]).toBuffer(),
+    ],
+    'worksheets/sheet1',
+    /<c r="B2".*?<\/c>/,
+    xml,
   );
-  const sheet = 'xl/worksheets/sheet1.xml';
-  parts[sheet] = Buffer.from(
-    Buffer.from(parts[sheet])
-      .toString()
-      .replace(/<c r="B2".*?<\/c>/, '<c r="B2" t="e"><v>#N/A</v></c>'),
+  expect(rows(await read(bytes))[0][1][1] || undefined).toBe(value);
+});
+
+test.each(['1', 'true'])('a workbook with date1904="%s" gives the date that Excel shows', async (flag) => {
+  const data = [
+    ['Code', 'Counted'],
+    ['A1', { value: 44_931, format: 'dd/mm/yyyy' }],
+  ];
+  const bytes = await editedWorkbook(
+    data,
+    'workbook',
+    /<workbookPr[^>]*>/,
+    `<workbookPr date1904="${flag}"/>`,
   );
-  expect(rows(await read(zipSync(parts)))).toEqual([[2, ['A1', '#N/A']]]);
+  expect(rows(await read(bytes))).toEqual([[2, ['A1', '2027-01-06 00:00']]]);
 });
 
 test('dates that could be either way round get a note, unless one proves the order', async () => {
@@ -144,7 +170,12 @@ test.each([
     'not a CSV file',
   ],
   ['another kind of archive', zipClaiming(400_000), 'not an .xlsx workbook'],
-  ['a workbook that unpacks too far', zipClaiming(300_000_000), 'more than 256 MB'],
+  ['a workbook that unpacks too far', zipClaiming(245_000_000), 'more than 100 MB'],
+  [
+    'a workbook with too many rows',
+    zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from('<row></row>'.repeat(250_001)) }, { level: 0 }),
+    'more than 250,000 rows',
+  ],
   ['too many columns', `Code${',x'.repeat(200)}`, 'more than 200 columns'],
 ])('%s is refused with its cause', async (_, bytes, cause) => {
   await expect(read(bytes)).rejects.toThrow(cause);

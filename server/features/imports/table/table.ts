@@ -1,4 +1,5 @@
 import type { Cell, Conventions } from '../cells/cell';
+import type { Calendar } from '../cells/date-order';
 import type { ChosenHeadings, FieldHeadings } from './headings';
 
 export interface Column {
@@ -23,6 +24,7 @@ export interface TableRequest {
   fields: FieldHeadings[];
   chosen: ChosenHeadings;
   sortBy?: string;
+  calendar: Calendar;
 }
 
 const PAGE_ROWS = 1000;

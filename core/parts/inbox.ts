@@ -1,0 +1,7 @@
+import type { InboxEntry } from '../api/parts';
+
+export const holdsUpTechnician = ({ job }: InboxEntry) =>
+  job.status === 'paused' && job.pauseReason === 'awaiting_parts';
+
+export const needsAnswer = (entry: InboxEntry) =>
+  holdsUpTechnician(entry) || entry.unreadNotes + entry.openRequests > 0;
