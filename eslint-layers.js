@@ -8,8 +8,8 @@ const LAYERS = {
     ['dealerships', 'doctor', 'parts'],
     ['media', 'reports'],
     ['backup', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
-    ['authority', 'board', 'contact', 'imports', 'quote', 'staff', 'uploads'],
-    ['planner', 'privacy'],
+    ['authority', 'contact', 'imports', 'quote', 'staff', 'uploads'],
+    ['board', 'planner', 'privacy'],
   ],
 };
 

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { MOST_LINES, payTypes } from '../jobs/lines';
 import { workedInterval } from './clock';
 import { clockTime, day, done, id, instant, requiredText, text } from './fields';
 import { dayQuery, job } from './jobs';
 import { controllers, route } from './route';
+import { vin } from './vehicles';
 
 const boardTechnician = z.object({ id, displayName: z.string(), lastStoppedAt: instant.nullable() });
 export type BoardTechnician = z.infer<typeof boardTechnician>;
@@ -22,29 +24,64 @@ export type Board = z.infer<typeof board>;
 
 const MOST_PLANNED_HOURS = 200;
 
+const plannedMinutes = z
+  .int()
+  .min(0)
+  .max(MOST_PLANNED_HOURS * 60, `Use at most ${MOST_PLANNED_HOURS} hours`);
+const description = requiredText(1000, 'Say what the work is');
+
+export const plannedLine = z.object({
+  id: id.optional(),
+  code: text(20).optional().describe('The next free letter, unless given'),
+  description,
+  minutes: plannedMinutes.describe('0 for no time yet'),
+  payType: z.enum(payTypes).optional(),
+  techId: id.nullish().describe("Null for the job's own technician"),
+});
+
+const isOnceEach = (values: (string | undefined)[]) =>
+  values.every((value, index) => !value || values.indexOf(value) === index);
+
+const plannedLines = z
+  .array(plannedLine)
+  .min(1, 'A job needs at least one line')
+  .max(MOST_LINES, `A job can have ${MOST_LINES} lines at most`)
+  .refine(
+    (lines) => isOnceEach(lines.map((line) => line.id)) && isOnceEach(lines.map((line) => line.code)),
+    'Give each line once, with a code of its own',
+  );
+
 export const jobPlan = z.object({
-  description: requiredText(1000, 'Say what the job is'),
+  plannerRef: requiredText(60, 'Enter the job number'),
+  registration: text(20),
+  vin,
+  make: text(50),
+  model: text(50),
+  customerFirstName: text(100),
+  customerContact: text(254),
+  jobType: text(60).toLowerCase(),
+  lines: plannedLines.describe('All of them. A line that is left out is removed.'),
+  description: description.describe('Instead of `lines`, for a job of one line'),
+  plannedMinutes: plannedMinutes.describe('Instead of `lines`, for a job of one line'),
   allocatedTechId: id.nullable(),
   plannedDate: day,
-  plannedMinutes: z
-    .int()
-    .min(0)
-    .max(MOST_PLANNED_HOURS * 60, `Use at most ${MOST_PLANNED_HOURS} hours`),
   dueTime: clockTime.nullable(),
   customerWaiting: z.boolean(),
 });
 
-export const newJob = jobPlan
-  .partial({ allocatedTechId: true, dueTime: true, customerWaiting: true })
+const newJob = jobPlan
+  .partial()
+  .required({ plannerRef: true, plannedDate: true })
+  .refine((job) => job.lines ?? job.description, { path: ['description'], error: 'Say what the work is' });
+
+const jobChanges = jobPlan
   .extend({
-    plannerRef: requiredText(60, 'Enter the job number'),
-    registration: text(20).regex(/[\p{L}\p{N}]/u, 'Enter the registration'),
-    make: text(50).default(''),
-    model: text(50).default(''),
-    customerFirstName: text(100).default(''),
-    customerContact: text(254).default(''),
-    jobType: text(60).toLowerCase().default(''),
-  });
+    cancelled: z.boolean(),
+    linesVersion: z
+      .int()
+      .describe('With `lines`: the version that was read, so that a newer one is not undone'),
+  })
+  .partial();
 
 export const boardRoutes = {
   getBoard: route({
@@ -67,9 +104,9 @@ export const boardRoutes = {
   changeJob: route({
     method: 'PUT',
     path: '/jobs/:id',
-    summary: 'Allocate, reschedule, cancel or restore a job, or change its hours',
+    summary: 'Allocate, reschedule, cancel or restore a job, or correct its lines or details',
     access: controllers,
-    body: jobPlan.extend({ cancelled: z.boolean() }).partial(),
+    body: jobChanges,
     response: job,
   }),
   orderJobs: route({

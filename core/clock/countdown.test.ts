@@ -61,7 +61,10 @@ test('reminders come ten minutes before the end and at the end, while the job ru
 });
 
 test('two clocks draw the time down twice as fast, and a job with no time yet has no reminders', () => {
-  const shared = { ...running(120, 0), running: ['dan', 'priya'].map((techId) => ({ techId, since: toIso(0) })) };
+  const shared = {
+    ...running(120, 0),
+    running: ['dan', 'priya'].map((techId) => ({ techId, since: toIso(0) })),
+  };
   expect(countdownAt(shared, 20 * MINUTE).text).toBe('1:20:00');
   expect(remindersFor(shared, 20 * MINUTE).map(({ inMs }) => inMs / MINUTE)).toEqual([35, 40]);
   expect(remindersFor(running(0, 0), 0)).toEqual([]);

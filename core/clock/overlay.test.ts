@@ -5,7 +5,14 @@ import { closedMs, deriveIntervals } from './intervals';
 import { intervalsWithTaps, withTap } from './overlay';
 
 const withWaitingTaps = (jobs, taps) => taps.reduce(withTap, jobs);
-const fresh = (id) => ({ id, status: 'allocated', workedSeconds: 0, running: [], runningSince: null, recentEventIds: [] });
+const fresh = (id) => ({
+  id,
+  status: 'allocated',
+  workedSeconds: 0,
+  running: [],
+  runningSince: null,
+  recentEventIds: [],
+});
 const tap = (minute, type, jobId, more = {}) => ({
   id: `tap${minute}`,
   jobId,

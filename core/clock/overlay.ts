@@ -5,7 +5,10 @@ import { runningSinceFor, workedAt } from './countdown';
 import { deriveIntervals } from './intervals';
 
 /** A tap that is still on the phone, with its time in server time. */
-export type WaitingTap = Pick<ClockEventInput, 'id' | 'jobId' | 'type' | 'reason'> & { techId: string; at: number };
+export type WaitingTap = Pick<ClockEventInput, 'id' | 'jobId' | 'type' | 'reason'> & {
+  techId: string;
+  at: number;
+};
 
 export const isOpen = ({ status }: Pick<Job, 'status'>): boolean =>
   status !== 'complete' && status !== 'cancelled';
@@ -63,7 +66,9 @@ export function intervalsWithTaps(
     .filter(({ id, at }) => at >= countedUntil && !recentEventIds.includes(id))
     .map((tap, sequence) => ({ ...tap, ...NOT_KNOWN_HERE, sequence, reason: tap.reason ?? null }));
   const open =
-    last?.endedAt === null ? { ...last, lineId: null, sequence: 0, startedAt: countedUntil, endedAt: null } : undefined;
+    last?.endedAt === null
+      ? { ...last, lineId: null, sequence: 0, startedAt: countedUntil, endedAt: null }
+      : undefined;
   const added = deriveIntervals(events, open)
     .filter((interval) => interval.jobId === jobId)
     .map((one) => ({

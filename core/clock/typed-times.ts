@@ -36,7 +36,10 @@ const typedAs = <Value>(read: (typed: string) => Value | undefined, message: str
 const NOT_A_TIME = 'Enter a time, such as 17:15';
 export const typedTime = typedAs(readClockTime, NOT_A_TIME);
 export const typedTimeOrNone = typedAs((typed) => (typed.trim() ? readClockTime(typed) : null), NOT_A_TIME);
-export const typedHours = typedAs(readHours, 'Enter the hours, such as 1.5');
+export const typedHoursOrNone = typedAs(
+  (typed) => (typed.trim() ? readHours(typed) : 0),
+  'Enter the hours, such as 1.5',
+);
 
 export const NOT_YET = 'That time has not come yet';
 

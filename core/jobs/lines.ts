@@ -15,6 +15,9 @@ export const MOST_LINES = 100;
 export const isOnJob = (job: Pick<Job, 'allocatedTechId' | 'lines'>, techId: string): boolean =>
   job.allocatedTechId === techId || job.lines.some((line) => line.techId === techId);
 
+export const technicianName = ({ lines }: Pick<Job, 'lines'>, techId: string): string =>
+  lines.find((line) => line.techId === techId)?.techName ?? 'The job’s technician';
+
 /** A job's work in a few words: `Interim service, MOT and 1 more`. */
 export function workSummary({ description, lines }: Pick<Job, 'description' | 'lines'>): string {
   const [first, second, ...rest] = lines.map((line) => line.description);

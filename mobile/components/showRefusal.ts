@@ -7,7 +7,7 @@ export const showRefusal =
   <Values extends FieldValues>(form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>) =>
   (error: Error) => {
     const fields = Object.entries((error instanceof Refusal && error.fields) || {});
-    const onForm = fields.filter(([name]) => name in form.getValues());
+    const onForm = fields.filter(([name]) => form.getValues(name as FieldPath<Values>) !== undefined);
     for (const [name, message] of onForm) {
       form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
     }

@@ -16,7 +16,10 @@ export interface Work {
   services: Services;
   afterCommit(effect: () => void): void;
   /** Tells the phones concerned, once the transaction has committed. */
-  jobChanged(job: Pick<JobRow, 'id' | 'allocatedTechId' | 'sharedWith'>, ...otherTechIds: (string | null)[]): void;
+  jobChanged(
+    job: Pick<JobRow, 'id' | 'allocatedTechId' | 'sharedWith'>,
+    ...otherTechIds: (string | null)[]
+  ): void;
   changed(topic: Exclude<Topic, 'job'>): void;
 }
 
@@ -71,7 +74,9 @@ export async function transact<Result>(
             topic: 'job',
             jobId: job.id,
             aspect: scope.aspect,
-            techIds: [job.allocatedTechId, ...fromJson(job.sharedWith), ...others].filter((id) => id !== null),
+            techIds: [job.allocatedTechId, ...fromJson(job.sharedWith), ...others].filter(
+              (id) => id !== null,
+            ),
           }),
       });
     });

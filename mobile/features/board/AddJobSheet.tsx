@@ -1,50 +1,26 @@
 import type { Day } from '@workshop/core/time/calendar';
-import { FormProvider } from 'react-hook-form';
-import type { z } from 'zod';
-import {
-  Button,
-  FormText,
-  Row,
-  SectionHeading,
-  Sheet,
-  showRefusal,
-  Stack,
-  toast,
-  useSchemaForm,
-} from '../../components';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { Button, SectionHeading, Sheet, showRefusal, toast, useSchemaForm } from '../../components';
 import { useCommand } from '../../contexts/serverData';
+import { DetailFields, NumberAndPlateFields } from './DetailFields';
+import { blankJob, jobForm, type TypedJob } from './jobForm';
+import { LineFields } from './LineFields';
 import { PlanFields } from './PlanFields';
-import { newJobForm, NOBODY } from './planForm';
 
 export function AddJobSheet({ day, onClose }: { day: Day; onClose: () => void }) {
-  const form = useSchemaForm(newJobForm, {
-    plannerRef: '',
-    registration: '',
-    description: '',
-    plannedMinutes: '',
-    dueTime: '',
-    allocatedTechId: NOBODY,
-    plannedDate: day,
-    customerWaiting: false,
-    jobType: '',
-    make: '',
-    model: '',
-    customerFirstName: '',
-    customerContact: '',
-  });
-  const { control } = form;
-  const add = useCommand((call, body: z.output<typeof newJobForm>) => call('addJob', { body }), {
+  const form = useSchemaForm(jobForm, blankJob(day));
+  const { isDirty } = useFormState(form);
+  const add = useCommand((call, body: TypedJob) => call('addJob', { body }), {
     onError: showRefusal(form),
     onSuccess({ plannerRef }) {
       onClose();
       toast(`Job ${plannerRef} is added`);
     },
   });
-  const exact = { autoCapitalize: 'characters', autoCorrect: false } as const;
   return (
     <Sheet
       title="Add a job"
-      dirty={form.formState.isDirty}
+      dirty={isDirty}
       onClose={onClose}
       footer={
         <Button
@@ -54,46 +30,13 @@ export function AddJobSheet({ day, onClose }: { day: Day; onClose: () => void })
         />
       }
     >
-      <Row align="flex-start" gap="md">
-        <Stack grow>
-          <FormText control={control} name="plannerRef" label="Job number" {...exact} />
-        </Stack>
-        <Stack grow>
-          <FormText control={control} name="registration" label="Registration" {...exact} />
-        </Stack>
-      </Row>
       <FormProvider {...form}>
-        <PlanFields />
+        <NumberAndPlateFields />
+        <LineFields />
+        <PlanFields day={day} />
+        <SectionHeading minor title="Optional" />
+        <DetailFields />
       </FormProvider>
-      <SectionHeading minor title="Optional" />
-      <FormText
-        control={control}
-        name="jobType"
-        label="Job type"
-        autoCapitalize="none"
-        hint="Chooses the checklist, such as service or MOT"
-      />
-      <Row align="flex-start" gap="md">
-        <Stack grow>
-          <FormText control={control} name="make" label="Make" autoCapitalize="words" />
-        </Stack>
-        <Stack grow>
-          <FormText control={control} name="model" label="Model" autoCapitalize="words" />
-        </Stack>
-      </Row>
-      <FormText
-        control={control}
-        name="customerFirstName"
-        label="Customer's first name"
-        autoCapitalize="words"
-      />
-      <FormText
-        control={control}
-        name="customerContact"
-        label="Customer's e-mail or mobile"
-        inputMode="email"
-        autoCapitalize="none"
-      />
     </Sheet>
   );
 }

@@ -1,7 +1,8 @@
 import type { Job } from '@workshop/core/api/jobs';
-import { formatHours } from '@workshop/core/clock/countdown';
+import { formatHours, hasNoTimeYet } from '@workshop/core/clock/countdown';
+import { workSummary } from '@workshop/core/jobs/lines';
 import { vehicleLabel } from '@workshop/core/vehicles/label';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Text, Touchable } from '../../components';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
@@ -18,7 +19,7 @@ interface Props {
   action?: ReactNode;
 }
 
-export const BoardJobRow = memo(function BoardJobRow({ job, onOpen, first, detail, action }: Props) {
+export function BoardJobRow({ job, onOpen, first, detail, action }: Props) {
   const styles = useStyles();
   const started = job.status !== 'allocated' && job.status !== 'cancelled';
   return (
@@ -31,13 +32,13 @@ export const BoardJobRow = memo(function BoardJobRow({ job, onOpen, first, detai
           ) : (
             !action && (
               <Text variant="small" tone="quiet" tabular>
-                {formatHours(job.allottedMinutes)}
+                {hasNoTimeYet(job) ? 'No time yet' : formatHours(job.allottedMinutes)}
               </Text>
             )
           )}
         </Row>
         <Text variant="small" tone="quiet" numberOfLines={action ? 2 : 1}>
-          {dotted(detail, job.description)}
+          {dotted(detail, workSummary(job))}
         </Text>
         {job.runningSince && <TimeBar job={job} />}
         <JobFlags job={job} withStatus={started} />
@@ -45,7 +46,7 @@ export const BoardJobRow = memo(function BoardJobRow({ job, onOpen, first, detai
       {action}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(({ colours }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

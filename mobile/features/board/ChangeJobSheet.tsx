@@ -1,60 +1,75 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { formatHours } from '@workshop/core/clock/countdown';
-import { FormProvider } from 'react-hook-form';
-import type { z } from 'zod';
-import { Button, Notice, Sheet, showRefusal, toast, useSchemaForm } from '../../components';
+import { useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import {
+  Button,
+  Notice,
+  SectionHeading,
+  Sheet,
+  showRefusal,
+  Text,
+  toast,
+  useSchemaForm,
+} from '../../components';
 import { useCommand } from '../../contexts/serverData';
+import { DetailFields, NumberAndPlateFields } from './DetailFields';
+import { changesFrom, jobForm, valuesOf, type TypedJob } from './jobForm';
+import { LineFields } from './LineFields';
 import { PlanFields } from './PlanFields';
-import { NOBODY, planForm } from './planForm';
+
+const PAUSES = 'This job is running. Whoever is taken off it is paused, and keeps the time worked.';
+const NEW_PLATE =
+  'The car with this VIN takes the new registration, and keeps its history. For another car, change or clear the VIN too.';
+const ENDS_LINK = 'If the health check has been sent, its link stops working. Send it again from the job.';
 
 export function ChangeJobSheet({ job, onClose }: { job: Job; onClose: () => void }) {
-  const form = useSchemaForm(planForm, {
-    description: job.description,
-    plannedMinutes: formatHours(job.plannedMinutes).replace(' h', ''),
-    dueTime: job.dueTime ?? '',
-    allocatedTechId: job.allocatedTechId ?? NOBODY,
-    plannedDate: job.plannedDate,
-    customerWaiting: job.customerWaiting,
-  });
-  const { dirtyFields, isDirty } = form.formState;
+  const [opened] = useState(job);
+  const form = useSchemaForm(jobForm, valuesOf(opened));
+  const { dirtyFields: edited, isDirty } = useFormState(form);
   const change = useCommand(
-    (call, plan: z.output<typeof planForm>) => {
-      // Sending the other fields would undo whatever the planner changed while this was open.
-      const edited = Object.entries(plan).filter(([name]) => dirtyFields[name as keyof typeof plan]);
-      return call('changeJob', { params: { id: job.id }, body: Object.fromEntries(edited) });
-    },
+    (call, typed: TypedJob) =>
+      call('changeJob', { params: { id: job.id }, body: changesFrom(opened, form.getValues(), typed) }),
     {
       onError: showRefusal(form),
-      onSuccess() {
+      onSuccess({ plannerRef }) {
         onClose();
-        toast(`Job ${job.plannerRef} is changed`);
+        toast(`Job ${plannerRef} is changed`);
       },
     },
   );
+  const reallocates = edited.allocatedTechId || edited.lines?.some((line) => line?.techId);
+  const changesCar = edited.vin ? opened.vehicle.vin : edited.registration && !opened.vehicle.vin;
   return (
     <Sheet
-      title={`Change job ${job.plannerRef}`}
+      title={`Change job ${opened.plannerRef}`}
       dirty={isDirty}
       onClose={onClose}
       footer={
         <Button
           label="Save"
           busy={change.isPending}
-          onPress={form.handleSubmit((plan) => change.mutate(plan))}
+          onPress={form.handleSubmit((typed) => change.mutate(typed))}
         />
       }
     >
       <FormProvider {...form}>
-        <PlanFields
-          hoursHint={job.approvedMinutes ? `Plus ${formatHours(job.approvedMinutes)} approved` : undefined}
-        />
+        <PlanFields day={opened.plannedDate} />
+        {job.runningSince && reallocates && <Notice tone="recommended" message={PAUSES} />}
+        <LineFields saved={job.lines} />
+        {job.approvedMinutes > 0 && (
+          <Text variant="small" tone="quiet">
+            Plus {formatHours(job.approvedMinutes)} approved
+          </Text>
+        )}
+        <SectionHeading minor title="Details" />
+        <NumberAndPlateFields />
+        {edited.registration && !edited.vin && opened.vehicle.vin && <Notice message={NEW_PLATE} />}
+        <DetailFields />
+        {(changesCar || (edited.customerContact && opened.customerContact)) && (
+          <Notice tone="recommended" message={ENDS_LINK} />
+        )}
       </FormProvider>
-      {job.runningSince && dirtyFields.allocatedTechId && (
-        <Notice
-          tone="recommended"
-          message="This job is running. Reallocating it pauses it, and keeps the time worked."
-        />
-      )}
     </Sheet>
   );
 }

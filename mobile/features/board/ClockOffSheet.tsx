@@ -3,21 +3,28 @@ import type { Job } from '@workshop/core/api/jobs';
 import { toIso } from '@workshop/core/time/calendar';
 import { isForgotten } from '@workshop/core/clock/countdown';
 import { typedEnd } from '@workshop/core/clock/typed-times';
-import { useState } from 'react';
+import { technicianName } from '@workshop/core/jobs/lines';
+import { dotted } from '@workshop/core/jobs/words';
 import { z } from 'zod';
 import { Button, FormText, Sheet, showRefusal, toast, useSchemaForm } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { useTimeWords } from '../clock/useTimeWords';
 
-/** A controller clocks off whoever is on the job. */
-export function ClockOffSheet({ job, onClose }: { job: Job; onClose: () => void }) {
+interface Props {
+  job: Job;
+  clock: Job['running'][number];
+  onClose: () => void;
+}
+
+/** A controller stops one of the clocks that run on a job. */
+export function ClockOffSheet({ job, clock: { techId, since }, onClose }: Props) {
   const { connection, device } = useSession();
   const { timeZone } = useProfile().dealership;
   const words = useTimeWords();
-  const [since] = useState(job.runningSince ?? toIso(0));
+  const name = technicianName(job, techId);
   // "Now" is seldom the answer for a clock that was left on, so then a time must be typed.
-  const needsTime = isForgotten(job, connection.serverNow(), timeZone);
+  const needsTime = isForgotten({ runningSince: since }, connection.serverNow(), timeZone);
   const finish = typedEnd(Date.parse(since), connection.serverNow, timeZone).transform(toIso);
   const stoppedAt = z
     .string()
@@ -26,19 +33,23 @@ export function ClockOffSheet({ job, onClose }: { job: Job; onClose: () => void 
   const form = useSchemaForm(z.object({ stoppedAt, reason: changeReason }), { stoppedAt: '', reason: '' });
   const clockOff = useCommand(
     (call, body: { stoppedAt?: string; reason: string }) =>
-      call('clockOffTechnician', { params: { id: job.id }, body: { ...body, id: device.newId() } }),
+      call('clockOffTechnician', { params: { id: job.id }, body: { ...body, techId, id: device.newId() } }),
     {
       onError: showRefusal(form),
       onSuccess() {
         onClose();
-        toast(`Job ${job.plannerRef} is clocked off`);
+        toast(
+          job.running.length > 1
+            ? `${name} is clocked off job ${job.plannerRef}`
+            : `Job ${job.plannerRef} is clocked off`,
+        );
       },
     },
   );
   return (
     <Sheet
       title={`Clock off job ${job.plannerRef}`}
-      caption={`Clocked on ${words.moment(since)}`}
+      caption={dotted(name, `Clocked on ${words.moment(since)}`)}
       dirty={form.formState.isDirty}
       onClose={onClose}
       footer={

@@ -1,4 +1,5 @@
 import type { Job } from '@workshop/core/api/jobs';
+import { technicianName } from '@workshop/core/jobs/lines';
 import { useState } from 'react';
 import { Button, Row } from '../../components';
 import { ChangeJobSheet } from './ChangeJobSheet';
@@ -6,7 +7,7 @@ import { ClockOffSheet } from './ClockOffSheet';
 
 /** What a controller can do to an unfinished job's plan and clock. */
 export function ControllerButtons({ job }: { job: Job }) {
-  const [sheet, setSheet] = useState<'change' | 'clockOff'>();
+  const [sheet, setSheet] = useState<'change' | Job['running'][number]>();
   const close = () => setSheet(undefined);
   return (
     <Row wrap>
@@ -17,11 +18,18 @@ export function ControllerButtons({ job }: { job: Job }) {
         grow
         onPress={() => setSheet('change')}
       />
-      {job.runningSince && (
-        <Button label="Clock off" icon="stop" variant="plain" grow onPress={() => setSheet('clockOff')} />
-      )}
+      {job.running.map((clock) => (
+        <Button
+          key={clock.techId}
+          label={job.running.length > 1 ? `Clock off ${technicianName(job, clock.techId)}` : 'Clock off'}
+          icon="stop"
+          variant="plain"
+          grow
+          onPress={() => setSheet(clock)}
+        />
+      ))}
       {sheet === 'change' && <ChangeJobSheet job={job} onClose={close} />}
-      {sheet === 'clockOff' && <ClockOffSheet job={job} onClose={close} />}
+      {typeof sheet === 'object' && <ClockOffSheet job={job} clock={sheet} onClose={close} />}
     </Row>
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
-import { formatHours } from '@workshop/core/clock/countdown';
+import { formatHours, hasNoTimeYet } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
+import { isOnJob } from '@workshop/core/jobs/lines';
 import { Button, confirm, Divider, Plate, Row, Sheet, Text } from '../../components';
 import { useCommand, useServerData } from '../../contexts/serverData';
 import { JobFlags } from '../job-flags/JobFlags';
@@ -17,7 +18,7 @@ function Order({ job, jobs }: { job: Job; jobs: Job[] }) {
     .filter(
       (other) =>
         isOpen(other) &&
-        other.allocatedTechId === job.allocatedTechId &&
+        (job.allocatedTechId ? isOnJob(other, job.allocatedTechId) : other.allocatedTechId === null) &&
         other.plannedDate === job.plannedDate,
     )
     .map(({ id }) => id);
@@ -90,7 +91,7 @@ export function JobSheet({ job, jobs, onClose }: Props) {
       caption={dotted(
         vehicleName(job),
         job.customerFirstName,
-        `${formatHours(job.allottedMinutes)} allotted`,
+        hasNoTimeYet(job) ? 'No time yet' : `${formatHours(job.allottedMinutes)} allotted`,
       )}
       onClose={onClose}
       footer={

@@ -7,7 +7,7 @@ import { space } from '../../styles';
 import { useEachMinute } from '../../contexts/useTick';
 import { dotted } from '@workshop/core/jobs/words';
 import { BoardJobRow } from './BoardJobRow';
-import { offTheClock, standingOf, STANDINGS, workload } from './standing';
+import { isClockedOn, offTheClock, STATE_BADGES, stateOf, workload } from './technicianState';
 
 interface Props {
   technician: BoardTechnician;
@@ -17,23 +17,23 @@ interface Props {
   onOpen: (jobId: string) => void;
 }
 
-const runningFirst = (a: Job, b: Job) => Number(b.runningSince !== null) - Number(a.runningSince !== null);
-
 export function TechnicianCard({ technician, jobs, isToday, onOpen }: Props) {
   const { timeZone } = useProfile().dealership;
-  const standing = STANDINGS[useEachMinute((now) => standingOf(jobs, now, timeZone))];
-  const stopped = isToday && jobs.every(({ runningSince }) => runningSince === null);
+  const { id } = technician;
+  const state = STATE_BADGES[useEachMinute((now) => stateOf(id, jobs, now, timeZone))];
+  const stopped = isToday && !jobs.some((job) => isClockedOn(job, id));
+  const runningFirst = (a: Job, b: Job) => Number(isClockedOn(b, id)) - Number(isClockedOn(a, id));
   const summary = useEachMinute((now) =>
-    dotted(stopped && offTheClock(technician, now, timeZone), workload(jobs, now)),
+    dotted(stopped && offTheClock(technician, now, timeZone), workload(id, jobs, now)),
   );
   return (
-    <Card aria-label={technician.displayName} stripe={isToday ? standing.tone : 'quiet'}>
+    <Card aria-label={technician.displayName} stripe={isToday ? state.tone : 'quiet'}>
       <Stack gap="none">
         <Row>
           <Text role="heading" aria-level={3} variant="strong" grow>
             {technician.displayName}
           </Text>
-          {isToday && <Badge {...standing} />}
+          {isToday && <Badge {...state} />}
         </Row>
         <Text variant="small" tone="quiet">
           {summary}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Board } from '@workshop/core/api/board';
+import { isOnJob } from '@workshop/core/jobs/lines';
 import { addDays, type Day } from '@workshop/core/time/calendar';
 import { Button, EmptyState, IconButton, Notice, Row, SectionHeading, Stack } from '../../components';
 import { useTimeWords } from '../clock/useTimeWords';
@@ -54,7 +55,7 @@ export function Technicians({ board: { day, technicians, jobs }, columns, onShow
               <TechnicianCard
                 key={technician.id}
                 technician={technician}
-                jobs={jobs.filter(({ allocatedTechId }) => allocatedTechId === technician.id)}
+                jobs={jobs.filter((job) => isOnJob(job, technician.id))}
                 isToday={isToday}
                 onOpen={onOpen}
               />

@@ -2,6 +2,7 @@ import type { Board, FlaggedInterval } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
 import { LONGEST_STRETCH } from '@workshop/core/clock/corrections';
 import { formatLength, isForgotten } from '@workshop/core/clock/countdown';
+import { technicianName } from '@workshop/core/jobs/lines';
 import { useState } from 'react';
 import { Badge, Button, Card, Row, SectionHeading, Stack, Text, toast } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
@@ -28,20 +29,20 @@ function Heading({ title, detail }: { title: string; detail: string }) {
   );
 }
 
-function LeftRunning({ job, name }: { job: Job; name: string | undefined }) {
+function LeftRunning({ job, clock }: { job: Job; clock: Job['running'][number] }) {
   const words = useTimeWords();
   const [asking, setAsking] = useState(false);
   return (
     <Card stripe="urgent" aria-label={`Job ${job.plannerRef} left running`}>
       <Heading
-        title={dotted(name, `Job ${job.plannerRef}`)}
-        detail={`Clocked on ${words.moment(job.runningSince ?? '')}`}
+        title={dotted(technicianName(job, clock.techId), `Job ${job.plannerRef}`)}
+        detail={`Clocked on ${words.moment(clock.since)}`}
       />
       <Row>
         <Badge label={FLAG_WORDS.overnight} tone="urgent" icon="moon" />
       </Row>
       <Button {...button} label="Clock off" icon="stop" onPress={() => setAsking(true)} />
-      {asking && <ClockOffSheet job={job} onClose={() => setAsking(false)} />}
+      {asking && <ClockOffSheet job={job} clock={clock} onClose={() => setAsking(false)} />}
     </Card>
   );
 }
@@ -98,21 +99,21 @@ function Flagged({ interval }: { interval: FlaggedInterval }) {
 }
 
 /** Clocks left running, and intervals that were flagged, until the controller has dealt with each. */
-export function TimeToCheck({ board: { jobs, technicians, flagged } }: { board: Board }) {
+export function TimeToCheck({ board: { jobs, flagged } }: { board: Board }) {
   const { timeZone } = useProfile().dealership;
   const now = useMinute();
   const [shown, setShown] = useState(SHOWN_AT_ONCE);
-  const leftRunning = jobs.filter((job) => isForgotten(job, now, timeZone));
+  const leftRunning = jobs.flatMap((job) =>
+    job.running
+      .filter(({ since }) => isForgotten({ runningSince: since }, now, timeZone))
+      .map((clock) => ({ job, clock })),
+  );
   if (leftRunning.length + flagged.length === 0) return null;
   return (
     <>
       <SectionHeading title="Time to check" />
-      {leftRunning.map((job) => (
-        <LeftRunning
-          key={job.id}
-          job={job}
-          name={technicians.find(({ id }) => id === job.allocatedTechId)?.displayName}
-        />
+      {leftRunning.map(({ job, clock }) => (
+        <LeftRunning key={clock.techId} job={job} clock={clock} />
       ))}
       {flagged.slice(0, shown).map((interval) => (
         <Flagged key={interval.id} interval={interval} />

@@ -6,24 +6,32 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { dueAndWaitingOn } from '../jobs/due-and-waiting';
+import { unavailableAmong } from '../planning/technicians';
 import { changeJob, createJob, nextPosition } from '../planning/write';
 import { saveVehicle } from '../vehicles/save';
+import { checkCustomer, checkLines, checkNewNumber, correctVehicle } from './corrections';
 
-async function requireTechnician({ db, dealership }: Work, id: string | null | undefined) {
-  if (!id) return;
-  const technician = await db
-    .selectFrom('users')
-    .select('id')
-    .where((user) => user.and({ id, dealershipId: dealership.id, role: 'technician', active: 1 }))
-    .executeTakeFirst();
-  if (!technician) throw invalidField('allocatedTechId', 'Choose an active technician');
+type Staffing = Pick<Request<'changeJob'>['body'], 'allocatedTechId' | 'lines'>;
+
+async function requireTechnicians(work: Work, { allocatedTechId, lines = [] }: Staffing) {
+  const named = [allocatedTechId, ...lines.map(({ techId }) => techId)].flatMap((id) => id ?? []);
+  const [unavailable] = await unavailableAmong(work, named);
+  if (!unavailable) return;
+  const line = lines.findIndex(({ techId }) => techId === unavailable);
+  const field = unavailable === allocatedTechId ? 'allocatedTechId' : `lines.${line}.techId`;
+  throw invalidField(field, 'Choose an active technician');
 }
 
 export async function addJob(work: Work, body: Request<'addJob'>['body']): Promise<JobRow> {
-  const { registration, make, model, customerWaiting = false, ...fields } = body;
-  await requireTechnician(work, fields.allocatedTechId);
+  const { registration, vin, make, model, customerWaiting = false, ...fields } = body;
+  await requireTechnicians(work, body);
   // Blanks must not wipe what is already known about the vehicle.
-  const vehicle = await saveVehicle(work, { registration, ...(make && { make }), ...(model && { model }) });
+  const vehicle = await saveVehicle(work, {
+    registration,
+    vin,
+    ...(make && { make }),
+    ...(model && { model }),
+  });
   return createJob(work, { ...fields, vehicleId: vehicle.id, customerWaiting: toFlag(customerWaiting) });
 }
 
@@ -33,15 +41,19 @@ export async function replanJob(work: Work, { params, body }: Request<'changeJob
   if (job.status === 'complete') {
     throw conflict('job_completed', `Job ${job.plannerRef} is complete. Reopen it to change it.`);
   }
+  checkCustomer(job, body);
+  await requireTechnicians(work, body);
+  await checkLines(work, job, body);
+  await checkNewNumber(work, job, body);
   const { allocatedTechId = job.allocatedTechId, plannedDate = job.plannedDate } = body;
   // A new day must not revive a due time or a waiting customer that had lapsed.
   const kept =
     plannedDate !== job.plannedDate && dueAndWaitingOn(dayAt(work.now, work.dealership.timeZone), job);
-  const { customerWaiting, ...changes } = { ...kept, ...body };
-  await requireTechnician(work, changes.allocatedTechId);
+  const { customerWaiting, registration, vin, make, model, linesVersion, ...changes } = { ...kept, ...body };
   const moves = allocatedTechId !== job.allocatedTechId || plannedDate !== job.plannedDate;
   return changeJob(work, job, {
     ...changes,
+    vehicleId: await correctVehicle(work, job, body),
     ...(customerWaiting !== undefined && { customerWaiting: toFlag(customerWaiting) }),
     ...(moves && { position: await nextPosition(work, plannedDate) }),
   });

@@ -12,7 +12,19 @@ import { tap } from './testing/tap';
 const RUNS = Number(process.env.LEDGER_RUNS ?? 4);
 
 const anyStep = fc.record({
-  kind: fc.constantFrom('on', 'on', 'on', 'pause', 'off', 'move', 'share', 'cancel', 'correct', 'correct', 'clockOff'),
+  kind: fc.constantFrom(
+    'on',
+    'on',
+    'on',
+    'pause',
+    'off',
+    'move',
+    'share',
+    'cancel',
+    'correct',
+    'correct',
+    'clockOff',
+  ),
   who: fc.nat(1),
   job: fc.nat(2),
   wait: fc.nat(4),
@@ -36,7 +48,10 @@ async function take({ kind, who, job: index, ago, pick }, { server, techs, contr
   }
   if (kind === 'cancel') return controller.call('changeJob', { params, body: { cancelled: pick < 3 } });
   if (kind === 'clockOff')
-    return controller.call('clockOffTechnician', { params, body: { ...signed, stoppedAt: toIso(then), techId: pick % 2 ? tech.user.id : undefined } });
+    return controller.call('clockOffTechnician', {
+      params,
+      body: { ...signed, stoppedAt: toIso(then), techId: pick % 2 ? tech.user.id : undefined },
+    });
   if (kind !== 'correct') {
     return tap(tech, job, kind, { deviceTime: toIso(then), clockOffset: 0, leavesJobId: jobs[pick]?.id });
   }

@@ -16,7 +16,10 @@ import { lastIntervalBefore } from './replay';
 const clockTime = ({ dealership }: UserWork, time: number) => clockTimeAt(time, dealership.timeZone);
 
 const notRunning = ({ plannerRef }: JobRow, techId: string | undefined) =>
-  conflict('not_running', `${techId ? 'That technician is not' : 'Nobody is'} clocked on to job ${plannerRef}.`);
+  conflict(
+    'not_running',
+    `${techId ? 'That technician is not' : 'Nobody is'} clocked on to job ${plannerRef}.`,
+  );
 
 /** Whom a clock-off is for: whoever it names, else whoever it was for the first time, else the one who is clocked on. */
 async function whoToClockOff(work: UserWork, { params, body }: Request<'clockOffTechnician'>) {

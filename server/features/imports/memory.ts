@@ -27,6 +27,13 @@ export async function recall<Values extends object>({ db, dealership }: Work, ki
   return new Map(rows.map(({ key, fields }) => [key, fromJson(fields) as Values]));
 }
 
+/** A job that is given another number is no longer the one that the planner sent under this one. */
+export const forgetImportedJob = ({ db, dealership }: Work, { plannerRef }: Pick<JobRow, 'plannerRef'>) =>
+  db
+    .deleteFrom('importedRecords')
+    .where((record) => record.and({ dealershipId: dealership.id, kind: 'jobs', key: plannerRef }))
+    .execute();
+
 export async function remember({ db, dealership }: Work, kind: string, records: Keyed<object>[]) {
   if (records.length === 0) return;
   await db

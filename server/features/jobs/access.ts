@@ -13,8 +13,7 @@ const selectJob = (db: Database, { id, dealershipId }: JobKey) =>
 
 async function checked(work: Work | UserWork, job: JobRow | undefined): Promise<JobRow> {
   if (!job) throw notFound('That job');
-  if (!('user' in work) || work.user.role !== 'technician' || worksOn(job, work.user.id))
-    return job;
+  if (!('user' in work) || work.user.role !== 'technician' || worksOn(job, work.user.id)) return job;
   const onceTheirs = await work.db
     .selectFrom('allocations')
     .select('jobId')

@@ -95,7 +95,8 @@ async function replan(work: Work, job: JobRow, changes: JobChanges, leaving: str
   }));
   const relined = await storeLines(work, job.id, stored, lines);
   // Imported history has no lines, and keeps its own description.
-  const summary = lines.length > 0 ? summariseLines({ allocatedTechId }, lines) : { sharedWith: job.sharedWith };
+  const summary =
+    lines.length > 0 ? summariseLines({ allocatedTechId }, lines) : { sharedWith: job.sharedWith };
   return { allocatedTechId, linesVersion: job.linesVersion + Number(relined), ...summary };
 }
 
@@ -147,5 +148,6 @@ export async function changeJob(
 
 /** Takes a technician off their open jobs and lines. Otherwise those would be on nobody's list, and a clock would never stop. */
 export async function releaseTechnician(work: Work, techId: string) {
-  for (const { id } of await openJobsOf(work, techId)) await changeJob(work, await lockJob(work, id), {}, [techId]);
+  for (const { id } of await openJobsOf(work, techId))
+    await changeJob(work, await lockJob(work, id), {}, [techId]);
 }
