@@ -91,6 +91,60 @@ test('a stored part number gets its decimal point back, in stock and in import m
   ]);
 });
 
+test('a stored job becomes one line with its time, and its clock keeps running', async () => {
+  const db = await emptyDatabase();
+  await migrate(db, onPostgres, ['accounts', 'jobs', 'imports', 'clock']);
+  const insert = (table, row) => db.insertInto(table).values(row).execute();
+  const ours = { dealershipId: 'd' };
+  const settings = {
+    currency: 'GBP',
+    timeZone: 'UTC',
+    vatPercent: 20,
+    pricesIncludeVat: 1,
+    requireReview: 0,
+  };
+  await insert('dealerships', { id: 'd', name: 'Motors', phone: '', ...settings });
+  await insert('users', { ...ours, id: 't', role: 'technician', displayName: 'Dan', active: 1 });
+  await insert('vehicles', { ...ours, id: 'v', registration: 'A1', make: '', model: '' });
+  const blank = { customerFirstName: '', customerContact: '', jobType: '', position: 1, createdAt: 0 };
+  const plan = {
+    description: 'Service',
+    plannedMinutes: 90,
+    plannedDate: '2027-02-03',
+    allocatedTechId: 't',
+  };
+  const since = Date.parse('2027-02-03T09:00:00Z');
+  await insert('jobs', {
+    ...ours,
+    ...blank,
+    ...plan,
+    id: 'j',
+    plannerRef: '1',
+    vehicleId: 'v',
+    runningSince: since,
+  });
+  await insert('clockIntervals', {
+    ...ours,
+    id: 'i',
+    techId: 't',
+    jobId: 'j',
+    sequence: 1,
+    startedAt: since,
+    corrected: 0,
+  });
+
+  await migrate(db, onPostgres, ['jobLines']);
+
+  const all = (table) => db.selectFrom(table).selectAll().execute();
+  const [line, ...more] = await all('jobLines');
+  expect([line, more]).toMatchObject([
+    { code: 'A', description: 'Service', minutes: 90, payType: 'customer' },
+    [],
+  ]);
+  expect(await all('clockIntervals')).toMatchObject([{ lineId: line.id }]);
+  expect(JSON.parse((await all('jobs'))[0].running)).toEqual([{ techId: 't', since }]);
+});
+
 test("a newer version's database is refused untouched", async () => {
   const db = await emptyDatabase();
   await migrate(db, onPostgres, ['accounts']);
