@@ -44,9 +44,23 @@ const phoneRules = {
   ],
 };
 
+// The React Compiler leaves alone, without a word, any component or hook that one of these reports.
+const compilerRules = Object.fromEntries(
+  [
+    'todo',
+    'invariant',
+    'syntax',
+    'unsupported-syntax',
+    'incompatible-library',
+    'rule-suppression',
+    'hooks',
+  ].map((rule) => [`react-hooks/${rule}`, 'error']),
+);
+
 export default defineConfig(
   globalIgnores(['**/dist/', 'data/', '**/.expo/', 'test-results/', 'playwright-report/']),
   { files: ['mobile/**/*.{ts,tsx,js}'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  { files: ['mobile/**/*.{ts,tsx}'], ignores: tests, rules: compilerRules },
   { files: ['**/*.{ts,tsx,js,mjs}'], ignores: ['mobile/**'], extends: [typescript.configs.strict] },
   {
     files: ['**/*.{ts,tsx}'],

@@ -46,7 +46,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-GB', themeColor: BLUE },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
   // The sign-in screen opens with this address. It comes from `npm run phone`, or for a release from mobile/.env.
   extra: { serverUrl: process.env.WORKSHOP_SERVER_URL },
   plugins: [

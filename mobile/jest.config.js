@@ -2,6 +2,13 @@
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  // As jest-expo has it, with the React Compiler on, as it is in the app.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   testMatch: ['<rootDir>/**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/device-mocks.js'],
   transformIgnorePatterns: [

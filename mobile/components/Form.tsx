@@ -18,7 +18,9 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
 ) {
-  return useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  'use no memo';
+  // `useForm` changes one object in place, which the React Compiler would take for no change. So this is a copy.
+  return { ...useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues }) };
 }
 
 interface Bound<Values extends FieldValues, Output> {

@@ -99,13 +99,10 @@ export function useCommand<Result, Value = void>(
 ) {
   const session = useSession();
   return useMutation({
-    mutationFn: async (value: Value) => {
-      try {
-        return await run(session.client.call, value);
-      } finally {
+    mutationFn: (value: Value) =>
+      run(session.client.call, value).finally(async () => {
         if (session.connection.state.getState().online) await session.refresh();
-      }
-    },
+      }),
     onSuccess: options.onSuccess,
     onError: options.onError ?? ((error) => toast(messageOf(error), { tone: 'urgent' })),
   });

@@ -8,7 +8,9 @@ import { useToday } from '../../contexts/useTick';
 export function useTimeWords() {
   const { timeZone } = useProfile().dealership;
   const today = useToday();
-  const near = { [addDays(today, -1)]: 'Yesterday', [today]: 'Today', [addDays(today, 1)]: 'Tomorrow' };
+  const yesterday = addDays(today, -1);
+  const tomorrow = addDays(today, 1);
+  const near = { [yesterday]: 'Yesterday', [today]: 'Today', [tomorrow]: 'Tomorrow' };
   const dayOf = (time: string) => dayAt(Date.parse(time), timeZone);
   const date = (day: Day) => dayInWords(timeOn(day, timeZone), timeZone);
   const time = (moment: string | number) => clockTimeAt(moment, timeZone);

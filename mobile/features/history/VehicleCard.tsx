@@ -1,9 +1,7 @@
-import { dayAt } from '@workshop/core/time/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Row, Text, TONE_ICONS, useIsCramped } from '../../components';
-import { useProfile } from '../../contexts/serverData';
-import { useSession } from '../../contexts/session';
+import { useToday } from '../../contexts/useTick';
 import { space } from '../../styles';
 import { detailLabels, detailNames, detailsAsTyped, type ShownVehicle } from './forms';
 
@@ -14,7 +12,7 @@ interface Props {
 }
 
 export function VehicleCard({ vehicle, children }: Props) {
-  const today = dayAt(useSession().connection.serverNow(), useProfile().dealership.timeZone);
+  const today = useToday();
   const { fuelType, ...rest } = detailsAsTyped(vehicle);
   const details = { ...rest, fuelType: fuelType.charAt(0).toUpperCase() + fuelType.slice(1) };
   const cramped = useIsCramped();

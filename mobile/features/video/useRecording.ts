@@ -26,13 +26,9 @@ export function useRecording(jobId: string) {
 
   async function keep(recorded: string) {
     const id = device.newId();
-    try {
-      await device.store.setPreference(draftKey, id);
-      await keepFile(id, recorded);
-      setStep({ name: 'preview', id, uri: (await keptFileUri(id)) ?? recorded });
-    } catch (error) {
-      toast(whyNotSaved(error), { tone: 'urgent' });
-    }
+    await device.store.setPreference(draftKey, id);
+    await keepFile(id, recorded);
+    setStep({ name: 'preview', id, uri: (await keptFileUri(id)) ?? recorded });
   }
 
   async function leavePreview(next: 'camera' | 'submitted') {
@@ -46,5 +42,11 @@ export function useRecording(jobId: string) {
     await device.store.setPreference(draftKey, undefined);
   }
 
-  return { step, keep, retake: () => leavePreview('camera'), submit: () => leavePreview('submitted') };
+  return {
+    step,
+    keep: (recorded: string) =>
+      keep(recorded).catch((error) => toast(whyNotSaved(error), { tone: 'urgent' })),
+    retake: () => leavePreview('camera'),
+    submit: () => leavePreview('submitted'),
+  };
 }
