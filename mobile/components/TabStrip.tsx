@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { space, themedStyles, TOUCH_TARGET } from '../styles';
 import { Touchable } from './Touchable';
@@ -12,22 +12,23 @@ interface Props<Key> {
   onSelect: (key: Key) => void;
 }
 
+/** On a small phone, or with large text, the tabs do not all fit. */
+function showEnd(strip: ScrollView | null, far: boolean) {
+  if (far) strip?.scrollToEnd();
+  else strip?.scrollTo({ x: 0 });
+}
+
 export function TabStrip<Key extends string>({ tabs, current, onSelect }: Props<Key>) {
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
   const nearEnd = tabs.findIndex(({ key }) => key === current) >= tabs.length / 2;
-  // On a small phone, or with large text, the tabs do not all fit.
-  const reveal = useCallback(
-    () => (nearEnd ? strip.current?.scrollToEnd() : strip.current?.scrollTo({ x: 0 })),
-    [nearEnd],
-  );
-  useEffect(() => void reveal(), [reveal]);
+  useEffect(() => showEnd(strip.current, nearEnd), [nearEnd]);
   return (
     <View style={styles.strip}>
       <ScrollView
         ref={strip}
         horizontal
-        onContentSizeChange={reveal}
+        onContentSizeChange={() => showEnd(strip.current, nearEnd)}
         role="tablist"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

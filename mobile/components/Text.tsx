@@ -1,4 +1,4 @@
-import { createContext, memo, use } from 'react';
+import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { typeScale, useTheme, type Tone } from '../styles';
 
@@ -26,15 +26,7 @@ interface Props extends TextProps {
   grow?: boolean;
 }
 
-export const Text = memo(function Text({
-  variant = 'body',
-  tone = 'text',
-  tabular,
-  centred,
-  grow,
-  style,
-  ...rest
-}: Props) {
+export function Text({ variant = 'body', tone = 'text', tabular, centred, grow, style, ...rest }: Props) {
   const { colours } = useTheme();
   const growth = use(TextGrowth);
   return (
@@ -51,7 +43,7 @@ export const Text = memo(function Text({
       ]}
     />
   );
-});
+}
 
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({

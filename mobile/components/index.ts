@@ -25,10 +25,10 @@ export { EmptyState, ErrorState, Loaded, LoadFailure, LoadingState, messageOf } 
 export { TabStrip } from './TabStrip';
 export { Text } from './Text';
 export { SearchField, TextField } from './TextField';
+export { TextSheet } from './TextSheet';
 export { TotalsStrip } from './TotalsStrip';
 export { Touchable } from './Touchable';
 export { useAddressBreaks } from './useAddressBreaks';
-export { useFrameLater } from './useFrameLater';
 export { useKeyboardShown } from './useKeyboardShown';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useIsCramped, useIsNarrow, useIsWide } from './useRoom';

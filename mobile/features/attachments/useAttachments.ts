@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useActions, useServerData } from '../../contexts/serverData';
 import { useIsOnline, useSession } from '../../contexts/session';
@@ -17,7 +17,7 @@ export function useAttachments(jobId: string) {
     { overlay: jobMediaOverlay },
   );
   const actions = useMediaActions(jobId);
-  const attachments = useMemo(() => mergeAttachments(data ?? [], actions), [data, actions]);
+  const attachments = mergeAttachments(data ?? [], actions);
   return { attachments, loaded: data !== undefined, error, refetch };
 }
 

@@ -6,7 +6,7 @@ import { isSameItem, requote } from '@workshop/core/report/follow-ups';
 import { fitsVehicle } from '@workshop/core/quote/menu';
 import { priceMenuItem } from '@workshop/core/quote/lines';
 import { linesTotal, offeredLines } from '@workshop/core/vhc/findings';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Badge, Button, Card, Row, Stack, Text } from '../../components';
 import { useProfile, useServerData } from '../../contexts/serverData';
 import { useMoney } from '../../contexts/useMoney';
@@ -30,10 +30,7 @@ function EarlierCard({
   const menu = useServerData('listMenuItems', {}).data;
   const quoteAgain = useQuoteAgain(job.id);
   const [busy, setBusy] = useState(false);
-  const today = useMemo(
-    () => menu && requote(earlier, menu.filter((each) => each.active).filter(fitsVehicle(job.vehicle))),
-    [menu, earlier, job.vehicle],
-  );
+  const today = menu && requote(earlier, menu.filter((each) => each.active).filter(fitsVehicle(job.vehicle)));
   if (!today) return null;
 
   const price = money(linesTotal(today.priced.map((work) => priceMenuItem(work, dealership))));

@@ -10,7 +10,7 @@ import { DocumentsTab } from '../documents/DocumentsTab';
 import { HistoryTab } from '../history/HistoryTab';
 import { PartsTab } from '../parts/PartsTab';
 import { useUnreadNotes } from '../parts/UnreadNotes';
-import { VhcTab } from '../vhc/VhcTab';
+import { VhcTab } from '../vhc-tab/VhcTab';
 
 interface Tab {
   key: JobTab;

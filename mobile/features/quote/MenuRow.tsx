@@ -2,7 +2,6 @@ import type { MenuItem } from '@workshop/core/api/menu';
 import { formatMoney, toMinor } from '@workshop/core/quote/money';
 import { describeWork, priceMenuItem } from '@workshop/core/quote/lines';
 import type { Dealership } from '@workshop/core/api/accounts';
-import { memo } from 'react';
 import { Icon, ListRow, Text } from '../../components';
 
 interface Props {
@@ -11,7 +10,7 @@ interface Props {
   onPick: (work: MenuItem) => void;
 }
 
-export const MenuRow = memo(function MenuRow({ work, dealership, onPick }: Props) {
+export function MenuRow({ work, dealership, onPick }: Props) {
   const priced = priceMenuItem(work, dealership);
   const price = work.priceOnRequest
     ? 'On request'
@@ -33,4 +32,4 @@ export const MenuRow = memo(function MenuRow({ work, dealership, onPick }: Props
       }
     />
   );
-});
+}

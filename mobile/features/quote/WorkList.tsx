@@ -1,7 +1,6 @@
 import type { MenuItem } from '@workshop/core/api/menu';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import type { MenuIndex } from '@workshop/core/quote/menu';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components';
 import { useProfile } from '../../contexts/serverData';
@@ -34,10 +33,7 @@ function browse({ index, item, similar, make }: Omit<Props, 'store' | 'onPick'>)
 export function WorkList({ index, store, item, similar, make, onPick }: Props) {
   const { user } = useProfile();
   const search = useStore(store, (state) => state.search);
-  const entries = useMemo(
-    () => (search ? index.search(search) : browse({ index, item, similar, make })),
-    [index, search, item, similar, make],
-  );
+  const entries = search ? index.search(search) : browse({ index, item, similar, make });
   if (entries.length === 0) {
     const otherwise = user.role === 'controller' ? 'add a one-off line' : 'ask the controller for a price';
     return search ? (

@@ -1,13 +1,10 @@
 import type { MenuItem } from '@workshop/core/api/menu';
-import { createContext, memo, use, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { SectionHeading, sheetListProps, useFrameLater } from '../../components';
+import { SectionHeading, sheetListProps } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { space } from '../../styles';
 import { MenuRow } from './MenuRow';
-
-/** As many as show above the keyboard. */
-const FIRST_ROWS = 4;
 
 /** A piece of work, or a heading. */
 export type Entry = MenuItem | string;
@@ -19,48 +16,28 @@ interface Props {
   onPick: (work: MenuItem) => void;
 }
 
-function Row({ entry, onPick }: { entry: Entry } & Pick<Props, 'onPick'>) {
+export function WorkRows({ entries, search, onPick }: Props) {
   const { dealership } = useProfile();
-  if (typeof entry !== 'string') return <MenuRow work={entry} dealership={dealership} onPick={onPick} />;
-  return (
-    <View style={styles.heading}>
-      <SectionHeading minor title={entry} />
-    </View>
-  );
-}
-
-const Latest = createContext<Entry[]>([]);
-
-// A row is kept by its place, because new words in it cost far less than a new row.
-
-function FirstRows({ onPick }: Pick<Props, 'onPick'>) {
-  const entries = use(Latest).slice(0, FIRST_ROWS);
-  return entries.map((entry, place) => <Row key={place} entry={entry} onPick={onPick} />);
-}
-
-const List = memo(function List({ entries, search, onPick }: Props) {
   const list = useRef<FlatList>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   return (
-    <FlatList
+    <FlatList<Entry>
       {...sheetListProps}
       ref={list}
-      ListHeaderComponent={<FirstRows onPick={onPick} />}
-      data={useMemo(() => entries.slice(FIRST_ROWS), [entries])}
+      data={entries}
+      // A row is kept by its place, because new words in it cost far less than a new row.
       keyExtractor={(_, place) => String(place)}
-      renderItem={({ item }) => <Row entry={item} onPick={onPick} />}
-      initialNumToRender={2 * FIRST_ROWS}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <View style={styles.heading}>
+            <SectionHeading minor title={item} />
+          </View>
+        ) : (
+          <MenuRow work={item} dealership={dealership} onPick={onPick} />
+        )
+      }
       windowSize={3}
     />
-  );
-});
-
-/** A search's first rows are drawn at once, and the list beneath them a frame later. */
-export function WorkRows({ entries, search, onPick }: Props) {
-  return (
-    <Latest value={entries}>
-      <List entries={useFrameLater(entries)} search={useFrameLater(search)} onPick={onPick} />
-    </Latest>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { Vhc, VhcItem } from '@workshop/core/api/vhc-records';
 import { buildOffer, revisionOf } from '@workshop/core/report/offer';
-import { useMemo } from 'react';
 import { useActions } from '../../contexts/serverData';
 import type { Action } from '../../services/outbox/action';
 
@@ -21,9 +20,7 @@ export function useOffer({ report, reports, items }: Vhc) {
   const changes = useActions(
     (action) => action.jobId === report.jobId && action.state !== 'rejected' && isPhotoChange(action),
   );
-  return useMemo(() => {
-    const vhc = { report, reports, items: items.map((item) => withPhotoChanges(item, changes)) };
-    const offer = buildOffer(vhc.items, reports);
-    return { vhc, offer, revision: revisionOf(offer) };
-  }, [report, reports, items, changes]);
+  const vhc = { report, reports, items: items.map((item) => withPhotoChanges(item, changes)) };
+  const offer = buildOffer(vhc.items, reports);
+  return { vhc, offer, revision: revisionOf(offer) };
 }

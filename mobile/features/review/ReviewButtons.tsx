@@ -3,12 +3,11 @@ import type { Vhc, VhcReport } from '@workshop/core/api/vhc-records';
 import { buildOffer, revisionOf } from '@workshop/core/report/offer';
 import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
-import { Button, toast } from '../../components';
+import { Button, TextSheet, toast } from '../../components';
 import { useActions, useCommand, useEnqueue } from '../../contexts/serverData';
 import { useIsOnline, useSession } from '../../contexts/session';
 import type { Action } from '../../services/outbox/action';
 import { handOver } from '../vhc/intents';
-import { TextSheet } from '../vhc/TextSheet';
 
 interface HandOverProps {
   report: VhcReport;

@@ -2,11 +2,10 @@ import type { Output } from '@workshop/core/api';
 import { templateItem, type TemplateItem } from '@workshop/core/api/vhc-template';
 import { groupsOf } from '@workshop/core/vhc/findings';
 import { useState } from 'react';
-import { Button, IconButton, ListRow, SectionHeading, Stack, Text } from '../../components';
+import { Button, IconButton, ListRow, SectionHeading, Stack, Text, TextSheet } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { dotted } from '@workshop/core/jobs/words';
-import { TextSheet } from '../vhc/TextSheet';
 import { withGroupRenamed, withGroupUp, withItem, withItemUp, withoutItem } from './arrange';
 import { TemplateItemSheet } from './TemplateItemSheet';
 

@@ -1,17 +1,12 @@
 import type { ItemChanges } from '@workshop/core/api/vhc';
 import type { QuoteLine, Vhc, VhcItem } from '@workshop/core/api/vhc-records';
 import { isFinding } from '@workshop/core/vhc/findings';
-import { createContext, use, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
 import { useEnqueue } from '../../contexts/serverData';
-import { useAnchors } from './useAnchors';
 import { editItem, restOk } from './intents';
+import { createListPlaces, headingKey } from './listPlaces';
 import { firstListState, withFolded, withHeld } from './listState';
 import { mayTakeOffOffer } from './mayTakeOffOffer';
-
-/** The sticky heading's height, which scrolling must leave clear. */
-export const HEADING_HEIGHT = 60;
-
-export const groupAnchor = (name: string) => `group ${name}`;
 
 export type ItemSheet = 'note' | 'notChecked' | 'rename' | 'menu' | 'priceRequest' | 'oneOffLine';
 
@@ -25,42 +20,40 @@ export interface OpenSheet {
 /** The tab's state, and one lasting object of actions, so that a tap renders only the card that it changed. */
 export function useInspectionState(jobId: string, { items, report }: Vhc) {
   const enqueue = useEnqueue();
-  const anchors = useAnchors();
+  const [places] = useState(createListPlaces);
   const [list, setList] = useState(() => firstListState(items));
   const [sheet, setSheet] = useState<OpenSheet>();
   const latestReport = useRef(report);
   useLayoutEffect(() => void (latestReport.current = report));
 
-  const actions = useMemo(() => {
-    const mayTakeOff = (lines: QuoteLine[]) => mayTakeOffOffer(latestReport.current, lines);
-    function fold(group: string, folded: boolean) {
-      setList((now) => withFolded(now, group, folded));
-      if (folded) void anchors.returnTo(groupAnchor(group), HEADING_HEIGHT);
-    }
-    return {
-      anchors,
-      enqueue,
-      fold,
-      mayTakeOff,
-      async edit(item: VhcItem, changes: ItemChanges) {
-        const endsFinding = isFinding(item.status) && changes.status && !isFinding(changes.status);
-        if (endsFinding && !(await mayTakeOff(item.quoteLines))) return undefined;
-        return enqueue(editItem(item, changes));
-      },
-      holdOpen: (item: VhcItem, held: boolean) => setList((now) => withHeld(now, item, held)),
-      openSheet: (kind: ItemSheet, item: VhcItem, draft?: string) => setSheet({ sheet: kind, item, draft }),
-      closeSheet: () => setSheet(undefined),
-      async restOk(group: string, itemIds: string[], undo = false) {
-        if (!(await enqueue(restOk(jobId, group, itemIds, undo)))) return;
-        fold(group, !undo);
-        setList((now) => ({ ...now, undoable: undo ? undefined : { group, itemIds } }));
-      },
-      goTo(itemId: string) {
-        setList((now) => ({ ...now, pointedOut: itemId }));
-        void anchors.reveal(itemId, HEADING_HEIGHT);
-      },
-    };
-  }, [anchors, enqueue, jobId]);
+  const mayTakeOff = (lines: QuoteLine[]) => mayTakeOffOffer(latestReport.current, lines);
+  function fold(group: string, folded: boolean) {
+    setList((now) => withFolded(now, group, folded));
+    if (folded) places.returnTo(headingKey(group));
+  }
+  const actions = {
+    places,
+    enqueue,
+    fold,
+    mayTakeOff,
+    async edit(item: VhcItem, changes: ItemChanges) {
+      const endsFinding = isFinding(item.status) && changes.status && !isFinding(changes.status);
+      if (endsFinding && !(await mayTakeOff(item.quoteLines))) return undefined;
+      return enqueue(editItem(item, changes));
+    },
+    holdOpen: (item: VhcItem, held: boolean) => setList((now) => withHeld(now, item, held)),
+    openSheet: (kind: ItemSheet, item: VhcItem, draft?: string) => setSheet({ sheet: kind, item, draft }),
+    closeSheet: () => setSheet(undefined),
+    async restOk(group: string, itemIds: string[], undo = false) {
+      if (!(await enqueue(restOk(jobId, group, itemIds, undo)))) return;
+      fold(group, !undo);
+      setList((now) => ({ ...now, undoable: undo ? undefined : { group, itemIds } }));
+    },
+    goTo(itemId: string) {
+      setList((now) => ({ ...now, pointedOut: itemId }));
+      places.jumpTo(itemId);
+    },
+  };
 
   return { list, sheet, actions };
 }

@@ -1,19 +1,19 @@
 import type { VhcItem, VhcStatus } from '@workshop/core/api/vhc-records';
 import { isFinding, statusWords } from '@workshop/core/vhc/findings';
 import { editErrors } from '@workshop/core/vhc/edits';
-import { memo } from 'react';
 import { View } from 'react-native';
-import { Badge, Card, Icon, IconButton, Row, Text, toast, Touchable } from '../../components';
+import { Badge, Card, Icon, IconButton, Row, Segmented, Text, toast, Touchable } from '../../components';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { QuotedWork } from '../quote/QuotedWork';
 import { askForMore } from './askForMore';
-import { useInspection } from './inspection';
+import { useInspection } from '../vhc/inspection';
 import { lastVisitWords, lateWords, measurementWords } from './itemWords';
 import { OneReading, ThreeReadings } from './ReadingFields';
-import { StatusChoice } from './StatusChoice';
-import { statusLook } from './statusLook';
+import { statusLook, statusOption } from '../vhc/statusLook';
 import { useReadings } from './useReadings';
+
+const choices = (['ok', 'recommended', 'urgent'] as const).map(statusOption);
 
 interface Props {
   item: VhcItem;
@@ -21,7 +21,7 @@ interface Props {
   pointedOut: boolean;
 }
 
-export const ItemCard = memo(function ItemCard({ item, pointedOut }: Props) {
+export function ItemCard({ item, pointedOut }: Props) {
   const actions = useInspection();
   const styles = useStyles();
   const { label, status, gauge } = item;
@@ -75,7 +75,13 @@ export const ItemCard = memo(function ItemCard({ item, pointedOut }: Props) {
           {hint}
         </Text>
       )}
-      <StatusChoice item={item} onChoose={choose} />
+      <Segmented<VhcStatus>
+        hideLabel
+        label={`${label} status`}
+        options={choices}
+        value={status}
+        onChange={choose}
+      />
       {(status === 'not_checked' || item.changedAfter) && (
         <Row wrap>
           {status === 'not_checked' && <Badge label={statusWords[status]} {...statusLook[status]} />}
@@ -86,7 +92,7 @@ export const ItemCard = memo(function ItemCard({ item, pointedOut }: Props) {
       {(isFinding(status) || item.quoteLines.length > 0) && <QuotedWork item={item} />}
     </Card>
   );
-});
+}
 
 function Evidence({ item }: { item: VhcItem }) {
   const actions = useInspection();

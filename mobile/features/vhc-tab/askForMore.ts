@@ -2,8 +2,8 @@ import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { hasApprovedWork } from '@workshop/core/vhc/findings';
 import { canRemove } from '@workshop/core/vhc/edits';
 import { ask, confirm } from '../../components';
-import type { Inspection } from './inspection';
-import { removeFinding } from './intents';
+import type { Inspection } from '../vhc/inspection';
+import { removeFinding } from '../vhc/intents';
 
 async function confirmRemoval(item: VhcItem, actions: Inspection) {
   const sure = await confirm({

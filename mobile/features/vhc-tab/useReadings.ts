@@ -2,7 +2,7 @@ import type { ItemChanges } from '@workshop/core/api/vhc';
 import type { Gauge, VhcItem } from '@workshop/core/api/vhc-records';
 import { parseReading, readingText, statusAfterMeasuring } from '@workshop/core/vhc/measurement';
 import { editedItem } from '@workshop/core/vhc/edits';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 
 type Typed = Record<number, string>;
@@ -56,12 +56,9 @@ export function useReadings(item: VhcItem, save: (changes: ItemChanges) => Promi
 
   // A field gets no blur when Android's back button hides the keyboard, the app is left, or the tab changes.
   const typing = Object.keys(typed).length > 0;
-  // Not `useEffectEvent`: in React 19.2 it keeps its first closure inside `memo`, as an item's card is.
-  const latest = useRef(commit);
-  useLayoutEffect(() => void (latest.current = commit));
+  const commitLatest = useEffectEvent(() => void commit());
   useEffect(() => {
     if (!typing) return;
-    const commitLatest = () => void latest.current();
     const keyboard = Keyboard.addListener('keyboardDidHide', commitLatest);
     const app = AppState.addEventListener('change', commitLatest);
     return () => {

@@ -1,14 +1,13 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { countByStatus, quotedTotals, statusWords } from '@workshop/core/vhc/findings';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Row, Text, useColumn } from '../../components';
 import { space } from '../../styles';
 import { useMoney } from '../../contexts/useMoney';
-import { statusLook } from './statusLook';
+import { statusLook } from '../vhc/statusLook';
 
 /** How many items have each status, with the running totals of urgent and recommended work. */
-export const SummaryBar = memo(function SummaryBar({ items }: { items: VhcItem[] }) {
+export function SummaryBar({ items }: { items: VhcItem[] }) {
   const money = useMoney();
   const counts = countByStatus(items);
   const totals = quotedTotals(items);
@@ -38,7 +37,7 @@ export const SummaryBar = memo(function SummaryBar({ items }: { items: VhcItem[]
       )}
     </Row>
   );
-});
+}
 
 interface TallyProps {
   status: VhcItem['status'];
@@ -46,13 +45,13 @@ interface TallyProps {
   total?: string;
 }
 
-const Tally = memo(function Tally({ status, count, total }: TallyProps) {
+function Tally({ status, count, total }: TallyProps) {
   return (
     <View accessible role="group" aria-label={`${statusWords[status]}: ${count}${total ? `, ${total}` : ''}`}>
       <Badge label={total ? `${count} · ${total}` : String(count)} {...statusLook[status]} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.gutter, paddingTop: 10, paddingBottom: space.xs },

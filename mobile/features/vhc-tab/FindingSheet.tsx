@@ -2,9 +2,9 @@ import { newFinding } from '@workshop/core/api/vhc';
 import { MAX_NOTE } from '@workshop/core/api/vhc-template';
 import { Button, FormSegmented, FormText, Sheet, useSchemaForm } from '../../components';
 import { useSession } from '../../contexts/session';
-import { useInspection } from './inspection';
-import { addFinding } from './intents';
-import { statusOption } from './statusLook';
+import { useInspection } from '../vhc/inspection';
+import { addFinding } from '../vhc/intents';
+import { statusOption } from '../vhc/statusLook';
 
 const options = newFinding.shape.status.options.map(statusOption);
 

@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import type { z } from 'zod';
-import { Button, Icon, ListRow, SectionHeading, Sheet, Stack, TextField } from '../../components';
+import { Button } from './Button';
+import { SectionHeading } from './Header';
+import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
 
 interface Props {
   title: string;

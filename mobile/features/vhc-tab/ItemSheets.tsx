@@ -4,8 +4,8 @@ import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { notCheckedReasons } from '@workshop/core/vhc/edits';
 import { MenuSheet } from '../quote/MenuSheet';
 import { OneOffLineSheet } from '../quote/OneOffLineSheet';
-import { useInspection, type OpenSheet } from './inspection';
-import { TextSheet } from './TextSheet';
+import { useInspection, type OpenSheet } from '../vhc/inspection';
+import { TextSheet } from '../../components';
 import { useSimilarItems } from './useSimilarItems';
 
 const RECENT_NOTES = 3;

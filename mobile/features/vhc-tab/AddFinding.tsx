@@ -1,11 +1,11 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components';
 import { space } from '../../styles';
 import { FindingSheet } from './FindingSheet';
 
 /** The foot of the list, for something that the template does not cover. */
-export const AddFinding = memo(function AddFinding({ jobId }: { jobId: string }) {
+export function AddFinding({ jobId }: { jobId: string }) {
   const [open, setOpen] = useState(false);
   return (
     <View style={styles.foot}>
@@ -13,6 +13,6 @@ export const AddFinding = memo(function AddFinding({ jobId }: { jobId: string })
       {open && <FindingSheet jobId={jobId} onClose={() => setOpen(false)} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ foot: { padding: space.gutter, paddingTop: space.md } });

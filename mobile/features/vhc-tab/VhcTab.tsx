@@ -1,19 +1,18 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { Vhc } from '@workshop/core/api/vhc-records';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Loaded, Stack, useFrameLater } from '../../components';
+import { Loaded, Stack } from '../../components';
 import { space } from '../../styles';
 import { EarlierWork } from '../follow-ups/EarlierWork';
 import { ReportStatus } from '../report/ReportStatus';
 import { ReviewNotice } from '../review/ReviewNotice';
 import { VideoCard } from '../video/VideoCard';
 import { AddFinding } from './AddFinding';
-import { InspectionContext, useInspection, useInspectionState } from './inspection';
+import { InspectionContext, useInspection, useInspectionState } from '../vhc/inspection';
 import { ItemList } from './ItemList';
 import { ItemSheets } from './ItemSheets';
 import { SummaryBar } from './SummaryBar';
-import { useVhc } from './useVhc';
+import { useVhc } from '../vhc/useVhc';
 import { VhcFooter } from './VhcFooter';
 
 export function VhcTab({ job }: { job: Job }) {
@@ -23,24 +22,22 @@ export function VhcTab({ job }: { job: Job }) {
 function HealthCheck({ job, vhc }: { job: Job; vhc: Vhc }) {
   const { items } = vhc;
   const { list, sheet, actions } = useInspectionState(job.id, vhc);
-  // The tapped card is drawn first; the totals and notices around it follow a frame later.
-  const settled = useFrameLater(vhc);
   return (
     <InspectionContext value={actions}>
-      <SummaryBar items={settled.items} />
+      <SummaryBar items={items} />
       <ItemList
         items={items}
         state={list}
-        before={<Notices job={job} vhc={settled} />}
+        before={<Notices job={job} vhc={vhc} />}
         after={<AddFinding jobId={job.id} />}
       />
-      <VhcFooter vhc={settled} />
+      <VhcFooter vhc={vhc} />
       {sheet && <ItemSheets key={sheet.sheet} open={sheet} job={job} items={items} />}
     </InspectionContext>
   );
 }
 
-const Notices = memo(function Notices({ job, vhc }: { job: Job; vhc: Vhc }) {
+function Notices({ job, vhc }: { job: Job; vhc: Vhc }) {
   const { goTo } = useInspection();
   return (
     <Stack gap="sm" style={styles.notices}>
@@ -50,7 +47,7 @@ const Notices = memo(function Notices({ job, vhc }: { job: Job; vhc: Vhc }) {
       <EarlierWork job={job} items={vhc.items} onQuoted={goTo} />
     </Stack>
   );
-});
+}
 
 const styles = StyleSheet.create({
   notices: { paddingHorizontal: space.gutter, paddingVertical: space.xs },

@@ -1,14 +1,13 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { memo } from 'react';
 import { Icon, Text, Touchable } from '../../components';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { dotted } from '@workshop/core/jobs/words';
-import { useInspection } from './inspection';
+import { useInspection } from '../vhc/inspection';
 import { measured } from './itemWords';
-import { statusLook } from './statusLook';
+import { statusLook } from '../vhc/statusLook';
 
 /** An item that is OK, as one line that opens its card again. */
-export const FoldedItem = memo(function FoldedItem({ item }: { item: VhcItem }) {
+export function FoldedItem({ item }: { item: VhcItem }) {
   const actions = useInspection();
   const styles = useStyles();
   const state = dotted('OK', measured(item));
@@ -28,7 +27,7 @@ export const FoldedItem = memo(function FoldedItem({ item }: { item: VhcItem }) 
       </Text>
     </Touchable>
   );
-});
+}
 
 const useStyles = themedStyles(({ colours }) => ({
   row: {

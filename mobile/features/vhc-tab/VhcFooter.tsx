@@ -3,7 +3,6 @@ import type { Vhc } from '@workshop/core/api/vhc-records';
 import { stageOf } from '@workshop/core/report/progress';
 import { SET_ALL_ITEMS } from '@workshop/core/vhc/review';
 import { quotedTotals } from '@workshop/core/vhc/findings';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Footer, Row, Text, Touchable, useKeyboardShown } from '../../components';
 import { useProfile } from '../../contexts/serverData';
@@ -14,10 +13,10 @@ import { stageLook } from '../report/stageLook';
 import { isUnderWay, useQueuedSend } from '../report/useSend';
 import { HandOverButton, MarkReviewedButton, SendBackButton } from '../review/ReviewButtons';
 import { RecordVideoButton } from '../video/RecordVideoButton';
-import { useInspection } from './inspection';
+import { useInspection } from '../vhc/inspection';
 import { nextStep, type NextStep } from './nextStep';
 
-export const VhcFooter = memo(function VhcFooter({ vhc }: { vhc: Vhc }) {
+export function VhcFooter({ vhc }: { vhc: Vhc }) {
   const { goTo } = useInspection();
   const money = useMoney();
   const { user, dealership } = useProfile();
@@ -43,7 +42,7 @@ export const VhcFooter = memo(function VhcFooter({ vhc }: { vhc: Vhc }) {
           <Badge {...stageLook[stageOf(report)]} />
         ) : (
           <Text variant="small" tone="quiet">
-            {sending ? 'Not sent yet' : standing(vhc)}
+            {sending ? 'Not sent yet' : readinessWords(vhc)}
           </Text>
         )}
         <Text variant="small" tone="quiet" style={styles.quoted}>
@@ -63,9 +62,9 @@ export const VhcFooter = memo(function VhcFooter({ vhc }: { vhc: Vhc }) {
       </Row>
     </Footer>
   );
-});
+}
 
-function standing({ report, items }: Vhc) {
+function readinessWords({ report, items }: Vhc) {
   if (report.state === 'reviewed') return 'Reviewed';
   return report.state === 'ready' ? 'In the review queue' : `All ${items.length} set`;
 }
