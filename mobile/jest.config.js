@@ -2,13 +2,9 @@
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  // As jest-expo has it, with the React Compiler on, as it is in the app.
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-    ],
-  },
+  // Projects with one id share their compiled files.
+  id: 'screens',
+  transform: { '\\.[jt]sx?$': ['<rootDir>/testing/compile-once.js', { platform }] },
   testMatch: ['<rootDir>/**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/device-mocks.js'],
   transformIgnorePatterns: [
@@ -19,4 +15,8 @@ const project = (platform) => ({
 });
 
 // On a cold cache, the first test of each worker also compiles React Native.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 240_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/testing/start-server-process.js',
+  testTimeout: 240_000,
+};

@@ -1,20 +1,9 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { request } from 'node:http';
-import path from 'node:path';
 
-let child;
-afterAll(() => child?.disconnect());
-
-/** Replaces this test file's server with a fresh one, and returns its address. */
+/** Replaces this worker's server with a fresh one, and returns its address. */
 export async function startServer(options) {
-  child ??= fork(path.join(__dirname, 'server-process.mts'), {
-    execArgv: ['--import', 'tsx'],
-    cwd: path.join(__dirname, '../..'),
-  });
-  child.send(options);
-  const [url] = await once(child, 'message');
-  return url;
+  const body = JSON.stringify({ worker: process.env.JEST_WORKER_ID, options });
+  return (await fetchFromNode(process.env.TEST_SERVER_HOST, { method: 'POST', body })).text();
 }
 
 /** As much of `fetch` as the app's client uses. Expo's own needs a phone. */
