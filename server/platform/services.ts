@@ -23,7 +23,8 @@ export interface Services {
 
 interface ServiceOptions {
   now?: () => number;
-  sqliteFile?: string;
+  /** A path, or the bytes of a database to open in memory. */
+  sqliteFile?: string | Buffer;
   log?: Logger;
 }
 

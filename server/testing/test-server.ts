@@ -6,19 +6,17 @@ import type { Grant } from '@workshop/core/api/accounts';
 import { readAnswer } from '@workshop/core/api/answer';
 import { urlPath, type AnyInput } from '@workshop/core/api/route';
 import { demoAccount, type DemoName } from '../demo/accounts';
-import { seedDemo } from '../demo/seed';
 import { features } from '../features';
 import { startSession } from '../features/auth/sessions';
 import { buildApp } from '../platform/http/app';
-import { openServices } from '../platform/services';
 import { readSettings } from '../platform/settings';
+import { openSeededSite, type Seed } from './seeded-site';
 import { createTestDatabase } from './test-database';
 import { testStoreSettings } from './test-store';
 import { todaysJob } from './todays-job';
 
 export interface TestServerOptions {
-  /** `jobs` is the demo's staff, catalogues and unstarted jobs. `full` adds its clockings, reports and history. */
-  seed?: 'none' | 'jobs' | 'full';
+  seed?: Seed;
   /** Where the clock starts. It stands still until it is moved, unless `ticking`. */
   time?: number;
   ticking?: boolean;
@@ -26,7 +24,8 @@ export interface TestServerOptions {
   webRoot?: string;
 }
 
-function movableClock(start: number, ticking: boolean) {
+function movableClock(start: number) {
+  let ticking = false;
   const elapsed = () => (ticking ? Date.now() : 0);
   let offset = start - elapsed();
   return {
@@ -44,7 +43,7 @@ function movableClock(start: number, ticking: boolean) {
 /** The real routes on an in-memory SQLite database and a folder, or on PostgreSQL and S3 under `npm run test:cluster`. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { seed = 'jobs', time = Date.parse('2027-02-03T09:00:00Z'), ticking = false, env, webRoot } = options;
-  const clock = movableClock(time, ticking);
+  const clock = movableClock(time);
   const dataDir = await mkdtemp(path.join(tmpdir(), 'workshop-test-'));
   const settings = readSettings({
     DATA_DIR: dataDir,
@@ -55,8 +54,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     RATE_LIMIT: '1000000',
     ...env,
   });
-  const services = await openServices(settings, { now: clock.now, sqliteFile: ':memory:' });
-  if (seed !== 'none') await seedDemo(services, { withActivity: seed === 'full' });
+  const services = await openSeededSite(settings, clock.now, seed, time);
+  clock.setTicking(ticking);
   const app = await buildApp(services, features, webRoot);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 

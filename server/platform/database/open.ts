@@ -21,7 +21,7 @@ export const sqliteFileIn = (folder: string) => path.join(folder, 'workshop.sqli
 export const openDatabase = async (
   { databaseUrl, dataDir }: Settings,
   log: Logger,
-  sqliteFile = sqliteFileIn(dataDir),
+  sqliteFile: string | Buffer = sqliteFileIn(dataDir),
 ) => (databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(sqliteFile));
 
 /** SQLite has no row locks to ask for, and needs none: a writer holds the whole database. */
@@ -60,7 +60,7 @@ function sqliteDialect(sqlite: Sqlite.Database): SqliteDialect {
   });
 }
 
-export function openSqlite(file: string): Database {
+export function openSqlite(file: string | Buffer): Database {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
