@@ -23,7 +23,7 @@ test('a code that fits two parts asks which, also offline', async ({ server, api
     const choice = phone.getByRole('dialog', { name: 'Which part?' });
     await expect(choice).toContainText(order);
     await screenshot(phone, 'which-part');
-    await choice.getByText('Maxi fuse').tap();
+    await button(choice, /^Maxi fuse/).tap();
     await button(phone, 'Issue').tap();
   }
   await expect(phone.getByText('Maxi fuse')).toBeVisible();

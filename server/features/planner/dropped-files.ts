@@ -99,7 +99,8 @@ async function importDropped(
     // Admin shows a refusal, and trying again at once would not change it.
     if (!(error instanceof Refusal)) throw error;
   });
-  const whollyTaken = result?.rejectedRows === 0 && result.notes.length === 0;
+  // A file that is tried again always has the note that says so.
+  const whollyTaken = result?.rejectedRows === 0 && result.notes.length === (dropped.retries ? 1 : 0);
   await waitingIn(services, dealershipId)
     .set({ runId, triedWith: whollyTaken ? null : setup })
     .where('path', '=', key.path)

@@ -31,6 +31,7 @@ const test = base.extend({
 const JOBS = 'WIP,Date,Tech,Reg,Work,Hours';
 
 test('a file is tried again once its date order is set, and then left alone', async ({
+  server,
   folder,
   controller,
   tech,
@@ -44,6 +45,8 @@ test('a file is tried again once its date order is set, and then left alone', as
   const syncs = await folder.look();
   expect(syncs).toMatchObject([{ result: { created: 1, rejectedRows: 0 } }]);
   expect(await tech.job('1')).toMatchObject({ plannedDate: '2027-02-03' });
+  server.clock.advance(SECOND);
+  await controller.call('changeDealership', { body: { dateOrder: 'day_first' } });
   expect(await folder.look()).toEqual(syncs);
 });
 

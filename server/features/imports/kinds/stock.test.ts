@@ -43,6 +43,12 @@ test("a part's bins add up, and a row that is only repeated counts once", async 
 
   expect(await shelf.send('OF-220,Filter,4,A1', 'OF-220,Filter,six,B2')).toMatchObject({ rejectedRows: 2 });
   expect(await shelf.onHand('OF-220')).toBe(10);
+
+  const { notes } = await shelf.send('OF-220,Filter,,A1', 'OF-220,Filter,6,B2');
+  expect([notes, await shelf.onHand('OF-220')]).toEqual([
+    [expect.stringMatching(/^Row 2, Qty: This is blank/)],
+    6,
+  ]);
 });
 
 test('F-7.5 and F-75 are imported and issued apart', async ({ shelf }) => {

@@ -74,7 +74,10 @@ function addBins(rows: [Part<Values>, ...Part<Values>[]]): Values {
     values: { bin, onHand },
     note,
   } of rows) {
-    if (onHand === undefined) continue;
+    if (onHand === undefined) {
+      note('onHand', "This is blank, so the row adds nothing to the part's other rows.");
+      continue;
+    }
     const count = `${bin ?? ''} ${onHand}`;
     if (onHand !== 0 && counts.has(count)) {
       note('onHand', 'This repeats an earlier row and names no other bin, so it was counted once.');
