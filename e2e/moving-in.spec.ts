@@ -7,7 +7,7 @@ import { builtProgram } from '../scripts/lib/project';
 import { startServerProcess } from '../scripts/lib/server-process';
 import { fixture } from '../server/features/imports/testing/send-file';
 import { chooseFiles, csvFile, expect, press, screenshot, test } from './support';
-import { VHC_GROUPS } from './support/vhc';
+import { markRestOk } from './support/vhc';
 
 async function importFile(page, kind, content, rows) {
   await chooseFiles(page, `Choose ${kind} file`, csvFile(`${kind}.csv`, content));
@@ -81,7 +81,7 @@ test('a dealership goes from an empty folder to a confirmed report, which surviv
   await brakes.getByRole('radio', { name: 'Urgent' }).tap();
   await press(brakes, 'Add work');
   await phone.getByRole('dialog').getByRole('button', { name: 'Rear brake shoes, fitted' }).tap();
-  for (const group of VHC_GROUPS) await press(phone, `Rest OK, ${group}`);
+  await markRestOk(phone);
   await press(phone, 'Send to customer');
   await press(phone, 'Send now');
   await press(phone, 'QR code');

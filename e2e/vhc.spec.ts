@@ -1,10 +1,13 @@
+import { defaultVhcTemplate } from '@workshop/core/vhc/default-template';
 import { customerAt } from '../server/features/reports/testing/sent-report';
 import { inspect } from '../server/features/vhc/testing/inspect';
 import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
-import { VHC_GROUPS } from './support/vhc';
+import { markRestOk, scrollDownTo } from './support/vhc';
 
 const PADS = 'Front brake pads';
 const TYRE = 'Nearside front tyre';
+
+const LAST_ITEM = defaultVhcTemplate.items.at(-1).label;
 
 const card = (page, label) => page.getByRole('group', { name: label, exact: true });
 const setStatus = (page, label, name) => card(page, label).getByRole('radio', { name }).tap();
@@ -32,7 +35,7 @@ test('a 30-item health check with two findings is quoted and sent in 20 taps or 
   await addWork(page, TYRE, 'Mid-range tyre, fitted');
   await setStatus(page, PADS, 'Urgent');
   await addWork(page, PADS, 'Front brake pads, fitted');
-  for (const group of VHC_GROUPS) await button(page, `Rest OK, ${group}`).tap();
+  await markRestOk(page);
   await expect(page.getByRole('group', { name: 'Urgent: 1, £189.00' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Recommended: 1, £118.50' })).toBeVisible();
   await expect(page.getByText('Quoted £307.50')).toBeVisible();
@@ -76,6 +79,42 @@ test('Acceptance 6: with one item unset, Send is disabled and says "Set all item
   await expect(button(page, 'Send to customer')).toBeEnabled();
   await screenshot(page, 'not-checked');
   await expect.poll(async () => (await job.item('Seat belts')).status).toBe('not_checked');
+});
+
+test('a long health check draws only the rows near the screen, and can still be jumped through', async ({
+  api,
+  device,
+}) => {
+  const items = Array.from({ length: 200 }, (_, n) => ({
+    ...defaultVhcTemplate.items[n % 12],
+    key: `item-${n}`,
+    label: `Item ${n}`,
+    group: `Group ${Math.floor(n / 50)}`,
+    fuels: [],
+  }));
+  await (await api('controller')).call('saveVhcTemplate', { body: { items } });
+  const job = await inspect(await api('tech'), '1042');
+  for (const { label } of items.slice(0, 60)) await job.edit(label, { status: 'recommended' });
+  const page = await device({ as: 'tech', at: vhcTab(job) });
+  await expect(card(page, 'Item 0')).toBeInViewport();
+  await expect(card(page, 'Item 60')).toHaveCount(0);
+
+  await page.getByText('Set all items', { exact: true }).tap();
+  await expect(card(page, 'Item 60')).toBeInViewport({ ratio: 1 });
+  expect(await page.getByRole('radiogroup').count()).toBeLessThan(40);
+  await card(page, 'Item 60').getByRole('textbox').first().tap();
+  await page.keyboard.type('1.4');
+  await page.keyboard.press('Enter');
+  await expect(card(page, 'Item 60').getByRole('textbox').nth(1)).toBeFocused();
+  await expect(card(page, 'Item 60')).toBeInViewport({ ratio: 0.5 });
+
+  // Its heading has scrolled away, and is pinned to the top with its button.
+  await expect(button(page, 'Rest OK, Group 1')).toBeInViewport();
+  await screenshot(page, 'pinned');
+  await button(page, 'Rest OK, Group 1').tap();
+  await expect(page.getByLabel('100 of 200 set')).toBeVisible();
+  await expect(button(page, 'Undo Rest OK, Group 1')).toBeInViewport();
+  await expect(card(page, 'Item 50')).toBeInViewport();
 });
 
 test('Acceptance 8: Add work on an urgent brake item gives a quote line with a copied price', async ({
@@ -173,6 +212,7 @@ test('inspecting and quoting work offline, and a price that has changed is point
   await button(page, 'Rest OK, Tyres').tap();
   await button(page, 'Undo Rest OK, Tyres').tap();
   await expect(page.getByLabel('3 of 30 set')).toBeVisible();
+  await scrollDownTo(card(page, LAST_ITEM));
   await button(page, 'Add a finding').tap();
   await page.getByLabel('What you found').fill('Leak under the engine');
   await page.getByRole('dialog').getByRole('radio', { name: 'Recommended' }).tap();

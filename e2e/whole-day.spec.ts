@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE } from '@workshop/core/time/calendar';
 import { fixture } from '../server/features/imports/testing/send-file';
 import { PADS, quotedCheck, TYRE } from '../server/features/reports/testing/sent-report';
 import { activate, expect, goOffline, goOnline, screenshot, test } from './support';
+import { markRestOk } from './support/vhc';
 
 const shown = (locator) => locator.filter({ visible: true });
 const button = (scope, name) => shown(scope.getByRole('button', { name, exact: true }));
@@ -69,7 +70,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await press(finding(phone, PADS), 'Add work');
     await press(sheet(phone), /^Front brake pads, fitted/);
     const { items } = await tech.call('getVhc', { params: { id: (await tech.job('5101')).id } });
-    for (const group of new Set(items.map((item) => item.group))) await press(phone, `Rest OK, ${group}`);
+    await markRestOk(phone, [...new Set(items.map((item) => item.group))]);
     await expect(text(phone, 'Offline – will sync')).toBeVisible();
 
     await doubleTap(phone, 'Send to customer');

@@ -1,3 +1,30 @@
+import { expect } from '@playwright/test';
 import { defaultVhcTemplate } from '@workshop/core/vhc/default-template';
+import { button } from './controls';
 
-export const VHC_GROUPS = [...new Set(defaultVhcTemplate.items.map(({ group }) => group))];
+const VHC_GROUPS = [...new Set(defaultVhcTemplate.items.map(({ group }) => group))];
+
+/** The list draws only the rows near the screen, so one further down is reached by scrolling. */
+export async function scrollDownTo(locator) {
+  await expect
+    .poll(
+      async () => {
+        if (await locator.count()) return true;
+        await locator
+          .page()
+          .getByTestId('vhc-list')
+          .evaluate((list) => list.scrollBy(0, list.clientHeight));
+      },
+      { intervals: [100] },
+    )
+    .toBe(true);
+  return locator;
+}
+
+/** Each group folds once it is saved, which moves the next one's button. */
+export async function markRestOk(page, groups = VHC_GROUPS) {
+  for (const group of groups) {
+    await button(page, `Rest OK, ${group}`).tap();
+    await expect(button(page, `Undo Rest OK, ${group}`)).toBeVisible();
+  }
+}

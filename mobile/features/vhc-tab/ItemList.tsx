@@ -50,7 +50,8 @@ export function ItemList({ items, state, before, after }: Props) {
   return (
     <View style={styles.list}>
       <PinnedHeading rows={rows} />
-      <FlatList
+      <FlatList<Row>
+        testID="vhc-list"
         ref={setList}
         data={rows}
         renderItem={({ item }) => <Entry row={item} />}

@@ -29,7 +29,8 @@ export function createListPlaces() {
   let list: FlatList | null = null;
   let rows: readonly PlacedRow[] = [];
   let scrolled = 0;
-  let jumpingTo: string | undefined;
+  /** `bottom` is where the row ended when it was last scrolled to. */
+  let jump: { key: string; clearance: number; bottom?: number } | undefined;
   let settling: ReturnType<typeof setTimeout> | undefined;
 
   const heightOf = (row?: PlacedRow) => (row ? (heights.get(shapeOf(row)) ?? USUAL_HEIGHTS[row.kind]) : 0);
@@ -38,7 +39,6 @@ export function createListPlaces() {
       .slice(0, index)
       .reduce((offset, row) => offset + heightOf(row), heights.get(LIST_TOP) ?? 0);
   const offsetOf = (key: string) => offsetAt(rows.findIndex((row) => row.key === key));
-  const scrollTo = (offset: number) => list?.scrollToOffset({ offset, animated: false });
 
   /** A heading is pinned from when it leaves the top until the next one comes up to it. */
   function pinHeading() {
@@ -46,7 +46,7 @@ export function createListPlaces() {
     let key: string | undefined;
     for (const row of rows) {
       if (offset >= scrolled + HEADING_HEIGHT) break;
-      if (row.kind === 'heading') key = offset < scrolled ? row.key : undefined;
+      if (row.kind === 'heading') key = Math.ceil(offset) < scrolled ? row.key : undefined;
       offset += heightOf(row);
     }
     pinned.setState(key, true);
@@ -54,30 +54,36 @@ export function createListPlaces() {
 
   function followLayout() {
     pinHeading();
-    const target = rows.find(({ key }) => key === jumpingTo);
-    if (!target) return;
-    scrollTo(Math.max(offsetOf(target.key) - HEADING_HEIGHT, 0));
+    const target = rows.find(({ key }) => key === jump?.key);
+    if (!jump || !target) return;
+    const top = offsetOf(target.key);
+    const bottom = top + heightOf(target);
+    if (bottom !== jump.bottom)
+      list?.scrollToOffset({ offset: Math.max(top - jump.clearance, 0), animated: false });
+    jump.bottom = bottom;
     clearTimeout(settling);
     if (heights.has(shapeOf(target))) settling = setTimeout(endJump, JUMP_SETTLES_MS);
   }
 
+  /** Scrolls to a row, waiting for it if it is not in the list yet. */
+  function jumpTo(key: string, clearance = HEADING_HEIGHT) {
+    clearTimeout(settling);
+    jump = { key, clearance };
+    followLayout();
+  }
+
   function endJump() {
-    jumpingTo = undefined;
+    jump = undefined;
   }
 
   return {
     /** The key of the heading that is shown over the list's top. */
     pinned,
     endJump,
-    /** Scrolls to a row, waiting for it if it is not in the list yet. */
-    jumpTo(key: string) {
-      clearTimeout(settling);
-      jumpingTo = key;
-      followLayout();
-    },
+    jumpTo,
     /** Goes back to a row if it has been passed, as before the rows beneath it are folded away. */
     returnTo(key: string) {
-      if (offsetOf(key) < scrolled) scrollTo(offsetOf(key));
+      if (offsetOf(key) < scrolled) jumpTo(key, 0);
     },
     layoutOf: (among: ArrayLike<PlacedRow> | null | undefined, index: number) => ({
       index,
