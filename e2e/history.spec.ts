@@ -61,6 +61,39 @@ test('a vehicle that the register lacks is left blank, and is entered by hand wh
     .toMatchObject({ mileage: 48250, vehicle: { make: 'Škoda', motExpiry: '2027-03-01', colour: null } });
 });
 
+test('a car with no plate is known by its VIN, until a controller gives it the plate that it was booked under', async ({
+  device,
+  api,
+  server,
+}) => {
+  const controller = await api('controller');
+  const vin = 'WF0XXXGCDX1A20002';
+  const file = `WIP,Date,Tech,Reg,VIN,Make,Work,Hours\n7001,03/02/2027,Dan Whitlock,TBA,${vin},Ford,PDI,1`;
+  await sendFile(server, controller, 'jobs', file);
+  await sendFile(server, controller, 'history', 'Reg,Date,Work Done\nZZ76 NEW,02/02/2027,Plates fitted');
+  const phone = await device({
+    as: 'tech',
+    at: `/app/jobs/${(await controller.job('7001')).id}?tab=history`,
+  });
+  await expect(phone.getByTestId('vehicle-vin')).toContainText(vin);
+  await expect(phone.getByText('1A20002', { exact: true }).filter({ visible: true })).toBeVisible();
+  await screenshot(phone, 'history-vin');
+
+  const page = await device({ as: 'controller', at: '/app/admin/vehicles' });
+  await page.getByLabel('Registration or VIN').fill('1a20002');
+  await page.getByRole('button', { name: 'Add a plate' }).tap();
+  await page.getByRole('textbox', { name: 'New registration' }).fill('zz76 new');
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await expect(page.getByText('ZZ76 NEW is already in the register')).toBeVisible();
+  await screenshot(page, 'vehicles-plate-taken');
+  await page.getByRole('button', { name: 'Same car: join the records' }).tap();
+  await expect(page.getByText('Plates fitted')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Change plate' })).toBeVisible();
+  await screenshot(page, 'vehicles-phone');
+  await expect(phone.getByText('ZZ76 NEW').filter({ visible: true })).toBeVisible();
+  await expect(phone.getByText('Plates fitted')).toBeVisible();
+});
+
 test.describe('with the demo’s history', () => {
   test.use({ serverOptions: { seed: 'full' } });
 

@@ -91,7 +91,7 @@ export const adminSections: { heading: string; pages: AdminPage[] }[] = [
         screen: 'AdminVehicles',
         icon: 'car-outline',
         title: 'Vehicles',
-        sentence: 'Look up a vehicle’s history and attach its original documents.',
+        sentence: 'Look up a vehicle’s history, attach its documents or change its plate.',
         action: 'Look up a vehicle',
       },
     ],

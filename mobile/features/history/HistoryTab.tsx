@@ -28,7 +28,7 @@ export function HistoryTab({ job }: { job: Job }) {
   return (
     <ScrollBody>
       <VehicleCard vehicle={vehicle}>
-        {unknown && <Notice message="The register has no details for this registration." />}
+        {unknown && <Notice message="The register has no details for this vehicle." />}
         <Divider />
         <Stack gap="none" accessible>
           <Text variant="caption" tone="quiet">

@@ -35,6 +35,16 @@ export function VehicleCard({ vehicle, children }: Props) {
           </View>
         ))}
       </View>
+      {vehicle.vin ? (
+        <View accessible testID="vehicle-vin">
+          <Text variant="caption" tone="quiet">
+            VIN
+          </Text>
+          <Text variant="label" selectable>
+            {vehicle.vin}
+          </Text>
+        </View>
+      ) : null}
       {vehicle.motExpiry && vehicle.motExpiry < today ? (
         <Row>
           <Badge label="MOT date on record has passed" tone="urgent" icon={TONE_ICONS.urgent} />

@@ -1,25 +1,29 @@
-import { Refusal } from '@workshop/core/api/answer';
-import { Loaded, Notice, Plate, SectionHeading } from '../../components';
+import type { Vehicle } from '@workshop/core/api/jobs';
+import { useState } from 'react';
+import { Button, Plate, Row, SectionHeading } from '../../components';
 import { useServerData } from '../../contexts/serverData';
+import { PlateSheet } from './PlateSheet';
 import { VehicleCard } from './VehicleCard';
 import { Visits } from './Visits';
 
-export function VehicleRecord({ registration }: { registration: string }) {
-  const input = { query: { registration } };
-  const lookup = useServerData('lookUpVehicle', input);
-  const visits = useServerData('getVehicleHistory', input);
+export function VehicleRecord({ vehicle }: { vehicle: Vehicle }) {
+  const visits = useServerData('getVehicleHistory', { query: { id: vehicle.id } });
+  const [changingPlate, setChangingPlate] = useState(false);
   return (
     <>
-      <Plate vehicle={{ registration }} />
-      {lookup.error instanceof Refusal && lookup.error.status === 404 ? (
-        <Notice message="The register has no details for this registration. Check it, or import your vehicles under Imports." />
-      ) : (
-        <Loaded query={lookup} part="The vehicle’s details">
-          {(vehicle) => <VehicleCard vehicle={vehicle} />}
-        </Loaded>
-      )}
+      <Row spread wrap>
+        <Plate vehicle={vehicle} />
+        <Button
+          compact
+          variant="plain"
+          label={vehicle.registration ? 'Change plate' : 'Add a plate'}
+          onPress={() => setChangingPlate(true)}
+        />
+      </Row>
+      <VehicleCard vehicle={vehicle} />
       <SectionHeading title="Jobs" />
       <Visits query={visits} />
+      {changingPlate && <PlateSheet vehicle={vehicle} onClose={() => setChangingPlate(false)} />}
     </>
   );
 }

@@ -8,7 +8,8 @@ type Changes = NonNullable<Input<'saveJobVehicle'>['body']>;
 /** The job's vehicle from the lookup, or else as the phone last knew it, with the edits that are on their way. */
 export function useJobVehicle(job: Job) {
   const enqueue = useEnqueue();
-  const lookup = useServerData('lookUpVehicle', { query: { id: job.vehicleId } });
+  const { id, registration } = job.vehicle;
+  const lookup = useServerData('lookUpVehicle', { query: registration ? { registration } : { id } });
   const actions = useActions(
     ({ route, jobId, state }) => route === 'saveJobVehicle' && jobId === job.id && state !== 'rejected',
   );

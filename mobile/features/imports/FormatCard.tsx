@@ -26,7 +26,7 @@ const about: Record<ImportKind, { icon: IconName; sentence: string }> = {
   stock: { icon: 'cube-outline', sentence: 'Part numbers, barcodes and quantities on hand.' },
   vehicles: {
     icon: 'car-outline',
-    sentence: 'Your register of vehicles, which fills in their details by registration.',
+    sentence: 'Your register of vehicles, which fills in their details by registration or VIN.',
   },
   history: {
     icon: 'time-outline',

@@ -32,7 +32,8 @@ export class Tally {
     private readonly fields: Fields,
     private readonly table: Table,
   ) {
-    this.keyField = Object.keys(fields).find((name) => fields[name]?.identifies) ?? '';
+    const names = Object.keys(fields);
+    this.keyField = names.find((name) => fields[name]?.identifies) ?? names[0] ?? '';
   }
 
   /** A record lands whole or not at all: without one of its rows, a job would be too short or a stock count too low. */

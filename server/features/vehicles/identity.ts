@@ -43,7 +43,7 @@ const gapsIn = (vehicle: Details, from: GivenDetails) =>
 
 /** A plate from the planner or a person is the present one. One from history gives way to a later visit's. */
 const outdates = (seenOn: string | undefined, { registration, plateSeenOn }: VehicleRow) =>
-  !seenOn || !registration || (plateSeenOn !== null && plateSeenOn < seenOn);
+  !seenOn || (plateSeenOn === null ? !registration : plateSeenOn < seenOn);
 
 /**
  * The rule for which vehicle is which: its VIN where known, else its plate, else the job that it came with.
@@ -157,7 +157,7 @@ export class Identities {
     if (!registration) return;
     this.platesGivenUp.push({ dealershipId, registration, vehicleId, until });
     this.byPlate.delete(registration);
-    Object.assign(vehicle, { registration: '', plateSeenOn: null });
+    Object.assign(vehicle, { registration: '', plateSeenOn: until });
   }
 
   private keep(vehicle: VehicleRow) {

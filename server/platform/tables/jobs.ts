@@ -6,7 +6,7 @@ import type { Flag, Json } from '../database/columns';
 export interface JobTables {
   vehicles: Vehicle & {
     dealershipId: string;
-    /** Set while the plate is known only from imported history, to the day of the latest visit that gave it. */
+    /** The day of the past visit that gave the plate, or on which it was lost. Only a later visit changes it. */
     plateSeenOn: string | null;
   };
   formerPlates: { dealershipId: string; registration: string; vehicleId: string; until: string };

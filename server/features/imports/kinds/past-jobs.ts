@@ -66,13 +66,11 @@ export async function savePastJobs(work: Work, entries: Keyed<PastJob>[]): Promi
     const leftAlone = before
       ? before.customerErasedAt !== null
       : others.some((job) => standsFor(job, values));
-    // These may name the customer, and no erasure would reach what is remembered of such a line.
-    if (leftAlone) Object.assign(values, { description: '', findings: '' });
     const jobId = before?.id ?? randomUUID();
     const job = {
       id: jobId,
       dealershipId: work.dealership.id,
-      plannerRef: key,
+      plannerRef: before?.plannerRef ?? key,
       // The plate may be on another car by now, so only a VIN moves a stored visit.
       vehicleId: before && !values.vin ? before.vehicleId : vehicleIds[at],
       plannedDate: values.date,
@@ -84,11 +82,13 @@ export async function savePastJobs(work: Work, entries: Keyed<PastJob>[]): Promi
       plannedMinutes: 0,
       createdAt: work.now,
       description: values.description,
-      mileage: values.mileage ?? null,
+      mileage: values.mileage === undefined ? (before?.mileage ?? null) : values.mileage,
     };
-    const details = { jobId, reference: values.plannerRef ?? '', findings: values.findings ?? '' };
+    const { findings = before?.findings } = values;
+    const details = { jobId, reference: values.plannerRef ?? '', findings: findings ?? '' };
+    // These may name the customer, and an erasure reaches only what is remembered under the job's own key.
+    if (leftAlone || job.plannerRef !== key) Object.assign(values, { description: '', findings: undefined });
     const stored = before && {
-      plannerRef: before.plannerRef,
       vehicleId: before.vehicleId,
       description: before.description,
       mileage: before.mileage,
