@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { understand } from '../voice/phrase';
+import { workedAt } from './countdown';
+import { withTap } from './overlay';
+import { byOwnClock, othersClockedOn, othersYetToStart } from './own-clock';
+
+const line = (techId, workedSeconds = 0) => ({ techId, techName: techId.toUpperCase(), workedSeconds });
+const shared = {
+  id: 'job',
+  plannerRef: '8801',
+  status: 'allocated',
+  lines: [line('ann'), line('bob'), line('bob')],
+  running: [],
+  runningSince: null,
+  workedSeconds: 0,
+  recentEventIds: [],
+};
+const after = (taps, job = shared) =>
+  taps.reduce((jobs, tap, index) => withTap(jobs, { ...tap, jobId: 'job', at: index * 60_000 }), [job])[0];
+
+test('whatever a colleague taps, a technician is running just when their own last tap was on', () => {
+  const tap = fc.record({
+    techId: fc.constantFrom('ann', 'bob'),
+    type: fc.constantFrom('on', 'pause', 'off'),
+  });
+  const check = (taps) => {
+    const job = after(taps);
+    const own = byOwnClock(job, 'ann');
+    const isOn = taps.findLast(({ techId }) => techId === 'ann')?.type === 'on';
+    expect([own.status === 'in_progress', own.runningSince !== null]).toEqual([isOn, isOn]);
+    expect(workedAt(own, 1e7)).toBe(workedAt(job, 1e7));
+  };
+  fc.assert(fc.property(fc.array(tap), check), { seed: 1 });
+});
+
+test("voice starts a technician's own clock beside a colleague's, and cannot stop the colleague's", () => {
+  const jobs = [byOwnClock(after([{ techId: 'bob', type: 'on' }]), 'ann')];
+  expect(understand('clock on next job', jobs).command.type).toBe('on');
+  expect(understand('clock off', jobs).kind).toBe('nothing_running');
+  expect(othersClockedOn(jobs[0], 'ann')).toEqual(['BOB']);
+});
+
+test('a colleague is yet to start only while none of their lines has time on it', () => {
+  expect(othersYetToStart(shared, 'ann')).toEqual(['BOB']);
+  expect(othersYetToStart({ lines: [line('ann'), line('bob', 60), line('bob')] }, 'ann')).toEqual([]);
+  expect(othersYetToStart({ lines: [line('bob')] }, 'controller')).toEqual([]);
+});
