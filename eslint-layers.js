@@ -11,6 +11,25 @@ const LAYERS = {
     ['authority', 'contact', 'imports', 'quote', 'staff', 'uploads'],
     ['board', 'planner', 'privacy'],
   ],
+  'mobile/features': [
+    ['account', 'admin', 'attachments', 'clock', 'figures', 'imports', 'settings', 'sync', 'vhc'],
+    [
+      'checklist',
+      'documents',
+      'follow-ups',
+      'parts',
+      'photos',
+      'quote',
+      'review',
+      'timeline',
+      'video',
+      'voice',
+    ],
+    ['branding', 'history', 'menu', 'planner', 'report', 'scan', 'vhc-template'],
+    ['job-flags', 'vhc-tab'],
+    ['board'],
+    ['jobs'],
+  ],
 };
 
 /** Nothing for a path outside `folder`, or for a file that lies loose in it. */

@@ -86,6 +86,15 @@ export default defineConfig(
     rules: forbid('The app reaches the server over HTTP.', '**/server/**'),
   },
   {
+    files: ['mobile/{components,contexts,services,styles}/**'],
+    ignores: tests,
+    rules: forbid(
+      "What the app's features share may import none of them, nor the server.",
+      '**/features/**',
+      '**/server/**',
+    ),
+  },
+  {
     files: ['core/**', 'mobile/**'],
     ignores: [...tests, '**/*.web.*', 'mobile/public/**'],
     rules: phoneRules,

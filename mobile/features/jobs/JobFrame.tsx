@@ -32,6 +32,9 @@ import { dotted, vehicleName } from '@workshop/core/jobs/words';
 /** Below this width the header has room for the timer or the job number, but not both. */
 const NARROW = 380;
 
+/** A long repair order scrolls to leave the tab some room, but never at the cost of the clock's buttons. */
+const clockAndLinesRoom = (screenHeight: number) => Math.max(400, 0.6 * screenHeight);
+
 interface Props {
   job: Job;
   canClock: boolean;
@@ -44,7 +47,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
   const styles = useStyles();
   const { role } = useProfile().user;
   const wide = useIsWide();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const narrow = width / fontScale < NARROW;
   const tab = tabFor(role, tabKey);
   // A controller types in sheets that belong to the clock card, which would close with it.
@@ -91,7 +94,11 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
         {(wide || showsRing) && (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            style={wide ? styles.aside : [styles.above, hasSeveralLines(job) && styles.withLines]}
+            style={
+              wide
+                ? styles.aside
+                : [styles.above, hasSeveralLines(job) && { maxHeight: clockAndLinesRoom(height) }]
+            }
             contentContainerStyle={wide ? styles.asideContent : styles.aboveContent}
           >
             <ClockCard job={job} onShrink={wide ? undefined : () => showRing(false)}>
@@ -108,9 +115,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
             {wide && <Timeline job={job} />}
           </ScrollView>
         )}
-        {!wide && !showsRing && tab.key === 'checklist' && hasSeveralLines(job) && (
-          <LinesSummary job={job} onPress={() => showRing(true)} />
-        )}
+        {!wide && !showsRing && tab.key === 'checklist' && hasSeveralLines(job) && <LinesSummary job={job} />}
         <JobTabs job={job} role={role} tab={tab} onSelect={onSelectTab} />
       </Panes>
       <ReasonQuestion job={job} clock={clock} />
@@ -136,8 +141,6 @@ const useStyles = themedStyles(({ colours }) => ({
   panes: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   above: { flexGrow: 0, flexShrink: 1 },
-  // A long repair order scrolls, and leaves the tab some room.
-  withLines: { maxHeight: '64%' },
   aboveContent: {
     paddingHorizontal: space.gutter,
     paddingTop: space.md,

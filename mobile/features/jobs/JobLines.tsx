@@ -5,9 +5,9 @@ import { payTypeNames, workSummary } from '@workshop/core/jobs/lines';
 import { dotted } from '@workshop/core/jobs/words';
 import { approvedIn, minutesOf, workName } from '@workshop/core/report/offer';
 import { MINUTE } from '@workshop/core/time/calendar';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Icon, Stack, Text, Touchable } from '../../components';
+import { Badge, Sheet, Stack, Text, Touchable } from '../../components';
 import { useProfile, useServerData } from '../../contexts/serverData';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../styles';
 
@@ -78,15 +78,21 @@ export function JobLines({ job }: { job: Job }) {
 }
 
 /** Stands in for the lines while the clock is shrunk, so that none is overlooked. */
-export function LinesSummary({ job, onPress }: { job: Job; onPress: () => void }) {
+export function LinesSummary({ job }: { job: Job }) {
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
   return (
-    <Touchable onPress={onPress} style={useStyles().summary}>
-      <Text variant="small" numberOfLines={1} grow>
-        {workSummary(job)}
-      </Text>
-      <Text variant="tag" tone="action">{`Show ${job.lines.length} lines`}</Text>
-      <Icon name="chevron-down" size={16} tone="action" />
-    </Touchable>
+    <>
+      <Touchable onPress={() => setOpen(true)} style={styles.summary}>
+        <Text variant="small" numberOfLines={1} grow>
+          {workSummary(job)}
+        </Text>
+        <Text variant="tag" tone="action">{`Show ${job.lines.length} lines`}</Text>
+      </Touchable>
+      <Sheet open={open} title="Lines" caption={`Job ${job.plannerRef}`} onClose={() => setOpen(false)}>
+        <JobLines job={job} />
+      </Sheet>
+    </>
   );
 }
 
