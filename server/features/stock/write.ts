@@ -26,14 +26,17 @@ export async function saveStockItems(
   await db
     .insertInto('stockItems')
     .values(
-      items.map((item) => {
-        const key = partKey(item.partNumber);
+      items.map(({ partNumber, barcode, description, onHand }) => {
+        const key = partKey(partNumber);
         return {
-          ...item,
+          partNumber,
+          barcode,
+          description,
+          onHand,
           dealershipId: dealership.id,
           partKey: key,
           bareKey: key.includes('.') ? bareKey(key) : null,
-          barcodeKey: barcodeKey(item.barcode),
+          barcodeKey: barcodeKey(barcode),
         };
       }),
     )
