@@ -8,8 +8,9 @@ const LAYERS = {
     ['dealerships', 'doctor', 'parts'],
     ['media', 'reports'],
     ['backup', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
-    ['authority', 'contact', 'imports', 'quote', 'staff', 'uploads'],
-    ['board', 'planner', 'privacy'],
+    ['authority', 'contact', 'imports', 'quote', 'uploads'],
+    ['board', 'planner', 'staff'],
+    ['privacy'],
   ],
   'mobile/features': [
     ['account', 'admin', 'attachments', 'clock', 'figures', 'imports', 'settings', 'sync', 'vhc'],

@@ -42,11 +42,31 @@ export const importPreview = z.object({
 });
 export type ImportPreview = z.infer<typeof importPreview>;
 
+const headingChoice = z.object({ heading: requiredText(200), field: text(100).nullable() });
+export type HeadingChoice = z.infer<typeof headingChoice>;
+
+export const leftOutColumn = z.object({ kind: importKind, heading: z.string(), field: z.string() });
+export type LeftOutColumn = z.infer<typeof leftOutColumn>;
+
+function parseJson(typed: string): unknown {
+  try {
+    return JSON.parse(typed);
+  } catch {
+    return undefined;
+  }
+}
+
 export const importQuery = z.object({
   dryRun: z.stringbool().default(false),
   /** Given by a client that wants to follow the progress. */
   runId: clientId.optional(),
   fileName: text(255).default(''),
+  /** Matches for this file's headings. An import remembers them for later files, and a preview does not. */
+  headings: z
+    .string()
+    .transform(parseJson)
+    .pipe(z.array(headingChoice, 'Must be a JSON array of {heading, field}').max(200))
+    .optional(),
 });
 
 const importFormat = z.object({
@@ -74,6 +94,15 @@ export const importRun = z.object({
 });
 export type ImportRun = z.infer<typeof importRun>;
 
+const plannerName = z.object({
+  id,
+  /** As the planner wrote it. Null if it is a deleted account's. */
+  name: z.string().nullable(),
+  techId: id.nullable(),
+  jobsWaiting: z.number(),
+});
+export type PlannerName = z.infer<typeof plannerName>;
+
 /** The routes that take a file as their body are `POST /imports/{kind}` and `POST /imports/{kind}/preview`. */
 export const importRoutes = {
   listImportFormats: route({
@@ -90,7 +119,24 @@ export const importRoutes = {
     summary:
       'Say which field a heading holds, or that its column is left out. Every later import remembers it.',
     access: controllers,
-    body: z.object({ kind: importKind, heading: requiredText(200), field: text(100).nullable() }),
+    body: headingChoice.extend({ kind: importKind }),
+    response: done,
+  }),
+  listPlannerNames: route({
+    method: 'GET',
+    path: '/planner-names',
+    summary:
+      "The planner's names for technicians that open jobs are waiting on, and those that have been matched",
+    access: controllers,
+    response: z.array(plannerName),
+    follows: 'settings',
+  }),
+  matchPlannerName: route({
+    method: 'PUT',
+    path: '/planner-names/:id',
+    summary: 'Say which technician a name means. Its waiting jobs are allocated at once.',
+    access: controllers,
+    body: z.object({ techId: id.nullable() }),
     response: done,
   }),
   getImportRun: route({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { done, id, instant, requiredText } from './fields';
-import { importRun } from './imports';
+import { importRun, leftOutColumn } from './imports';
 import { controllers, route } from './route';
 
 const plannerKey = z.object({
@@ -25,6 +25,8 @@ const plannerStatus = z.object({
   ignoredFiles: z.array(z.object({ path: z.string(), message: z.string() })),
   /** What came in by the API or the folder, newest first. */
   syncs: z.array(importRun),
+  /** Columns that a controller has set to be left out, each with the field that it would fill. */
+  leftOut: z.array(leftOutColumn),
   /** How many entries of the outgoing feed have never been fetched. */
   feedWaiting: z.number(),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { user } from './accounts';
-import { done, email, requiredText } from './fields';
+import { done, email, requiredText, text } from './fields';
 import { controllers, roles, route } from './route';
 
 export const newPassword = z
@@ -8,10 +8,15 @@ export const newPassword = z
   .min(10, 'Use at least 10 characters')
   .max(200, 'Use at most 200 characters');
 
+export const member = user.extend({ plannerCode: z.string().nullable() });
+export type Member = z.infer<typeof member>;
+
 export const staffFields = z.object({
   displayName: requiredText(80, 'Enter a name'),
   email,
   role: z.enum(roles),
+  /** The DMS's number or initials for this person. Blank or null for none. */
+  plannerCode: text(20).nullable().optional(),
 });
 export const newStaff = staffFields.extend({ password: newPassword });
 export const passwordReset = z.object({ password: newPassword });
@@ -26,7 +31,7 @@ export const staffRoutes = {
     path: '/staff',
     summary: "The dealership's staff by name, deactivated ones included",
     access: controllers,
-    response: z.array(user),
+    response: z.array(member),
     follows: 'settings',
   }),
   addStaff: route({
@@ -35,7 +40,7 @@ export const staffRoutes = {
     summary: 'Add a member of staff',
     access: controllers,
     body: newStaff,
-    response: user,
+    response: member,
   }),
   changeStaff: route({
     method: 'PUT',
@@ -43,7 +48,7 @@ export const staffRoutes = {
     summary: "Change a person's details or role, or deactivate them",
     access: controllers,
     body: staffFields.extend({ active: z.boolean() }).partial(),
-    response: user,
+    response: member,
   }),
   resetStaffPassword: route({
     method: 'POST',

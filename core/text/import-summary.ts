@@ -11,6 +11,18 @@ export const importNames: Record<ImportKind, string> = {
 export const withCommas = (count: number) => count.toLocaleString('en-GB');
 export const rowsInWords = (count: number) => `${withCommas(count)} ${count === 1 ? 'row' : 'rows'}`;
 
+const RECORD_NAMES: Record<ImportKind, string> = {
+  jobs: 'job',
+  menu: 'item',
+  stock: 'part',
+  vehicles: 'vehicle',
+  history: 'visit',
+};
+
+/** Several rows may make one record. */
+export const recordsInWords = (kind: ImportKind, count: number) =>
+  `${withCommas(count)} ${RECORD_NAMES[kind]}${count === 1 ? '' : 's'}`;
+
 /** `"3 new, 1 changed, 2 rejected"` */
 export function summariseImport({ created, updated, unchanged, rejectedRows }: ImportResult): string {
   const counts = Object.entries({ new: created, changed: updated, unchanged, rejected: rejectedRows });

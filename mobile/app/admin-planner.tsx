@@ -3,6 +3,8 @@ import { SECOND } from '@workshop/core/time/calendar';
 import { withCommas } from '@workshop/core/text/import-summary';
 import { BackHeader, Grid, Loaded, Notice, Screen, SectionHeading, SettingsCard, Text } from '../components';
 import { useServerData } from '../contexts/serverData';
+import { LeftOutColumns } from '../features/imports/LeftOutColumns';
+import { PlannerNames } from '../features/imports/PlannerNames';
 import { copy } from '../features/planner/copy';
 import { KeysCard } from '../features/planner/KeysCard';
 import { EarlierProblems, LastSyncs } from '../features/planner/Syncs';
@@ -12,17 +14,19 @@ export function AdminPlannerScreen() {
   return (
     <Screen header={<BackHeader title="Planner sync" />}>
       <Loaded query={status}>
-        {({ syncs, keys, folder, ignoredFiles, feedWaiting }) => (
+        {({ syncs, keys, folder, ignoredFiles, leftOut, feedWaiting }) => (
           <>
             {ignoredFiles.map(({ path, message }) => (
               <Notice key={path} tone="recommended" title={`Not imported: ${path}`} message={message} />
             ))}
+            <LeftOutColumns columns={leftOut} />
             <LastSyncs syncs={syncs} />
             {keys.length > 0 && (
               <Text variant="small" tone="quiet">
                 Updates waiting for your DMS to fetch: {withCommas(feedWaiting)}
               </Text>
             )}
+            <PlannerNames />
             <SectionHeading title="Connect your DMS" />
             <Grid>
               <KeysCard keys={keys} />

@@ -1,4 +1,5 @@
-import type { User } from '@workshop/core/api/accounts';
+import type { Member } from '@workshop/core/api/staff';
+import { dotted } from '@workshop/core/jobs/words';
 import { roleNames } from '@workshop/core/people/roles';
 import { useState } from 'react';
 import {
@@ -23,12 +24,12 @@ export function AdminStaffScreen() {
   const withBreaks = useAddressBreaks();
   const open = staff.data?.find(({ id }) => id === openId);
 
-  const rows = (members: User[]) =>
-    members.map(({ id, displayName, email, role, active }) => (
+  const rows = (members: Member[]) =>
+    members.map(({ id, displayName, email, role, active, plannerCode }) => (
       <ListRow
         key={id}
         title={displayName}
-        detail={withBreaks(email)}
+        detail={dotted(withBreaks(email), plannerCode && `Code ${plannerCode}`)}
         right={<Badge label={roleNames[role]} tone={active ? 'action' : 'quiet'} />}
         onPress={() => setOpenId(id)}
       />

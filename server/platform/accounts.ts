@@ -16,7 +16,7 @@ export const toUser = ({
   displayName,
   email,
   active,
-}: Omit<Tables['users'], 'passwordHash'>): User => ({
+}: Omit<Tables['users'], 'passwordHash' | 'plannerCode'>): User => ({
   id,
   dealershipId,
   role,

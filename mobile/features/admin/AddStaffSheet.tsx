@@ -6,7 +6,13 @@ import { useCommand } from '../../contexts/serverData';
 import { GivenPasswordField, StaffFields } from './StaffFields';
 
 export function AddStaffSheet({ onClose }: { onClose: () => void }) {
-  const form = useSchemaForm(newStaff, { displayName: '', email: '', role: 'technician', password: '' });
+  const form = useSchemaForm(newStaff, {
+    displayName: '',
+    email: '',
+    role: 'technician',
+    plannerCode: '',
+    password: '',
+  });
   const add = useCommand((call, body: z.output<typeof newStaff>) => call('addStaff', { body }), {
     onError: showRefusal(form),
     onSuccess({ displayName }) {

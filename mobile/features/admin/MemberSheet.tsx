@@ -1,6 +1,5 @@
 import type { Input } from '@workshop/core/api';
-import type { User } from '@workshop/core/api/accounts';
-import { staffFields } from '@workshop/core/api/staff';
+import { staffFields, type Member } from '@workshop/core/api/staff';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button, confirm, Row, Sheet, showRefusal, toast, useSchemaForm } from '../../components';
@@ -10,11 +9,16 @@ import { StaffFields } from './StaffFields';
 
 const JOBS_RETURN = 'Their unfinished jobs go back on the board, unallocated.';
 
-export function MemberSheet({ member, onClose }: { member: User; onClose: () => void }) {
+export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
   const { id, displayName, email, role, active } = member;
   const isSelf = useProfile().user.id === id;
   const [resetting, setResetting] = useState(false);
-  const form = useSchemaForm(staffFields, { displayName, email, role });
+  const form = useSchemaForm(staffFields, {
+    displayName,
+    email,
+    role,
+    plannerCode: member.plannerCode ?? '',
+  });
 
   const finish = (message: string) => {
     onClose();

@@ -19,6 +19,14 @@ export function StaffFields() {
         autoCorrect={false}
       />
       <FormSegmented name="role" label="Role" options={roleOptions} />
+      <FormText
+        name="plannerCode"
+        label="Planner code"
+        hint="Optional. Your DMS’s number or initials for them, so that imported jobs reach them."
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
     </>
   );
 }

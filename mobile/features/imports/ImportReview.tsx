@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { Refusal } from '@workshop/core/api/answer';
 import type { ImportFormat, ImportResult } from '@workshop/core/api/imports';
-import { rowsInWords } from '@workshop/core/text/import-summary';
+import { recordsInWords, rowsInWords } from '@workshop/core/text/import-summary';
 import {
   BackHeader,
   Button,
@@ -15,7 +15,8 @@ import {
 } from '../../components';
 import { ColumnMatches } from './ColumnMatches';
 import { ImportProgress } from './ImportProgress';
-import { RejectedRows, ResultTotals } from './ResultDetails';
+import { PlannerNames } from './PlannerNames';
+import { Notes, RejectedRows, ResultTotals } from './ResultDetails';
 import type { ImportFlow, Upload } from './useImport';
 
 interface Props {
@@ -24,7 +25,7 @@ interface Props {
   format: ImportFormat;
 }
 
-const goodRows = ({ created, updated, unchanged }: ImportResult) => created + updated + unchanged;
+const goodRecords = ({ created, updated, unchanged }: ImportResult) => created + updated + unchanged;
 
 const confirmLeaving = () =>
   confirm({
@@ -55,11 +56,11 @@ export function ImportReview(props: Props) {
 
 function NextStep({ flow: { preview, save, pick, close }, file }: Props) {
   if (save.data) return <Button label="Done" onPress={close} />;
-  const rows = preview.data?.result ? goodRows(preview.data.result) : 0;
-  if (rows > 0)
+  const records = preview.data?.result ? goodRecords(preview.data.result) : 0;
+  if (records > 0)
     return (
       <Button
-        label={`Import ${rowsInWords(rows)}`}
+        label={`Import ${recordsInWords(file.kind, records)}`}
         icon="cloud-upload-outline"
         onPress={() => save.mutate(file)}
       />
@@ -67,15 +68,18 @@ function NextStep({ flow: { preview, save, pick, close }, file }: Props) {
   return <Button variant="plain" label="Choose another file" onPress={() => pick(file.kind)} />;
 }
 
-function Stage({ flow: { preview, save, busy, progress }, file, format }: Props) {
+function Stage({ flow: { preview, save, busy, progress, match }, file, format }: Props) {
   if (busy) return <ImportProgress run={progress} doing={save.isPending ? 'Importing' : 'Checking'} />;
   if (save.data) {
     return (
-      <Outcome
-        title="Imported"
-        result={save.data}
-        advice="Correct these and import the file again. Rows that are already in will not be doubled."
-      />
+      <>
+        <Outcome
+          title="Imported"
+          result={save.data}
+          advice="Correct these and import the file again. Rows that are already in will not be doubled."
+        />
+        {file.kind === 'jobs' && <PlannerNames />}
+      </>
     );
   }
   if (!preview.data) {
@@ -83,11 +87,7 @@ function Stage({ flow: { preview, save, busy, progress }, file, format }: Props)
     if (error instanceof Refusal && error.status < 500)
       return <ErrorState title="This file could not be read" error={error} />;
     return (
-      <ErrorState
-        title="This file could not be checked"
-        error={error}
-        onRetry={() => preview.mutate({ file })}
-      />
+      <ErrorState title="This file could not be checked" error={error} onRetry={() => preview.mutate(file)} />
     );
   }
   const { problem, result, columns } = preview.data;
@@ -116,12 +116,12 @@ function Stage({ flow: { preview, save, busy, progress }, file, format }: Props)
       )}
       <SectionHeading title="Columns" />
       <Text variant="small" tone="quiet">
-        A match that you change is remembered for every later file.
+        Once you import this file, a match that you change is remembered for every later one.
       </Text>
       <ColumnMatches
         format={format}
         columns={columns}
-        onMatch={(heading, field) => preview.mutate({ file, match: { heading, field } })}
+        onMatch={(heading, field) => match(file, { heading, field })}
       />
     </>
   );
@@ -132,12 +132,10 @@ function Outcome({ title, result, advice }: { title: string; result: ImportResul
     <>
       <SectionHeading title={title} />
       <ResultTotals result={result} />
-      {goodRows(result) + result.rejectedRows === 0 && (
+      {goodRecords(result) + result.rejectedRows === 0 && (
         <Notice tone="recommended" message="There are no rows under the headings. Choose another file." />
       )}
-      {result.notes.map((note) => (
-        <Notice key={note} message={note} />
-      ))}
+      <Notes notes={result.notes} />
       {result.rejectedRows > 0 && (
         <>
           <Notice

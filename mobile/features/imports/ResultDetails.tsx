@@ -2,7 +2,7 @@ import type { ImportResult, Rejection } from '@workshop/core/api/imports';
 import { withCommas } from '@workshop/core/text/import-summary';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import { Button, ListRow, Sheet, sheetListProps, Stack, TotalsStrip } from '../../components';
+import { Button, ListRow, Notice, Sheet, sheetListProps, Stack, TotalsStrip } from '../../components';
 
 export function ResultTotals({ result }: { result: ImportResult }) {
   return (
@@ -22,6 +22,26 @@ export function ResultTotals({ result }: { result: ImportResult }) {
 }
 
 const SHOWN_IN_PLACE = 5;
+
+export function Notes({ notes }: { notes: string[] }) {
+  const [showingAll, setShowingAll] = useState(false);
+  const shown = showingAll ? notes : notes.slice(0, SHOWN_IN_PLACE);
+  return (
+    <>
+      {shown.map((note) => (
+        <Notice key={note} message={note} />
+      ))}
+      {shown.length < notes.length && (
+        <Button
+          compact
+          variant="plain"
+          label={`Show all ${notes.length} notes`}
+          onPress={() => setShowingAll(true)}
+        />
+      )}
+    </>
+  );
+}
 
 const RejectedRow = ({ row, column, message, last }: Rejection & { last?: boolean }) => (
   <ListRow

@@ -1,4 +1,4 @@
-import type { ImportKind, ImportPreview, ImportResult } from '@workshop/core/api/imports';
+import type { HeadingChoice, ImportKind, ImportPreview, ImportResult } from '@workshop/core/api/imports';
 import { urlPath } from '@workshop/core/api/route';
 import { MINUTE } from '@workshop/core/time/calendar';
 import { useState } from 'react';
@@ -9,6 +9,8 @@ import { pickTable, type PickedTable } from '../../services/files/pick-table';
 
 export interface Upload extends PickedTable {
   kind: ImportKind;
+  /** The matches made in its preview. The server keeps them only when the file is imported. */
+  headings: HeadingChoice[];
 }
 
 const LONGEST_IMPORT = 30 * MINUTE;
@@ -23,8 +25,12 @@ export function useImport() {
   const [upload, setUpload] = useState<Upload>();
   const [runId, setRunId] = useState('');
 
-  function send(path: string, { kind, name, bytes }: Upload) {
-    const query = { runId: device.newId(), fileName: name.slice(0, 255) };
+  function send(path: string, { kind, name, bytes, headings }: Upload) {
+    const query = {
+      runId: device.newId(),
+      fileName: name.slice(0, 255),
+      headings: headings.length > 0 ? JSON.stringify(headings) : undefined,
+    };
     setRunId(query.runId);
     const headers = { 'content-type': 'application/octet-stream' };
     const request = { method: 'POST', headers, body: bytes, timeout: LONGEST_IMPORT };
@@ -32,10 +38,7 @@ export function useImport() {
   }
 
   const preview = useCommand(
-    async (call, { file, match }: { file: Upload; match?: { heading: string; field: string | null } }) => {
-      if (match) await call('chooseImportHeading', { body: { kind: file.kind, ...match } });
-      return (await send('/imports/:kind/preview', file)) as ImportPreview;
-    },
+    (_, file: Upload) => send('/imports/:kind/preview', file) as Promise<ImportPreview>,
     shownInPlace,
   );
   const save = useCommand(
@@ -50,18 +53,26 @@ export function useImport() {
     { enabled: busy && runId !== '', pollEvery: ASK_PROGRESS_EVERY },
   );
 
+  function check(file: Upload) {
+    setUpload(file);
+    save.reset();
+    preview.mutate(file);
+  }
+
   async function pick(kind: ImportKind) {
     const picked = await pickTable().catch(
       (error: unknown) => void toast(messageOf(error), { tone: 'urgent' }),
     );
     if (!picked) return;
-    const file = { ...picked, kind };
-    setUpload(file);
-    save.reset();
-    preview.mutate({ file });
+    check({ ...picked, kind, headings: [] });
   }
 
-  return { upload, preview, save, busy, progress: run.data, pick, close: () => setUpload(undefined) };
+  function match(file: Upload, choice: HeadingChoice) {
+    const others = file.headings.filter(({ heading }) => heading !== choice.heading);
+    check({ ...file, headings: [...others, choice] });
+  }
+
+  return { upload, preview, save, busy, progress: run.data, pick, match, close: () => setUpload(undefined) };
 }
 
 export type ImportFlow = ReturnType<typeof useImport>;

@@ -22,6 +22,12 @@ async function requireTechnicians(work: Work, { allocatedTechId, lines = [] }: S
   throw invalidField(field, 'Choose an active technician');
 }
 
+/** A finished job's number may be used again for the same car's return. */
+async function visitFor(work: Work, plannerRef: string, vehicleId: string) {
+  const latest = (await lockVisit(work, plannerRef))?.job;
+  return latest?.status === 'complete' && latest.vehicleId === vehicleId ? latest.visit + 1 : 1;
+}
+
 export async function addJob(work: Work, body: Request<'addJob'>['body']): Promise<JobRow> {
   const { registration, vin, make, model, customerWaiting = false, ...fields } = body;
   await requireTechnicians(work, body);
@@ -32,7 +38,13 @@ export async function addJob(work: Work, body: Request<'addJob'>['body']): Promi
     ...(make && { make }),
     ...(model && { model }),
   });
-  return createJob(work, { ...fields, vehicleId: vehicle.id, customerWaiting: toFlag(customerWaiting) });
+  const visit = await visitFor(work, fields.plannerRef, vehicle.id);
+  return createJob(work, {
+    ...fields,
+    visit,
+    vehicleId: vehicle.id,
+    customerWaiting: toFlag(customerWaiting),
+  });
 }
 
 /** A job that moves to another technician or day joins the end of that list. */

@@ -48,7 +48,10 @@ export function createDealership<Result>(
 
 export async function createUser(
   { db, dealership }: Work,
-  fields: Pick<User, 'role' | 'displayName' | 'email'> & { passwordHash: string },
+  fields: Pick<User, 'role' | 'displayName' | 'email'> & {
+    passwordHash: string;
+    plannerCode?: string | null;
+  },
 ): Promise<User> {
   const row = await db
     .insertInto('users')

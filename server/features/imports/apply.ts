@@ -6,7 +6,7 @@ import { transact, type Work } from '../../platform/work';
 import { examiner, keyReader, type Candidate } from './examine';
 import { Problem, type Entry, type Fields, type Importer, type Outcome } from './kind';
 import { kinds } from './kinds';
-import { lockSubject, recall, remember } from './memory';
+import { changesSince, lockSubject, recall, remember } from './memory';
 import { recordBatches } from './records';
 import type { Table } from './table/table';
 import { Tally } from './tally';
@@ -18,6 +18,7 @@ export interface Target {
   dryRun?: boolean;
   /** Set when a file is tried again. One that a later import has superseded gives only records that no import has. */
   retry?: 'latest' | 'superseded';
+  partialRows?: boolean;
 }
 
 /** Saves a table's good rows in short transactions, letting other requests run between them. */
@@ -26,10 +27,10 @@ export async function applyTable(
   table: Table,
   afterBatch: (rowsDone: number) => Promise<void>,
 ): Promise<ImportResult> {
-  const { services, dealership } = target;
+  const { services, dealership, partialRows = false } = target;
   const kind = kinds[target.kind];
   const importer = await transact(services, { dealership }, async (work) =>
-    kind.begin(work, target.retry !== undefined),
+    kind.begin(work, { partialRows, stale: target.retry !== undefined }),
   );
   const context = { ...dealership, ...table.conventions };
   const reading = { fields: kind.fields, columns: table.columns, context, importer };
@@ -90,20 +91,17 @@ async function saveBatch(
     batch.map(({ key }) => key),
   );
   const wanted = batch.filter(({ key }) => retry !== 'superseded' || !lastImport.has(key));
+  const { keepsOwnMemory } = kinds[kind];
   const entries = wanted.map(({ key, values, incomplete, note }): Entry<object> => {
-    const last = lastImport.get(key) ?? {};
-    const changed: Record<string, unknown> = {};
-    // A blank that was always blank is no change, so it never wipes what somebody typed in the app.
-    for (const [name, value] of Object.entries(values)) {
-      if (value !== undefined && value !== (last[name] ?? null)) changed[name] = value;
-    }
+    const last = keepsOwnMemory ? {} : (lastImport.get(key) ?? {});
+    const changed = changesSince<object>(last, values);
     return { key, stated: values, changed, values: { ...last, ...changed }, incomplete, note };
   });
   const outcomes = entries.length > 0 ? await importer.save(work, entries) : [];
   const taken = entries.filter(
     ({ changed }, at) => !(outcomes[at] instanceof Problem) && Object.keys(changed).length > 0,
   );
-  await remember(work, kind, taken);
+  if (!keepsOwnMemory) await remember(work, kind, taken);
   const outcomeOf = new Map(wanted.map((candidate, at) => [candidate, outcomes[at]]));
   return batch.map((candidate) => outcomeOf.get(candidate) ?? 'unchanged');
 }

@@ -84,7 +84,7 @@ export function examiner({ fields, columns, context, importer }: Reading, tally:
     const problems = new Map<number, Problem[]>();
     const parts = recordRows.flatMap((row) => {
       const part = readPart(row, notes);
-      if (Array.isArray(part)) problems.set(row[0], part);
+      if (Array.isArray(part)) problems.set(row[0], [...(problems.get(row[0]) ?? []), ...part]);
       return Array.isArray(part) ? [] : [part];
     });
     const [first, ...later] = parts;

@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@workshop/core/api/answer';
-import type { ImportKind, ImportPreview, ImportResult, ImportRun } from '@workshop/core/api/imports';
+import type { HeadingChoice, ImportPreview, ImportResult, ImportRun } from '@workshop/core/api/imports';
 import { dayAt } from '@workshop/core/time/calendar';
 import { transact, type Work } from '../../platform/work';
 import { applyTable, type Target } from './apply';
 import type { Calendar } from './cells/date-order';
+import { fieldHeadings, headingsWith, saveHeadings } from './chosen-headings';
 import { kinds } from './kinds';
-import { lockSubject } from './memory';
 import { describeColumns } from './preview';
 import { headingProblem } from './rows';
 import { closeRun, discardRun, openRun, updateRun } from './runs';
 import { UnreadableFile } from './table/file';
-import type { FieldHeadings } from './table/headings';
 import { readTable } from './table/read-table';
 import type { Table } from './table/table';
 
@@ -19,6 +18,8 @@ interface ImportRequest extends Target {
   source: ImportRun['source'];
   fileName?: string;
   runId?: string;
+  /** Matches made in a preview. They are saved for later files only when this one is imported. */
+  headings?: HeadingChoice[];
   /** Called after each batch, and awaited. Throwing from it stops the import. */
   onProgress?(rowsDone: number, rowCount: number): Promise<void> | void;
 }
@@ -34,20 +35,13 @@ const RETRY_NOTES = {
 const inWork = <Result>({ services, dealership }: Target, run: (work: Work) => Promise<Result>) =>
   transact(services, { dealership }, run);
 
-export const fieldHeadings = (kind: ImportKind): FieldHeadings[] =>
-  Object.entries(kinds[kind].fields).map(([field, { label, headings, read }]) => ({
-    field,
-    headings: [label, ...headings],
-    shows: read.shows,
-  }));
-
 export const calendarFor = ({ services, dealership, kind }: Target): Calendar => ({
   dateOrder: dealership.dateOrder,
   today: kind === 'jobs' ? dayAt(services.now(), dealership.timeZone) : undefined,
 });
 
-async function tableIn(request: Target, bytes: Buffer): Promise<Table> {
-  const chosen = await inWork(request, (work) => lockSubject(work, request.kind));
+async function tableIn(request: ImportRequest, bytes: Buffer): Promise<Table> {
+  const chosen = await inWork(request, (work) => headingsWith(work, request.kind, request.headings ?? []));
   return readTable({
     bytes,
     chosen,
@@ -106,12 +100,14 @@ export const importFile = (request: ImportRequest, read: Buffer | (() => Promise
         `${problem} Correct the file, or preview it in Admin, under Imports, to match its headings.`,
       );
     if (request.retry) table.notes.push(RETRY_NOTES[request.retry]);
+    const { kind, headings, dryRun } = request;
+    if (headings && !dryRun) await inWork(request, (work) => saveHeadings(work, kind, headings));
     return apply(table);
   });
 
 /** Rows that came as JSON, each of which may give as few fields as it likes. */
 export const importTable = (request: ImportRequest, table: Table) =>
-  recorded(request, (apply) => apply(table));
+  recorded({ ...request, partialRows: true }, (apply) => apply(table));
 
 /** A dry run that also says how each column was understood, even when the headings are not yet enough to import. */
 export const previewFile = (request: ImportRequest, bytes: Buffer): Promise<ImportPreview> =>

@@ -78,34 +78,36 @@ test('good rows land and bad rows are listed by row and column; a dry run says t
   expect(await refs(tech)).toEqual(['1042', '1043', '1044']);
   expect(await send('jobs', fixture('planner-bad-rows.csv'))).toEqual(preview);
   expect(preview).toMatchObject({
-    created: 1,
-    rejectedRows: 3,
+    created: 2,
+    rejectedRows: 2,
+    notes: expect.arrayContaining([expect.stringMatching(/^Row 4, technician: .*unallocated/)]),
     rejected: [
       { row: 3, column: 'plannedDate', message: expect.stringContaining('"31/02/2027" is not a date') },
-      { row: 4, column: 'technician', message: expect.stringContaining('No active technician') },
       { row: 5, column: 'allottedHours', message: '"-2" cannot be negative.' },
     ],
   });
   expect(await refs(tech)).toEqual(['1042', '1043', '1044', '5201']);
 });
 
-test('a repeated, shifted or incomplete row is rejected', async ({ send }) => {
-  const file = day(job(1), job(1, 2), '2,03/02/2027,,X2,Service,1,5', '3,03/02/2027,,X3,Service,', job(''));
+test('a shifted or incomplete row is rejected', async ({ send }) => {
+  const file = day(job(1), job(4), '2,03/02/2027,,X2,Service,1,5', '3,03/02/2027,,X3,,1', job(''));
   expect((await send('jobs', file)).rejected).toEqual([
-    { row: 3, column: 'WIP', message: expect.stringContaining('Row 2 already') },
     { row: 4, column: 'Hours', message: expect.stringContaining('more values than there are headings') },
-    { row: 5, column: 'Hours', message: 'Allotted minutes is missing.' },
+    { row: 5, column: 'Work Required', message: 'Description is missing.' },
     { row: 6, column: 'WIP', message: 'Job number is missing.' },
   ]);
 });
 
 test('a repeated export undoes no edit, and a field that the planner changes is applied', async ({
   server,
+  controller,
   send,
   tech,
 }) => {
   await send('jobs', day(job(1, 1.5)));
-  await editJob(server, '1', { description: 'Service and wipers', plannedMinutes: 100, approvedMinutes: 48 });
+  const body = { description: 'Service and wipers', plannedMinutes: 100 };
+  await controller.call('changeJob', { params: await tech.job('1'), body });
+  await editJob(server, '1', { approvedMinutes: 48 });
   expect(await send('jobs', day(job(1, 1.5)))).toMatchObject({ unchanged: 1 });
   expect(await tech.job('1')).toMatchObject({ allottedMinutes: 148 });
 
@@ -152,7 +154,7 @@ test.for([
   await editJob(server, '1', { status });
   const { rejected } = await send('jobs', day('1,04/02/2027,,ZZ99ZZZ,MOT,1'));
   expect(rejected).toEqual([
-    { row: 2, column: 'WIP', message: expect.stringContaining(`${ended} job for X1`) },
+    { row: 2, column: 'WIP', message: expect.stringContaining(`${ended} job for X 1`) },
   ]);
 });
 

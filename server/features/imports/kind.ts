@@ -86,12 +86,20 @@ export interface Importer<Of extends Fields, Values> {
   save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]>;
 }
 
+export interface Input {
+  /** Each row gives only what it wants to change, as JSON may. */
+  partialRows: boolean;
+  /** The file is being tried again, so what it says may be out of date. */
+  stale: boolean;
+}
+
 export interface Kind<Of extends Fields = Fields, Values extends object = object> {
   fields: Of;
   /** As many records as can be saved in about 20 ms, because a clocking may be waiting behind the transaction. */
   batchRows: number;
   /** Where the file's order means nothing. Sorted rows reach an index together, which saves most of the writing. */
   sortBy?: string;
-  /** `stale` is set when a file is tried again, so that what it says may be out of date. */
-  begin(work: Work, stale: boolean): Promise<Importer<Of, Values>> | Importer<Of, Values>;
+  /** The kind compares and remembers its records itself, so an entry holds only what the file says. */
+  keepsOwnMemory?: true;
+  begin(work: Work, input: Input): Promise<Importer<Of, Values>> | Importer<Of, Values>;
 }

@@ -34,6 +34,15 @@ export const forgetImportedJob = ({ db, dealership }: Work, { plannerRef }: Pick
     .where((record) => record.and({ dealershipId: dealership.id, kind: 'jobs', key: plannerRef }))
     .execute();
 
+/** A blank that was always blank is no change, so it never wipes what somebody typed in the app. */
+export function changesSince<Values extends object>(last: Partial<Values>, stated: Values): Partial<Values> {
+  const changed: Partial<Values> = {};
+  for (const name in stated) {
+    if (stated[name] !== undefined && stated[name] !== (last[name] ?? null)) changed[name] = stated[name];
+  }
+  return changed;
+}
+
 export async function remember({ db, dealership }: Work, kind: string, records: Keyed<object>[]) {
   if (records.length === 0) return;
   await db

@@ -9,35 +9,28 @@ import {
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { toJson } from '../../platform/database/columns';
 import { requireRole } from '../../platform/http/caller';
 import { implement } from '../../platform/http/implement';
-import { invalidField, notFound } from '../../platform/refusals';
+import { notFound } from '../../platform/refusals';
+import { saveHeadings } from './chosen-headings';
 import { acceptFileBodies, fileIn } from './file-body';
 import { importFile, previewFile } from './import';
-import { formatOf, kinds } from './kinds';
-import { lockSubject } from './memory';
+import { listPlannerNames, matchPlannerName } from './jobs/planner-names';
+import { formatOf } from './kinds';
 import { presentRun, runsOf } from './runs';
-import { headingKey } from './table/headings';
 
 export async function importRoutes(app: FastifyInstance) {
   implement(app, 'listImportFormats', async () => importKinds.map(formatOf));
 
-  implement(app, 'chooseImportHeading', async (work, { body: { kind, heading, field } }) => {
-    if (field !== null && !Object.hasOwn(kinds[kind].fields, field)) {
-      throw invalidField('field', `The ${kind} import has no such field`);
-    }
-    // A field has one chosen heading, so choosing another frees the first.
-    const others = (await lockSubject(work, kind)).filter(
-      ([otherHeading, otherField]) =>
-        headingKey(otherHeading) !== headingKey(heading) && (!field || otherField !== field),
-    );
-    await work.db
-      .updateTable('importSettings')
-      .set({ headings: toJson<typeof others>([...others, [heading, field]]) })
-      .where('dealershipId', '=', work.dealership.id)
-      .where('subject', '=', kind)
-      .execute();
+  implement(app, 'chooseImportHeading', async (work, { body: { kind, ...choice } }) => {
+    await saveHeadings(work, kind, [choice]);
+    return { ok: true };
+  });
+
+  implement(app, 'listPlannerNames', listPlannerNames);
+
+  implement(app, 'matchPlannerName', async (work, { params, body }) => {
+    await matchPlannerName(work, params.id, body.techId);
     return { ok: true };
   });
 

@@ -71,7 +71,7 @@ export function rowReader(fields: Fields, columns: Column[], context: CellContex
     if (problems.length > 0) return { problems };
 
     // Not given, so it clears nothing that is stored.
-    for (const { field } of unread) delete row[fields[field]?.insteadOf ?? field];
+    for (const { field } of unread) Reflect.deleteProperty(row, fields[field]?.insteadOf ?? field);
 
     const absent = essentials.filter((name) => row[name] === undefined);
     const unnamed = absent.find((name) => fields[name]?.identifies);

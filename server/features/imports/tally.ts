@@ -40,7 +40,8 @@ export class Tally {
   reject(rows: number[], problems: Map<number, Problem[]>) {
     const [culprit] = problems.keys();
     const message = `This belongs with row ${culprit}, which was rejected, so it was left out too.`;
-    for (const row of rows) {
+    // The lines of a job in JSON share its row.
+    for (const row of new Set(rows)) {
       this.counts.rejectedRows += 1;
       const found = problems.get(row) ?? [new Problem(this.keyField, message)];
       for (const { field, message } of found.slice(0, MAX_PROBLEMS_LISTED - this.rejected.length)) {
@@ -58,6 +59,7 @@ export class Tally {
     const ofField = this.notes.get(field) ?? new Map<string, NotedRows>();
     const text = ofField.has(message) || ofField.size < MAX_NOTES_PER_COLUMN ? message : OTHER_NOTES;
     const rows = ofField.get(text) ?? { listed: [], more: 0 };
+    if (rows.listed.includes(row)) return;
     if (rows.listed.length < MAX_ROWS_PER_NOTE) rows.listed.push(row);
     else rows.more += 1;
     this.notes.set(field, ofField.set(text, rows));

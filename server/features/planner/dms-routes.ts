@@ -30,7 +30,7 @@ export async function dmsRoutes(scope: FastifyInstance) {
         operationId: 'syncFromPlanner',
         summary: 'Send jobs, menu, stock, vehicles or history, as JSON rows or as a CSV or xlsx file',
         params: z.object({ kind: importKind }),
-        querystring: importQuery.omit({ runId: true }),
+        querystring: importQuery.omit({ runId: true, headings: true }),
         body: { content: { 'application/json': { schema: jsonRows } } },
         response: { 200: importResult, '4xx': errorBody },
       },

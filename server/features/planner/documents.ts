@@ -1,4 +1,5 @@
 import { clientId, day, errorBody, id, text } from '@workshop/core/api/fields';
+import { dayAt } from '@workshop/core/time/calendar';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
@@ -20,7 +21,7 @@ const stored = z.object({ id, fileName: z.string(), mime: z.string(), sizeBytes:
 
 async function findJobId(
   work: Work,
-  { registration, vin, plannerRef, date }: z.infer<typeof documentFields>,
+  { id, registration, vin, plannerRef, date }: z.infer<typeof documentFields>,
 ) {
   const vehicle = await findVehicle(work, { registration, vin });
   // An old invoice bears the plate that the car had then.
@@ -28,7 +29,7 @@ async function findJobId(
   const jobs = await work.db
     .selectFrom('jobs')
     .leftJoin('pastJobs', 'pastJobs.jobId', 'jobs.id')
-    .select(['id', 'plannerRef', 'reference', 'plannedDate', 'status', 'workedMs', 'completedAt'])
+    .select(['id', 'plannerRef', 'reference', 'plannedDate', 'status', 'workedMs', 'completedAt', 'visit'])
     .where('vehicleId', 'in', ['', ...vehicles.map((each) => each.id)])
     .execute();
   const matching = jobs.filter(
@@ -39,7 +40,15 @@ async function findJobId(
   // A booking that nobody clocked shows in history only as the DMS's own record of it.
   const isRecordedByDms = (job: (typeof jobs)[number]) =>
     !wasWorkedOn(job) && matching.some((past) => isSameVisit(job, past.reference, past.plannedDate));
-  const [first, second] = matching.filter((job) => !isRecordedByDms(job));
+  const candidates = matching.filter((job) => !isRecordedByDms(job));
+  // A repeat stays with the visit that it was first given to.
+  const held = await work.db.selectFrom('media').select('jobId').where('id', '=', id).executeTakeFirst();
+  const holder = candidates.find((job) => job.id === held?.jobId);
+  if (holder) return holder.id;
+  // A return that is only booked has no papers yet.
+  const today = dayAt(work.now, work.dealership.timeZone);
+  const begun = candidates.filter((job) => job.visit === 1 || job.plannedDate <= today || wasWorkedOn(job));
+  const [first, second] = begun.length > 0 ? begun : candidates;
   if (!first) throw notFound('A job with that vehicle, number and date');
   if (second) throw conflict('several_jobs', 'Several jobs match. Give both plannerRef and date.');
   return first.id;

@@ -114,7 +114,7 @@ test('the API takes files too, and Admin shows each sync with its rejected rows'
   expect(syncs.at(-1)).toMatchObject({
     source: 'api',
     fileName: 'day.csv',
-    result: { created: 1, rejectedRows: 3 },
+    result: { created: 2, rejectedRows: 2 },
   });
 });
 

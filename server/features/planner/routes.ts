@@ -1,6 +1,7 @@
 import { SECOND } from '@workshop/core/time/calendar';
 import type { FastifyInstance } from 'fastify';
 import { implement, implementBare, transactAs } from '../../platform/http/implement';
+import { leftOutColumns } from '../imports/chosen-headings';
 import { presentRun, runsOf } from '../imports/runs';
 import { dmsRoutes } from './dms-routes';
 import { folderOf, importDroppedFiles } from './dropped-files';
@@ -31,6 +32,7 @@ export async function plannerRoutes(app: FastifyInstance) {
           .orderBy('number', 'desc')
           .execute()
       ).map(presentRun),
+      leftOut: await leftOutColumns(work),
       feedWaiting: await countUnfetched(work),
     }));
   });

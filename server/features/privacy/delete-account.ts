@@ -1,20 +1,22 @@
-import type { User } from '@workshop/core/api/accounts';
+import type { Member } from '@workshop/core/api/staff';
 import type { Work } from '../../platform/work';
+import { forgetPlannerNames } from '../imports/jobs/planner-names';
 import { changeMember } from '../staff/members';
-import { redactorFor } from './redactor';
+import { redactorFor } from '../../platform/redactor';
 import { redactTypedText } from './typed-text';
 
 const FORMER_STAFF = 'Former staff';
 
 /** The row stays, with nothing personal in it, so that clock events and job costs are unchanged. */
-export async function deleteAccount(work: Work, member: User) {
+export async function deleteAccount(work: Work, member: Member) {
   const { id, displayName, email } = member;
   await changeMember(work, member, { active: false });
   await work.db
     .updateTable('users')
-    .set({ displayName: FORMER_STAFF, email: null, passwordHash: null })
+    .set({ displayName: FORMER_STAFF, email: null, passwordHash: null, plannerCode: null })
     .where('id', '=', id)
     .execute();
+  await forgetPlannerNames(work, member);
   await work.db.deleteFrom('actions').where('userId', '=', id).execute();
   // Across a whole dealership's notes, a single word such as "Sam" or "Parts" is as likely to mean something else.
   const names = /\s/.test(displayName) ? [displayName] : [];

@@ -9,10 +9,8 @@ import { linkEmail } from '../reports/email';
 import { offersOf } from '../reports/queries';
 import { NO_HOLD } from '../reports/send';
 import { withdrawLinks } from '../reports/withdraw';
-import { redactorFor } from './redactor';
+import { ERASED, redactorFor } from '../../platform/redactor';
 import { redactTypedText } from './typed-text';
-
-const ERASED = '[erased]';
 
 /** Stops the job's links and their queued mail. Returns the names and addresses that its reports held. */
 async function eraseFromReports(work: Work, job: JobRow): Promise<string[]> {

@@ -1,7 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';
-import type { Redactor } from './redactor';
+import type { Redactor } from '../../platform/redactor';
 
 type Columns<Table extends keyof Tables> = (keyof Tables[Table] & string)[];
 
@@ -32,6 +32,7 @@ const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   pastJobs: { by: 'jobId', text: ['findings'] },
   importedRecords: { by: 'key', json: ['fields'] },
   importRuns: { by: 'dealershipId', json: ['result'] },
+  plannerNames: { by: 'dealershipId', text: ['name'] },
   media: { by: 'jobId', text: ['fileName'] },
   feedEntries: { by: 'jobId', json: ['data'] },
   actions: { by: 'answer', json: ['answer'] },

@@ -1,25 +1,40 @@
-import type { User } from '@workshop/core/api/accounts';
+import type { Member } from '@workshop/core/api/staff';
 import { toFlag } from '../../platform/database/columns';
 import { toUser } from '../../platform/accounts';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
+import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';
 import { endSessions } from '../auth/sessions';
+import { createUser } from '../dealerships/create';
 import { lockDealership } from '../dealerships/lock';
+import { allocateWaitingJobs, forgetAllocationsTo } from '../imports/jobs/planner-names';
+import { nameKey } from '../imports/jobs/technicians';
+import { lockSubject } from '../imports/memory';
 import { releaseTechnician } from '../planning/write';
 
 /** A deleted account keeps its row for the clock events' sake, but is nobody. */
 export const selectStaff = ({ db, dealership }: Work) =>
   db.selectFrom('users').selectAll().where('dealershipId', '=', dealership.id).where('email', 'is not', null);
 
-/** Changes to staff take turns, so that two controllers cannot each step down in favour of the other. */
-export async function lockMember(work: Work, id: string): Promise<User> {
+export const toMember = (row: Tables['users']): Member => ({ ...toUser(row), plannerCode: row.plannerCode });
+
+/**
+ * Changes to staff take turns, so that two controllers cannot each step down in favour of the other. They also wait
+ * for an import's batch, which might be allocating work to the same person.
+ */
+async function lockStaff(work: Work) {
+  await lockSubject(work, 'jobs');
   await lockDealership(work);
-  const row = await selectStaff(work).where('id', '=', id).executeTakeFirst();
-  if (!row) throw notFound('That member of staff');
-  return toUser(row);
 }
 
-async function requireAnotherController(work: Work, leaving: User) {
+export async function lockMember(work: Work, id: string): Promise<Member> {
+  await lockStaff(work);
+  const row = await selectStaff(work).where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('That member of staff');
+  return toMember(row);
+}
+
+async function requireAnotherController(work: Work, leaving: Member) {
   const another = await selectStaff(work)
     .where('role', '=', 'controller')
     .where('active', '=', 1)
@@ -38,27 +53,54 @@ async function requireFreeEmail({ db }: Work, email: string) {
   }
 }
 
+/** Codes are compared as an import reads them, so "0104" is taken if "104" is. */
+async function requireFreeCode(work: Work, code: string, ownerId = '') {
+  const key = nameKey(work, code);
+  if (key === null) throw invalidField('plannerCode', 'In a planner’s file, that means nobody');
+  const others = await selectStaff(work).where('id', '!=', ownerId).execute();
+  const holder = others.find(({ plannerCode }) => nameKey(work, plannerCode ?? '') === key);
+  if (holder) throw invalidField('plannerCode', `${holder.displayName} already has that code`);
+}
+
+type Details = Pick<Member, 'displayName' | 'email' | 'role'> & Partial<Pick<Member, 'plannerCode'>>;
+
+export async function addMember(work: Work, details: Details, passwordHash: string): Promise<Member> {
+  const plannerCode = details.plannerCode || null;
+  await lockStaff(work);
+  if (plannerCode) await requireFreeCode(work, plannerCode);
+  const user = await createUser(work, { ...details, plannerCode, passwordHash });
+  await allocateWaitingJobs(work);
+  work.changed('settings');
+  return { ...user, plannerCode };
+}
+
 /** Pass the member from `lockMember`. */
 export async function changeMember(
   work: Work,
-  member: User,
-  changes: Partial<Pick<User, 'displayName' | 'email' | 'role' | 'active'>>,
-): Promise<User> {
+  member: Member,
+  changes: Partial<Details & Pick<Member, 'active'>>,
+): Promise<Member> {
   const changed = { ...member, ...changes };
   const { displayName, email, role, active } = changed;
+  const plannerCode = changed.plannerCode || null;
   if (member.active && (!active || role !== member.role)) {
     if (member.role === 'controller') await requireAnotherController(work, member);
-    if (member.role === 'technician') await releaseTechnician(work, member.id);
+    if (member.role === 'technician') {
+      await forgetAllocationsTo(work, member.id);
+      await releaseTechnician(work, member.id);
+    }
   }
   if (email !== member.email) await requireFreeEmail(work, email);
+  if (plannerCode) await requireFreeCode(work, plannerCode, member.id);
   if (!active) await endSessions(work.db, member.id);
   await work.db
     .updateTable('users')
-    .set({ displayName, email, role, active: toFlag(active) })
+    .set({ displayName, email, role, plannerCode, active: toFlag(active) })
     .where('id', '=', member.id)
     .execute();
+  await allocateWaitingJobs(work);
   work.changed('settings');
-  return changed;
+  return { ...changed, plannerCode };
 }
 
 /** Whoever knew the old password is signed out, apart from the device in `keepSession`. */

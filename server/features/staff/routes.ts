@@ -1,26 +1,21 @@
 import type { FastifyInstance } from 'fastify';
 import { refundAttempt, spendAttempt } from '../../platform/attempts';
-import { toUser } from '../../platform/accounts';
 import { implement, implementBare, transactAs } from '../../platform/http/implement';
 import { forbidden, invalidField } from '../../platform/refusals';
 import { hashPassword, passwordMatches } from '../auth/passwords';
-import { createUser } from '../dealerships/create';
-import { changeMember, lockMember, selectStaff, setPassword } from './members';
+import { addMember, changeMember, lockMember, selectStaff, setPassword, toMember } from './members';
 
 export function staffRoutes(app: FastifyInstance) {
   const { services } = app;
 
   implement(app, 'listStaff', async (work) => {
-    const staff = (await selectStaff(work).execute()).map(toUser);
+    const staff = (await selectStaff(work).execute()).map(toMember);
     return staff.sort((a, b) => a.displayName.localeCompare(b.displayName, 'en-GB'));
   });
 
   implementBare(app, 'addStaff', async ({ body: { password, ...fields }, http }) => {
     const passwordHash = await hashPassword(password);
-    return transactAs(http, (work) => {
-      work.changed('settings');
-      return createUser(work, { ...fields, passwordHash });
-    });
+    return transactAs(http, (work) => addMember(work, fields, passwordHash));
   });
 
   implement(app, 'changeStaff', async (work, { params, body }) =>

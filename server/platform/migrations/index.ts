@@ -16,6 +16,7 @@ import { promiseDays } from './013-promise-days';
 import { olderZoneNames } from './014-older-zone-names';
 import { jobLines } from './015-job-lines';
 import { vehicleIdentity } from './016-vehicle-identity';
+import { plannerNames } from './017-planner-names';
 import { dmsFiles } from './018-dms-files';
 import type { Schema } from './schema';
 
@@ -37,6 +38,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   olderZoneNames,
   jobLines,
   vehicleIdentity,
+  plannerNames,
   dmsFiles,
 };
 

@@ -16,6 +16,8 @@ export interface AccountTables {
     email: string | null;
     passwordHash: string | null;
     active: Flag;
+    /** The DMS's number or initials for them. */
+    plannerCode: string | null;
   };
   sessions: { id: string; userId: string; refreshHash: string; expiresAt: number };
   accessTokens: { hash: string; sessionId: string; expiresAt: number };

@@ -20,6 +20,8 @@ export interface ImportTables {
     state: 'running' | 'clean' | 'troubled';
     result: Json<ImportResult> | null;
   };
+  /** The planner's names for technicians that Staff does not know. `name` is null once that person's account is deleted. */
+  plannerNames: { dealershipId: string; key: string; name: string | null; techId: string | null };
   plannerKeys: {
     id: string;
     dealershipId: string;

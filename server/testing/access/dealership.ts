@@ -160,6 +160,12 @@ export function recordsOf({ server, mark, userIds, headersOf, as }: TestDealersh
       await server.app.inject({ method: 'POST', url: `/imports/stock?runId=${runId}`, headers, body });
       return runId;
     },
+    async plannerName() {
+      const body = `Job No,Date,Work,Hours,Tech\n${unique()},${TODAY},${mark},1,${unique()}\n`;
+      const headers = { ...headersOf('controller'), 'content-type': 'text/csv' };
+      await server.app.inject({ method: 'POST', url: '/imports/jobs', headers, body });
+      return (await controller('listPlannerNames'))[0]?.id ?? '';
+    },
     partNumber: () => after('importRun', () => get('stockNumber')),
     part: async () =>
       idOf(

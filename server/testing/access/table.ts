@@ -152,6 +152,8 @@ export const accessTable: Record<string, Row> = {
   'PUT /jobs/:id/vehicle': { who: workshop, params: job, body: { mileage: 1000 } },
 
   'GET /import-formats': { who: controller },
+  'GET /planner-names': { who: controller },
+  'PUT /planner-names/:id': { who: controller, params: ['$plannerName'], body: { techId: null } },
   'PUT /import-headings': { who: controller, body: { kind: 'stock', heading: 'Bin', field: null } },
   'GET /import-runs/:id': { who: controller, params: ['$importRun'] },
   'POST /imports/:kind': { who: controller, params: ['stock'], csv: stockFile },

@@ -1,4 +1,5 @@
-import { plain, type CellReader } from '../cells/cell';
+import type { PayType } from '@workshop/core/jobs/lines';
+import { CellError, plain, quoted, type CellReader } from '../cells/cell';
 import { timeOfDay } from '../cells/dates';
 import { reference, serialNumber, text, yesOrNo } from '../cells/words';
 import type { Fields } from '../kind';
@@ -14,6 +15,26 @@ import {
 /** Every DMS has statuses of its own. Only cancellation matters, since the app knows the rest better. */
 const isCancelled: CellReader<boolean> = (cell) => /^(cancel|delet|void|no[ -]?show)/.test(plain(cell));
 
+const PAY_WORDS: [PayType, RegExp][] = [
+  ['customer', /^(c|cp|cust|customer|retail|cash)$/],
+  ['warranty', /^(w|wp|wty|warr|warranty|recall)$/],
+  ['internal', /^(i|ip|int|internal)$/],
+];
+
+const payType: CellReader<PayType> = (cell) => {
+  const word = plain(cell).replace(/[ -]?pay$|\.$/, '');
+  const [found] = PAY_WORDS.find(([, words]) => words.test(word)) ?? [];
+  if (!found) throw new CellError(`${quoted(cell)} is not customer, warranty or internal (C, W or I).`);
+  return found;
+};
+
+/** Work is often booked before anyone knows how long it will take. */
+function orNoTimeYet(read: CellReader<number>): CellReader<number> {
+  const lenient: CellReader<number> = (cell, context) =>
+    /^(tb[acd]|n\/a|[-–?])$/.test(plain(cell)) ? 0 : read(cell, context);
+  return Object.assign(lenient, { shows: read.shows });
+}
+
 export const jobFields = {
   plannerRef: {
     label: 'Job number',
@@ -21,6 +42,12 @@ export const jobFields = {
     headings: JOB_NUMBER_HEADINGS,
     example: '5101',
     identifies: true,
+  },
+  line: {
+    label: 'Line',
+    read: (cell, context) => serialNumber(10)(cell, context).toUpperCase(),
+    headings: ['Line Code', 'Line No', 'Job Line', 'RO Line', 'WIP Line'],
+    example: 'A',
   },
   plannedDate: {
     ...dayField,
@@ -37,7 +64,7 @@ export const jobFields = {
     ],
     required: true,
   },
-  registration: { ...registrationField, required: true },
+  registration: registrationField,
   description: {
     label: 'Description',
     read: text(1000),
@@ -47,12 +74,14 @@ export const jobFields = {
   },
   allottedMinutes: {
     ...minutesField,
+    read: orNoTimeYet(minutesField.read),
     label: 'Allotted minutes',
     headings: ['Allotted Mins', 'Allocated Minutes', 'Minutes', 'Mins', 'Time Mins'],
     required: true,
   },
   allottedHours: {
     ...hoursField,
+    read: orNoTimeYet(hoursField.read),
     label: 'Allotted hours',
     headings: [
       'Allotted Hrs',
@@ -68,6 +97,12 @@ export const jobFields = {
     ],
     insteadOf: 'allottedMinutes',
   },
+  payType: {
+    label: 'Pay type',
+    read: payType,
+    headings: ['Charge Type', 'Sale Type', 'Labour Type', 'Charge To', 'Payer'],
+    example: 'C',
+  },
   technician: {
     label: 'Technician',
     read: text(254),
@@ -81,6 +116,13 @@ export const jobFields = {
       'Allocated Tech',
       'Allocated To',
       'Mechanic',
+      'Technician Code',
+      'Tech Code',
+      'Technician No',
+      'Tech No',
+      'Technician ID',
+      'Tech ID',
+      'Tech Initials',
     ],
     example: 'dan@garage.example',
   },
@@ -95,6 +137,12 @@ export const jobFields = {
     read: text(100),
     headings: ['First Name', 'Customer Forename', 'Forename', 'Given Name'],
     example: 'Sam',
+  },
+  customerName: {
+    label: 'Customer name',
+    read: text(100),
+    headings: ['Full Name', 'Contact Name', 'Cust Name', 'Customer'],
+    example: 'Mr Sam Example',
   },
   customerContact: {
     label: 'Customer contact',

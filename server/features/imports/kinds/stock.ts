@@ -121,7 +121,7 @@ export const stock: Kind<typeof fields, Values> = {
   fields,
   batchRows: 500,
   sortBy: 'partNumber',
-  begin: (_, stale) => ({
+  begin: (_, { stale }) => ({
     identify(values) {
       const key = partKey(values.partNumber);
       return key ? { key, values } : new Problem('partNumber', 'A part number needs a letter or a digit.');

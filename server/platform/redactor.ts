@@ -12,18 +12,21 @@ interface Details {
   phones?: string[];
 }
 
-const escape = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+/** What stands in the place of an erased customer's details. */
+export const ERASED = '[erased]';
+
+export const escapePattern = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 const whole = (pattern: string, flags: string) =>
   new RegExp(`(?<![\\p{L}\\p{N}])${pattern}(?![\\p{L}\\p{N}])`, flags);
 
 /** A name of one word is matched only with its capital, so that erasing Will or Mark spares "will" and "mark". */
 function namePatterns(name: string): RegExp[] {
   const words = name.split(/\s+/);
-  if (words.length > 1) return [whole(words.map(escape).join('\\s+'), 'giu')];
+  if (words.length > 1) return [whole(words.map(escapePattern).join('\\s+'), 'giu')];
   if (!/^\p{L}.*\p{L}$/u.test(name)) return [];
   const capitalised = name.charAt(0).toUpperCase() + name.slice(1);
   const titleCase = capitalised.charAt(0) + name.slice(1).toLowerCase();
-  return [whole(`(?:${[capitalised, titleCase, name.toUpperCase()].map(escape).join('|')})`, 'gu')];
+  return [whole(`(?:${[capitalised, titleCase, name.toUpperCase()].map(escapePattern).join('|')})`, 'gu')];
 }
 
 /** Any spacing, with or without the country code. */
@@ -42,7 +45,7 @@ export function redactorFor({ emails, phones = [], ...given }: Details, replacem
   // Longest first, so that "Sam Reed" goes whole before "Sam" is looked for.
   const names = given.names.filter(Boolean).sort((a, b) => b.length - a.length);
   const patterns = [
-    ...emails.map((email) => whole(escape(email), 'giu')),
+    ...emails.map((email) => whole(escapePattern(email), 'giu')),
     ...phones.map(phonePattern),
     ...names.flatMap(namePatterns),
   ];
