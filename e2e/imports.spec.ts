@@ -44,7 +44,7 @@ test('a controller previews a file, matches a heading, imports it and sees the r
     await held;
     await route.fulfill({ response });
   });
-  await page.getByRole('button', { name: 'Import 1 row' }).tap();
+  await page.getByRole('button', { name: 'Import 2 jobs' }).tap();
   await expect(page.getByText('4 of 4 rows')).toBeVisible();
   await press(page, 'Back');
   await press(page, 'Stay');
@@ -52,6 +52,13 @@ test('a controller previews a file, matches a heading, imports it and sees the r
   await expect(page.getByRole('heading', { name: 'Imported' })).toBeVisible();
   await expect(page.getByText('"-2" cannot be negative.')).toBeVisible();
   expect(await tech.job('5201')).toMatchObject({ allottedMinutes: 90 });
+
+  await page.getByText('1 job is waiting for this').scrollIntoViewIfNeeded();
+  await screenshot(page, 'import-result');
+  await press(page, 'nobody@demo.example: Not matched');
+  await page.getByRole('radio', { name: 'Dan Whitlock' }).tap();
+  await expect(page.getByRole('button', { name: 'nobody@demo.example: Dan Whitlock' })).toBeVisible();
+  expect(await tech.job('5203')).toMatchObject({ allottedMinutes: 45 });
   await press(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Imports', exact: true })).toBeVisible();
 });
@@ -77,8 +84,8 @@ test('a controller gives the DMS a key, sees its sync, and revokes the key', asy
   await page.getByRole('button', { name: 'Close' }).click();
 
   expect(await sync()).toBe(200);
-  await expect(page.getByText('1 new, 3 rejected')).toBeVisible({ timeout: 10_000 });
-  await expect(page.getByText('Row 4 · technician')).toBeVisible();
+  await expect(page.getByText('2 new, 2 rejected')).toBeVisible({ timeout: 10_000 });
+  await expect(page.getByText('Row 5 · allottedHours')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'planner-desk');
   await page.setViewportSize({ width: 390, height: 844 });
@@ -88,4 +95,47 @@ test('a controller gives the DMS a key, sees its sync, and revokes the key', asy
   await page.getByRole('button', { name: 'Revoke key' }).click();
   await expect(page.getByText('Key revoked')).toBeVisible();
   expect(await sync()).toBe(401);
+});
+
+test('a column left out in a preview is remembered only after importing, and Planner sync then says so', async ({
+  device,
+  api,
+}) => {
+  const page = await device({ as: 'controller', at: '/app/admin/imports', dark: true });
+  const controller = await api('controller');
+  async function previewWithoutStatus() {
+    await choose(
+      page,
+      'Choose jobs file',
+      'day.csv',
+      'Job No,Date,Work,Hours,Tech,Job Status\n77,2027-02-03,MOT,1,JB,Booked\n',
+    );
+    await press(page, 'Job Status: Status');
+    await page.getByRole('radio', { name: 'Not imported' }).tap();
+    await expect(page.getByRole('button', { name: 'Job Status: Not imported' })).toBeVisible();
+  }
+  await previewWithoutStatus();
+  await press(page, 'Back');
+  expect((await controller.call('getPlannerStatus')).leftOut).toEqual([]);
+
+  await previewWithoutStatus();
+  await press(page, 'Import 1 job');
+  await press(page, 'Done');
+  await page.goto('/app/admin/planner');
+  await expect(page.getByText('Jobs that it cancels stay on the board.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'JB: Not matched' })).toBeVisible();
+  await screenshot(page, 'planner-left-out');
+  await press(page, 'Import “Job Status” again');
+  await expect(page.getByText('Jobs that it cancels stay on the board.')).toBeHidden();
+
+  await page.goto('/app/admin/staff');
+  await press(page, /^Marek Zielinski/);
+  await page.getByLabel('Planner code').fill('104');
+  await press(page, 'Save');
+  await expect(page.getByText('Dan Whitlock already has that code')).toBeVisible();
+  await screenshot(page, 'staff-planner-code');
+  await page.getByLabel('Planner code').fill('JB');
+  await press(page, 'Save');
+  await expect(page.getByText('Code JB')).toBeVisible();
+  expect(await (await api('tech3')).job('77')).toMatchObject({ allottedMinutes: 60 });
 });

@@ -50,7 +50,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await press(desk, 'Choose jobs file');
     const file = { name: 'planner.csv', mimeType: 'text/csv', buffer: fixture('planner-dms.csv') };
     await (await chooser).setFiles(file);
-    await press(desk, 'Import 3 rows');
+    await press(desk, 'Import 3 jobs');
     await press(desk, 'Done');
     await press(desk, 'Back');
     await expect(phone.getByTestId(/^job-/)).toContainText(['1042', '1043', '1044', '5101', '5102']);

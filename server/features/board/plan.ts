@@ -4,6 +4,7 @@ import type { Request } from '../../platform/http/implement';
 import { conflict, invalidField } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
+import { lockVisit } from '../imports/jobs/visits';
 import { lockJob } from '../jobs/access';
 import { dueAndWaitingOn } from '../jobs/due-and-waiting';
 import { unavailableAmong } from '../planning/technicians';
