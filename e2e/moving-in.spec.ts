@@ -11,7 +11,7 @@ import { markRestOk } from './support/vhc';
 
 async function importFile(page, kind, content, rows) {
   await chooseFiles(page, `Choose ${kind} file`, csvFile(`${kind}.csv`, content));
-  await press(page, `Import ${rows} rows`);
+  await press(page, new RegExp(`^Import ${rows} `));
   await expect(page.getByRole('heading', { name: 'Imported' })).toBeVisible();
 }
 

@@ -32,7 +32,7 @@ test('the command imports beside an open database, lists rejected rows and says 
   await expect(run(file, '--dealership', 'Nobody')).rejects.toThrow('"Demo Motors"');
 
   await run(file, '--dry-run');
-  expect(printed).toHaveBeenLastCalledWith('1 new, 3 rejected. Nothing was saved.');
+  expect(printed).toHaveBeenLastCalledWith('2 new, 2 rejected. Nothing was saved.');
   expect(await saved()).toEqual([]);
 
   await run(file);

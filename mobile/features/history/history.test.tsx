@@ -19,7 +19,7 @@ test('imported history reaches the History tab, where a falling mileage is quest
   await controller.show(AdminImportsScreen);
   await press('Choose history file');
   await screen.findByText('Row 3 · Date');
-  await press('Import 1 row');
+  await press('Import 1 visit');
   await screen.findByText('Imported');
 
   const tech = await workshop.signIn('tech');

@@ -37,7 +37,7 @@ export function keyReader({ fields, columns, context, importer }: Reading) {
   return (cells: NumberedRow[1]) => {
     const reading = read(cells.slice(0, width));
     if ('problems' in reading) return undefined;
-    const record = importer.identify(reading.row, () => undefined);
+    const record = importer.identify(reading.row, () => undefined, []);
     return record instanceof Problem ? undefined : record.key;
   };
 }
@@ -64,7 +64,11 @@ export function examiner({ fields, columns, context, importer }: Reading, tally:
     if ('problems' in reading) return reading.problems;
     const note: Note = (field, message, row = number) => void notes.push(new Problem(field, message, row));
     for (const { field, message } of reading.unread) note(field, `${message} The cell was not read.`);
-    const record = importer.identify(reading.row, note);
+    const record = importer.identify(
+      reading.row,
+      note,
+      reading.unread.map(({ field }) => field),
+    );
     if (record instanceof Problem) return [record];
     const repeat = importer.merging ? undefined : findRepeat(record.key, number);
     return repeat ? [repeat] : { ...record, number, note, absent: reading.absent };

@@ -75,7 +75,8 @@ export type Outcome = 'created' | 'updated' | 'unchanged' | Problem;
 
 /** One import's use of a kind. */
 export interface Importer<Of extends Fields, Values> {
-  identify(row: Row<Of>, note: Note): Keyed<Values> | Problem;
+  /** `unread` names the optional cells that could not be read. */
+  identify(row: Row<Of>, note: Note, unread: string[]): Keyed<Values> | Problem;
   /** Makes one record of all the rows with one key, wherever they stand. Without it, a key's later rows are rejected. */
   merging?: {
     /** Every field that the key depends on. `identify` must find the key in a row that has no others. */

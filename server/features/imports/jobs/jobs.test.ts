@@ -156,6 +156,18 @@ describe('lines', () => {
     ]);
   });
 
+  test('an unread phone number costs a new job only that, and a stored contact nothing', async ({
+    send,
+    job,
+  }) => {
+    const withPhone = (phone) =>
+      `Job No,Date,Work,Hours,Email,Mobile\n402,2027-02-03,MOT,1,jo@customer.example,${phone}`;
+    await send(withPhone('4.477E+11'));
+    expect((await job('402')).customerContact).toBe('jo@customer.example');
+    for (const phone of ['447700900123', '4.477E+11']) await send(withPhone(phone));
+    expect((await job('402')).customerContact).toBe('jo@customer.example, 07700 900123');
+  });
+
   test('a repeated export undoes no edit to a line', async ({ send, job, change }) => {
     const lines = (hours) => [row('A', 'Service', 1), row('B', 'MOT', 0.5), row('C', 'Wipers', hours)];
     await send(file(...lines(0.2)));
@@ -385,6 +397,33 @@ describe('a finished job', () => {
         allottedMinutes: 180,
       },
     ]);
+  });
+
+  test('keeps its documents until the return begins', async ({ server, send, controller }) => {
+    await finish({ server, send });
+    await send(file(comeback('A')));
+    const { key } = await controller.call('addPlannerKey', { body: { name: 'DMS' } });
+    async function visitGiven(fields) {
+      const body = new FormData();
+      for (const [name, value] of Object.entries({ registration: 'X402', plannerRef: '402', ...fields }))
+        body.append(name, value);
+      body.append('file', new Blob(['%PDF-1.4\n']), 'invoice.pdf');
+      const answer = await server.app.inject({
+        method: 'POST',
+        url: '/planner/documents',
+        headers: { authorization: `Bearer ${key}` },
+        body,
+      });
+      if (answer.statusCode !== 200) return answer.json().error.code;
+      const media = server.db.selectFrom('media').innerJoin('jobs', 'jobs.id', 'jobId').select('visit');
+      return (await media.where('media.id', '=', fields.id).executeTakeFirstOrThrow()).visit;
+    }
+    const invoice = { id: randomUUID() };
+    expect(await visitGiven(invoice)).toBe(1);
+    server.clock.advance(7 * DAY);
+    expect(await visitGiven(invoice)).toBe(1);
+    expect(await visitGiven({ id: randomUUID() })).toBe('several_jobs');
+    expect(await visitGiven({ id: randomUUID(), date: '2027-02-10' })).toBe(2);
   });
 
   test('can have its return added on the board, which the planner then takes up', async ({

@@ -26,6 +26,8 @@ export interface StatedLine {
 export interface JobRowValues extends StatedLine {
   job: JobValues;
   customerName?: string | null;
+  /** What could be read of a contact. It will do for a new job, but must not replace a whole one. */
+  partContact?: string | null;
   /** It has a place for a line's code, even if that is blank. */
   isListed: boolean;
   /** All of its time is approved work, which the job already shows. */
@@ -49,7 +51,7 @@ function contactOf({ customerContact, customerPhone }: Cells, dealership: Dealer
   return restoreMobiles([customerContact, customerPhone].filter(Boolean).join(', '), dealership) || null;
 }
 
-export function readJobRow(cells: Cells, dealership: Dealership): JobRowValues | Problem {
+export function readJobRow(cells: Cells, unread: string[], dealership: Dealership): JobRowValues | Problem {
   const { plannerRef, line, description, allottedMinutes, approvedMinutesIncluded, payType, ...rest } = cells;
   const { technician, customerName, customerPhone, ...job } = rest;
   // The app adds approved work to the planner's time, so any that the planner has already added is taken off first.
@@ -59,6 +61,8 @@ export function readJobRow(cells: Cells, dealership: Dealership): JobRowValues |
       'approvedMinutesIncluded',
       'This must be part of the allotted time given in the same row.',
     );
+  const contact = contactOf(cells, dealership);
+  const isContactWhole = !unread.includes('customerContact') && !unread.includes('customerPhone');
   const fromFullName = customerName && firstNameOf(customerName);
   return {
     code: line ?? undefined,
@@ -69,13 +73,14 @@ export function readJobRow(cells: Cells, dealership: Dealership): JobRowValues |
     payType,
     technician,
     customerName,
+    partContact: isContactWhole ? undefined : contact,
     job: {
       ...job,
       // "TBA" says that the planner has no plate, not that the car has lost one.
       registration: job.registration || undefined,
       customerFirstName:
         job.customerFirstName ?? (customerName === undefined ? job.customerFirstName : fromFullName),
-      customerContact: contactOf(cells, dealership),
+      customerContact: isContactWhole ? contact : undefined,
     },
   };
 }

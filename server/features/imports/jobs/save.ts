@@ -136,7 +136,10 @@ export async function saveJob(work: Work, arrival: Arrival): Promise<Saved> {
   const statement = statementOf(isFinished && !isRebooked ? all : later, partialRows, note);
   if (statement instanceof Problem) return { outcome: statement };
   const situation = { statement, memory, stored: visit?.lines ?? [], find, note };
-  if (!visit) return saveNew(work, arrival, situation);
+  if (!visit) {
+    statement.job.customerContact ??= all.find(({ partContact }) => partContact)?.partContact;
+    return saveNew(work, arrival, situation);
+  }
 
   if (!isOpen(visit.job) && isAnotherCar(visit.vehicle, statement.job, newsIn(situation, visit, arrival))) {
     const job = `${isFinished ? 'completed' : 'cancelled'} job for ${vehicleLabel(visit.vehicle)}`;

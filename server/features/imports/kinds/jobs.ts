@@ -59,8 +59,8 @@ export const jobs: Kind<typeof jobFields, Values> = {
   begin({ dealership }, { partialRows }) {
     const order = new PlannerOrder(partialRows);
     return {
-      identify(cells) {
-        const row = readJobRow(cells, dealership);
+      identify(cells, _, unread) {
+        const row = readJobRow(cells, unread, dealership);
         return row instanceof Problem ? row : { key: cells.plannerRef, values: { rows: [row] } };
       },
       merging: {
