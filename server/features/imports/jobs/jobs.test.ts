@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@workshop/core/time/calendar';
 import { describe, expect } from 'vitest';
 import { test as base } from '../../../testing/fixtures';
+import { drawImage } from '../../media/testing/uploads';
 import { fixture, sendFile } from '../testing/send-file';
 
 const test = base.extend({
@@ -403,11 +404,12 @@ describe('a finished job', () => {
     await finish({ server, send });
     await send(file(comeback('A')));
     const { key } = await controller.call('addPlannerKey', { body: { name: 'DMS' } });
+    const scan = await drawImage().jpeg().toBuffer();
     async function visitGiven(fields) {
       const body = new FormData();
       for (const [name, value] of Object.entries({ registration: 'X402', plannerRef: '402', ...fields }))
         body.append(name, value);
-      body.append('file', new Blob(['%PDF-1.4\n']), 'invoice.pdf');
+      body.append('file', new Blob([scan]), 'invoice.jpg');
       const answer = await server.app.inject({
         method: 'POST',
         url: '/planner/documents',
