@@ -1,5 +1,6 @@
-import { copyFile, readdir, readFile } from 'node:fs/promises';
+import { copyFile, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { signInOver } from '../../../scripts/lib/http-client';
 import { restore } from '../../../server/features/backup/restore';
@@ -10,10 +11,18 @@ import { readSettings } from '../../../server/platform/settings';
 import { scratchFolder } from '../../../server/testing/scratch';
 import { openAccounts } from '../../services/account/accounts';
 import { createTestDevice } from '../test-device';
+import { formatsIn, versionsIn } from './formats';
 import { openSiteAt } from './site';
 
-const entries = await readdir(import.meta.dirname, { withFileTypes: true });
-const versions = entries.filter((entry) => entry.isDirectory()).map(({ name }) => name);
+const versions = versionsIn(import.meta.dirname);
+
+test('no stored release repeats the formats of another', () => {
+  const formats = versions.map((version) => formatsIn(path.join(import.meta.dirname, version)));
+  const firstAlike = formats.map(
+    (each) => versions[formats.findIndex((other) => isDeepStrictEqual(each, other))],
+  );
+  expect(firstAlike).toEqual(versions);
+});
 
 test.each(versions)("version %s's database, open link and unsent work all carry on", async (version) => {
   const stored = (name) => path.join(import.meta.dirname, version, name);

@@ -1,8 +1,10 @@
 // Stores this version's formats: a backup of the demo, and a phone that worked offline. Run it for each release.
+// It keeps nothing if a stored release has the same formats.
 import { randomUUID } from 'node:crypto';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import manifest from '../../../package.json';
 import { signInOver } from '../../../scripts/lib/http-client';
 import { DEMO_PASSWORD, demoStaff } from '../../../server/demo/accounts';
@@ -14,8 +16,10 @@ import { readSettings } from '../../../server/platform/settings';
 import { clockIntent } from '../../services/clock/intents';
 import { openAccounts } from '../../services/account/accounts';
 import { createTestDevice } from '../test-device';
+import { formatsIn, versionsIn } from './formats';
 import { openSiteAt, STORED_ORIGIN } from './site';
 
+const RELEASES = 'mobile/testing/releases';
 const TIME = Date.parse('2027-02-03T14:00:00Z');
 const MINUTE = 60_000;
 
@@ -50,10 +54,7 @@ async function workOffline(site, tech, file) {
   await device.store.query('vacuum into ?', file);
 }
 
-async function storeRelease() {
-  const folder = path.resolve('mobile/testing/releases', manifest.version);
-  await rm(folder, { recursive: true, force: true });
-  await mkdir(folder);
+async function writeRelease(folder) {
   const settings = readSettings({
     DATA_DIR: await mkdtemp(path.join(tmpdir(), 'workshop-')),
     LOG_LEVEL: 'warn',
@@ -69,7 +70,22 @@ async function storeRelease() {
   const facts = { reconnectsAt: TIME + 30 * MINUTE, openLink: new URL(link).pathname };
   await writeFile(path.join(folder, 'facts.json'), `${JSON.stringify(facts, null, 2)}\n`);
   await rm(settings.dataDir, { recursive: true });
-  console.log(`Stored ${path.relative('.', folder)}`);
+}
+
+async function storeRelease() {
+  const fresh = await mkdtemp(path.join(tmpdir(), 'workshop-release-'));
+  await writeRelease(fresh);
+  const formats = formatsIn(fresh);
+  const stored = (version) => path.join(RELEASES, version);
+  const same = versionsIn(RELEASES).find((version) => isDeepStrictEqual(formatsIn(stored(version)), formats));
+  if (same) {
+    console.log(`No format has changed since ${same}, so nothing was stored.`);
+  } else {
+    await rm(stored(manifest.version), { recursive: true, force: true });
+    await cp(fresh, stored(manifest.version), { recursive: true });
+    console.log(`Stored ${stored(manifest.version)}`);
+  }
+  await rm(fresh, { recursive: true });
 }
 
 void storeRelease();
