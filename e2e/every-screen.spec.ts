@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
 import { demoStaff } from '../server/demo/accounts';
-import { expect, signIn, test } from './support';
+import { button, expect, signIn, test } from './support';
 import { accessFaults } from './support/checks';
 import { planTour, visit } from './support/tour';
 
@@ -17,9 +17,7 @@ const layoutFaults = (page: Page) =>
     const CONTROLS =
       'button, input, textarea, a[href], [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
     const shown = (selector) =>
-      [...document.querySelectorAll(selector)].filter((element) =>
-        element.checkVisibility({ contentVisibilityAuto: true }),
-      );
+      [...document.querySelectorAll(selector)].filter((element) => element.checkVisibility());
     const name = (element) => element.ariaLabel ?? element.textContent;
     const scrollsSideways = (element) =>
       element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
@@ -28,10 +26,23 @@ const layoutFaults = (page: Page) =>
       const { offsetWidth: width, offsetHeight: height } = element;
       return Math.min(width, height) < 48 ? [`“${name(element)}” is ${width} × ${height}`] : [];
     });
-    const outside = shown(`${CONTROLS}, [dir=auto]`).flatMap((element) => {
-      const { left, right } = element.getBoundingClientRect();
-      const fits = (left >= -1 && right <= innerWidth + 1) || scrollsSideways(element.parentElement);
-      return fits ? [] : [`“${name(element)}” runs off the screen`];
+    /** The letters themselves, which can spill from a box that fits. Those behind an ellipsis are not drawn. */
+    function extentOf(text) {
+      const shortens = (element) => getComputedStyle(element).textOverflow === 'ellipsis';
+      for (let around = text.parentElement; around; around = around.parentElement) {
+        if (shortens(around)) return around.getBoundingClientRect();
+      }
+      const range = new Range();
+      range.selectNode(text);
+      return range.getBoundingClientRect();
+    }
+    const texts = shown('body *')
+      .flatMap((element) => [...element.childNodes])
+      .filter((node) => node instanceof Text && node.data.trim());
+    const outside = [...shown(CONTROLS), ...texts].flatMap((node) => {
+      const { left, right } = node instanceof Text ? extentOf(node) : node.getBoundingClientRect();
+      const fits = (left >= -1 && right <= innerWidth + 1) || scrollsSideways(node.parentElement);
+      return fits ? [] : [`“${name(node)}” runs off the screen`];
     });
     const wide = document.documentElement.scrollWidth > innerWidth ? ['The page scrolls sideways'] : [];
     return [...small, ...outside, ...wide];
@@ -74,4 +85,28 @@ test('so do the sign-in screen, and a question over a sheet', async ({ device })
   await page.getByRole('button', { name: 'Close' }).tap();
   await page.getByRole('button', { name: /^Discard/ }).waitFor();
   await inspect(page);
+});
+
+test('the layout check finds planted faults', async ({ device }) => {
+  const page = await device({ as: 'tech', size: SMALL_PHONE });
+  const card = page.getByTestId('job-1042');
+  await card.waitFor();
+  expect(await layoutFaults(page)).toEqual([]);
+
+  const long = 'W'.repeat(40);
+  await card.getByText('Ford Focus').evaluate((text, long) => {
+    text.textContent = long;
+    Object.assign(text.style, { whiteSpace: 'nowrap', textOverflow: 'clip' });
+  }, long);
+  await card.evaluate((card) =>
+    card.insertAdjacentHTML('beforeend', '<i style="translate: -400px">Plain text</i>'),
+  );
+  await button(page, 'Voice clock-on').evaluate((control) => {
+    Object.assign(control.style, { minHeight: 0, maxHeight: '40px' });
+  });
+  expect(await layoutFaults(page)).toEqual([
+    expect.stringMatching(/^“Voice clock-on” is \d+ × 40$/),
+    `“${long}” runs off the screen`,
+    '“Plain text” runs off the screen',
+  ]);
 });

@@ -198,8 +198,6 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await check.send();
     await tech.call('noteHandOver', { params: check.params, body: { way: 'text' } });
     await press(phone, 'Pause job 1044');
-    // The sheet slides up past the Pause button, where a tap this soon would count as a double tap.
-    await phone.waitForTimeout(500);
     await press(phone, 'Awaiting authority');
     await expect(job(desk, '1044')).toContainText('Awaiting authority');
 

@@ -52,8 +52,11 @@ export async function screenshot(page: Page, name: string, { fullPage = false } 
   const wasDark = await page.evaluate("matchMedia('(prefers-color-scheme: dark)').matches");
   for (const colorScheme of wasDark ? (['light', 'dark'] as const) : (['dark', 'light'] as const)) {
     await page.emulateMedia({ colorScheme });
-    // The app's transitions run in JavaScript, where Playwright cannot finish them early.
-    await page.waitForTimeout(400);
-    await page.screenshot({ path: path.join(folder, `${name}-${colorScheme}.png`), fullPage });
+    // The app's transitions run in JavaScript, so a picture counts only if the page stood still for it.
+    for (let tries = 0; tries < 30; tries++) {
+      const before = await page.content();
+      await page.screenshot({ path: path.join(folder, `${name}-${colorScheme}.png`), fullPage });
+      if ((await page.content()) === before) break;
+    }
   }
 }
