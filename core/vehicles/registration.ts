@@ -12,4 +12,7 @@ const PLACEHOLDER =
 export const isPlaceholder = (typed: string): boolean => PLACEHOLDER.test(normaliseRegistration(typed));
 
 /** The stored form of a number plate, which is empty for a car that has none. */
-export const plateOf = (typed: string): string => (isPlaceholder(typed) ? '' : normaliseRegistration(typed));
+export function plateOf(typed: string): string {
+  const plate = normaliseRegistration(typed);
+  return PLACEHOLDER.test(plate) ? '' : plate;
+}

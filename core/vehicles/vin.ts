@@ -14,8 +14,9 @@ export const normaliseVin = (typed: string): string =>
 
 /** The stored form of a VIN. It is null for a blank, "TBA" or a filler such as seventeen nines. */
 export function vinOf(typed: string): string | null {
+  if (!plateOf(typed)) return null;
   const vin = normaliseVin(typed);
-  return plateOf(typed) === '' || /^(.)\1*$/.test(vin) ? null : vin;
+  return /^(.)\1*$/.test(vin) ? null : vin;
 }
 
 export const isVin = (stored: string): boolean => stored.length === VIN_LENGTH && /^[A-Z\d]+$/.test(stored);

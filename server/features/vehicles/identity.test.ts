@@ -186,6 +186,8 @@ test("a job's corrected plate is another car, unless its VIN says otherwise", as
     const keeps = async (given) => (await saveVehicle(work, given, id)).id === id;
     expect(await keeps({ colour: 'Red' })).toBe(true);
     expect(await keeps({ registration: 'TBA' })).toBe(true);
+    expect(await keeps({ registration: '', vin: null })).toBe(true);
+    expect(await keeps({ registration: '', vin: '' })).toBe(false);
     expect(await keeps({ registration: 'ZZ2' })).toBe(false);
     expect(await keeps({ vin: OTHER_VIN })).toBe(false);
     expect(await keeps({ registration: 'ZZ3', vin: VIN })).toBe(true);

@@ -30,16 +30,13 @@ type Details = Pick<Vehicle, keyof typeof NO_DETAILS>;
 type GivenDetails = { [Name in keyof Details]?: Details[Name] | null };
 const DETAILS = Object.keys(NO_DETAILS) as (keyof Details)[];
 
-const detailsWhere = (from: GivenDetails, wanted: (name: keyof Details) => boolean) =>
-  Object.fromEntries(
-    DETAILS.filter((name) => from[name] !== undefined && wanted(name)).map((name) => [
-      name,
-      from[name] ?? NO_DETAILS[name],
-    ]),
-  );
-
-const gapsIn = (vehicle: Details, from: GivenDetails) =>
-  detailsWhere(from, (name) => vehicle[name] === NO_DETAILS[name]);
+function copyDetails(vehicle: VehicleRow, from: GivenDetails, which: 'all' | 'unknown') {
+  for (const name of DETAILS) {
+    if (from[name] === undefined || (which === 'unknown' && vehicle[name] !== NO_DETAILS[name])) continue;
+    (vehicle as Record<typeof name, unknown>)[name] = from[name] ?? NO_DETAILS[name];
+  }
+  return vehicle;
+}
 
 /** A plate from the planner or a person is the present one. One from history gives way to a later visit's. */
 const outdates = (seenOn: string | undefined, { registration, plateSeenOn }: VehicleRow) =>
@@ -76,22 +73,21 @@ export class Identities {
   }
 
   record(sighting: Sighting): VehicleRow {
-    const vehicle = this.identify(sighting);
-    const details = sighting.seenOn ? gapsIn(vehicle, sighting) : detailsWhere(sighting, () => true);
-    return Object.assign(vehicle, details);
+    return copyDetails(this.identify(sighting), sighting, sighting.seenOn ? 'unknown' : 'all');
   }
 
   private identify({ registration, vin: typedVin, currentId, seenOn, ifNew = {} }: Sighting): VehicleRow {
     const current = currentId ? this.get(currentId) : undefined;
     let plate = plateOf(registration ?? '');
     let vin = vinOf(typedVin ?? '');
+    const statesVin = typeof typedVin === 'string';
     if (current && !vin && !plate) {
-      const unnamed = registration === undefined || !current.registration;
-      if (unnamed || (current.vin && typedVin === undefined)) return current;
+      const deniesItsName = current.vin ? statesVin : Boolean(current.registration);
+      if (registration === undefined || !deniesItsName) return current;
     }
     // A job whose car lacks a plate or a VIN is being told it, and is not being given another car.
     if (current && !current.vin && registration === undefined) plate = current.registration;
-    if (current && !current.registration && typedVin === undefined && !this.byPlate.get(plate)?.vin) {
+    if (current && !current.registration && !statesVin && !this.byPlate.get(plate)?.vin) {
       vin = current.vin;
     }
 
@@ -128,7 +124,7 @@ export class Identities {
     const survivor = same.find((vehicle) => vehicle === current) ?? first;
     const whole = { ...first, id: survivor.id };
     for (const other of others) {
-      Object.assign(whole, gapsIn(whole, other));
+      copyDetails(whole, other, 'unknown');
       if (other.mileage !== null) whole.mileage = Math.max(other.mileage, whole.mileage ?? 0);
       whole.vin ??= other.vin;
       if (!whole.registration) {
@@ -167,13 +163,15 @@ export class Identities {
   }
 
   private blank(details: GivenDetails): VehicleRow {
-    const identity = { registration: '', vin: null, plateSeenOn: null };
-    return {
+    const { dealershipId } = this;
+    const vehicle = {
       id: randomUUID(),
-      dealershipId: this.dealershipId,
-      ...identity,
+      dealershipId,
+      registration: '',
+      vin: null,
+      plateSeenOn: null,
       ...NO_DETAILS,
-      ...detailsWhere(details, () => true),
     };
+    return copyDetails(vehicle, details, 'all');
   }
 }

@@ -99,6 +99,8 @@ test.each([
   ['mileage', '48k', 'not a mileage'],
   ['year', '19', 'less than 1885'],
   ['registration', 'AB12CDE (loan)', 'not a registration'],
+  ['registration', 'AB12CDE\nloan', 'not a registration'],
+  ['registration', '#N/A', 'not a registration'],
   ['reference', '#N/A', "spreadsheet's error"],
   ['yesOrNo', 'maybe', 'not yes or no'],
   ['reference', '5.01235E+12', 'lost digits'],

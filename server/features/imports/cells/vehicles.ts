@@ -6,9 +6,10 @@ import { readNumber } from './numbers';
 
 /** Empty for "TBA" and the like. */
 export const registration: CellReader<string> = (cell) => {
-  const typed = plain(cell);
-  if (/^[-–?.]+$/.test(typed) || (isPlaceholder(typed) && !typed.startsWith('#'))) return '';
+  const typed = String(cell).normalize('NFKC');
   const plate = plateOf(typed);
+  // #N/A is a spreadsheet's failed lookup, and says nothing of the car.
+  if (plate === '' && !typed.startsWith('#') && (isPlaceholder(typed) || /^[-–?.]+$/.test(typed))) return '';
   if (plate === '' || plate.length > VIN_LENGTH || /[^\p{L}\p{N} .·–-]/u.test(typed))
     throw new CellError(`${quoted(cell)} is not a registration.`);
   return plate;

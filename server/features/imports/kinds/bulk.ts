@@ -1,7 +1,7 @@
 import { sql, type Kysely } from 'kysely';
 import type { Tables } from '../../../platform/tables';
 import type { Work } from '../../../platform/work';
-import { Problem, type Outcome } from '../kind';
+import { Problem, type Entry, type Outcome } from '../kind';
 
 /** A whole row as it should be, and as it is if it exists. */
 type Plan<Row> = { row: Row; existing: Row | undefined } | 'unchanged' | Problem;
@@ -43,4 +43,14 @@ export const into =
         columns.length > 0 ? existing.columns(uniqueColumns).doUpdateSet(updates) : existing.doNothing(),
       )
       .execute();
+  };
+
+/** Spares `save` the records that say just what they said last time. */
+export const onlyChanged =
+  <Values>(save: (work: Work, entries: Entry<Values>[]) => Promise<Outcome[]>) =>
+  async (work: Work, entries: Entry<Values>[]): Promise<Outcome[]> => {
+    const changed = entries.filter((entry) => Object.keys(entry.changed).length > 0);
+    const saved = changed.length > 0 ? await save(work, changed) : [];
+    const outcomes = new Map(changed.map((entry, at) => [entry, saved[at]]));
+    return entries.map((entry) => outcomes.get(entry) ?? 'unchanged');
   };

@@ -4,6 +4,7 @@ import type { Work } from '../../../platform/work';
 import { plain } from '../cells/cell';
 import { serialNumber, text } from '../cells/words';
 import { Problem, type Fields, type Kind, type Part, type Row } from '../kind';
+import { onlyChanged } from './bulk';
 import {
   dayField,
   JOB_NUMBER_HEADINGS,
@@ -100,7 +101,7 @@ export const history: Kind<typeof fields, Values> = {
         return { key: keyOf(values), values };
       },
       merging: { by: ['registration', 'vin', 'date', 'plannerRef', 'description'], merge },
-      save: savePastJobs,
+      save: onlyChanged<Values>(savePastJobs),
     };
   },
 };

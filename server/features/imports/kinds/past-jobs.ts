@@ -25,13 +25,14 @@ async function readCandidates({ db, dealership }: Work, entries: Keyed<PastJob>[
     .leftJoin('pastJobs', 'pastJobs.jobId', 'jobs.id')
     .select(['id', 'plannerRef', 'vehicleId', 'plannedDate', 'status', 'workedMs', 'completedAt'])
     .select(['description', 'mileage', 'reference', 'findings', 'customerErasedAt']);
-  const keys = entries.map(({ key }) => key);
-  const byKey = await jobs
-    .where('dealershipId', '=', dealership.id)
-    .where('plannerRef', 'in', keys)
-    .execute();
   const ofVehicles = await jobs.where('vehicleId', 'in', [...new Set(vehicleIds)]).execute();
-  return { byKey: new Map(byKey.map((job) => [job.plannerRef, job])), ofVehicles };
+  const byKey = new Map(ofVehicles.map((job) => [job.plannerRef, job]));
+  const keys = entries.map(({ key }) => key).filter((key) => !byKey.has(key));
+  if (keys.length > 0) {
+    const elsewhere = jobs.where('dealershipId', '=', dealership.id).where('plannerRef', 'in', keys);
+    for (const job of await elsewhere.execute()) byKey.set(job.plannerRef, job);
+  }
+  return { byKey, ofVehicles };
 }
 
 type StoredJob = Awaited<ReturnType<typeof readCandidates>>['ofVehicles'][number];

@@ -3,6 +3,7 @@ import type { Sighting } from '../../vehicles/identity';
 import { saveVehicles } from '../../vehicles/save';
 import type { Entry, Kind, Row } from '../kind';
 import { recall } from '../memory';
+import { onlyChanged } from './bulk';
 import { registrationField, unnamedVehicle, vehicleFields } from './common-fields';
 
 const fields = { registration: { ...registrationField, required: true as const }, ...vehicleFields };
@@ -26,15 +27,12 @@ async function withoutRepeats(work: Work, entries: Entry<Values>[]): Promise<Par
 }
 
 async function save(work: Work, entries: Entry<Values>[]) {
-  const changed = entries.filter((entry) => Object.keys(entry.changed).length > 0);
-  const news = await withoutRepeats(work, changed);
-  const sightings = changed.map(({ stated }, at): Sighting => {
+  const news = await withoutRepeats(work, entries);
+  const sightings = entries.map(({ stated }, at): Sighting => {
     const identity = stated.vin ? { vin: stated.vin } : { registration: stated.registration };
     return { ...news[at], ...identity, ifNew: stated };
   });
-  const saved = await saveVehicles(work, sightings);
-  const outcomes = new Map(changed.map((entry, at) => [entry, saved[at]?.outcome]));
-  return entries.map((entry) => outcomes.get(entry) ?? 'unchanged');
+  return (await saveVehicles(work, sightings)).map(({ outcome }) => outcome);
 }
 
 export const vehicles: Kind<typeof fields, Values> = {
@@ -54,7 +52,7 @@ export const vehicles: Kind<typeof fields, Values> = {
         if (registration) vinsByPlate.set(registration, vin);
         return { key: vin, values };
       },
-      save,
+      save: onlyChanged(save),
     };
   },
 };
