@@ -1,6 +1,13 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, themedStyles } from '../styles';
@@ -55,6 +62,8 @@ export function SlidingPanel({ tall, onDismiss, children }: Props) {
             enableOverDrag={false}
             overDragResistanceFactor={0}
             enablePanDownToClose
+            // Leaves the clipping to the column.
+            detached
             onClose={dismiss}
             handleComponent={Grip}
             backgroundComponent={Ground}
@@ -90,6 +99,8 @@ const useStyles = themedStyles(({ colours }) => ({
     maxWidth: 600,
     alignSelf: 'center',
     pointerEvents: 'box-none',
+    // A browser scrolls a hidden overflow to whatever takes the focus, which would jolt a sheet that is sliding in.
+    overflow: Platform.select({ web: 'clip' as 'hidden', default: 'hidden' }),
   },
   ground: {
     backgroundColor: colours.card,
