@@ -14,6 +14,7 @@ const mockCamera = {};
 jest.mock('expo-camera', () => {
   const { useEffect, useImperativeHandle } = jest.requireActual('react');
   function CameraView({ ref, onCameraReady, ...props }) {
+    'use no memo'; // A mock's factory may not use the compiler's import.
     useEffect(() => {
       mockCamera.props = props;
       onCameraReady();

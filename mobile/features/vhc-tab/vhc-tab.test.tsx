@@ -15,6 +15,10 @@ test('a reading that is still being typed is saved by a status tap, and by leavi
   const saved = async (name) =>
     (await tech.call('getVhc', { params: { id } })).items.find(({ label }) => label === name);
   await tech.show(JobDetailScreen, { jobId: id, tab: 'vhc' });
+  // Nothing is laid out here, and the list draws only its first rows until it knows its size.
+  const list = await screen.findByTestId('vhc-list');
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 560 } } });
+  fireEvent(list, 'contentSizeChange', 390, 5000);
 
   await type('Front brake pads, mm', '3,5');
   expect(card('Front brake pads').getByText(/^Was 4\.5 mm on /)).toBeTruthy();
