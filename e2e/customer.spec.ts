@@ -143,6 +143,7 @@ test('Send waits for a connection and for photos, can be cancelled, and stops if
   await job.edit(TYRE, { status: 'ok' });
   await expect(text(phone, 'Offered work was removed.')).toBeVisible();
   await goOffline(phone);
+  await expect(text(phone, 'Offline – will sync')).toBeVisible();
   await button(phone, 'Send now').tap();
   await expect(text(phone, 'It goes as soon as this phone has a connection.')).toBeVisible();
   await screenshot(phone, 'send-waiting');

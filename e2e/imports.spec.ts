@@ -13,7 +13,7 @@ test('a controller previews a file, matches a heading, imports it and sees the r
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Template for stock' }).tap();
   expect(await readFile(await (await download).path(), 'utf8')).toBe(
-    'Part number,Description,On hand,Barcode\r\n',
+    'Part number,Description,On hand,Barcode,Bin,Counted at\r\n',
   );
   await screenshot(page, 'imports');
 

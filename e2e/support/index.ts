@@ -1,5 +1,5 @@
 import { test as base, expect, type Browser, type BrowserContext, type Page } from '@playwright/test';
-import { DESK, launchOptions, PHONE, type FakeHardware } from '../../scripts/lib/browser';
+import { DESK, PHONE, type FakeHardware } from '../../scripts/lib/browser';
 import { inProject } from '../../scripts/lib/project';
 import type { DemoName } from '../../server/demo/accounts';
 import {
@@ -9,6 +9,7 @@ import {
   type TestServerOptions,
 } from '../../server/testing/test-server';
 import { allowOnlyTouch, watchForFaults } from './checks';
+import { testLaunchOptions } from './launch';
 import { sharedClock } from './shared-clock';
 import { signIn, type Account } from './sign-in';
 
@@ -50,7 +51,7 @@ export const goOffline = (page: Page) => page.context().setOffline(true);
 export const goOnline = (page: Page) => page.context().setOffline(false);
 
 export const test = base.extend<Fixtures>({
-  launchOptions: [({}, use) => use(launchOptions()), { scope: 'worker' }],
+  launchOptions: [({}, use) => use(testLaunchOptions()), { scope: 'worker' }],
   serverOptions: [{}, { option: true }],
 
   server: async ({ serverOptions }, use) => {
@@ -69,7 +70,7 @@ export const test = base.extend<Fixtures>({
     /** Chromium takes its fake camera and microphone files at launch. */
     async function browserWith(hardware: FakeHardware) {
       if (!hardware.camera && !hardware.microphone) return browser;
-      const own = await playwright.chromium.launch(launchOptions(hardware));
+      const own = await playwright.chromium.launch(testLaunchOptions(hardware));
       ownBrowsers.push(own);
       return own;
     }
