@@ -57,9 +57,18 @@ const compilerRules = Object.fromEntries(
   ].map((rule) => [`react-hooks/${rule}`, 'error']),
 );
 
+// Each of these parses every module that is imported, to learn what tsc already knows.
+const leftToTypeScript = {
+  'import/export': 'off',
+  'import/namespace': 'off',
+  'import/no-named-as-default': 'off',
+  'import/no-named-as-default-member': 'off',
+  'import/no-unresolved': 'off',
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', 'data/', '**/.expo/', 'test-results/', 'playwright-report/']),
-  { files: ['mobile/**/*.{ts,tsx,js}'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  { files: ['mobile/**/*.{ts,tsx,js}'], extends: [expo], rules: leftToTypeScript },
   { files: ['mobile/**/*.{ts,tsx}'], ignores: tests, rules: compilerRules },
   { files: ['**/*.{ts,tsx,js,mjs}'], ignores: ['mobile/**'], extends: [typescript.configs.strict] },
   {

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { buildServer } from './lib/builds.ts';
 import { startObjectStore } from './lib/object-store.ts';
 import { startPostgres } from './lib/postgres.ts';
@@ -15,8 +16,9 @@ try {
     S3_SPARE_BUCKET: store.spareBucket,
   });
   const env = Object.fromEntries(settings.map(([name, value]) => [`TEST_${name}`, value]));
+  const { VITEST_MAX_WORKERS = String(availableParallelism()) } = process.env;
   const args = process.argv.slice(2);
-  conclude(await unitTests(args.length > 0 ? args : ['server/'], env));
+  conclude(await unitTests(args.length > 0 ? args : ['server/'], { env: { VITEST_MAX_WORKERS, ...env } }));
 } finally {
   await Promise.all([database.stop(), store.stop()]);
 }

@@ -1,43 +1,38 @@
-import { availableParallelism } from 'node:os';
-import pLimit from 'p-limit';
-import { buildAll, exportPhoneBundles } from './lib/builds.ts';
+import { availableParallelism, constants, setPriority } from 'node:os';
+import { buildServer, buildWeb, exportPhoneBundles } from './lib/builds.ts';
+import { startPhases } from './lib/phases.ts';
 import { chromium, ensurePrograms, serverPrograms } from './lib/programs.ts';
 import { capture } from './lib/project.ts';
 import { browserTests, conclude, screenTests, unitTests } from './lib/suites.ts';
 
-// Each of these keeps about one core busy, so they run side by side, the longest first.
-const checks: Record<string, () => Promise<unknown>> = {
-  'iOS and Android bundles': exportPhoneBundles,
-  'Server and web builds': buildAll,
-  Lint: () => capture`npm run --silent lint`,
-  Types: () => capture`npm run --silent types`,
-};
+const cores = availableParallelism();
+const share = (parts: number) => Math.ceil(cores / parts);
 
-async function passes([name, check]: [string, () => Promise<unknown>]): Promise<boolean> {
-  const started = performance.now();
-  try {
-    await check();
-    console.log(`ok      ${name} (${Math.round((performance.now() - started) / 1000)} s)`);
-    return true;
-  } catch (error) {
-    console.log(`FAILED  ${name}\n${error instanceof Error ? error.message : error}`);
-    return false;
-  }
+/** Nothing waits for these and nothing in them times out, so they take whatever time the tests leave idle. */
+function inSpareTime(script: string) {
+  const running = capture`npm run --silent ${script}`;
+  if (running.pid) setPriority(running.pid, constants.priority.PRIORITY_LOW);
+  return running;
 }
 
 await ensurePrograms([chromium, ...serverPrograms]);
-console.log('── Checks');
-const limit = pLimit(availableParallelism());
-const results = await Promise.all(Object.entries(checks).map((check) => limit(passes, check)));
-const failedChecks = Object.keys(checks).filter((_, index) => !results[index]);
+// Compilers make many short-lived objects, and Node's default space for them is small.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
-// Each runner uses every core, so they take turns.
-const tallies = [
-  await unitTests(),
-  await screenTests(),
-  await browserTests([`--workers=${availableParallelism()}`, '--grep-invert=voice.spec']),
+const { check, suite, summary } = startPhases();
+const spare = [check('Lint', () => inSpareTime('lint')), check('Types', () => inSpareTime('types'))];
+await check('Server build', buildServer);
+// Each worker has to load and warm up its tools, so a few for each phase, side by side, waste the least.
+const [webBuilt] = await Promise.all([
+  check('Web build', () => buildWeb(share(4))),
+  check('iOS and Android bundles', exportPhoneBundles),
+  suite('Unit and server tests', () => unitTests([`--maxWorkers=${share(2)}`], { run: capture })),
+  suite('Screen tests', () => screenTests([`--maxWorkers=${share(2)}`], { run: capture })),
+]);
+if (webBuilt) {
+  await suite('Browser tests', () => browserTests([`--workers=${cores}`, '--grep-invert=voice.spec']));
   // The microphone plays in real time and breaks up on a busy machine, so these run alone.
-  await browserTests(['voice.spec']),
-];
-if (failedChecks.length > 0) console.log(`\nFailed above: ${failedChecks.join(', ')}`);
-conclude({ passed: 0, failed: failedChecks.length }, ...tallies);
+  await suite('Voice in the browser', () => browserTests(['voice.spec']));
+}
+await Promise.all(spare);
+conclude(...summary());

@@ -68,10 +68,16 @@ export const buildServer = () =>
     await chmod(builtProgram, 0o755);
   });
 
-async function expoExport(folder: string, flags: string[]) {
+async function expoExport(folder: string, flags: string[], env = {}) {
   const { failed, all } = await capture('expo', ['export', '--output-dir', folder, ...flags], {
     cwd: inProject('mobile'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', NODE_ENV: 'production' },
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      NODE_ENV: 'production',
+      ...env,
+    },
     reject: false,
   });
   if (failed) throw new SetupError(`${all}\nThe app did not build.`);
@@ -96,10 +102,10 @@ async function listFilesForWorker(folder: string) {
   await writeFile(`${folder}/${worker}`, `const APP_BUILD = ${build};\n${code}`);
 }
 
-export const buildWeb = () =>
+export const buildWeb = (workers?: number) =>
   whenStale('web app', ['core', 'mobile'], inProject('dist/web/index.html'), async () => {
     const exported = inProject('mobile/dist/web');
-    await expoExport(exported, ['--platform', 'web']);
+    await expoExport(exported, ['--platform', 'web', ...(workers ? [`--max-workers=${workers}`] : [])]);
     await listFilesForWorker(exported);
     const compressible = await glob('**/*.{js,mjs,css,wasm,ttf}', { cwd: exported, absolute: true });
     await Promise.all(compressible.map(precompress));
@@ -111,10 +117,9 @@ export const buildAll = () => Promise.all([buildServer(), buildWeb()]);
 
 /** The phones' JavaScript bundles. They catch imports that only the web accepts, and need no platform SDK. */
 export const exportPhoneBundles = () =>
-  expoExport(inProject('mobile/dist/phones'), [
-    '--platform',
-    'ios',
-    '--platform',
-    'android',
-    '--no-bytecode',
-  ]);
+  expoExport(
+    inProject('mobile/dist/phones'),
+    // One worker, so that it sees both platforms' files.
+    ['--platform=ios', '--platform=android', '--no-bytecode', '--no-minify', '--max-workers=1'],
+    { METRO_TRANSFORMER: inProject('mobile/testing/bundle-once.js') },
+  );

@@ -1,10 +1,10 @@
-import { existsSync } from 'node:fs';
-import { mkdir, readFile, rm } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { Options } from 'execa';
 import { inProject, show } from './project.ts';
 
-interface Tally {
+export interface Tally {
   passed: number;
   failed: number;
 }
@@ -15,67 +15,71 @@ interface JestReport {
 }
 
 interface PlaywrightReport {
-  stats: { expected: number; unexpected: number; flaky: number };
+  stats: { expected: number; unexpected: number };
 }
 
-const workers = String(availableParallelism());
+interface Outcome {
+  failed: boolean;
+  all?: unknown;
+}
+
+interface RunOptions {
+  /** `capture` prints the output in one piece at the end, for runners that share the terminal. */
+  run?: (program: string, args: string[], options: Options) => Promise<Outcome>;
+  env?: Record<string, string>;
+}
+
 const fromJest = (report: JestReport): Tally => ({
   passed: report.numPassedTests,
   failed: report.numFailedTests,
 });
 
-/** Runs a test runner on this terminal and counts from its JSON report. A runner that fails counts at least one failure. */
+/** Runs a test runner and counts from its JSON report. A runner that fails counts at least one failure. */
 async function runSuite<Report>(
-  name: string,
-  run: (reportFile: string) => Promise<{ failed: boolean }>,
+  run: (reportFile: string) => Promise<Outcome>,
   count: (report: Report) => Tally,
 ): Promise<Tally> {
-  console.log(`\n── ${name}`);
-  const reportFile = inProject('node_modules/.cache/reports', `${name}.json`);
-  await mkdir(path.dirname(reportFile), { recursive: true });
-  await rm(reportFile, { force: true });
+  const folder = await mkdtemp(path.join(tmpdir(), 'workshop-report-'));
+  const reportFile = path.join(folder, 'report.json');
   const outcome = await run(reportFile);
-  const { passed, failed } = existsSync(reportFile)
-    ? count(JSON.parse(await readFile(reportFile, 'utf8')))
-    : { passed: 0, failed: 0 };
+  if (outcome.all) console.log(outcome.all);
+  const { passed, failed } = await readFile(reportFile, 'utf8').then(
+    (report) => count(JSON.parse(report)),
+    () => ({ passed: 0, failed: 0 }),
+  );
+  await rm(folder, { recursive: true });
   return { passed, failed: Math.max(failed, Number(outcome.failed)) };
 }
 
-export const unitTests = (args: string[] = [], env: Record<string, string> = {}) =>
+export const unitTests = (args: string[], { run = show, env }: RunOptions = {}) =>
   runSuite(
-    'Unit and server tests',
     (report) =>
-      show(
+      run(
         'vitest',
         ['run', '--reporter=default', '--reporter=json', `--outputFile.json=${report}`, ...args],
         {
-          env: { VITEST_MAX_WORKERS: process.env.VITEST_MAX_WORKERS ?? workers, ...env },
+          env,
           reject: false,
         },
       ),
     fromJest,
   );
 
-export const screenTests = () =>
+export const screenTests = (args: string[], { run = show }: RunOptions = {}) =>
   runSuite(
-    'Screen tests',
     (report) =>
-      show('jest', [`--maxWorkers=${workers}`, '--json', `--outputFile=${report}`], {
-        cwd: inProject('mobile'),
-        reject: false,
-      }),
+      run('jest', ['--json', `--outputFile=${report}`, ...args], { cwd: inProject('mobile'), reject: false }),
     fromJest,
   );
 
 export const browserTests = (args: string[]) =>
   runSuite(
-    'Browser tests',
     (report) =>
       show('playwright', ['test', '--reporter=list,json', ...args], {
         env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
         reject: false,
       }),
-    ({ stats }: PlaywrightReport) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected }),
+    ({ stats }: PlaywrightReport) => ({ passed: stats.expected, failed: stats.unexpected }),
   );
 
 /** Prints the closing line and sets the exit code. */
