@@ -26,10 +26,12 @@ export function firstNameOf(fullName: string): string | null {
   return titles.length > 0 && surname.length > 0 ? capitalised([...titles, ...surname].join(' ')) : null;
 }
 
-/** A spreadsheet drops the 0 or + from the front of a mobile number. */
+/** A spreadsheet drops the 0 or + from the front of a mobile number, and may group its digits in thousands. */
 export function restoreMobiles(contact: string, { timeZone }: { timeZone: string }): string {
   if (timeZone !== 'Europe/London') return contact;
-  return contact.replace(/(?<=^|, )(?:44 ?)?(7\d{3}) ?(\d{3}) ?(\d{3})(?:\.0+)?(?=$|, )/g, '0$1 $2$3');
+  return contact.replace(/(?<=^|, )(?:44 ?)?(7(?:[,. ]?\d){9})(?:[.,]0+)?(?=$|, )/g, (_, number: string) =>
+    number.replace(/\D/g, '').replace(/^\d{4}/, '0$& '),
+  );
 }
 
 const CONTEXT_LENGTH = 12;
