@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Job } from '@workshop/core/api/jobs';
 import { vehicleLabel } from '@workshop/core/vehicles/label';
+import { useShallow } from 'zustand/react/shallow';
 import { toast } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useOnChange } from '../../contexts/useOnChange';
+import { useJobs } from '../clock/useJobs';
 import { newsForController, newsForTechnician, type News } from './news';
 
 /** Compares each snapshot with the one before it, and toasts any news with a way to the health check. */
@@ -20,17 +21,19 @@ function useNews<Value>(
   });
 }
 
-function JobWatcher({ job }: { job: Job }) {
-  useNews(useServerData('getVhc', { params: { id: job.id } }).data, (before, after) => ({
-    ...newsForTechnician(before, after, vehicleLabel(job.vehicle)),
-    jobId: job.id,
+function JobWatcher({ jobId }: { jobId: string }) {
+  const vehicle = useJobs((jobs) => jobs.find(({ id }) => id === jobId)?.vehicle);
+  useNews(useServerData('getVhc', { params: { id: jobId } }).data, (before, after) => ({
+    ...(vehicle && newsForTechnician(before, after, vehicleLabel(vehicle))),
+    jobId,
   }));
   return null;
 }
 
 /** Tells a technician when a check is sent back, reviewed or priced, whichever screen they are on. */
 export function ReviewNewsWatcher() {
-  return useServerData('listJobs', {}).data?.map((job) => <JobWatcher key={job.id} job={job} />);
+  const ids = useJobs(useShallow((jobs) => jobs.map(({ id }) => id)));
+  return ids.map((id) => <JobWatcher key={id} jobId={id} />);
 }
 
 /** A car waits on the ramp for the controller, so they hear of it on any screen. */
