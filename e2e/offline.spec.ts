@@ -23,6 +23,10 @@ test("the app starts offline with today's jobs, and keeps unsent work for its ow
   await goOffline(page);
   await button(page, 'Clock on to job 1042').tap();
   await expect(banner(page)).toContainText('1 change');
+  // A read is shown only once it is stored, and a restart before that would lose it.
+  await openTab(page, '1044', 'Checklist');
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await button(page, 'Back').tap();
 
   await page.reload();
   await expect(page.getByTestId('job-1042')).toContainText('In progress');
