@@ -95,6 +95,8 @@ export async function allocateWaitingJobs(work: Work, clue = UNMATCHED) {
 
 export async function matchPlannerName(work: Work, key: string, techId: string | null) {
   await lockSubject(work, 'jobs');
+  if (techId && (await unavailableAmong(work, [techId])).length > 0)
+    throw invalidField('techId', 'Choose an active technician');
   const matched = await work.db
     .updateTable('plannerNames')
     .set({ techId })
@@ -102,8 +104,6 @@ export async function matchPlannerName(work: Work, key: string, techId: string |
     .returning('key')
     .executeTakeFirst();
   if (!matched) throw notFound('That name');
-  if (techId && (await unavailableAmong(work, [techId])).length > 0)
-    throw invalidField('techId', 'Choose an active technician');
   await allocateWaitingJobs(work, key);
   work.changed('settings');
 }
