@@ -27,7 +27,7 @@ const LAYERS = {
       'voice',
     ],
     ['branding', 'history', 'menu', 'planner', 'report', 'scan', 'vhc-template'],
-    ['job-flags', 'vhc-tab'],
+    ['job-flags', 'job-lines', 'vhc-tab'],
     ['board'],
     ['jobs'],
   ],

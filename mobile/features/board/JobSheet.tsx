@@ -8,6 +8,7 @@ import { useCommand, useServerData } from '../../contexts/serverData';
 import { JobFlags } from '../job-flags/JobFlags';
 import { TimeLeft } from '../clock/Timers';
 import { dotted, vehicleName } from '@workshop/core/jobs/words';
+import { hasSeveralLines, JobLines } from '../job-lines/JobLines';
 import { Timeline } from '../timeline/Timeline';
 import { ControllerButtons } from './ControllerButtons';
 import { useJobChange } from './useJobChange';
@@ -108,7 +109,7 @@ export function JobSheet({ job, jobs, onClose }: Props) {
         </Text>
         <TimeLeft job={job} />
       </Row>
-      <Text>{job.description}</Text>
+      {hasSeveralLines(job) ? <JobLines job={job} /> : <Text>{job.description}</Text>}
       <JobFlags job={job} withStatus />
       {isOpen(job) && <ControllerButtons job={job} />}
       <Order job={job} jobs={jobs} />

@@ -7,7 +7,7 @@ import { JobFlags } from '../job-flags/JobFlags';
 import { StatusBadge } from '../clock/StatusBadge';
 import { CountdownRing, TimeWorked } from '../clock/Timers';
 import { TimelineSheet } from '../timeline/Timeline';
-import { hasSeveralLines, PayTypeBadge } from './JobLines';
+import { hasSeveralLines, PayTypeBadge } from '../job-lines/JobLines';
 
 function CornerButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
   return (

@@ -24,7 +24,7 @@ import { TimeLeft } from '../clock/Timers';
 import { useJobClock } from '../clock/useJobClock';
 import { Timeline } from '../timeline/Timeline';
 import { ClockCard } from './ClockCard';
-import { hasSeveralLines, JobLines, LinesSummary } from './JobLines';
+import { hasSeveralLines, JobLines, LinesSummary } from '../job-lines/JobLines';
 import { JobTabs, tabFor } from './JobTabs';
 import { useRingRoom } from './useRingRoom';
 import { dotted, vehicleName } from '@workshop/core/jobs/words';

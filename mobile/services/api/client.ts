@@ -2,6 +2,7 @@ import type { Call, RouteName } from '@workshop/core/api';
 import type { Grant } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
 import { urlPath, type AnyInput } from '@workshop/core/api/route';
+import { MINUTE } from '@workshop/core/time/calendar';
 import type { Connection, HttpRequest, TimedAnswer } from './connection';
 import { routes } from './routes';
 
@@ -26,6 +27,9 @@ export const publicCall = (connection: Connection) =>
 
 const isSignedOut = (error: unknown) => error instanceof Refusal && error.status === 401;
 
+/** A refused token that is older than this may just have run out, as when the phone slept before its retry. */
+const FRESH_FOR = 10 * MINUTE;
+
 interface TokenEvents {
   renewed(grant: Grant): Promise<void>;
   expired(): void;
@@ -34,6 +38,7 @@ interface TokenEvents {
 /** Calls the server as one user. A 401 gets one refresh, and after that the user must sign in again. */
 export class ApiClient {
   private renewing?: Promise<void>;
+  private renewedAt = -Infinity;
 
   constructor(
     readonly connection: Connection,
@@ -54,28 +59,28 @@ export class ApiClient {
       this.connection.send(path, { ...request, headers: { ...request.headers, ...headers } }),
     );
 
-  /** For a request that `fetch` cannot make, such as an upload from disk. It may be made twice. */
+  /** For a request that `fetch` cannot make, such as an upload from disk. It may be made again. */
   async exchange(request: (headers: { authorization: string }) => Promise<TimedAnswer>): Promise<unknown> {
-    const attempt = () =>
-      this.connection.exchange(() => request({ authorization: `Bearer ${this.accessToken}` }));
     const usedToken = this.accessToken;
     try {
-      return await attempt();
+      return await this.connection.exchange(() => request({ authorization: `Bearer ${usedToken}` }));
     } catch (error) {
       if (!isSignedOut(error)) throw error;
+      if (this.accessToken !== usedToken) return this.exchange(request);
+      if (Math.abs(this.connection.serverNow() - this.renewedAt) < FRESH_FOR) {
+        this.events.expired();
+        throw error;
+      }
     }
-    if (this.accessToken === usedToken)
-      await (this.renewing ??= this.renew().finally(() => (this.renewing = undefined)));
-    return attempt().catch((error: unknown) => {
-      if (isSignedOut(error)) this.events.expired();
-      throw error;
-    });
+    await (this.renewing ??= this.renew().finally(() => (this.renewing = undefined)));
+    return this.exchange(request);
   }
 
   private async renew() {
     try {
       const body = { refreshToken: this.grant.refreshToken };
       this.grant = await publicCall(this.connection)('refreshToken', { body });
+      this.renewedAt = this.connection.serverNow();
     } catch (error) {
       if (isSignedOut(error)) this.events.expired();
       throw error;

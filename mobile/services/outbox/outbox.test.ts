@@ -396,6 +396,21 @@ describe('accounts', () => {
     expect(phone.writes.filter((path) => path === '/auth/refresh')).toHaveLength(1);
   });
 
+  test('a phone that sleeps between a refresh and its retry stays signed in', async ({
+    server,
+    phone,
+    job,
+  }) => {
+    server.clock.advance(2 * HOUR);
+    phone.writes.length = 0;
+    phone.line = () => {
+      if (phone.writes.join() === '/clock-events,/auth/refresh,/clock-events') server.clock.advance(2 * HOUR);
+    };
+    await phone.outbox.add(clock(job, 'on'));
+    await phone.drained();
+    expect(phone.writes.filter((path) => path === '/auth/refresh')).toHaveLength(2);
+  });
+
   test('five actions outlive a revoked refresh token, unseen by another user', async ({
     server,
     phone,
