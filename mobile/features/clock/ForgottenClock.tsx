@@ -4,16 +4,18 @@ import { isForgotten } from '@workshop/core/clock/countdown';
 import { useEffect, useEffectEvent } from 'react';
 import { Button, Notice } from '../../components';
 import { useProfile } from '../../contexts/serverData';
+import { runningIn } from '../../services/clock/shown-jobs';
 import { dismissFinishQuestion } from './finishTime';
 import { useLateClockOff } from './useClocking';
 import { useJobs } from './useJobs';
-import { useMinute } from '../../contexts/useTick';
+import { useEachMinute } from '../../contexts/useTick';
 import { useTimeWords } from './useTimeWords';
 
 export function useForgottenJob(): Job | undefined {
   const { timeZone } = useProfile().dealership;
-  const now = useMinute();
-  return useJobs((jobs) => jobs.find((job) => isForgotten(job, now, timeZone)));
+  const running = useJobs(runningIn);
+  const forgotten = useEachMinute((now) => running && isForgotten(running, now, timeZone));
+  return forgotten ? running : undefined;
 }
 
 /** Asks each time that My Jobs comes into view, until it is answered. */
