@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, money, requiredText } from './fields';
 import { controllers, roles, route } from './route';
+import { fuelList } from './vhc-template';
 
 const menuItem = z.object({
   id,
@@ -10,6 +11,12 @@ const menuItem = z.object({
   makes: z.array(z.string()),
   /** Empty for work that fits every model of those makes. */
   models: z.array(z.string()),
+  /** Empty where the menu does not say, and the name then decides. */
+  fuels: fuelList.default([]),
+  /** The items whose work is part of this one, and so is not charged beside it. */
+  includes: z.array(id).default([]),
+  /** Charged once, however many of a job's findings offer it. */
+  oncePerJob: z.boolean().default(false),
   labourMinutes: z.number(),
   partsPrice: money,
   labourPrice: money,
@@ -28,10 +35,15 @@ export const labourMinutes = z
 
 const names = z.array(requiredText(60)).max(100, 'List at most 100');
 
+export const MAX_INCLUDED = 50;
+
 export const menuItemFields = z.object({
   name: workName,
   makes: names,
   models: names,
+  fuels: fuelList,
+  includes: z.array(id).max(MAX_INCLUDED, `List at most ${MAX_INCLUDED}`),
+  oncePerJob: z.boolean(),
   labourMinutes,
   partsPrice: money,
   labourPrice: money,

@@ -3,6 +3,7 @@ import { requiredText } from './fields';
 
 export const fuels = ['petrol', 'diesel', 'hybrid', 'electric'] as const;
 export type Fuel = (typeof fuels)[number];
+export const fuelList = z.array(z.enum(fuels)).max(fuels.length);
 
 export const MAX_NOTE = 500;
 export const MAX_VHC_ITEMS = 200;
@@ -32,7 +33,7 @@ export const templateItem = z.object({
   label: requiredText(100, 'Say what is checked'),
   gauge: templateGauge.nullable(),
   /** Empty for an item that fits every vehicle. */
-  fuels: z.array(z.enum(fuels)).max(fuels.length),
+  fuels: fuelList,
   readyNotes: z.array(requiredText(MAX_NOTE)).max(10, 'Use at most 10 notes'),
   workKeywords: z.array(requiredText(60)).max(10, 'Use at most 10 phrases'),
 });

@@ -35,3 +35,20 @@ test('a controller makes, changes and retires an item, in their own dealership o
   expect(await tech.call('listMenuItems')).not.toContainEqual(retired);
   expect(await other.call('listMenuItems')).toEqual([]);
 });
+
+test('an item includes only other items of this menu, and never in a circle', async ({ controller }) => {
+  const menu = await controller.call('listMenuItems');
+  const named = (wanted) => menu.find(({ name }) => name === wanted);
+  const [pads, discs, fluid] = ['Front brake pads, fitted', 'Front pads and discs', 'Brake fluid change'].map(
+    named,
+  );
+  const save = ({ id }, body) => controller.call('saveMenuItem', { params: { id }, body });
+  expect(discs.includes).toEqual([pads.id]);
+
+  const said = { includes: [fluid.id], oncePerJob: false, fuels: ['diesel'] };
+  expect(await save(pads, said)).toMatchObject(said);
+  expect(await save(pads, { labourMinutes: 50 })).toMatchObject(said);
+  await expect(save(fluid, { includes: [discs.id] })).rejects.toThrow('cannot include itself');
+  await expect(save(fluid, { includes: [fluid.id] })).rejects.toThrow('cannot include itself');
+  await expect(save(fluid, { includes: [randomUUID()] })).rejects.toThrow('from the menu');
+});

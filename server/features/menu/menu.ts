@@ -1,5 +1,6 @@
 import { clientId } from '@workshop/core/api/fields';
 import { menuItemFields, type MenuItem, type MenuItemFields } from '@workshop/core/api/menu';
+import { allIncluded } from '@workshop/core/quote/included';
 import { toDecimal, toMinor } from '@workshop/core/quote/money';
 import { fromJson, toFlag, toJson } from '../../platform/database/columns';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
@@ -12,6 +13,9 @@ const toMenuItem = (row: MenuRow): MenuItem => ({
   ...row,
   makes: fromJson(row.makes),
   models: fromJson(row.models),
+  fuels: fromJson(row.fuels),
+  includes: fromJson(row.includes),
+  oncePerJob: row.oncePerJob === 1,
   partsPrice: toDecimal(row.partsPrice),
   labourPrice: toDecimal(row.labourPrice),
   priceOnRequest: row.priceOnRequest === 1,
@@ -23,6 +27,9 @@ export const toMenuRow = (item: MenuItem): MenuRow => ({
   ...item,
   makes: toJson(item.makes),
   models: toJson(item.models),
+  fuels: toJson(item.fuels),
+  includes: toJson(item.includes),
+  oncePerJob: toFlag(item.oncePerJob),
   partsPrice: toMinor(item.partsPrice),
   labourPrice: toMinor(item.labourPrice),
   priceOnRequest: toFlag(item.priceOnRequest),
@@ -47,12 +54,23 @@ export async function findMenuItem(work: Work, id: string): Promise<MenuItem> {
   return toMenuItem(row);
 }
 
+async function checkIncludes(work: Work, id: string, includes: string[]) {
+  const menu = new Map((await ourMenu(work).execute()).map((row) => [row.id, row]));
+  if (!includes.every((each) => menu.has(each))) throw invalidField('includes', 'Choose items from the menu');
+  if (allIncluded(includes, (each) => fromJson(menu.get(each)?.includes ?? toJson([]))).includes(id)) {
+    throw invalidField('includes', 'An item cannot include itself, or work that includes it');
+  }
+}
+
 async function createMenuItem(work: Work, id: string, given: Partial<MenuItemFields>): Promise<MenuItem> {
   const taken = await work.db.selectFrom('menuItems').select('id').where('id', '=', id).executeTakeFirst();
   if (taken || given.name === undefined || !clientId.safeParse(id).success) throw notFound('That menu item');
   const fields = menuItemFields.safeParse({
     makes: [],
     models: [],
+    fuels: [],
+    includes: [],
+    oncePerJob: false,
     priceOnRequest: false,
     outsideVat: false,
     active: true,
@@ -81,6 +99,7 @@ export async function saveMenuItem(
   given: Partial<MenuItemFields>,
 ): Promise<MenuItem> {
   work.changed('menu');
+  if (given.includes?.length) await checkIncludes(work, id, given.includes);
   const locked = await work.db
     .selectFrom('menuItems')
     .selectAll()

@@ -18,6 +18,7 @@ import { jobLines } from './015-job-lines';
 import { vehicleIdentity } from './016-vehicle-identity';
 import { plannerNames } from './017-planner-names';
 import { dmsFiles } from './018-dms-files';
+import { menuOverlaps } from './020-menu-overlaps';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -40,6 +41,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   vehicleIdentity,
   plannerNames,
   dmsFiles,
+  menuOverlaps,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -1,3 +1,4 @@
+import type { Fuel } from '@workshop/core/api/vhc-template';
 import type { Minor } from '@workshop/core/quote/money';
 import type { Flag, Json } from '../database/columns';
 
@@ -9,6 +10,9 @@ export interface CatalogueTables {
     /** Empty means every make, and likewise every model. */
     makes: Json<string[]>;
     models: Json<string[]>;
+    fuels: Json<Fuel[]>;
+    includes: Json<string[]>;
+    oncePerJob: Flag;
     labourMinutes: number;
     partsPrice: Minor;
     labourPrice: Minor;
