@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import {
   useController,
   useForm,
@@ -8,19 +9,27 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { changedFields } from './changedFields';
 import { SwitchRow } from './ListRow';
 import { Segmented, type ChoiceProps } from './Segmented';
 import { Select, type SelectProps } from './Select';
 import { PasswordField, TextField, type TextFieldProps } from './TextField';
 
 /** A form checked by a zod schema, usually the one that the server checks the same request with. */
-export function useSchemaForm<Input extends FieldValues, Output>(
+export function useSchemaForm<Input extends FieldValues, Output extends object>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
 ) {
   'use no memo';
+  const [opened] = useState<FieldValues>(defaultValues);
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   // `useForm` changes one object in place, which the React Compiler would take for no change. So this is a copy.
-  return { ...useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues }) };
+  return {
+    ...form,
+    /** What a form that edits a record sends: of the submitted values, only those that its user changed. */
+    changesIn: (submitted: Output, together?: (keyof Input & string)[]) =>
+      changedFields({ opened, typed: form.getValues() }, submitted, together),
+  };
 }
 
 interface Bound<Values extends FieldValues, Output> {

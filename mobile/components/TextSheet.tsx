@@ -1,20 +1,24 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 import { Button } from './Button';
 import { SectionHeading } from './Header';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { ListRow } from './ListRow';
+import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 
 interface Props {
   title: string;
-  caption: string;
+  caption?: string;
   label: string;
   hint?: string;
   schema: z.ZodString;
-  initial?: string | null;
+  /** The text as it stands now. The field follows it until the user types, and saving it unchanged sends nothing. */
+  saved?: string | null;
+  /** What the field starts with if nothing is saved. */
+  draft?: string;
   /** Ready-made wording, under headings. One tap saves it if nothing is typed, and adds to the text otherwise. */
   suggestions?: Record<string, string[]>;
   multiline?: boolean;
@@ -22,6 +26,7 @@ interface Props {
   /** Resolves to something truthy once the text is safe. */
   onSave: (text: string) => Promise<unknown>;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** A sheet that asks for one piece of text. */
@@ -37,9 +42,12 @@ export function TextSheet(props: Props) {
     saveLabel = 'Save',
     onSave,
     onClose,
+    children,
   } = props;
-  const [initial] = useState(props.initial ?? '');
-  const [text, setText] = useState(initial);
+  const saved = props.saved ?? '';
+  const untouched = saved || (props.draft ?? '');
+  const [typed, setTyped] = useState<{ text: string; over: string }>();
+  const text = typed?.text ?? untouched;
   const [error, setError] = useState<string>();
   const [saving, setSaving] = useState(false);
   const offered = Object.entries(suggestions).filter(([, phrases]) => phrases.length > 0);
@@ -47,13 +55,14 @@ export function TextSheet(props: Props) {
   async function save(given: string) {
     const parsed = schema.safeParse(given);
     if (!parsed.success) return setError(parsed.error.issues[0]?.message);
+    if (parsed.data === saved) return onClose();
     setSaving(true);
     if (await onSave(parsed.data)) onClose();
     else setSaving(false);
   }
 
   function change(next: string) {
-    setText(next);
+    setTyped({ text: next, over: typed?.over ?? saved });
     setError(undefined);
   }
 
@@ -61,10 +70,17 @@ export function TextSheet(props: Props) {
     <Sheet
       title={title}
       caption={caption}
-      dirty={text.trim() !== initial}
+      dirty={text.trim() !== untouched}
       onClose={onClose}
       footer={<Button label={saveLabel} busy={saving} onPress={() => save(text)} />}
     >
+      {typed && saved && saved !== typed.over && !saving && (
+        <Notice
+          tone="recommended"
+          title="Someone has just written this. Saving replaces it."
+          message={saved}
+        />
+      )}
       <TextField
         label={label}
         hint={hint}
@@ -92,6 +108,7 @@ export function TextSheet(props: Props) {
           ))}
         </Stack>
       ))}
+      {children}
     </Sheet>
   );
 }

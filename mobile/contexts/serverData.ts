@@ -1,10 +1,11 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import type { Call, Input, Output } from '@workshop/core/api';
+import type { Call, Input, Output, RouteName } from '@workshop/core/api';
 import type { AnyInput } from '@workshop/core/api/route';
 import { use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { messageOf, toast } from '../components';
+import { routes } from '../services/api/routes';
 import { expectedActions, type Action, type Intent, type QueuedRoute } from '../services/outbox/action';
 import {
   applyOverlay,
@@ -77,6 +78,13 @@ export function useServerData<Name extends ReadRoute>(
 export function useProfile() {
   const { profile } = useSession();
   return use(ProfileContext) ?? profile;
+}
+
+/** Whether the signed-in role may use a route, so that a button is offered by the same rule that the server applies. */
+export function useMayCall(name: RouteName) {
+  const { role } = useProfile().user;
+  const { access } = routes[name];
+  return access === 'public' || access.includes(role);
 }
 
 /** Queues a write that works offline. Resolves with its id, or with nothing after saying that it could not be saved. */

@@ -1,36 +1,30 @@
 import { CHECKLIST_NOTE_LIMIT, type ChecklistItem } from '@workshop/core/api/checklist';
 import { text } from '@workshop/core/api/fields';
-import { z } from 'zod';
-import { Button, FormText, Sheet, useSchemaForm } from '../../components';
+import { Button, TextSheet } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
-import { useChecklistEdits } from './useChecklist';
+import { useChecklist, useChecklistEdits } from './useChecklist';
 
-const noteForm = z.object({ note: text(CHECKLIST_NOTE_LIMIT) });
+const noteText = text(CHECKLIST_NOTE_LIMIT);
 
-export function ItemNoteSheet({ item, onClose }: { item: ChecklistItem; onClose: () => void }) {
+export function ItemNoteSheet({ item: opened, onClose }: { item: ChecklistItem; onClose: () => void }) {
+  const item = useChecklist(opened.jobId).data?.find(({ key }) => key === opened.key) ?? opened;
   const edits = useChecklistEdits(item.jobId);
-  const { control, handleSubmit, formState } = useSchemaForm(noteForm, { note: item.note ?? '' });
-  const save = handleSubmit(async ({ note }) => (await edits.note(item, note)) && onClose());
   const remove = useCommand(
     (call) => call('removeChecklistItem', { params: { id: item.jobId, key: item.key } }),
     { onSuccess: onClose },
   );
   const removable = useProfile().user.role === 'controller' && item.origin === 'job';
   return (
-    <Sheet
+    <TextSheet
+      multiline
       title={item.label}
+      label="Note"
+      saveLabel="Save note"
+      schema={noteText}
+      saved={item.note}
+      onSave={(note) => edits.note(item, note)}
       onClose={onClose}
-      dirty={formState.isDirty}
-      footer={<Button label="Save note" onPress={save} />}
     >
-      <FormText
-        control={control}
-        name="note"
-        label="Note"
-        multiline
-        autoFocus
-        counter={CHECKLIST_NOTE_LIMIT}
-      />
       {removable && (
         <Button
           variant="link"
@@ -40,6 +34,6 @@ export function ItemNoteSheet({ item, onClose }: { item: ChecklistItem; onClose:
           onPress={remove.mutate}
         />
       )}
-    </Sheet>
+    </TextSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { Button, FormText, Sheet, useSchemaForm, type TextField } from '../../components';
 import { detailLabels, detailNames, detailsAsTyped, detailsForm } from './forms';
 import type { JobVehicle } from './useJobVehicle';
@@ -10,14 +10,12 @@ const inputs: Record<string, Pick<ComponentProps<typeof TextField>, 'hint' | 'ke
 };
 
 export function DetailsSheet({ vehicle, save, onClose }: JobVehicle & { onClose: () => void }) {
-  const [opened] = useState(vehicle);
-  const form = useSchemaForm(detailsForm, detailsAsTyped(opened));
+  const form = useSchemaForm(detailsForm, detailsAsTyped(vehicle));
 
-  // Only what was changed is sent, so that somebody else's edit to another field stands.
   const submit = form.handleSubmit(async (details) => {
-    const changed = detailNames.filter((name) => details[name] !== opened[name]);
+    const body = form.changesIn(details);
+    const changed = detailNames.filter((name) => name in body);
     const summary = changed.map((name) => `${detailLabels[name]}: ${details[name] || 'cleared'}`).join(', ');
-    const body = Object.fromEntries(changed.map((name) => [name, details[name]]));
     if (changed.length === 0 || (await save(body, summary))) onClose();
   });
 

@@ -14,7 +14,9 @@ const BELIEVABLE_RISE = 100_000;
 export function MileageSheet({ todaysMileage, previous, save, onClose }: Props) {
   const form = useSchemaForm(mileageForm, { mileage: String(todaysMileage ?? '') });
 
-  const submit = form.handleSubmit(async ({ mileage }) => {
+  const submit = form.handleSubmit(async (typed) => {
+    const { mileage } = form.changesIn(typed);
+    if (mileage === undefined) return onClose();
     if (previous !== null && (mileage < previous || mileage > previous + BELIEVABLE_RISE)) {
       const title = mileage < previous ? 'Lower than last time' : 'Far higher than last time';
       const message = `The last reading was ${inMiles(previous)}. Is ${inMiles(mileage)} right?`;

@@ -45,7 +45,7 @@ export function MenuItemSheet({ item, onClose }: { item?: MenuItem; onClose: () 
   const { device } = useSession();
   const [id] = useState(() => item?.id ?? device.newId());
   const priced = item?.priceOnRequest ? undefined : item;
-  const { control, handleSubmit, formState } = useSchemaForm(schema, {
+  const { control, handleSubmit, formState, changesIn } = useSchemaForm(schema, {
     name: item?.name ?? '',
     makes: item?.makes.join(', ') ?? '',
     models: item?.models.join(', ') ?? '',
@@ -83,7 +83,11 @@ export function MenuItemSheet({ item, onClose }: { item?: MenuItem; onClose: () 
       dirty={formState.isDirty}
       onClose={onClose}
       footer={
-        <Button label="Save" busy={save.isPending} onPress={handleSubmit((fields) => save.mutate(fields))} />
+        <Button
+          label="Save"
+          busy={save.isPending}
+          onPress={handleSubmit((fields) => save.mutate(item ? changesIn(fields) : fields))}
+        />
       }
     >
       <FormText control={control} name="name" label="Name" hint="As the customer will read it." />

@@ -1,7 +1,7 @@
 import type { StockItem } from '@workshop/core/api/parts';
-import { describePart, readQuantity } from '@workshop/core/parts/quantity';
+import { readQuantity } from '@workshop/core/parts/quantity';
 import { useState, type ReactNode } from 'react';
-import { Button, Notice, Row, Sheet, TextField, toast } from '../../components';
+import { Button, Notice, Row, Sheet, TextField } from '../../components';
 import { partFacts, usePartEdits, type PickedPart } from './useParts';
 
 interface Props<Picked> {
@@ -62,9 +62,7 @@ export function IssueSheet({
   const { qty, busy, field, submit } = useQuantity(picked);
   const short = qty !== undefined && picked.onHand !== null && qty > picked.onHand;
   const issue = submit(async (qty) => {
-    if (!(await edits.issue(picked, qty))) return;
-    toast(`Issued ${describePart({ ...picked, qty })}`, { tone: 'ok' });
-    onIssued();
+    if (await edits.issue(picked, qty)) onIssued();
   });
   return (
     <PartSheet

@@ -3,6 +3,7 @@ import { dotted } from '@workshop/core/jobs/words';
 import { describePart, roundQuantity } from '@workshop/core/parts/quantity';
 import { useEnqueue, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
+import { useEnqueueAndTell } from '../../contexts/useEnqueueAndTell';
 import type { Overlay } from '../../services/snapshots/snapshot';
 
 const overlay: Overlay<'listParts'> = {
@@ -55,6 +56,7 @@ export const preferPrepared = (item: StockItem, parts: readonly Part[]): PickedP
 
 export function usePartEdits(jobId: string) {
   const enqueue = useEnqueue();
+  const enqueueAndTell = useEnqueueAndTell();
   const { device } = useSession();
 
   async function add({ partNumber, description }: StockItem, qty: number, status?: 'not_in_stock') {
@@ -70,15 +72,19 @@ export function usePartEdits(jobId: string) {
     const id = 'id' in picked ? picked.id : await add(picked, qty);
     if (!id) return undefined;
     const remainderId = device.newId();
-    const summary = `Issue ${describePart({ ...picked, qty })}`;
-    return enqueue({
-      route: 'issuePart',
-      input: { params: { id }, body: { qty, remainderId } },
-      jobId,
-      summary,
-      needs: [id],
-      creates: remainderId,
-    });
+    const part = describePart({ ...picked, qty });
+    const summary = `Issue ${part}`;
+    return enqueueAndTell(
+      {
+        route: 'issuePart',
+        input: { params: { id }, body: { qty, remainderId } },
+        jobId,
+        summary,
+        needs: [id],
+        creates: remainderId,
+      },
+      { done: `Issued ${part}`, waiting: `Waiting to issue ${part}` },
+    );
   }
 
   return { add, issue };

@@ -26,7 +26,9 @@ function ContactSheet({ job, report, onClose }: Props & { onClose: () => void })
     (call, body: { contact: string }) => call('correctContact', { params: { id: report.id }, body }),
     { onError: showRefusal(form), onSuccess: onClose },
   );
-  const submit = form.handleSubmit((body) => save.mutate(body));
+  const submit = form.handleSubmit((body) =>
+    'contact' in form.changesIn(body) ? save.mutate(body) : onClose(),
+  );
   return (
     <Sheet
       title="Customer's contact"

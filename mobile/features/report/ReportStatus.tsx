@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import type { Vhc } from '@workshop/core/api/vhc-records';
 import { Button, Notice, Text } from '../../components';
-import { useProfile } from '../../contexts/serverData';
 import { CallRequests } from './CallRequests';
 import { Decisions } from './Decisions';
 import { DeliveryCard } from './DeliveryCard';
@@ -13,7 +12,6 @@ import { useSendPlan } from './useSendPlan';
 /** Where the health check stands with the customer, for the top of the VHC tab. Nothing, for a first draft. */
 export function ReportStatus({ job, vhc }: { job: Job; vhc: Vhc }) {
   const navigation = useNavigation();
-  const { role } = useProfile().user;
   const { report, reports } = vhc;
   const plan = useSendPlan(vhc);
   const awaited = report.sentAt !== null && !report.confirmedAt;
@@ -43,7 +41,7 @@ export function ReportStatus({ job, vhc }: { job: Job; vhc: Vhc }) {
           message="Send it as a further report. Approved work is left out."
         />
       )}
-      {role === 'controller' && <SpokenDecision job={job} vhc={vhc} />}
+      <SpokenDecision job={job} vhc={vhc} />
       <Decisions job={job} reports={reports} />
     </>
   );

@@ -6,6 +6,7 @@ import { isClosed } from '@workshop/core/report/progress';
 import { allSet } from '@workshop/core/vhc/review';
 import { useState } from 'react';
 import { Button } from '../../components';
+import { useMayCall } from '../../contexts/serverData';
 import { DecisionSheet } from './DecisionSheet';
 import { useOffer } from './useOffer';
 
@@ -14,8 +15,9 @@ export function SpokenDecision({ job, vhc }: { job: Job; vhc: Vhc }) {
   const { offer } = useOffer(vhc);
   // The offer is held as it was read out. If it changes meanwhile, the server refuses its revision.
   const [readOut, setReadOut] = useState<Offer>();
+  const allowed = useMayCall('recordDecision');
   const answerable = vhc.report.state !== 'confirmed' && allSet(vhc.items) && offer.findings.some(isPriced);
-  if (isClosed(job) || !answerable) return null;
+  if (!allowed || isClosed(job) || !answerable) return null;
   return (
     <>
       <Button

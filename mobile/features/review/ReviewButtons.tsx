@@ -4,8 +4,9 @@ import { buildOffer, revisionOf } from '@workshop/core/report/offer';
 import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Button, TextSheet, toast } from '../../components';
-import { useActions, useCommand, useEnqueue } from '../../contexts/serverData';
+import { useActions, useCommand } from '../../contexts/serverData';
 import { useIsOnline, useSession } from '../../contexts/session';
+import { useEnqueueAndTell } from '../../contexts/useEnqueueAndTell';
 import type { Action } from '../../services/outbox/action';
 import { handOver } from '../vhc/intents';
 
@@ -16,14 +17,16 @@ interface HandOverProps {
 }
 
 export function HandOverButton({ report, prominent, style }: HandOverProps) {
-  const enqueue = useEnqueue();
+  const enqueue = useEnqueueAndTell();
   const { outbox } = useSession();
   // A video can take minutes to upload, and the controller need not wait for it.
   const isPhoto = (action: Action) => action.route === 'uploadMedia' && action.input.body.kind === 'photo';
-  async function press() {
-    // Its notice is at the top of the list, which may be out of view.
-    if (await enqueue(handOver(report, outbox.unsentIds(report.jobId, isPhoto)))) toast('Handed to review');
-  }
+  // Its notice is at the top of the list, which may be out of view.
+  const press = () =>
+    enqueue(handOver(report, outbox.unsentIds(report.jobId, isPhoto)), {
+      done: 'Handed to review',
+      waiting: 'Waiting to hand it to review',
+    });
   return (
     <Button
       label="Hand to review"

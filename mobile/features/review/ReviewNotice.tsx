@@ -1,10 +1,13 @@
 import type { VhcReport } from '@workshop/core/api/vhc-records';
 import { Notice } from '../../components';
-import { useProfile } from '../../contexts/serverData';
+import { useActions, useProfile } from '../../contexts/serverData';
 
 /** Where a health check stands with the controller. */
-export function ReviewNotice({ report: { state, sendBackNote } }: { report: VhcReport }) {
+export function ReviewNotice({ report: { jobId, state, sendBackNote } }: { report: VhcReport }) {
   const controller = useProfile().user.role === 'controller';
+  const handOvers = useActions(
+    (action) => action.route === 'handOverVhc' && action.jobId === jobId && action.state === 'waiting',
+  );
   if (state === 'draft' && sendBackNote) {
     return (
       <Notice
@@ -26,6 +29,11 @@ export function ReviewNotice({ report: { state, sendBackNote } }: { report: VhcR
     );
   }
   if (state !== 'ready') return null;
+  if (handOvers.length > 0) {
+    const message =
+      'The controller does not have it yet. It goes once this phone has sent its edits and photos.';
+    return <Notice tone="recommended" icon="time" title="Waiting to hand over" message={message} />;
+  }
   return (
     <Notice
       icon="hourglass"

@@ -37,7 +37,8 @@ export function ItemSheets({ open, job, items }: Props) {
           hint="The controller adds the price to this item."
           saveLabel="Ask the controller"
           schema={priceRequest}
-          initial={item.priceRequest ?? draft}
+          saved={item.priceRequest}
+          draft={draft}
           onSave={(work) => edit(item, { priceRequest: work })}
         />
       );
@@ -48,7 +49,7 @@ export function ItemSheets({ open, job, items }: Props) {
           title="Rename"
           label="What you found"
           schema={findingLabel}
-          initial={item.label}
+          saved={item.label}
           onSave={(label) => edit(item, { label })}
         />
       );
@@ -60,7 +61,7 @@ export function ItemSheets({ open, job, items }: Props) {
           label="Reason"
           hint="The customer is told that it was not checked, and why."
           schema={notCheckedReason}
-          initial={item.status === 'not_checked' ? item.note : null}
+          saved={item.status === 'not_checked' ? item.note : null}
           suggestions={{ 'Usual reasons': notCheckedReasons }}
           onSave={(note) => edit(item, { status: 'not_checked', note })}
         />
@@ -76,7 +77,7 @@ export function ItemSheets({ open, job, items }: Props) {
           title="Note"
           label="Note for the customer"
           schema={itemNote}
-          initial={item.note}
+          saved={item.note}
           suggestions={{
             'Ready-made': [...new Set(item.readyNotes)],
             Recent: [...new Set(typedBefore)].slice(0, RECENT_NOTES),

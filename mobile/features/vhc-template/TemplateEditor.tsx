@@ -92,7 +92,7 @@ export function TemplateEditor({ items, version }: Output<'getVhcTemplate'>) {
           caption="The name of another group merges the two."
           label="Name"
           schema={templateItem.shape.group}
-          initial={renaming}
+          saved={renaming}
           onSave={(name) => save.mutateAsync(withGroupRenamed(items, renaming, name)).catch(() => false)}
           onClose={() => setRenaming(undefined)}
         />
