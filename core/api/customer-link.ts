@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, money, requiredText } from './fields';
+import { id, instant, amount, requiredText } from './fields';
 import { decisionList, offer, offeredFinding } from './offer-records';
 import { customerDecision } from './vhc-records';
 
@@ -9,7 +9,7 @@ export const confirmBody = z.object({
   name: requiredText(100, 'Type your full name to confirm'),
   /** All that the page displays. Without them, the saved choices are confirmed. */
   decisions: decisionList.optional(),
-  total: money.optional(),
+  total: amount.optional(),
 });
 export type Confirmation = z.infer<typeof confirmBody>;
 
@@ -26,14 +26,14 @@ export const customerReport = offer.omit({ findings: true }).extend({
   items: z.array(
     offeredFinding.extend({
       photoUrls: z.array(z.string()),
-      priceTotal: money,
+      priceTotal: amount,
       decision: customerDecision,
       bookingRequested: z.boolean(),
     }),
   ),
   /** Of the approved items. */
-  total: money,
-  vat: money,
+  total: amount,
+  vat: amount,
   expiresAt: instant.nullable(),
   callRequested: z.boolean(),
   confirmedName: z.string().nullable(),

@@ -16,6 +16,8 @@ export const instant = z.iso
 export const day = z.iso.date('Must be a date, such as 2027-02-03');
 export const clockTime = z.iso.time({ precision: -1, error: 'Enter a time, such as 11:30' });
 export const money = z.string().regex(decimalAmount, 'Enter an amount, such as 189.00');
+/** Money in an answer, where a sum can be larger than anything that may be typed. */
+export const amount = z.string().regex(/^\d+(\.\d{1,2})?$/, 'Enter an amount, such as 189.00');
 export const email = z.string().trim().toLowerCase().max(254).check(z.email('Enter an e-mail address'));
 
 /** Typed text that may be empty. */

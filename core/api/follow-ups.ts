@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { day, done, id, instant, text } from './fields';
 import { controllers, route, workshop } from './route';
 
-/** A priced finding that the customer declined, deferred or never answered. */
+/** A priced finding that the customer declined, deferred, never answered or approved for another visit. */
 const declinedWork = z.object({
   reportId: id,
   itemId: id,
@@ -12,7 +12,7 @@ const declinedWork = z.object({
   work: z.array(z.string()),
   /** As quoted then. */
   price: z.string(),
-  answer: z.enum(['declined', 'deferred', 'unanswered']),
+  answer: z.enum(['declined', 'deferred', 'unanswered', 'approved']),
   offeredAt: instant,
 });
 

@@ -1,13 +1,34 @@
 import { z } from 'zod';
-import { id, money } from './fields';
+import { id, amount } from './fields';
 
-const offeredLine = z.object({
+/** A needed line comes with approving its finding. The customer takes one of its choices, and any of its extras. */
+export const offeredAs = z.enum(['needed', 'choice', 'extra']);
+export type OfferedAs = z.infer<typeof offeredAs>;
+
+const tyre = z.object({ size: z.string(), tier: z.enum(['budget', 'mid', 'premium']), brand: z.string() });
+
+export const offeredLine = z.object({
   id,
   name: z.string(),
-  priceTotal: money,
-  vat: money,
+  /** What the customer pays for the whole quantity, with VAT and after any discount. */
+  priceTotal: amount,
+  /** How much of `priceTotal` is VAT. */
+  vat: amount,
+  /** For the whole quantity. */
   labourMinutes: z.number(),
   needsParts: z.boolean(),
+  qty: z.number().default(1),
+  offeredAs: offeredAs.default('needed'),
+  /** `priceTotal` before its discount, if it has one. */
+  priceBefore: amount.nullable().default(null),
+  /** Which work this is: usually the menu item's id. */
+  workKey: id.nullable().default(null),
+  /** The `workKey` of other work that this does too, and that is then not charged. */
+  includes: z.array(id).default([]),
+  oncePerJob: z.boolean().default(false),
+  /** Work for another visit becomes a booking request, and adds no money or time today. */
+  availability: z.enum(['today', 'another_visit']).default('today'),
+  tyre: tyre.nullable().default(null),
 });
 export type OfferedLine = z.infer<typeof offeredLine>;
 
@@ -44,8 +65,13 @@ export type Offer = z.infer<typeof offer>;
 const choice = z.enum(['approved', 'declined']);
 export type Choice = z.infer<typeof choice>;
 
-/** By item id. An item that is missing is undecided. */
-export type Choices = Record<string, Choice>;
+export const lineIds = z.array(id).max(50).describe('The choice and the extras that are taken');
 
-export const decisionList = z.array(z.object({ itemId: id, decision: choice })).max(500);
+const decision = z.object({ decision: choice, lineIds: lineIds.optional() });
+export type Decision = z.infer<typeof decision>;
+
+/** By item id. An item that is missing is undecided. */
+export type Decisions = Record<string, Decision>;
+
+export const decisionList = z.array(decision.extend({ itemId: id })).max(500);
 export type DecisionList = z.infer<typeof decisionList>;

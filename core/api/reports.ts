@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { readContact } from '../people/contact';
-import { day, id, instant, money, requiredText, text } from './fields';
-import { decisionList } from './offer-records';
+import { day, id, instant, amount, requiredText, text } from './fields';
+import { decisionList, lineIds } from './offer-records';
 import { controllers, route, workshop } from './route';
 import { amendmentKind, handOver, vhcReport } from './vhc-records';
 
@@ -31,6 +31,7 @@ export const amendmentForm = z
     /** Who asked for it, where the change is the customer's. */
     name: text(100).optional(),
     until: day.optional(),
+    lineIds: lineIds.optional(),
   })
   .refine(({ kind, name }) => kind !== 'approve' || name, {
     path: ['name'],
@@ -48,7 +49,9 @@ const jobHeading = z.object({
 const waitingReport = jobHeading.extend({
   /** When it first went out. Sending it again does not restart the wait. */
   waitingSince: instant,
-  total: money,
+  total: amount,
+  /** `total` is the least that approving all costs, and the customer has dearer choices. */
+  from: z.boolean().default(false),
   ...vhcReport.pick({
     state: true,
     linkToken: true,
@@ -65,7 +68,11 @@ const answer = jobHeading.extend({
   plannerRef: z.string(),
   confirmedAt: instant,
   approvedCount: z.number(),
-  approved: money,
+  /** The names of the lines to do today. */
+  taken: z.array(z.string()).default([]),
+  /** The names of the lines approved for another visit. */
+  later: z.array(z.string()).default([]),
+  approved: amount,
   minutes: z.number(),
   pausedForAuthority: z.boolean(),
 });
@@ -73,7 +80,7 @@ export type CustomerAnswer = z.infer<typeof answer>;
 
 const overview = z.object({
   /** Offered today, approved today, and with customers now. A finding counts once, at its latest offer. */
-  totals: z.object({ quoted: money, approved: money, waiting: money }),
+  totals: z.object({ quoted: amount, approved: amount, waiting: amount }),
   /** Longest wait first. */
   waiting: z.array(waitingReport),
   /** Confirmed today or yesterday, newest first. */

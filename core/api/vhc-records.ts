@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { day, id, instant, money } from './fields';
-import { offeredFinding } from './offer-records';
+import { day, id, instant, amount } from './fields';
+import { offeredFinding, offeredLine } from './offer-records';
 
 export const vhcStatus = z.enum(['unset', 'ok', 'recommended', 'urgent', 'not_checked']);
 export type VhcStatus = z.infer<typeof vhcStatus>;
@@ -21,20 +21,19 @@ const gauge = z.object({
 export type Gauge = z.infer<typeof gauge>;
 
 /** Work offered for a finding. Everything is copied at the time of quoting, so menu changes never reach it. */
-export const quoteLine = z.object({
-  id,
+export const quoteLine = offeredLine.extend({
   vhcItemId: id,
-  /** Null for a controller's one-off line. */
+  /** Null for work that is not from the menu. */
   menuItemId: id.nullable(),
-  name: z.string(),
-  /** What the customer pays, VAT included. */
-  priceTotal: money,
-  /** How much of `priceTotal` is VAT. */
-  vat: money,
   /** The price that the technician's stored menu showed, when the server's turned out different. */
-  priceShown: money.nullable(),
-  labourMinutes: z.number(),
-  needsParts: z.boolean(),
+  priceShown: amount.nullable(),
+  /** The rate that it was quoted at. */
+  vatPercent: z.number().default(0),
+  vatBefore: amount.nullable().default(null),
+  /** Null where the discount is an amount. */
+  discountPercent: z.number().nullable().default(null),
+  /** For staff only. */
+  discountReason: z.string().nullable().default(null),
   /** An approved line is locked. */
   decision: customerDecision,
 });
@@ -84,6 +83,8 @@ export type HandOver = z.infer<typeof handOver>;
 /** A finding as it was sent, with the decision as it now stands. */
 const reportFinding = offeredFinding.pick({ itemId: true, label: true, status: true, lines: true }).extend({
   decision: customerDecision,
+  /** The choice and the extras that an approval took. */
+  takenLineIds: z.array(id).default([]),
   amendment: amendmentKind.nullable(),
   deferredUntil: day.nullable(),
   bookingRequestedAt: instant.nullable(),

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { LONGEST_PRICE_REQUEST } from '../quote/price-request';
-import { clientId, done, id, instant, money, requiredText, text } from './fields';
+import { amount, clientId, done, id, instant, money, requiredText, text } from './fields';
 import { job } from './jobs';
 import { labourMinutes, workName } from './menu';
+import { offeredAs } from './offer-records';
 import { controllers, route, workshop } from './route';
 import { quoteLine, vhc, vhcItem, vhcReport, vhcStatus } from './vhc-records';
 import { MAX_NOTE, MAX_VHC_ITEMS, vhcTemplate } from './vhc-template';
@@ -31,13 +32,60 @@ export const newFinding = z.object({
 });
 export type NewFinding = z.infer<typeof newFinding>;
 
-/** The copied part of a quote line. */
-const pricedWork = quoteLine
-  .pick({ priceTotal: true, vat: true, labourMinutes: true, needsParts: true })
-  .extend({
-    name: workName,
-  });
+/** The copied part of a quote line, for a quantity of one. */
+export const pricedWork = quoteLine
+  .pick({
+    priceTotal: true,
+    vat: true,
+    vatPercent: true,
+    labourMinutes: true,
+    needsParts: true,
+    workKey: true,
+    includes: true,
+    oncePerJob: true,
+    availability: true,
+    tyre: true,
+  })
+  .extend({ name: workName });
 export type PricedWork = z.infer<typeof pricedWork>;
+
+export const MAX_QTY = 99;
+
+export const discount = z
+  .object({
+    percent: z
+      .number('Enter a percentage, such as 10')
+      .gt(0, 'Enter more than 0')
+      .max(100, 'Enter 100 or less')
+      .optional(),
+    /** Off the whole line, with VAT. */
+    amount: money.optional(),
+    reason: requiredText(200, 'Say why, for the record'),
+  })
+  .refine(({ percent, amount }) => (percent === undefined) !== (amount === undefined), {
+    path: ['amount'],
+    message: 'Give either a percentage or an amount',
+  });
+export type Discount = z.infer<typeof discount>;
+
+export const lineOptions = z
+  .object({
+    qty: z.int('Enter a whole number').min(1, 'Enter 1 or more').max(MAX_QTY, `Enter ${MAX_QTY} or fewer`),
+    offeredAs,
+    discount: discount.nullable().describe('Controllers only. Null takes the discount off.'),
+  })
+  .partial();
+export type LineOptions = z.infer<typeof lineOptions>;
+
+export const lineChanges = lineOptions.extend({
+  includes: z
+    .array(id)
+    .max(100)
+    .optional()
+    .describe('The `workKey` of each piece of work that this line does too'),
+  oncePerJob: z.boolean().optional(),
+});
+export type LineChanges = z.infer<typeof lineChanges>;
 
 export const oneOffLine = z.object({
   name: workName,
@@ -57,7 +105,7 @@ const reviewEntry = z.object({
   waitingSince: instant,
   urgent: z.number(),
   recommended: z.number(),
-  quoted: money,
+  quoted: amount,
   priceRequests: z.array(z.string()),
 });
 export type ReviewEntry = z.infer<typeof reviewEntry>;
@@ -114,7 +162,7 @@ export const vhcRoutes = {
     path: '/quote-lines',
     summary: "Quote a menu item for a finding, at the server's price",
     access: workshop,
-    body: z.object({
+    body: lineOptions.extend({
       id: clientId,
       vhcItemId: id,
       menuItemId: id,
@@ -132,8 +180,19 @@ export const vhcRoutes = {
     path: '/quote-lines/one-off',
     summary: 'Quote work that is not on the menu, or free work',
     access: controllers,
-    body: oneOffLine.extend({ id: clientId, vhcItemId: id }),
+    body: oneOffLine.extend({ ...lineOptions.shape, id: clientId, vhcItemId: id }),
     response: quoteLine,
+  }),
+  updateQuoteLine: route({
+    method: 'PUT',
+    path: '/quote-lines/:id',
+    summary:
+      "Change a line's quantity, how it is offered, what it includes or its discount, unless it is approved",
+    access: workshop,
+    body: lineChanges,
+    response: quoteLine,
+    lane: 'edits',
+    aspect: 'vhc',
   }),
   removeQuoteLine: route({
     method: 'DELETE',

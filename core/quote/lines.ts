@@ -1,6 +1,7 @@
 import type { MenuItem } from '../api/menu';
-import type { PricedWork } from '../api/vhc';
+import type { LineOptions, PricedWork } from '../api/vhc';
 import type { QuoteLine, VhcItem } from '../api/vhc-records';
+import { changedLine } from './changes';
 import { chargeFor, type Minor, toDecimal, toMinor, type VatRules } from './money';
 import { offeredLines } from '../vhc/findings';
 
@@ -9,14 +10,54 @@ type Work = Pick<PricedWork, 'name' | 'labourMinutes' | 'needsParts'>;
 export function priceWork(work: Work, price: Minor, rules: VatRules, outsideVat = false): PricedWork {
   const { name, labourMinutes, needsParts } = work;
   const { total, vat } = chargeFor(price, rules, outsideVat);
-  return { name, priceTotal: toDecimal(total), vat: toDecimal(vat), labourMinutes, needsParts };
+  return {
+    name,
+    priceTotal: toDecimal(total),
+    vat: toDecimal(vat),
+    vatPercent: outsideVat ? 0 : rules.vatPercent,
+    labourMinutes,
+    needsParts,
+    workKey: null,
+    includes: [],
+    oncePerJob: false,
+    availability: 'today',
+    tyre: null,
+  };
 }
 
 /** What quoting a menu item copies. The phone runs this for the instant answer, and the server for the true one. */
 export function priceMenuItem(item: MenuItem, rules: VatRules): PricedWork {
   const parts = toMinor(item.partsPrice);
   const work = { ...item, needsParts: parts > 0 };
-  return priceWork(work, parts + toMinor(item.labourPrice), rules, item.outsideVat);
+  const priced = priceWork(work, parts + toMinor(item.labourPrice), rules, item.outsideVat);
+  return { ...priced, workKey: item.id, includes: item.includes, oncePerJob: item.oncePerJob };
+}
+
+export interface LineRequest extends LineOptions {
+  id: string;
+  vhcItemId: string;
+  menuItemId?: string | null;
+}
+
+/** The line that quoting some work makes. */
+export function newLine(request: LineRequest, work: PricedWork): QuoteLine {
+  const { id, vhcItemId, menuItemId = null, qty, offeredAs, discount } = request;
+  const one: QuoteLine = {
+    ...work,
+    id,
+    vhcItemId,
+    menuItemId,
+    workKey: work.workKey ?? menuItemId ?? id,
+    qty: 1,
+    offeredAs: 'needed',
+    priceShown: null,
+    priceBefore: null,
+    vatBefore: null,
+    discountPercent: null,
+    discountReason: null,
+    decision: 'pending',
+  };
+  return changedLine(one, { qty, offeredAs, discount });
 }
 
 /** The lines that a new one could take the place of. Approved work stays. */

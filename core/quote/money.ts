@@ -14,6 +14,9 @@ export interface Charge {
 
 export const decimalAmount = /^\d{1,7}(\.\d{1,2})?$/;
 
+/** The most that a price, a line or a job's whole quote can be. */
+export const MOST_MONEY: Minor = 999_999_999;
+
 /** `"189.5"` → `18950`. The text must match `decimalAmount`, or come from `toDecimal`. */
 export const toMinor = (decimal: string): Minor => Math.round(Number(decimal) * 100);
 
@@ -25,7 +28,10 @@ export const sum = (amounts: readonly number[]): number => amounts.reduce((total
 const divideHalfUp = (dividend: number, divisor: number) =>
   Math.floor((2 * dividend + divisor) / (2 * divisor));
 
-/** Prices one line from its menu price. This is the only place that rounds: totals are sums of lines. */
+export const percentOf = (amount: Minor, percent: number): Minor =>
+  divideHalfUp(amount * Math.round(percent * 100), 10_000);
+
+/** Prices one of something from its menu price. Quantities multiply the result, and totals are sums of lines. */
 export function chargeFor(menuPrice: Minor, rules: VatRules, outsideVat = false): Charge {
   const basisPoints = outsideVat ? 0 : Math.round(rules.vatPercent * 100);
   if (rules.pricesIncludeVat) {

@@ -3,19 +3,23 @@ import { describe, expect, test } from 'vitest';
 import { readContact } from '../people/contact';
 import { gaugeLayout, limitSentence } from '../vhc/gauge';
 import { toDecimal } from '../quote/money';
-import { buildOffer, chargeForChoices, chargeOf, hasLostWork, headline, revisionOf } from './offer';
+import { priceDecisions, quotedFrom } from '../quote/pricing';
+import { aLine } from '../testing/vhc';
+import { buildOffer, hasLostWork, headline, revisionOf } from './offer';
 import { quotedTotals } from '../vhc/findings';
 
 const seeded = { seed: 5, numRuns: 200 };
 
-const line = (id, price = 18_900) => ({
-  id,
-  name: `Work ${id}`,
-  priceTotal: toDecimal(price),
-  vat: toDecimal(Math.round(price / 6)),
-  labourMinutes: 48,
-  needsParts: true,
-});
+const line = (id, price = 18_900) =>
+  aLine({
+    id,
+    workKey: id,
+    name: `Work ${id}`,
+    priceTotal: toDecimal(price),
+    vat: toDecimal(Math.round(price / 6)),
+    labourMinutes: 48,
+    needsParts: true,
+  });
 
 const item = (id, status, quoteLines = [], rest = {}) => ({
   id,
@@ -61,8 +65,8 @@ describe('an offer', () => {
         const statuses = offer.findings.map((finding) => finding.status);
         expect(statuses).toEqual(statuses.toSorted().toReversed());
         expect(offer.findings.length + offer.ok.length + offer.notChecked.length).toBe(items.length);
-        expect(chargeOf(offer.findings).total).toBe(quotedTotals(items).total);
-        expect(chargeForChoices(offer.findings, {}).total).toBe(0);
+        expect(quotedFrom(offer.findings).total).toBe(quotedTotals(items).total);
+        expect(priceDecisions(offer.findings, {}).total).toBe(0);
       }),
       seeded,
     );
@@ -80,7 +84,9 @@ describe('an offer', () => {
         }));
         const further = buildOffer(more, [first]);
         const approved = first.findings.filter((finding) => finding.decision === 'approved');
-        expect(chargeOf(further.findings).total + chargeOf(approved).total).toBe(quotedTotals(more).total);
+        expect(quotedFrom(further.findings).total + quotedFrom(approved).total).toBe(
+          quotedTotals(more).total,
+        );
       }),
       seeded,
     );

@@ -1,7 +1,15 @@
-import type { Choices, Measurement, Offer, OfferedFinding, OfferedLine } from '../api/offer-records';
+import {
+  type Measurement,
+  type Offer,
+  type OfferedFinding,
+  type OfferedLine,
+  offeredLine,
+} from '../api/offer-records';
 import type { ReportFinding, VhcItem, VhcReport } from '../api/vhc-records';
 import { formatReading } from '../vhc/gauge';
-import { type Charge, type Minor, sum, toMinor } from '../quote/money';
+import { sameTerms, termsOf } from '../quote/changes';
+import { type Minor, toMinor } from '../quote/money';
+import { linesOffered, linesTaken, quotedFrom } from '../quote/pricing';
 import { counted } from '../text/plural';
 import { isFinding } from '../vhc/findings';
 
@@ -22,23 +30,27 @@ function measurementOf({ value, unit, gauge }: VhcItem): Measurement | null {
 
 const noteOf = (item: VhcItem) => item.note?.trim() || null;
 
-const lineIds = (findings: readonly Priced[]) =>
-  new Set(findings.flatMap((finding) => finding.lines.map((line) => line.id)));
+const isAmong = (lines: readonly OfferedLine[], line: OfferedLine) =>
+  lines.some((each) => sameTerms(each, line));
 
 /** The item as it would be offered now, or nothing where the customer has already answered all of it. */
 function findingFor(item: VhcItem, answered: readonly ReportFinding[]): OfferedFinding[] {
   if (!isFinding(item.status)) return [];
-  const seen = lineIds(answered);
-  const approved = lineIds(answered.filter((earlier) => earlier.decision === 'approved'));
+  const seen = answered.flatMap((earlier) => earlier.lines);
+  // An approval settles the lines that it took, and the choices that it passed over.
+  const approvals = approvedIn(answered);
+  const settled = approvals.flatMap((earlier) => [
+    ...linesTaken(earlier, earlier.takenLineIds),
+    ...linesOffered(earlier, 'choice'),
+  ]);
+  const passedOver = approvals.flatMap((earlier) => earlier.lines);
   const lines = item.quoteLines
-    .filter((line) => !approved.has(line.id))
-    .map(({ id, name, priceTotal, vat, labourMinutes, needsParts }): OfferedLine => {
-      return { id, name, priceTotal, vat, labourMinutes, needsParts };
-    });
+    .filter((line) => !settled.some(({ id }) => id === line.id) && !isAmong(passedOver, line))
+    .map((line) => offeredLine.parse(line));
 
   const last = answered.at(-1);
   const worsened = last?.status === 'recommended' && item.status === 'urgent' && last.decision !== 'approved';
-  if (last && !worsened && lines.every((line) => seen.has(line.id))) return [];
+  if (last && !worsened && lines.every((line) => isAmong(seen, line))) return [];
 
   const { id: itemId, label, status, photoIds } = item;
   return [{ itemId, label, status, note: noteOf(item), measurement: measurementOf(item), photoIds, lines }];
@@ -79,7 +91,7 @@ export function revisionOf({ findings, ok, notChecked }: Offer): number {
     ...findings.map(({ lines, photoIds, ...finding }) => [
       finding,
       [...photoIds].sort(),
-      lines.map(({ id, name, priceTotal, vat }) => [id, name, toMinor(priceTotal), toMinor(vat)]).sort(),
+      lines.map(termsOf).sort(),
     ]),
     ...ok.map((item) => ['ok', item]),
     ...notChecked.map((item) => ['not checked', item]),
@@ -96,37 +108,55 @@ export function revisionOf({ findings, ok, notChecked }: Offer): number {
 
 export const isPriced = (finding: Pick<Priced, 'lines'>): boolean => finding.lines.length > 0;
 
-export function chargeOf(findings: readonly Pick<Priced, 'lines'>[]): Charge {
-  const lines = findings.flatMap((finding) => finding.lines);
-  return {
-    total: sum(lines.map((line) => toMinor(line.priceTotal))),
-    vat: sum(lines.map((line) => toMinor(line.vat))),
-  };
-}
-
-export const minutesOf = (findings: readonly Pick<Priced, 'lines'>[]): number =>
-  sum(findings.flatMap((finding) => finding.lines.map((line) => line.labourMinutes)));
-
-export const chargeForChoices = (findings: readonly Priced[], choices: Choices): Charge =>
-  chargeOf(findings.filter((finding) => choices[finding.itemId] === 'approved'));
-
 export const approvedIn = (findings: readonly ReportFinding[]): ReportFinding[] =>
   findings.filter((finding) => finding.decision === 'approved');
 
-/** Whether any work that went out is no longer on offer, in which case it must not be possible to approve it. */
+/** The findings of a job's other reports, for pricing this one beside them. */
+export const agreedOutside = (reports: readonly Pick<VhcReport, 'id' | 'findings'>[], reportId: string) =>
+  reports.flatMap(({ id, findings }) => (id === reportId ? [] : approvedIn(findings)));
+
+/** Whether a finding's lines are all still quoted, on the same terms. */
+export const isStillQuoted = (sent: readonly OfferedLine[], quoted: readonly OfferedLine[]): boolean =>
+  sent.every((line) => isAmong(quoted, line));
+
+/**
+ * Whether any work that went out has been removed or changed, in which case it must not be possible to approve it.
+ * A further choice changes the others: offered by itself afterwards, it would sell the same repair again.
+ */
 export function hasLostWork(sent: readonly Priced[], current: Offer): boolean {
-  const offered = lineIds(current.findings);
-  return [...lineIds(sent)].some((id) => !offered.has(id));
+  return sent.some((finding) => {
+    const lines = current.findings.find(({ itemId }) => itemId === finding.itemId)?.lines ?? [];
+    const choices = linesOffered(finding, 'choice').length;
+    const moreChoices = choices > 0 && linesOffered({ lines }, 'choice').length > choices;
+    return moreChoices || !isStillQuoted(finding.lines, lines);
+  });
 }
 
-/** A finding's lines are approved as one, so several end with what they come to. */
-export function priceRows(finding: Pick<Priced, 'lines'>): { name: string; amount: Minor }[] {
-  const rows = finding.lines.map(({ name, priceTotal }) => ({ name, amount: toMinor(priceTotal) }));
-  return rows.length > 1 ? [...rows, { name: 'Together', amount: chargeOf([finding]).total }] : rows;
+/** `2 × Wiper blade` */
+export const lineName = ({ name, qty }: Pick<OfferedLine, 'name' | 'qty'>): string =>
+  qty > 1 ? `${qty} × ${name}` : name;
+
+/** Needed lines are approved as one, so several with no options end with what they come to. */
+export function priceRows(finding: Priced): { name: string; amount: Minor }[] {
+  const rows = finding.lines.map((line) => ({ name: lineName(line), amount: toMinor(line.priceTotal) }));
+  const asOne = rows.length > 1 && linesOffered(finding, 'needed').length === rows.length;
+  return asOne ? [...rows, { name: 'Together', amount: quotedFrom([finding]).total }] : rows;
 }
 
-export const workName = (finding: Pick<Priced, 'lines'>): string =>
-  finding.lines.map((line) => line.name).join(' + ');
+/** What an approved finding took, or else all that a finding offers. */
+export function workName(
+  finding: Pick<Priced, 'lines'> & Partial<Pick<ReportFinding, 'decision' | 'takenLineIds'>>,
+): string {
+  if (finding.decision === 'approved')
+    return linesTaken(finding, finding.takenLineIds).map(lineName).join(' + ');
+  return [
+    ...linesOffered(finding, 'needed').map(lineName),
+    linesOffered(finding, 'choice').map(lineName).join(' or '),
+    ...linesOffered(finding, 'extra').map((line) => `optional ${lineName(line)}`),
+  ]
+    .filter(Boolean)
+    .join(' + ');
+}
 
 /** The first line that the customer reads. */
 export function headline({ findings, notChecked }: Offer, firstName: string): string {

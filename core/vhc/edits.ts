@@ -1,5 +1,6 @@
 import { notCheckedReason, type ItemChanges, type NewFinding } from '../api/vhc';
 import type { QuoteLine, VhcItem } from '../api/vhc-records';
+import { termsOf } from '../quote/changes';
 import { lowestReading, readingError } from './measurement';
 import { hasApprovedWork, isFinding } from './findings';
 
@@ -95,7 +96,7 @@ export const canRemove = (item: VhcItem): boolean =>
   item.key === null && item.customerDecision === 'pending' && !hasApprovedWork(item);
 
 const seenByCustomer = (item?: VhcItem) =>
-  item && [item.label, item.status, item.note, item.value, ...item.quoteLineIds];
+  item && [item.label, item.status, item.note, item.value, ...item.quoteLines.map(termsOf)];
 
 /** Whether the customer would notice the difference, in which case a review no longer holds. */
 export const isVisibleEdit = (before: VhcItem | undefined, after: VhcItem): boolean =>

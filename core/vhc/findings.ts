@@ -1,5 +1,6 @@
 import type { QuoteLine, VhcItem, VhcStatus } from '../api/vhc-records';
 import { type Minor, sum, toMinor } from '../quote/money';
+import { addUp, type Quoted, quotedFrom } from '../quote/pricing';
 
 export type Severity = 'urgent' | 'recommended';
 
@@ -24,11 +25,26 @@ export const hasApprovedWork = (item: Pick<VhcItem, 'quoteLines'>): boolean =>
 export const linesTotal = (lines: readonly Pick<QuoteLine, 'priceTotal'>[]): Minor =>
   sum(lines.map((line) => toMinor(line.priceTotal)));
 
-export function quotedTotals(items: readonly VhcItem[]): Record<Severity | 'total', Minor> {
-  const totalOf = (status: Severity) =>
-    linesTotal(items.filter((item) => item.status === status).flatMap(offeredLines));
-  const [urgent, recommended] = [totalOf('urgent'), totalOf('recommended')];
-  return { urgent, recommended, total: urgent + recommended };
+/** Once the customer has approved, a finding is worth what they took, and no longer its cheapest choice. */
+function asQuoted(item: VhcItem): Quoted {
+  const lines = offeredLines(item);
+  const open = hasApprovedWork(item)
+    ? lines.filter((line) => line.decision !== 'declined' || line.offeredAs === 'needed')
+    : lines;
+  return {
+    itemId: item.id,
+    lines: open.map((line) => (line.decision === 'approved' ? { ...line, offeredAs: 'needed' } : line)),
+  };
+}
+
+/** The least that all the quoted work costs. `from` says that the customer has dearer choices. */
+export function quotedTotals(
+  items: readonly VhcItem[],
+): Record<Severity | 'total', Minor> & { from: boolean } {
+  const { total, from, lines } = quotedFrom(items.map(asQuoted));
+  const urgentIds = items.filter(({ status }) => status === 'urgent').map(({ id }) => id);
+  const urgent = addUp(lines.filter(({ finding }) => urgentIds.includes(finding.itemId))).total;
+  return { urgent, recommended: total - urgent, total, from };
 }
 
 export function countByStatus(items: readonly Pick<VhcItem, 'status'>[]): Record<VhcStatus, number> {

@@ -3,7 +3,8 @@ import { formatLength } from '@workshop/core/clock/countdown';
 import { techniciansOf } from '@workshop/core/clock/own-clock';
 import { payTypeNames, workSummary } from '@workshop/core/jobs/lines';
 import { dotted } from '@workshop/core/jobs/words';
-import { approvedIn, minutesOf, workName } from '@workshop/core/report/offer';
+import { settle } from '@workshop/core/quote/pricing';
+import { approvedIn, workName } from '@workshop/core/report/offer';
 import { MINUTE } from '@workshop/core/time/calendar';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -46,7 +47,7 @@ function ApprovedLines({ jobId }: { jobId: string }) {
   const reports = useServerData('getVhc', { params: { id: jobId } }).data?.reports ?? [];
   return reports.flatMap(({ id, findings, confirmedName }) =>
     approvedIn(findings).map((finding) => {
-      const minutes = minutesOf([finding]);
+      const minutes = settle([finding]).minutes;
       // An amendment may have been asked for by someone else.
       const approval = confirmedName && !finding.amendment ? `approved by ${confirmedName}` : 'approved';
       const detail = dotted(minutes > 0 && formatLength(minutes * MINUTE), approval);

@@ -1,7 +1,8 @@
 import { amendmentForm } from '@workshop/core/api/reports';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
 import { addDays, dayAt } from '@workshop/core/time/calendar';
-import { chargeOf, workName } from '@workshop/core/report/offer';
+import { quotedFrom } from '@workshop/core/quote/pricing';
+import { workName } from '@workshop/core/report/offer';
 import { briefDay, outcomeOf } from '@workshop/core/report/words';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -61,7 +62,7 @@ export function AmendSheet({ reportId, finding, visitEnded, onClose }: Props) {
   return (
     <Sheet
       title="Amend the decision"
-      caption={`${workName(finding)} · ${money(chargeOf([finding]).total)} · ${outcomeOf(finding).label}`}
+      caption={`${workName(finding)} · ${money(quotedFrom([finding]).total)} · ${outcomeOf(finding).label}`}
       dirty={form.formState.isDirty}
       onClose={onClose}
       footer={

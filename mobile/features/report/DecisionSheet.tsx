@@ -1,8 +1,9 @@
 import { clockTime } from '@workshop/core/api/fields';
-import type { Choices, Offer } from '@workshop/core/api/offer-records';
+import type { Decisions, Offer } from '@workshop/core/api/offer-records';
 import { spokenDecisionForm } from '@workshop/core/api/reports';
 import { addDays, dayAt, timeOn, toIso } from '@workshop/core/time/calendar';
-import { chargeForChoices, chargeOf, isPriced, revisionOf, workName } from '@workshop/core/report/offer';
+import { priceDecisions, quotedFrom } from '@workshop/core/quote/pricing';
+import { isPriced, revisionOf, workName } from '@workshop/core/report/offer';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -52,11 +53,9 @@ export function DecisionSheet({
   const form = useSchemaForm(schema, { name: '', method: 'phone', at: '', daysAgo: 0 });
   const { control } = form;
   const timed = useWatch({ control, name: 'at' }) !== '';
-  const [choices, setChoices] = useState<Choices>({});
+  const [choices, setChoices] = useState<Decisions>({});
   const priced = offer.findings.filter(isPriced);
-  const decisions = priced.flatMap(({ itemId }) =>
-    choices[itemId] ? { itemId, decision: choices[itemId] } : [],
-  );
+  const decisions = priced.flatMap(({ itemId }) => (choices[itemId] ? { itemId, ...choices[itemId] } : []));
 
   const record = useCommand(
     (call, { at, daysAgo, ...said }: z.output<typeof schema>) => {
@@ -80,7 +79,7 @@ export function DecisionSheet({
         <Button
           label={
             decisions.some(({ decision }) => decision === 'approved')
-              ? `Record ${money(chargeForChoices(priced, choices).total)} approved`
+              ? `Record ${money(priceDecisions(priced, choices).total)} approved`
               : 'Record no extra work'
           }
           busy={record.isPending}
@@ -91,12 +90,12 @@ export function DecisionSheet({
       {priced.map((finding) => (
         <Segmented
           key={finding.itemId}
-          label={`${finding.label}, ${money(chargeOf([finding]).total)}`}
+          label={`${finding.label}, ${money(quotedFrom([finding]).total)}`}
           hint={workName(finding)}
           options={CHOICES}
-          value={choices[finding.itemId]}
+          value={choices[finding.itemId]?.decision}
           error={form.formState.isSubmitted && !choices[finding.itemId] ? 'Choose what they said' : undefined}
-          onChange={(choice) => setChoices({ ...choices, [finding.itemId]: choice })}
+          onChange={(choice) => setChoices({ ...choices, [finding.itemId]: { decision: choice } })}
         />
       ))}
       <FormText control={control} name="name" label="Who decided" autoCapitalize="words" />

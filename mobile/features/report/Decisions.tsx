@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
 import { isOnJob } from '@workshop/core/jobs/lines';
-import { approvedIn, chargeOf, isPriced, minutesOf, workName } from '@workshop/core/report/offer';
+import { quotedFrom, settle } from '@workshop/core/quote/pricing';
+import { approvedIn, isPriced, workName } from '@workshop/core/report/offer';
 import { isClosed, isOut } from '@workshop/core/report/progress';
 import { briefDay, briefMoment, methodWords, outcomeOf } from '@workshop/core/report/words';
 import { useState } from 'react';
@@ -32,7 +33,7 @@ function DecisionRow({ finding, onAmend }: { finding: ReportFinding; onAmend?: (
       </Stack>
       <Stack gap="none" align="flex-end">
         <Text variant={approved ? 'strong' : 'body'} tone={approved ? 'text' : 'quiet'} tabular>
-          {money(chargeOf([finding]).total)}
+          {money(quotedFrom([finding]).total)}
         </Text>
         <Badge {...outcomeOf(finding)} icon={approved ? 'checkmark' : 'close'} />
       </Stack>
@@ -72,10 +73,10 @@ function ConfirmedReport({ job, report, further }: { job: Job; report: VhcReport
           <Divider />
           <Row>
             <Text variant="label" grow>
-              Adds {minutesOf(approved)} min to the job
+              Adds {settle(approved).minutes} min to the job
             </Text>
             <Text variant="figure" tabular>
-              {money(chargeOf(approved).total)}
+              {money(settle(approved).total)}
             </Text>
           </Row>
         </>

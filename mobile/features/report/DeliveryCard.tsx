@@ -1,6 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { VhcReport } from '@workshop/core/api/vhc-records';
-import { chargeOf } from '@workshop/core/report/offer';
+import { quotedFrom } from '@workshop/core/quote/pricing';
 import { stageOf } from '@workshop/core/report/progress';
 import type { ReactNode } from 'react';
 import { Badge, Card, Row, Text, useAddressBreaks } from '../../components';
@@ -27,7 +27,7 @@ export function DeliveryCard({ job, report, children }: Props) {
       <Row spread wrap>
         <Badge {...look} />
         <Text variant="figure" tabular>
-          {money(chargeOf(report.findings).total)}
+          {money(quotedFrom(report.findings).total)}
         </Text>
       </Row>
       <Text aria-live="polite">{withBreaks(deliveryLines(report, job.customerContact, now).join(' '))}</Text>

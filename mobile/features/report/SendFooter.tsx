@@ -1,5 +1,5 @@
 import type { Offer } from '@workshop/core/api/offer-records';
-import { chargeOf } from '@workshop/core/report/offer';
+import { quotedFrom } from '@workshop/core/quote/pricing';
 import { Button, Row, Text } from '../../components';
 import { useMoney } from '../../contexts/useMoney';
 
@@ -20,7 +20,7 @@ export function SendFooter({ offer, label, blocker, videoOnItsWay, onSend }: Pro
           {blocker ?? 'Quoted, with VAT'}
         </Text>
         <Text variant="figure" tabular>
-          {money(chargeOf(offer.findings).total)}
+          {money(quotedFrom(offer.findings).total)}
         </Text>
       </Row>
       {videoOnItsWay && !blocker ? (

@@ -1,4 +1,4 @@
-import type { ItemChanges, NewFinding, PricedWork } from '@workshop/core/api/vhc';
+import type { ItemChanges, LineChanges, LineOptions, NewFinding, PricedWork } from '@workshop/core/api/vhc';
 import type { QuoteLine, VhcItem, VhcReport } from '@workshop/core/api/vhc-records';
 import { readingText } from '@workshop/core/vhc/measurement';
 import { statusWords } from '@workshop/core/vhc/findings';
@@ -59,13 +59,25 @@ export const removeFinding = (item: VhcItem): Intent<'removeFinding'> => ({
 
 export const addLine = (
   item: VhcItem,
-  line: { id: string; menuItemId: string; shown: PricedWork; replaces: string[] },
+  line: LineOptions & { id: string; menuItemId: string; shown: PricedWork; replaces?: string[] },
 ): Intent<'addQuoteLine'> => ({
   ...about(item),
   route: 'addQuoteLine',
   input: { body: { ...line, vhcItemId: item.id } },
   summary: `${item.label}: quote “${line.shown.name}”`,
   creates: line.id,
+});
+
+export const changeLine = (
+  item: VhcItem,
+  line: QuoteLine,
+  changes: LineChanges,
+): Intent<'updateQuoteLine'> => ({
+  jobId: item.jobId,
+  route: 'updateQuoteLine',
+  input: { params: { id: line.id }, body: changes },
+  summary: `${item.label}: change “${line.name}”`,
+  needs: [item.id, line.id],
 });
 
 export const removeLine = (item: VhcItem, line: QuoteLine): Intent<'removeQuoteLine'> => ({

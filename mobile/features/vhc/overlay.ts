@@ -1,4 +1,7 @@
-import type { QuoteLine, Vhc, VhcItem, VhcReport } from '@workshop/core/api/vhc-records';
+import { pricedWork } from '@workshop/core/api/vhc';
+import { quoteLine, type Vhc, type VhcItem, type VhcReport } from '@workshop/core/api/vhc-records';
+import { changedLine } from '@workshop/core/quote/changes';
+import { newLine } from '@workshop/core/quote/lines';
 import { allSet, stateAfterEdit } from '@workshop/core/vhc/review';
 import { editedItem, isVisibleEdit, oneOffItem, restOkStep, withLines } from '@workshop/core/vhc/edits';
 import type { Overlay } from '../../services/snapshots/snapshot';
@@ -53,9 +56,9 @@ export const vhcOverlay: Overlay<'getVhc'> = {
     ),
 
   addQuoteLine(vhc, { input: { body }, answer }) {
-    const { id, vhcItemId, menuItemId, shown, replaces = [] } = body;
-    const line: QuoteLine | undefined =
-      answer ?? (shown && { ...shown, id, vhcItemId, menuItemId, priceShown: null, decision: 'pending' });
+    const { id, vhcItemId, shown, replaces = [] } = body;
+    // An action that an earlier version queued has fewer fields.
+    const line = answer ? quoteLine.parse(answer) : shown && newLine(body, pricedWork.parse(shown));
     if (!line) return vhc;
     return changeItems(
       vhc,
@@ -63,6 +66,19 @@ export const vhcOverlay: Overlay<'getVhc'> = {
       (item) => withLines(item, [...without(item, replaces), line]),
     );
   },
+
+  updateQuoteLine: (vhc, { input: { params, body = {} } }) =>
+    changeItems(
+      vhc,
+      (item) => item.quoteLineIds.includes(params.id),
+      (item) =>
+        withLines(
+          item,
+          item.quoteLines.map((line) =>
+            line.id === params.id && line.decision !== 'approved' ? changedLine(line, body) : line,
+          ),
+        ),
+    ),
 
   removeQuoteLine: (vhc, { input: { params } }) =>
     changeItems(

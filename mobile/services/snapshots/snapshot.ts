@@ -61,6 +61,7 @@ type ShownIn = ForEachQueuedRoute<{
   addFinding: 'getVhc';
   removeFinding: 'getVhc';
   addQuoteLine: 'getVhc';
+  updateQuoteLine: 'getVhc';
   removeQuoteLine: 'getVhc';
   handOverVhc: 'getVhc';
   addPart: 'listParts';

@@ -10,7 +10,7 @@ import type { PageView } from '../customer/page/view';
 
 export type RecordEvent = OfferTables['reportEvents'] & { staffName: string | null };
 
-export interface RecordView extends Pick<PageView, 'dealership' | 'offer' | 'report'> {
+export interface RecordView extends Pick<PageView, 'dealership' | 'offer' | 'report' | 'agreedEarlier'> {
   job: Pick<PageView['job'], 'registration' | 'make' | 'model'> & { plannerRef: string; vin: string | null };
   reportId: string;
   sequence: number;
@@ -75,7 +75,7 @@ export function recordPage(view: RecordView, photos: Map<string, string>): strin
         report.confirmedAt
           ? [
               notice('ok', 'The customer has answered', signedBy(report, dealership)),
-              outcomeSummary(report.findings, dealership),
+              outcomeSummary(report.findings, dealership, view.agreedEarlier),
             ]
           : notice('recommended', 'Not confirmed', 'No work on this report has been approved.')
       }

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { agreedOutside } from '@workshop/core/report/offer';
 import { fromJson } from '../../platform/database/columns';
 import { conflict } from '../../platform/refusals';
 import type { Services } from '../../platform/services';
@@ -38,6 +39,7 @@ export async function gatherRecord(work: Work, reportId: string): Promise<Gather
       offer,
       report,
       reportId,
+      agreedEarlier: agreedOutside(reports, reportId),
       sequence: reports.indexOf(report) + 1,
       events,
       madeAt: work.now,

@@ -1,18 +1,20 @@
 import type { Confirmation } from '@workshop/core/api/customer-link';
-import type { DecisionList } from '@workshop/core/api/offer-records';
+import type { Decision, DecisionList } from '@workshop/core/api/offer-records';
 import { formatMoney, toMinor } from '@workshop/core/quote/money';
-import { chargeForChoices } from '@workshop/core/report/offer';
+import { priceDecisions } from '@workshop/core/quote/pricing';
 import { fromJson, toJson } from '../../platform/database/columns';
 import { conflict, notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
-import { confirmReport, toChoices, visitEnded } from '../reports/decide';
+import { confirmReport, toDecisions, visitEnded } from '../reports/decide';
 import { recordEvent } from '../reports/events';
-import { changeOffer, findingRows } from '../reports/queries';
+import { agreedEarlier, changeOffer, findingRows } from '../reports/queries';
 import type { Link } from '../reports/read-link';
 
 const confirmedAlready = () =>
   conflict('already_confirmed', 'This report has already been confirmed. Ring us to change anything.');
+
+const taken = (given?: Decision) => given?.decision === 'approved' && String(given.lineIds);
 
 export async function markOpened(work: Work, { row }: Link) {
   if (row.openedAt) return;
@@ -23,23 +25,21 @@ export async function markOpened(work: Work, { row }: Link) {
 export async function saveChoices(work: Work, { row, offer, job }: Link, decisions: DecisionList) {
   if (row.confirmedAt) throw confirmedAlready();
   if (job.closed) throw visitEnded();
-  const choices = { ...fromJson(row.choices), ...toChoices(offer, decisions) };
+  const choices = { ...fromJson(row.choices), ...toDecisions(offer, decisions) };
   await changeOffer(work.db, row.reportId, { choices: toJson(choices) });
 }
 
 export async function confirm(work: Work, link: Link, { name, decisions, total }: Confirmation, job: JobRow) {
   const { row, offer } = link;
   const saved = fromJson(row.choices);
-  const choices = decisions ? toChoices(offer, decisions) : saved;
-  const approved = chargeForChoices(offer.findings, choices).total;
+  const choices = decisions ? toDecisions(offer, decisions) : saved;
+  const approved = priceDecisions(offer.findings, choices, await agreedEarlier(work.db, row)).total;
   if (total !== undefined && toMinor(total) !== approved) {
     const now = formatMoney(approved, work.dealership.currency);
     throw conflict('total_changed', `The approved work comes to ${now}. Check it and confirm again.`);
   }
   if (row.confirmedAt) {
-    const sameWork = offer.findings.every(
-      ({ itemId }) => (choices[itemId] === 'approved') === (saved[itemId] === 'approved'),
-    );
+    const sameWork = offer.findings.every(({ itemId }) => taken(choices[itemId]) === taken(saved[itemId]));
     // A second tap, or a retry after a lost answer, has nothing to apologise for.
     if (sameWork && name === row.confirmedName) return;
     throw confirmedAlready();

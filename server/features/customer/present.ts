@@ -1,23 +1,23 @@
 import type { CustomerReport } from '@workshop/core/api/customer-link';
-import type { Choices } from '@workshop/core/api/offer-records';
 import { toIso, toIsoOrNull } from '@workshop/core/time/calendar';
 import { toDecimal } from '@workshop/core/quote/money';
-import { chargeOf } from '@workshop/core/report/offer';
+import { decisionsOf, priceDecisions, quotedFrom, shareOf } from '@workshop/core/quote/pricing';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
-import { findingRows, linkPath, toFinding } from '../reports/queries';
+import { agreedEarlier, findingRows, linkPath, toFinding } from '../reports/queries';
 import type { Link } from '../reports/read-link';
 import type { PageView } from './page/view';
 
 export async function viewOf(db: Database, { token, row, offer, dealership, job }: Link): Promise<PageView> {
   const findings = row.confirmedAt || job.closed ? await findingRows(db, row.reportId) : [];
-  const choices: Choices = fromJson(row.choices);
+  const choices = fromJson(row.choices);
   return {
     base: linkPath(token),
     dealership,
     job,
     offer,
     choices,
+    agreedEarlier: await agreedEarlier(db, row),
     report: {
       videoId: row.videoId,
       expiresAt: toIso(row.expiresAt),
@@ -36,20 +36,26 @@ export function toCustomerReport({
   job,
   offer,
   choices,
+  agreedEarlier,
   report,
 }: PageView): CustomerReport {
   const mediaUrl = (id: string) => `${base}/media/${id}`;
+  const standing = report.confirmedAt ? decisionsOf(report.findings) : choices;
+  const priced = priceDecisions(offer.findings, standing, agreedEarlier);
   const items = offer.findings.map((offered) => {
     const recorded = report.findings.find(({ itemId }) => itemId === offered.itemId);
+    const decision = recorded?.decision ?? choices[offered.itemId]?.decision ?? ('pending' as const);
     return {
       ...offered,
       photoUrls: offered.photoIds.map(mediaUrl),
-      priceTotal: toDecimal(chargeOf([offered]).total),
-      decision: recorded?.decision ?? choices[offered.itemId] ?? ('pending' as const),
+      priceTotal: toDecimal(
+        (decision === 'approved' ? shareOf(priced, offered) : quotedFrom([offered])).total,
+      ),
+      decision,
       bookingRequested: Boolean(recorded?.bookingRequestedAt),
     };
   });
-  const { total, vat } = chargeOf(items.filter(({ decision }) => decision === 'approved'));
+  const { total, vat } = priced;
   return {
     state: report.confirmedAt ? 'confirmed' : 'sent',
     dealership: { name: dealership.name, phone: dealership.phone, currency: dealership.currency },

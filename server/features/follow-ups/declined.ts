@@ -2,6 +2,9 @@ import type { EarlierWork, FollowUp } from '@workshop/core/api/follow-ups';
 import { DAY, dayAt, toIso, toIsoOrNull } from '@workshop/core/time/calendar';
 import { usualDueDate } from '@workshop/core/report/follow-ups';
 import { toDecimal } from '@workshop/core/quote/money';
+import type { OfferedLine } from '@workshop/core/api/offer-records';
+import { quotedFrom, settle } from '@workshop/core/quote/pricing';
+import { lineName } from '@workshop/core/report/offer';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferedFindingRow } from '../../platform/tables/offers';
@@ -11,7 +14,8 @@ const FOLLOWED_FOR = 180 * DAY;
 const MOST_FOLLOW_UPS = 200;
 
 /**
- * Priced findings that were not approved and still stand. One lapses when a later visit finds the same item OK or
+ * Priced findings that were not approved, or were approved for another visit, and still stand.
+ * One lapses when a later visit finds the same item OK or
  * offers it again. The job `viewedFrom` is not counted as such a visit, since the phone knows its health check better.
  */
 function outstandingFindings({ db }: Work, viewedFrom = '') {
@@ -24,7 +28,8 @@ function outstandingFindings({ db }: Work, viewedFrom = '') {
     .where('found.supersededBy', 'is', null)
     .where(({ or, and, eb }) =>
       or([
-        eb('found.decision', '=', 'declined'),
+        and([eb('found.decision', '=', 'declined'), eb('found.covered', '=', 0)]),
+        and([eb('found.decision', '=', 'approved'), eb('found.bookingRequestedAt', 'is not', null)]),
         and([eb('found.decision', '=', 'pending'), eb('jobs.status', 'in', ['complete', 'cancelled'])]),
       ]),
     )
@@ -59,16 +64,23 @@ function outstandingFindings({ db }: Work, viewedFrom = '') {
     );
 }
 
+/** The work to follow up: what waits for another visit, or else the least that approving would have taken. */
+function linesToFollow(row: OfferedFindingRow): OfferedLine[] {
+  const finding = { ...row, lines: fromJson(row.lines), takenLineIds: fromJson(row.takenLineIds) };
+  const lines =
+    row.decision === 'approved'
+      ? settle([finding]).lines.filter(({ free }) => free === 'another_visit')
+      : quotedFrom([finding]).lines;
+  return lines.map(({ line }) => line);
+}
+
+const ANSWERS = { pending: 'unanswered', approved: 'approved', declined: 'declined' } as const;
+
 const present = (row: OfferedFindingRow) => ({
   ...row,
-  work: fromJson(row.lines).map(({ name }) => name),
-  price: toDecimal(row.price),
-  answer:
-    row.decision === 'pending'
-      ? ('unanswered' as const)
-      : row.amendment === 'defer'
-        ? ('deferred' as const)
-        : ('declined' as const),
+  work: linesToFollow(row).map(lineName),
+  price: toDecimal(row.decision === 'approved' ? row.later : row.price),
+  answer: row.amendment === 'defer' ? ('deferred' as const) : ANSWERS[row.decision],
   offeredAt: toIso(row.offeredAt),
 });
 
@@ -92,7 +104,7 @@ export async function earlierWork(work: Work, job: JobRow): Promise<EarlierWork[
     ...present(row),
     key: row.key,
     note: row.note,
-    lines: fromJson(row.lines).map(({ id, name }) => ({
+    lines: linesToFollow(row).map(({ id, name }) => ({
       name,
       menuItemId: quoted.find((line) => line.id === id)?.menuItemId ?? null,
     })),

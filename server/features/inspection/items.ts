@@ -10,6 +10,7 @@ import {
   ONE_OFF_GROUP,
   restOkStep,
 } from '@workshop/core/vhc/edits';
+import { isFinding } from '@workshop/core/vhc/findings';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
@@ -37,6 +38,9 @@ function lateness({ user }: UserWork, job: JobRow): Pick<Partial<VhcItem>, 'chan
   return worksOn(job, user.id) ? {} : { changedAfter: 'moved' };
 }
 
+/** A technician has the credit for what they check. A controller's correction takes none. */
+const credit = ({ user }: UserWork) => (user.role === 'technician' ? { checkedBy: user.id } : {});
+
 const tapsOf = ({ taps }: Pick<VhcItemRow, 'taps'>) => (taps === null ? {} : fromJson(taps));
 
 export async function updateItem(work: UserWork, id: string, asked: ItemChanges): Promise<VhcItem> {
@@ -54,6 +58,7 @@ export async function updateItem(work: UserWork, id: string, asked: ItemChanges)
     .set({
       ...changes,
       ...late,
+      ...(changes.status && !(row.checkedBy && isFinding(row.status)) && credit(work)),
       readings: readings && toJson(readings),
       priceRequestedAt: priceRequest ? work.tappedAt : undefined,
       taps: toJson(taps),
@@ -80,7 +85,7 @@ export async function markRestOk(work: UserWork, jobId: string, itemIds: string[
   if (ids.length === 0) return;
   await work.db
     .updateTable('vhcItems')
-    .set({ status: to, ...lateness(work, job) })
+    .set({ status: to, ...credit(work), ...lateness(work, job) })
     .where('id', 'in', ids)
     .execute();
   await vhcEdited(work, job);
@@ -116,6 +121,7 @@ export async function addFinding(
         label,
         status,
         note: note || null,
+        ...credit(work),
         ...lateness(work, job),
       })
       .onConflict((existing) => existing.doNothing())

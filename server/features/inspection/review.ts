@@ -3,7 +3,8 @@ import type { ReviewEntry } from '@workshop/core/api/vhc';
 import type { Vhc, VhcReport } from '@workshop/core/api/vhc-records';
 import { toIso } from '@workshop/core/time/calendar';
 import { toDecimal } from '@workshop/core/quote/money';
-import { buildOffer, chargeOf, revisionOf } from '@workshop/core/report/offer';
+import { quotedFrom } from '@workshop/core/quote/pricing';
+import { buildOffer, revisionOf } from '@workshop/core/report/offer';
 import { allSet, SET_ALL_ITEMS } from '@workshop/core/vhc/review';
 import { openPriceRequests } from '@workshop/core/vhc/findings';
 import type { UserWork } from '../../platform/http/implement';
@@ -115,7 +116,7 @@ export async function reviewQueue(work: Work): Promise<ReviewEntry[]> {
       waitingSince: toIso(waits.get(job.id) ?? work.now),
       urgent: findings.filter(({ status }) => status === 'urgent').length,
       recommended: findings.filter(({ status }) => status === 'recommended').length,
-      quoted: toDecimal(chargeOf(findings).total),
+      quoted: toDecimal(quotedFrom(findings).total),
       priceRequests: openPriceRequests(items),
     });
   }

@@ -17,7 +17,7 @@ const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   jobs: { by: 'id', text: ['description'] },
   jobLines: { by: 'jobId', text: ['description'] },
   vhcItems: { by: 'jobId', text: ['label', 'note', 'priceRequest'] },
-  quoteLines: { by: 'jobId', text: ['name'] },
+  quoteLines: { by: 'jobId', text: ['name', 'discountReason'] },
   vhcReports: { by: 'jobId', text: ['sendBackNote'] },
   offers: { by: 'jobId', json: ['content'] },
   offeredFindings: { by: 'jobId', text: ['label'], json: ['lines'] },

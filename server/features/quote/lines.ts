@@ -1,12 +1,14 @@
-import type { OneOffLine, PricedWork } from '@workshop/core/api/vhc';
+import type { LineChanges, OneOffLine, PricedWork } from '@workshop/core/api/vhc';
 import type { QuoteLine } from '@workshop/core/api/vhc-records';
 import { fitsVehicle } from '@workshop/core/quote/menu';
-import { toMinor } from '@workshop/core/quote/money';
-import { priceMenuItem, priceWork } from '@workshop/core/quote/lines';
-import { isFinding } from '@workshop/core/vhc/findings';
-import { toFlag } from '../../platform/database/columns';
+import { changedLine, lineErrors, sameTerms } from '@workshop/core/quote/changes';
+import { MOST_MONEY, toDecimal, toMinor } from '@workshop/core/quote/money';
+import { type LineRequest, newLine, priceMenuItem, priceWork } from '@workshop/core/quote/lines';
+import { unitPriceOf } from '@workshop/core/quote/pricing';
+import { isFinding, linesTotal } from '@workshop/core/vhc/findings';
+import { toFlag, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
-import { conflict, notFound } from '../../platform/refusals';
+import { conflict, forbidden, invalidField, notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import { presentJob } from '../jobs/read';
 import { findMenuItem } from '../menu/menu';
@@ -16,26 +18,71 @@ import { toQuoteLine } from '../vhc/queries';
 
 const MAX_LINES = 20;
 
-interface NewLine {
-  id: string;
-  vhcItemId: string;
-  menuItemId?: string;
+interface NewLine extends LineRequest {
   replaces?: string[];
   shown?: Pick<PricedWork, 'priceTotal'>;
 }
 
-async function deleteLines({ db }: UserWork, lines: QuoteLine[]) {
-  for (const { id, decision } of lines) {
-    if (decision === 'approved') {
-      throw conflict('line_approved', 'The customer has approved this work. A controller can cancel it.');
-    }
-    await db.deleteFrom('quoteLines').where('id', '=', id).execute();
+function refuseIfApproved({ decision }: QuoteLine) {
+  if (decision === 'approved') {
+    throw conflict('line_approved', 'The customer has approved this work. A controller can cancel it.');
   }
 }
 
-async function addLine(work: UserWork, line: NewLine, price: (job: JobRow) => Promise<PricedWork>) {
+async function deleteLines({ db }: UserWork, lines: QuoteLine[]) {
+  for (const line of lines) {
+    refuseIfApproved(line);
+    await db.deleteFrom('quoteLines').where('id', '=', line.id).execute();
+  }
+}
+
+const toMinorOrNull = (amount: string | null) => (amount === null ? null : toMinor(amount));
+
+/** The columns that a change to a line can touch. */
+const termColumns = (line: QuoteLine) => ({
+  qty: line.qty,
+  offeredAs: line.offeredAs,
+  priceTotal: toMinor(line.priceTotal),
+  vat: toMinor(line.vat),
+  labourMinutes: line.labourMinutes,
+  priceShown: toMinorOrNull(line.priceShown),
+  priceBefore: toMinorOrNull(line.priceBefore),
+  vatBefore: toMinorOrNull(line.vatBefore),
+  discountPercent: line.discountPercent,
+  discountReason: line.discountReason,
+  includes: toJson(line.includes),
+  oncePerJob: toFlag(line.oncePerJob),
+});
+
+/** The line as changed, unless the change is not this user's to make or passes a limit. */
+async function checkedChange(work: UserWork, jobId: string, line: QuoteLine, changes: LineChanges) {
+  const { role } = work.user;
+  const errors = lineErrors(line, changes, role);
+  if (errors.discount && role !== 'controller') throw forbidden(`${errors.discount}.`);
+  for (const [field, message] of Object.entries(errors)) throw invalidField(field, message);
+
+  const changed = changedLine(line, changes);
+  const rows = await work.db.selectFrom('quoteLines').selectAll().where('jobId', '=', jobId).execute();
+  const others = rows.filter(({ id }) => id !== line.id).map(toQuoteLine);
+  const grows = others.length === rows.length || toMinor(changed.priceTotal) > toMinor(line.priceTotal);
+  if (grows && linesTotal([...others, changed]) > MOST_MONEY) {
+    throw conflict('quote_too_large', `A job's quote can come to ${toDecimal(MOST_MONEY)} at most.`);
+  }
+  // Saying that cheap work includes dear work would be a technician's way to cut a price.
+  const added = changed.includes.filter((key) => !line.includes.includes(key));
+  const dearer = others.find(
+    (other) => added.includes(other.workKey ?? '') && unitPriceOf(other) > unitPriceOf(line),
+  );
+  if (dearer && role !== 'controller') {
+    throw forbidden(`${dearer.name} costs more than ${line.name}, so only a controller can include it.`);
+  }
+  return changed;
+}
+
+/** Every line is added here. `price` gives the work for a quantity of one. */
+export async function addLine(work: UserWork, line: NewLine, price: (job: JobRow) => Promise<PricedWork>) {
   const { db } = work;
-  const { id, vhcItemId, menuItemId, replaces = [], shown } = line;
+  const { id, vhcItemId, menuItemId, replaces = [], shown, qty, offeredAs, discount } = line;
   const { job, item } = await lockItem(work, vhcItemId);
   const repeated = item.quoteLines.find((each) => each.id === id);
   if (repeated) return repeated;
@@ -48,23 +95,20 @@ async function addLine(work: UserWork, line: NewLine, price: (job: JobRow) => Pr
   }
   await deleteLines(work, replaced);
 
-  const priced = await price(job);
-  const priceTotal = toMinor(priced.priceTotal);
-  const priceShown = shown && toMinor(shown.priceTotal);
+  const one = newLine({ id, vhcItemId, menuItemId }, await price(job));
+  const priced = await checkedChange(work, job.id, one, { qty, offeredAs, discount });
+  const differs = shown && toMinor(shown.priceTotal) !== unitPriceOf(priced);
   const row = await db
     .insertInto('quoteLines')
     .values(({ selectFrom }) => ({
       ...priced,
-      id,
+      ...termColumns(priced),
       jobId: job.id,
-      vhcItemId,
-      menuItemId,
       position: selectFrom('quoteLines')
         .select(({ eb, fn }) => eb(fn.coalesce(fn.max('position'), eb.lit(0)), '+', 1).as('next'))
         .where('jobId', '=', job.id),
-      priceTotal,
-      vat: toMinor(priced.vat),
-      priceShown: priceShown === priceTotal ? null : priceShown,
+      priceShown: differs ? toMinor(shown.priceTotal) * priced.qty : null,
+      tyre: priced.tyre && toJson(priced.tyre),
       needsParts: toFlag(priced.needsParts),
     }))
     .onConflict((existing) => existing.doNothing())
@@ -92,10 +136,10 @@ export const quoteMenuItem = (work: UserWork, line: NewLine & { menuItemId: stri
     return priceMenuItem(menuItem, work.dealership);
   });
 
-export const quoteOneOff = (work: UserWork, line: OneOffLine & Pick<NewLine, 'id' | 'vhcItemId'>) =>
+export const quoteOneOff = (work: UserWork, line: OneOffLine & LineRequest) =>
   addLine(work, line, async () => priceWork(line, toMinor(line.price), work.dealership));
 
-export async function removeLine(work: UserWork, id: string) {
+async function lockLine(work: UserWork, id: string) {
   const found = await work.db
     .selectFrom('quoteLines')
     .select('vhcItemId')
@@ -103,9 +147,22 @@ export async function removeLine(work: UserWork, id: string) {
     .executeTakeFirst();
   if (!found) throw notFound('That line');
   const { job, item } = await lockItem(work, found.vhcItemId);
-  await deleteLines(
-    work,
-    item.quoteLines.filter((line) => line.id === id),
-  );
+  const line = item.quoteLines.find((each) => each.id === id);
+  if (!line) throw notFound('That line');
+  return { job, line };
+}
+
+export async function changeLine(work: UserWork, id: string, changes: LineChanges): Promise<QuoteLine> {
+  const { job, line } = await lockLine(work, id);
+  refuseIfApproved(line);
+  const changed = await checkedChange(work, job.id, line, changes);
+  await work.db.updateTable('quoteLines').set(termColumns(changed)).where('id', '=', id).execute();
+  if (!sameTerms(line, changed)) await vhcEdited(work, job);
+  return changed;
+}
+
+export async function removeLine(work: UserWork, id: string) {
+  const { job, line } = await lockLine(work, id);
+  await deleteLines(work, [line]);
   await vhcEdited(work, job);
 }

@@ -1,10 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';
-import { quoteMenuItem, quoteOneOff, removeLine } from './lines';
+import { changeLine, quoteMenuItem, quoteOneOff, removeLine } from './lines';
 
 export function quoteRoutes(app: FastifyInstance) {
   implement(app, 'addQuoteLine', (work, { body }) => quoteMenuItem(work, body));
   implement(app, 'addOneOffLine', (work, { body }) => quoteOneOff(work, body));
+  implement(app, 'updateQuoteLine', (work, { params, body }) => changeLine(work, params.id, body));
   implement(app, 'removeQuoteLine', async (work, { params }) => {
     await removeLine(work, params.id);
     return { ok: true };

@@ -9,7 +9,7 @@ import { clearFindings, withdrawLinks, withdrawReport } from './withdraw';
 
 /**
  * Keeps a locked job's reports true to its health check: a link that offers work which has since been
- * removed is withdrawn, and a further report exists exactly while there is something new to send.
+ * removed or changed is withdrawn, and a further report exists exactly while there is something new to send.
  */
 export async function reconcileReports(work: Work, job: JobRow) {
   const { db } = work;
@@ -31,7 +31,7 @@ export async function reconcileReports(work: Work, job: JobRow) {
   } else if (offers.some(({ reportId }) => reportId === latest.id)) {
     const lost = latest.findings.filter((sent) => hasLostWork([sent], offer)).map(({ itemId }) => itemId);
     if (lost.length > 0) {
-      await withdrawReport(work, job, latest.id, 'Offered work was removed.');
+      await withdrawReport(work, job, latest.id, 'Offered work was removed or changed.');
       await clearFindings(work, jobId, latest.id, lost);
     }
     // A further report that was taken back keeps its record, but with nothing left on it, it need not go again.

@@ -1,9 +1,10 @@
-import type { Choice, Choices, DecisionList, Offer } from '@workshop/core/api/offer-records';
+import type { Choice, Decision, DecisionList, Decisions, Offer } from '@workshop/core/api/offer-records';
 import type { amendmentForm, spokenDecision } from '@workshop/core/api/reports';
 import type { AmendmentKind, ConfirmationMethod } from '@workshop/core/api/vhc-records';
 import { dayAt } from '@workshop/core/time/calendar';
 import { formatMoney } from '@workshop/core/quote/money';
-import { chargeForChoices, isPriced, workName } from '@workshop/core/report/offer';
+import { addUp, decisionError, linesTaken, type Quoted } from '@workshop/core/quote/pricing';
+import { isPriced, isStillQuoted } from '@workshop/core/report/offer';
 import { isClosed } from '@workshop/core/report/progress';
 import { briefDay, methodWords, momentInWords } from '@workshop/core/report/words';
 import { allSet, SET_ALL_ITEMS } from '@workshop/core/vhc/review';
@@ -16,23 +17,56 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { loadItems } from '../vhc/queries';
 import { reconcileReports } from './after-edit';
-import { applyDecision } from './approved-work';
+import { applyDecisions } from './approved-work';
 import { recordEvent } from './events';
 import { freeze } from './freeze';
 import { changeOffer, findingRows, type JobReport, toFinding } from './queries';
+import { offerInWords, takenInWords } from './record-words';
 import { alreadyConfirmed, currentOffer, NO_HOLD } from './send';
 import { stopLink } from './withdraw';
 
 export const visitEnded = () =>
   conflict('visit_ended', 'This visit has ended, so no more work can be added to it.');
 
+/** A decision that can stand, naming only its choice and extras, in the order offered. */
+function checked(finding: Quoted & { label: string }, given: Decision, field: string): Decision {
+  const error = decisionError(finding, given);
+  if (error) throw invalidField(field, `${finding.label}: ${error}`);
+  const options = linesTaken(finding, given.lineIds).filter(({ offeredAs }) => offeredAs !== 'needed');
+  const { decision } = given;
+  return decision === 'approved' && options.length
+    ? { decision, lineIds: options.map(({ id }) => id) }
+    : { decision };
+}
+
 /** Nobody can decide on what they were not shown. */
-export function toChoices({ findings }: Offer, decisions: DecisionList): Choices {
-  const priced = new Set(findings.filter(isPriced).map(({ itemId }) => itemId));
-  if (decisions.some(({ itemId }) => !priced.has(itemId))) {
-    throw invalidField('decisions', 'That item has no priced work on this report.');
-  }
-  return Object.fromEntries(decisions.map(({ itemId, decision }) => [itemId, decision]));
+export function toDecisions({ findings }: Offer, decisions: DecisionList): Decisions {
+  return Object.fromEntries(
+    decisions.map((given) => {
+      const finding = findings.find((each) => each.itemId === given.itemId && isPriced(each));
+      if (!finding) throw invalidField('decisions', 'That item has no priced work on this report.');
+      return [given.itemId, checked(finding, given, 'decisions')];
+    }),
+  );
+}
+
+type Settled = Awaited<ReturnType<typeof applyDecisions>>;
+
+/** The record's lines for other findings whose charge has moved, and the job's total if it is not just this report's. */
+function knockOns(
+  { before, after }: Settled,
+  isOwn: (finding: { reportId: string; itemId: string }) => boolean,
+  currency: string,
+) {
+  const moved = after.lines.filter(
+    ({ finding, line, free }) =>
+      !isOwn(finding) && before.lines.some((old) => old.line.id === line.id && old.free !== free),
+  );
+  if (moved.length === 0) return [];
+  return [
+    ...moved.map((taken) => `Now ${takenInWords(taken, currency)}`),
+    `Extra work on this visit: ${formatMoney(after.total, currency)}`,
+  ];
 }
 
 interface Signature {
@@ -46,19 +80,26 @@ export async function confirmReport(
   work: Work,
   job: JobRow,
   reportId: string,
-  choices: Choices,
+  choices: Decisions,
   signed: Signature,
 ) {
   const { db, dealership } = work;
-  const money = (amount: number) => formatMoney(amount, dealership.currency);
-  const rows = (await findingRows(db, reportId)).filter((row) => row.priced);
-  const detail = [`Given ${methodWords[signed.method]} on ${momentInWords(signed.at, dealership.timeZone)}.`];
-  for (const row of rows) {
-    const decision = choices[row.itemId] ?? 'declined';
-    await applyDecision(work, job, row, { decision });
-    detail.push(`${workName(toFinding(row))}, ${money(row.price)}: ${choices[row.itemId] ?? 'not approved'}`);
-  }
-  detail.push(`Total approved: ${money(chargeForChoices(rows.map(toFinding), choices).total)}`);
+  const { currency, timeZone } = dealership;
+  const findings = (await findingRows(db, reportId)).map(toFinding).filter(isPriced);
+  const all = findings.map(({ itemId }) => [itemId, choices[itemId] ?? { decision: 'declined' }] as const);
+  const settled = await applyDecisions(work, job, reportId, Object.fromEntries(all));
+  const taken = settled.after.lines.filter(({ finding }) => finding.reportId === reportId);
+  const detail = [
+    `Given ${methodWords[signed.method]} on ${momentInWords(signed.at, timeZone)}.`,
+    ...findings.flatMap((finding) => {
+      const decision = choices[finding.itemId]?.decision ?? 'not approved';
+      if (decision !== 'approved') return `${offerInWords(finding, currency, ',')}: ${decision}`;
+      const own = taken.filter((each) => each.finding.itemId === finding.itemId);
+      return own.map((each) => `${takenInWords(each, currency)}: approved`);
+    }),
+    `Total approved: ${formatMoney(addUp(taken).total, currency)}`,
+    ...knockOns(settled, (finding) => finding.reportId === reportId, currency),
+  ];
 
   await changeOffer(db, reportId, {
     choices: toJson(choices),
@@ -89,7 +130,7 @@ export async function recordSpokenDecision(
   if (!allSet(items)) throw conflict('not_ready', SET_ALL_ITEMS);
 
   const offer = currentOffer(items, subject, spoken.revision);
-  const choices = toChoices(offer, spoken.decisions);
+  const choices = toDecisions(offer, spoken.decisions);
   await stopLink(work, report.id, `The decision was given ${methodWords[spoken.method]}.`);
   await freeze(work, job, report.id, { offer, videoId: report.videoId }, null);
   await changeOffer(work.db, report.id, { callRequestedAt: null });
@@ -106,7 +147,7 @@ export async function amendDecision(
   work: UserWork,
   { job, report }: JobReport,
   itemId: string,
-  { kind, reason, name, until }: z.infer<typeof amendmentForm>,
+  { kind, reason, name, until, lineIds }: z.infer<typeof amendmentForm>,
 ) {
   const { currency, timeZone } = work.dealership;
   if (report.state !== 'confirmed')
@@ -120,24 +161,38 @@ export async function amendDecision(
   const deferredUntil = kind === 'defer' ? (until ?? null) : null;
   if (deferredUntil && deferredUntil <= dayAt(work.now, timeZone))
     throw invalidField('until', 'Choose a later day');
-  const repeat = kind === 'approve' ? row.decision === 'approved' : row.amendment === kind;
+  const finding = toFinding(row);
+  const decided = checked(finding, { decision, lineIds: lineIds ?? finding.takenLineIds }, 'lineIds');
+  const sameWork =
+    row.decision === 'approved' && String(decided.lineIds ?? []) === String(finding.takenLineIds);
+  const repeat = kind === 'approve' ? sameWork : row.amendment === kind;
   if (repeat && row.deferredUntil === deferredUntil)
     throw conflict('no_change', `This item is already ${word}.`);
   if (kind === 'approve') {
     if (isClosed(job)) throw visitEnded();
     const item = (await loadItems(work.db, job.id)).find(({ id }) => id === itemId);
-    const quoted = item ? offeredLines(item) : [];
-    if (!toFinding(row).lines.every((line) => quoted.some(({ id }) => id === line.id))) {
+    if (!isStillQuoted(linesTaken(finding, decided.lineIds), item ? offeredLines(item) : [])) {
       throw conflict(
         'no_longer_quoted',
-        'This work is no longer on the health check. Quote it again and send that.',
+        'This work is no longer on the health check as it was offered. Quote it again and send that.',
       );
     }
   }
 
-  await applyDecision(work, job, row, { decision, amendment: kind, deferredUntil });
+  const settled = await applyDecisions(work, job, report.id, {
+    [itemId]: { ...decided, amendment: kind, deferredUntil },
+  });
+  const isOwn = (each: { reportId: string; itemId: string }) =>
+    each.reportId === report.id && each.itemId === itemId;
+  const lines = settled[kind === 'approve' ? 'after' : 'before'].lines.filter((taken) =>
+    isOwn(taken.finding),
+  );
+  const what =
+    lines.map((taken) => takenInWords(taken, currency)).join(' + ') || offerInWords(finding, currency, ',');
   const change = `${word}${deferredUntil ? ` until ${briefDay(deferredUntil)}` : ''}`;
-  const detail = `${workName(toFinding(row))}, ${formatMoney(row.price, currency)}: ${change}\nReason: ${reason}`;
+  const detail = [`${what}: ${change}`, `Reason: ${reason}`, ...knockOns(settled, isOwn, currency)].join(
+    '\n',
+  );
   await recordEvent(work, report.id, 'amended', { person: name || null, detail });
   await reconcileReports(work, job);
 }

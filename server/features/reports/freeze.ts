@@ -1,6 +1,6 @@
 import type { Offer } from '@workshop/core/api/offer-records';
-import { formatMoney } from '@workshop/core/quote/money';
-import { chargeOf, isPriced, minutesOf, revisionOf, workName } from '@workshop/core/report/offer';
+import { quotedFrom, shareOf } from '@workshop/core/quote/pricing';
+import { isPriced, revisionOf } from '@workshop/core/report/offer';
 import { LINK_LIFETIME } from '@workshop/core/report/progress';
 import { toFlag, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
@@ -8,6 +8,8 @@ import type { OfferedFindingRow } from '../../platform/tables/offers';
 import { newToken } from '../../platform/tokens';
 import type { Work } from '../../platform/work';
 import { recordEvent } from './events';
+import { agreedEarlier } from './queries';
+import { offerInWords } from './record-words';
 import { clearFindings, stopLink } from './withdraw';
 
 interface Frozen {
@@ -15,7 +17,33 @@ interface Frozen {
   videoId: string | null;
 }
 
-async function listFindings(work: Work, job: JobRow, reportId: string, { findings }: Offer) {
+/** Who set each item, and who set most of them. A check that no technician touched is credited to the job's own. */
+async function creditFor({ db }: Work, job: JobRow) {
+  const items = await db
+    .selectFrom('vhcItems')
+    .select(['id', 'checkedBy'])
+    .where('jobId', '=', job.id)
+    .execute();
+  const checkers = items.flatMap(({ checkedBy }) => checkedBy ?? []);
+  const count = (techId: string) => checkers.filter((each) => each === techId).length;
+  const [busiest] = [...new Set(checkers)].sort((one, other) => count(other) - count(one));
+  const earlier = await db
+    .selectFrom('offers')
+    .select('techId')
+    .where('jobId', '=', job.id)
+    .orderBy('firstSentAt')
+    .executeTakeFirst();
+  const techId = earlier?.techId ?? busiest ?? job.allocatedTechId;
+  return { techId, finderOf: (itemId: string) => items.find(({ id }) => id === itemId)?.checkedBy ?? techId };
+}
+
+async function listFindings(
+  work: Work,
+  job: JobRow,
+  reportId: string,
+  { findings }: Offer,
+  finderOf: (itemId: string) => string | null,
+) {
   const asked = await work.db
     .selectFrom('offeredFindings')
     .select(['itemId', 'bookingRequestedAt'])
@@ -37,15 +65,16 @@ async function listFindings(work: Work, job: JobRow, reportId: string, { finding
     .where('decision', '!=', 'approved')
     .where('supersededBy', 'is', null)
     .execute();
+  const quote = quotedFrom(findings, await agreedEarlier(work.db, { jobId: job.id, reportId }));
   const rows = findings.map((finding, position): OfferedFindingRow => {
     const { itemId, label, status, lines } = finding;
-    const { total, vat } = chargeOf([finding]);
+    const { total, vat, minutes } = quotedFrom([finding]);
     return {
       reportId,
       itemId,
       dealershipId: job.dealershipId,
       jobId: job.id,
-      techId: job.allocatedTechId,
+      techId: finderOf(itemId),
       position,
       label,
       status,
@@ -53,7 +82,12 @@ async function listFindings(work: Work, job: JobRow, reportId: string, { finding
       priced: toFlag(isPriced(finding)),
       price: total,
       vat,
-      minutes: minutesOf([finding]),
+      minutes,
+      quoted: shareOf(quote, finding).total,
+      discount: 0,
+      later: 0,
+      covered: 0,
+      takenLineIds: toJson([]),
       offeredAt: work.now,
       decision: 'pending',
       decidedAt: null,
@@ -75,6 +109,7 @@ export async function freeze(
   token: string | null,
 ) {
   const { db, now } = work;
+  const { techId, finderOf } = await creditFor(work, job);
   const fresh = {
     content: toJson(frozen.offer),
     revision: revisionOf(frozen.offer),
@@ -90,10 +125,10 @@ export async function freeze(
   };
   await db
     .insertInto('offers')
-    .values({ ...fresh, reportId, dealershipId: job.dealershipId, jobId: job.id, firstSentAt: now })
+    .values({ ...fresh, reportId, techId, dealershipId: job.dealershipId, jobId: job.id, firstSentAt: now })
     .onConflict((existing) => existing.column('reportId').doUpdateSet(fresh))
     .execute();
-  await listFindings(work, job, reportId, frozen.offer);
+  await listFindings(work, job, reportId, frozen.offer, finderOf);
   await db
     .updateTable('vhcReports')
     .set({ state: 'sent', sendBackNote: null, setback: null, heldRevision: null, heldBy: null })
@@ -114,10 +149,7 @@ export async function publish(work: Work, job: JobRow, reportId: string, frozen:
   await freeze(work, job, reportId, frozen, token);
   const prices = frozen.offer.findings
     .filter(isPriced)
-    .map(
-      (finding) =>
-        `${workName(finding)}: ${formatMoney(chargeOf([finding]).total, work.dealership.currency)}`,
-    );
+    .map((finding) => offerInWords(finding, work.dealership.currency));
   await recordEvent(work, reportId, 'sent', { detail: prices.join('\n') || 'No priced work.' });
   return token;
 }

@@ -2,12 +2,15 @@ import { openStatuses } from '@workshop/core/api/jobs';
 import type { ReportOverview } from '@workshop/core/api/reports';
 import { DAY, dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/time/calendar';
 import { sum, toDecimal } from '@workshop/core/quote/money';
+import { quotedFrom, settle } from '@workshop/core/quote/pricing';
+import { lineName } from '@workshop/core/report/offer';
 import { isClosed } from '@workshop/core/report/progress';
 import type { ExpressionBuilder } from 'kysely';
 import type { UserWork } from '../../platform/http/implement';
 import type { Tables } from '../../platform/tables';
+import type { OfferedFindingRow } from '../../platform/tables/offers';
 import { workedOnBy } from '../jobs/technicians';
-import { stateAt } from './queries';
+import { stateAt, toFinding } from './queries';
 
 /** `via` is the table whose index should lead, so that the cost follows today's work and not the years before. */
 function offersInView({ db, dealership, user }: UserWork, via: 'offers' | 'jobs' = 'offers') {
@@ -57,10 +60,21 @@ export const isSold = ({ and, eb, selectFrom }: ExpressionBuilder<Tables, 'offer
 async function totalsSince(work: UserWork, since: number) {
   const total = latestFindings(work)
     .$if(work.user.role === 'technician', (query) => query.where('techId', '=', work.user.id))
-    .select((findings) => findings.fn.sum<number | null>('price').as('price'));
+    .select(({ fn }) => [
+      fn.sum<number | null>('price').as('price'),
+      fn.sum<number | null>('quoted').as('quoted'),
+    ]);
   const quoted = await total.where('offeredAt', '>=', since).executeTakeFirstOrThrow();
   const approved = await total.where('decidedAt', '>=', since).where(isSold).executeTakeFirstOrThrow();
-  return { quoted: toDecimal(quoted.price ?? 0), approved: toDecimal(approved.price ?? 0) };
+  return { quoted: toDecimal(quoted.quoted ?? 0), approved: toDecimal(approved.price ?? 0) };
+}
+
+/** The names of what a report's approvals took, for today and for another visit. */
+function workTaken(approved: OfferedFindingRow[]) {
+  const { lines } = settle(approved.map(toFinding));
+  const named = (why: 'another_visit' | null) =>
+    lines.filter(({ free }) => free === why).map(({ line }) => lineName(line));
+  return { taken: named(null), later: named('another_visit') };
 }
 
 export async function reportOverview(work: UserWork): Promise<ReportOverview> {
@@ -74,10 +88,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     .execute();
   const reportIds = offers.map(({ reportId }) => reportId);
   const findings = reportIds.length
-    ? await pricedFindings(work)
-        .select(['reportId', 'decision', 'price', 'minutes'])
-        .where('reportId', 'in', reportIds)
-        .execute()
+    ? await pricedFindings(work).selectAll().where('reportId', 'in', reportIds).execute()
     : [];
   const reports = offers.map((offer) => {
     const own = findings.filter(({ reportId }) => reportId === offer.reportId);
@@ -85,6 +96,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     return { ...offer, pending, approved: own.filter(({ decision }) => decision === 'approved') };
   });
   const priceOf = (rows: typeof findings) => toDecimal(sum(rows.map(({ price }) => price)));
+  const quoteOf = (rows: typeof findings) => toDecimal(sum(rows.map(({ quoted }) => quoted)));
 
   // A report with nothing to decide holds no car up. One that was taken back does, until it goes out again.
   const waiting = reports
@@ -105,13 +117,14 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
   return {
     totals: {
       ...(await totalsSince(work, today)),
-      waiting: priceOf(waiting.flatMap(({ pending }) => pending)),
+      waiting: quoteOf(waiting.flatMap(({ pending }) => pending)),
     },
     waiting: waiting.map((report) => ({
       ...report,
       state: stateAt(work.now, report.state, report.expiresAt),
       linkToken: report.expiresAt > work.now ? report.token : null,
-      total: priceOf(report.pending),
+      total: quoteOf(report.pending),
+      from: quotedFrom(report.pending.map(toFinding)).from,
       waitingSince: toIso(report.since),
       sentAt: toIso(report.sentAt),
       openedAt: toIsoOrNull(report.openedAt),
@@ -120,6 +133,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     answers: answered.map((report) => ({
       ...report,
       confirmedAt: toIso(report.confirmedAt),
+      ...workTaken(report.approved),
       approvedCount: report.approved.length,
       approved: priceOf(report.approved),
       minutes: sum(report.approved.map(({ minutes }) => minutes)),

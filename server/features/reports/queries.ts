@@ -18,6 +18,7 @@ export const toFinding = (row: OfferedFindingRow): ReportFinding => ({
   status: row.status,
   lines: fromJson(row.lines),
   decision: row.decision,
+  takenLineIds: fromJson(row.takenLineIds),
   amendment: row.amendment,
   deferredUntil: row.deferredUntil,
   bookingRequestedAt: toIsoOrNull(row.bookingRequestedAt),
@@ -26,6 +27,28 @@ export const toFinding = (row: OfferedFindingRow): ReportFinding => ({
 
 export const findingRows = (db: Database, reportId: string) =>
   db.selectFrom('offeredFindings').selectAll().where('reportId', '=', reportId).orderBy('position').execute();
+
+/** The findings of all a job's reports, in the order that pricing them as one needs. */
+export async function jobFindings(db: Database, jobId: string) {
+  const rows = await db
+    .selectFrom('offeredFindings')
+    .innerJoin('vhcReports', 'vhcReports.id', 'offeredFindings.reportId')
+    .selectAll('offeredFindings')
+    .where('offeredFindings.jobId', '=', jobId)
+    .orderBy('sequence')
+    .orderBy('position')
+    .execute();
+  return rows.map((row) => ({ reportId: row.reportId, ...toFinding(row) }));
+}
+
+/** What the job's other reports have approved. */
+export const agreedEarlier = async (
+  db: Database,
+  { jobId, reportId }: Pick<OfferRow, 'jobId' | 'reportId'>,
+) =>
+  (await jobFindings(db, jobId)).filter(
+    (finding) => finding.reportId !== reportId && finding.decision === 'approved',
+  );
 
 export const findOffer = (db: Database, reportId: string) =>
   db.selectFrom('offers').selectAll().where('reportId', '=', reportId).executeTakeFirst();

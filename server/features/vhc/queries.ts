@@ -6,11 +6,18 @@ import type { Database } from '../../platform/database/open';
 import { notFound } from '../../platform/refusals';
 import type { QuoteLineRow, VhcItemRow } from '../../platform/tables/vhc';
 
+const toDecimalOrNull = (amount: number | null) => (amount === null ? null : toDecimal(amount));
+
 export const toQuoteLine = (row: QuoteLineRow): QuoteLine => ({
   ...row,
   priceTotal: toDecimal(row.priceTotal),
   vat: toDecimal(row.vat),
-  priceShown: row.priceShown === null ? null : toDecimal(row.priceShown),
+  priceShown: toDecimalOrNull(row.priceShown),
+  priceBefore: toDecimalOrNull(row.priceBefore),
+  vatBefore: toDecimalOrNull(row.vatBefore),
+  includes: fromJson(row.includes),
+  oncePerJob: row.oncePerJob === 1,
+  tyre: row.tyre && fromJson(row.tyre),
   needsParts: row.needsParts === 1,
 });
 

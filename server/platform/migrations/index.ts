@@ -19,6 +19,7 @@ import { vehicleIdentity } from './016-vehicle-identity';
 import { plannerNames } from './017-planner-names';
 import { dmsFiles } from './018-dms-files';
 import { menuOverlaps } from './020-menu-overlaps';
+import { quoteOptions } from './019-quote-options';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -41,6 +42,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   vehicleIdentity,
   plannerNames,
   dmsFiles,
+  quoteOptions,
   menuOverlaps,
 };
 

@@ -1,4 +1,4 @@
-import type { Choices, Offer, OfferedFinding, OfferedLine } from '@workshop/core/api/offer-records';
+import type { Decisions, Offer, OfferedFinding, OfferedLine } from '@workshop/core/api/offer-records';
 import type {
   AmendmentKind,
   ConfirmationMethod,
@@ -27,13 +27,15 @@ export interface OfferTables {
     reportId: string;
     dealershipId: string;
     jobId: string;
+    /** Who did the check, whoever has the job now. */
+    techId: string | null;
     content: Json<Offer>;
     revision: number;
     videoId: string | null;
     /** Null once the link is withdrawn, and for a decision that was spoken. */
     token: string | null;
     /** What the customer has chosen so far, and then what they confirmed. Amendments never touch it. */
-    choices: Json<Choices>;
+    choices: Json<Decisions>;
     firstSentAt: number;
     sentAt: number;
     expiresAt: number;
@@ -54,7 +56,7 @@ export interface OfferTables {
     itemId: string;
     dealershipId: string;
     jobId: string;
-    /** Who had the job when the finding was offered. */
+    /** Who found it, whoever has the job now. */
     techId: string | null;
     position: number;
     label: string;
@@ -62,9 +64,19 @@ export interface OfferTables {
     lines: Json<OfferedLine[]>;
     /** 0 for advice, which is never decided. */
     priced: Flag;
+    /** Its share of the least that approving the whole report cost. No decision changes it. */
+    quoted: number;
+    /** Once approved, what it is charged beside the job's other work. Otherwise the least that it would cost alone. */
     price: number;
     vat: number;
     minutes: number;
+    /** Given away on the lines that are charged, with VAT. */
+    discount: number;
+    /** The price of what was approved for another visit. */
+    later: number;
+    /** 1 where it was declined but approved work does it anyway, so that it is no lost sale. */
+    covered: Flag;
+    takenLineIds: Json<string[]>;
     offeredAt: number;
     /** As amended. Cancelled and deferred work is `declined`. */
     decision: CustomerDecision;

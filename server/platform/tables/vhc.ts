@@ -1,4 +1,10 @@
-import type { CustomerDecision, VhcItem, VhcReport, VhcStatus } from '@workshop/core/api/vhc-records';
+import type {
+  CustomerDecision,
+  QuoteLine,
+  VhcItem,
+  VhcReport,
+  VhcStatus,
+} from '@workshop/core/api/vhc-records';
 import type { TemplateItem } from '@workshop/core/api/vhc-template';
 import type { Minor } from '@workshop/core/quote/money';
 import type { FieldTaps } from '@workshop/core/time/taps';
@@ -26,6 +32,8 @@ export interface VhcTables {
     priceRequestedAt: number | null;
     changedAfter: VhcItem['changedAfter'];
     customerDecision: Generated<CustomerDecision>;
+    /** The technician who checked it, and who keeps the credit for a finding. */
+    checkedBy: string | null;
     taps: Json<FieldTaps> | null;
   };
   quoteLines: {
@@ -40,6 +48,18 @@ export interface VhcTables {
     priceShown: Minor | null;
     labourMinutes: number;
     needsParts: Flag;
+    qty: number;
+    offeredAs: QuoteLine['offeredAs'];
+    priceBefore: Minor | null;
+    vatBefore: Minor | null;
+    vatPercent: number;
+    discountPercent: number | null;
+    discountReason: string | null;
+    workKey: string | null;
+    includes: Json<string[]>;
+    oncePerJob: Flag;
+    availability: QuoteLine['availability'];
+    tyre: Json<QuoteLine['tyre']> | null;
     decision: Generated<CustomerDecision>;
   };
   vhcReports: {

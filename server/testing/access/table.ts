@@ -72,6 +72,7 @@ export const accessTable: Record<string, Row> = {
   'PUT /menu-items/:id': { who: controller, params: ['$menuItem'], body: { labourMinutes: 12 } },
   'POST /quote-lines': { who: workshop, body: { id: '$new', vhcItemId: '$item', menuItemId: '$menuItem', replaces: ['$line'] } },
   'POST /quote-lines/one-off': { who: controller, body: { id: '$new', vhcItemId: '$item', name: 'Weld', price: '5.00', labourMinutes: 6, needsParts: false } },
+  'PUT /quote-lines/:id': { who: workshop, params: ['$line'], body: { qty: 2 } },
   'DELETE /quote-lines/:id': { who: workshop, params: ['$line'] },
   'GET /vhc-reviews': { who: controller },
   'POST /vhc-reports/:id/hand-over': { who: workshop, params: ['$report'] },

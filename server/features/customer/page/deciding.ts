@@ -1,7 +1,8 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { Choice, OfferedFinding } from '@workshop/core/api/offer-records';
 import { type Charge, formatMoney, toDecimal } from '@workshop/core/quote/money';
-import { chargeForChoices, chargeOf, isPriced, workName } from '@workshop/core/report/offer';
+import { priceDecisions, quotedFrom } from '@workshop/core/quote/pricing';
+import { isPriced, workName } from '@workshop/core/report/offer';
 import { icons } from './icons';
 import type { PageView, Retry } from './view';
 
@@ -22,7 +23,7 @@ export function choiceButtons({ itemId, label }: OfferedFinding, { base, choices
       name="${DECISION_FIELD}${itemId}"
       value="${choice}"
       aria-label="${before} ${label}"
-      aria-pressed="${choices[itemId] === choice}"
+      aria-pressed="${choices[itemId]?.decision === choice}"
     >
       <span>${before}</span><span>${icon}${after}</span>
     </button>`;
@@ -40,15 +41,18 @@ export const totalRow = (title: string, { total, vat }: Charge, currency: string
     <span class="amount large" data-show="total">${formatMoney(total, currency)}</span>
   </p>`;
 
-export function confirmForm({ base, offer, choices, dealership }: PageView, retry?: Retry): SafeHtml {
+export function confirmForm(
+  { base, offer, choices, agreedEarlier, dealership }: PageView,
+  retry?: Retry,
+): SafeHtml {
   const { currency } = dealership;
   const priced = offer.findings.filter(isPriced);
-  const charge = chargeForChoices(priced, choices);
+  const charge = priceDecisions(priced, choices, agreedEarlier);
   const freeLabel = priced.length ? 'Confirm at no extra cost' : 'Confirm that I have read this';
 
   const summaryRow = (finding: OfferedFinding) => {
-    const choice = choices[finding.itemId];
-    const { total, vat } = chargeOf([finding]);
+    const choice = choices[finding.itemId]?.decision;
+    const { total, vat } = quotedFrom([finding]);
     const otherwise = choice ? 'Declined' : 'Not approved';
     return html`<li class="row">
       <span>${workName(finding)}<small>${finding.label}</small></span>
@@ -109,12 +113,12 @@ export function confirmForm({ base, offer, choices, dealership }: PageView, retr
   </form>`;
 }
 
-export function runningTotal({ offer, choices, dealership }: PageView): SafeHtml | null {
+export function runningTotal({ offer, choices, agreedEarlier, dealership }: PageView): SafeHtml | null {
   const priced = offer.findings.filter(isPriced);
   if (!priced.length) return null;
   const undecided = priced.filter((finding) => !choices[finding.itemId]);
   const [next] = undecided;
-  const { total } = chargeForChoices(priced, choices);
+  const { total } = priceDecisions(priced, choices, agreedEarlier);
   return html`<aside class="bar" aria-label="Running total">
     <div role="status">
       <span class="amount large" data-show="total">${formatMoney(total, dealership.currency)}</span>

@@ -1,7 +1,8 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
 import { formatMoney } from '@workshop/core/quote/money';
-import { approvedIn, chargeOf, isPriced, workName } from '@workshop/core/report/offer';
+import { decisionsOf, priceDecisions, shareOf } from '@workshop/core/quote/pricing';
+import { isPriced, workName } from '@workshop/core/report/offer';
 import { briefDay, methodWords, momentInWords, outcomeOf } from '@workshop/core/report/words';
 import { totalRow } from './deciding';
 import { badge } from './findings';
@@ -24,12 +25,17 @@ export function signedBy(report: PageView['report'], { timeZone }: Letterhead): 
 }
 
 /** The decisions as they now stand, and what they come to. */
-export function outcomeSummary(findings: ReportFinding[], { currency }: Letterhead): SafeHtml | null {
+export function outcomeSummary(
+  findings: ReportFinding[],
+  { currency }: Letterhead,
+  agreedEarlier: ReportFinding[],
+): SafeHtml | null {
   const priced = findings.filter(isPriced);
   if (!priced.length) return null;
+  const charged = priceDecisions(priced, decisionsOf(priced), agreedEarlier);
   const amount = (finding: ReportFinding) =>
     finding.decision === 'approved'
-      ? formatMoney(chargeOf([finding]).total, currency)
+      ? formatMoney(shareOf(charged, finding).total, currency)
       : outcomeOf(finding).label;
   return html`<section class="card">
     <h2>Decisions</h2>
@@ -46,6 +52,6 @@ export function outcomeSummary(findings: ReportFinding[], { currency }: Letterhe
           </li>`,
       )}
     </ul>
-    ${totalRow('Extra work approved', chargeOf(approvedIn(priced)), currency)}
+    ${totalRow('Extra work approved', charged, currency)}
   </section>`;
 }

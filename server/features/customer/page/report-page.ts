@@ -50,7 +50,7 @@ function outcomeNotice(view: PageView, retry?: Retry): SafeHtml | null {
     const goingAhead = approvedIn(report.findings).length > 0 && !job.closed;
     return html`${retry ? notice('recommended', 'Nothing was changed', retry.problem) : null}
     ${notice('ok', goingAhead ? 'We will go ahead with the approved work' : 'Your answer is recorded', signedBy(report, dealership))}
-    ${outcomeSummary(report.findings, dealership)}`;
+    ${outcomeSummary(report.findings, dealership, view.agreedEarlier)}`;
   }
   if (!job.closed) return null;
   const offerToBook = offer.findings.some(isPriced) ? ' You can ask us to book it for another day.' : '';

@@ -1,6 +1,6 @@
 import type { Dealership } from '@workshop/core/api/accounts';
-import type { Choices, Offer } from '@workshop/core/api/offer-records';
-import type { VhcReport } from '@workshop/core/api/vhc-records';
+import type { Decisions, Offer } from '@workshop/core/api/offer-records';
+import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
 import type { LinkedJob } from '../../reports/read-link';
 
 export type Letterhead = Pick<Dealership, 'name' | 'phone' | 'currency' | 'timeZone' | 'logoId'>;
@@ -12,7 +12,9 @@ export interface PageView {
   dealership: Letterhead;
   job: LinkedJob;
   offer: Offer;
-  choices: Choices;
+  choices: Decisions;
+  /** What the job's other reports have approved. */
+  agreedEarlier: ReportFinding[];
   report: Pick<
     VhcReport,
     | 'videoId'

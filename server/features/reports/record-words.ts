@@ -1,0 +1,16 @@
+import { formatMoney, toMinor } from '@workshop/core/quote/money';
+import { type Quoted, quotedFrom, type TakenLine } from '@workshop/core/quote/pricing';
+import { lineName, workName } from '@workshop/core/report/offer';
+import { quoteInWords, whyFree } from '@workshop/core/report/words';
+
+/** What a finding offered, for the authority record's history. */
+export const offerInWords = (finding: Quoted, currency: string, joiner = ':'): string =>
+  `${workName({ lines: [...finding.lines] })}${joiner} ${quoteInWords(quotedFrom([finding]), currency)}`;
+
+/** A line that was taken, with what it is charged and any price before a discount. */
+export function takenInWords(taken: TakenLine, currency: string): string {
+  const { line, total, later } = taken;
+  const money = (amount: number) => formatMoney(amount, currency);
+  const remark = whyFree(taken) ?? (line.priceBefore && `was ${money(toMinor(line.priceBefore))}`);
+  return `${lineName(line)}, ${money(total || later)}${remark ? ` (${remark})` : ''}`;
+}
