@@ -26,6 +26,7 @@ export const dealership = z.object({
   pricesIncludeVat: z.boolean(),
   requireReview: z.boolean(),
   dateOrder: dateOrder.default('unset'),
+  vhcRequiredFor: z.array(z.string()).default([]).describe('Job types, in lower case'),
   logoId: id.nullable(),
   introClipId: id.nullable(),
   outroClipId: id.nullable(),

@@ -14,6 +14,7 @@ export const dealershipFields = z.object({
   pricesIncludeVat: z.boolean(),
   requireReview: z.boolean(),
   dateOrder,
+  vhcRequiredFor: z.array(requiredText(60).toLowerCase()).max(50),
 });
 
 /** A VAT rate as people type it: `20`, `17.5`, `7,7` or `20%`. */

@@ -24,6 +24,9 @@ export const email = z.string().trim().toLowerCase().max(254).check(z.email('Ent
 export const text = (max: number) => z.string().trim().max(max, `Use at most ${max} characters`);
 export const requiredText = (max: number, whenEmpty = 'Fill this in') => text(max).min(1, whenEmpty);
 
+/** Words typed with commas between. */
+export const commaList = z.string().transform((typed) => typed.split(',').filter((word) => word.trim()));
+
 export const done = z.object({ ok: z.literal(true) });
 
 export const errorBody = z.object({

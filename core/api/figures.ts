@@ -8,16 +8,21 @@ export type Period = z.infer<typeof period>;
 const tally = z.object({ count: z.number(), total: z.string() });
 export type Tally = z.infer<typeof tally>;
 
-const sales = z.object({ quoted: tally, approved: tally, declined: tally });
+const sales = z.object({
+ quoted: tally, approved: tally, declined: tally, converted: tally.describe('Of what was quoted in the period, what is approved') });
 export type Sales = z.infer<typeof sales>;
 
 const figures = z.object({
   jobsCompleted: z.number(),
+  jobsWithVhc: z.number().describe('Of the completed jobs, those with every item of the health check set'),
   allottedSeconds: z.number(),
   workedSeconds: z.number(),
   vhcsCompleted: z.number(),
   urgent: sales,
   recommended: sales,
+  cars: z.number().describe('Jobs that were completed, had their check sent, or had work approved'),
+  salesWithoutVat: z.string(),
+  discountsGiven: z.string(),
 });
 export type Figures = z.infer<typeof figures>;
 
@@ -27,6 +32,7 @@ const figuresReport = z.object({
   /** The workshop's, or a technician's own. */
   total: figures,
   technicians: z.array(figures.extend({ techId: id.nullable(), name: z.string() })),
+  skippedVhcs: z.array(z.object({ jobId: id, plannerRef: z.string(), techName: z.string().nullable(), reason: z.string() })).describe('For a controller: jobs completed without the check that their type needs'),
 });
 export type FiguresReport = z.infer<typeof figuresReport>;
 

@@ -1,4 +1,5 @@
 import { dealershipFields, typedVatPercent } from '@workshop/core/api/dealership';
+import { commaList } from '@workshop/core/api/fields';
 import { FormProvider, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import {
@@ -19,11 +20,11 @@ import { useCommand, useProfile } from '../contexts/serverData';
 import { RegionFields } from '../features/admin/RegionFields';
 import type { ScreenProps } from './navigation/routes';
 
-const schema = dealershipFields.extend({ vatPercent: typedVatPercent });
+const schema = dealershipFields.extend({ vatPercent: typedVatPercent, vhcRequiredFor: commaList.pipe(dealershipFields.shape.vhcRequiredFor) });
 
 export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealership'>) {
   const { dealership } = useProfile();
-  const form = useSchemaForm(schema, { ...dealership, vatPercent: String(dealership.vatPercent) });
+  const form = useSchemaForm(schema, { ...dealership, vatPercent: String(dealership.vatPercent), vhcRequiredFor: dealership.vhcRequiredFor.join(', ') });
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
   const leave = useLeaveGuard(isDirty);
@@ -69,6 +70,7 @@ export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealersh
         <FormText name="phone" label="Phone" hint="The number that customers call." inputMode="tel" />
         <RegionFields />
         <FormText name="vatPercent" label="VAT rate" unit="%" inputMode="decimal" />
+        <FormText name="vhcRequiredFor" label="Job types that need a VHC" hint="With commas between, such as: service, MOT. Completing one without it asks why." autoCapitalize="none" />
         <Stack gap="none">
           <FormSwitch
             name="pricesIncludeVat"

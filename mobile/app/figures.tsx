@@ -2,7 +2,9 @@ import type { Period } from '@workshop/core/api/figures';
 import { useState } from 'react';
 import { Grid, Header, IconButton, Loaded, Screen, SectionHeading, Segmented } from '../components';
 import { useCommand, useProfile, useServerData } from '../contexts/serverData';
-import { HoursCard, SalesCard, TechnicianCard } from '../features/figures/FiguresCards';
+import { HoursCard, SalesCard } from '../features/figures/FiguresCards';
+import { SkippedVhcs } from '../features/figures/SkippedVhcs';
+import { TechniciansTable } from '../features/figures/TechniciansTable';
 import { shareCsv } from '../services/sharing/share-file';
 import { maxWidth } from '../styles';
 
@@ -52,20 +54,17 @@ export function FiguresScreen() {
         style={{ maxWidth: maxWidth.form }}
       />
       <Loaded query={figures}>
-        {({ total, technicians }) => (
+        {(report) => (
           <>
             <Grid>
-              <HoursCard figures={total} />
-              <SalesCard figures={total} />
+              <HoursCard figures={report.total} />
+              <SalesCard figures={report.total} />
             </Grid>
-            {isController && technicians.length > 0 && (
+            {isController && report.technicians.length > 0 && (
               <>
                 <SectionHeading title="Technicians" />
-                <Grid columns={3}>
-                  {technicians.map((each) => (
-                    <TechnicianCard key={each.techId} figures={each} />
-                  ))}
-                </Grid>
+<TechniciansTable report={report} />
+<SkippedVhcs jobs={report.skippedVhcs} />
               </>
             )}
           </>

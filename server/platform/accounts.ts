@@ -1,10 +1,12 @@
 import type { Dealership, User } from '@workshop/core/api/accounts';
+import { fromJson } from './database/columns';
 import type { Database } from './database/open';
 import { notFound } from './refusals';
 import type { Tables } from './tables';
 
 export const toDealership = (row: Tables['dealerships']): Dealership => ({
   ...row,
+  vhcRequiredFor: fromJson(row.vhcRequiredFor),
   pricesIncludeVat: row.pricesIncludeVat === 1,
   requireReview: row.requireReview === 1,
 });

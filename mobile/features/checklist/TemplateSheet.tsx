@@ -1,7 +1,8 @@
 import { checklistTemplateFields, type ChecklistTemplate } from '@workshop/core/api/checklist';
+import { commaList } from '@workshop/core/api/fields';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import type { z } from 'zod';
 import {
   Button,
   Card,
@@ -20,7 +21,6 @@ import {
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 
-const commaList = z.string().transform((typed) => typed.split(',').filter((type) => type.trim()));
 const templateForm = checklistTemplateFields.extend({
   jobTypes: commaList.pipe(checklistTemplateFields.shape.jobTypes),
 });

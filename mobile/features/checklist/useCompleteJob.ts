@@ -3,6 +3,7 @@ import type { Job } from '@workshop/core/api/jobs';
 import { completionBlock } from '@workshop/core/jobs/checklist';
 import { othersClockedOn, othersYetToStart, stillClockedOn } from '@workshop/core/clock/own-clock';
 import { isOnJob } from '@workshop/core/jobs/lines';
+import { lacksRequiredVhc } from '@workshop/core/vhc/required';
 import { useNavigation } from '@react-navigation/native';
 import { confirm, toast } from '../../components';
 import { useEnqueue, useProfile } from '../../contexts/serverData';
@@ -11,6 +12,7 @@ import { laneOf } from '../../services/outbox/action';
 import { applyOverlay } from '../../services/snapshots/snapshot';
 import { useClocking } from '../clock/useClocking';
 import { useVhc } from '../vhc/useVhc';
+import { askWhyNoVhc } from './askWhyNoVhc';
 import { checklistOverlay } from './useChecklist';
 
 /** Returns the handler for "Complete job", which calls `onMissing` if mandatory items stand in the way. */
@@ -19,8 +21,9 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
   const clock = useClocking();
   const navigation = useNavigation();
   const { outbox } = useSession();
-  const { user } = useProfile();
-  const unanswered = useVhc(job.id).data?.reports.some(({ state }) => state === 'sent');
+  const { user, dealership } = useProfile();
+  const vhc = useVhc(job.id).data;
+  const unanswered = vhc?.reports.some(({ state }) => state === 'sent');
 
   return async () => {
     // A tick is drawn only once it is saved, and on a slow phone this tap can come first.
@@ -31,6 +34,10 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
     if (block && !running) return toast(block.message, { tone: 'urgent' });
     const others = othersClockedOn(job, user.id);
     if (others.length > 0) return toast(stillClockedOn(others), { tone: 'urgent' });
+
+    const skipsVhc = vhc && lacksRequiredVhc(dealership, job, vhc.items);
+    const noVhcReason = skipsVhc ? await askWhyNoVhc() : undefined;
+    if (skipsVhc && !noVhcReason) return;
 
     const warnings = [
       running && 'You are still clocked on, and must clock off first.',
@@ -53,7 +60,7 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
     if (
       !(await enqueue({
         route: 'completeJob',
-        input: { params: { id: job.id } },
+        input: { params: { id: job.id }, body: { noVhcReason } },
         jobId: job.id,
         summary,
         needs,

@@ -1,13 +1,14 @@
 import type { Figures, Sales } from '@workshop/core/api/figures';
 import { decimalHours, efficiency } from '@workshop/core/jobs/figures';
-import { counted } from '@workshop/core/text/plural';
 import { statusWords, type Severity } from '@workshop/core/vhc/findings';
 import { Badge, Card, Divider, Ring, Row, Stack, Text, TONE_ICONS, useIsCramped } from '../../components';
 import { useMoney } from '../../contexts/useMoney';
 
+export const percentText = (percent?: number) => (percent === undefined ? '–' : `${percent}%`);
+
 const hours = (seconds: number) => `${decimalHours(seconds)} h`;
 
-function Line({ label, value }: { label: string; value: string | number }) {
+export function FigureLine({ label, value }: { label: string; value: string | number }) {
   return (
     <Row spread>
       <Text variant="small" tone="quiet" grow>
@@ -28,17 +29,17 @@ export function HoursCard({ figures }: { figures: Figures }) {
       <Row gap="lg" wrap style={{ justifyContent: 'center' }}>
         <Ring value={Math.min((percent ?? 0) / 100, 1)} tone={tone} size={116}>
           <Text variant="heading" tone={tone} tabular maxFontSizeMultiplier={1.3}>
-            {percent === undefined ? '–' : `${percent}%`}
+            {percentText(percent)}
           </Text>
           <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
             efficiency
           </Text>
         </Ring>
         <Stack gap="xs" grow style={{ minWidth: useIsCramped() ? '100%' : 150 }}>
-          <Line label="Allotted" value={hours(figures.allottedSeconds)} />
-          <Line label="Worked" value={hours(figures.workedSeconds)} />
-          <Line label="Jobs completed" value={figures.jobsCompleted} />
-          <Line label="VHCs completed" value={figures.vhcsCompleted} />
+          <FigureLine label="Allotted" value={hours(figures.allottedSeconds)} />
+          <FigureLine label="Worked" value={hours(figures.workedSeconds)} />
+          <FigureLine label="Jobs completed" value={figures.jobsCompleted} />
+          <FigureLine label="VHCs completed" value={figures.vhcsCompleted} />
         </Stack>
       </Row>
       <Text variant="caption" tone="quiet">
@@ -49,10 +50,7 @@ export function HoursCard({ figures }: { figures: Figures }) {
   );
 }
 
-const stages = { quoted: 'Quoted', approved: 'Approved', declined: 'Declined' } satisfies Record<
-  keyof Sales,
-  string
->;
+const stages = { quoted: 'Quoted', approved: 'Approved', declined: 'Declined' };
 
 function SalesRow({ severity, sales }: { severity: Severity; sales: Sales }) {
   const money = useMoney();
@@ -95,29 +93,6 @@ export function SalesCard({ figures }: { figures: Figures }) {
       <Text variant="caption" tone="quiet">
         With VAT. A finding counts once, at its latest offer.
       </Text>
-    </Card>
-  );
-}
-
-export function TechnicianCard({ figures }: { figures: Figures & { name: string } }) {
-  const percent = efficiency(figures);
-  const sold = [figures.urgent, figures.recommended].some((sales) =>
-    Object.values(sales).some(({ count }) => count > 0),
-  );
-  return (
-    <Card grow aria-label={figures.name}>
-      <Row spread>
-        <Text variant="strong" grow>
-          {figures.name}
-        </Text>
-        {percent !== undefined && (
-          <Text variant="figure" tone={percent >= 100 ? 'ok' : 'recommended'}>{`${percent}%`}</Text>
-        )}
-      </Row>
-      <Text variant="small" tone="quiet">
-        {`${hours(figures.allottedSeconds)} allotted · ${hours(figures.workedSeconds)} worked · ${counted(figures.vhcsCompleted, 'VHC')}`}
-      </Text>
-      {sold && <SalesRows figures={figures} />}
     </Card>
   );
 }

@@ -16,6 +16,9 @@ const FIRST_ROWS = 6;
 /** The screen in view, and three on each side of it. */
 const SCREENS_DRAWN = 7;
 
+/** Without it, one changed row renders every drawn cell again. React Native's types leave this prop out. */
+const UNCHANGED_CELLS_STAY = { strictMode: true };
+
 function Measured({ shape, ...view }: ViewProps & { shape: string }) {
   const { places } = useInspection();
   return <View {...view} onLayout={(event) => places.setHeight(shape, event.nativeEvent.layout.height)} />;
@@ -55,6 +58,7 @@ export function ItemList({ items, state, before, after }: Props) {
         ref={setList}
         data={rows}
         renderItem={({ item }) => <Entry row={item} />}
+        {...UNCHANGED_CELLS_STAY}
         getItemLayout={layoutOf}
         ListHeaderComponent={<Measured shape={LIST_TOP}>{before}</Measured>}
         ListFooterComponent={after}
@@ -65,7 +69,7 @@ export function ItemList({ items, state, before, after }: Props) {
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y)}
-        onTouchStart={endJump}
+        onTouchMove={endJump}
         contentContainerStyle={column}
       />
     </View>

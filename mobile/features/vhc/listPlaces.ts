@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 export const HEADING_HEIGHT = 60;
 /** The name under which the notices above the first row are measured. */
 export const LIST_TOP = 'top';
-/** How long a jump keeps its row in place, while the rows around it are drawn and turn out taller or shorter. */
+/** How long a jump keeps trying for a place that it cannot reach, as near the list's end. */
 const JUMP_SETTLES_MS = 400;
 
 export const headingKey = (group: string) => `group ${group}`;
@@ -29,8 +29,8 @@ export function createListPlaces() {
   let list: FlatList | null = null;
   let rows: readonly PlacedRow[] = [];
   let scrolled = 0;
-  /** `bottom` is where the row ended when it was last scrolled to. */
-  let jump: { key: string; clearance: number; bottom?: number } | undefined;
+  /** It keeps its row in place while those above are drawn and turn out taller or shorter, until the user scrolls. */
+  let jump: { key: string; clearance: number; offset?: number; arrived?: boolean } | undefined;
   let settling: ReturnType<typeof setTimeout> | undefined;
 
   const heightOf = (row?: PlacedRow) => (row ? (heights.get(shapeOf(row)) ?? USUAL_HEIGHTS[row.kind]) : 0);
@@ -56,13 +56,12 @@ export function createListPlaces() {
     pinHeading();
     const target = rows.find(({ key }) => key === jump?.key);
     if (!jump || !target) return;
-    const top = offsetOf(target.key);
-    const bottom = top + heightOf(target);
-    if (bottom !== jump.bottom)
-      list?.scrollToOffset({ offset: Math.max(top - jump.clearance, 0), animated: false });
-    jump.bottom = bottom;
+    const offset = Math.max(offsetOf(target.key) - jump.clearance, 0);
+    if (jump.arrived && offset === jump.offset) return;
+    Object.assign(jump, { offset, arrived: false });
+    list?.scrollToOffset({ offset, animated: false });
     clearTimeout(settling);
-    if (heights.has(shapeOf(target))) settling = setTimeout(endJump, JUMP_SETTLES_MS);
+    if (heights.has(shapeOf(target))) settling = setTimeout(() => jump?.arrived || endJump(), JUMP_SETTLES_MS);
   }
 
   /** Scrolls to a row, waiting for it if it is not in the list yet. */
@@ -103,6 +102,8 @@ export function createListPlaces() {
     },
     setScrolled(offset: number) {
       scrolled = offset;
+      if (jump?.offset !== undefined && Math.abs(offset - jump.offset) < 2) jump.arrived = true;
+      else if (jump?.arrived) endJump();
       pinHeading();
     },
   };

@@ -1,6 +1,7 @@
 import { toIso } from '@workshop/core/time/calendar';
 import { othersClockedOn, stillClockedOn } from '@workshop/core/clock/own-clock';
 import { completionBlock } from '@workshop/core/jobs/checklist';
+import { lacksRequiredVhc } from '@workshop/core/vhc/required';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
@@ -9,7 +10,7 @@ import { presentJob } from '../jobs/read';
 import { worksOn } from '../jobs/technicians';
 import { loadChecklist } from './items';
 
-const setStatus = ({ db }: UserWork, job: JobRow, fields: Pick<JobRow, 'status' | 'completedAt'>) =>
+const setStatus = ({ db }: UserWork, job: JobRow, fields: Pick<JobRow, 'status' | 'completedAt' | 'noVhcReason'>) =>
   db
     .updateTable('jobs')
     .set({ ...fields, pauseReason: null, clockedOff: 1 })
@@ -17,8 +18,16 @@ const setStatus = ({ db }: UserWork, job: JobRow, fields: Pick<JobRow, 'status' 
     .returningAll()
     .executeTakeFirstOrThrow();
 
+/** The reason to keep, if the job's type needs a health check and it has none. */
+async function excuseVhc({ db, dealership }: UserWork, job: JobRow, reason?: string) {
+  const items = await db.selectFrom('vhcItems').select('status').where('jobId', '=', job.id).execute();
+  if (!lacksRequiredVhc(dealership, job, items)) return null;
+  if (reason) return reason;
+  throw conflict('vhc_required', 'This type of job needs a health check. Finish it, or complete the job again and say why not.');
+}
+
 /** Takes the row from `lockJob`. */
-export async function completeJob(work: UserWork, job: JobRow): Promise<JobRow> {
+export async function completeJob(work: UserWork, job: JobRow, whyNoVhc?: string): Promise<JobRow> {
   if (job.status === 'complete') return job;
   const { user, tappedAt } = work;
   if (user.role === 'technician' && !worksOn(job, user.id)) {
@@ -30,6 +39,7 @@ export async function completeJob(work: UserWork, job: JobRow): Promise<JobRow> 
     if (others.length > 0) throw conflict(block.code, stillClockedOn(others));
   }
   if (block) throw conflict(block.code, block.message);
+  const noVhcReason = await excuseVhc(work, job, whyNoVhc);
   await appendToFeed(work, job.id, 'completion', {
     status: 'complete',
     by: user.id,
@@ -37,8 +47,9 @@ export async function completeJob(work: UserWork, job: JobRow): Promise<JobRow> 
     workedSeconds: job.workedMs / 1000,
     allottedMinutes: job.plannedMinutes + job.approvedMinutes,
     mileage: job.mileage,
+    noVhcReason,
   });
-  return setStatus(work, job, { status: 'complete', completedAt: tappedAt });
+  return setStatus(work, job, { status: 'complete', completedAt: tappedAt, noVhcReason });
 }
 
 /** Takes the row from `lockJob`. The job comes back as clocked off, so it is on its technician's list whatever its day. */
@@ -52,5 +63,5 @@ export async function reopenJob(work: UserWork, job: JobRow): Promise<JobRow> {
     by: work.user.id,
     at: toIso(work.now),
   });
-  return setStatus(work, job, { status: 'paused', completedAt: null });
+  return setStatus(work, job, { status: 'paused', completedAt: null, noVhcReason: null });
 }

@@ -44,8 +44,8 @@ export function checklistRoutes(app: FastifyInstance) {
     return presentJob(work, await chooseTemplate(work, job, checklistTemplateId));
   });
 
-  implement(app, 'completeJob', async (work, { params }) =>
-    presentJob(work, await completeJob(work, await lockJob(work, params.id))),
+  implement(app, 'completeJob', async (work, { params, body }) =>
+    presentJob(work, await completeJob(work, await lockJob(work, params.id), body.noVhcReason)),
   );
 
   implement(app, 'reopenJob', async (work, { params }) =>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Dealership, User } from '@workshop/core/api/accounts';
 import { defaultVhcTemplate } from '@workshop/core/vhc/default-template';
-import { toFlag } from '../../platform/database/columns';
+import { toFlag, toJson } from '../../platform/database/columns';
 import { toUser } from '../../platform/accounts';
 import { invalidField } from '../../platform/refusals';
 import type { Services } from '../../platform/services';
@@ -25,6 +25,7 @@ export function createDealership<Result>(
     pricesIncludeVat: true,
     requireReview: false,
     dateOrder: 'unset',
+    vhcRequiredFor: [],
     logoId: null,
     introClipId: null,
     outroClipId: null,
@@ -36,6 +37,7 @@ export function createDealership<Result>(
       .insertInto('dealerships')
       .values({
         ...dealership,
+        vhcRequiredFor: toJson(dealership.vhcRequiredFor),
         pricesIncludeVat: toFlag(pricesIncludeVat),
         requireReview: toFlag(requireReview),
       })

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { toFlag } from '../../platform/database/columns';
+import { toFlag, toJson } from '../../platform/database/columns';
 import { toDealership } from '../../platform/accounts';
 import { implement, implementBare } from '../../platform/http/implement';
 import { checkCurrencyCanChange } from './currency';
@@ -7,12 +7,13 @@ import { checkRegion, listRegions } from './regions';
 
 export function dealershipRoutes(app: FastifyInstance) {
   implement(app, 'changeDealership', async (work, { body }) => {
-    const { pricesIncludeVat, requireReview, ...fields } = checkRegion(body);
+    const { pricesIncludeVat, requireReview, vhcRequiredFor, ...fields } = checkRegion(body);
     if (fields.currency && fields.currency !== work.dealership.currency) await checkCurrencyCanChange(work);
     const row = await work.db
       .updateTable('dealerships')
       .set((current) => ({
         ...fields,
+        vhcRequiredFor: vhcRequiredFor && toJson(vhcRequiredFor),
         pricesIncludeVat:
           pricesIncludeVat === undefined ? current.ref('pricesIncludeVat') : toFlag(pricesIncludeVat),
         requireReview: requireReview === undefined ? undefined : toFlag(requireReview),

@@ -1,5 +1,5 @@
 import type { Figures, FiguresReport } from '@workshop/core/api/figures';
-import { decimalHours, efficiency } from '@workshop/core/jobs/figures';
+import { conversion, decimalHours, efficiency, salesPerCar, vhcRate } from '@workshop/core/jobs/figures';
 import { stringify } from 'csv-stringify/sync';
 import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';
@@ -8,12 +8,13 @@ import { countFigures } from './count';
 function toCsv({ from, to, total, technicians }: FiguresReport, currency: string) {
   const sales = (figures: Figures) =>
     (['Urgent', 'Recommended'] as const).flatMap((severity) =>
-      Object.entries(severity === 'Urgent' ? figures.urgent : figures.recommended).flatMap(
-        ([stage, { count, total }]) => [
+      (['quoted', 'approved', 'declined'] as const).flatMap((stage) => {
+        const { count, total } = (severity === 'Urgent' ? figures.urgent : figures.recommended)[stage];
+        return [
           [`${severity} ${stage} (items)`, count],
           [`${severity} ${stage} (${currency})`, total],
-        ],
-      ),
+        ];
+      }),
     );
   const rows = [...technicians, { ...total, name: 'Workshop' }].map((figures) => ({
     From: from,
@@ -25,6 +26,13 @@ function toCsv({ from, to, total, technicians }: FiguresReport, currency: string
     'Efficiency (%)': efficiency(figures) ?? '',
     'VHCs completed': figures.vhcsCompleted,
     ...(Object.fromEntries(sales(figures)) as object),
+    'VHC rate (%)': vhcRate(figures) ?? '',
+    'Urgent sold (%)': conversion(figures.urgent) ?? '',
+    'Recommended sold (%)': conversion(figures.recommended) ?? '',
+    Cars: figures.cars,
+    [`Sales without VAT (${currency})`]: figures.salesWithoutVat,
+    [`Sales a car without VAT (${currency})`]: salesPerCar(figures) ?? '',
+    [`Discounts given (${currency})`]: figures.discountsGiven,
   }));
   // The byte-order mark is how Excel knows UTF-8.
   return stringify(rows, { header: true, bom: true, escape_formulas: true, record_delimiter: 'windows' });

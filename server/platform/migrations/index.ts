@@ -20,6 +20,7 @@ import { plannerNames } from './017-planner-names';
 import { dmsFiles } from './018-dms-files';
 import { menuOverlaps } from './020-menu-overlaps';
 import { quoteOptions } from './019-quote-options';
+import { requiredVhcs } from './027-required-vhcs';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -44,6 +45,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   dmsFiles,
   quoteOptions,
   menuOverlaps,
+  requiredVhcs,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -1,11 +1,12 @@
 import type { Dealership } from '@workshop/core/api/accounts';
 import type { Role } from '@workshop/core/api/route';
-import type { Flag } from '../database/columns';
+import type { Flag, Json } from '../database/columns';
 
 export interface AccountTables {
-  dealerships: Omit<Dealership, 'pricesIncludeVat' | 'requireReview'> & {
+  dealerships: Omit<Dealership, 'vhcRequiredFor' | 'pricesIncludeVat' | 'requireReview'> & {
     pricesIncludeVat: Flag;
     requireReview: Flag;
+    vhcRequiredFor: Json<string[]>;
   };
   users: {
     id: string;

@@ -44,6 +44,8 @@ export interface JobTables {
     /** The clocks that are running on it, earliest first. */
     running: Generated<Json<{ techId: string; since: number }[]>>;
     completedAt: number | null;
+    /** Why it was completed without the health check that its type needs. */
+    noVhcReason: string | null;
     checklistTemplateId: string | null;
     mileage: number | null;
     createdAt: number;
