@@ -95,7 +95,11 @@ export const checklistRoutes = {
     path: '/jobs/:id/complete',
     summary: 'Complete a job that is clocked off and has its mandatory items done',
     access: workshop,
-    body: z.object({ noVhcReason: requiredText(200).optional().describe('Needed if its type requires a VHC that is not done') }),
+    body: z.object({
+      noVhcReason: requiredText(200)
+        .optional()
+        .describe('Needed if its type requires a VHC that is not done'),
+    }),
     response: job,
     lane: 'edits',
   }),

@@ -9,7 +9,11 @@ const tally = z.object({ count: z.number(), total: z.string() });
 export type Tally = z.infer<typeof tally>;
 
 const sales = z.object({
- quoted: tally, approved: tally, declined: tally, converted: tally.describe('Of what was quoted in the period, what is approved') });
+  quoted: tally,
+  approved: tally,
+  declined: tally,
+  converted: tally.describe('Of what was quoted in the period, what is approved'),
+});
 export type Sales = z.infer<typeof sales>;
 
 const figures = z.object({
@@ -32,7 +36,11 @@ const figuresReport = z.object({
   /** The workshop's, or a technician's own. */
   total: figures,
   technicians: z.array(figures.extend({ techId: id.nullable(), name: z.string() })),
-  skippedVhcs: z.array(z.object({ jobId: id, plannerRef: z.string(), techName: z.string().nullable(), reason: z.string() })).describe('For a controller: jobs completed without the check that their type needs'),
+  skippedVhcs: z
+    .array(
+      z.object({ jobId: id, plannerRef: z.string(), techName: z.string().nullable(), reason: z.string() }),
+    )
+    .describe('For a controller: jobs completed without the check that their type needs'),
 });
 export type FiguresReport = z.infer<typeof figuresReport>;
 

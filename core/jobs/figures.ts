@@ -22,8 +22,10 @@ export function shareOut(amount: number, weights: readonly number[]): number[] {
 /** There is no share of nothing. */
 const percent = (part: number, whole: number) => (whole > 0 ? Math.round((100 * part) / whole) : undefined);
 
-export const efficiency = ({ allottedSeconds, workedSeconds }: Pick<Figures, 'allottedSeconds' | 'workedSeconds'>) =>
-  percent(allottedSeconds, workedSeconds);
+export const efficiency = ({
+  allottedSeconds,
+  workedSeconds,
+}: Pick<Figures, 'allottedSeconds' | 'workedSeconds'>) => percent(allottedSeconds, workedSeconds);
 
 export const vhcRate = ({ jobsWithVhc, jobsCompleted }: Figures) => percent(jobsWithVhc, jobsCompleted);
 

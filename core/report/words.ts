@@ -3,7 +3,6 @@ import { format } from 'date-fns/format';
 import type { ConfirmationMethod, HandOver, ReportFinding } from '../api/vhc-records';
 import { type Day, timeOn } from '../time/calendar';
 import { formatMoney, type Minor } from '../quote/money';
-import type { TakenLine } from '../quote/pricing';
 import { isPriced } from './offer';
 import type { Tone } from '../look/palette';
 
@@ -60,12 +59,6 @@ export function outcomeOf(finding: ReportFinding): { label: string; tone: Tone }
 /** `from £178.00`, where the customer has dearer choices. */
 export const quoteInWords = ({ total, from }: { total: Minor; from: boolean }, currency: string): string =>
   `${from ? 'from ' : ''}${formatMoney(total, currency)}`;
-
-/** Why a line that was taken adds nothing today, or null if it is charged. */
-export function whyFree({ free, coveredBy }: Pick<TakenLine, 'free' | 'coveredBy'>): string | null {
-  if (free === 'included') return `Included in ${coveredBy?.name}`;
-  return free && { once: 'Charged once', another_visit: 'Needs another visit' }[free];
-}
 
 interface Invitation {
   firstName: string;

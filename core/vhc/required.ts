@@ -3,7 +3,11 @@ import type { Job } from '../api/jobs';
 import type { VhcItem } from '../api/vhc-records';
 import { allSet } from './review';
 
-export const noVhcReasons = ['The customer did not want one', 'The car was checked recently', 'There was no time'];
+export const noVhcReasons = [
+  'The customer did not want one',
+  'The car was checked recently',
+  'There was no time',
+];
 
 /** Whether completing the job now needs a reason. A check is done once every item is set. */
 export const lacksRequiredVhc = (

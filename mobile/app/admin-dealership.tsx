@@ -20,11 +20,18 @@ import { useCommand, useProfile } from '../contexts/serverData';
 import { RegionFields } from '../features/admin/RegionFields';
 import type { ScreenProps } from './navigation/routes';
 
-const schema = dealershipFields.extend({ vatPercent: typedVatPercent, vhcRequiredFor: commaList.pipe(dealershipFields.shape.vhcRequiredFor) });
+const schema = dealershipFields.extend({
+  vatPercent: typedVatPercent,
+  vhcRequiredFor: commaList.pipe(dealershipFields.shape.vhcRequiredFor),
+});
 
 export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealership'>) {
   const { dealership } = useProfile();
-  const form = useSchemaForm(schema, { ...dealership, vatPercent: String(dealership.vatPercent), vhcRequiredFor: dealership.vhcRequiredFor.join(', ') });
+  const form = useSchemaForm(schema, {
+    ...dealership,
+    vatPercent: String(dealership.vatPercent),
+    vhcRequiredFor: dealership.vhcRequiredFor.join(', '),
+  });
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
   const leave = useLeaveGuard(isDirty);
@@ -70,7 +77,12 @@ export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealersh
         <FormText name="phone" label="Phone" hint="The number that customers call." inputMode="tel" />
         <RegionFields />
         <FormText name="vatPercent" label="VAT rate" unit="%" inputMode="decimal" />
-        <FormText name="vhcRequiredFor" label="Job types that need a VHC" hint="With commas between, such as: service, MOT. Completing one without it asks why." autoCapitalize="none" />
+        <FormText
+          name="vhcRequiredFor"
+          label="Job types that need a VHC"
+          hint="With commas between, such as: service, MOT. Completing one without it asks why."
+          autoCapitalize="none"
+        />
         <Stack gap="none">
           <FormSwitch
             name="pricesIncludeVat"

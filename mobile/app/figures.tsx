@@ -63,8 +63,8 @@ export function FiguresScreen() {
             {isController && report.technicians.length > 0 && (
               <>
                 <SectionHeading title="Technicians" />
-<TechniciansTable report={report} />
-<SkippedVhcs jobs={report.skippedVhcs} />
+                <TechniciansTable report={report} />
+                <SkippedVhcs jobs={report.skippedVhcs} />
               </>
             )}
           </>

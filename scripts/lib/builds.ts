@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { chmod, cp, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import type { Plugin } from 'esbuild';
 import { glob, globSync } from 'tinyglobby';
 import manifest from '../../package.json' with { type: 'json' };
 import { builtProgram, capture, inProject, root, SetupError } from './project.ts';
@@ -40,6 +41,16 @@ async function whenStale(name: string, folders: string[], output: string, build:
   await writeFile(stamp, current);
 }
 
+/** The installed server has no bundler, so the module that bundles the customer's script is replaced by its result. */
+const storePageScript: Plugin = {
+  name: 'store-page-script',
+  setup: (build) =>
+    build.onLoad({ filter: /customer[\\/]page[\\/]script\.ts$/ }, async () => {
+      const { script } = await import('../../server/features/customer/page/script.ts');
+      return { contents: `export const script = ${JSON.stringify(script)};` };
+    }),
+};
+
 /** Bundles server/cli.ts and any server/**\/*.worker.ts into dist/, and copies server/assets beside them. */
 export const buildServer = () =>
   whenStale('server', ['core', 'server'], builtProgram, async () => {
@@ -60,6 +71,7 @@ export const buildServer = () =>
       format: 'esm',
       target: 'node20',
       external: Object.keys(manifest.dependencies),
+      plugins: [storePageScript],
       logLevel: 'warning',
     });
     if (existsSync(inProject('server/assets'))) {

@@ -5,6 +5,10 @@ export const askWhyNoVhc = () =>
   ask({
     title: 'Why is there no health check?',
     message: 'This type of job needs one, and not every item is set. Your controller sees the reason.',
-    choices: [...noVhcReasons, 'Another reason'].map((reason) => ({ value: reason, label: reason, variant: 'plain' })),
+    choices: [...noVhcReasons, 'Another reason'].map((reason) => ({
+      value: reason,
+      label: reason,
+      variant: 'plain',
+    })),
     cancelLabel: 'Go back',
   });

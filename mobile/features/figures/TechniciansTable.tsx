@@ -85,8 +85,8 @@ export function TechniciansTable({ report: { technicians, total } }: { report: F
     <>
       {useIsWide() ? <Table rows={rows} /> : <Cards rows={rows} />}
       <Text variant="caption" tone="quiet">
-        VHC rate is the share of completed jobs with every item set. Urgent and recommended sold are the shares
-        of the findings quoted in this period that are approved. Sales a car are without VAT.
+        VHC rate is the share of completed jobs with every item set. Urgent and recommended sold are the
+        shares of the findings quoted in this period that are approved. Sales a car are without VAT.
       </Text>
     </>
   );

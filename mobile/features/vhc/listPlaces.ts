@@ -61,7 +61,8 @@ export function createListPlaces() {
     Object.assign(jump, { offset, arrived: false });
     list?.scrollToOffset({ offset, animated: false });
     clearTimeout(settling);
-    if (heights.has(shapeOf(target))) settling = setTimeout(() => jump?.arrived || endJump(), JUMP_SETTLES_MS);
+    if (heights.has(shapeOf(target)))
+      settling = setTimeout(() => jump?.arrived || endJump(), JUMP_SETTLES_MS);
   }
 
   /** Scrolls to a row, waiting for it if it is not in the list yet. */

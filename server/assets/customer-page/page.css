@@ -239,6 +239,69 @@ video {
   background: var(--tone);
   color: var(--onFill);
 }
+.decide,
+.part,
+fieldset {
+  display: grid;
+  grid-template-columns: 100%;
+  gap: 8px;
+}
+fieldset {
+  padding: 0;
+  border: 0;
+}
+legend {
+  padding: 0 0 6px;
+  color: var(--quiet);
+  font-size: 0.875rem;
+}
+h3 {
+  font-size: 1rem;
+}
+.option {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 52px;
+  padding: 8px 12px;
+  border: 1px solid var(--line);
+  border-radius: 8px;
+  font-size: 1rem;
+  cursor: pointer;
+}
+.option:has(:checked) {
+  border-color: var(--ok);
+  box-shadow: inset 0 0 0 1px var(--ok);
+  background: var(--okTint);
+}
+.option input {
+  flex: none;
+  width: 24px;
+  height: 24px;
+  min-height: 0;
+  accent-color: var(--ok);
+}
+.option .row {
+  flex: 1;
+}
+.option small,
+.amount small {
+  font-weight: 400;
+}
+.row > .amount {
+  text-align: right;
+}
+.each summary {
+  padding-inline: 0;
+  color: var(--action);
+}
+.each summary > :first-child {
+  color: inherit;
+}
+.each .part {
+  padding-block: 12px;
+  border-top: 1px solid var(--line);
+}
 .choices {
   display: flex;
   flex-wrap: wrap;
@@ -323,7 +386,8 @@ input {
   color: var(--urgent);
   font-weight: 600;
 }
-.problem:empty {
+.problem:empty,
+.quiet:empty {
   display: none;
 }
 .bar {

@@ -48,7 +48,7 @@ export function recordPage(view: RecordView, photos: Map<string, string>): strin
   const cards = offer.findings.map((offered) => {
     const finding = report.findings.find(({ itemId }) => itemId === offered.itemId);
     const foot = finding && report.confirmedAt ? outcomeLine(finding) : null;
-    return findingCard(offered, { currency: dealership.currency, photo, foot });
+    return findingCard(offered, view, { photo, foot });
   });
   const history = view.events.map(
     (event) =>

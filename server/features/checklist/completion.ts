@@ -10,7 +10,11 @@ import { presentJob } from '../jobs/read';
 import { worksOn } from '../jobs/technicians';
 import { loadChecklist } from './items';
 
-const setStatus = ({ db }: UserWork, job: JobRow, fields: Pick<JobRow, 'status' | 'completedAt' | 'noVhcReason'>) =>
+const setStatus = (
+  { db }: UserWork,
+  job: JobRow,
+  fields: Pick<JobRow, 'status' | 'completedAt' | 'noVhcReason'>,
+) =>
   db
     .updateTable('jobs')
     .set({ ...fields, pauseReason: null, clockedOff: 1 })
@@ -23,7 +27,10 @@ async function excuseVhc({ db, dealership }: UserWork, job: JobRow, reason?: str
   const items = await db.selectFrom('vhcItems').select('status').where('jobId', '=', job.id).execute();
   if (!lacksRequiredVhc(dealership, job, items)) return null;
   if (reason) return reason;
-  throw conflict('vhc_required', 'This type of job needs a health check. Finish it, or complete the job again and say why not.');
+  throw conflict(
+    'vhc_required',
+    'This type of job needs a health check. Finish it, or complete the job again and say why not.',
+  );
 }
 
 /** Takes the row from `lockJob`. */

@@ -45,5 +45,11 @@ export async function countFigures(work: UserWork, period: Period): Promise<Figu
     techId,
     name: staff.find(({ id }) => id === techId)?.displayName ?? 'Not allocated',
   }));
-  return { from, to, total, technicians: technicians.sort((a, b) => a.name.localeCompare(b.name)), skippedVhcs: user.role === 'technician' ? [] : await skippedVhcs(work, since) };
+  return {
+    from,
+    to,
+    total,
+    technicians: technicians.sort((a, b) => a.name.localeCompare(b.name)),
+    skippedVhcs: user.role === 'technician' ? [] : await skippedVhcs(work, since),
+  };
 }

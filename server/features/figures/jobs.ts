@@ -60,7 +60,10 @@ export async function countJobs(work: UserWork, since: number, credit: Credit) {
       );
     }
   }
-  return { jobsCompleted: jobs.length, jobsWithVhc: jobs.filter(({ unsetItem }) => unsetItem === null).length };
+  return {
+    jobsCompleted: jobs.length,
+    jobsWithVhc: jobs.filter(({ unsetItem }) => unsetItem === null).length,
+  };
 }
 
 export const skippedVhcs = (work: UserWork, since: number): Promise<FiguresReport['skippedVhcs']> =>

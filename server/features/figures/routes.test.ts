@@ -135,10 +135,18 @@ test('the export has a row for each technician and the workshop, and no name can
   });
 });
 
-test('a manager sees who checked and sold, and a job that changes hands moves no credit', async ({ server, tech, tech2, controller }) => {
+test('a manager sees who checked and sold, and a job that changes hands moves no credit', async ({
+  server,
+  tech,
+  tech2,
+  controller,
+}) => {
   const job = await quotedCheck(tech);
   const pads = (await job.vhc()).items.find(({ id }) => id === job.padsId).quoteLines[0];
-  await controller.call('changeQuoteLine', { params: { id: pads.id }, body: { discount: { percent: 10, reason: 'Loyal' } } });
+  await controller.call('updateQuoteLine', {
+    params: { id: pads.id },
+    body: { discount: { percent: 10, reason: 'Loyal' } },
+  });
   const customer = await job.send();
   await controller.call('changeJob', { params: { id: job.id }, body: { allocatedTechId: tech2.user.id } });
   await customer.post('confirm', { name: 'Sam Example', decisions: job.approvePads });
@@ -155,34 +163,61 @@ test('a manager sees who checked and sold, and a job that changes hands moves no
     'Sales a car without VAT (GBP)': '141.75',
     'Discounts given (GBP)': '18.90',
   });
-  expect(row('Priya Nair')).toMatchObject({ 'Jobs completed': '2', 'Hours worked': '0.50', 'VHC rate (%)': '50', 'VHCs completed': '0' });
-  expect(row('Workshop')).toMatchObject({ 'Jobs completed': '2', Cars: '2', 'Sales a car without VAT (GBP)': '70.88' });
+  expect(row('Priya Nair')).toMatchObject({
+    'Jobs completed': '2',
+    'Hours worked': '0.50',
+    'VHC rate (%)': '50',
+    'VHCs completed': '0',
+  });
+  expect(row('Workshop')).toMatchObject({
+    'Jobs completed': '2',
+    Cars: '2',
+    'Sales a car without VAT (GBP)': '70.88',
+  });
 });
 
-test('a finding approved on two reports is one item, and a deferred decline stays on its day', async ({ server, tech, controller }) => {
+test('a finding approved on two reports is one item, and a deferred decline stays on its day', async ({
+  server,
+  tech,
+  controller,
+}) => {
   const job = await quotedCheck(tech);
   await (await job.send()).post('confirm', { name: 'Sam Example', decisions: job.approvePads });
   const discs = await job.quote('Front brake pads', 'Rear brake pads, fitted');
   await (await job.send()).post('confirm', { name: 'Sam Example', decisions: job.approvePads });
   const total = toDecimal(18900 + toMinor(discs.priceTotal));
-  expect((await figures(controller)).total.urgent).toMatchObject({ quoted: { count: 1, total }, approved: { count: 1, total } });
+  expect((await figures(controller)).total.urgent).toMatchObject({
+    quoted: { count: 1, total },
+    approved: { count: 1, total },
+  });
 
   server.clock.advance(7 * DAY);
   const { itemId } = (await job.vhc()).reports[0].findings.find(({ decision }) => decision === 'declined');
-  await controller.call('amendDecision', { params: { ...job.params, itemId }, body: { kind: 'defer', until: '2027-04-01', reason: 'After Easter' } });
+  await controller.call('amendDecision', {
+    params: { ...job.params, itemId },
+    body: { kind: 'defer', until: '2027-04-01', reason: 'After Easter' },
+  });
   const declined = async (period) => (await figures(controller, period)).total.recommended.declined.count;
   expect([await declined('today'), await declined('month')]).toEqual([0, 1]);
 });
 
-test('a job type that needs a health check is completed without one only with a reason', async ({ tech, controller }) => {
+test('a job type that needs a health check is completed without one only with a reason', async ({
+  tech,
+  controller,
+}) => {
   await controller.call('changeDealership', { body: { vhcRequiredFor: ['Service'] } });
   const { id } = await tech.job('1042');
   await expect(complete(tech, { id })).rejects.toMatchObject({ code: 'vhc_required' });
   await tech.call('completeJob', { params: { id }, body: { noVhcReason: 'There was no time' } });
-  expect((await figures(controller)).skippedVhcs).toEqual([{ jobId: id, plannerRef: '1042', techName: 'Dan Whitlock', reason: 'There was no time' }]);
+  expect((await figures(controller)).skippedVhcs).toEqual([
+    { jobId: id, plannerRef: '1042', techName: 'Dan Whitlock', reason: 'There was no time' },
+  ]);
 
   await controller.call('reopenJob', { params: { id } });
   await quotedCheck(tech);
   await complete(tech, { id });
-  expect(await figures(controller)).toMatchObject({ skippedVhcs: [], total: { jobsCompleted: 1, jobsWithVhc: 1 } });
+  expect(await figures(controller)).toMatchObject({
+    skippedVhcs: [],
+    total: { jobsCompleted: 1, jobsWithVhc: 1 },
+  });
 });

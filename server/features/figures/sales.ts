@@ -34,7 +34,12 @@ export async function countSales(work: UserWork, since: number, credit: Credit) 
   const decided = await findings.where('decidedAt', '>=', since).execute();
 
   const counted = new Set<string>();
-  function tally(row: (typeof offered)[number], stage: keyof Sales, amount: number, more?: (figures: Figures) => void) {
+  function tally(
+    row: (typeof offered)[number],
+    stage: keyof Sales,
+    amount: number,
+    more?: (figures: Figures) => void,
+  ) {
     const key = `${stage} ${row.itemId}`;
     const count = Number(!counted.has(key));
     counted.add(key);

@@ -1,7 +1,8 @@
 import { formatMoney, toMinor } from '@workshop/core/quote/money';
 import { type Quoted, quotedFrom, type TakenLine } from '@workshop/core/quote/pricing';
 import { lineName, workName } from '@workshop/core/report/offer';
-import { quoteInWords, whyFree } from '@workshop/core/report/words';
+import { whyFree } from '@workshop/core/quote/why-free';
+import { quoteInWords } from '@workshop/core/report/words';
 
 /** What a finding offered, for the authority record's history. */
 export const offerInWords = (finding: Quoted, currency: string, joiner = ':'): string =>

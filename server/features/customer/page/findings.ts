@@ -1,12 +1,15 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { Measurement, Offer, OfferedFinding, OtherItem } from '@workshop/core/api/offer-records';
 import { formatReading, gaugeLayout, limitSentence } from '@workshop/core/vhc/gauge';
-import { formatMoney } from '@workshop/core/quote/money';
-import { ADVICE_ONLY, isPriced, priceRows } from '@workshop/core/report/offer';
+import { dotted } from '@workshop/core/jobs/words';
+import { linesOffered, quotedFrom } from '@workshop/core/quote/pricing';
+import { ADVICE_ONLY, isPriced } from '@workshop/core/report/offer';
 import { gaugeColours } from '@workshop/core/look/palette';
 import { counted } from '@workshop/core/text/plural';
 import { statusWords } from '@workshop/core/vhc/findings';
 import { icons } from './icons';
+import { optionFor, optionRow } from './options';
+import type { PageView } from './view';
 
 export const badge = (tone: string, icon: SafeHtml | null, label: string): SafeHtml =>
   html`<span class="badge ${tone}">${icon}${label}</span>`;
@@ -42,24 +45,54 @@ function gauge(measurement: Measurement): SafeHtml {
   </div>`;
 }
 
-interface CardOptions {
-  currency: string;
-  photo: (id: string, description: string) => SafeHtml | null;
-  /** The buttons, or the decision that was made. */
-  foot: SafeHtml | null;
+export type Photo = (id: string, description: string) => SafeHtml | null;
+
+export const statusBadge = ({ status }: OfferedFinding) => badge(status, icons[status], statusWords[status]);
+
+export function evidence({ label, note, measurement, photoIds }: OfferedFinding, photo: Photo): SafeHtml {
+  const photos = photoIds.map((id, index) => photo(id, `${label}, photo ${index + 1}`));
+  return html`${photos.length ? html`<div class="photos wrap">${photos}</div>` : null}
+  ${note ? html`<p class="note">${note}</p>` : null} ${measurement && gauge(measurement)}`;
 }
 
-export function findingCard(finding: OfferedFinding, { currency, photo, foot }: CardOptions): SafeHtml {
-  const { itemId, label, status, note, measurement, photoIds } = finding;
-  const photos = photoIds.map((id, index) => photo(id, `${label}, photo ${index + 1}`));
-  return html`<section class="card finding ${status}" id="item-${itemId}">
+type Shown = Pick<PageView, 'offer' | 'agreedEarlier' | 'dealership' | 'report'>;
+
+/** With `canPick`, choices and extras are left to the form. Otherwise they are listed, with what was taken. */
+function priceList(finding: OfferedFinding, view: Shown, canPick: boolean): SafeHtml[] {
+  const answer = view.report.findings.find(({ itemId }) => itemId === finding.itemId);
+  const rows = finding.lines
+    .filter(({ offeredAs }) => !canPick || offeredAs === 'needed')
+    .map((line) => {
+      const option = optionFor(finding.itemId, line, view);
+      const taken = answer?.decision === 'approved' && answer.takenLineIds.includes(line.id);
+      const offered = { needed: null, choice: 'One of the choices', extra: 'Optional' }[line.offeredAs];
+      return { ...option, detail: dotted(offered && (taken ? 'Chosen' : offered), option.detail) };
+    });
+  const { total } = quotedFrom([finding]);
+  // Needed lines are approved as one, so several with no options end with what they come to.
+  if (rows.length > 1 && linesOffered(finding, 'needed').length === finding.lines.length)
+    rows.push({ name: 'Together', detail: '', price: total, priceBefore: total, picks: [] });
+  return rows.map((row) => optionRow(row, view.dealership.currency));
+}
+
+interface CardOptions {
+  photo: Photo;
+  /** The form, or the decision that was made. */
+  foot: SafeHtml | null;
+  canPick?: boolean;
+}
+
+export function findingCard(
+  finding: OfferedFinding,
+  view: Shown,
+  { photo, foot, canPick = false }: CardOptions,
+): SafeHtml {
+  return html`<section class="card finding ${finding.status}" id="item-${finding.itemId}">
     <div class="row">
-      <h2>${label}</h2>
-      ${badge(status, icons[status], statusWords[status])}
+      <h2>${finding.label}</h2>
+      ${statusBadge(finding)}
     </div>
-    ${photos.length ? html`<div class="photos wrap">${photos}</div>` : null}
-    ${note ? html`<p class="note">${note}</p>` : null} ${measurement && gauge(measurement)}
-    ${priceRows(finding).map(({ name, amount }) => html`<p class="row"><span>${name}</span><span class="amount">${formatMoney(amount, currency)}</span></p>`)}
+    ${evidence(finding, photo)}${priceList(finding, view, canPick)}
     ${isPriced(finding) ? foot : html`<p class="quiet">${ADVICE_ONLY}</p>`}
   </section>`;
 }

@@ -3,6 +3,7 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import { type Palette, palettes } from '@workshop/core/look/palette';
 import { spacePlate } from '@workshop/core/vehicles/plate';
 import { readAsset } from '../../../assets';
+import { script } from './script';
 import type { Letterhead } from './view';
 
 const variables = (palette: Palette) =>
@@ -18,7 +19,6 @@ const css = [
   `@media screen and (prefers-color-scheme:dark){:root{color-scheme:dark}${variables(palettes.dark)}}`,
   unindent(readAsset('customer-page/page.css')),
 ].join('');
-const script = unindent(readAsset('customer-page/page.js'));
 
 const hashOf = (source: string) => `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
 

@@ -1,9 +1,10 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
-import { formatMoney } from '@workshop/core/quote/money';
+import { formatMoney, type Minor } from '@workshop/core/quote/money';
 import { decisionsOf, priceDecisions, shareOf } from '@workshop/core/quote/pricing';
 import { isPriced, workName } from '@workshop/core/report/offer';
 import { briefDay, methodWords, momentInWords, outcomeOf } from '@workshop/core/report/words';
+import { freeLinesInWords, visitInWords } from '../choosing/summary';
 import { totalRow } from './deciding';
 import { badge } from './findings';
 import { icons } from './icons';
@@ -33,10 +34,9 @@ export function outcomeSummary(
   const priced = findings.filter(isPriced);
   if (!priced.length) return null;
   const charged = priceDecisions(priced, decisionsOf(priced), agreedEarlier);
+  const money = (amount: Minor) => formatMoney(amount, currency);
   const amount = (finding: ReportFinding) =>
-    finding.decision === 'approved'
-      ? formatMoney(shareOf(charged, finding).total, currency)
-      : outcomeOf(finding).label;
+    finding.decision === 'approved' ? money(shareOf(charged, finding).total) : outcomeOf(finding).label;
   return html`<section class="card">
     <h2>Decisions</h2>
     <ul class="list">
@@ -44,14 +44,14 @@ export function outcomeSummary(
         (finding) =>
           html`<li class="row">
             <span
-              >${workName(finding)}<small
-                >${finding.label}${finding.amendment ? ' · amended' : ''}</small
-              ></span
+              >${workName(finding)}<small>${finding.label}${finding.amendment ? ' · amended' : ''}</small
+              ><small>${freeLinesInWords(shareOf(charged, finding))}</small></span
             >
             <span>${amount(finding)}</span>
           </li>`,
       )}
     </ul>
-    ${totalRow('Extra work approved', charged, currency)}
+    ${totalRow('Extra work approved', money(charged.total), money(charged.vat))}
+    <p class="quiet">${visitInWords(charged, money)}</p>
   </section>`;
 }

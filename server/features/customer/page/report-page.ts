@@ -5,11 +5,13 @@ import type { OfferedFinding } from '@workshop/core/api/offer-records';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
 import { approvedIn, headline, isPriced } from '@workshop/core/report/offer';
 import { dayInWords } from '@workshop/core/report/words';
-import { choiceButtons, confirmForm, runningTotal } from './deciding';
+import { deciding } from './deciding';
 import { badge, findingCard, otherItems, tally } from './findings';
 import { htmlDocument, masthead, notice, phoneLink } from './frame';
 import { icons } from './icons';
+import { decisionForm, optionsOf } from './options';
 import { outcomeLine, outcomeSummary, signedBy } from './outcome';
+import { tyresCard, tyresToGroup } from './tyres';
 import type { PageView, Retry } from './view';
 
 const isDeciding = ({ report, job }: PageView) => !report.confirmedAt && !job.closed;
@@ -31,7 +33,7 @@ function bookingButton(finding: ReportFinding, { base }: PageView): SafeHtml {
 }
 
 function cardFoot(offered: OfferedFinding, view: PageView): SafeHtml | null {
-  if (isDeciding(view)) return choiceButtons(offered, view);
+  if (isDeciding(view)) return decisionForm(offered.label, [offered.itemId], optionsOf(offered, view), view);
   const finding = view.report.findings.find(({ itemId }) => itemId === offered.itemId);
   if (!finding) return null;
   const bookable = view.job.closed && finding.decision !== 'approved';
@@ -84,9 +86,13 @@ export function reportPage(view: PageView, retry?: Retry): string {
     html`<a href="${base}/media/${id}">
       <img src="${base}/media/${id}/small" alt="${description}" width="96" height="72" loading="lazy" />
     </a>`;
-  const cards = offer.findings.map((finding) =>
-    findingCard(finding, { currency: dealership.currency, photo, foot: cardFoot(finding, view) }),
-  );
+  const canPick = isDeciding(view);
+  const open = canPick ? deciding(view, retry) : undefined;
+  const tyres = canPick ? tyresToGroup(offer.findings) : [];
+  const cards = offer.findings.map((finding) => {
+    if (tyres.includes(finding)) return finding === tyres[0] ? tyresCard(tyres, view, photo) : null;
+    return findingCard(finding, view, { photo, canPick, foot: cardFoot(finding, view) });
+  });
   const body = html`${masthead(dealership, job.registration, dealership.logoId ? `${base}/logo` : undefined)}
     <main>
       <div>
@@ -106,11 +112,11 @@ export function reportPage(view: PageView, retry?: Retry): string {
             ></video>`
           : null
       }
-      ${cards}${otherItems(offer)}${isDeciding(view) ? confirmForm(view, retry) : null}
+      ${cards}${otherItems(offer)}${open?.form}
       ${report.confirmedAt ? html`<button class="button" data-print hidden>Print or save this record</button>` : null}
       ${contact(view)}
     </main>
-    ${isDeciding(view) ? runningTotal(view) : null}
+    ${open?.bar}
     <dialog aria-label="Enlarged photo"><button class="button">Close</button></dialog>`;
   return htmlDocument(`Your vehicle health check from ${dealership.name}`, body, base);
 }
