@@ -284,6 +284,9 @@ h3 {
 .option .row {
   flex: 1;
 }
+.option .row > :first-child {
+  flex-basis: 6em;
+}
 .option small,
 .amount small {
   font-weight: 400;

@@ -28,7 +28,18 @@ export async function countVhcs({ db, dealership }: UserWork, since: number, cre
 /** Money counts as quoted when it was offered, and as approved or declined when it was decided. A finding on two reports is one item. */
 export async function countSales(work: UserWork, since: number, credit: Credit) {
   const findings = latestFindings(work)
-    .select(['jobId', 'itemId', 'techId', 'status', 'decision', 'quoted', 'price', 'vat', 'discount'])
+    .select([
+      'jobId',
+      'itemId',
+      'techId',
+      'status',
+      'decision',
+      'quoted',
+      'price',
+      'vat',
+      'discount',
+      'covered',
+    ])
     .select((row) => isSold(row).as('sold'));
   const offered = await findings.where('offeredAt', '>=', since).execute();
   const decided = await findings.where('decidedAt', '>=', since).execute();
@@ -56,7 +67,7 @@ export async function countSales(work: UserWork, since: number, credit: Credit) 
     if (row.sold) tally(row, 'converted', row.price);
   }
   for (const row of decided) {
-    if (row.decision === 'declined') tally(row, 'declined', row.quoted);
+    if (row.decision === 'declined' && !row.covered) tally(row, 'declined', row.quoted);
     if (!row.sold) continue;
     tally(row, 'approved', row.price, (figures) => {
       figures.salesWithoutVat = addMoney(figures.salesWithoutVat, row.price - row.vat);

@@ -16,7 +16,11 @@ type Money = (amount: Minor) => string;
 
 /** Why lines that were taken add nothing today. */
 export const freeLinesInWords = ({ lines }: ReturnType<typeof shareOf>): string =>
-  lines.flatMap((taken) => (taken.free ? `${lineName(taken.line)}: ${whyFree(taken)}.` : [])).join(' ');
+  lines
+    .flatMap((taken) =>
+      taken.free ? `${lines.length > 1 ? `${lineName(taken.line)}: ` : ''}${whyFree(taken)}.` : [],
+    )
+    .join(' ');
 
 export function visitInWords(
   { total, credit, visit, later }: ReturnType<typeof priceDecisions>,
