@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@workshop/core/time/calendar';
 import { palettes } from '@workshop/core/look/palette';
 import { tap } from '../server/features/clock/testing/tap';
@@ -25,7 +26,7 @@ test('Acceptance 1: My Jobs shows two cards in planner order with their allotted
   await tap(await api('tech2'), await controller.job('1045'), 'on');
   await expect(cards).toHaveText([/In progress/]);
   await change(controller, await controller.job('1045'), { cancelled: true });
-  await expect(page.getByText('Job 1045 was taken off your list and paused.')).toBeVisible();
+  await button(page.getByRole('dialog', { name: 'Job 1045 was cancelled' }), /^No, I stopped/).tap();
   await expect(page.getByText('No jobs allocated today')).toBeVisible();
   await screenshot(page, 'my-jobs-empty');
 });
@@ -133,6 +134,54 @@ test('Acceptance 3: clocking on to B pauses A, offline too, and a clock left on 
   await expect(card(page, '1044')).toBeHidden();
 });
 
+test('a technician is told when someone else stops their clock, and only their answer adds time', async ({
+  device,
+  api,
+  clock,
+}) => {
+  const controller = await api('controller');
+  const [first, second] = [await controller.job('1042'), await controller.job('1043')];
+  const minutesOn = async (ref) => Math.floor((await controller.job(ref)).workedSeconds / 60);
+  const page = await device({ as: 'tech' });
+  await button(page, 'Clock on to job 1042').tap();
+  await expect.poll(async () => (await controller.job('1042')).status).toBe('in_progress');
+  await goOffline(page);
+  await clock.advance(5 * MINUTE);
+  await change(controller, first, { allocatedTechId: null });
+  await clock.advance(40 * MINUTE);
+  await goOnline(page);
+  const moved = page.getByRole('dialog', { name: 'Job 1042 was taken off your list' });
+  await expect(moved).toContainText('Did you go on working on it?');
+  await page.reload();
+  await expect(moved).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'interrupted');
+  expect(await minutesOn('1042')).toBe(5);
+  await button(moved, 'Close').tap();
+  await screenshot(page, 'interrupted-reminder');
+  await button(page, 'Say when you stopped').tap();
+  await button(moved, 'Yes, I worked on').tap();
+  await page.getByLabel('Finish time').fill('0930');
+  await screenshot(page, 'interrupted-finish');
+  await button(page, 'Clock off at 09:30').tap();
+  await expect.poll(() => minutesOn('1042')).toBeGreaterThanOrEqual(29);
+
+  await button(page, 'Clock on to job 1043').tap();
+  await expect.poll(async () => (await controller.job('1043')).status).toBe('in_progress');
+  await goOffline(page);
+  const body = { id: randomUUID(), reason: 'Wanted at the desk' };
+  await controller.call('clockOffTechnician', { params: { id: second.id }, body });
+  await clock.advance(30 * MINUTE);
+  for (const name of ['Pause job 1043', 'Break']) await button(page, name).tap();
+  await goOnline(page);
+  const clockedOff = page.getByRole('dialog', { name: 'Job 1043 was clocked off' });
+  await expect(clockedOff).toContainText(/Helen Marsh: “Wanted at the desk”.*30 min.*is kept, and flagged/);
+  await screenshot(page, 'interrupted-kept');
+  await button(clockedOff, 'OK').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await minutesOn('1043')).toBe(30);
+});
+
 test('a controller plans the day and puts time right from the board', async ({ device, api, clock }) => {
   const [tech, tech2] = [await api('tech'), await api('tech2')];
   const page = await device({ as: 'controller', size: 'desk' });
@@ -206,6 +255,9 @@ test('a controller plans the day and puts time right from the board', async ({ d
   await expect(sheet('Job 1042')).toContainText(/0[45]:\d\d left.*Added 08:00 – 08:05/);
   await button(page, 'Correct 08:00 – 08:05').click();
   await page.getByLabel('Reason').fill('Wrong car');
+  await page.getByLabel('End').fill('08:00');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('The end must be after the start');
   await button(page, 'Remove').click();
   await expect(sheet('Job 1042')).toContainText(/10:\d\d left.*Removed 08:00 – 08:05/);
   await button(page, 'Close').click();

@@ -122,6 +122,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await desk.getByRole('radio', { name: 'Priya Nair' }).click();
     await press(desk, 'Save');
     await expect(text(phone, 'Job 1043 was taken off your list')).toBeVisible();
+    await press(phone, /^No, I stopped/);
     await expect(button(phone, 'Complete job')).toBeHidden();
     await openTab(phone, 'VHC');
     await expect(text(phone, 'This job is not on your list today')).toBeVisible();

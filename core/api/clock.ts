@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { clockTypes, flags, stops } from '../clock/intervals';
-import { actionFields, clientId, id, instant, requiredText } from './fields';
+import { clockTypes, flags, imposedStops, stops } from '../clock/intervals';
+import { actionFields, clientId, done, id, instant, requiredText } from './fields';
 import { job, pauseReason } from './jobs';
 import { controllers, roles, route } from './route';
 
@@ -42,6 +42,7 @@ export const workedInterval = z.object({
   startedAt: instant,
   endedAt: instant.nullable(),
   stop: z.enum(stops).nullable(),
+  nextStartedAt: instant.nullable().default(null).describe('When the technician next clocked on, to any job'),
   flags: z.array(z.enum(flags)),
   corrected: z.boolean(),
 });
@@ -68,6 +69,20 @@ const timeline = z.object({
 });
 export type Timeline = z.infer<typeof timeline>;
 
+/** A technician's clock that someone else stopped, which they have yet to hear of. */
+const interruption = z.object({
+  id,
+  jobId: id,
+  plannerRef: z.string(),
+  cause: z.enum(imposedStops),
+  authorName: z.string().nullable().describe('For a clock-off: the controller, whose reason is `note`'),
+  note: z.string().nullable(),
+  ...span.shape,
+  workedOn: z.boolean().describe('Their own tap has set `endedAt` since, so there is nothing to ask'),
+  nextStartedAt: workedInterval.shape.nextStartedAt,
+});
+export type Interruption = z.infer<typeof interruption>;
+
 export const changeReason = requiredText(300, 'Say why');
 
 export const clockRoutes = {
@@ -90,6 +105,24 @@ export const clockRoutes = {
     stored: true,
     aspect: 'time',
   }),
+  listInterruptions: route({
+    method: 'GET',
+    path: '/clock-interruptions',
+    summary: "The caller's clocks that someone else stopped, until each is acknowledged",
+    access: ['technician'],
+    response: z.array(interruption),
+    aspect: 'time',
+  }),
+  acknowledgeInterruption: route({
+    method: 'POST',
+    path: '/clock-interruptions/:id/acknowledge',
+    summary: 'Say that the news was seen. This changes no time: work that went on is a clock event.',
+    access: ['technician'],
+    response: done,
+    lane: 'clock',
+    handlesRepeats: true,
+    aspect: 'time',
+  }),
   clockOffTechnician: route({
     method: 'POST',
     path: '/jobs/:id/clock-off',
@@ -106,9 +139,15 @@ export const clockRoutes = {
   correctInterval: route({
     method: 'POST',
     path: '/jobs/:id/clock-corrections',
-    summary: "Replace an interval's times, or add one with no intervalId. Equal times remove it.",
+    summary: "Replace an interval's times, add one with no intervalId, or remove one with `remove`",
     access: controllers,
-    body: span.extend({ id: clientId, techId: id, intervalId: id.optional(), reason: changeReason }),
+    body: span.partial().extend({
+      id: clientId,
+      techId: id,
+      intervalId: id.optional(),
+      remove: z.boolean().optional().describe('Removes the interval, and needs no times'),
+      reason: changeReason,
+    }),
     response: timeline,
   }),
 };

@@ -58,6 +58,10 @@ export const job = z.object({
   allottedMinutes: z.number(),
   status: z.enum([...openStatuses, 'complete', 'cancelled']),
   pauseReason: pauseReason.nullable(),
+  pauses: z
+    .array(z.object({ techId: id, reason: pauseReason }))
+    .default([])
+    .describe("Each paused technician's own reason, whoever else is clocked on"),
   clockedOff: z.boolean().describe('Paused by a clock-off, and not by a pause'),
   workedSeconds: z.number().describe("Everyone's closed intervals"),
   running: z.array(z.object({ techId: id, since: instant })),

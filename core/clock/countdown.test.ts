@@ -3,11 +3,13 @@ import { MINUTE, SECOND, toIso } from '../time/calendar';
 import { countdownAt, formatHours, isForgotten, remindersFor } from './countdown';
 
 const paused = (allottedMinutes, workedMs) => ({
+  plannedMinutes: allottedMinutes,
   allottedMinutes,
   workedSeconds: workedMs / 1000,
   running: [],
 });
 const running = (allottedMinutes, since) => ({
+  plannedMinutes: allottedMinutes,
   allottedMinutes,
   workedSeconds: 0,
   running: [{ techId: 'dan', since: toIso(since) }],
@@ -68,4 +70,10 @@ test('two clocks draw the time down twice as fast, and a job with no time yet ha
   expect(countdownAt(shared, 20 * MINUTE).text).toBe('1:20:00');
   expect(remindersFor(shared, 20 * MINUTE).map(({ inMs }) => inMs / MINUTE)).toEqual([35, 40]);
   expect(remindersFor(running(0, 0), 0)).toEqual([]);
+});
+
+test('approved minutes do not make an overrun of a job that has no time yet', () => {
+  const job = { ...running(0, 0), allottedMinutes: 48 };
+  expect(countdownAt(job, 90 * MINUTE)).toMatchObject({ text: '1:30:00', phase: 'untimed' });
+  expect(remindersFor(job, 0)).toEqual([]);
 });

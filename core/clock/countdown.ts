@@ -2,10 +2,13 @@ import type { Job } from '../api/jobs';
 import { dayAt, HOUR, MINUTE, SECOND } from '../time/calendar';
 import { counted } from '../text/plural';
 
-export type Timed = Pick<Job, 'allottedMinutes' | 'workedSeconds' | 'running'>;
+export type Timed = Pick<Job, 'plannedMinutes' | 'allottedMinutes' | 'workedSeconds' | 'running'>;
 
 /** Everyone's time on the job. */
-export const workedAt = ({ workedSeconds, running }: Omit<Timed, 'allottedMinutes'>, now: number): number =>
+export const workedAt = (
+  { workedSeconds, running }: Pick<Timed, 'workedSeconds' | 'running'>,
+  now: number,
+): number =>
   running.reduce(
     (worked, { since }) => worked + Math.max(0, now - Date.parse(since)),
     Math.round(workedSeconds * SECOND),
@@ -15,10 +18,10 @@ export const workedAt = ({ workedSeconds, running }: Omit<Timed, 'allottedMinute
 export const runningSinceFor = ({ running }: Pick<Job, 'running'>, techId: string): string | null =>
   running.find((clock) => clock.techId === techId)?.since ?? null;
 
-/** The planner may send a job before its hours. Until then there is nothing to count down or overrun. */
-export const hasNoTimeYet = ({ allottedMinutes }: Pick<Job, 'allottedMinutes'>) => allottedMinutes === 0;
+/** The planner may send a job before its hours. Until then there is nothing to overrun, whatever the customer approves. */
+export const hasNoTimeYet = ({ plannedMinutes }: Pick<Job, 'plannedMinutes'>) => plannedMinutes === 0;
 
-export const remainingAt = (job: Timed, now: number): number =>
+export const remainingAt = (job: Omit<Timed, 'plannedMinutes'>, now: number): number =>
   job.allottedMinutes * MINUTE - workedAt(job, now);
 
 /** `58:00`, or `1:30:00` from an hour. */

@@ -57,10 +57,18 @@ describe('deriving intervals', () => {
     expect(derive(...reassigned, [5, 'off', 'A'])).toEqual(['A 0-5 off']);
   });
 
-  test("a controller's clock-off stands against a later tap", () => {
-    expect(derive([0, 'on', 'A'], [10, 'off', 'A', { reason: 'controller' }], [90, 'off', 'A'])).toEqual([
-      'A 0-10 controller',
-    ]);
+  test("work after a controller's clock-off is kept and flagged, unless an earlier release recorded it", () => {
+    const clockedOff = [
+      [0, 'on', 'A'],
+      [10, 'off', 'A', { reason: 'controller' }],
+    ];
+    const leaves = { leavesJobId: 'A' };
+    expect(derive(...clockedOff, [40, 'pause', 'A'])).toEqual(['A 0-40 pause controller']);
+    expect(derive(...clockedOff, [40, 'on', 'B', leaves])).toEqual(['A 0-40 switched controller', 'B 40-']);
+    expect(derive(...clockedOff, [40, 'on', 'B'])).toEqual(['A 0-10 controller', 'B 40-']);
+    const yields = true;
+    expect(derive(...clockedOff, [40, 'pause', 'A', { yields }])).toEqual(['A 0-10 controller']);
+    expect(derive(...clockedOff, [40, 'on', 'B', { ...leaves, yields }])[0]).toBe('A 0-10 controller');
   });
 });
 

@@ -3,16 +3,20 @@ export type ClockType = (typeof clockTypes)[number];
 
 export const pauseReasons = ['awaiting_parts', 'awaiting_authority', 'break'] as const;
 
-/** Pauses that the server makes when a job is taken away. The technician's own late events overrule them. */
-const holds = ['moved', 'cancelled', 'completed'] as const;
+/** Pauses that the server makes when a job is taken away. */
+const holds = ['moved', 'cancelled', 'completed', 'postponed'] as const;
 export type Hold = (typeof holds)[number];
 
+/** The ways in which someone else stops a clock. The technician's own later tap overrules one, and is flagged with it. */
+export const imposedStops = ['controller', ...holds] as const;
+export type ImposedStop = (typeof imposedStops)[number];
+
 /** How an interval ended. `pause` is a pause with no reason given; `controller` is a clock-off by one. */
-export const stops = ['off', 'pause', 'switched', 'controller', ...pauseReasons, ...holds] as const;
+export const stops = ['off', 'pause', 'switched', ...pauseReasons, ...imposedStops] as const;
 export type Stop = (typeof stops)[number];
 
 /** Why the controller should look at an interval. */
-export const flags = ['clock_changed', 'overnight', 'stated', ...holds] as const;
+export const flags = ['clock_changed', 'overnight', 'stated', ...imposedStops] as const;
 export type Flag = (typeof flags)[number];
 
 export interface Clocking {
@@ -26,6 +30,8 @@ export interface Clocking {
   reason: Stop | null;
   /** For `on`: the job that the phone showed as running, and so paused. */
   leavesJobId: string | null;
+  /** Recorded by a release in which a controller's clock-off was final. It stays so, or past totals would move. */
+  yields?: boolean;
   flags: Flag[];
 }
 
@@ -42,7 +48,11 @@ export interface Interval {
   corrected: boolean;
 }
 
-export const isHold = (stop: Stop | null): stop is Hold => holds.some((hold) => hold === stop);
+export const isImposed = (stop: Stop | Flag | null): stop is ImposedStop =>
+  imposedStops.some((imposed) => imposed === stop);
+
+const canOverrule = ({ yields }: Clocking, { stop }: Interval) =>
+  isImposed(stop) && !(yields && stop === 'controller');
 
 export const withFlags = (interval: Interval, added: Flag[]): Interval => ({
   ...interval,
@@ -53,7 +63,7 @@ export const closedMs = ({ startedAt, endedAt }: Pick<Interval, 'startedAt' | 'e
   endedAt === null ? 0 : endedAt - startedAt;
 
 function end(interval: Interval, at: number, stop: Stop, added: Flag[]): Interval {
-  const overruled = isHold(interval.stop) ? [interval.stop] : [];
+  const overruled = isImposed(interval.stop) ? [interval.stop] : [];
   return withFlags({ ...interval, endedAt: at, stop }, [...added, ...overruled]);
 }
 
@@ -73,7 +83,8 @@ function afterOn(last: Interval | undefined, event: Clocking): Interval[] {
   const next = withFlags(opened, event.flags);
   if (!last) return [next];
   if (last.endedAt === null && last.jobId === jobId) return [last];
-  const workedUntilNow = last.endedAt === null || (isHold(last.stop) && event.leavesJobId === last.jobId);
+  const workedUntilNow =
+    last.endedAt === null || (canOverrule(event, last) && event.leavesJobId === last.jobId);
   if (!workedUntilNow) return [last, next];
   const aboutTheTime = event.flags.filter((flag) => flag === 'clock_changed');
   return [end(last, at, 'switched', aboutTheTime), next];
@@ -83,8 +94,9 @@ function afterStop(last: Interval, event: Clocking): Interval {
   const stop = event.reason ?? (event.type === 'off' ? 'off' : 'pause');
   if (last.jobId !== event.jobId) return last;
   if (last.endedAt === null) return end(last, event.at, stop, event.flags);
-  if (isHold(stop) || stop === 'controller' || last.stop === 'controller') return last;
-  return isHold(last.stop) ? end(last, event.at, stop, event.flags) : { ...last, stop };
+  if (isImposed(stop)) return last;
+  if (canOverrule(event, last)) return end(last, event.at, stop, event.flags);
+  return isImposed(last.stop) ? last : { ...last, stop };
 }
 
 /**

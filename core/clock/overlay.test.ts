@@ -9,6 +9,8 @@ const fresh = (id) => ({
   id,
   status: 'allocated',
   workedSeconds: 0,
+  lines: [],
+  pauses: [],
   running: [],
   runningSince: null,
   recentEventIds: [],

@@ -16,6 +16,16 @@ export const isOpen = ({ status }: Pick<Job, 'status'>): boolean =>
 type Stopped = Pick<Job, 'pauseReason' | 'clockedOff'>;
 const NO_REASON: Stopped = { pauseReason: null, clockedOff: false };
 
+/** The job's `pauses` once this technician has stopped for this reason, or has none. */
+export const withPause = (
+  pauses: Job['pauses'],
+  techId: string,
+  reason: Job['pauseReason'],
+): Job['pauses'] => [
+  ...pauses.filter((pause) => pause.techId !== techId),
+  ...(reason ? [{ techId, reason }] : []),
+];
+
 /** A job is in progress while anyone's clock runs on it. */
 function withClocks(job: Job, running: Job['running'], stopped = NO_REASON): Job {
   const [earliest] = running;
@@ -24,12 +34,19 @@ function withClocks(job: Job, running: Job['running'], stopped = NO_REASON): Job
     : { ...job, ...stopped, running, runningSince: null, status: 'paused' };
 }
 
-function stop(job: Job, { techId, at }: WaitingTap, how?: Stopped): Job {
+function stop(job: Job, { techId, at }: WaitingTap, how = NO_REASON): Job {
   const own = job.running.filter((clock) => clock.techId === techId);
   if (own.length === 0) return job;
   const workedSeconds = workedAt({ ...job, running: own }, at) / SECOND;
   const others = job.running.filter((clock) => clock.techId !== techId);
-  return withClocks({ ...job, workedSeconds }, others, how);
+  const booked = job.lines.find((line) => line.techId === techId);
+  const lines = job.lines.map((line) =>
+    line === booked
+      ? { ...line, workedSeconds: line.workedSeconds + workedSeconds - job.workedSeconds }
+      : line,
+  );
+  const pauses = withPause(job.pauses, techId, how.pauseReason);
+  return withClocks({ ...job, workedSeconds, lines, pauses }, others, how);
 }
 
 function afterTap(job: Job, tap: WaitingTap): Job {
@@ -40,7 +57,7 @@ function afterTap(job: Job, tap: WaitingTap): Job {
   if (runningSinceFor(job, techId) !== null || !isOpen(job)) return job;
   const running = [...job.running, { techId, since: toIso(at) }];
   return withClocks(
-    job,
+    { ...job, pauses: withPause(job.pauses, techId, null) },
     running.sort((a, b) => Date.parse(a.since) - Date.parse(b.since)),
   );
 }
@@ -75,8 +92,22 @@ export function intervalsWithTaps(
       ...one,
       techId,
       techName,
+      nextStartedAt: null,
       startedAt: toIso(one.startedAt),
       endedAt: toIsoOrNull(one.endedAt),
     }));
-  return [...intervals.filter(({ id }) => id !== open?.id), ...added];
+  return [...intervals.filter(({ id }) => id !== open?.id), ...added].map((interval) => {
+    if (interval.techId !== techId || interval.nextStartedAt !== null) return interval;
+    const next = events.find(({ type, at }) => type === 'on' && at >= Date.parse(interval.endedAt ?? ''));
+    return next ? { ...interval, nextStartedAt: toIso(next.at) } : interval;
+  });
+}
+
+/**
+ * When the gap after an interval ended, given the job's later intervals. A break is the technician's, and ends when they
+ * start any job. Any other wait is the job's, and on a shared job lasts until they come back to it.
+ */
+export function resumedAfter({ stop, techId, nextStartedAt }: WorkedInterval, later: WorkedInterval[]) {
+  if (stop === 'break') return nextStartedAt ?? undefined;
+  return (later.find((interval) => interval.techId === techId) ?? later[0])?.startedAt;
 }

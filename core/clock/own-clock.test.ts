@@ -11,6 +11,7 @@ const shared = {
   plannerRef: '8801',
   status: 'allocated',
   lines: [line('ann'), line('bob'), line('bob')],
+  pauses: [],
   running: [],
   runningSince: null,
   workedSeconds: 0,
@@ -39,6 +40,26 @@ test("voice starts a technician's own clock beside a colleague's, and cannot sto
   expect(understand('clock on next job', jobs).command.type).toBe('on');
   expect(understand('clock off', jobs).kind).toBe('nothing_running');
   expect(othersClockedOn(jobs[0], 'ann')).toEqual(['BOB']);
+});
+
+test('a job that only a colleague has begun is still the next job, until the technician has worked on it', () => {
+  const stint = (techId) => ['on', 'off'].map((type) => ({ techId, type }));
+  const next = (taps) => understand('clock on next job', [byOwnClock(after(taps), 'ann')]).kind;
+  expect([next(stint('bob')), next([...stint('bob'), ...stint('ann')])]).toEqual(['command', 'no_next_job']);
+});
+
+test("a technician's own pause reason shows whatever a colleague does", () => {
+  const taps = [
+    { techId: 'ann', type: 'on' },
+    { techId: 'bob', type: 'on' },
+    { techId: 'ann', type: 'pause', reason: 'awaiting_parts' },
+  ];
+  const own = { status: 'paused', pauseReason: 'awaiting_parts' };
+  expect(byOwnClock(after(taps), 'ann')).toMatchObject(own);
+  expect(byOwnClock(after(taps), 'bob')).toMatchObject({ status: 'in_progress', pauseReason: null });
+  expect(
+    byOwnClock(after([...taps, { techId: 'bob', type: 'pause', reason: 'break' }]), 'ann'),
+  ).toMatchObject(own);
 });
 
 test('a colleague is yet to start only while none of their lines has time on it', () => {

@@ -8,14 +8,19 @@ const hasNotBegun = ({ lines }: Pick<Job, 'lines'>, techId: string) =>
   lines.every((line) => line.techId !== techId || line.workedSeconds === 0);
 
 /**
- * A job with `status` and `runningSince` following one technician's own clock, so that a colleague who is clocked on
- * to it changes nothing about what they can do. `running` still has everyone, as the countdown needs.
+ * A job with `status`, `runningSince` and `pauseReason` following one technician's own clock, so that what a colleague
+ * has done on it changes nothing about what they can do. `running` still has everyone, as the countdown needs.
  */
 export function byOwnClock(job: Job, techId: string): Job {
   const runningSince = runningSinceFor(job, techId);
-  if (runningSince === job.runningSince) return job;
-  if (runningSince !== null) return { ...job, runningSince };
-  return { ...job, runningSince, status: hasNotBegun(job, techId) ? 'allocated' : 'paused' };
+  if (runningSince !== null) return runningSince === job.runningSince ? job : { ...job, runningSince };
+  const isShared = job.lines.some((line) => line.techId === techId) && techniciansOf(job).length > 1;
+  if (job.runningSince === null && !(isShared && job.status === 'paused')) return job;
+  const ownReason = job.pauses.find((pause) => pause.techId === techId)?.reason;
+  const status = !ownReason && hasNotBegun(job, techId) ? 'allocated' : 'paused';
+  // A wait for parts or authority holds up the whole job, but a colleague's break is theirs alone.
+  const pauseReason = ownReason ?? (job.pauseReason === 'break' ? null : job.pauseReason);
+  return { ...job, runningSince, status, pauseReason };
 }
 
 /** The names of everyone but this user who is clocked on to the job. */

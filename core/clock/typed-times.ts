@@ -41,6 +41,7 @@ export const typedHoursOrNone = typedAs(
   'Enter the hours, such as 1.5',
 );
 
+export const END_AFTER_START = 'The end must be after the start';
 export const NOT_YET = 'That time has not come yet';
 
 /**

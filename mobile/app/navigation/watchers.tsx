@@ -1,7 +1,7 @@
 import type { Role } from '@workshop/core/api/route';
 import type { ComponentType } from 'react';
 import { FinishTimeQuestion } from '../../features/clock/FinishTimeQuestion';
-import { TakenAwayNews } from '../../features/clock/TakenAwayNews';
+import { InterruptionNews } from '../../features/clock/InterruptionNews';
 import { TimeReminders } from '../../features/clock/TimeReminders';
 import { PartsNewsWatcher } from '../../features/parts/UnreadNotes';
 import { PriceChangeWatcher } from '../../features/quote/PriceChangeWatcher';
@@ -13,7 +13,7 @@ const watchers: Record<Role, ComponentType[]> = {
   technician: [
     TimeReminders,
     FinishTimeQuestion,
-    TakenAwayNews,
+    InterruptionNews,
     AnswerWatcher,
     PartsNewsWatcher,
     PriceChangeWatcher,

@@ -19,6 +19,7 @@ import { LineFields } from './LineFields';
 import { PlanFields } from './PlanFields';
 
 const PAUSES = 'This job is running. Whoever is taken off it is paused, and keeps the time worked.';
+const POSTPONES = 'This job is running. Moving it to a later day stops its clock, and keeps the time worked.';
 const NEW_PLATE =
   'The car with this VIN takes the new registration, and keeps its history. For another car, change or clear the VIN too.';
 const ENDS_LINK = 'If the health check has been sent, its link stops working. Send it again from the job.';
@@ -56,6 +57,7 @@ export function ChangeJobSheet({ job, onClose }: { job: Job; onClose: () => void
       <FormProvider {...form}>
         <PlanFields day={opened.plannedDate} />
         {job.runningSince && reallocates && <Notice tone="recommended" message={PAUSES} />}
+        {job.runningSince && edited.plannedDate && <Notice tone="recommended" message={POSTPONES} />}
         <LineFields saved={job.lines} />
         {job.approvedMinutes > 0 && (
           <Text variant="small" tone="quiet">

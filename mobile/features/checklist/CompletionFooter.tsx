@@ -4,6 +4,7 @@ import { completionBlock } from '@workshop/core/jobs/checklist';
 import { isOnJob } from '@workshop/core/jobs/lines';
 import { Button, Footer, Text } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
+import { useIsCompleting } from '../clock/StatusBadge';
 import { useCompleteJob } from './useCompleteJob';
 
 interface Props {
@@ -18,15 +19,18 @@ export function CompletionFooter({ job, items, stopped, onMissing }: Props) {
   const { id, role } = useProfile().user;
   const complete = useCompleteJob(job, items, onMissing);
   const reopen = useCommand((call) => call('reopenJob', { params: { id: job.id } }));
+  const completing = useIsCompleting(job);
   if (job.status === 'cancelled') return null;
   if (job.status === 'complete') {
     return (
       <Footer>
-        {role === 'controller' ? (
+        {role === 'controller' && !completing ? (
           <Button variant="plain" label="Reopen job" busy={reopen.isPending} onPress={reopen.mutate} />
         ) : (
           <Text variant="small" tone="quiet" centred>
-            This job is complete. A controller can reopen it.
+            {completing
+              ? 'This job is waiting to be completed.'
+              : 'This job is complete. A controller can reopen it.'}
           </Text>
         )}
       </Footer>

@@ -6,8 +6,9 @@ import { isOnJob } from '@workshop/core/jobs/lines';
 import { lacksRequiredVhc } from '@workshop/core/vhc/required';
 import { useNavigation } from '@react-navigation/native';
 import { confirm, toast } from '../../components';
-import { useEnqueue, useProfile } from '../../contexts/serverData';
+import { useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
+import { useEnqueueAndTell } from '../../contexts/useEnqueueAndTell';
 import { laneOf } from '../../services/outbox/action';
 import { applyOverlay } from '../../services/snapshots/snapshot';
 import { useClocking } from '../clock/useClocking';
@@ -17,7 +18,7 @@ import { checklistOverlay } from './useChecklist';
 
 /** Returns the handler for "Complete job", which calls `onMissing` if mandatory items stand in the way. */
 export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () => void) {
-  const enqueue = useEnqueue();
+  const enqueueAndTell = useEnqueueAndTell();
   const clock = useClocking();
   const navigation = useNavigation();
   const { outbox } = useSession();
@@ -57,17 +58,19 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
     if (running && !(await clock(job, { type: 'off' }))) return;
     const needs = outbox.unsentIds(job.id, (action) => laneOf(action) !== 'files');
     const summary = `Complete job ${job.plannerRef}`;
-    if (
-      !(await enqueue({
+    const queued = await enqueueAndTell(
+      {
         route: 'completeJob',
         input: { params: { id: job.id }, body: { noVhcReason } },
         jobId: job.id,
         summary,
         needs,
-      }))
-    )
-      return;
-    toast(`Job ${job.plannerRef} is complete`, { tone: 'ok' });
-    if (isOnJob(job, user.id) && navigation.canGoBack()) navigation.goBack();
+      },
+      {
+        done: `Job ${job.plannerRef} is complete`,
+        waiting: `Job ${job.plannerRef} is waiting to be completed. It goes when the server answers.`,
+      },
+    );
+    if (queued && isOnJob(job, user.id) && navigation.canGoBack()) navigation.goBack();
   };
 }

@@ -9,5 +9,13 @@ export function FinishTimeQuestion() {
   const job = useJobs((jobs) => jobs.find(({ id, runningSince }) => id === question?.jobId && runningSince));
   useEffect(() => void (job || question?.answer()), [job, question]);
   useEffect(() => dismissFinishQuestion, []);
-  return question && job ? <FinishTimeSheet job={job} onAnswer={question.answer} /> : null;
+  if (!question || !job?.runningSince) return null;
+  return (
+    <FinishTimeSheet
+      plannerRef={job.plannerRef}
+      since={job.runningSince}
+      situation="the clock is still running"
+      onAnswer={question.answer}
+    />
+  );
 }

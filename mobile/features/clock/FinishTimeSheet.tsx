@@ -1,4 +1,3 @@
-import type { Job } from '@workshop/core/api/jobs';
 import { formatLength } from '@workshop/core/clock/countdown';
 import { typedEnd } from '@workshop/core/clock/typed-times';
 import { useWatch } from 'react-hook-form';
@@ -10,34 +9,47 @@ import type { Finish } from './finishTime';
 import { useTimeWords } from './useTimeWords';
 
 interface Props {
-  job: Job;
+  plannerRef: string;
+  since: string;
+  /** Work cannot have gone on past this, as the technician then clocked on again. */
+  latest?: number;
+  /** What became of the clock, to end the sentence "You clocked on at 09:00, and …". */
+  situation: string;
   onAnswer: (finish?: Finish) => void;
 }
 
-/** Asks when work really stopped, on a job whose clock was left running. */
-export function FinishTimeSheet({ job, onAnswer }: Props) {
+/** Asks when work really stopped, where the clock cannot say. */
+export function FinishTimeSheet({ plannerRef, since, latest, situation, onAnswer }: Props) {
   const { connection } = useSession();
   const { timeZone } = useProfile().dealership;
   const words = useTimeWords();
-  const since = job.runningSince ?? '';
-  const finish = typedEnd(Date.parse(since), connection.serverNow, timeZone);
+  const finish = typedEnd(Date.parse(since), connection.serverNow, timeZone).refine(
+    (at) => latest === undefined || at <= latest,
+    latest ? `You clocked on again at ${words.time(latest + 1)}. Enter an earlier time` : undefined,
+  );
   const form = useSchemaForm(z.object({ stoppedAt: finish }), { stoppedAt: '' });
   const typed = finish.safeParse(useWatch({ control: form.control, name: 'stoppedAt' })).data;
   const submit = form.handleSubmit(({ stoppedAt }) => onAnswer({ stoppedAt }));
   return (
     <Sheet
       title="When did you stop work?"
-      caption={`Job ${job.plannerRef}`}
+      caption={`Job ${plannerRef}`}
       dirty={form.formState.isDirty}
       onClose={() => onAnswer()}
       footer={
         <>
           <Button label={typed ? `Clock off at ${words.time(typed)}` : 'Clock off'} onPress={submit} />
-          <Button label="I worked until now" variant="link" onPress={() => onAnswer({})} />
+          <Button
+            label={`I worked until ${latest ? 'my next clock-on' : 'now'}`}
+            variant="link"
+            onPress={() => onAnswer({ stoppedAt: latest })}
+          />
         </>
       }
     >
-      <Text>You clocked on {words.moment(since)}, and the clock is still running.</Text>
+      <Text>
+        You clocked on {words.moment(since)}, and {situation}.
+      </Text>
       <FormText
         control={form.control}
         name="stoppedAt"

@@ -1,5 +1,6 @@
 import type { Job, PauseReason } from '@workshop/core/api/jobs';
 import { Badge, type IconName } from '../../components';
+import { useActions } from '../../contexts/serverData';
 import type { Tone } from '../../styles';
 
 export interface Look {
@@ -30,4 +31,16 @@ export function statusLook({ status, running, clockedOff, lines }: Job): Look {
   return STATUS_LOOKS[status];
 }
 
-export const StatusBadge = ({ job }: { job: Job }) => <Badge {...statusLook(job)} />;
+/** Whether the job shows as complete only because of a tap that the server has yet to take. */
+export const useIsCompleting = ({ id, status }: Job) =>
+  useActions(
+    ({ route, jobId, state }) =>
+      status === 'complete' && route === 'completeJob' && jobId === id && state === 'waiting',
+  ).length > 0;
+
+export const useStatusLook = (job: Job): Look =>
+  useIsCompleting(job)
+    ? { label: 'Waiting to complete', tone: 'quiet', icon: 'time-outline' }
+    : statusLook(job);
+
+export const StatusBadge = ({ job }: { job: Job }) => <Badge {...useStatusLook(job)} />;

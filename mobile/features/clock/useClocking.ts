@@ -10,7 +10,7 @@ import { runningIn, shownJobs } from '../../services/clock/shown-jobs';
 
 type Named = Pick<Job, 'id' | 'plannerRef'>;
 
-function useSaveTap() {
+export function useSaveTap() {
   const { device } = useSession();
   const enqueue = useEnqueue();
   return async (job: Named, request: ClockRequest, source: ClockSource, running?: Job) =>

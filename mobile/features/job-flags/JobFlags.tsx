@@ -4,7 +4,7 @@ import { othersClockedOn } from '@workshop/core/clock/own-clock';
 import { PAUSE_WORDS } from '@workshop/core/clock/words';
 import { Badge, Row } from '../../components';
 import { useProfile } from '../../contexts/serverData';
-import { PAUSE_ICONS, statusLook, type Look } from '../clock/StatusBadge';
+import { PAUSE_ICONS, useStatusLook, type Look } from '../clock/StatusBadge';
 import { useCustomerNews } from '../report/useCustomerNews';
 
 /** What else to know about an unfinished job, most pressing first. */
@@ -29,12 +29,10 @@ function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>, colleagues:
 
 export function JobFlags({ job, withStatus }: { job: Job; withStatus?: boolean }) {
   const news = useCustomerNews(job.id);
+  const status = useStatusLook(job);
   const { user } = useProfile();
   const colleagues = user.role === 'technician' ? othersClockedOn(job, user.id) : [];
-  const looks = [
-    ...(withStatus ? [statusLook(job)] : []),
-    ...(isOpen(job) ? flagsOf(job, news, colleagues) : []),
-  ];
+  const looks = [...(withStatus ? [status] : []), ...(isOpen(job) ? flagsOf(job, news, colleagues) : [])];
   if (looks.length === 0) return null;
   return (
     <Row wrap gap="xs">

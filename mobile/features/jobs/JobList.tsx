@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button, EmptyState, Notice, ScrollBody } from '../../components';
 import { useIsOnline } from '../../contexts/session';
 import { ForgottenClock, useForgottenJob } from '../clock/ForgottenClock';
+import { InterruptionReminder } from '../clock/InterruptionNews';
 import { useJobs } from '../clock/useJobs';
 import { useToday } from '../../contexts/useTick';
 import { JobCard } from './JobCard';
@@ -27,6 +28,7 @@ export function JobList() {
   return (
     <ScrollBody refreshing={refreshing} onRefresh={onRefresh}>
       {forgotten && <ForgottenClock job={forgotten} />}
+      <InterruptionReminder />
       {outOfDate && (
         <Notice
           tone="recommended"

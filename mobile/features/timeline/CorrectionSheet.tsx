@@ -42,23 +42,25 @@ export function CorrectionSheet({ job, techId, interval, onClose }: Props) {
   });
   const { control } = form;
   const save = useCommand(
-    (call, change: { startedAt: string; endedAt: string; reason: string }) =>
-      call('correctInterval', {
+    async (call, change: { startedAt?: string; endedAt?: string; remove?: true; reason: string }) => {
+      await call('correctInterval', {
         params: { id: job.id },
         body: { ...change, id: device.newId(), techId, intervalId: interval?.id },
-      }),
+      });
+      return change.remove ? 'removed' : 'updated';
+    },
     {
       onError: showRefusal(form),
-      onSuccess() {
+      onSuccess(outcome) {
         onClose();
-        toast(`The time on job ${job.plannerRef} is updated`);
+        toast(`The time on job ${job.plannerRef} is ${outcome}`);
       },
     },
   );
 
-  function remove({ startedAt }: WorkedInterval) {
+  function remove() {
     const { data: reason, error } = changeReason.safeParse(form.getValues('reason'));
-    if (reason) save.mutate({ startedAt, endedAt: startedAt, reason });
+    if (reason) save.mutate({ remove: true, reason });
     else form.setError('reason', { message: error?.issues[0]?.message }, { shouldFocus: true });
   }
 
@@ -72,13 +74,7 @@ export function CorrectionSheet({ job, techId, interval, onClose }: Props) {
       footer={
         <Row>
           {interval && (
-            <Button
-              label="Remove"
-              variant="plain"
-              tone="urgent"
-              disabled={save.isPending}
-              onPress={() => remove(interval)}
-            />
+            <Button label="Remove" variant="plain" tone="urgent" disabled={save.isPending} onPress={remove} />
           )}
           <Button
             label="Save"

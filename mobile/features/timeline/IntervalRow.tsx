@@ -22,7 +22,7 @@ export function IntervalFlags({ interval: { flags, corrected } }: { interval: Wo
 
 interface Props {
   interval: WorkedInterval;
-  /** When work on the job began again. */
+  /** When the gap after it ended. */
   resumedAt: string | undefined;
   showsName: boolean;
   onCorrect?: () => void;

@@ -1,5 +1,6 @@
 import type { ClockChange, WorkedInterval } from '@workshop/core/api/clock';
 import type { Job } from '@workshop/core/api/jobs';
+import { resumedAfter } from '@workshop/core/clock/overlay';
 import { techniciansOf } from '@workshop/core/clock/own-clock';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
@@ -9,10 +10,6 @@ import { useTimeWords } from '../clock/useTimeWords';
 import { CorrectionSheet } from './CorrectionSheet';
 import { IntervalRow } from './IntervalRow';
 import { useTimeline } from './useTimeline';
-
-/** On a shared job, a technician's pause lasts until they come back, whatever a colleague does meanwhile. */
-const resumedAfter = (interval: WorkedInterval, later: WorkedInterval[]) =>
-  (later.find(({ techId }) => techId === interval.techId) ?? later[0])?.startedAt;
 
 function Intervals({
   intervals,

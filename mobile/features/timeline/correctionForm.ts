@@ -1,7 +1,7 @@
 import { changeReason, type WorkedInterval } from '@workshop/core/api/clock';
 import { day } from '@workshop/core/api/fields';
-import { timeOn, toIso } from '@workshop/core/time/calendar';
-import { clockTimeAt, endAfter, typedTime } from '@workshop/core/clock/typed-times';
+import { MINUTE, timeOn, toIso } from '@workshop/core/time/calendar';
+import { clockTimeAt, END_AFTER_START, endAfter, typedTime } from '@workshop/core/clock/typed-times';
 import { z } from 'zod';
 
 /** Times are typed to the minute, so one that was left as it was keeps its seconds and its day. */
@@ -11,12 +11,19 @@ export function correctionForm(interval: WorkedInterval | undefined, now: () => 
   return z
     .object({ day, startedAt: typedTime, endedAt: typedTime, reason: changeReason })
     .transform((typed, context) => {
-      const start =
-        untouched(typed.startedAt, interval?.startedAt) ?? timeOn(typed.day, timeZone, typed.startedAt);
+      const sameStart = untouched(typed.startedAt, interval?.startedAt);
+      const start = sameStart ?? timeOn(typed.day, timeZone, typed.startedAt);
       const sameEnd = untouched(typed.endedAt, interval?.endedAt);
       const end = sameEnd === undefined ? endAfter(start, typed.endedAt, now(), timeZone) : { at: sameEnd };
-      if ('at' in end) return { startedAt: toIso(start), endedAt: toIso(end.at), reason: typed.reason };
-      context.addIssue({ code: 'custom', path: ['endedAt'], message: end.error });
+      const changed = sameStart === undefined || sameEnd === undefined;
+      const emptied = changed && typed.startedAt === typed.endedAt && 'at' in end && end.at - start < MINUTE;
+      if ('at' in end && !emptied)
+        return { startedAt: toIso(start), endedAt: toIso(end.at), reason: typed.reason };
+      context.addIssue({
+        code: 'custom',
+        path: ['endedAt'],
+        message: 'error' in end ? end.error : END_AFTER_START,
+      });
       return z.NEVER;
     });
 }

@@ -1,7 +1,6 @@
 import type { Grant } from '@workshop/core/api/accounts';
 import type { Change } from '@workshop/core/api/route';
 import { dayAt, MINUTE, SECOND } from '@workshop/core/time/calendar';
-import { keepTimeWorked } from '../clock/keep-time-worked';
 import { ApiClient } from '../api/client';
 import { clockOffsetPreference, Connection } from '../api/connection';
 import type { Device } from '../device/device';
@@ -34,9 +33,7 @@ export async function openSession(
   );
   const client = new ApiClient(connection, grant, tokens);
   const outbox = new Outbox(device, client, owner);
-  const snapshots = new Snapshots(device.store, client, outbox, owner, async (jobs): Promise<void> => {
-    if (grant.user.role === 'technician') await keepTimeWorked(session, jobs);
-  });
+  const snapshots = new Snapshots(device.store, client, outbox, owner);
   await outbox.load();
   await snapshots.load();
 

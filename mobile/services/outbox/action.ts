@@ -1,5 +1,6 @@
+import { hashKey } from '@tanstack/react-query';
 import type { Input, Output, RoutesWhere } from '@workshop/core/api';
-import type { Lane } from '@workshop/core/api/route';
+import type { AnyInput, Lane } from '@workshop/core/api/route';
 import { routes } from '../api/routes';
 
 export type QueuedRoute = RoutesWhere<{ lane: Lane }>;
@@ -17,7 +18,7 @@ export interface Intent<Name extends QueuedRoute = QueuedRoute> {
   shown?: string;
   /** The client id of a record that this makes. */
   creates?: string;
-  /** Ids of records or earlier actions. This waits while one of them is unsent, and is held if one was rejected. */
+  /** Ids of records or earlier actions. This waits while one of them is unsent, and is held if one was rejected, unless it `onlyFollows`. */
   needs?: string[];
 }
 
@@ -41,8 +42,27 @@ export const laneOf = (action: Pick<Intent, 'route'>) => routes[action.route].la
 export const tappedAt = (action: Pick<Action, 'deviceTime' | 'clockOffset'>) =>
   Date.parse(action.deviceTime) + (action.clockOffset ?? 0);
 
+/** Complete goes after the job's other work but depends on none of it, as the server checks the job for itself. */
+const onlyFollows = ({ route }: Action) => route === 'completeJob';
+
 export const needsAction = (action: Action, needed: Action) =>
-  action.needs?.some((id) => id === needed.id || id === needed.creates) ?? false;
+  !onlyFollows(action) && (action.needs?.some((id) => id === needed.id || id === needed.creates) ?? false);
+
+/** Routes that set fields, so that setting them again leaves nothing of the time before. */
+const SETTERS: QueuedRoute[] = ['handOverVhc', 'tickChecklistItem', 'updateVhcItem', 'saveJobVehicle'];
+
+/** Whether a later action sets all that an earlier one did. */
+export function replaces(later: Action, earlier: Action): boolean {
+  if (later.route === 'completeJob') return earlier.route === 'completeJob' && earlier.jobId === later.jobId;
+  if (later.route !== earlier.route || !SETTERS.includes(later.route)) return false;
+  const [now, before] = [later.input, earlier.input] as [AnyInput, AnyInput];
+  const given = ({ body = {} }: AnyInput) =>
+    Object.entries(body).flatMap(([field, value]) => (value === undefined ? [] : field));
+  return (
+    hashKey([now.params]) === hashKey([before.params]) &&
+    given(before).every((field) => given(now).includes(field))
+  );
+}
 
 export type Readiness = 'ready' | 'waiting' | 'held' | 'rejected';
 
@@ -55,7 +75,7 @@ export function* withReadiness(actions: readonly Action[]): Generator<[Action, R
     const needsAny = (ids: Set<string>) => action.needs?.some((id) => ids.has(id));
     let readiness: Readiness = 'ready';
     if (action.state === 'rejected') readiness = 'rejected';
-    else if (needsAny(stuck)) readiness = 'held';
+    else if (needsAny(stuck) && !onlyFollows(action)) readiness = 'held';
     else if (needsAny(unsent)) readiness = 'waiting';
     yield [action, readiness];
     const ids = readiness === 'rejected' || readiness === 'held' ? stuck : unsent;

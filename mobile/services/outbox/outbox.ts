@@ -6,7 +6,15 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import { backoff } from '../api/backoff';
 import type { Device } from '../device/device';
-import { laneOf, needsAction, withReadiness, type Action, type Intent, type QueuedRoute } from './action';
+import {
+  laneOf,
+  needsAction,
+  replaces,
+  withReadiness,
+  type Action,
+  type Intent,
+  type QueuedRoute,
+} from './action';
 import { ActionList } from './action-list';
 import { TapClock } from './tap-clock';
 
@@ -201,6 +209,9 @@ export class Outbox {
     this.list.update(action);
     this.taps.settled(action);
     this.recovered(name);
+    const earlier = this.actions.slice(0, this.actions.indexOf(action));
+    const replaced = earlier.filter((each) => each.state === 'rejected' && replaces(action, each));
+    this.remove(replaced).catch(console.warn);
   }
 
   private recovered(name: Lane) {

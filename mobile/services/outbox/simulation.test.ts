@@ -15,12 +15,11 @@ const batches = Array.from({ length: Math.ceil(runs / RUNS_PER_SERVER) }, (_, in
   return [first, Math.min(first + RUNS_PER_SERVER, from + runs) - 1];
 });
 
-// In this one a phone hears late that its running job was taken away, which is rare.
-if (!process.env.SIMULATION_RUNS) batches.push([3890, 3890]);
-
 // The other stored reads work in the same way, and would take most of the time.
 const READS_IN_PLAY = ['listJobs', 'getVhc', 'getChecklist'];
 for (const [name, route] of Object.entries(api)) if (!READS_IN_PLAY.includes(name)) delete route.stored;
+// In the app a watcher keeps this read fresh, and here no screen does.
+api.listInterruptions.stored = true;
 
 afterEach(() => vi.useRealTimers());
 

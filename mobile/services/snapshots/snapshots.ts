@@ -45,8 +45,6 @@ export class Snapshots {
     private readonly client: ApiClient,
     private readonly outbox: Outbox,
     private readonly owner: string,
-    /** Runs while the phone still shows the jobs that these replace. */
-    private readonly onJobsFetched: (jobs: Job[]) => Promise<void>,
   ) {}
 
   options(key: SnapshotKey) {
@@ -132,8 +130,6 @@ export class Snapshots {
     );
     const call = this.client.call as (name: RouteName, input: AnyInput) => Promise<unknown>;
     const snapshot = { value: await call(...key), includes: sent.map(({ id }) => id) };
-    if (hashKey(key) === hashKey(TODAYS_JOBS) && !signal.aborted && !this.closed)
-      await this.onJobsFetched(snapshot.value as Job[]);
     if (routeOf(key).stored && !signal.aborted && !this.closed)
       await this.save(hashKey(key), snapshot).catch(console.warn);
     return snapshot;

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { shownJobs } from '../../services/clock/shown-jobs';
 import { vhcOverlay } from '../../features/vhc/overlay';
 import { withReadiness } from '../../services/outbox/action';
-import { vhcKey } from './technician';
+import { INTERRUPTIONS, vhcKey } from './technician';
 
 /** The rule in its plainest form, on the true times: "on" stops whatever runs, and a stop stops only its own job. */
 function trueWorkedMs(clockings, jobId: string, now: number): number {
@@ -20,6 +20,8 @@ function trueWorkedMs(clockings, jobId: string, now: number): number {
   return worked + (since === undefined ? 0 : now - since);
 }
 
+const isInterrupted = (plan) => plan.movesJobs || plan.clocksOff;
+
 /** At every moment, a phone shows each thing that was done on it once: nothing flickers back, and nothing doubles. */
 export function checkScreen({ server, diary, plan, phones, jobIds }, phone) {
   for (const jobId of jobIds) {
@@ -29,7 +31,8 @@ export function checkScreen({ server, diary, plan, phones, jobIds }, phone) {
       expect(items.filter(({ id }) => id === finding.id).length, 'a finding on screen').toBe(1);
     }
   }
-  if (!phone.session || phone !== phones[0] || plan.bothClock || plan.changesClock || plan.movesJobs) return;
+  if (!phone.session || phone !== phones[0] || plan.bothClock || plan.changesClock || isInterrupted(plan))
+    return;
   const now = server.clock.now();
   for (const job of shownJobs(phone.session)) {
     const error =
@@ -38,22 +41,36 @@ export function checkScreen({ server, diary, plan, phones, jobIds }, phone) {
   }
 }
 
-function checkLatePause({ jobId, at }, events) {
-  const holds = events.filter(
-    (event) => event.source === 'planner' && event.jobId === jobId && event.at < at,
-  );
-  expect(holds, 'the move behind a late pause').not.toEqual([]);
+/** Others only ever stop a clock, and every other event is one of the technician's own taps. */
+function checkNothingInvented({ diary, plan }, all) {
+  const idsFrom = (wanted) => all.flatMap(({ id, source }) => (source === wanted ? id : [])).sort();
+  expect(idsFrom('tap'), 'taps').toEqual(diary.clockings.map(({ id }) => id).sort());
+  expect(idsFrom('controller'), 'clock-offs').toEqual(diary.clockOffs.toSorted());
+  const others = all.filter(({ source }) => source !== 'tap' && source !== 'controller');
+  const isMove = ({ type, reason }) => plan.movesJobs && type === 'pause' && reason === 'moved';
+  expect(
+    others.filter((event) => !isMove(event)),
+    'events that nobody made',
+  ).toEqual([]);
+}
+
+/** Whoever stopped the clock meanwhile, a stretch that the technician ended runs up to their tap. */
+function checkNothingDropped({ clockings }, intervals) {
+  let running;
+  for (const { type, jobId, at } of clockings) {
+    if (type === 'on') running = jobId;
+    else if (jobId === running) {
+      running = undefined;
+      expect(intervals, 'work up to a stop').toContainEqual(expect.objectContaining({ jobId, endedAt: at }));
+    }
+  }
 }
 
 async function checkClockings({ server, controller, diary, plan, userId, jobIds }) {
   const all = await server.db.selectFrom('clockEvents').selectAll().where('techId', '=', userId).execute();
-  // The technician always gives a reason. A phone gives none when it hears late that its running job was taken away.
-  const isPhonesOwn = ({ type, reason }) => type === 'pause' && reason === null;
-  for (const own of all.filter(isPhonesOwn)) checkLatePause(own, all);
-  const events = all.filter((event) => event.source === 'tap' && !isPhonesOwn(event));
-  expect(events.map(({ id }) => id).sort()).toEqual(diary.clockings.map(({ id }) => id).sort());
+  checkNothingInvented({ diary, plan }, all);
   for (const tap of diary.clockings) {
-    const { at, flags } = events.find(({ id }) => id === tap.id);
+    const { at, flags } = all.find(({ id }) => id === tap.id);
     if (!plan.changesClock) expect(at, 'the time of a tap').toBe(tap.at);
     else if (!flags.includes('clock_changed'))
       expect(Math.abs(at - tap.at), 'an unflagged time').toBeLessThan(2 * MINUTE);
@@ -61,7 +78,7 @@ async function checkClockings({ server, controller, diary, plan, userId, jobIds 
 
   const intervals = await server.db
     .selectFrom('clockIntervals')
-    .select(['startedAt', 'endedAt'])
+    .select(['jobId', 'startedAt', 'endedAt'])
     .where('techId', '=', userId)
     .execute();
   const spans = intervals.map(({ startedAt, endedAt }) => [startedAt, endedAt ?? Infinity]);
@@ -70,10 +87,13 @@ async function checkClockings({ server, controller, diary, plan, userId, jobIds 
 
   const jobs = await Promise.all(jobIds.map((id) => controller.call('getJob', { params: { id } })));
   expect(jobs.filter(({ runningSince }) => runningSince).length).toBeLessThanOrEqual(1);
-  if (plan.changesClock || plan.movesJobs) return;
+  if (plan.changesClock) return;
+  checkNothingDropped(diary, intervals);
   const now = server.clock.now();
   for (const job of jobs) {
-    expect(Math.round(workedAt(job, now)), 'worked time').toBe(trueWorkedMs(diary.clockings, job.id, now));
+    const [worked, tapped] = [Math.round(workedAt(job, now)), trueWorkedMs(diary.clockings, job.id, now)];
+    if (isInterrupted(plan)) expect(worked, 'worked time').toBeLessThanOrEqual(tapped);
+    else expect(worked, 'worked time').toBe(tapped);
   }
 }
 
@@ -120,6 +140,7 @@ function checkPhones({ diary, phones }) {
         [issue, 'held'],
       ]),
     );
+    for (const { id } of phone.sees(INTERRUPTIONS)) expect(diary.answered, 'asked twice').not.toContain(id);
     expect(actions, 'sent actions are forgotten').toHaveLength(refused.length * 2);
   }
   const [first, second] = phones.map(({ session }) => {

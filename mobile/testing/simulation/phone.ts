@@ -70,7 +70,15 @@ export async function createPhone(server: TestServer, network: Network, userId: 
       return applyOverlay(overlay, snapshot.value, missing);
     },
 
-    close: () => stop(),
+    /** The app is swiped away, and does nothing until it is opened by a restart. */
+    close() {
+      stop();
+      accounts = undefined;
+    },
+
+    get isClosed() {
+      return !accounts;
+    },
   };
   await phone.signIn();
   return phone;

@@ -59,7 +59,8 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
     mishapRate: pick(random, [0.02, 0.08, 0.25]),
     bothClock: random() < 0.5,
     changesClock: random() < 0.25,
-    movesJobs: random() < 0.15,
+    movesJobs: random() < 0.3,
+    clocksOff: random() < 0.3,
   };
   const { userId, jobIds, stock } = await setUp(server, controller);
   const network = createNetwork(server, random);
@@ -101,22 +102,33 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
 
   const allocate = (id: string, allocatedTechId: string | null) =>
     controller.call('changeJob', { params: { id }, body: { allocatedTechId } });
+  async function clockOff() {
+    const jobs = await Promise.all(jobIds.map((id) => controller.call('getJob', { params: { id } })));
+    const running = jobs.find(({ runningSince }) => runningSince);
+    if (!running) return;
+    const body = { id: randomUUID(), reason: 'Wanted elsewhere' };
+    await controller.call('clockOffTechnician', { params: { id: running.id }, body });
+    diary.clockOffs.push(body.id);
+  }
   const unchangedClocks = new Set(plan.changesClock ? phones : []);
   const upsets = [
     [4, (phone) => (phone.hasSignal = !phone.hasSignal)],
     [2, (phone) => phone.restart()],
+    [1.5, (phone) => (phone.close(), wait(between(random, MINUTE, 80 * MINUTE)))],
+    [3, () => plan.clocksOff && clockOff()],
     [2, () => wait(between(random, MINUTE, 80 * MINUTE))],
     [0.3, () => endSessions(server.db, userId)],
     [0.3, (phone) => phone.signOut()],
     [2, (phone) => unchangedClocks.delete(phone) && (phone.clockError = pick(random, CLOCK_ERRORS))],
-    [2, () => plan.movesJobs && allocate(pick(random, jobIds), pick(random, [null, userId]))],
+    [3, () => plan.movesJobs && allocate(pick(random, jobIds), pick(random, [null, userId]))],
   ].flatMap(([weight, upset]) => Array(weight * 10).fill(upset));
 
   try {
     await carry(Infinity, 0);
     for (let step = 0; step < STEPS; step++) {
       const phone = pick(random, phones);
-      if (!phone.session && phone.hasSignal) await phone.signIn();
+      if (phone.isClosed) await phone.restart();
+      else if (!phone.session && phone.hasSignal) await phone.signIn();
       else if (random() < 0.35) await pick(random, upsets)(phone);
       else await tap(phone, plan.bothClock || phone === phones[0]);
       await carry(random() * 10, plan.mishapRate);
@@ -127,6 +139,7 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
 
     if (plan.movesJobs) for (const id of jobIds) await allocate(id, userId);
     for (const phone of phones) phone.hasSignal = true;
+    for (const phone of phones) if (phone.isClosed) await phone.restart();
     // Requests that vanished earlier still have to time out.
     wait(LONGEST_TIMER);
     await carry(Infinity, 0);

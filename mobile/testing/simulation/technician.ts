@@ -1,17 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { pick, type Random } from '../../../server/testing/random';
 import { clockIntent } from '../../services/clock/intents';
+import { acknowledge, interruptionsOverlay } from '../../services/clock/interruptions';
 import { shownJobs } from '../../services/clock/shown-jobs';
 import { addFinding, editItem } from '../../features/vhc/intents';
 import { vhcOverlay } from '../../features/vhc/overlay';
 import type { Phone } from './phone';
 
 export const vhcKey = (jobId: string) => ['getVhc', { params: { id: jobId } }];
+export const INTERRUPTIONS = ['listInterruptions', {}];
 const checklistKey = (jobId: string) => ['getChecklist', { params: { id: jobId } }];
 
 /** Taps what the phone shows, and keeps a diary of it in true time for the checks to hold against the server. */
 export function createTechnician(random: Random, now: () => number, partNumber: string) {
-  const diary = { clockings: [], edits: [], notes: [], findings: [], parts: [], refused: [] };
+  const diary = {
+    clockings: [],
+    clockOffs: [],
+    answered: [],
+    edits: [],
+    notes: [],
+    findings: [],
+    parts: [],
+    refused: [],
+  };
   let written = 0;
   const someText = () => `Note ${++written}`;
   const add = (phone: Phone, intent) => phone.session.outbox.add({ summary: '', ...intent });
@@ -24,6 +35,17 @@ export function createTechnician(random: Random, now: () => number, partNumber: 
     const running = jobs.find((each) => each.runningSince && each !== job);
     await add(phone, clockIntent(job, request, { id, source: 'tap', running }));
     diary.clockings.push({ phone, id, jobId: job.id, type: request.type, at: now() });
+  }
+
+  async function answer(phone: Phone, interruption) {
+    const { jobId, plannerRef, workedOn, nextStartedAt } = interruption;
+    if (!workedOn && !nextStartedAt && random() < 0.5) {
+      const id = randomUUID();
+      await add(phone, clockIntent({ id: jobId, plannerRef }, { type: 'off' }, { id, source: 'tap' }));
+      diary.clockings.push({ phone, id, jobId, type: 'off', at: now() });
+    }
+    await add(phone, acknowledge(interruption));
+    diary.answered.push(interruption.id);
   }
 
   async function noteOnChecklist(phone: Phone, { id: jobId }) {
@@ -85,6 +107,8 @@ export function createTechnician(random: Random, now: () => number, partNumber: 
   return {
     diary,
     async tap(phone: Phone, mayClock: boolean) {
+      const asked = phone.sees(INTERRUPTIONS, interruptionsOverlay)?.at(-1);
+      if (asked && mayClock && random() < 0.7) return answer(phone, asked);
       const jobs = phone.session ? shownJobs(phone.session) : [];
       if (jobs.length === 0) return;
       const action = mayClock && random() < 0.55 ? clock : pick(random, edits);

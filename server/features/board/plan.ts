@@ -1,4 +1,4 @@
-import { dayAt } from '@workshop/core/time/calendar';
+import { dayAt, type Day } from '@workshop/core/time/calendar';
 import { toFlag } from '../../platform/database/columns';
 import type { Request } from '../../platform/http/implement';
 import { conflict, invalidField } from '../../platform/refusals';
@@ -7,6 +7,7 @@ import type { Work } from '../../platform/work';
 import { lockVisit } from '../imports/jobs/visits';
 import { lockJob } from '../jobs/access';
 import { dueAndWaitingOn } from '../jobs/due-and-waiting';
+import { worksOn } from '../jobs/technicians';
 import { unavailableAmong } from '../planning/technicians';
 import { changeJob, createJob, nextPosition } from '../planning/write';
 import { saveVehicle } from '../vehicles/save';
@@ -48,6 +49,16 @@ export async function addJob(work: Work, body: Request<'addJob'>['body']): Promi
   });
 }
 
+/** An earlier day's job that was never started is on nobody's list, so giving it to someone brings it to today. */
+function dayAfter(today: Day, job: JobRow, body: Request<'changeJob'>['body']): Day {
+  const { plannedDate = job.plannedDate, allocatedTechId, lines = [] } = body;
+  const neverStarted = job.status === 'allocated' && job.plannedDate < today;
+  const reallocated =
+    (allocatedTechId && allocatedTechId !== job.allocatedTechId) ||
+    lines.some(({ techId }) => techId && !worksOn(job, techId));
+  return neverStarted && reallocated && plannedDate === job.plannedDate ? today : plannedDate;
+}
+
 /** A job that moves to another technician or day joins the end of that list. */
 export async function replanJob(work: Work, { params, body }: Request<'changeJob'>): Promise<JobRow> {
   const job = await lockJob(work, params.id);
@@ -58,14 +69,16 @@ export async function replanJob(work: Work, { params, body }: Request<'changeJob
   await requireTechnicians(work, body);
   await checkLines(work, job, body);
   await checkNewNumber(work, job, body);
-  const { allocatedTechId = job.allocatedTechId, plannedDate = job.plannedDate } = body;
+  const today = dayAt(work.now, work.dealership.timeZone);
+  const { allocatedTechId = job.allocatedTechId } = body;
+  const plannedDate = dayAfter(today, job, body);
   // A new day must not revive a due time or a waiting customer that had lapsed.
-  const kept =
-    plannedDate !== job.plannedDate && dueAndWaitingOn(dayAt(work.now, work.dealership.timeZone), job);
+  const kept = plannedDate !== job.plannedDate && dueAndWaitingOn(today, job);
   const { customerWaiting, registration, vin, make, model, linesVersion, ...changes } = { ...kept, ...body };
   const moves = allocatedTechId !== job.allocatedTechId || plannedDate !== job.plannedDate;
   return changeJob(work, job, {
     ...changes,
+    plannedDate,
     vehicleId: await correctVehicle(work, job, body),
     ...(customerWaiting !== undefined && { customerWaiting: toFlag(customerWaiting) }),
     ...(moves && { position: await nextPosition(work, plannedDate) }),

@@ -2,6 +2,7 @@ import { toIso } from '@workshop/core/time/calendar';
 import { othersClockedOn, stillClockedOn } from '@workshop/core/clock/own-clock';
 import { completionBlock } from '@workshop/core/jobs/checklist';
 import { lacksRequiredVhc } from '@workshop/core/vhc/required';
+import { toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
@@ -17,7 +18,7 @@ const setStatus = (
 ) =>
   db
     .updateTable('jobs')
-    .set({ ...fields, pauseReason: null, clockedOff: 1 })
+    .set({ ...fields, pauseReason: null, pauses: toJson([]), clockedOff: 1 })
     .where('id', '=', job.id)
     .returningAll()
     .executeTakeFirstOrThrow();

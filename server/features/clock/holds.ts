@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Hold } from '@workshop/core/clock/intervals';
+import { dayAt, type Day } from '@workshop/core/time/calendar';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
@@ -7,11 +8,14 @@ import { worksOn } from '../jobs/technicians';
 import { addEvent, lockClock, type NewEvent } from './ledger';
 import type { TechnicianClock } from './rows';
 
+export const isAfterToday = ({ now, dealership }: Work, day: Day) => day > dayAt(now, dealership.timeZone);
+
 /** Why this technician should no longer be working on the job, if so. */
-export function holdOn(job: JobRow, techId: string): Hold | undefined {
+export function holdOn(work: Work, job: JobRow, techId: string): Hold | undefined {
   if (job.status === 'cancelled') return 'cancelled';
   if (job.status === 'complete') return 'completed';
-  return worksOn(job, techId) ? undefined : 'moved';
+  if (!worksOn(job, techId)) return 'moved';
+  return isAfterToday(work, job.plannedDate) ? 'postponed' : undefined;
 }
 
 /** A pause that the server makes now. Servers' clocks differ slightly, so it is kept after the newest event. */

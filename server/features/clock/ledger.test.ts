@@ -21,6 +21,7 @@ const anyStep = fc.record({
     'move',
     'share',
     'cancel',
+    'redate',
     'correct',
     'correct',
     'clockOff',
@@ -46,6 +47,8 @@ async function take({ kind, who, job: index, ago, pick }, { server, techs, contr
     ];
     return controller.call('changeJob', { params, body: { lines: pick < 7 ? lines : lines.slice(0, 1) } });
   }
+  if (kind === 'redate')
+    return controller.call('changeJob', { params, body: { plannedDate: `2027-02-0${pick < 3 ? 4 : 3}` } });
   if (kind === 'cancel') return controller.call('changeJob', { params, body: { cancelled: pick < 3 } });
   if (kind === 'clockOff')
     return controller.call('clockOffTechnician', {
@@ -61,7 +64,13 @@ async function take({ kind, who, job: index, ago, pick }, { server, techs, contr
   const span = { startedAt: toIso(start), endedAt: toIso(start + (pick % 4) * MINUTE) };
   return controller.call('correctInterval', {
     params,
-    body: { ...signed, ...span, techId: was?.techId ?? tech.user.id, intervalId: was?.id },
+    body: {
+      ...signed,
+      ...span,
+      techId: was?.techId ?? tech.user.id,
+      intervalId: was?.id,
+      remove: pick === 4,
+    },
   });
 }
 

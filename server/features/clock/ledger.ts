@@ -1,15 +1,16 @@
 import { SECOND, toIso } from '@workshop/core/time/calendar';
-import { deriveIntervals } from '@workshop/core/clock/intervals';
+import { deriveIntervals, isImposed } from '@workshop/core/clock/intervals';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { appendToFeed } from '../feed/append';
+import { noteInterruption } from './interruptions';
 import { insertEvent, selectLockedClock, updateClock } from './queries';
 import { lastIntervalBefore, replayFrom, type Rewrite } from './replay';
 import { presentEvent, toClocking, type CorrectionRow, type EventRow, type TechnicianClock } from './rows';
 import { storeIntervals } from './store-intervals';
 
-export type NewEvent = Omit<EventRow, 'techId' | 'jobId' | 'sequence' | 'received'>;
+export type NewEvent = Omit<EventRow, 'techId' | 'jobId' | 'sequence' | 'received' | 'yields'>;
 type NewCorrection = Omit<CorrectionRow, 'techId' | 'jobId' | 'sequence' | 'reachesTo' | 'madeAt'>;
 
 /** Enough for a phone to find its own last tap in a snapshot, beside another device's. */
@@ -41,13 +42,15 @@ async function rewriteFor(work: Work, clock: TechnicianClock, event: EventRow): 
 /** Records an event, with `clock` and `job` locked, and brings intervals, jobs and the planner's feed up to date. */
 export async function addEvent(work: Work, clock: TechnicianClock, job: JobRow, given: NewEvent) {
   const { techId } = clock;
-  const event = { techId, jobId: job.id, sequence: clock.sequence + 1, received: work.now, ...given };
+  const sequence = clock.sequence + 1;
+  const event: EventRow = { techId, jobId: job.id, sequence, received: work.now, yields: 0, ...given };
   await insertEvent(work.db, event);
+  if (isImposed(event.reason)) await noteInterruption(work, event);
   const recentEventIds = toJson([...fromJson(job.recentEventIds), event.id].slice(-RECENT_EVENTS));
   const updated = await storeIntervals(work, techId, await rewriteFor(work, clock, event), job, {
     recentEventIds,
   });
-  const moved = { ...clock, sequence: event.sequence, newestAt: Math.max(clock.newestAt, event.at) };
+  const moved = { ...clock, sequence, newestAt: Math.max(clock.newestAt, event.at) };
   await updateClock(work.db, moved);
   const presented = presentEvent(event);
   await appendToFeed(work, job.id, 'clocking', { workedSeconds: updated.workedMs / SECOND, ...presented });

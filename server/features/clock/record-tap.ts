@@ -19,6 +19,7 @@ const NO_LONGER_OPEN: Record<Hold, string> = {
   moved: 'is no longer allocated to you',
   cancelled: 'has been cancelled',
   completed: 'is already complete',
+  postponed: 'is planned for a later day',
 };
 
 export const idUsed = () => conflict('id_used', 'That id has already been used. Use a new one.');
@@ -51,7 +52,7 @@ export async function recordTap(work: UserWork, tap: ClockEventInput, device: st
   if (repeated) return repeated;
 
   const job = await lockJob(work, tap.jobId);
-  const hold = holdOn(job, work.user.id);
+  const hold = holdOn(work, job, work.user.id);
   if (hold && tap.type === 'on' && !isTimed(tap)) {
     throw conflict(`job_${hold}`, `Job ${job.plannerRef} ${NO_LONGER_OPEN[hold]}.`);
   }

@@ -10,7 +10,11 @@ export type EventRow = ClockTables['clockEvents'];
 export type CorrectionRow = ClockTables['clockCorrections'];
 export type IntervalRow = ClockTables['clockIntervals'];
 
-export const toClocking = (row: EventRow): Clocking => ({ ...row, flags: fromJson(row.flags) });
+export const toClocking = (row: EventRow): Clocking => ({
+  ...row,
+  flags: fromJson(row.flags),
+  yields: row.yields === 1,
+});
 
 export function toInterval(row: IntervalRow): Interval {
   const { id, sequence, jobId, lineId, startedAt, endedAt, stop } = row;

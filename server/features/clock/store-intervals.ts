@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { pauseReason } from '@workshop/core/api/jobs';
 import { ranOvernight } from '@workshop/core/clock/countdown';
-import { closedMs, withFlags, type Interval } from '@workshop/core/clock/intervals';
-import { isOpen } from '@workshop/core/clock/overlay';
+import { closedMs, withFlags, type Interval, type Stop } from '@workshop/core/clock/intervals';
+import { isOpen, withPause } from '@workshop/core/clock/overlay';
 import { fromJson, toFlag, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
@@ -14,6 +14,8 @@ import type { Rewrite } from './replay';
 
 const total = (intervals: Interval[]) => intervals.reduce((sum, interval) => sum + closedMs(interval), 0);
 
+const reasonIn = (stop?: Stop | null) => pauseReason.options.find((reason) => reason === stop) ?? null;
+
 /** A job is in progress while any of its technicians is clocked on. Late work by an earlier one only adds to its time. */
 function clockState(job: JobRow, techId: string, latest: Interval | undefined): Partial<JobRow> {
   if (!isOpen(job)) return {};
@@ -21,11 +23,13 @@ function clockState(job: JobRow, techId: string, latest: Interval | undefined): 
   const running = fromJson(job.running).filter((clock) => clock.techId !== techId);
   if (latest?.endedAt === null) running.push({ techId, since: latest.startedAt });
   const stop = running.length > 0 ? null : latest?.stop;
+  const pauses = withPause(fromJson(job.pauses), techId, reasonIn(latest?.stop));
   return {
     status: running.length > 0 ? 'in_progress' : 'paused',
     running: toJson(running.sort((a, b) => a.since - b.since)),
+    pauses: toJson(pauses),
     ...(stop !== undefined && {
-      pauseReason: pauseReason.options.find((reason) => reason === stop) ?? null,
+      pauseReason: reasonIn(stop),
       clockedOff: toFlag(stop === 'off' || stop === 'controller'),
     }),
   };

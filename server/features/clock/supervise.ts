@@ -1,6 +1,6 @@
 import { MINUTE } from '@workshop/core/time/calendar';
 import { LONGEST_STRETCH, overlaps, type Span } from '@workshop/core/clock/corrections';
-import { clockTimeAt, NOT_YET } from '@workshop/core/clock/typed-times';
+import { clockTimeAt, END_AFTER_START, NOT_YET } from '@workshop/core/clock/typed-times';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { Request, UserWork } from '../../platform/http/implement';
 import { conflict, invalidField } from '../../platform/refusals';
@@ -12,6 +12,7 @@ import { lineToBook } from './line-to-book';
 import { selectEvent } from './queries';
 import { firstAnswer, idUsed } from './record-tap';
 import { lastIntervalBefore } from './replay';
+import type { IntervalRow } from './rows';
 
 const clockTime = ({ dealership }: UserWork, time: number) => clockTimeAt(time, dealership.timeZone);
 
@@ -99,8 +100,25 @@ async function intervalToReplace({ db }: UserWork, job: JobRow, techId: string, 
   return row;
 }
 
+/** A removal is stored as a span of no length, which must never come from a slip in typing. */
+function spanAsked({ now }: UserWork, body: Request<'correctInterval'>['body'], was?: IntervalRow): Span {
+  if (body.remove) {
+    if (!was) throw invalidField('intervalId', 'Name the interval to remove');
+    return { startedAt: was.startedAt, endedAt: was.startedAt };
+  }
+  if (!body.startedAt) throw invalidField('startedAt', 'Give the start');
+  if (!body.endedAt) throw invalidField('endedAt', 'Give the end');
+  const span = { startedAt: Date.parse(body.startedAt), endedAt: Date.parse(body.endedAt) };
+  const length = span.endedAt - span.startedAt;
+  const hadNoLength = was !== undefined && was.startedAt === was.endedAt;
+  if (length < 0 || (length === 0 && !hadNoLength)) throw invalidField('endedAt', END_AFTER_START);
+  if (length > LONGEST_STRETCH) throw invalidField('endedAt', 'One stretch of work can be 24 hours at most');
+  if (span.endedAt > now) throw invalidField('endedAt', NOT_YET);
+  return span;
+}
+
 export async function correctInterval(work: UserWork, { params, body }: Request<'correctInterval'>) {
-  const { db, now } = work;
+  const { db } = work;
   const { id, techId, intervalId } = body;
   await findJob(work, params.id);
   const allocation = db.selectFrom('allocations').select('techId').where('jobId', '=', params.id);
@@ -114,14 +132,9 @@ export async function correctInterval(work: UserWork, { params, body }: Request<
 
   if (await firstAnswer(work, id, techId)) throw idUsed();
   const was = intervalId === undefined ? undefined : await intervalToReplace(work, job, techId, intervalId);
-  const span = { startedAt: Date.parse(body.startedAt), endedAt: Date.parse(body.endedAt) };
-  const length = span.endedAt - span.startedAt;
-  if (length < 0 || (length === 0 && !was)) throw invalidField('endedAt', 'The end must be after the start');
-  if (length > LONGEST_STRETCH) throw invalidField('endedAt', 'One stretch of work can be 24 hours at most');
-  if (span.endedAt > now) throw invalidField('endedAt', NOT_YET);
   return addCorrection(work, clock, job, {
     id,
-    ...(await fitBetweenOthers(work, techId, span, intervalId)),
+    ...(await fitBetweenOthers(work, techId, spanAsked(work, body, was), intervalId)),
     lineId: was?.lineId ?? (await lineToBook(work, job, techId)),
     wasStartedAt: was?.startedAt ?? null,
     wasEndedAt: was?.endedAt ?? null,

@@ -11,14 +11,27 @@ export const namedIntervals = ({ db }: Work) =>
     .selectFrom('clockIntervals')
     .innerJoin('users', 'users.id', 'techId')
     .selectAll('clockIntervals')
-    .select('displayName as techName');
+    .select('displayName as techName')
+    .select(({ selectFrom }) =>
+      selectFrom('clockIntervals as next')
+        .select('next.startedAt')
+        .whereRef('next.techId', '=', 'clockIntervals.techId')
+        .whereRef('next.startedAt', '>=', 'clockIntervals.endedAt')
+        .whereRef('next.id', '!=', 'clockIntervals.id')
+        .orderBy('next.startedAt')
+        .limit(1)
+        .as('nextStartedAt'),
+    );
 
-export const presentInterval = (row: IntervalRow & { techName: string }): WorkedInterval => ({
+export const presentInterval = (
+  row: IntervalRow & { techName: string; nextStartedAt: number | null },
+): WorkedInterval => ({
   ...toInterval(row),
   techId: row.techId,
   techName: row.techName,
   startedAt: toIso(row.startedAt),
   endedAt: toIsoOrNull(row.endedAt),
+  nextStartedAt: toIsoOrNull(row.nextStartedAt),
 });
 
 const presentSpan = ({ startedAt, endedAt }: Span) => ({

@@ -28,6 +28,7 @@ export async function presentJobs(work: Work, rows: JobRow[]): Promise<Job[]> {
       lines: lines.get(row.id) ?? [],
       carriedOver: row.plannedDate < today && isStarted(row),
       allottedMinutes: row.plannedMinutes + row.approvedMinutes,
+      pauses: fromJson(row.pauses),
       clockedOff: row.clockedOff === 1,
       recentEventIds: fromJson(row.recentEventIds),
       workedSeconds: row.workedMs / 1000,
@@ -43,7 +44,7 @@ export const presentJob = async (work: Work, row: JobRow) => (await presentJobs(
 export const dayAsked = ({ now, dealership }: Work, date: string): Day =>
   date === 'today' ? dayAt(now, dealership.timeZone) : date;
 
-/** The day's jobs in planner order. Today's also has other days' jobs that are started, or were finished today. */
+/** The day's jobs in planner order. Today's also has jobs that are running, carried over, or were finished today. */
 export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: string): Promise<JobRow[]> {
   let ours = db.selectFrom('jobs').selectAll().where('dealershipId', '=', dealership.id);
   if (techId) ours = ours.where(workedOnBy(techId));
@@ -55,7 +56,11 @@ export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: s
   if (day === dayAt(now, dealership.timeZone)) {
     const otherDays = ours.where('plannedDate', '!=', day);
     jobs = jobs
-      .unionAll(otherDays.where('status', 'in', ['in_progress', 'paused']))
+      .unionAll(
+        otherDays
+          .where('status', 'in', ['in_progress', 'paused'])
+          .where((job) => job.or([job('status', '=', 'in_progress'), job('plannedDate', '<', day)])),
+      )
       .unionAll(
         otherDays
           .where('status', '=', 'complete')

@@ -5,7 +5,7 @@ import type { UserWork } from '../../platform/http/implement';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { fitChecklist, refitChecklist } from '../checklist/set-up';
-import { holdJob } from '../clock/holds';
+import { holdJob, isAfterToday } from '../clock/holds';
 import { appendToFeed } from '../feed/append';
 import { lockJob } from '../jobs/access';
 import { linesOf } from '../jobs/lines';
@@ -100,6 +100,15 @@ async function replan(work: Work, job: JobRow, changes: JobChanges, leaving: str
   return { allocatedTechId, linesVersion: job.linesVersion + Number(relined), ...summary };
 }
 
+/** Pauses whoever will no longer have the job on today's list. */
+async function stopClocks(work: Work, locked: JobRow, changes: JobChanges, staying: string[]) {
+  if (changes.cancelled) return holdJob(work, locked, 'cancelled', []);
+  const job = await holdJob(work, locked, 'moved', staying);
+  const { plannedDate = job.plannedDate } = changes;
+  const postponed = plannedDate !== job.plannedDate && isAfterToday(work, plannedDate);
+  return postponed ? holdJob(work, job, 'postponed', []) : job;
+}
+
 const announceCancellation = (work: Work | UserWork, job: JobRow) =>
   appendToFeed(work, job.id, 'cancellation', {
     status: job.status === 'cancelled' ? 'cancelled' : 'restored',
@@ -121,9 +130,7 @@ export async function changeJob(
   const restored = cancelled === false && locked.status === 'cancelled';
   const gone = restored ? await unavailableAmong(work, techniciansOn(locked)) : [];
   const plan = await replan(work, locked, changes, [...leaving, ...gone]);
-  const job = await (cancelled
-    ? holdJob(work, locked, 'cancelled', [])
-    : holdJob(work, locked, 'moved', techniciansOn(plan)));
+  const job = await stopClocks(work, locked, changes, techniciansOn(plan));
   const today = dayAt(work.now, work.dealership.timeZone);
   const changed = await work.db
     .updateTable('jobs')

@@ -14,7 +14,7 @@ grammar commands;
 public <command> = (<on> | <off> | <pause>) [please];
 <on> = clock [me] (on | onto) <target>;
 <named> = [the] next [job] | [job [number]] <number>;
-<off> = clock [me] off [job [<running>]];
+<off> = clock [me] off [job [<number>]];
 <pause> = pause [[the] job] [(awaiting | waiting for | for) (parts | authority) | [for [a]] break | for lunch];
 ${rules}
 `;
@@ -22,7 +22,6 @@ ${rules}
 /** Commands with any number at all, so a job that is not on the list is heard as itself. */
 export const STRICT_GRAMMAR = commands(`<target> = [<named>];
 <number> = <groups> | <whole>;
-<running> = <groups> | <whole>;
 <unit> = ${anyOf(DIGIT_WORDS.slice(1))};
 <pair> = ${anyOf(TEEN_WORDS)} | ${anyOf(TENS_WORDS)} [<unit>];
 <groups> = ([double | triple] (zero | <unit>) | <pair>)+;
@@ -44,11 +43,10 @@ function spokenNumbers(jobs: readonly PhraseJob[]): string {
 
 /** Commands with these jobs' numbers only. It copes with noise, but hears a job in almost anything. */
 export function narrowGrammar(jobs: readonly PhraseJob[]): string {
-  const running = jobs.filter((job) => job.status === 'in_progress');
+  const running = jobs.some((job) => job.status === 'in_progress');
   // Noise hides the end of "clock off", and someone who is clocked on has no cause to say "clock on" alone.
-  return commands(`<target> = ${running.length > 0 ? '<named>' : '[<named>]'};
-<number> = ${spokenNumbers(jobs)};
-<running> = ${spokenNumbers(running)};`);
+  return commands(`<target> = ${running ? '<named>' : '[<named>]'};
+<number> = ${spokenNumbers(jobs)};`);
 }
 
 /** Any run of speech sounds: the yardstick for how well the recording can be matched at all. */

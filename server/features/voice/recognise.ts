@@ -34,16 +34,19 @@ function judge(
     weakestDigitFit(match, sounds) >= LEAST_DIGIT_FIT;
 
   const heard = understand(strict?.text ?? '', jobs);
+  const lead = (strict?.score ?? 0) - (narrow?.score ?? -Infinity);
   if (strict && heard.kind === 'not_listed') {
-    const lead = strict.score - (narrow?.score ?? -Infinity);
     if (isClear(strict) && lead >= LEAD_TO_NAME) return { text: strict.text, sure: true };
     // In noise the strict grammar strings a dozen digits together to fit anything, which casts no doubt.
     const couldBeJob = jobs.some((job) => heard.number.length <= jobNumber(job.plannerRef).length + 1);
     if (lead >= LEAD_TO_DOUBT && couldBeJob) return NOTHING;
   }
   if (!narrow || wholeFit(narrow, sounds) < needed(narrow).toSuggest) return NOTHING;
-  const agreed = !!strict && isDeepStrictEqual(parsePhrase(strict.text), parsePhrase(narrow.text));
-  return { text: narrow.text, sure: agreed && isClear(narrow) };
+  const [said, suggested] = [strict, narrow].map((match) => parsePhrase(match?.text ?? ''));
+  // To fit a number that is not on the list, the narrow grammar may bend "clock off" into "clock on".
+  if (strict && said?.type === 'off' && suggested?.type === 'on' && lead >= LEAD_TO_NAME)
+    return { text: strict.text, sure: false };
+  return { text: narrow.text, sure: isDeepStrictEqual(said, suggested) && isClear(narrow) };
 }
 
 export async function recognise(samples: Int16Array, jobs: readonly PhraseJob[], modelDir: string) {

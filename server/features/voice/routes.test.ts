@@ -5,6 +5,7 @@ import { understand } from '@workshop/core/voice/phrase';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { seededRandom } from '../../testing/random';
 import { startTestServer } from '../../testing/test-server';
+import { tap } from '../clock/testing/tap';
 import { encode, recordingOf, speak, withNoise, withSilence } from './testing/speech';
 import { RATE } from './tools';
 
@@ -48,6 +49,19 @@ test.concurrent.each([
 test.concurrent.each(['clock off', 'pause awaiting parts'])('"%s" is heard', async (words) => {
   expect(await transcribe(await recordingOf(words))).toEqual({ status: 200, text: words, sure: true });
 });
+
+test.concurrent.each(['ten forty six', 'ten forty seven'])(
+  '"clock off job %s" while 1045 runs is never a clock-on',
+  async (number) => {
+    const tech2 = await server.signIn('tech2');
+    await tap(tech2, await tech2.job('1045'), 'on');
+    const { text } = await transcribe(await recordingOf(`clock off job ${number}`), tech2);
+    expect(understand(text, await tech2.call('listJobs'))).toMatchObject({
+      command: { type: 'off', job: { plannerRef: '1045' } },
+      exact: false,
+    });
+  },
+);
 
 test("another technician's job is heard as itself, not as the nearest on the list", async () => {
   const { text } = await transcribe(await recordingOf('clock on job ten forty five'));

@@ -21,6 +21,7 @@ import { dmsFiles } from './018-dms-files';
 import { menuOverlaps } from './020-menu-overlaps';
 import { quoteOptions } from './019-quote-options';
 import { requiredVhcs } from './027-required-vhcs';
+import { interruptions } from './024-interruptions';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -46,6 +47,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   quoteOptions,
   menuOverlaps,
   requiredVhcs,
+  interruptions,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -36,7 +36,11 @@ export interface ClockTables {
     /** The controller who clocked the technician off, and why. */
     authorId: string | null;
     note: string | null;
+    /** See `Clocking`. */
+    yields: Bit;
   };
+  /** The latest stop that someone else made of a technician's clock on a job, until they acknowledge it. */
+  clockInterruptions: { techId: string; jobId: string; eventId: string };
   clockCorrections: Owned & {
     wasStartedAt: number | null;
     wasEndedAt: number | null;

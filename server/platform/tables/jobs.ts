@@ -38,6 +38,7 @@ export interface JobTables {
     approvedMinutes: Generated<number>;
     status: Generated<Job['status']>;
     pauseReason: PauseReason | null;
+    pauses: Generated<Json<Job['pauses']>>;
     clockedOff: Generated<Flag>;
     recentEventIds: Generated<Json<string[]>>;
     workedMs: Generated<number>;

@@ -56,6 +56,8 @@ export const accessTable: Record<string, Row> = {
   'PUT /board/order': { who: controller, body: { jobIds: job } },
   'POST /clock-events': { who: technician, body: { id: '$new', jobId: '$job', type: 'on', source: 'tap', deviceTime: NOW, leavesJobId: '$job' } },
   'GET /jobs/:id/timeline': { who: staff, params: job },
+  'GET /clock-interruptions': { who: technician },
+  'POST /clock-interruptions/:id/acknowledge': { who: technician, params: ['$new'] },
   'POST /jobs/:id/clock-off': { who: controller, params: ['$runningJob'], body: { id: '$new', reason: 'Went home' } },
   'POST /jobs/:id/clock-corrections': { who: controller, params: job, body: { id: '$new', techId: '$tech', startedAt: `${TODAY}T07:00:00Z`, endedAt: `${TODAY}T07:30:00Z`, reason: 'Forgot' } },
   'GET /voice': { who: technician },
