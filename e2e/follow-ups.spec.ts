@@ -31,6 +31,10 @@ test('the controller works through follow-ups, and exports the figures', async (
   await desk.getByRole('button', { name: /Follow-ups/ }).click();
   const brakes = desk.getByRole('button', { name: /AK67 DHC/ });
   await expect(brakes).toContainText('Due 8 Feb 2027');
+  await desk.getByRole('searchbox').fill('no such car');
+  await expect(desk.getByText('Nothing matches')).toBeVisible();
+  await desk.getByRole('searchbox').fill('ak67 dhc');
+  await expect(brakes).toBeVisible();
   await screenshot(desk, 'follow-ups');
   await expectAccessible(desk);
   await brakes.click();

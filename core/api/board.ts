@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MOST_LINES, payTypes } from '../jobs/lines';
 import { workedInterval } from './clock';
-import { clockTime, day, done, id, instant, requiredText, text } from './fields';
+import { clockTime, day, done, id, instant, listLimit, requiredText, text } from './fields';
 import { dayQuery, job } from './jobs';
 import { controllers, route } from './route';
 import { vin } from './vehicles';
@@ -12,13 +12,17 @@ export type BoardTechnician = z.infer<typeof boardTechnician>;
 const flaggedInterval = workedInterval.extend({ plannerRef: z.string(), registration: z.string() });
 export type FlaggedInterval = z.infer<typeof flaggedInterval>;
 
+export const BACKLOG_AT_FIRST = 100;
+
 const board = z.object({
   day,
   technicians: z.array(boardTechnician),
   jobs: z.array(job),
-  notStarted: z.array(job).describe('Planned for an earlier day and never started: the latest 100'),
-  cancelled: z.array(job),
-  flagged: z.array(flaggedInterval).describe('Time for the controller to check: the latest 100'),
+  notStarted: z
+    .array(job)
+    .describe('Planned for an earlier day and never started, latest first, up to `limit`'),
+  cancelled: z.array(job).describe('Planned for the day, or left from an earlier one and cancelled on it'),
+  flagged: z.array(flaggedInterval).describe('Time for the controller to check, latest first, up to `limit`'),
 });
 export type Board = z.infer<typeof board>;
 
@@ -89,7 +93,7 @@ export const boardRoutes = {
     path: '/board',
     summary: "The Workshop board: a day's jobs and technicians, and what needs the controller",
     access: controllers,
-    query: dayQuery,
+    query: dayQuery.extend({ limit: listLimit(BACKLOG_AT_FIRST) }),
     response: board,
     aspect: 'time',
   }),

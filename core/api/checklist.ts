@@ -46,6 +46,16 @@ const checklistTemplate = z.object({
 });
 export type ChecklistTemplate = z.infer<typeof checklistTemplate>;
 
+const versionedTemplate = checklistTemplate.extend({ itemsVersion: z.string() });
+export type VersionedTemplate = z.infer<typeof versionedTemplate>;
+
+const templateChanges = checklistTemplateFields
+  .extend({
+    itemsVersion: z.string().max(64).describe('That of the items that were edited. A stale one is refused.'),
+  })
+  .partial();
+export type TemplateChanges = z.infer<typeof templateChanges>;
+
 export const checklistRoutes = {
   getChecklist: route({
     method: 'GET',
@@ -115,16 +125,17 @@ export const checklistRoutes = {
     path: '/checklist-templates',
     summary: "The dealership's checklist templates",
     access: controllers,
-    response: z.array(checklistTemplate),
+    response: z.array(versionedTemplate),
     follows: 'settings',
   }),
   saveChecklistTemplate: route({
     method: 'PUT',
     path: '/checklist-templates/:id',
-    summary: 'Make or replace a checklist template. Jobs that have begun keep their items.',
+    summary:
+      'Change a checklist template, or make one from a name and items. Jobs that have begun keep their items.',
     access: controllers,
-    body: checklistTemplateFields,
-    response: checklistTemplate,
+    body: templateChanges,
+    response: versionedTemplate,
   }),
   deleteChecklistTemplate: route({
     method: 'DELETE',

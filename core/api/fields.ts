@@ -48,3 +48,9 @@ export const actionFields = z.object({
   sentAt: instant.optional(),
 });
 export type ActionFields = z.infer<typeof actionFields>;
+
+export const LONGEST_LIST = 10_000;
+
+/** How many entries of a long list to give. */
+export const listLimit = (usual: number) =>
+  z.coerce.number<number>().int().min(1).max(LONGEST_LIST).default(usual);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, done, id, instant, text } from './fields';
+import { day, done, id, instant, listLimit, text } from './fields';
 import { controllers, route, workshop } from './route';
 
 /** A priced finding that the customer declined, deferred, never answered or approved for another visit. */
@@ -49,6 +49,18 @@ export const followUpChanges = z
   .partial();
 export type FollowUpChanges = z.infer<typeof followUpChanges>;
 
+export const FOLLOW_UPS_AT_FIRST = 200;
+export const LONGEST_FOLLOW_UP_SEARCH = 100;
+
+const followUpQuery = z.object({
+  only: z.literal('bookings').optional(),
+  search: text(LONGEST_FOLLOW_UP_SEARCH)
+    .optional()
+    .describe('Words of the plate, job number, customer, work or note'),
+  limit: listLimit(FOLLOW_UPS_AT_FIRST),
+});
+export type FollowUpQuery = z.infer<typeof followUpQuery>;
+
 export const followUpRoutes = {
   listEarlierWork: route({
     method: 'GET',
@@ -62,9 +74,9 @@ export const followUpRoutes = {
   listFollowUps: route({
     method: 'GET',
     path: '/follow-ups',
-    summary: 'Declined work to follow up: booking requests first, then by due date; 200 at most',
+    summary: 'Declined work to follow up: booking requests first, then by due date',
     access: controllers,
-    query: z.object({ only: z.literal('bookings').optional() }),
+    query: followUpQuery,
     response: z.array(followUp),
   }),
   changeFollowUp: route({

@@ -75,6 +75,8 @@ const scan = z.object({ barcode: z.string().min(1).max(500) });
 
 const partsTeam = ['parts', 'controller'] as const;
 
+export const MOST_STOCK_MATCHES = 30;
+
 export const partsRoutes = {
   findStockItem: route({
     method: 'GET',

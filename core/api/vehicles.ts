@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { normaliseRegistration, plateOf } from '../vehicles/registration';
 import { isVin, SHORTEST_VIN_SEARCH, VIN_LENGTH, vinOf } from '../vehicles/vin';
-import { day, done, id, text } from './fields';
+import { day, done, id, listLimit, text } from './fields';
 import { vehicle } from './jobs';
 import { media } from './media';
 import { controllers, roles, route, workshop } from './route';
@@ -64,11 +64,16 @@ const vehicleQuery = z
     id,
   })
   .partial()
-  .refine((query) => normaliseRegistration(Object.values(query).join('')), {
+  .refine(({ registration, vin, id }) => normaliseRegistration([registration, vin, id].join('')), {
     path: ['registration'],
     message: 'Enter a registration or a VIN',
   });
 export type VehicleQuery = z.infer<typeof vehicleQuery>;
+
+export const VISITS_AT_FIRST = 100;
+const visitLimit = { limit: listLimit(VISITS_AT_FIRST) };
+
+export const MOST_VEHICLE_MATCHES = 20;
 
 export const newPlate = z.object({
   registration: text(20).refine(plateOf, 'Enter the new registration'),
@@ -110,7 +115,7 @@ export const vehicleRoutes = {
     path: '/vehicles/history',
     summary: "A vehicle's visits, latest first",
     access: controllers,
-    query: vehicleQuery,
+    query: vehicleQuery.safeExtend(visitLimit),
     response: z.array(visit),
   }),
   getJobHistory: route({
@@ -118,6 +123,7 @@ export const vehicleRoutes = {
     path: '/jobs/:id/history',
     summary: "The earlier visits of a job's vehicle, latest first",
     access: roles,
+    query: z.object(visitLimit),
     response: z.array(visit),
     stored: true,
     aspect: 'history',

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { BackHeader, Button, EmptyState, ListRow, Loaded, Screen, Stack, Text } from '../components';
 import { useServerData } from '../contexts/serverData';
 import { useSession } from '../contexts/session';
-import { TemplateSheet } from '../features/checklist/TemplateSheet';
+import { TemplateSheet, type EditedTemplate } from '../features/checklist/TemplateSheet';
 
 const describe = ({ items, jobTypes }: ChecklistTemplate) =>
   `${counted(items.length, 'item')} · ${jobTypes.join(', ') || 'chosen job by job'}`;
@@ -12,7 +12,7 @@ const describe = ({ items, jobTypes }: ChecklistTemplate) =>
 export function AdminChecklistsScreen() {
   const { device } = useSession();
   const templates = useServerData('listChecklistTemplates', {});
-  const [open, setOpen] = useState<Omit<ChecklistTemplate, 'dealershipId'>>();
+  const [open, setOpen] = useState<EditedTemplate>();
   const startNew = () =>
     setOpen({
       id: device.newId(),
@@ -50,7 +50,12 @@ export function AdminChecklistsScreen() {
           )
         }
       </Loaded>
-      {open && <TemplateSheet template={open} isNew={open.name === ''} onClose={() => setOpen(undefined)} />}
+      {open && (
+        <TemplateSheet
+          template={templates.data?.find(({ id }) => id === open.id) ?? open}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
     </Screen>
   );
 }

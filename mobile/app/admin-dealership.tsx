@@ -1,6 +1,6 @@
 import { dealershipFields, typedVatPercent } from '@workshop/core/api/dealership';
 import { commaList } from '@workshop/core/api/fields';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import type { z } from 'zod';
 import {
   BackHeader,
@@ -32,18 +32,12 @@ export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealersh
     vatPercent: String(dealership.vatPercent),
     vhcRequiredFor: dealership.vhcRequiredFor.join(', '),
   });
-  const { control } = form;
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty, dirtyFields } = useFormState(form);
   const leave = useLeaveGuard(isDirty);
-  const [currency, pricesIncludeVat] = useWatch({ control, name: ['currency', 'pricesIncludeVat'] });
-  const repriced = currency !== dealership.currency || pricesIncludeVat !== dealership.pricesIncludeVat;
+  const repriced = dirtyFields.currency || dirtyFields.pricesIncludeVat;
 
   const save = useCommand(
-    (call, values: z.output<typeof schema>) => {
-      // Sending only what was edited keeps another controller's change to the rest.
-      const edited = Object.entries(values).filter(([name]) => name in dirtyFields);
-      return call('changeDealership', { body: Object.fromEntries(edited) });
-    },
+    (call, values: z.output<typeof schema>) => call('changeDealership', { body: form.changesIn(values) }),
     {
       onError: showRefusal(form),
       onSuccess() {

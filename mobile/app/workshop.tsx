@@ -1,6 +1,7 @@
+import { BACKLOG_AT_FIRST } from '@workshop/core/api/board';
 import type { Day } from '@workshop/core/time/calendar';
 import { useState } from 'react';
-import { Header, IconButton, Loaded, Screen, TotalsStrip } from '../components';
+import { Header, IconButton, Loaded, Screen, TotalsStrip, useListLimit } from '../components';
 import { useProfile, useServerData } from '../contexts/serverData';
 import { AddJobSheet } from '../features/board/AddJobSheet';
 import { BoardView } from '../features/board/BoardView';
@@ -13,7 +14,12 @@ export function WorkshopScreen() {
   const today = useToday();
   const [day, setDay] = useState<Day>();
   const [adding, setAdding] = useState(false);
-  const board = useServerData('getBoard', { query: { date: day ?? 'today' } }, { keepPrevious: true });
+  const backlog = useListLimit(BACKLOG_AT_FIRST);
+  const board = useServerData(
+    'getBoard',
+    { query: { date: day ?? 'today', limit: backlog.limit } },
+    { keepPrevious: true },
+  );
   const { quoted, approved, waiting } = useSales();
   return (
     <Screen
@@ -38,7 +44,9 @@ export function WorkshopScreen() {
         </>
       }
     >
-      <Loaded query={board}>{(data) => <BoardView board={data} onShowDay={setDay} />}</Loaded>
+      <Loaded query={board}>
+        {(data) => <BoardView board={data} backlog={backlog} onShowDay={setDay} />}
+      </Loaded>
       {adding && <AddJobSheet day={day ?? today} onClose={() => setAdding(false)} />}
     </Screen>
   );

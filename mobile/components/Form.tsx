@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   useController,
   useForm,
@@ -23,9 +23,22 @@ export function useSchemaForm<Input extends FieldValues, Output extends object>(
   'use no memo';
   const [opened] = useState<FieldValues>(defaultValues);
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const submitting = useRef(false);
+  // A busy button ignores a second press, but the keyboard's Enter does not.
+  const handleSubmit: typeof form.handleSubmit = (onValid, onInvalid) => (event) => {
+    if (submitting.current) return Promise.resolve(undefined);
+    submitting.current = true;
+    return form
+      .handleSubmit(
+        onValid,
+        onInvalid,
+      )(event)
+      .finally(() => (submitting.current = false));
+  };
   // `useForm` changes one object in place, which the React Compiler would take for no change. So this is a copy.
   return {
     ...form,
+    handleSubmit,
     /** What a form that edits a record sends: of the submitted values, only those that its user changed. */
     changesIn: (submitted: Output, together?: (keyof Input & string)[]) =>
       changedFields({ opened, typed: form.getValues() }, submitted, together),

@@ -90,7 +90,7 @@ export function TextSheet(props: Props) {
         autoFocus={offered.length === 0}
         value={text}
         onChangeText={change}
-        onSubmitEditing={multiline ? undefined : () => save(text)}
+        onSubmitEditing={multiline || saving ? undefined : () => save(text)}
       />
       {offered.map(([heading, phrases]) => (
         <Stack key={heading} gap="none">

@@ -32,3 +32,6 @@ export { useAddressBreaks } from './useAddressBreaks';
 export { useKeyboardShown } from './useKeyboardShown';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useIsCramped, useIsNarrow, useIsWide } from './useRoom';
+export { mergeFields } from './mergeEdits';
+export { ShowMore, useListLimit, type ListLimit } from './ShowMore';
+export { useVersionedList } from './useVersionedList';

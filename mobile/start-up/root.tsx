@@ -15,7 +15,7 @@ function leaveNothingBehind(expiredFor?: string) {
 }
 
 export function Root({ accounts }: { accounts: Accounts }) {
-  const { session } = useStore(accounts.state);
+  const { session, reopening } = useStore(accounts.state);
   useEffect(
     () => accounts.state.subscribe((now) => void (now.session || leaveNothingBehind(now.expiredFor))),
     [accounts],
@@ -23,11 +23,11 @@ export function Root({ accounts }: { accounts: Accounts }) {
   return (
     <AccountsContext value={accounts}>
       {session ? (
-        <SessionProvider key={session.owner} session={session}>
+        <SessionProvider key={`${session.owner} ${session.profile.user.role}`} session={session}>
           <Navigator />
         </SessionProvider>
       ) : (
-        <SignInScreen />
+        !reopening && <SignInScreen />
       )}
     </AccountsContext>
   );

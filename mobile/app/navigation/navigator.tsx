@@ -1,9 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { Role } from '@workshop/core/api/route';
 import { type ComponentType } from 'react';
 import { ErrorBoundary } from '../../components';
-import { useProfile } from '../../contexts/serverData';
+import { useSession } from '../../contexts/session';
 import { SyncBanner } from '../../features/sync/SyncBanner';
 import { useTheme } from '../../styles';
 import { linkingFor } from './linking';
@@ -15,13 +14,9 @@ import { Watchers } from './watchers';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** A signed-in user's screens. They change at once if a controller changes the user's role. */
+/** A signed-in user's screens. A change of role begins a new session, and so draws them afresh. */
 export function Navigator() {
-  const { role } = useProfile().user;
-  return <RoleNavigator key={role} role={role} />;
-}
-
-function RoleNavigator({ role }: { role: Role }) {
+  const { role } = useSession().profile.user;
   const { dark, colours } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;
 

@@ -32,24 +32,26 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
     onSuccess: () => finish('The account is deleted'),
   });
 
-  const save = form.handleSubmit(async (body) => {
+  const save = form.handleSubmit(async (typed) => {
+    const body = form.changesIn(typed);
     const loss = role === 'technician' ? JOBS_RETURN : isSelf && 'You will no longer have Admin.';
     const question = { title: `Change ${displayName}’s role?`, confirmLabel: 'Change role' };
-    if (body.role !== role && active && loss && !(await confirm({ ...question, message: loss }))) return;
+    const changesRole = body.role && body.role !== role;
+    if (changesRole && active && loss && !(await confirm({ ...question, message: loss }))) return;
     change.mutate(body);
   });
 
-  const deactivate = form.handleSubmit(async (body) => {
+  const deactivate = form.handleSubmit(async (typed) => {
     const sure = await confirm({
       title: `Deactivate ${displayName}?`,
       message: `They are signed out at once, and can be reactivated later. ${role === 'technician' ? JOBS_RETURN : ''}`,
       confirmLabel: 'Deactivate',
       danger: true,
     });
-    if (sure) change.mutate({ ...body, active: false });
+    if (sure) change.mutate({ ...form.changesIn(typed), active: false });
   });
 
-  const reactivate = form.handleSubmit((body) => change.mutate({ ...body, active: true }));
+  const reactivate = form.handleSubmit((typed) => change.mutate({ ...form.changesIn(typed), active: true }));
 
   async function deleteAccount() {
     const sure = await confirm({

@@ -2,7 +2,7 @@ import type { Board } from '@workshop/core/api/board';
 import type { Day } from '@workshop/core/time/calendar';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Divider, Row, Stack, useIsWide } from '../../components';
+import { Divider, Row, Stack, useIsWide, type ListLimit } from '../../components';
 import { FollowUpsLink } from '../follow-ups/FollowUpsLink';
 import { ImportLink } from '../imports/ImportLink';
 import { WaitingOnCustomers } from '../report/WaitingOnCustomers';
@@ -13,16 +13,25 @@ import { TimeToCheck } from './TimeToCheck';
 
 const TWO_COLUMNS_FROM = 1100;
 
+interface Props {
+  board: Board;
+  /** How many of the jobs never started, and of the time to check, were asked for. */
+  backlog: ListLimit;
+  onShowDay: (day?: Day) => void;
+}
+
 /** On a phone, what needs the controller comes first. At a desk it stands beside the technicians. */
-export function BoardView({ board, onShowDay }: { board: Board; onShowDay: (day?: Day) => void }) {
+export function BoardView({ board, backlog, onShowDay }: Props) {
   const wide = useIsWide();
   const columns = useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1;
   const [openId, setOpenId] = useState<string>();
   const opened = [...board.jobs, ...board.notStarted, ...board.cancelled].find(({ id }) => id === openId);
+  // A job that has left this board must not open again by itself on its new day.
+  if (openId && !opened) setOpenId(undefined);
 
   const pressing = (
     <>
-      <TimeToCheck board={board} />
+      <TimeToCheck board={board} backlog={backlog} />
       <WaitingOnCustomers />
       <Unallocated board={board} saysWhenNone={wide} onOpen={setOpenId} />
     </>
@@ -37,7 +46,7 @@ export function BoardView({ board, onShowDay }: { board: Board; onShowDay: (day?
         <FollowUpsLink />
         <ImportLink />
       </Stack>
-      <SetAside board={board} onOpen={setOpenId} />
+      <SetAside board={board} backlog={backlog} onOpen={setOpenId} />
     </>
   );
   return (

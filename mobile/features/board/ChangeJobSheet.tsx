@@ -11,10 +11,11 @@ import {
   Text,
   toast,
   useSchemaForm,
+  useVersionedList,
 } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { DetailFields, NumberAndPlateFields } from './DetailFields';
-import { changesFrom, jobForm, valuesOf, type TypedJob } from './jobForm';
+import { jobForm, valuesOf, type TypedJob } from './jobForm';
 import { LineFields } from './LineFields';
 import { PlanFields } from './PlanFields';
 
@@ -28,9 +29,20 @@ export function ChangeJobSheet({ job, onClose }: { job: Job; onClose: () => void
   const [opened] = useState(job);
   const form = useSchemaForm(jobForm, valuesOf(opened));
   const { dirtyFields: edited, isDirty } = useFormState(form);
+  const lines = useVersionedList({
+    name: 'lines',
+    saved: { rows: valuesOf(job).lines, version: job.linesVersion },
+    idOf: ({ id }) => id,
+    read: () => form.getValues('lines'),
+    write: (rows) => form.setValue('lines', rows, { shouldDirty: true }),
+  });
   const change = useCommand(
-    (call, typed: TypedJob) =>
-      call('changeJob', { params: { id: job.id }, body: changesFrom(opened, form.getValues(), typed) }),
+    (call, typed: TypedJob) => {
+      // The two name the car together.
+      const changes = form.changesIn(typed, ['registration', 'vin']);
+      const relined = (changes.lines || lines.merged) && { lines: typed.lines, linesVersion: lines.version };
+      return call('changeJob', { params: { id: job.id }, body: { ...changes, ...relined } });
+    },
     {
       onError: showRefusal(form),
       onSuccess({ plannerRef }) {
@@ -47,11 +59,14 @@ export function ChangeJobSheet({ job, onClose }: { job: Job; onClose: () => void
       dirty={isDirty}
       onClose={onClose}
       footer={
-        <Button
-          label="Save"
-          busy={change.isPending}
-          onPress={form.handleSubmit((typed) => change.mutate(typed))}
-        />
+        <>
+          {!change.isPending && lines.notice}
+          <Button
+            label="Save"
+            busy={change.isPending}
+            onPress={form.handleSubmit((typed) => change.mutate(typed))}
+          />
+        </>
       }
     >
       <FormProvider {...form}>

@@ -2,7 +2,7 @@ import type { Board } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
 import { useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, SectionHeading, Text } from '../../components';
+import { Button, Card, SectionHeading, ShowMore, Text, type ListLimit } from '../../components';
 import { space } from '../../styles';
 import { useToday } from '../../contexts/useTick';
 import { useTimeWords } from '../clock/useTimeWords';
@@ -17,9 +17,11 @@ interface PileProps {
   onOpen: (jobId: string) => void;
   detail?: (job: Job) => string;
   Action?: ComponentType<{ job: Job }>;
+  /** Given if the server may have more than these. */
+  limit?: ListLimit;
 }
 
-function Pile({ title, jobs, onOpen, detail, Action }: PileProps) {
+function Pile({ title, jobs, onOpen, detail, Action, limit }: PileProps) {
   const [showsAll, setShowsAll] = useState(false);
   if (jobs.length === 0) return null;
   const shown = showsAll ? jobs : jobs.slice(0, SHOWN_AT_ONCE);
@@ -41,12 +43,13 @@ function Pile({ title, jobs, onOpen, detail, Action }: PileProps) {
         </View>
         {shown.length < jobs.length && (
           <Button
-            label={`Show all ${jobs.length}`}
+            label={jobs.length === limit?.most ? 'Show more' : `Show all ${jobs.length}`}
             variant="link"
             compact
             onPress={() => setShowsAll(true)}
           />
         )}
+        {limit && <ShowMore shown={shown.length} limit={limit} />}
       </Card>
     </>
   );
@@ -105,7 +108,7 @@ export function Unallocated({
 }
 
 /** Jobs that are on nobody's list: left from earlier days, or cancelled. */
-export function SetAside({ board, onOpen }: Props) {
+export function SetAside({ board, backlog, onOpen }: Props & { backlog: ListLimit }) {
   const words = useTimeWords();
   return (
     <>
@@ -115,6 +118,7 @@ export function SetAside({ board, onOpen }: Props) {
         onOpen={onOpen}
         detail={(job) => words.day(job.plannedDate)}
         Action={BringToToday}
+        limit={backlog}
       />
       <Pile title="Cancelled" jobs={board.cancelled} onOpen={onOpen} Action={Restore} />
     </>

@@ -4,7 +4,18 @@ import { LONGEST_STRETCH } from '@workshop/core/clock/corrections';
 import { formatLength, isForgotten } from '@workshop/core/clock/countdown';
 import { technicianName } from '@workshop/core/jobs/lines';
 import { useState } from 'react';
-import { Badge, Button, Card, Row, SectionHeading, Stack, Text, toast } from '../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  Row,
+  SectionHeading,
+  ShowMore,
+  Stack,
+  Text,
+  toast,
+  type ListLimit,
+} from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { useMinute } from '../../contexts/useTick';
@@ -99,7 +110,7 @@ function Flagged({ interval }: { interval: FlaggedInterval }) {
 }
 
 /** Clocks left running, and intervals that were flagged, until the controller has dealt with each. */
-export function TimeToCheck({ board: { jobs, flagged } }: { board: Board }) {
+export function TimeToCheck({ board: { jobs, flagged }, backlog }: { board: Board; backlog: ListLimit }) {
   const { timeZone } = useProfile().dealership;
   const now = useMinute();
   const [shown, setShown] = useState(SHOWN_AT_ONCE);
@@ -118,8 +129,10 @@ export function TimeToCheck({ board: { jobs, flagged } }: { board: Board }) {
       {flagged.slice(0, shown).map((interval) => (
         <Flagged key={interval.id} interval={interval} />
       ))}
-      {flagged.length > shown && (
+      {flagged.length > shown ? (
         <Button label="Show more" variant="link" onPress={() => setShown(shown * 2)} />
+      ) : (
+        <ShowMore shown={flagged.length} limit={backlog} />
       )}
     </>
   );

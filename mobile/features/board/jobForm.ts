@@ -1,4 +1,3 @@
-import type { Input } from '@workshop/core/api';
 import { jobPlan, plannedLine } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
 import { formatHours } from '@workshop/core/clock/countdown';
@@ -69,16 +68,3 @@ export const valuesOf = ({ vehicle, ...job }: Job): JobValues => ({
   dueTime: job.dueTime ?? '',
   customerWaiting: job.customerWaiting,
 });
-
-/** Only what was edited, as the other fields would undo whatever the planner changed while the form was open. */
-export function changesFrom(opened: Job, edited: JobValues, typed: TypedJob): Input<'changeJob'>['body'] {
-  const before = valuesOf(opened);
-  const names = Object.keys(before) as (keyof JobValues)[];
-  const changed = names.filter((name) => JSON.stringify(edited[name]) !== JSON.stringify(before[name]));
-  // The two name the car together.
-  if (changed.includes('registration') || changed.includes('vin')) changed.push('registration', 'vin');
-  return {
-    ...Object.fromEntries(changed.map((name) => [name, typed[name]])),
-    ...(changed.includes('lines') && { linesVersion: opened.linesVersion }),
-  };
-}

@@ -1,4 +1,4 @@
-import { checklistTemplateFields, type ChecklistTemplate } from '@workshop/core/api/checklist';
+import { checklistTemplateFields, type VersionedTemplate } from '@workshop/core/api/checklist';
 import { commaList } from '@workshop/core/api/fields';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -17,6 +17,7 @@ import {
   Stack,
   useIsCramped,
   useSchemaForm,
+  useVersionedList,
 } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
@@ -26,19 +27,35 @@ const templateForm = checklistTemplateFields.extend({
 });
 
 interface Props {
-  template: Omit<ChecklistTemplate, 'dealershipId'>;
-  isNew: boolean;
+  /** As it stands now. One that is not saved yet has no version. */
+  template: EditedTemplate;
   onClose: () => void;
 }
 
-export function TemplateSheet({ template: { id, name, jobTypes, items }, isNew, onClose }: Props) {
+export type EditedTemplate = Omit<VersionedTemplate, 'dealershipId' | 'itemsVersion'> & {
+  itemsVersion?: string;
+};
+
+export function TemplateSheet({ template: { id, name, jobTypes, items, itemsVersion }, onClose }: Props) {
   const { device } = useSession();
   const form = useSchemaForm(templateForm, { name, jobTypes: jobTypes.join(', '), items });
   const { control, formState } = form;
   const cramped = useIsCramped();
   const steps = useFieldArray({ control, name: 'items' });
+  const list = useVersionedList({
+    name: 'items',
+    saved: { rows: items, version: itemsVersion },
+    idOf: ({ key }) => key,
+    read: () => form.getValues('items'),
+    write: steps.replace,
+  });
+  const isNew = list.version === undefined;
   const save = useCommand(
-    (call, body: z.output<typeof templateForm>) => call('saveChecklistTemplate', { params: { id }, body }),
+    (call, typed: z.output<typeof templateForm>) => {
+      const changes = isNew ? typed : form.changesIn(typed);
+      const relisted = (changes.items || list.merged) && { items: typed.items, itemsVersion: list.version };
+      return call('saveChecklistTemplate', { params: { id }, body: { ...changes, ...relisted } });
+    },
     {
       onSuccess: onClose,
       onError: showRefusal(form),
@@ -60,11 +77,14 @@ export function TemplateSheet({ template: { id, name, jobTypes, items }, isNew, 
       onClose={onClose}
       dirty={formState.isDirty}
       footer={
-        <Button
-          label="Save checklist"
-          busy={save.isPending}
-          onPress={form.handleSubmit((body) => save.mutate(body))}
-        />
+        <>
+          {!save.isPending && list.notice}
+          <Button
+            label="Save checklist"
+            busy={save.isPending}
+            onPress={form.handleSubmit((body) => save.mutate(body))}
+          />
+        </>
       }
     >
       <FormText control={control} name="name" label="Name" />

@@ -19,7 +19,10 @@ export function FollowUpSheet({ followUp, onClose }: { followUp: FollowUp; onClo
   const session = useSession();
   const today = useToday();
   const params = { reportId, itemId };
-  const { control, handleSubmit, formState } = useSchemaForm(followUpChanges, { dueDate, note: note ?? '' });
+  const { control, handleSubmit, formState, changesIn } = useSchemaForm(followUpChanges, {
+    dueDate,
+    note: note ?? '',
+  });
   const reopen = () =>
     session.client.call('changeFollowUp', { params, body: { outcome: null } }).then(
       () => session.refresh(),
@@ -32,8 +35,8 @@ export function FollowUpSheet({ followUp, onClose }: { followUp: FollowUp; onClo
     },
     { onSuccess: onClose },
   );
-  const save = (outcome: FollowUpChanges['outcome']) =>
-    handleSubmit((fields) => change.mutate({ ...fields, outcome }));
+  const save = (outcome?: FollowUpChanges['outcome']) =>
+    handleSubmit((fields) => change.mutate({ ...changesIn(fields), outcome }));
   const later = Object.entries(delays).map(([words, days]) => ({
     value: addDays(today, days),
     label: words,
@@ -46,7 +49,7 @@ export function FollowUpSheet({ followUp, onClose }: { followUp: FollowUp; onClo
       caption={dotted(customerFirstName, customerContact)}
       onClose={onClose}
       dirty={formState.isDirty}
-      footer={<Button label="Save" busy={change.isPending} onPress={save(null)} />}
+      footer={<Button label="Save" busy={change.isPending} onPress={save()} />}
     >
       <FormSelect
         control={control}

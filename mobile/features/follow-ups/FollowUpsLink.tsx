@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { LONGEST_LIST } from '@workshop/core/api/fields';
 import { Badge, ListRow, Row } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 
 export function FollowUpsLink() {
   const navigation = useNavigation();
-  const requests = useServerData('listFollowUps', { query: { only: 'bookings' } }).data ?? [];
+  const requests =
+    useServerData('listFollowUps', { query: { only: 'bookings', limit: LONGEST_LIST } }).data ?? [];
   const customers = new Set(requests.map(({ jobId }) => jobId)).size;
   return (
     <ListRow

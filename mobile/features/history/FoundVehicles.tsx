@@ -1,7 +1,8 @@
+import { MOST_VEHICLE_MATCHES } from '@workshop/core/api/vehicles';
 import { dotted } from '@workshop/core/jobs/words';
 import { makeAndModel, vehicleLabel } from '@workshop/core/vehicles/label';
 import { useState } from 'react';
-import { Card, EmptyState, ListRow, Loaded } from '../../components';
+import { Card, EmptyState, ListRow, Loaded, Notice } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { VehicleRecord } from './VehicleRecord';
 
@@ -34,6 +35,9 @@ export function FoundVehicles({ search }: { search: string }) {
                 onPress={() => setChosenId(vehicle.id)}
               />
             ))}
+            {vehicles.length >= MOST_VEHICLE_MATCHES && (
+              <Notice message="More may match. Type more of the VIN." />
+            )}
           </Card>
         );
       }}

@@ -1,6 +1,17 @@
 import type { Job } from '@workshop/core/api/jobs';
+import { VISITS_AT_FIRST } from '@workshop/core/api/vehicles';
 import { useState } from 'react';
-import { Button, Divider, Notice, Row, ScrollBody, SectionHeading, Stack, Text } from '../../components';
+import {
+  Button,
+  Divider,
+  Notice,
+  Row,
+  ScrollBody,
+  SectionHeading,
+  Stack,
+  Text,
+  useListLimit,
+} from '../../components';
 import { useProfile, useServerData } from '../../contexts/serverData';
 import { DetailsSheet } from './DetailsSheet';
 import { detailNames, inMiles } from './forms';
@@ -11,7 +22,12 @@ import { Visits } from './Visits';
 
 export function HistoryTab({ job }: { job: Job }) {
   const canEdit = useProfile().user.role !== 'parts';
-  const visits = useServerData('getJobHistory', { params: { id: job.id } });
+  const length = useListLimit(VISITS_AT_FIRST);
+  const visits = useServerData(
+    'getJobHistory',
+    { params: { id: job.id }, ...(length.limit && { query: { limit: length.limit } }) },
+    { keepPrevious: true },
+  );
   const jobVehicle = useJobVehicle(job);
   const { vehicle, todaysMileage } = jobVehicle;
   const [editing, setEditing] = useState<'details' | 'mileage'>();
@@ -58,7 +74,7 @@ export function HistoryTab({ job }: { job: Job }) {
         )}
       </VehicleCard>
       <SectionHeading title="Earlier jobs" />
-      <Visits query={visits} />
+      <Visits query={visits} limit={length} />
       {editing === 'details' && <DetailsSheet {...jobVehicle} onClose={close} />}
       {editing === 'mileage' && <MileageSheet {...jobVehicle} previous={previous} onClose={close} />}
     </ScrollBody>

@@ -43,7 +43,7 @@ export function PlateSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: ()
       toast('The vehicle has its new plate');
     },
   });
-  const submit = form.handleSubmit(({ registration }) => change.mutate(registration));
+  const submit = form.handleSubmit(({ registration }) => change.mutateAsync(registration).catch(() => false));
   return (
     <Sheet
       title="New plate"

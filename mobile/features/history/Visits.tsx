@@ -1,11 +1,11 @@
 import type { Visit } from '@workshop/core/api/vehicles';
 import type { ComponentProps } from 'react';
-import { EmptyState, Loaded } from '../../components';
+import { EmptyState, Loaded, ShowMore, type ListLimit } from '../../components';
 import { VisitCard } from './VisitCard';
 
 type Query = ComponentProps<typeof Loaded<Visit[]>>['query'];
 
-export function Visits({ query }: { query: Query }) {
+export function Visits({ query, limit }: { query: Query; limit: ListLimit }) {
   return (
     <Loaded query={query} part="The earlier jobs">
       {(visits) =>
@@ -16,7 +16,12 @@ export function Visits({ query }: { query: Query }) {
             message="Work on this vehicle will show here. A controller can bring in older jobs under Admin, Imports."
           />
         ) : (
-          visits.map((visit) => <VisitCard key={visit.jobId} visit={visit} />)
+          <>
+            {visits.map((visit) => (
+              <VisitCard key={visit.jobId} visit={visit} />
+            ))}
+            <ShowMore shown={visits.length} limit={limit} />
+          </>
         )
       }
     </Loaded>

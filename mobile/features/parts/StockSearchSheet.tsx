@@ -1,4 +1,4 @@
-import type { StockItem } from '@workshop/core/api/parts';
+import { MOST_STOCK_MATCHES, type StockItem } from '@workshop/core/api/parts';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -7,6 +7,7 @@ import {
   IconButton,
   ListRow,
   Loaded,
+  Notice,
   Row,
   SearchField,
   Sheet,
@@ -72,6 +73,11 @@ export function StockSearchSheet({ title, onPick, onScan, onClose }: Props) {
                   title="Part not found"
                   message="Try fewer words, or ask the parts team in a note."
                 />
+              }
+              ListFooterComponent={
+                items.length < MOST_STOCK_MATCHES ? null : (
+                  <Notice message={`These are the best ${items.length}. Type more to narrow them.`} />
+                )
               }
               renderItem={({ item }) => (
                 <ListRow title={item.description} detail={partFacts(item)} onPress={() => onPick(item)} />

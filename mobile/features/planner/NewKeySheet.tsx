@@ -8,7 +8,7 @@ export function NewKeySheet({ onClose }: { onClose: () => void }) {
   const add = useCommand((call, body: { name: string }) => call('addPlannerKey', { body }), {
     onError: showRefusal(form),
   });
-  const submit = form.handleSubmit((body) => add.mutate(body));
+  const submit = form.handleSubmit((body) => add.mutateAsync(body).catch(() => false));
   const { isDirty } = form.formState;
 
   if (add.data) {

@@ -27,7 +27,7 @@ function ContactSheet({ job, report, onClose }: Props & { onClose: () => void })
     { onError: showRefusal(form), onSuccess: onClose },
   );
   const submit = form.handleSubmit((body) =>
-    'contact' in form.changesIn(body) ? save.mutate(body) : onClose(),
+    'contact' in form.changesIn(body) ? save.mutateAsync(body).catch(() => false) : onClose(),
   );
   return (
     <Sheet

@@ -15,7 +15,7 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
       },
     },
   );
-  const save = form.handleSubmit((body) => change.mutate(body));
+  const save = form.handleSubmit((body) => change.mutateAsync(body).catch(() => false));
   return (
     <Sheet
       title="Change password"

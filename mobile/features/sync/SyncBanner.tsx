@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components';
+import { useProfile } from '../../contexts/serverData';
 import { useIsOnline } from '../../contexts/session';
 import { changesText, useUnsentCounts } from './useUnsentWork';
 
@@ -10,10 +11,15 @@ export function SyncBanner() {
   const navigation = useNavigation();
   const open = () => navigation.navigate('Outbox', undefined, { pop: true });
   const count = waiting > 0 ? changesText(waiting) : undefined;
+  // A controller can queue only work inside a job. The board and Admin need the server.
+  const offline =
+    useProfile().user.role === 'controller'
+      ? { message: 'Offline – most changes cannot be made', detail: count && `${count} will sync` }
+      : { message: 'Offline – will sync', detail: count };
 
   return (
     <>
-      {!online && <Banner icon="cloud-offline" message="Offline – will sync" detail={count} onPress={open} />}
+      {!online && <Banner icon="cloud-offline" {...offline} onPress={open} />}
       {online && struggling && (
         <Banner icon="sync" message="Still trying to sync" detail={count} onPress={open} />
       )}

@@ -2,7 +2,16 @@ import type { Output } from '@workshop/core/api';
 import { templateItem, type TemplateItem } from '@workshop/core/api/vhc-template';
 import { groupsOf } from '@workshop/core/vhc/findings';
 import { useState } from 'react';
-import { Button, IconButton, ListRow, SectionHeading, Stack, Text, TextSheet } from '../../components';
+import {
+  Button,
+  IconButton,
+  ListRow,
+  mergeFields,
+  SectionHeading,
+  Stack,
+  Text,
+  TextSheet,
+} from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { dotted } from '@workshop/core/jobs/words';
@@ -24,6 +33,8 @@ export function TemplateEditor({ items, version }: Output<'getVhcTemplate'>) {
     (call, next: TemplateItem[]) => call('saveVhcTemplate', { body: { items: next, version } }),
     { onSuccess: close },
   );
+
+  const current = items.find(({ key }) => key === editing?.key);
 
   const addTo = (group: string) =>
     setEditing({
@@ -101,12 +112,10 @@ export function TemplateEditor({ items, version }: Output<'getVhcTemplate'>) {
         <TemplateItemSheet
           item={editing}
           busy={save.isPending}
-          onSave={(item) => save.mutate(withItem(items, item))}
-          onRemove={
-            items.some(({ key }) => key === editing.key)
-              ? () => save.mutate(withoutItem(items, editing.key))
-              : undefined
+          onSave={(mine) =>
+            save.mutate(withItem(items, mergeFields({ opened: editing, mine, theirs: current ?? editing })))
           }
+          onRemove={current && (() => save.mutate(withoutItem(items, current.key)))}
           onClose={close}
         />
       )}

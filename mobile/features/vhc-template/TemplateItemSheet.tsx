@@ -7,6 +7,7 @@ import {
   Field,
   FormSwitch,
   FormText,
+  Notice,
   Row,
   Sheet,
   useSchemaForm,
@@ -52,6 +53,9 @@ export function TemplateItemSheet({ item, busy, onSave, onRemove, onClose }: Pro
       onClose={onClose}
       footer={<Button label="Save" busy={busy} onPress={handleSubmit((saved) => onSave(saved))} />}
     >
+      {item.label !== '' && !onRemove && !busy && (
+        <Notice tone="recommended" message="Someone else has removed this item. Saving puts it back." />
+      )}
       <FormText control={control} name="label" label="Item" />
       <FormText control={control} name="group" label="Group" hint="A new name starts a new group." />
       <FormSwitch

@@ -4,6 +4,7 @@ import { publicCall } from '../api/client';
 import { Connection } from '../api/connection';
 import { parseStoredAnswer } from '../api/routes';
 import type { Device } from '../device/device';
+import { onRoleChange } from './role-change';
 import { openSession, type Session, type SignedIn } from './session';
 import { draftPreference } from '../video/draft';
 
@@ -13,6 +14,8 @@ interface AccountState {
   session?: Session;
   /** Set when the server, and not the user, ended the last session. */
   expiredFor?: string;
+  /** The user is between two sessions, and need not sign in. */
+  reopening?: boolean;
 }
 
 /** Who is signed in on this phone. Signing out keeps a user's unsent work until they return. */
@@ -22,23 +25,44 @@ export async function openAccounts(device: Device) {
   const remember = (signedIn: SignedIn) => store.setPreference(SIGNED_IN, signedIn);
 
   async function begin(signedIn: SignedIn) {
+    let { grant } = signedIn;
     const isCurrent = () => state.getState().session === session;
     const session: Session = await openSession(device, signedIn, {
-      renewed: async (grant) => (isCurrent() ? remember({ ...signedIn, grant }) : undefined),
-      expired: () => void (isCurrent() && end(signedIn.grant.user.email).catch(console.warn)),
+      async renewed(renewal) {
+        grant = renewal;
+        if (isCurrent()) await remember({ ...signedIn, grant });
+      },
+      expired: () => void (isCurrent() && end(grant.user.email).catch(console.warn)),
     });
     state.setState({ session, expiredFor: undefined });
+
+    onRoleChange(session, (profile) => {
+      const renewed = { ...signedIn, grant: { ...grant, ...profile } };
+      if (isCurrent()) reopen(session, renewed).catch(console.warn);
+    });
+  }
+
+  /** What a session fetches and stores follows from its role, so a new role gets a new session. */
+  async function reopen(session: Session, signedIn: SignedIn) {
+    state.setState({ session: undefined, reopening: true });
+    try {
+      await Promise.all([close(session), remember(signedIn)]);
+      await begin(signedIn);
+    } finally {
+      state.setState({ reopening: false });
+    }
+  }
+
+  function close(session: Session) {
+    session.close();
+    return store.query('delete from snapshots where owner = ?', session.owner);
   }
 
   async function end(expiredFor?: string) {
     const { session } = state.getState();
     if (!session) return;
     state.setState({ session: undefined, expiredFor });
-    session.close();
-    await Promise.all([
-      store.setPreference(SIGNED_IN, undefined),
-      store.query('delete from snapshots where owner = ?', session.owner),
-    ]);
+    await Promise.all([close(session), store.setPreference(SIGNED_IN, undefined)]);
   }
 
   const stored = await store.getPreference<SignedIn>(SIGNED_IN);

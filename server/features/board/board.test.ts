@@ -217,3 +217,54 @@ describe("putting a technician's time right", () => {
     expect((await controller.call('getBoard')).flagged).toEqual([]);
   });
 });
+
+test('a carried-over job that is cancelled is in that day’s Cancelled list until it is restored', async ({
+  server,
+  tech,
+  controller,
+}) => {
+  const job = await tech.job('1042');
+  await tap(tech, job, 'on');
+  server.clock.advance(DAY);
+  await change(controller, job, { cancelled: true });
+  expect(refs((await controller.call('getBoard')).cancelled)).toEqual(['1042']);
+  await change(controller, job, { cancelled: false });
+  expect((await controller.call('getBoard')).cancelled).toEqual([]);
+  await change(controller, job, { cancelled: true });
+  server.clock.advance(DAY);
+  expect((await controller.call('getBoard')).cancelled).toEqual([]);
+});
+
+test('the jobs never started and the time to check are given up to the limit asked for', async ({
+  server,
+  tech,
+  controller,
+}) => {
+  const job = await tech.job('1042');
+  for (const _night of [1, 2]) {
+    await tap(tech, job, 'on');
+    server.clock.advance(DAY);
+    await tap(tech, job, 'off');
+  }
+  for (let number = 0; number < 101; number++) {
+    const body = {
+      plannerRef: `N${number}`,
+      registration: 'TBA',
+      description: 'MOT',
+      plannedDate: '2027-02-01',
+      plannedMinutes: 30,
+    };
+    await controller.call('addJob', { body });
+  }
+  const waiting = (await controller.call('getBoard', { query: { limit: 10_000 } })).notStarted.length;
+  expect(waiting).toBeGreaterThan(101);
+  const lengths = async (limit) => {
+    const { notStarted, flagged } = await controller.call('getBoard', { query: { limit } });
+    return [notStarted.length, flagged.length];
+  };
+  expect([await lengths(1), await lengths(), await lengths(200)]).toEqual([
+    [1, 1],
+    [100, 2],
+    [waiting, 2],
+  ]);
+});

@@ -31,10 +31,7 @@ export function checkCustomer(job: JobRow, { customerFirstName, customerContact 
 export async function checkLines(work: Work, job: JobRow, { lines, linesVersion }: Changes) {
   if (!lines) return;
   if (linesVersion !== undefined && linesVersion !== job.linesVersion) {
-    throw conflict(
-      'lines_changed',
-      "This job's lines have changed since you opened it. Close this and look again.",
-    );
+    throw conflict('lines_changed', 'Someone else has changed the lines. Bring in their changes first.');
   }
   const clocked = await timeOnLines(work, [job.id]);
   for (const { id, code } of (await linesOf(work, [job.id])).get(job.id) ?? []) {

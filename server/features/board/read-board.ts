@@ -5,8 +5,6 @@ import type { Work } from '../../platform/work';
 import { namedIntervals, presentInterval } from '../clock/timeline';
 import { jobsOn, presentJobs } from '../jobs/read';
 
-const LONGEST_LIST = 100;
-
 /** Hides a column from its index, which SQLite would otherwise choose and then walk through years of jobs. */
 const unindexed = (column: 'plannedDate' | 'status') => sql<string>`(${sql.ref(column)} || '')`;
 
@@ -32,7 +30,7 @@ async function technicians({ db, dealership }: Work): Promise<Board['technicians
   return rows.map((row) => ({ ...row, lastStoppedAt: toIsoOrNull(row.lastStoppedAt) }));
 }
 
-async function flagged(work: Work): Promise<Board['flagged']> {
+async function flagged(work: Work, limit: number): Promise<Board['flagged']> {
   const rows = await namedIntervals(work)
     .innerJoin('jobs', 'jobs.id', 'jobId')
     .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
@@ -40,12 +38,12 @@ async function flagged(work: Work): Promise<Board['flagged']> {
     .where('clockIntervals.dealershipId', '=', work.dealership.id)
     .where('flags', 'is not', null)
     .orderBy('startedAt', 'desc')
-    .limit(LONGEST_LIST)
+    .limit(limit)
     .execute();
   return rows.map((row) => ({ ...row, ...presentInterval(row) }));
 }
 
-export async function readBoard(work: Work, day: Day): Promise<Board> {
+export async function readBoard(work: Work, day: Day, limit: number): Promise<Board> {
   const { db, dealership, now } = work;
   const ours = db.selectFrom('jobs').selectAll().where('dealershipId', '=', dealership.id);
   const notStarted = await ours
@@ -53,19 +51,24 @@ export async function readBoard(work: Work, day: Day): Promise<Board> {
     .where(unindexed('plannedDate'), '<', dayAt(now, dealership.timeZone))
     .orderBy(unindexed('plannedDate'), 'desc')
     .orderBy('position')
-    .limit(LONGEST_LIST)
+    .limit(limit)
     .execute();
   const cancelled = await ours
     .where('plannedDate', '=', day)
     .where(unindexed('status'), '=', 'cancelled')
     .orderBy('position')
     .execute();
+  const cancelledLate = await ours
+    .where('cancelledOn', '=', day)
+    .where(unindexed('plannedDate'), '<', day)
+    .orderBy(unindexed('plannedDate'))
+    .execute();
   return {
     day,
     technicians: await technicians(work),
     jobs: await presentJobs(work, await jobsOn(work, day)),
     notStarted: await presentJobs(work, notStarted),
-    cancelled: await presentJobs(work, cancelled),
-    flagged: await flagged(work),
+    cancelled: await presentJobs(work, [...cancelledLate, ...cancelled]),
+    flagged: await flagged(work, limit),
   };
 }

@@ -5,7 +5,7 @@ import { addJob, orderJobs, replanJob } from './plan';
 import { readBoard } from './read-board';
 
 export function boardRoutes(app: FastifyInstance) {
-  implement(app, 'getBoard', (work, { query }) => readBoard(work, dayAsked(work, query.date)));
+  implement(app, 'getBoard', (work, { query }) => readBoard(work, dayAsked(work, query.date), query.limit));
 
   implement(app, 'addJob', async (work, { body }) => presentJob(work, await addJob(work, body)));
 

@@ -145,3 +145,23 @@ test('a job that was paused when it was completed comes back as clocked off', as
     clockedOff: true,
   });
 });
+
+test('a template takes only what is sent, and refuses items edited from a stale version', async ({
+  controller,
+}) => {
+  const params = { id: 'service' };
+  const save = (body) => controller.call('saveChecklistTemplate', { params, body });
+  const { items, itemsVersion } = (await controller.call('listChecklistTemplates')).find(
+    ({ id }) => id === 'service',
+  );
+  const longer = [...items, { key: 'new', label: 'Check the recall list', mandatory: true }];
+  await save({ items: longer, itemsVersion });
+
+  expect(await save({ name: 'Servicing' })).toMatchObject({ name: 'Servicing', items: longer });
+  await expect(save({ items: items.slice(1), itemsVersion })).rejects.toMatchObject({
+    status: 409,
+    code: 'template_changed',
+  });
+  await controller.call('deleteChecklistTemplate', { params });
+  await expect(save({ name: 'Back again', items, itemsVersion })).rejects.toMatchObject({ status: 404 });
+});

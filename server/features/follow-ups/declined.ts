@@ -1,4 +1,4 @@
-import type { EarlierWork, FollowUp } from '@workshop/core/api/follow-ups';
+import type { EarlierWork, FollowUp, FollowUpQuery } from '@workshop/core/api/follow-ups';
 import { DAY, dayAt, toIso, toIsoOrNull } from '@workshop/core/time/calendar';
 import { usualDueDate } from '@workshop/core/report/follow-ups';
 import { toDecimal } from '@workshop/core/quote/money';
@@ -11,7 +11,6 @@ import type { OfferedFindingRow } from '../../platform/tables/offers';
 import type { Work } from '../../platform/work';
 
 const FOLLOWED_FOR = 180 * DAY;
-const MOST_FOLLOW_UPS = 200;
 
 /**
  * Priced findings that were not approved, or were approved for another visit, and still stand.
@@ -111,7 +110,21 @@ export async function earlierWork(work: Work, job: JobRow): Promise<EarlierWork[
   }));
 }
 
-export async function followUps(work: Work, onlyBookings: boolean): Promise<FollowUp[]> {
+const squeezed = (words: string) => words.toLowerCase().replace(/\s/g, '');
+
+/** Each word must be somewhere in it. Spaces do not count, as people put them in plates and phone numbers. */
+function matches(search: string, followUp: FollowUp) {
+  const { registration, vin, plannerRef, customerFirstName, customerContact, label, work, note } = followUp;
+  const facts = squeezed(
+    [registration, vin, plannerRef, customerFirstName, customerContact, label, ...work, note].join('|'),
+  );
+  return search.split(/\s+/).every((word) => facts.includes(squeezed(word)));
+}
+
+export async function followUps(
+  work: Work,
+  { only, search = '', limit }: FollowUpQuery,
+): Promise<FollowUp[]> {
   const dayOf = (time: number) => dayAt(time, work.dealership.timeZone);
   const open = outstandingFindings(work)
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
@@ -135,7 +148,7 @@ export async function followUps(work: Work, onlyBookings: boolean): Promise<Foll
       or([eb('outcome', 'is', null), eb('bookingRequestedAt', '>', ref('changedAt'))]),
     );
   const bookings = open.where('bookingRequestedAt', '>', 0);
-  // Work that nobody has touched drops off in time. What was put off to a date stays until it is closed.
+  // Work that nobody has touched drops off in time. What has a date or a note stays until it is closed.
   const all = bookings
     .union(open.where('found.offeredAt', '>=', work.now - FOLLOWED_FOR))
     .union(open.where('deferredUntil', '>', ''))
@@ -146,9 +159,9 @@ export async function followUps(work: Work, onlyBookings: boolean): Promise<Foll
           'in',
           work.db.selectFrom('followUps').select('jobId').where('outcome', 'is', null),
         )
-        .where('dueDate', 'is not', null),
+        .where(({ or, eb }) => or([eb('dueDate', 'is not', null), eb('followUps.note', '>', '')])),
     );
-  const rows = await (onlyBookings ? bookings : all).execute();
+  const rows = await (only === 'bookings' ? bookings : all).execute();
   return rows
     .map((row) => {
       const newRequest =
@@ -159,6 +172,7 @@ export async function followUps(work: Work, onlyBookings: boolean): Promise<Foll
         : (row.dueDate ?? row.deferredUntil ?? usualDueDate(row.status, dayOf(row.offeredAt)));
       return { ...row, ...present(row), dueDate, bookingRequestedAt: toIsoOrNull(row.bookingRequestedAt) };
     })
+    .filter((followUp) => matches(search, followUp))
     .sort(
       (a, b) =>
         Number(!a.bookingRequestedAt) - Number(!b.bookingRequestedAt) ||
@@ -166,5 +180,5 @@ export async function followUps(work: Work, onlyBookings: boolean): Promise<Foll
         a.plannerRef.localeCompare(b.plannerRef) ||
         a.position - b.position,
     )
-    .slice(0, MOST_FOLLOW_UPS);
+    .slice(0, limit);
 }

@@ -120,3 +120,22 @@ test('a booking request follows its finding to a further report', async ({ tech,
   await job.send();
   expect(await list(controller)).toEqual([[TYRE, 'unanswered', '2027-02-03']]);
 });
+
+test('follow-ups past the limit are found by a longer one, or by a search', async ({ tech, controller }) => {
+  await (await (await quotedCheck(tech)).send()).post('confirm', { name: 'Sam Example' });
+  const labels = async (query) =>
+    (await controller.call('listFollowUps', { query })).map(({ label }) => label);
+  expect(await labels({ limit: 1 })).toEqual([PADS]);
+  expect(await labels({ limit: 2 })).toEqual([PADS, TYRE]);
+  expect(await labels({ limit: 1, search: 'ab12 cde TYRE' })).toEqual([TYRE]);
+  expect(await labels({ search: 'clutch' })).toEqual([]);
+});
+
+test('a note does not reopen a follow-up that a colleague has closed', async ({ tech, controller }) => {
+  await declineTyre(tech);
+  const [{ reportId, itemId }] = await controller.call('listFollowUps');
+  const change = (body) => controller.call('changeFollowUp', { params: { reportId, itemId }, body });
+  await change({ outcome: 'booked' });
+  await change({ note: 'Rang twice' });
+  expect(await list(controller)).toEqual([]);
+});

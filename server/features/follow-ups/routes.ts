@@ -9,22 +9,34 @@ export function followUpRoutes(app: FastifyInstance) {
     earlierWork(work, await findJob(work, params.id)),
   );
 
-  implement(app, 'listFollowUps', (work, { query }) => followUps(work, query.only === 'bookings'));
+  implement(app, 'listFollowUps', (work, { query }) => followUps(work, query));
 
   implement(app, 'changeFollowUp', async (work, { params, body }) => {
     const { db, user, now } = work;
     const finding = await db
       .selectFrom('offeredFindings')
-      .select('jobId')
+      .select(['jobId', 'bookingRequestedAt'])
       .where((row) => row.and(params))
       .executeTakeFirst();
     if (!finding) throw notFound('That follow-up');
-    await lockJob(work, finding.jobId);
-    // Any other change to a closed follow-up means that the customer has reopened it.
-    const changes = { outcome: null, ...body, changedBy: user.id, changedAt: now };
+    const { jobId, bookingRequestedAt } = finding;
+    await lockJob(work, jobId);
+    const reopened = await db
+      .selectFrom('followUps')
+      .select('changedAt')
+      .where((row) => row.and(params))
+      .where('changedAt', '<', bookingRequestedAt ?? 0)
+      .executeTakeFirst();
+    // A customer's request to book outdates an earlier outcome and due date.
+    const changes = {
+      ...(reopened && { outcome: null, dueDate: null }),
+      ...body,
+      changedBy: user.id,
+      changedAt: now,
+    };
     await db
       .insertInto('followUps')
-      .values({ ...params, ...finding, ...changes })
+      .values({ ...params, jobId, ...changes })
       .onConflict((existing) => existing.columns(['reportId', 'itemId']).doUpdateSet(changes))
       .execute();
     return { ok: true };

@@ -6,8 +6,6 @@ import { holdsUpTechnician, needsAnswer } from '@workshop/core/parts/inbox';
 import type { Work } from '../../platform/work';
 import { jobsOn, presentJobs } from '../jobs/read';
 
-const MOST_FROM_OTHER_DAYS = 200;
-
 function urgency(entry: InboxEntry) {
   if (holdsUpTechnician(entry)) return 0;
   if (needsAnswer(entry)) return 1;
@@ -45,8 +43,6 @@ export async function loadInbox(work: Work): Promise<InboxEntry[]> {
     .selectAll('jobs')
     .whereRef('jobs.id', '=', 'wanting.jobId')
     .where('dealershipId', '=', dealership.id)
-    .orderBy('plannedDate', 'desc')
-    .limit(MOST_FROM_OTHER_DAYS)
     .execute();
   const jobs = await presentJobs(work, [
     ...new Map([...today, ...others].map((job) => [job.id, job])).values(),

@@ -132,6 +132,7 @@ export async function changeJob(
   const plan = await replan(work, locked, changes, [...leaving, ...gone]);
   const job = await stopClocks(work, locked, changes, techniciansOn(plan));
   const today = dayAt(work.now, work.dealership.timeZone);
+  const status = statusAfter(job, cancelled);
   const changed = await work.db
     .updateTable('jobs')
     .set({
@@ -139,7 +140,8 @@ export async function changeJob(
       ...plan,
       ...(fields.dueTime !== undefined && { dueTimeSetOn: today }),
       ...(fields.customerWaiting !== undefined && { waitingSetOn: today }),
-      status: statusAfter(job, cancelled),
+      ...(status !== job.status && { cancelledOn: status === 'cancelled' ? today : null }),
+      status,
     })
     .where('id', '=', job.id)
     .returningAll()

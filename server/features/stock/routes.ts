@@ -1,3 +1,4 @@
+import { MOST_STOCK_MATCHES } from '@workshop/core/api/parts';
 import { Refusal } from '@workshop/core/api/answer';
 import { bareKey, bestFirst, partKey, readingsOf, type Reading } from '@workshop/core/parts/barcode';
 import type { FastifyInstance } from 'fastify';
@@ -5,7 +6,6 @@ import type { Database } from '../../platform/database/open';
 import { implement, implementBare } from '../../platform/http/implement';
 import { createStockSearch } from './search-index';
 
-const MOST_RESULTS = 30;
 const MOST_READINGS = 8;
 
 export const partNotFound = () => new Refusal(404, 'part_not_found', 'Part not found');
@@ -25,7 +25,7 @@ function itemsFitting(db: Database, dealershipId: string, { by, key }: Reading) 
 async function findByCode(db: Database, dealershipId: string, code: string) {
   for (const reading of readingsOf(code).slice(0, MOST_READINGS)) {
     const items = await itemsFitting(db, dealershipId, reading);
-    if (items.length > 0) return bestFirst(reading, items).slice(0, MOST_RESULTS);
+    if (items.length > 0) return bestFirst(reading, items).slice(0, MOST_STOCK_MATCHES);
   }
   return [];
 }
@@ -47,11 +47,11 @@ export function stockRoutes(app: FastifyInstance) {
     const dealershipId = http.caller.dealership.id;
     // A desk scanner types into the search box.
     const scanned = await findByCode(db, dealershipId, query.q);
-    const found = await search(dealershipId, query.q, MOST_RESULTS);
+    const found = await search(dealershipId, query.q, MOST_STOCK_MATCHES);
     const asTyped = found.filter((key) => key.startsWith(partKey(query.q)));
     const keys = [...new Set([...scanned.map((item) => item.partKey), ...asTyped, ...found])].slice(
       0,
-      MOST_RESULTS,
+      MOST_STOCK_MATCHES,
     );
     if (keys.length === 0) return [];
     const items = await stockOf(db, dealershipId).where('partKey', 'in', keys).execute();

@@ -1,18 +1,16 @@
 import type { Vehicle } from '@workshop/core/api/jobs';
-import type { VehicleQuery } from '@workshop/core/api/vehicles';
+import { MOST_VEHICLE_MATCHES, type VehicleQuery } from '@workshop/core/api/vehicles';
 import { normaliseRegistration } from '@workshop/core/vehicles/registration';
 import { normaliseVin, SHORTEST_VIN_SEARCH, VIN_LENGTH } from '@workshop/core/vehicles/vin';
 import { sql } from 'kysely';
 import { conflict } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 
-const MOST_MATCHES = 20;
-
 /** The index of plates leaves out cars with none, and is used only by a query that says so in these words. */
 export const hasPlate = sql<boolean>`registration <> ''`;
 
 const register = ({ db, dealership }: Work) =>
-  db.selectFrom('vehicles').selectAll().where('dealershipId', '=', dealership.id).limit(MOST_MATCHES);
+  db.selectFrom('vehicles').selectAll().where('dealershipId', '=', dealership.id).limit(MOST_VEHICLE_MATCHES);
 
 const withPlate = (work: Work, typed: string) =>
   register(work).where(hasPlate).where('registration', '=', normaliseRegistration(typed)).execute();

@@ -137,3 +137,14 @@ test("the demo's history has another technician's findings, readings and documen
     documents: [{ mime: 'application/pdf' }],
   });
 });
+
+test('visits past the first hundred are given when asked for', async ({ server, controller, tech }) => {
+  const rows = Array.from({ length: 101 }, (_, index) => `AB12CDE,14/03/2020,Visit ${index}`);
+  await sendFile(server, controller, 'history', ['Reg,Date,Work Done', ...rows].join('\n'));
+  const params = { id: (await tech.job('1042')).id };
+  expect(await tech.call('getJobHistory', { params })).toHaveLength(100);
+  expect(await tech.call('getJobHistory', { params, query: { limit: 200 } })).toHaveLength(101);
+  expect(
+    await controller.call('getVehicleHistory', { query: { registration: 'AB12CDE', limit: 200 } }),
+  ).toHaveLength(101);
+});

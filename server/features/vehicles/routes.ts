@@ -27,12 +27,12 @@ export function vehicleRoutes(app: FastifyInstance) {
 
   implement(app, 'getVehicleHistory', async (work, { query, http }) => {
     const vehicle = await findVehicle(work, query);
-    return vehicle ? visitsOf(work, http.caller, vehicle.id) : [];
+    return vehicle ? visitsOf(work, http.caller, vehicle.id, query.limit) : [];
   });
 
-  implement(app, 'getJobHistory', async (work, { params, http }) => {
+  implement(app, 'getJobHistory', async (work, { params, query, http }) => {
     const job = await findJob(work, params.id);
-    return visitsOf(work, http.caller, job.vehicleId, job);
+    return visitsOf(work, http.caller, job.vehicleId, query.limit, job);
   });
 
   implement(app, 'saveJobVehicle', async (work, { params, body }) => {

@@ -6,13 +6,12 @@ import type { Work } from '../../platform/work';
 import { mediaPresenter } from '../media/links';
 import { isSameVisit, wasWorkedOn } from './same-visit';
 
-const MAX_VISITS = 100;
-
 /** A vehicle's jobs on which work was done, latest first. With `before`, only the others up to that job's day. */
 export async function visitsOf(
   work: Work,
   caller: Caller,
   vehicleId: string,
+  limit: number,
   before?: JobRow,
 ): Promise<Visit[]> {
   const { db } = work;
@@ -29,7 +28,7 @@ export async function visitsOf(
   const importsOf = (job: (typeof worked)[number]) =>
     worked.filter((past) => isSameVisit(job, past.reference, past.plannedDate));
   const doubles = new Set(worked.filter(({ reference }) => reference === null).flatMap(importsOf));
-  const jobs = worked.filter((job) => job.id !== before?.id && !doubles.has(job)).slice(0, MAX_VISITS);
+  const jobs = worked.filter((job) => job.id !== before?.id && !doubles.has(job)).slice(0, limit);
   if (jobs.length === 0) return [];
 
   const ids = [...jobs, ...doubles].map(({ id }) => id);

@@ -22,6 +22,7 @@ import { menuOverlaps } from './020-menu-overlaps';
 import { quoteOptions } from './019-quote-options';
 import { requiredVhcs } from './027-required-vhcs';
 import { interruptions } from './024-interruptions';
+import { cancellationDays } from './025-cancellation-days';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -48,6 +49,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   menuOverlaps,
   requiredVhcs,
   interruptions,
+  cancellationDays,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -47,6 +47,8 @@ export interface JobTables {
     completedAt: number | null;
     /** Why it was completed without the health check that its type needs. */
     noVhcReason: string | null;
+    /** The day on which it was cancelled, while it stays so. */
+    cancelledOn: string | null;
     checklistTemplateId: string | null;
     mileage: number | null;
     createdAt: number;
