@@ -64,7 +64,7 @@ test('Acceptance 7: the customer approves one item and confirms, and the technic
   await expect(text(page, `Confirmed by ${NAME}, online`)).toBeVisible();
   await expect(page.getByRole('button', { name: /Approve|Decline|Confirm/ })).toHaveCount(0);
 
-  await expect(text(phone, 'AB12 CDE: Sam approved £189.00, adding 48 min')).toBeVisible();
+  await expect(text(phone, /AB12 CDE: Sam approved £189.00, adding 48 min: Front brake pads/)).toBeVisible();
   const decisions = phone.getByRole('group', { name: "Customer's decisions" });
   await expect(decisions).toContainText(/Confirmed by Zoë.+£189.00.+Approved.+£118.50.+Declined/);
   await expect(decisions.getByRole('button')).toHaveCount(0);

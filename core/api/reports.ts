@@ -73,6 +73,9 @@ const answer = jobHeading.extend({
   /** The names of the lines approved for another visit. */
   later: z.array(z.string()).default([]),
   approved: amount,
+  /** What all the job's reports have approved. Null only in a phone's older snapshot. */
+  jobApproved: amount.nullable().default(null),
+  /** Added to the job, beyond the earlier work that it includes. */
   minutes: z.number(),
   pausedForAuthority: z.boolean(),
 });

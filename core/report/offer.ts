@@ -8,8 +8,7 @@ import {
 import type { ReportFinding, VhcItem, VhcReport } from '../api/vhc-records';
 import { formatReading } from '../vhc/gauge';
 import { sameTerms, termsOf } from '../quote/changes';
-import { type Minor, toMinor } from '../quote/money';
-import { linesOffered, linesTaken, quotedFrom } from '../quote/pricing';
+import { linesOffered, linesTaken } from '../quote/pricing';
 import { counted } from '../text/plural';
 import { isFinding } from '../vhc/findings';
 
@@ -37,15 +36,14 @@ const isAmong = (lines: readonly OfferedLine[], line: OfferedLine) =>
 function findingFor(item: VhcItem, answered: readonly ReportFinding[]): OfferedFinding[] {
   if (!isFinding(item.status)) return [];
   const seen = answered.flatMap((earlier) => earlier.lines);
-  // An approval settles the lines that it took, and the choices that it passed over.
+  // An approval settles the lines that it took, the extras that it passed over, and the finding's one choice.
   const approvals = approvedIn(answered);
-  const settled = approvals.flatMap((earlier) => [
-    ...linesTaken(earlier, earlier.takenLineIds),
-    ...linesOffered(earlier, 'choice'),
-  ]);
+  const taken = approvals.flatMap((earlier) => linesTaken(earlier, earlier.takenLineIds));
+  const hasChosen = taken.some(({ offeredAs }) => offeredAs === 'choice');
   const passedOver = approvals.flatMap((earlier) => earlier.lines);
   const lines = item.quoteLines
-    .filter((line) => !settled.some(({ id }) => id === line.id) && !isAmong(passedOver, line))
+    .filter((line) => !taken.some(({ id }) => id === line.id) && !isAmong(passedOver, line))
+    .filter(({ offeredAs }) => !hasChosen || offeredAs !== 'choice')
     .map((line) => offeredLine.parse(line));
 
   const last = answered.at(-1);
@@ -115,6 +113,15 @@ export const approvedIn = (findings: readonly ReportFinding[]): ReportFinding[] 
 export const agreedOutside = (reports: readonly Pick<VhcReport, 'id' | 'findings'>[], reportId: string) =>
   reports.flatMap(({ id, findings }) => (id === reportId ? [] : approvedIn(findings)));
 
+/** All the work of an offer and all that is approved already, among which lines may overlap. */
+export const workInView = (
+  findings: readonly Priced[],
+  agreedEarlier: readonly ReportFinding[],
+): OfferedLine[] => [
+  ...findings.flatMap(({ lines }) => lines),
+  ...agreedEarlier.flatMap((earlier) => linesTaken(earlier, earlier.takenLineIds)),
+];
+
 /** Whether a finding's lines are all still quoted, on the same terms. */
 export const isStillQuoted = (sent: readonly OfferedLine[], quoted: readonly OfferedLine[]): boolean =>
   sent.every((line) => isAmong(quoted, line));
@@ -135,13 +142,6 @@ export function hasLostWork(sent: readonly Priced[], current: Offer): boolean {
 /** `2 × Wiper blade` */
 export const lineName = ({ name, qty }: Pick<OfferedLine, 'name' | 'qty'>): string =>
   qty > 1 ? `${qty} × ${name}` : name;
-
-/** Needed lines are approved as one, so several with no options end with what they come to. */
-export function priceRows(finding: Priced): { name: string; amount: Minor }[] {
-  const rows = finding.lines.map((line) => ({ name: lineName(line), amount: toMinor(line.priceTotal) }));
-  const asOne = rows.length > 1 && linesOffered(finding, 'needed').length === rows.length;
-  return asOne ? [...rows, { name: 'Together', amount: quotedFrom([finding]).total }] : rows;
-}
 
 /** What an approved finding took, or else all that a finding offers. */
 export function workName(

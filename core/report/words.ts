@@ -3,6 +3,9 @@ import { format } from 'date-fns/format';
 import type { ConfirmationMethod, HandOver, ReportFinding } from '../api/vhc-records';
 import { type Day, timeOn } from '../time/calendar';
 import { formatMoney, type Minor } from '../quote/money';
+import { linesTaken, unitPriceOf } from '../quote/pricing';
+import type { OfferedLine } from '../api/offer-records';
+import { dotted } from '../jobs/words';
 import { isPriced } from './offer';
 import type { Tone } from '../look/palette';
 
@@ -50,6 +53,9 @@ export const handOverWords: Record<HandOver, string> = {
 /** How a finding of a confirmed report stands, in the same words for staff and customer. */
 export function outcomeOf(finding: ReportFinding): { label: string; tone: Tone } {
   if (!isPriced(finding)) return { label: 'Advice', tone: 'quiet' };
+  const taken = linesTaken(finding, finding.takenLineIds);
+  if (finding.decision === 'approved' && taken.every(({ availability }) => availability === 'another_visit'))
+    return { label: 'To be booked', tone: 'action' };
   if (finding.decision === 'approved') return { label: 'Approved', tone: 'ok' };
   if (finding.amendment === 'cancel') return { label: 'Cancelled', tone: 'quiet' };
   if (finding.amendment === 'defer') return { label: 'Deferred', tone: 'quiet' };
@@ -59,6 +65,23 @@ export function outcomeOf(finding: ReportFinding): { label: string; tone: Tone }
 /** `from £178.00`, where the customer has dearer choices. */
 export const quoteInWords = ({ total, from }: { total: Minor; from: boolean }, currency: string): string =>
   `${from ? 'from ' : ''}${formatMoney(total, currency)}`;
+
+/** What the customer should know of a line before approving it. `beside` is the job's other work. */
+export function lineNotes(line: OfferedLine, beside: readonly OfferedLine[]): string {
+  const others = beside.filter(({ id }) => id !== line.id);
+  const included = others.find(({ workKey }) => workKey && line.includes.includes(workKey));
+  const isRepeated = line.oncePerJob && others.some(({ workKey }) => workKey === line.workKey);
+  const anyLater = [line, ...others].some(({ availability }) => availability === 'another_visit');
+  return dotted(
+    included && `Includes “${included.name}”, so that is charged once`,
+    isRepeated && 'Charged once',
+    line.availability === 'another_visit' ? 'Needs another visit' : (anyLater || line.tyre) && 'Can be done today',
+  );
+}
+
+/** The small print under a line's name. */
+export const lineDetail = (line: OfferedLine, beside: readonly OfferedLine[], currency: string): string =>
+  dotted(line.qty > 1 && `${formatMoney(unitPriceOf(line), currency)} each`, lineNotes(line, beside));
 
 interface Invitation {
   firstName: string;

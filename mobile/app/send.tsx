@@ -53,6 +53,7 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
         canSend && (
           <SendFooter
             offer={offer}
+            agreed={plan.agreed}
             label={isOut(report) ? 'Send the new version' : 'Send now'}
             blocker={plan.blocker}
             videoOnItsWay={plan.videoOnItsWay}
@@ -89,7 +90,9 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
         />
       )}
       {canSend && <OfferGaps offer={offer} />}
-      {(changed || awaited) && <OfferPreview job={job} offer={offer} withVideo={plan.withVideo} />}
+      {(changed || awaited) && (
+        <OfferPreview job={job} offer={offer} agreed={plan.agreed} withVideo={plan.withVideo} />
+      )}
       <Decisions job={job} reports={reports} />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { techniciansOf } from '@workshop/core/clock/own-clock';
 import { payTypeNames, workSummary } from '@workshop/core/jobs/lines';
 import { dotted } from '@workshop/core/jobs/words';
 import { settle } from '@workshop/core/quote/pricing';
-import { approvedIn, workName } from '@workshop/core/report/offer';
+import { lineName } from '@workshop/core/report/offer';
 import { MINUTE } from '@workshop/core/time/calendar';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -45,17 +45,20 @@ function Line({ code, description, detail, children }: LineProps) {
 
 function ApprovedLines({ jobId }: { jobId: string }) {
   const reports = useServerData('getVhc', { params: { id: jobId } }).data?.reports ?? [];
-  return reports.flatMap(({ id, findings, confirmedName }) =>
-    approvedIn(findings).map((finding) => {
-      const minutes = settle([finding]).minutes;
-      // An amendment may have been asked for by someone else.
-      const approval = confirmedName && !finding.amendment ? `approved by ${confirmedName}` : 'approved';
-      const detail = dotted(minutes > 0 && formatLength(minutes * MINUTE), approval);
-      return (
-        <Line key={`${id} ${finding.itemId}`} code="+" description={workName(finding)} detail={detail} />
-      );
-    }),
+  const findings = reports.flatMap(({ findings, confirmedName }) =>
+    // An amendment may have been asked for by someone else.
+    findings.map((finding) => ({ ...finding, approver: finding.amendment ? null : confirmedName })),
   );
+  const charged = settle(findings).lines.filter(({ free }) => !free);
+  return charged.map(({ line, finding: { label, approver }, minutes }) => {
+    const isRepeated = charged.some((other) => other.line !== line && other.line.name === line.name);
+    const detail = dotted(
+      isRepeated && label,
+      minutes > 0 && formatLength(minutes * MINUTE),
+      approver ? `approved by ${approver}` : 'approved',
+    );
+    return <Line key={line.id} code="+" description={lineName(line)} detail={detail} />;
+  });
 }
 
 /** The repair order's lines, and then the work that the customer has approved. */

@@ -1,13 +1,15 @@
 import { amendmentForm } from '@workshop/core/api/reports';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
 import { addDays, dayAt } from '@workshop/core/time/calendar';
-import { quotedFrom } from '@workshop/core/quote/pricing';
-import { workName } from '@workshop/core/report/offer';
+import { decisionError, linesOffered, settle } from '@workshop/core/quote/pricing';
+import { approvedIn, workInView, workName } from '@workshop/core/report/offer';
 import { briefDay, outcomeOf } from '@workshop/core/report/words';
-import { useWatch } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import {
   Button,
+  Field,
+  Notice,
   FormSegmented,
   FormSelect,
   FormText,
@@ -18,6 +20,7 @@ import {
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useMinute } from '../../contexts/useTick';
 import { useMoney } from '../../contexts/useMoney';
+import { OptionPicker } from './OptionPicker';
 
 const KINDS = [
   { value: 'approve', label: 'Approve', tone: 'ok' },
@@ -30,23 +33,32 @@ const DEFERRALS = { 'A week': 7, 'A month': 30, 'Three months': 91, 'Six months'
 interface Props {
   reportId: string;
   finding: ReportFinding;
+  /** The findings of all the job's reports, oldest first. */
+  all: ReportFinding[];
   visitEnded: boolean;
   onClose: () => void;
 }
 
-export function AmendSheet({ reportId, finding, visitEnded, onClose }: Props) {
+export function AmendSheet({ reportId, finding, all, visitEnded, onClose }: Props) {
   const money = useMoney();
   const today = dayAt(useMinute(), useProfile().dealership.timeZone);
+  const approved = finding.decision === 'approved';
+  const hasOptions = linesOffered(finding, 'needed').length < finding.lines.length;
   const kinds = KINDS.filter(({ value }) =>
     value === 'approve'
-      ? finding.decision !== 'approved' && !visitEnded
+      ? (!approved || hasOptions) && !visitEnded
       : value === 'defer' || finding.amendment !== value,
-  );
+  ).map((each) => (each.value === 'approve' && approved ? { ...each, label: 'Change' } : each));
   const deferrals = Object.entries(DEFERRALS).map(([label, days]) => {
     const value = addDays(today, days);
     return { value, label, detail: briefDay(value) };
   });
-  const form = useSchemaForm(amendmentForm, {
+  const schema = amendmentForm.superRefine(({ kind, lineIds }, context) => {
+    const message = kind === 'approve' && decisionError(finding, { decision: 'approved', lineIds });
+    if (message) context.addIssue({ code: 'custom', path: ['lineIds'], message });
+  });
+  const form = useSchemaForm(schema, {
+    lineIds: finding.takenLineIds,
     kind: kinds[0]?.value,
     reason: '',
     name: '',
@@ -54,6 +66,18 @@ export function AmendSheet({ reportId, finding, visitEnded, onClose }: Props) {
   });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
+  const { isDirty } = useFormState({ control });
+  const { field: options, fieldState } = useController({ control, name: 'lineIds' });
+  const takenLineIds = options.value ?? [];
+  const amended = {
+    ...finding,
+    decision: kind === 'approve' ? 'approved' : 'declined',
+    takenLineIds,
+  } as const;
+  const [before, after] = [settle(all), settle(all.map((each) => (each === finding ? amended : each)))];
+  const chargedAgain = after.lines.filter(
+    ({ line, free }) => !free && before.lines.some((old) => old.line === line && old.coveredBy),
+  );
   const amend = useCommand(
     (call, body: z.output<typeof amendmentForm>) =>
       call('amendDecision', { params: { id: reportId, itemId: finding.itemId }, body }),
@@ -62,8 +86,8 @@ export function AmendSheet({ reportId, finding, visitEnded, onClose }: Props) {
   return (
     <Sheet
       title="Amend the decision"
-      caption={`${workName(finding)} · ${money(quotedFrom([finding]).total)} · ${outcomeOf(finding).label}`}
-      dirty={form.formState.isDirty}
+      caption={`${workName(finding)} · ${outcomeOf(finding).label}`}
+      dirty={isDirty}
       onClose={onClose}
       footer={
         <Button
@@ -74,6 +98,27 @@ export function AmendSheet({ reportId, finding, visitEnded, onClose }: Props) {
       }
     >
       <FormSegmented control={control} name="kind" label="Change" options={kinds} />
+      {kind === 'approve' && hasOptions && (
+        <Field label="What they take" error={fieldState.error?.message}>
+          <OptionPicker
+            finding={finding}
+            beside={workInView([finding], approvedIn(all))}
+            lineIds={takenLineIds}
+            onChange={options.onChange}
+          />
+        </Field>
+      )}
+      {(after.total !== before.total || chargedAgain.length > 0) && (
+        <Notice
+          message={[
+            `Extra work on this job goes from ${money(before.total)} to ${money(after.total)}.`,
+            ...chargedAgain.map(
+              ({ line, finding: { label }, total }) =>
+                `${line.name} (${label}) is then charged, at ${money(total)}.`,
+            ),
+          ].join(' ')}
+        />
+      )}
       {kind === 'defer' && (
         <FormSelect control={control} name="until" label="Follow up in" options={deferrals} />
       )}

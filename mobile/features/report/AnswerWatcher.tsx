@@ -7,6 +7,7 @@ import { useOnChange } from '../../contexts/useOnChange';
 import { buzz } from '../../services/device/haptics';
 import { useClocking } from '../clock/useClocking';
 import { useMoney } from '../../contexts/useMoney';
+import { answerNews } from './answerNews';
 
 /** Tells the technician of a customer's confirmation, or an amendment to it, whichever screen is open. */
 export function AnswerWatcher() {
@@ -15,15 +16,9 @@ export function AnswerWatcher() {
   const money = useMoney();
   const clock = useClocking();
 
-  function announce(answer: CustomerAnswer, amended: boolean) {
-    const { jobId, plannerRef, firstName, approvedCount, approved, minutes } = answer;
-    const outcome = approvedCount
-      ? `approved ${money(approved)}, adding ${minutes} min`
-      : 'confirmed, with no extra work';
-    const news = amended
-      ? `the approved work has changed to ${money(approved)}`
-      : `${firstName || 'The customer'} ${outcome}`;
-    toast(`${vehicleLabel(answer)}: ${news}`, {
+  function announce(answer: CustomerAnswer, words: string, amended: boolean) {
+    const { jobId, plannerRef } = answer;
+    toast(`${vehicleLabel(answer)}: ${words}`, {
       tone: amended ? 'recommended' : 'ok',
       action: answer.pausedForAuthority
         ? { label: 'Resume', onPress: () => void clock({ id: jobId, plannerRef }, { type: 'on' }) }
@@ -33,11 +28,8 @@ export function AnswerWatcher() {
   }
 
   useOnChange(answers, (before, after) => {
-    for (const answer of [...after].reverse()) {
-      const earlier = before.find(({ reportId }) => reportId === answer.reportId);
-      const same = earlier?.approved === answer.approved && earlier.approvedCount === answer.approvedCount;
-      if (!same) announce(answer, earlier !== undefined);
-    }
+    for (const { answer, words, amended } of answerNews(before, after, money))
+      announce(answer, words, amended);
   });
 
   return null;

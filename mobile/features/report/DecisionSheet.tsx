@@ -1,11 +1,12 @@
 import { clockTime } from '@workshop/core/api/fields';
-import type { Decisions, Offer } from '@workshop/core/api/offer-records';
+import type { Decision, Decisions, Offer, OfferedFinding } from '@workshop/core/api/offer-records';
 import { spokenDecisionForm } from '@workshop/core/api/reports';
+import type { ReportFinding } from '@workshop/core/api/vhc-records';
 import { addDays, dayAt, timeOn, toIso } from '@workshop/core/time/calendar';
-import { priceDecisions, quotedFrom } from '@workshop/core/quote/pricing';
-import { isPriced, revisionOf, workName } from '@workshop/core/report/offer';
+import { decisionError, linesOffered, priceDecisions } from '@workshop/core/quote/pricing';
+import { isPriced, lineName, revisionOf, workInView } from '@workshop/core/report/offer';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
   Button,
@@ -13,12 +14,16 @@ import {
   FormText,
   Segmented,
   Sheet,
+  Stack,
+  Text,
   showRefusal,
   useSchemaForm,
 } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { useMoney } from '../../contexts/useMoney';
+import { OptionPicker } from './OptionPicker';
+import { useQuoteWords } from './useQuoteWords';
 
 const schema = spokenDecisionForm.extend({
   at: z.union([z.literal(''), clockTime], 'Enter a time, such as 11:30'),
@@ -41,17 +46,21 @@ const CHOICES = [
 export function DecisionSheet({
   reportId,
   offer,
+  agreed,
   onClose,
 }: {
   reportId: string;
   offer: Offer;
+  agreed: ReportFinding[];
   onClose: () => void;
 }) {
   const money = useMoney();
+  const quote = useQuoteWords();
   const { timeZone } = useProfile().dealership;
   const { connection } = useSession();
   const form = useSchemaForm(schema, { name: '', method: 'phone', at: '', daysAgo: 0 });
   const { control } = form;
+  const { isDirty, isSubmitted } = useFormState({ control });
   const timed = useWatch({ control, name: 'at' }) !== '';
   const [choices, setChoices] = useState<Decisions>({});
   const priced = offer.findings.filter(isPriced);
@@ -66,20 +75,32 @@ export function DecisionSheet({
     },
     { onError: showRefusal(form), onSuccess: onClose },
   );
-  const unanswered = decisions.length < priced.length;
+  const errorOf = (finding: OfferedFinding) => {
+    const said = choices[finding.itemId];
+    return said ? decisionError(finding, said) : 'Choose what they said';
+  };
+  const unanswered = priced.some(errorOf);
+  const decide = ({ itemId }: OfferedFinding, said: Decision) => setChoices({ ...choices, [itemId]: said });
+  const { total, credit, later, visit, lines } = priceDecisions(priced, choices, agreed);
+  const remarks = [
+    lines.some(({ coveredBy }) => coveredBy) && 'Work that appears twice is charged once.',
+    credit.total > 0 &&
+      `${money(credit.total)} agreed earlier is now included, so the visit comes to ${money(visit.total)}.`,
+    later > 0 && `${money(later)} is for another visit, and goes to Follow-ups.`,
+  ].filter(Boolean);
   const submit = form.handleSubmit((said) => (unanswered ? undefined : record.mutate(said)));
 
   return (
     <Sheet
       title="Record a decision"
       caption="This confirms the report for good, and the customer's link stops working."
-      dirty={form.formState.isDirty || decisions.length > 0}
+      dirty={isDirty || decisions.length > 0}
       onClose={onClose}
       footer={
         <Button
           label={
             decisions.some(({ decision }) => decision === 'approved')
-              ? `Record ${money(priceDecisions(priced, choices).total)} approved`
+              ? `Record ${money(total)} approved`
               : 'Record no extra work'
           }
           busy={record.isPending}
@@ -87,17 +108,34 @@ export function DecisionSheet({
         />
       }
     >
-      {priced.map((finding) => (
-        <Segmented
-          key={finding.itemId}
-          label={`${finding.label}, ${money(quotedFrom([finding]).total)}`}
-          hint={workName(finding)}
-          options={CHOICES}
-          value={choices[finding.itemId]?.decision}
-          error={form.formState.isSubmitted && !choices[finding.itemId] ? 'Choose what they said' : undefined}
-          onChange={(choice) => setChoices({ ...choices, [finding.itemId]: { decision: choice } })}
-        />
-      ))}
+      {priced.map((finding) => {
+        const { decision, lineIds = [] } = choices[finding.itemId] ?? {};
+        return (
+          <Stack key={finding.itemId} gap="xs">
+            <Segmented
+              label={`${finding.label}, ${quote([finding])}`}
+              hint={linesOffered(finding, 'needed').map(lineName).join(' + ')}
+              options={CHOICES}
+              value={decision}
+              error={(isSubmitted && errorOf(finding)) || undefined}
+              onChange={(said) =>
+                decide(finding, said === 'approved' ? { decision: said, lineIds } : { decision: said })
+              }
+            />
+            <OptionPicker
+              finding={finding}
+              beside={workInView(priced, agreed)}
+              lineIds={lineIds}
+              onChange={(taken) => decide(finding, { decision: 'approved', lineIds: taken })}
+            />
+          </Stack>
+        );
+      })}
+      {remarks.length > 0 && (
+        <Text variant="small" tone="quiet" aria-live="polite">
+          {remarks.join(' ')}
+        </Text>
+      )}
       <FormText control={control} name="name" label="Who decided" autoCapitalize="words" />
       <FormSegmented control={control} name="method" label="How" options={METHODS} />
       <FormText

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
 import { isOnJob } from '@workshop/core/jobs/lines';
-import { quotedFrom, settle } from '@workshop/core/quote/pricing';
-import { approvedIn, isPriced, workName } from '@workshop/core/report/offer';
+import { addUp, settle, shareOf, type TakenLine } from '@workshop/core/quote/pricing';
+import { whyFree } from '@workshop/core/quote/why-free';
+import { isPriced, lineName, workName } from '@workshop/core/report/offer';
 import { isClosed, isOut } from '@workshop/core/report/progress';
 import { briefDay, briefMoment, methodWords, outcomeOf } from '@workshop/core/report/words';
 import { useState } from 'react';
@@ -13,15 +14,31 @@ import { useClocking } from '../clock/useClocking';
 import { dotted } from '@workshop/core/jobs/words';
 import { useMoney } from '../../contexts/useMoney';
 import { AmendSheet } from './AmendSheet';
+import { useQuoteWords } from './useQuoteWords';
 
-function DecisionRow({ finding, onAmend }: { finding: ReportFinding; onAmend?: () => void }) {
+interface RowProps {
+  finding: ReportFinding;
+  /** What it took, if it is approved. */
+  lines: TakenLine[];
+  onAmend?: () => void;
+}
+
+function DecisionRow({ finding, lines, onAmend }: RowProps) {
   const money = useMoney();
+  const quote = useQuoteWords();
+  const { total, discount } = addUp(lines);
+  const remarks = lines.flatMap((taken) => {
+    const why = whyFree(taken);
+    return why ? `${lines.length > 1 ? `${lineName(taken.line)}: ` : ''}${why}` : [];
+  });
   const approved = finding.decision === 'approved';
   const details = [
     finding.label,
     finding.deferredUntil ? `until ${briefDay(finding.deferredUntil)}` : finding.amendment && 'amended',
     finding.superseded && 'offered again',
-    finding.bookingRequestedAt && 'wants a booking',
+    !approved && finding.bookingRequestedAt && 'wants a booking',
+    discount > 0 && `${money(discount)} off`,
+    ...remarks,
   ];
   return (
     <Row>
@@ -33,7 +50,7 @@ function DecisionRow({ finding, onAmend }: { finding: ReportFinding; onAmend?: (
       </Stack>
       <Stack gap="none" align="flex-end">
         <Text variant={approved ? 'strong' : 'body'} tone={approved ? 'text' : 'quiet'} tabular>
-          {money(quotedFrom([finding]).total)}
+          {approved ? money(total) : quote([finding])}
         </Text>
         <Badge {...outcomeOf(finding)} icon={approved ? 'checkmark' : 'close'} />
       </Stack>
@@ -44,14 +61,24 @@ function DecisionRow({ finding, onAmend }: { finding: ReportFinding; onAmend?: (
   );
 }
 
-function ConfirmedReport({ job, report, further }: { job: Job; report: VhcReport; further: boolean }) {
+interface ReportProps {
+  job: Job;
+  report: VhcReport;
+  /** The findings of all the job's reports, oldest first. */
+  all: ReportFinding[];
+  further: boolean;
+}
+
+function ConfirmedReport({ job, report, all, further }: ReportProps) {
   const money = useMoney();
   const { user, dealership } = useProfile();
-  const [amending, setAmending] = useState<ReportFinding>();
+  const [amendingId, setAmendingId] = useState<string>();
   const { confirmedName, confirmedAt, confirmedMethod } = report;
   if (!confirmedAt || !confirmedMethod) return null;
   const priced = report.findings.filter(isPriced);
-  const approved = approvedIn(priced);
+  const amending = priced.find(({ itemId }) => itemId === amendingId);
+  const settled = settle(all);
+  const taken = priced.flatMap((finding) => shareOf(settled, finding).lines);
   return (
     <Card stripe="ok" aria-label={further ? "Customer's further decisions" : "Customer's decisions"}>
       <Stack gap="none">
@@ -65,18 +92,23 @@ function ConfirmedReport({ job, report, further }: { job: Job; report: VhcReport
         <DecisionRow
           key={finding.itemId}
           finding={finding}
-          onAmend={user.role === 'controller' && !finding.superseded ? () => setAmending(finding) : undefined}
+          lines={shareOf(settled, finding).lines}
+          onAmend={
+            user.role === 'controller' && !finding.superseded
+              ? () => setAmendingId(finding.itemId)
+              : undefined
+          }
         />
       ))}
-      {approved.length > 0 && (
+      {taken.length > 0 && (
         <>
           <Divider />
           <Row>
             <Text variant="label" grow>
-              Adds {settle(approved).minutes} min to the job
+              Adds {addUp(taken).minutes} min to the job
             </Text>
             <Text variant="figure" tabular>
-              {money(settle(approved).total)}
+              {money(addUp(taken).total)}
             </Text>
           </Row>
         </>
@@ -85,8 +117,9 @@ function ConfirmedReport({ job, report, further }: { job: Job; report: VhcReport
         <AmendSheet
           reportId={report.id}
           finding={amending}
+          all={all}
           visitEnded={isClosed(job)}
-          onClose={() => setAmending(undefined)}
+          onClose={() => setAmendingId(undefined)}
         />
       )}
     </Card>
@@ -98,7 +131,10 @@ export function Decisions({ job, reports }: { job: Job; reports: VhcReport[] }) 
   const navigation = useNavigation();
   const { user } = useProfile();
   const clock = useClocking();
-  if (!reports.some(({ confirmedAt }) => confirmedAt)) return null;
+  const money = useMoney();
+  const confirmed = reports.filter(({ confirmedAt }) => confirmedAt);
+  if (confirmed.length === 0) return null;
+  const all = reports.flatMap(({ findings }) => findings);
   const answered = !reports.some(isOut);
   const paused = job.status === 'paused' && job.pauseReason === 'awaiting_authority';
   return (
@@ -111,9 +147,21 @@ export function Decisions({ job, reports }: { job: Job; reports: VhcReport[] }) 
           onPress={() => clock(job, { type: 'on' })}
         />
       )}
+      {confirmed.length > 1 && (
+        <Card>
+          <Row>
+            <Text variant="strong" grow>
+              Approved on this job
+            </Text>
+            <Text variant="figure" tabular>
+              {money(settle(all).total)}
+            </Text>
+          </Row>
+        </Card>
+      )}
       {reports
         .map((report, index) => (
-          <ConfirmedReport key={report.id} job={job} report={report} further={index > 0} />
+          <ConfirmedReport key={report.id} job={job} report={report} all={all} further={index > 0} />
         ))
         .reverse()}
       <Button

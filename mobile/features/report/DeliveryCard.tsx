@@ -1,13 +1,14 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { VhcReport } from '@workshop/core/api/vhc-records';
-import { quotedFrom } from '@workshop/core/quote/pricing';
+import { agreedOutside } from '@workshop/core/report/offer';
 import { stageOf } from '@workshop/core/report/progress';
 import type { ReactNode } from 'react';
 import { Badge, Card, Row, Text, useAddressBreaks } from '../../components';
 import { useMinute } from '../../contexts/useTick';
-import { useMoney } from '../../contexts/useMoney';
+import { useVhc } from '../vhc/useVhc';
 import { deliveryLines } from './deliveryWords';
 import { stageLook } from './stageLook';
+import { useQuoteWords } from './useQuoteWords';
 
 interface Props {
   job: Job;
@@ -18,7 +19,8 @@ interface Props {
 
 /** How far a report that is out has got. */
 export function DeliveryCard({ job, report, children }: Props) {
-  const money = useMoney();
+  const quote = useQuoteWords();
+  const agreed = agreedOutside(useVhc(job.id).data?.reports ?? [], report.id);
   const now = useMinute();
   const withBreaks = useAddressBreaks();
   const look = stageLook[stageOf(report)];
@@ -27,7 +29,7 @@ export function DeliveryCard({ job, report, children }: Props) {
       <Row spread wrap>
         <Badge {...look} />
         <Text variant="figure" tabular>
-          {money(quotedFrom(report.findings).total)}
+          {quote(report.findings, agreed)}
         </Text>
       </Row>
       <Text aria-live="polite">{withBreaks(deliveryLines(report, job.customerContact, now).join(' '))}</Text>

@@ -1,18 +1,26 @@
 import type { Job } from '@workshop/core/api/jobs';
-import type { Offer, OfferedFinding, OtherItem } from '@workshop/core/api/offer-records';
-import { ADVICE_ONLY, headline, isPriced, priceRows } from '@workshop/core/report/offer';
+import type { Offer, OfferedFinding, OfferedLine, OtherItem } from '@workshop/core/api/offer-records';
+import type { ReportFinding } from '@workshop/core/api/vhc-records';
+import { ADVICE_ONLY, headline, isPriced, workInView } from '@workshop/core/report/offer';
 import { counted } from '@workshop/core/text/plural';
 import { statusWords } from '@workshop/core/vhc/findings';
 import { useState } from 'react';
 import { Badge, Card, Icon, Row, SectionHeading, Stack, Text } from '../../components';
 import { PhotoStrip } from '../photos/PhotoStrip';
-import { useMoney } from '../../contexts/useMoney';
 import { statusLook } from '../vhc/statusLook';
 import { VideoCard } from '../video/VideoCard';
 import { Gauge } from './Gauge';
+import { OfferedLines } from './OfferedLines';
 
-function FindingCard({ finding, jobId }: { finding: OfferedFinding; jobId: string }) {
-  const money = useMoney();
+function FindingCard({
+  finding,
+  beside,
+  jobId,
+}: {
+  finding: OfferedFinding;
+  beside: OfferedLine[];
+  jobId: string;
+}) {
   const { itemId, label, status, note, measurement, photoIds } = finding;
   return (
     <Card stripe={status} aria-label={label}>
@@ -25,14 +33,7 @@ function FindingCard({ finding, jobId }: { finding: OfferedFinding; jobId: strin
       {photoIds.length > 0 && <PhotoStrip item={{ id: itemId, jobId, label }} />}
       {note ? <Text>{note}</Text> : null}
       {measurement && <Gauge measurement={measurement} />}
-      {priceRows(finding).map(({ name, amount }, index) => (
-        <Row key={index}>
-          <Text grow>{name}</Text>
-          <Text variant="strong" tabular>
-            {money(amount)}
-          </Text>
-        </Row>
-      ))}
+      <OfferedLines finding={finding} beside={beside} />
       {!isPriced(finding) && (
         <Text variant="small" tone="quiet">
           {ADVICE_ONLY}
@@ -66,15 +67,23 @@ function OkItems({ items }: { items: OtherItem[] }) {
   );
 }
 
+interface Props {
+  job: Job;
+  offer: Offer;
+  agreed: ReportFinding[];
+  withVideo: boolean;
+}
+
 /** The customer's page in the app's own parts, built from the same offer, so that it can be seen with no signal. */
-export function OfferPreview({ job, offer, withVideo }: { job: Job; offer: Offer; withVideo: boolean }) {
+export function OfferPreview({ job, offer, agreed, withVideo }: Props) {
+  const beside = workInView(offer.findings, agreed);
   return (
     <Stack>
       <SectionHeading minor title="Preview of the customer's page" />
       <Text variant="heading">{headline(offer, job.customerFirstName)}</Text>
       {withVideo && <VideoCard jobId={job.id} />}
       {offer.findings.map((finding) => (
-        <FindingCard key={finding.itemId} finding={finding} jobId={job.id} />
+        <FindingCard key={finding.itemId} finding={finding} beside={beside} jobId={job.id} />
       ))}
       {offer.notChecked.length > 0 && (
         <Card>

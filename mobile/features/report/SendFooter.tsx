@@ -1,18 +1,19 @@
 import type { Offer } from '@workshop/core/api/offer-records';
-import { quotedFrom } from '@workshop/core/quote/pricing';
+import type { ReportFinding } from '@workshop/core/api/vhc-records';
 import { Button, Row, Text } from '../../components';
-import { useMoney } from '../../contexts/useMoney';
+import { useQuoteWords } from './useQuoteWords';
 
 interface Props {
   offer: Offer;
+  agreed: ReportFinding[];
   label: string;
   blocker: string | null;
   videoOnItsWay: boolean;
   onSend: (options?: { waitForVideo: boolean }) => void;
 }
 
-export function SendFooter({ offer, label, blocker, videoOnItsWay, onSend }: Props) {
-  const money = useMoney();
+export function SendFooter({ offer, agreed, label, blocker, videoOnItsWay, onSend }: Props) {
+  const quote = useQuoteWords();
   return (
     <>
       <Row>
@@ -20,7 +21,7 @@ export function SendFooter({ offer, label, blocker, videoOnItsWay, onSend }: Pro
           {blocker ?? 'Quoted, with VAT'}
         </Text>
         <Text variant="figure" tabular>
-          {money(quotedFrom(offer.findings).total)}
+          {quote(offer.findings, agreed)}
         </Text>
       </Row>
       {videoOnItsWay && !blocker ? (

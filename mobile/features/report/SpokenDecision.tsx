@@ -12,7 +12,7 @@ import { useOffer } from './useOffer';
 
 /** For a controller, whenever there is an offer that the customer could answer. */
 export function SpokenDecision({ job, vhc }: { job: Job; vhc: Vhc }) {
-  const { offer } = useOffer(vhc);
+  const { offer, agreed } = useOffer(vhc);
   // The offer is held as it was read out. If it changes meanwhile, the server refuses its revision.
   const [readOut, setReadOut] = useState<Offer>();
   const allowed = useMayCall('recordDecision');
@@ -28,7 +28,12 @@ export function SpokenDecision({ job, vhc }: { job: Job; vhc: Vhc }) {
         onPress={() => setReadOut(offer)}
       />
       {readOut && (
-        <DecisionSheet reportId={vhc.report.id} offer={readOut} onClose={() => setReadOut(undefined)} />
+        <DecisionSheet
+          reportId={vhc.report.id}
+          offer={readOut}
+          agreed={agreed}
+          onClose={() => setReadOut(undefined)}
+        />
       )}
     </>
   );

@@ -17,7 +17,7 @@ function WaitingCard({ report }: { report: WaitingReport }) {
       <Row spread wrap>
         <Plate vehicle={report} />
         <Text variant="strong" tabular>
-          {report.state === 'confirmed' ? 'Confirmed' : money(report.total)}
+          {report.state === 'confirmed' ? 'Confirmed' : `${report.from ? 'from ' : ''}${money(report.total)}`}
         </Text>
       </Row>
       <Row spread wrap>

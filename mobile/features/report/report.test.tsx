@@ -48,7 +48,7 @@ test('a technician sends, texts the link to a corrected number, and feels the an
   const body = { name: 'Jo Example', method: 'phone', decisions: job.approvePads };
   await act(() => controller.call('recordDecision', { params: job.params, body }));
   void tech.session.refresh();
-  await screen.findByText('LK68 XYZ: Jo approved £189.00, adding 48 min');
+  await screen.findByText('LK68 XYZ: Jo approved £189.00, adding 48 min: Front brake pads, fitted');
   await screen.findByText('Confirmed by Jo Example');
   expect(notificationAsync).toHaveBeenCalledTimes(1);
 

@@ -1,3 +1,4 @@
+import { toMinor } from '@workshop/core/quote/money';
 import { stageOf } from '@workshop/core/report/progress';
 import { useProfile, useServerData } from '../../contexts/serverData';
 import { useMoney } from '../../contexts/useMoney';
@@ -24,8 +25,14 @@ export function useCustomerNews(jobId: string): { look: Look; endsPause: boolean
   }
   const answer = overview?.answers.find((report) => report.jobId === jobId);
   if (!answer) return undefined;
-  const look: Look = answer.approvedCount
-    ? { ...stageLook.confirmed, label: `${money(answer.approved)} approved` }
-    : { label: 'No extra work', tone: 'quiet', icon: 'chatbubble-ellipses' };
+  const approved = answer.jobApproved ?? answer.approved;
+  const workToday = toMinor(approved) > 0 || answer.taken.length > 0;
+  const look: Look = workToday
+    ? { ...stageLook.confirmed, label: `${money(approved)} approved` }
+    : {
+        label: answer.later.length ? 'Approved for another visit' : 'No extra work',
+        tone: 'quiet',
+        icon: 'chatbubble-ellipses',
+      };
   return { look, endsPause: answer.pausedForAuthority };
 }

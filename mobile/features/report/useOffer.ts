@@ -1,5 +1,5 @@
 import type { Vhc, VhcItem } from '@workshop/core/api/vhc-records';
-import { buildOffer, revisionOf } from '@workshop/core/report/offer';
+import { approvedIn, buildOffer, revisionOf } from '@workshop/core/report/offer';
 import { useActions } from '../../contexts/serverData';
 import type { Action } from '../../services/outbox/action';
 
@@ -22,5 +22,10 @@ export function useOffer({ report, reports, items }: Vhc) {
   );
   const vhc = { report, reports, items: items.map((item) => withPhotoChanges(item, changes)) };
   const offer = buildOffer(vhc.items, reports);
-  return { vhc, offer, revision: revisionOf(offer) };
+  return {
+    vhc,
+    offer,
+    agreed: reports.flatMap(({ findings }) => approvedIn(findings)),
+    revision: revisionOf(offer),
+  };
 }

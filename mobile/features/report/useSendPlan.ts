@@ -9,7 +9,7 @@ import { isUnderWay, useQueuedSend, useSend } from './useSend';
 /** Everything that decides what the Send screen offers. */
 export function useSendPlan(loaded: Vhc) {
   const { user, dealership } = useProfile();
-  const { vhc, offer, revision } = useOffer(loaded);
+  const { vhc, offer, agreed, revision } = useOffer(loaded);
   const { report, reports, items } = vhc;
   const queued = useQueuedSend(report);
   const send = useSend(report, revision);
@@ -24,6 +24,7 @@ export function useSendPlan(loaded: Vhc) {
 
   return {
     offer,
+    agreed,
     queued,
     send,
     changed,

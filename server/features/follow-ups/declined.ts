@@ -24,10 +24,11 @@ function outstandingFindings({ db }: Work, viewedFrom = '') {
     .leftJoin('vhcItems as item', 'item.id', 'found.itemId')
     .selectAll('found')
     .where('found.priced', '=', 1)
+    .where('found.covered', '=', 0)
     .where('found.supersededBy', 'is', null)
     .where(({ or, and, eb }) =>
       or([
-        and([eb('found.decision', '=', 'declined'), eb('found.covered', '=', 0)]),
+        eb('found.decision', '=', 'declined'),
         and([eb('found.decision', '=', 'approved'), eb('found.bookingRequestedAt', 'is not', null)]),
         and([eb('found.decision', '=', 'pending'), eb('jobs.status', 'in', ['complete', 'cancelled'])]),
       ]),

@@ -64,6 +64,16 @@ async function checkedChange(work: UserWork, jobId: string, line: QuoteLine, cha
   const changed = changedLine(line, changes);
   const rows = await work.db.selectFrom('quoteLines').selectAll().where('jobId', '=', jobId).execute();
   const others = rows.filter(({ id }) => id !== line.id).map(toQuoteLine);
+  const hasChosen = others.some(
+    (other) =>
+      other.vhcItemId === line.vhcItemId && other.offeredAs === 'choice' && other.decision === 'approved',
+  );
+  if (hasChosen && [line, changed].some(({ offeredAs }) => offeredAs === 'choice')) {
+    throw conflict(
+      'choice_made',
+      'The customer has made their choice for this item. A controller can amend it.',
+    );
+  }
   const grows = others.length === rows.length || toMinor(changed.priceTotal) > toMinor(line.priceTotal);
   if (grows && linesTotal([...others, changed]) > MOST_MONEY) {
     throw conflict('quote_too_large', `A job's quote can come to ${toDecimal(MOST_MONEY)} at most.`);

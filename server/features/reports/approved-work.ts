@@ -148,7 +148,6 @@ export async function applyDecisions(
       await post(work, job.id, earlier, charged(old.lines), -1);
       await post(work, job.id, finding, charged(share.lines), 1);
     }
-    if (finding.decision === 'pending') continue;
     const approved = finding.decision === 'approved';
     const { total, vat, minutes } = approved ? share : quotedFrom([finding]);
     const waits = (lines: Charged[]) => lines.some(({ free }) => free === 'another_visit');

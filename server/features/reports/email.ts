@@ -1,6 +1,7 @@
 import { html } from '@remix-run/html-template';
 import type { Dealership } from '@workshop/core/api/accounts';
 import { readContact } from '@workshop/core/people/contact';
+import { quotedFrom } from '@workshop/core/quote/pricing';
 import { headline } from '@workshop/core/report/offer';
 import { palettes } from '@workshop/core/look/palette';
 import { makeAndModel } from '@workshop/core/vehicles/label';
@@ -25,7 +26,8 @@ function compose(link: Link, dealership: Dealership, url: string, reminder: bool
   const plate = spacePlate(link.job.registration);
   const vehicle = [makeAndModel(link.job) || 'vehicle', plate].filter(Boolean).join(', ');
   const opening = `${headline(link.offer, link.job.firstName)}.`;
-  const invitation = `We have checked your ${vehicle}. We only do extra work that you approve.`;
+  const hasChoices = quotedFrom(link.offer.findings).from;
+  const invitation = `We have checked your ${vehicle}.${hasChoices ? ' Some of the work has options at different prices.' : ''} We only do extra work that you approve.`;
   const until = `The link works until ${dayInWords(link.row.expiresAt, dealership.timeZone)}.`;
   const signature = [dealership.name, dealership.phone].filter(Boolean).join(', ');
   const { action, onFill, text } = palettes.light;

@@ -1,5 +1,5 @@
 import type { Offer } from '@workshop/core/api/offer-records';
-import { quotedFrom, shareOf } from '@workshop/core/quote/pricing';
+import { isCovered, quotedFrom, shareOf } from '@workshop/core/quote/pricing';
 import { isPriced, revisionOf } from '@workshop/core/report/offer';
 import { LINK_LIFETIME } from '@workshop/core/report/progress';
 import { toFlag, toJson } from '../../platform/database/columns';
@@ -65,7 +65,8 @@ async function listFindings(
     .where('decision', '!=', 'approved')
     .where('supersededBy', 'is', null)
     .execute();
-  const quote = quotedFrom(findings, await agreedEarlier(work.db, { jobId: job.id, reportId }));
+  const agreed = await agreedEarlier(work.db, { jobId: job.id, reportId });
+  const quote = quotedFrom(findings, agreed);
   const rows = findings.map((finding, position): OfferedFindingRow => {
     const { itemId, label, status, lines } = finding;
     const { total, vat, minutes } = quotedFrom([finding]);
@@ -86,7 +87,7 @@ async function listFindings(
       quoted: shareOf(quote, finding).total,
       discount: 0,
       later: 0,
-      covered: 0,
+      covered: toFlag(isCovered(finding, agreed)),
       takenLineIds: toJson([]),
       offeredAt: work.now,
       decision: 'pending',

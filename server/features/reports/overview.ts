@@ -2,7 +2,7 @@ import { openStatuses } from '@workshop/core/api/jobs';
 import type { ReportOverview } from '@workshop/core/api/reports';
 import { DAY, dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/time/calendar';
 import { sum, toDecimal } from '@workshop/core/quote/money';
-import { quotedFrom, settle } from '@workshop/core/quote/pricing';
+import { addUp, quotedFrom, settle } from '@workshop/core/quote/pricing';
 import { lineName } from '@workshop/core/report/offer';
 import { isClosed } from '@workshop/core/report/progress';
 import type { ExpressionBuilder } from 'kysely';
@@ -69,12 +69,22 @@ async function totalsSince(work: UserWork, since: number) {
   return { quoted: toDecimal(quoted.quoted ?? 0), approved: toDecimal(approved.price ?? 0) };
 }
 
-/** The names of what a report's approvals took, for today and for another visit. */
-function workTaken(approved: OfferedFindingRow[]) {
-  const { lines } = settle(approved.map(toFinding));
+/** What a report's approvals come to beside the rest of their job. `ofJob` is oldest report first. */
+function workTaken(reportId: string, ofJob: OfferedFindingRow[]) {
+  const findings = ofJob.map((row) => ({ reportId: row.reportId, ...toFinding(row) }));
+  const job = settle(findings);
+  const lines = job.lines.filter(({ finding }) => finding.reportId === reportId);
   const named = (why: 'another_visit' | null) =>
     lines.filter(({ free }) => free === why).map(({ line }) => lineName(line));
-  return { taken: named(null), later: named('another_visit') };
+  const minutesWithout = settle(findings.filter((finding) => finding.reportId !== reportId)).minutes;
+  return {
+    approvedCount: new Set(lines.map(({ finding }) => finding)).size,
+    approved: toDecimal(addUp(lines).total),
+    jobApproved: toDecimal(job.total),
+    minutes: job.minutes - minutesWithout,
+    taken: named(null),
+    later: named('another_visit'),
+  };
 }
 
 export async function reportOverview(work: UserWork): Promise<ReportOverview> {
@@ -86,16 +96,20 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     .union(offersInView(work).where('callRequestedAt', '>', 0))
     .union(offersInView(work).where('confirmedAt', '>=', today - DAY))
     .execute();
-  const reportIds = offers.map(({ reportId }) => reportId);
-  const findings = reportIds.length
-    ? await pricedFindings(work).selectAll().where('reportId', 'in', reportIds).execute()
+  const jobIds = offers.map(({ jobId }) => jobId);
+  const findings = jobIds.length
+    ? await pricedFindings(work)
+        .selectAll()
+        .where('jobId', 'in', jobIds)
+        .orderBy('offeredAt')
+        .orderBy('position')
+        .execute()
     : [];
   const reports = offers.map((offer) => {
     const own = findings.filter(({ reportId }) => reportId === offer.reportId);
     const pending = isClosed(offer) ? [] : own.filter(({ decision }) => decision === 'pending');
-    return { ...offer, pending, approved: own.filter(({ decision }) => decision === 'approved') };
+    return { ...offer, pending };
   });
-  const priceOf = (rows: typeof findings) => toDecimal(sum(rows.map(({ price }) => price)));
   const quoteOf = (rows: typeof findings) => toDecimal(sum(rows.map(({ quoted }) => quoted)));
 
   // A report with nothing to decide holds no car up. One that was taken back does, until it goes out again.
@@ -133,10 +147,10 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     answers: answered.map((report) => ({
       ...report,
       confirmedAt: toIso(report.confirmedAt),
-      ...workTaken(report.approved),
-      approvedCount: report.approved.length,
-      approved: priceOf(report.approved),
-      minutes: sum(report.approved.map(({ minutes }) => minutes)),
+      ...workTaken(
+        report.reportId,
+        findings.filter(({ jobId }) => jobId === report.jobId),
+      ),
       // A pause that began after the answer is for something else.
       pausedForAuthority:
         report.status === 'paused' &&

@@ -106,6 +106,7 @@ export async function quoteOptions(db: Schema) {
     select dealerships."vatPercent" from jobs join dealerships on dealerships.id = jobs."dealershipId"
     where jobs.id = "quoteLines"."jobId") where vat > 0`.execute(db);
   await sql`update "offeredFindings" set quoted = price`.execute(db);
+  await sql`update "offeredFindings" set "bookingRequestedAt" = null where decision = 'approved'`.execute(db);
   await sql`update offers set "techId" = coalesce(
     (select max("techId") from "offeredFindings" where "offeredFindings"."reportId" = offers."reportId"),
     (select "allocatedTechId" from jobs where jobs.id = offers."jobId"))`.execute(db);

@@ -74,7 +74,7 @@ export interface OfferTables {
     discount: number;
     /** The price of what was approved for another visit. */
     later: number;
-    /** 1 where it was declined but approved work does it anyway, so that it is no lost sale. */
+    /** 1 where it is not approved but approved work does it anyway, so that it is no lost sale. */
     covered: Flag;
     takenLineIds: Json<string[]>;
     offeredAt: number;

@@ -1,0 +1,46 @@
+import type { CustomerAnswer } from '@workshop/core/api/reports';
+
+const MOST_NAMED = 3;
+
+function listed(names: string[]): string {
+  const more = names.length - MOST_NAMED;
+  return names.slice(0, MOST_NAMED).join('; ') + (more > 0 ? ` and ${more} more` : '');
+}
+
+function confirmation(answer: CustomerAnswer, money: (amount: string) => string): string {
+  const { firstName, approvedCount, approved, minutes, taken, later } = answer;
+  const who = firstName || 'The customer';
+  if (!approvedCount) return `${who} confirmed, with no extra work`;
+  if (later.length > 0 && taken.length === 0) return `${who} approved ${listed(later)} for another visit`;
+  const adding = minutes > 0 ? `, adding ${minutes} min` : '';
+  return [
+    `${who} approved ${money(approved)}${adding}${taken.length ? `: ${listed(taken)}` : ''}`,
+    ...(later.length ? [`For another visit: ${listed(later)}`] : []),
+  ].join('. ');
+}
+
+const workOf = ({ approved, taken, later }: CustomerAnswer) => String([approved, ...taken, ...later]);
+
+/**
+ * What to tell a technician when the answers change, oldest first. A job gets one message, although one decision
+ * can change what several of its reports are charged.
+ */
+export function answerNews(
+  before: CustomerAnswer[],
+  after: CustomerAnswer[],
+  money: (amount: string) => string,
+) {
+  const known = ({ reportId }: CustomerAnswer) => before.find((each) => each.reportId === reportId);
+  const jobIds = new Set(after.map(({ jobId }) => jobId).reverse());
+  return [...jobIds].flatMap((jobId) => {
+    const own = after.filter((answer) => answer.jobId === jobId);
+    const fresh = own.find((answer) => !known(answer));
+    if (fresh) return { answer: fresh, amended: false, words: confirmation(fresh, money) };
+    const changed = own.find((answer) => workOf(known(answer) ?? answer) !== workOf(answer));
+    if (!changed) return [];
+    const taken = own.flatMap((answer) => answer.taken);
+    const total = money(changed.jobApproved ?? changed.approved);
+    const words = `the approved work has changed to ${total}${taken.length ? `: ${listed(taken)}` : ''}`;
+    return { answer: changed, amended: true, words };
+  });
+}
