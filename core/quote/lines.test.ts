@@ -17,7 +17,11 @@ describe('a quote', () => {
   test('totals urgent and recommended work apart, without the lines of an item turned back to OK', () => {
     const items = [
       anItem({ status: 'urgent', quoteLines: [aLine(), aLine({ id: 'clip', priceTotal: '0.10' })] }),
-      anItem({ status: 'recommended', quoteLines: [aLine({ id: 'tyre', priceTotal: '118.50' })] }),
+      anItem({
+        id: 'wheel',
+        status: 'recommended',
+        quoteLines: [aLine({ id: 'tyre', priceTotal: '118.50' })],
+      }),
       anItem({ status: 'ok', quoteLines: [aLine()] }),
     ];
     expect(quotedTotals(items)).toEqual({ urgent: 18910, recommended: 11850, total: 30760, from: false });

@@ -67,7 +67,7 @@ export const quoteInWords = ({ total, from }: { total: Minor; from: boolean }, c
   `${from ? 'from ' : ''}${formatMoney(total, currency)}`;
 
 /** What the customer should know of a line before approving it. `beside` is the job's other work. */
-export function lineNotes(line: OfferedLine, beside: readonly OfferedLine[]): string {
+function lineNotes(line: OfferedLine, beside: readonly OfferedLine[]): string {
   const others = beside.filter(({ id }) => id !== line.id);
   const included = others.find(({ workKey }) => workKey && line.includes.includes(workKey));
   const isRepeated = line.oncePerJob && others.some(({ workKey }) => workKey === line.workKey);
@@ -75,7 +75,9 @@ export function lineNotes(line: OfferedLine, beside: readonly OfferedLine[]): st
   return dotted(
     included && `Includes “${included.name}”, so that is charged once`,
     isRepeated && 'Charged once',
-    line.availability === 'another_visit' ? 'Needs another visit' : (anyLater || line.tyre) && 'Can be done today',
+    line.availability === 'another_visit'
+      ? 'Needs another visit'
+      : (anyLater || line.tyre) && 'Can be done today',
   );
 }
 

@@ -52,6 +52,14 @@ test.each(versions)("version %s's database, open link and unsent work all carry 
     'Pads for Zoë’s Focus',
   );
 
+  // A Send queued by that version names the revision that it computed, which is the one stored with the link.
+  const { report } = await (await inspect(tech, '1044')).vhc();
+  const sent = await tech.call('sendReport', {
+    params: { id: report.id },
+    body: { revision: report.revision },
+  });
+  expect(new URL(sent.link).pathname).toBe(openLink);
+
   const customer = customerAt(site.url + openLink);
   const { itemId } = (await customer.read()).items.find(({ label }) => label === PADS);
   const confirmed = await customer.post('confirm', {

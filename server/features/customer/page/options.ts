@@ -1,9 +1,9 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { Choice, OfferedFinding, OfferedLine } from '@workshop/core/api/offer-records';
-import { dotted } from '@workshop/core/jobs/words';
 import { formatMoney, type Minor, toMinor } from '@workshop/core/quote/money';
-import { linesOffered, unitPriceOf } from '@workshop/core/quote/pricing';
-import { lineName } from '@workshop/core/report/offer';
+import { linesOffered } from '@workshop/core/quote/pricing';
+import { lineName, workInView } from '@workshop/core/report/offer';
+import { lineDetail } from '@workshop/core/report/words';
 import {
   allDecided,
   CHOICE,
@@ -36,29 +36,9 @@ export interface Options {
   extras: Option[];
 }
 
-/** What the customer should know of a line before approving it. */
-export function lineNotes(line: OfferedLine, { offer, agreedEarlier }: Shown): string {
-  const others = [...offer.findings, ...agreedEarlier]
-    .flatMap(({ lines }) => lines)
-    .filter(({ id }) => id !== line.id);
-  const included = others.find(({ workKey }) => workKey && line.includes.includes(workKey));
-  const isRepeated = line.oncePerJob && others.some(({ workKey }) => workKey === line.workKey);
-  const anyLater = [line, ...others].some(({ availability }) => availability === 'another_visit');
-  return dotted(
-    included && `Includes “${included.name}”, so that is charged once`,
-    isRepeated && 'Charged once',
-    line.availability === 'another_visit'
-      ? 'Needs another visit'
-      : (anyLater || line.tyre) && 'Can be done today',
-  );
-}
-
 export const optionFor = (itemId: string, line: OfferedLine, view: Shown): Option => ({
   name: lineName(line),
-  detail: dotted(
-    line.qty > 1 && `${formatMoney(unitPriceOf(line), view.dealership.currency)} each`,
-    lineNotes(line, view),
-  ),
+  detail: lineDetail(line, workInView(view.offer.findings, view.agreedEarlier), view.dealership.currency),
   price: toMinor(line.priceTotal),
   priceBefore: toMinor(line.priceBefore ?? line.priceTotal),
   picks: [[itemId, line.id]],
