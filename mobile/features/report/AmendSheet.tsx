@@ -48,7 +48,7 @@ export function AmendSheet({ reportId, finding, all, visitEnded, onClose }: Prop
     value === 'approve'
       ? (!approved || hasOptions) && !visitEnded
       : value === 'defer' || finding.amendment !== value,
-  ).map((each) => (each.value === 'approve' && approved ? { ...each, label: 'Change' } : each));
+  ).map((each) => (each.value === 'approve' && approved ? { ...each, label: 'Options' } : each));
   const deferrals = Object.entries(DEFERRALS).map(([label, days]) => {
     const value = addDays(today, days);
     return { value, label, detail: briefDay(value) };
