@@ -63,7 +63,7 @@ test('a technician signs in once, and a hand-over made offline is waiting until 
   const password = page.getByLabel('Password', { exact: true });
   await password.fill(DEMO_PASSWORD);
   await password.evaluate((field) => {
-    for (const _ of [1, 2])
+    for (let count = 0; count < 2; count++)
       field.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
   });
   await expect(button(page, 'Send now')).toBeVisible();

@@ -241,7 +241,7 @@ test('the jobs never started and the time to check are given up to the limit ask
   controller,
 }) => {
   const job = await tech.job('1042');
-  for (const _night of [1, 2]) {
+  for (let night = 0; night < 2; night++) {
     await tap(tech, job, 'on');
     server.clock.advance(DAY);
     await tap(tech, job, 'off');
