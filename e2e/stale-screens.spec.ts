@@ -76,6 +76,7 @@ test('a technician signs in once, and a hand-over made offline is waiting until 
   await press(page, 'Hand to review');
   await expect(page.getByText('Waiting to hand it to review')).toBeVisible();
   await expect(page.getByText('Waiting to hand over')).toBeVisible();
+  await expect(page.getByText('Not handed over yet')).toBeVisible();
   await screenshot(page, 'hand-over-waiting');
   await goOnline(page);
   await expect(page.getByText('Handed to review')).toBeVisible();

@@ -1,13 +1,12 @@
 import type { VhcReport } from '@workshop/core/api/vhc-records';
 import { Notice } from '../../components';
-import { useActions, useProfile } from '../../contexts/serverData';
+import { useProfile } from '../../contexts/serverData';
+import { useHandingOver } from './useHandingOver';
 
 /** Where a health check stands with the controller. */
 export function ReviewNotice({ report: { jobId, state, sendBackNote } }: { report: VhcReport }) {
   const controller = useProfile().user.role === 'controller';
-  const handOvers = useActions(
-    (action) => action.route === 'handOverVhc' && action.jobId === jobId && action.state === 'waiting',
-  );
+  const handingOver = useHandingOver(jobId);
   if (state === 'draft' && sendBackNote) {
     return (
       <Notice
@@ -29,7 +28,7 @@ export function ReviewNotice({ report: { jobId, state, sendBackNote } }: { repor
     );
   }
   if (state !== 'ready') return null;
-  if (handOvers.length > 0) {
+  if (handingOver) {
     const message =
       'The controller does not have it yet. It goes once this phone has sent its edits and photos.';
     return <Notice tone="recommended" icon="time" title="Waiting to hand over" message={message} />;

@@ -12,6 +12,7 @@ import { SentButton } from '../report/SentButton';
 import { stageLook } from '../report/stageLook';
 import { isUnderWay, useQueuedSend } from '../report/useSend';
 import { HandOverButton, MarkReviewedButton, SendBackButton } from '../review/ReviewButtons';
+import { useHandingOver } from '../review/useHandingOver';
 import { RecordVideoButton } from '../video/RecordVideoButton';
 import { useInspection } from '../vhc/inspection';
 import { nextStep, type NextStep } from './nextStep';
@@ -22,6 +23,7 @@ export function VhcFooter({ vhc }: { vhc: Vhc }) {
   const { user, dealership } = useProfile();
   const keyboardShown = useKeyboardShown();
   const queued = useQueuedSend(vhc.report);
+  const handingOver = useHandingOver(vhc.report.jobId);
   // Above a keyboard there is room for the card or the footer, but not both.
   if (keyboardShown) return null;
 
@@ -42,7 +44,7 @@ export function VhcFooter({ vhc }: { vhc: Vhc }) {
           <Badge {...stageLook[stageOf(report)]} />
         ) : (
           <Text variant="small" tone="quiet">
-            {sending ? 'Not sent yet' : readinessWords(vhc)}
+            {sending ? 'Not sent yet' : readinessWords(vhc, handingOver)}
           </Text>
         )}
         <Text variant="small" tone="quiet" style={styles.quoted}>
@@ -64,7 +66,8 @@ export function VhcFooter({ vhc }: { vhc: Vhc }) {
   );
 }
 
-function readinessWords({ report, items }: Vhc) {
+function readinessWords({ report, items }: Vhc, handingOver: boolean) {
+  if (handingOver) return 'Not handed over yet';
   if (report.state === 'reviewed') return 'Reviewed';
   return report.state === 'ready' ? 'In the review queue' : `All ${items.length} set`;
 }
