@@ -12,6 +12,13 @@ export class Refusal extends Error {
   }
 }
 
+/** Whether asking again would get the same refusal. */
+export const isFinal = (error: unknown): error is Refusal =>
+  error instanceof Refusal &&
+  error.status >= 400 &&
+  error.status < 500 &&
+  ![401, 408, 429].includes(error.status);
+
 /** Nothing that was sure to be our server answered: a timeout, no signal, or a Wi-Fi portal. */
 export class NoAnswer extends Error {
   constructor(options?: ErrorOptions) {

@@ -12,6 +12,7 @@ import { menuRoutes } from './menu';
 import { partsRoutes } from './parts';
 import { plannerRoutes } from './planner';
 import { privacyRoutes } from './privacy';
+import { readRoutes } from './reads';
 import { reportRoutes } from './reports';
 import type { InputOf, ResponseOf } from './route';
 import { staffRoutes } from './staff';
@@ -22,6 +23,7 @@ import { voiceRoutes } from './voice';
 /** Every JSON route, by name. The phone stores the names of queued writes, so a released one is never renamed. */
 export const api = {
   ...accountRoutes,
+  ...readRoutes,
   ...dealershipRoutes,
   ...staffRoutes,
   ...privacyRoutes,

@@ -112,6 +112,7 @@ export const partsRoutes = {
     access: roles,
     response: z.array(part),
     stored: true,
+    follows: ['job', 'stock'],
     aspect: 'parts',
   }),
   addPart: route({

@@ -17,6 +17,8 @@ export interface Change {
   jobId?: string;
   /** Nothing else about the job has changed. */
   aspect?: Aspect;
+  /** The listening device made the change itself. */
+  own?: true;
 }
 
 /** Every answer carries the server's time, which also tells our server from a Wi-Fi portal or a proxy. */
@@ -39,14 +41,16 @@ export interface Route {
   handlesRepeats?: true;
   /** A read that the phone fetches ahead and keeps for working offline. */
   stored?: true;
-  /** The live update that makes this read stale. `job` unless given. */
-  follows?: Topic;
+  /** The live updates that make this read stale: `job` unless given. All but the menu also follow `settings`. */
+  follows?: Topic | readonly Topic[];
   /** The only side of a job that this write changes or this read shows. It spares phones most fetches after a tap. */
   aspect?: Aspect;
 }
 
-export const makesStale = ({ topic, aspect }: Change, read: Pick<Route, 'follows' | 'aspect'>) =>
-  (read.follows ?? 'job') === topic && (!aspect || (read.aspect ?? aspect) === aspect);
+export function makesStale({ topic, aspect }: Change, read: Pick<Route, 'follows' | 'aspect'>) {
+  if (topic === 'settings') return read.follows !== 'menu';
+  return [read.follows ?? 'job'].flat().includes(topic) && (!aspect || (read.aspect ?? aspect) === aspect);
+}
 
 export const route = <const Definition extends Route>(definition: Definition) => definition;
 

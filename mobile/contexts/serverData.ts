@@ -38,7 +38,7 @@ export const useActions = (matching: (action: Action) => boolean) =>
   );
 
 /** With no overlay it does not matter which actions a snapshot includes, and a change in them need render nothing. */
-const valueAlone = ({ value }: Snapshot): Snapshot => ({ value, includes: [] });
+const valueAlone = ({ value }: Snapshot): Snapshot => ({ value, tag: '', text: '', includes: [] });
 
 /** The last snapshot of a read, with the waiting actions laid over it. It follows live updates. */
 export function useServerData<Name extends ReadRoute>(
@@ -109,7 +109,7 @@ export function useCommand<Result, Value = void>(
   return useMutation({
     mutationFn: (value: Value) =>
       run(session.client.call, value).finally(async () => {
-        if (session.connection.state.getState().online) await session.refresh();
+        if (session.connection.state.getState().online) await session.refreshShown();
       }),
     onSuccess: options.onSuccess,
     onError: options.onError ?? ((error) => toast(messageOf(error), { tone: 'urgent' })),

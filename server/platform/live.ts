@@ -7,7 +7,7 @@ export interface Announcement extends Change {
   dealershipId: string;
   /** The technicians concerned. Other roles hear of every change, and all do if this is left out. */
   techIds?: string[];
-  /** The device that made the change, which refreshes by itself. */
+  /** The device that made the change. */
   sessionId?: string;
 }
 

@@ -1,10 +1,9 @@
 import type { Dealership } from '@workshop/core/api/accounts';
 import type { Aspect, Topic } from '@workshop/core/api/route';
-import { fromJson } from './database/columns';
+import { recordChanges, type Changes } from './changes';
 import { lostARace } from './database/failures';
 import type { Database } from './database/open';
 import { withSharedCommit } from './database/shared-commit';
-import type { Announcement } from './live';
 import type { Services } from './services';
 import type { JobRow } from './tables/jobs';
 
@@ -15,11 +14,8 @@ export interface Work {
   now: number;
   services: Services;
   afterCommit(effect: () => void): void;
-  /** Tells the phones concerned, once the transaction has committed. */
-  jobChanged(
-    job: Pick<JobRow, 'id' | 'allocatedTechId' | 'sharedWith'>,
-    ...otherTechIds: (string | null)[]
-  ): void;
+  /** Once the transaction has committed, tells the desks and every technician who has ever had the job. */
+  jobChanged(job: Pick<JobRow, 'id'>): void;
   changed(topic: Exclude<Topic, 'job'>): void;
 }
 
@@ -56,29 +52,23 @@ export async function transact<Result>(
 ): Promise<Result> {
   const { dealership, sessionId } = scope;
   let effects: (() => void)[] = [];
-  const announce = (change: Omit<Announcement, 'dealershipId' | 'sessionId'>) =>
-    void effects.push(() => services.live.announce({ dealershipId: dealership.id, sessionId, ...change }));
   let result: Result;
   try {
-    result = await inTransaction(services, scope, (db) => {
+    result = await inTransaction(services, scope, async (db) => {
       effects = [];
-      return run({
+      const changes: Changes = { jobIds: new Set(), topics: new Set(), aspect: scope.aspect };
+      const outcome = await run({
         db,
         dealership,
         services,
         now: services.now(),
         afterCommit: (effect) => void effects.push(effect),
-        changed: (topic) => announce({ topic }),
-        jobChanged: (job, ...others) =>
-          announce({
-            topic: 'job',
-            jobId: job.id,
-            aspect: scope.aspect,
-            techIds: [job.allocatedTechId, ...fromJson(job.sharedWith), ...others].filter(
-              (id) => id !== null,
-            ),
-          }),
+        changed: (topic) => void changes.topics.add(topic),
+        jobChanged: ({ id }) => void changes.jobIds.add(id),
       });
+      for (const news of await recordChanges(db, dealership.id, changes))
+        effects.push(() => services.live.announce({ dealershipId: dealership.id, sessionId, ...news }));
+      return outcome;
     });
   } catch (error) {
     if (retries === 0 || !lostARace(error)) throw error;

@@ -3,7 +3,7 @@ import { isOpen } from '@workshop/core/clock/overlay';
 import { othersClockedOn } from '@workshop/core/clock/own-clock';
 import { PAUSE_WORDS } from '@workshop/core/clock/words';
 import { Badge, Row } from '../../components';
-import { useProfile } from '../../contexts/serverData';
+import { useActions, useProfile, useServerData } from '../../contexts/serverData';
 import { PAUSE_ICONS, useStatusLook, type Look } from '../clock/StatusBadge';
 import { useCustomerNews } from '../report/useCustomerNews';
 
@@ -27,12 +27,28 @@ function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>, colleagues:
   return flags.flatMap((flag) => flag || []);
 }
 
+const SENT_BACK: Look = { label: 'Check sent back', tone: 'urgent', icon: 'arrow-undo' };
+
+/** Whether the controller has sent the health check back, and the technician has yet to hand it over again. */
+function useSentBack(id: string, enabled: boolean) {
+  const report = useServerData('getVhc', { params: { id } }, { enabled }).data?.report;
+  const answered = useActions(
+    ({ route, jobId, state }) => route === 'handOverVhc' && jobId === id && state !== 'rejected',
+  );
+  return enabled && report?.state === 'draft' && report.sendBackNote !== null && answered.length === 0;
+}
+
 export function JobFlags({ job, withStatus }: { job: Job; withStatus?: boolean }) {
   const news = useCustomerNews(job.id);
   const status = useStatusLook(job);
   const { user } = useProfile();
   const colleagues = user.role === 'technician' ? othersClockedOn(job, user.id) : [];
-  const looks = [...(withStatus ? [status] : []), ...(isOpen(job) ? flagsOf(job, news, colleagues) : [])];
+  const sentBack = useSentBack(job.id, user.role === 'technician' && isOpen(job));
+  const looks = [
+    ...(withStatus ? [status] : []),
+    ...(sentBack ? [SENT_BACK] : []),
+    ...(isOpen(job) ? flagsOf(job, news, colleagues) : []),
+  ];
   if (looks.length === 0) return null;
   return (
     <Row wrap gap="xs">

@@ -6,12 +6,10 @@ import { clockOffsetPreference, Connection } from '../api/connection';
 import type { Device } from '../device/device';
 import { listenForChanges } from '../api/live';
 import { Outbox } from '../outbox/outbox';
-import { changeBy } from '../snapshots/snapshot';
+import { followChanges } from '../snapshots/follow';
 import { Snapshots } from '../snapshots/snapshots';
 
-/** Long enough for a run of taps to cost one refresh. The overlay shows them meanwhile. */
-const SETTLE_TIME = 250;
-/** How long a new session gives its socket to connect, before it refreshes without. */
+/** How long the socket is given to connect, before everything is refreshed without it. */
 const SOCKET_WAIT = SECOND;
 
 export interface SignedIn {
@@ -42,54 +40,28 @@ export async function openSession(
     await snapshots.storeAhead(grant.user.role);
   }
 
-  // One refresh at a time, so that a busy workshop's stream of changes cannot keep cancelling the last.
-  const stale = new Map<string, Change>();
-  let refreshing = false;
-  let settling: ReturnType<typeof setTimeout> | undefined;
-  function refreshSoon() {
-    clearTimeout(settling);
-    settling = setTimeout(refreshStale, SETTLE_TIME);
-  }
-  async function refreshStale(): Promise<void> {
-    if (refreshing || stale.size === 0) return;
-    // Each action that arrives is announced as a change, and a long queue must not fetch the job for every one.
-    if (outbox.isDraining) return refreshSoon();
-    refreshing = true;
-    const changes = [...stale.values()];
-    stale.clear();
-    await refresh(changes).catch(console.warn);
-    refreshing = false;
-    await refreshStale();
-  }
-  const markStale = (change: Change) => stale.set(`${change.jobId ?? change.topic} ${change.aspect}`, change);
+  const follower = followChanges(outbox, refresh);
 
-  const stopSettling = outbox.onSettled((action) => {
-    // A refusal may mean that the whole job has moved on.
-    markStale(action.state === 'sent' ? changeBy(action) : { topic: 'job', jobId: action.jobId });
-    if (action.alsoChanges) markStale({ topic: 'job', jobId: action.alsoChanges });
-    refreshSoon();
-  });
-
-  let firstCatchUp: ReturnType<typeof setTimeout> | undefined;
-  function catchUp() {
-    clearTimeout(firstCatchUp);
-    outbox.resume();
+  let socketWait: ReturnType<typeof setTimeout> | undefined;
+  function refreshAll() {
+    clearTimeout(socketWait);
     refresh().then(device.store.emptyLog).catch(console.warn);
   }
 
   const live =
     device.openSocket &&
-    listenForChanges(device.openSocket, client, {
-      connected: catchUp,
-      changed(change) {
-        markStale(change);
-        void refreshStale();
-      },
-    });
+    listenForChanges(device.openSocket, client, { connected: refreshAll, changed: follower.changed });
+
+  /** For when anything may have been missed. Connecting refreshes everything, so doing so first would ask twice. */
+  function catchUp() {
+    outbox.resume();
+    if (!live) return refreshAll();
+    live.connect();
+    clearTimeout(socketWait);
+    socketWait = setTimeout(refreshAll, SOCKET_WAIT);
+  }
   const stopWatching = connection.state.subscribe((now, before) => {
-    if (!now.online || before.online) return;
-    catchUp();
-    live?.reconnect();
+    if (now.online && !before.online) catchUp();
   });
 
   // Midnight changes today's jobs without any write to announce it.
@@ -109,12 +81,12 @@ export async function openSession(
     outbox,
     snapshots,
     refresh,
+    refreshShown: () => follower.undisturbed(snapshots.refreshShown()),
     catchUp,
     close() {
-      clearTimeout(settling);
-      clearTimeout(firstCatchUp);
+      clearTimeout(socketWait);
       clearInterval(dayWatch);
-      stopSettling();
+      follower.stop();
       stopWatching();
       live?.close();
       outbox.stop();
@@ -122,10 +94,7 @@ export async function openSession(
       connection.close();
     },
   };
-  // Connecting refreshes everything. Doing so now as well would fetch it all twice, and ahead of the first screen.
-  outbox.resume();
-  if (live) firstCatchUp = setTimeout(catchUp, SOCKET_WAIT);
-  else catchUp();
+  catchUp();
   return session;
 }
 

@@ -1,4 +1,4 @@
-import { NoAnswer, readAnswer, type Answer } from '@workshop/core/api/answer';
+import { NoAnswer, readAnswer, Refusal, type Answer } from '@workshop/core/api/answer';
 import { SERVER_TIME_HEADER } from '@workshop/core/api/route';
 import { SECOND } from '@workshop/core/time/calendar';
 import { createStore } from 'zustand/vanilla';
@@ -8,6 +8,7 @@ import type { Device } from '../device/device';
 export interface TimedAnswer extends Answer {
   /** The value of `SERVER_TIME_HEADER`. */
   serverTime: string | null | undefined;
+  etag?: string | null;
 }
 
 export interface HttpRequest {
@@ -20,6 +21,8 @@ export interface HttpRequest {
 const USUAL_TIMEOUT = 15 * SECOND;
 const PROBE_TIMEOUT = 4 * SECOND;
 const LONGEST_PROBE_GAP = 5 * SECOND;
+const TOO_LARGE_FOR_PROXY =
+  "This file is larger than the server's proxy allows. Send a smaller one, or ask for its limit to be raised.";
 
 export const clockOffsetPreference = (serverUrl: string) => `clockOffset ${serverUrl}`;
 
@@ -49,6 +52,7 @@ export class Connection {
         status: response.status,
         body: await response.text(),
         serverTime: response.headers.get(SERVER_TIME_HEADER),
+        etag: response.headers.get('etag'),
       };
     } finally {
       clearTimeout(timer);
@@ -60,6 +64,8 @@ export class Connection {
     const askedAt = this.device.now();
     const answer = await request().catch((cause: unknown) => this.lost(cause));
     const serverTime = Number(answer.serverTime);
+    // A proxy says this for the server, and would say it again at every try.
+    if (!serverTime && answer.status === 413) throw new Refusal(413, 'too_large', TOO_LARGE_FOR_PROXY);
     if (!serverTime) this.lost();
     this.reached(serverTime - this.device.now(), serverTime - askedAt);
     return readAnswer(answer);

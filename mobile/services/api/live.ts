@@ -12,7 +12,7 @@ interface LiveEvents {
   changed(change: Change): void;
 }
 
-/** Keeps a socket open to hear what has changed on the server. */
+/** From the first `connect`, keeps a socket open to hear what has changed on the server. */
 export function listenForChanges(
   openSocket: (url: string) => WebSocket,
   client: ApiClient,
@@ -45,7 +45,7 @@ export function listenForChanges(
   function connect() {
     close();
     let greeted = false;
-    const opened = (socket = openSocket(`${client.connection.serverUrl.replace(/^http/, 'ws')}/live`));
+    const opened = (socket = openSocket(`${client.connection.serverUrl.replace(/^http/, 'ws')}/live?own`));
     opened.onopen = () => opened.send(client.accessToken);
     opened.onclose = dropped;
     opened.onmessage = ({ data }) => {
@@ -59,6 +59,5 @@ export function listenForChanges(
     after(LONGEST_SILENCE, dropped);
   }
 
-  connect();
-  return { reconnect: connect, close };
+  return { connect, close };
 }

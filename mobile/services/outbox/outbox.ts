@@ -1,5 +1,5 @@
 import type { RouteName } from '@workshop/core/api';
-import { Refusal } from '@workshop/core/api/answer';
+import { isFinal } from '@workshop/core/api/answer';
 import { lanes, type AnyInput, type Lane } from '@workshop/core/api/route';
 import { SECOND, toIso } from '@workshop/core/time/calendar';
 import { createStore } from 'zustand/vanilla';
@@ -22,12 +22,6 @@ const LONGEST_RETRY_GAP = 30 * SECOND;
 /** One failure is ordinary on workshop Wi-Fi, and not worth a word to the user. */
 const FAILURES_WORTH_TELLING = 2;
 const STOPPED = { code: 'stopped', message: 'Stopped, because a change that it depends on was discarded.' };
-
-const isFinal = (error: unknown): error is Refusal =>
-  error instanceof Refusal &&
-  error.status >= 400 &&
-  error.status < 500 &&
-  ![401, 408, 429].includes(error.status);
 
 interface LaneState {
   sending?: Action;

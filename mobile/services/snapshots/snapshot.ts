@@ -1,5 +1,6 @@
 import type { Output, RoutesWhere } from '@workshop/core/api';
 import { makesStale, type AnyInput, type Change, type Route } from '@workshop/core/api/route';
+import type { Reading } from '../api/reader';
 import { routes } from '../api/routes';
 import type { Action, ActionOf, QueuedRoute } from '../outbox/action';
 
@@ -7,8 +8,7 @@ export type ReadRoute = RoutesWhere<{ method: 'GET' }>;
 export type SnapshotKey = readonly [name: ReadRoute, input: AnyInput];
 
 /** What the server last said. */
-export interface Snapshot<Value = unknown> {
-  value: Value;
+export interface Snapshot<Value = unknown> extends Reading<Value> {
   /** The actions that the server had taken before this was asked for. */
   includes: string[];
 }

@@ -1,11 +1,12 @@
-import { hashKey, QueryClient, queryOptions, type Query } from '@tanstack/react-query';
-import type { RouteName } from '@workshop/core/api';
-import { Refusal } from '@workshop/core/api/answer';
+import { hashKey, QueryCache, QueryClient, queryOptions, type Query } from '@tanstack/react-query';
+import { isFinal, Refusal } from '@workshop/core/api/answer';
 import type { Job } from '@workshop/core/api/jobs';
-import type { AnyInput, Change, Role } from '@workshop/core/api/route';
-import { MINUTE } from '@workshop/core/time/calendar';
+import type { Change, Role } from '@workshop/core/api/route';
+import { MINUTE, SECOND } from '@workshop/core/time/calendar';
 import pLimit from 'p-limit';
+import { backoff } from '../api/backoff';
 import type { ApiClient } from '../api/client';
+import { createRereader, readWhole } from '../api/reader';
 import { parseStoredAnswer, routes } from '../api/routes';
 import type { Outbox } from '../outbox/outbox';
 import type { LocalStore } from '../store/local-store';
@@ -22,22 +23,30 @@ import {
   type SnapshotKey,
 } from './snapshot';
 
-type StoredRow = Record<'key' | 'value' | 'includes', string>;
+type StoredRow = Record<'key' | 'text' | 'tag' | 'includes', string>;
+
+const LONGEST_RETRY_GAP = 15 * SECOND;
 
 const keyOf = (query: Query) => query.queryKey as SnapshotKey;
 const isInUse = (query: Query) => query.isActive() || routeOf(keyOf(query)).stored === true;
+const mayRecover = ({ state }: Query) => state.status === 'error' && !isFinal(state.error);
 
 /** One user's reads: cached by react-query, and kept on the phone for routes marked `stored`. */
 export class Snapshots {
-  // Live updates say when a read is stale, and the connection retries by itself.
+  // Live updates say when a read is stale. A failure is shown at once, and tried again behind it.
   readonly queries = new QueryClient({
+    queryCache: new QueryCache({ onError: () => this.retryLater() }),
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: MINUTE, refetchOnWindowFocus: false },
       mutations: { networkMode: 'always' },
     },
   });
+  /** The tag of each snapshot on the disk. */
   private readonly saved = new Map<string, string>();
   private readonly inTurn = pLimit(1);
+  private readonly reread;
+  private retry?: ReturnType<typeof setTimeout>;
+  private failures = 0;
   private closed = false;
 
   constructor(
@@ -45,7 +54,10 @@ export class Snapshots {
     private readonly client: ApiClient,
     private readonly outbox: Outbox,
     private readonly owner: string,
-  ) {}
+  ) {
+    // Apart, so that a screen never waits for reads that are only being kept.
+    this.reread = { shown: createRereader(client), kept: createRereader(client) };
+  }
 
   options(key: SnapshotKey) {
     return queryOptions({
@@ -56,15 +68,21 @@ export class Snapshots {
   }
 
   async load() {
-    const sql = `select key, snapshot -> 'value' as value, snapshot -> 'includes' as includes
+    const sql = `select key, snapshot -> 'value' as text, snapshot -> 'includes' as includes,
+                   coalesce(snapshot ->> 'tag', '') as tag
                  from snapshots where owner = ?`;
     for (const row of await this.store.query<StoredRow>(sql, this.owner)) {
       const key = JSON.parse(row.key) as SnapshotKey;
       // An earlier release's record may lack a field that the screens now rely on. It is fetched again.
-      const value = key[0] in routes ? parseStoredAnswer(key[0], JSON.parse(row.value)) : undefined;
+      const value = key[0] in routes ? parseStoredAnswer(key[0], JSON.parse(row.text)) : undefined;
       if (value === undefined) continue;
-      const snapshot = { value, includes: JSON.parse(row.includes) as string[] };
-      this.saved.set(row.key, row.value);
+      const snapshot = {
+        value,
+        tag: row.tag,
+        text: row.text,
+        includes: JSON.parse(row.includes) as string[],
+      };
+      this.saved.set(row.key, row.tag);
       const query = this.queries
         .getQueryCache()
         .build(this.queries, this.queries.defaultQueryOptions(this.options(key)));
@@ -74,15 +92,14 @@ export class Snapshots {
   }
 
   /** Fetches again what these changes made stale, or everything. Never rejects: a failed read keeps its last snapshot. */
-  async refresh(changes?: Change[]) {
-    const isStale = (query: Query) =>
-      !changes || changes.some((change) => isStaleAfter(keyOf(query), change));
-    // A first fetch that is under way may have left before the change, and a refetch would only join it.
-    await this.queries.cancelQueries({ predicate: (query) => isStale(query) && isInUse(query) });
-    await this.queries.invalidateQueries({ predicate: isStale, refetchType: 'none' });
-    const stale = this.all().filter((query) => isStale(query) && isInUse(query));
-    await Promise.all(stale.map((query) => this.queries.prefetchQuery(this.options(keyOf(query)))));
-    await this.forgetSentActions();
+  refresh(changes?: Change[]) {
+    return this.refetch((query) => changes?.some((change) => isStaleAfter(keyOf(query), change)) ?? true);
+  }
+
+  /** Fetches again what is on screen. Other reads are fetched when they are next shown, or a live update names them. */
+  async refreshShown() {
+    await this.queries.invalidateQueries({ refetchType: 'none' });
+    await this.refetch((query) => query.isActive());
   }
 
   /** Fetches all that a technician needs for today's jobs, opened or not, and lets go of other jobs. */
@@ -117,6 +134,7 @@ export class Snapshots {
 
   close() {
     this.closed = true;
+    clearTimeout(this.retry);
     this.queries.clear();
   }
 
@@ -124,29 +142,49 @@ export class Snapshots {
     return this.closed ? [] : this.queries.getQueryCache().getAll();
   }
 
+  private async refetch(isStale: (query: Query) => boolean) {
+    // A fetch that is under way may have left before the change, and a refetch would only join it.
+    await this.queries.cancelQueries({ predicate: (query) => isStale(query) && isInUse(query) });
+    await this.queries.invalidateQueries({ predicate: isStale, refetchType: 'none' });
+    const stale = this.all().filter((query) => isStale(query) && isInUse(query));
+    await Promise.all(stale.map((query) => this.queries.prefetchQuery(this.options(keyOf(query)))));
+    await this.forgetSentActions();
+  }
+
+  /** While the server is away, the connection does the trying, and everything is refreshed on its return. */
+  private retryLater() {
+    if (this.retry || this.closed) return;
+    const again = async () => {
+      this.retry = undefined;
+      if (this.client.connection.state.getState().online) await this.refetch(mayRecover);
+      if (!this.retry) this.failures = 0;
+    };
+    this.retry = setTimeout(() => again().catch(console.warn), backoff(++this.failures, LONGEST_RETRY_GAP));
+  }
+
+  private read(key: SnapshotKey) {
+    const query = this.queries.getQueryCache().get<Snapshot>(hashKey(key));
+    if (!query?.state.data) return readWhole(this.client, ...key);
+    return this.reread[query.isActive() ? 'shown' : 'kept'](...key, query.state.data);
+  }
+
   private async fetch(key: SnapshotKey, signal: AbortSignal): Promise<Snapshot> {
     const sent = this.outbox.actions.filter(
       (action) => action.state === 'sent' && isStaleAfter(key, changeBy(action)),
     );
-    const call = this.client.call as (name: RouteName, input: AnyInput) => Promise<unknown>;
-    const snapshot = { value: await call(...key), includes: sent.map(({ id }) => id) };
+    const snapshot = { ...(await this.read(key)), includes: sent.map(({ id }) => id) };
     if (routeOf(key).stored && !signal.aborted && !this.closed)
       await this.save(hashKey(key), snapshot).catch(console.warn);
     return snapshot;
   }
 
   /** Most reads of a job are the same after an action, and those cost no write. */
-  private async save(key: string, snapshot: Snapshot) {
-    const value = JSON.stringify(snapshot.value);
+  private async save(key: string, { text, tag, includes }: Snapshot) {
     // The same value may still be on its way to the disk.
-    if (this.saved.get(key) === value) return this.inTurn(() => undefined);
-    this.saved.set(key, value);
-    await this.write(
-      'insert or replace into snapshots values (?, ?, ?)',
-      this.owner,
-      key,
-      JSON.stringify(snapshot),
-    );
+    if (tag && this.saved.get(key) === tag) return this.inTurn(() => undefined);
+    this.saved.set(key, tag);
+    const json = `{"value":${text},"tag":${JSON.stringify(tag)},"includes":${JSON.stringify(includes)}}`;
+    await this.write('insert or replace into snapshots values (?, ?, ?)', this.owner, key, json);
   }
 
   /** Hands the store one write at a time, so that a tap never queues behind a whole day's snapshots. */

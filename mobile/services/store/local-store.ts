@@ -14,7 +14,10 @@ interface SqlDatabase {
   prepareAsync(sql: string): Promise<SqlStatement>;
 }
 
-/** In order. A released step is never changed: a phone may hold unsent work in its format. */
+/**
+ * In order. A released step is never changed: a phone may hold unsent work in its format.
+ * A step that changes a snapshot's value must remove its `tag`, which vouches for the server's exact text.
+ */
 const migrations = [
   `create table preferences (name text primary key, value text not null);
    create table actions (position integer primary key autoincrement, id text not null unique, owner text not null, action text not null);

@@ -86,6 +86,8 @@ async function recorded<Answer>(
       if (request.dryRun) return void (await discardRun(work, id));
       await closeRun(work, name, end);
       if (kind === 'menu' || kind === 'stock') work.changed(kind);
+      // Any job may show a vehicle or a past visit.
+      if (kind === 'vehicles' || kind === 'history') work.changed('settings');
     });
   }
 }

@@ -35,6 +35,6 @@ const selectLockedJob = compiledOnce((db, job: JobKey) => selectJob(db, job).for
 export async function lockJob(work: Work | UserWork, id: string): Promise<JobRow> {
   const [row] = await selectLockedJob(work.db, { id, dealershipId: work.dealership.id });
   const job = await checked(work, row);
-  work.jobChanged(job, 'user' in work ? work.user.id : null);
+  work.jobChanged(job);
   return job;
 }

@@ -151,7 +151,7 @@ export async function changeJob(
   await refitChecklist(work, job, changed);
   await withdrawStaleLinks(work, job, changed);
   if (changed.status !== job.status && !fromPlanner) await announceCancellation(work, changed);
-  work.jobChanged(changed, ...techniciansOn(job));
+  work.jobChanged(changed);
   return changed;
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, onTestFinished } from 'vitest';
+import { openDealership, recordsOf } from '../../testing/access/dealership';
 import { test } from '../../testing/fixtures';
 import { startTestServer } from '../../testing/test-server';
 
@@ -41,6 +42,55 @@ test('a device that floods is held back for a minute, and its colleague is not',
   await colleague.call('getProfile');
   server.clock.advance(60_000);
   expect((await tech.call('getProfile')).user.id).toBe(tech.user.id);
+});
+
+test('watching never spends the allowance for acting', async () => {
+  const server = await serverWith({ RATE_LIMIT: '100' });
+  const controller = await server.signIn('controller');
+  for (let sent = 0; sent < 149; sent++) await controller.call('checkReads', { body: { reads: [] } });
+
+  await expect(controller.call('getBoard')).rejects.toMatchObject({ status: 429 });
+  const body = { plannerRef: 'N1', registration: 'A1', description: 'MOT', plannedDate: '2027-02-03' };
+  expect(await controller.call('addJob', { body })).toMatchObject({ plannerRef: 'N1' });
+});
+
+test("an address that is held back can still refresh a token and open a customer's link", async () => {
+  const server = await serverWith({ RATE_LIMIT: '100' });
+  const records = recordsOf(await openDealership(server, 'Own'));
+  const [link, refreshToken] = [await records('link'), await records('refreshToken')];
+  for (const method of ['GET', 'POST']) {
+    for (let sent = 0; sent < 1050; sent++) await server.app.inject({ method, url: '/nothing' });
+    expect((await server.app.inject({ method, url: '/nothing' })).statusCode).toBe(429);
+  }
+
+  expect(await server.call('refreshToken', { body: { refreshToken } })).toHaveProperty('accessToken');
+  expect((await server.app.inject(`/v/${link}`)).statusCode).toBe(200);
+  expect((await server.app.inject({ method: 'POST', url: `/v/${link}/opened` })).statusCode).toBe(200);
+});
+
+test('a read is compressed, and not sent again to whoever holds it', async ({ server, tech }) => {
+  const get = async (headers) =>
+    fetch(`${server.url}/menu-items`, { headers: { ...(await tech.headers()), ...headers } });
+  const first = await get({});
+  expect([first.headers.get('content-encoding'), await first.json()]).toEqual([
+    'gzip',
+    await tech.call('listMenuItems'),
+  ]);
+  const again = await get({ 'if-none-match': first.headers.get('etag') });
+  expect([again.status, await again.text()]).toEqual([304, '']);
+});
+
+test('each read in a batch keeps its own rules', async ({ tech, tech2 }) => {
+  const { id } = await tech.job('1042');
+  const reads = [
+    { route: 'getProfile' },
+    { route: 'getBoard' },
+    { route: 'getJob', params: { id } },
+    { route: 'listJobs', query: { date: 'soon' } },
+    { route: 'signOut' },
+  ].map((read) => ({ ...read, tag: '' }));
+  const answers = await tech2.call('checkReads', { body: { reads } });
+  expect(answers.map(({ status }) => status)).toEqual([200, 403, 404, 400, 404]);
 });
 
 test.skipIf(process.env.TEST_DATABASE_URL)(

@@ -8,17 +8,21 @@ import { startHousekeeping } from '../housekeeping';
 import { notFound } from '../refusals';
 import type { Services } from '../services';
 import { startTaskRunner, type Task } from '../tasks';
+import { checkReads } from './check-reads';
+import { compressJson } from './compress';
 import { answerError } from './errors';
-import { implementBare } from './implement';
+import { implementBare, type ServedRead } from './implement';
 import { liveSocket } from './live-socket';
 import { limitRate } from './rate-limit';
 import { refuseNulCharacters } from './stored-text';
 import { readCertificate, secureTransport } from './transport';
+import { answerNotModified, keepVersions } from './versions';
 import { webApp } from './web-app';
 
 declare module 'fastify' {
   interface FastifyInstance {
     services: Services;
+    reads: Map<string, ServedRead>;
     /** Runs tasks of this kind for as long as the server is up. */
     runTasks<Payload>(task: Task<Payload>): void;
     /** The address that customers' links start with. */
@@ -51,6 +55,7 @@ export async function buildApp(
       void answerError(error, request, reply.header(SERVER_TIME_HEADER, services.now())),
   });
   app.decorate('services', services);
+  app.decorate('reads', new Map());
   app.decorate('publicUrl', () => services.settings.publicUrl ?? app.listeningOrigin);
   app.decorate('runTasks', (task: Task<unknown>) => {
     // Not sooner: an e-mail needs the server's address, and a restart must not cost it a try.
@@ -84,6 +89,9 @@ export async function buildApp(
     log[route === '/health' ? 'debug' : 'info'](entry, 'Answered');
     done();
   });
+  const versions = keepVersions();
+  answerNotModified(app, versions);
+  compressJson(app);
   secureTransport(app);
   limitRate(app);
   refuseNulCharacters(app);
@@ -101,6 +109,7 @@ export async function buildApp(
     await services.db.selectFrom('migrations').select('name').limit(1).execute();
     return { ok: true };
   });
+  checkReads(app, versions);
   liveSocket(app);
   for (const feature of features) await app.register(async (scope) => feature(scope));
   if (webRoot) await app.register(webApp, { webRoot });

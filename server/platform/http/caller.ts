@@ -1,4 +1,4 @@
-import type { Profile } from '@workshop/core/api/accounts';
+import type { Profile, User } from '@workshop/core/api/accounts';
 import { Refusal } from '@workshop/core/api/answer';
 import type { Role } from '@workshop/core/api/route';
 import type { FastifyRequest } from 'fastify';
@@ -48,10 +48,14 @@ declare module 'fastify' {
   }
 }
 
+export function checkRole({ role }: User, allowed: readonly Role[]) {
+  if (!allowed.includes(role)) throw forbidden('Your role cannot do that.');
+}
+
 /** An `onRequest` hook, so that a stranger is refused before their body is read. */
 export const requireRole = (allowed: readonly Role[]) => async (request: FastifyRequest) => {
   const caller = await findCaller(request.server.services, bearerToken(request));
   if (!caller) throw signedOut();
-  if (!allowed.includes(caller.user.role)) throw forbidden('Your role cannot do that.');
+  checkRole(caller.user, allowed);
   request.caller = caller;
 };

@@ -26,6 +26,13 @@ export interface Request<Name extends RouteName> {
   http: FastifyRequest;
 }
 
+/** A GET route as `POST /reads` needs it. */
+export interface ServedRead {
+  route: Route;
+  paramsSchema?: z.ZodType;
+  handler(request: Record<'params' | 'query' | 'body', unknown> & { http: FastifyRequest }): Promise<unknown>;
+}
+
 type StaffRoute = {
   [Name in RouteName]: Api[Name]['access'] extends readonly Role[] ? Name : never;
 }[RouteName];
@@ -51,10 +58,12 @@ export function implementBare<Name extends RouteName>(
   handler: (request: Request<Name>) => Promise<Output<Name>>,
 ) {
   const route: Route = api[name];
+  const schema = schemaOf(name, route);
+  if (route.method === 'GET') app.reads.set(name, { route, paramsSchema: schema.params, handler });
   app.route({
     method: route.method,
     url: route.path,
-    schema: schemaOf(name, route),
+    schema,
     onRequest: route.access === 'public' ? [] : [requireRole(route.access)],
     preValidation: async (http) => void (http.body ??= {}),
     handler: (http) =>
@@ -67,7 +76,7 @@ export const transactAs = <Result>(
   http: FastifyRequest,
   run: (work: UserWork) => Promise<Result>,
   timing: ActionFields = {},
-  scope: Pick<Scope, 'sharesCommit' | 'aspect'> = {},
+  scope: Pick<Scope, 'reading' | 'sharesCommit' | 'aspect'> = {},
 ) =>
   transact(http.server.services, { reading: http.method === 'GET', ...http.caller, ...scope }, (work) =>
     run({ user: http.caller.user, tappedAt: tapTime(timing, work.now), ...work }),
@@ -79,7 +88,7 @@ export function implement<Name extends StaffRoute>(
   name: Name,
   handler: (work: UserWork, request: Request<Name>) => Promise<Output<Name>>,
 ) {
-  const { lane, handlesRepeats, aspect }: Route = api[name];
+  const { method, lane, handlesRepeats, aspect }: Route = api[name];
   implementBare(app, name, (request) => {
     const action: ActionFields = lane ? (request.http.body as ActionFields) : {};
     const run = (work: UserWork) => {
@@ -89,6 +98,10 @@ export function implement<Name extends StaffRoute>(
         typeof apply
       >;
     };
-    return transactAs(request.http, run, action, { aspect, sharesCommit: lane === 'clock' });
+    return transactAs(request.http, run, action, {
+      aspect,
+      reading: method === 'GET',
+      sharesCommit: lane === 'clock',
+    });
   });
 }

@@ -9,13 +9,14 @@ const HEARTBEAT = 25 * SECOND;
 
 /**
  * The phone's first message is its access token, which keeps the token out of URLs and logs. The server answers `{}`,
- * repeats that as a heartbeat, and sends a `Change` whenever something is stale.
+ * repeats that as a heartbeat, and sends a `Change` whenever something is stale. A device's own changes are sent only with `?own`.
  */
 export function liveSocket(app: FastifyInstance) {
   const { services } = app;
   // A phone that reconnects fetches everything afresh.
   services.live.onGap(() => app.websocketServer.clients.forEach((socket) => socket.close()));
-  app.get('/live', { websocket: true, schema: { hide: true } }, (socket) => {
+  app.get('/live', { websocket: true, schema: { hide: true } }, (socket, { query }) => {
+    const hearsOwn = 'own' in (query as object);
     const deadline = setTimeout(() => socket.close(SIGNED_OUT), TOKEN_DEADLINE);
     socket.once('close', () => clearTimeout(deadline));
 
@@ -26,8 +27,9 @@ export function liveSocket(app: FastifyInstance) {
       const { user } = caller;
       const stop = services.live.listen(user.dealershipId, ({ topic, jobId, aspect, techIds, sessionId }) => {
         const concerned = user.role !== 'technician' || !techIds || techIds.includes(user.id);
-        if (concerned && sessionId !== caller.sessionId)
-          socket.send(JSON.stringify({ topic, jobId, aspect } satisfies Change));
+        const own = sessionId === caller.sessionId || undefined;
+        if (concerned && (hearsOwn || !own))
+          socket.send(JSON.stringify({ topic, jobId, aspect, own } satisfies Change));
       });
       // A socket ends with its token, so a deactivated user stops hearing of changes.
       const beat = async () =>

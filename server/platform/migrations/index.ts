@@ -20,6 +20,7 @@ import { plannerNames } from './017-planner-names';
 import { dmsFiles } from './018-dms-files';
 import { menuOverlaps } from './020-menu-overlaps';
 import { quoteOptions } from './019-quote-options';
+import { menuVersions } from './026-menu-versions';
 import { requiredVhcs } from './027-required-vhcs';
 import { interruptions } from './024-interruptions';
 import { cancellationDays } from './025-cancellation-days';
@@ -47,6 +48,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   dmsFiles,
   quoteOptions,
   menuOverlaps,
+  menuVersions,
   requiredVhcs,
   interruptions,
   cancellationDays,

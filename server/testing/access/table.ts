@@ -39,6 +39,7 @@ export const accessTable: Record<string, Row> = {
   'POST /auth/refresh': { who: 'anyone', body: { refreshToken: '$refreshToken' } },
 
   'GET /me': { who: staff },
+  'POST /reads': { who: staff, body: { reads: [{ route: 'getJob', params: { id: '$job' }, tag: '' }] }, foreign: 200 },
   'PUT /dealership': { who: controller, body: { phone: '01632 960000' } },
   'GET /dealership/regions': { who: controller },
   'GET /staff': { who: controller },
