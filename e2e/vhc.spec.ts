@@ -280,6 +280,7 @@ test('a controller prices, sends back, rewords, reviews and sends a health check
   await expect(tech.getByText('AB12 CDE was sent back: Check the hose too')).toBeVisible();
   await expect(tech.getByText('Check the hose too', { exact: true })).toBeVisible();
   await screenshot(tech, 'sent-back');
+  await expect(tech.getByTestId('job-1042')).toContainText('Check sent back');
   await button(tech, 'Hand to review').tap();
 
   await expect(button(desk, 'Send back')).toBeVisible();

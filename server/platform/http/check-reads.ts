@@ -67,6 +67,7 @@ export function checkReads(app: FastifyInstance, versions: Versions) {
   implementBare(app, 'checkReads', async ({ body, http }) => {
     const answers = [];
     for (const held of body.reads) {
+      if (http.socket.destroyed) break;
       answers.push(await check(http, held));
       // SQLite answers without yielding, and a tap must not wait behind a whole day's reads.
       await nextTurn();
