@@ -74,6 +74,8 @@ requireNode();
 if (!isInstalled()) install(name === 'prepare' ? '--ignore-scripts' : '');
 process.chdir(root);
 (await import('tsx/esm/api')).register();
+// The app's modules, which some benchmarks run, load as CommonJS.
+(await import('tsx/cjs/api')).register();
 try {
   await import(`./${name === 'prepare' ? 'build' : name}.ts`);
 } catch (error) {

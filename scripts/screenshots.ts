@@ -50,7 +50,9 @@ async function picture(page: Page, path?: string, ...presses: string[]) {
 }
 
 const scrollTo = (page: Page, name: string) =>
-  page.getByRole('heading', { name }).evaluate((heading: { scrollIntoView(): void }) => heading.scrollIntoView());
+  page
+    .getByRole('heading', { name })
+    .evaluate((heading: { scrollIntoView(): void }) => heading.scrollIntoView());
 
 try {
   const tech = await server.signIn('tech');

@@ -13,7 +13,9 @@ export async function scrollDownTo(locator: Locator) {
         await locator
           .page()
           .getByTestId('vhc-list')
-          .evaluate((list: { clientHeight: number; scrollBy(x: number, y: number): void }) => list.scrollBy(0, list.clientHeight));
+          .evaluate((list: { clientHeight: number; scrollBy(x: number, y: number): void }) =>
+            list.scrollBy(0, list.clientHeight),
+          );
       },
       { intervals: [100] },
     )

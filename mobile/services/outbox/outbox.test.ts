@@ -54,7 +54,7 @@ async function openPhone(server) {
     files: { upload: forever, release: async (id) => void phone.released.push(id) },
     fetch(url, init) {
       const { pathname } = new URL(url);
-      if (init.method !== 'GET') phone.writes.push(pathname);
+      if (init.method !== 'GET' && pathname !== '/reads') phone.writes.push(pathname);
       return phone.line?.(pathname, () => fetch(url, init)) ?? fetch(url, init);
     },
   });
