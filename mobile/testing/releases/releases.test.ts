@@ -67,4 +67,16 @@ test.each(versions)("version %s's database, open link and unsent work all carry 
     decisions: [{ itemId, decision: 'approved' }],
   });
   expect(confirmed).toMatchObject({ state: 'confirmed', total: '189.00' });
+
+  // Work that was frozen before lines could include one another is still not charged twice.
+  const check = await inspect(tech, '1044');
+  const [pads] = (await check.item(PADS)).quoteLines;
+  const wider = await check.quote(PADS, 'Brake pipe, made and fitted');
+  const controller = await signInOver(site.url, 'controller');
+  await controller.call('updateQuoteLine', { params: { id: wider.id }, body: { includes: [pads.workKey] } });
+  await controller.call('recordDecision', {
+    params: { id: (await check.vhc()).report.id },
+    body: { name: 'Alex Reid', method: 'phone', decisions: [{ itemId, decision: 'approved' }] },
+  });
+  expect((await customer.read()).total).toBe('0.00');
 });
