@@ -141,7 +141,7 @@ test('Send waits for a connection and for photos, can be cancelled, and stops if
   expect((await customerAt((await job.report()).link).read()).items[0].photoUrls).toHaveLength(1);
 
   await job.edit(TYRE, { status: 'ok' });
-  await expect(text(phone, 'Offered work was removed.')).toBeVisible();
+  await expect(text(phone, 'Offered work was removed or changed.')).toBeVisible();
   await goOffline(phone);
   await expect(text(phone, 'Offline – will sync')).toBeVisible();
   await button(phone, 'Send now').tap();
