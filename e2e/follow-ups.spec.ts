@@ -46,7 +46,7 @@ test('the controller works through follow-ups, and exports the figures', async (
 
   await desk.goto('/app/figures');
   await desk.getByRole('radio', { name: 'This month' }).click();
-  await expect(desk.getByRole('group', { name: 'Priya Nair' })).toContainText('£165.00');
+  await expect(desk.getByRole('row', { name: /^Priya Nair/ })).toContainText('£137.50');
   await screenshot(desk, 'figures-desk');
   const download = desk.waitForEvent('download');
   await desk.getByRole('button', { name: 'Export CSV' }).click();
