@@ -20,7 +20,8 @@ import { LineFields } from './LineFields';
 import { PlanFields } from './PlanFields';
 
 const PAUSES = 'This job is running. Whoever is taken off it is paused, and keeps the time worked.';
-const POSTPONES = 'This job is running. Moving it to a later day stops its clock, and keeps the time worked.';
+const POSTPONES =
+  'This job is running. Moving it to a day after today stops its clock, and keeps the time worked.';
 const NEW_PLATE =
   'The car with this VIN takes the new registration, and keeps its history. For another car, change or clear the VIN too.';
 const ENDS_LINK = 'If the health check has been sent, its link stops working. Send it again from the job.';

@@ -35,12 +35,14 @@ test.each(batches)(
     await controller.call('saveVhcTemplate', { body: { items: items.slice(0, 1) } });
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'] });
 
-    let taps = 0;
+    let [taps, interruptions] = [0, 0];
     for (let seed = first; seed <= last; seed++) {
-      const { clockings, edits } = await simulate(server, controller, seed);
+      const { clockings, edits, answered } = await simulate(server, controller, seed);
       taps += clockings.length + edits.length;
+      interruptions += answered.length;
     }
     expect(taps / (last - first + 1)).toBeGreaterThan(3);
+    if (last - first + 1 === RUNS_PER_SERVER) expect(interruptions, 'questions answered').toBeGreaterThan(0);
   },
   180_000,
 );

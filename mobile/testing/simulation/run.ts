@@ -59,8 +59,8 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
     mishapRate: pick(random, [0.02, 0.08, 0.25]),
     bothClock: random() < 0.5,
     changesClock: random() < 0.25,
-    movesJobs: random() < 0.3,
-    clocksOff: random() < 0.3,
+    movesJobs: random() < 0.35,
+    clocksOff: random() < 0.35,
   };
   const { userId, jobIds, stock } = await setUp(server, controller);
   const network = createNetwork(server, random);
@@ -68,7 +68,7 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
     await createPhone(server, network, userId, pick(random, CLOCK_ERRORS)),
     await createPhone(server, network, userId, pick(random, CLOCK_ERRORS)),
   ];
-  const { diary, tap } = createTechnician(random, server.clock.now, stock.partNumber);
+  const { diary, tap, answerAny } = createTechnician(random, server.clock.now, stock.partNumber);
   const run = { server, controller, plan, userId, jobIds, stock, phones, diary };
 
   async function carry(packets: number, mishapRate: number) {
@@ -110,17 +110,21 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
     await controller.call('clockOffTechnician', { params: { id: running.id }, body });
     diary.clockOffs.push(body.id);
   }
+  /** The live update reaches one phone, and the other hears whenever it next catches up. */
+  async function interrupt(phone) {
+    if (plan.clocksOff && random() < 0.6) await clockOff();
+    else if (plan.movesJobs) await allocate(pick(random, jobIds), pick(random, [null, userId]));
+    phone.session?.catchUp();
+  }
   const unchangedClocks = new Set(plan.changesClock ? phones : []);
   const upsets = [
     [4, (phone) => (phone.hasSignal = !phone.hasSignal)],
     [2, (phone) => phone.restart()],
     [1.5, (phone) => (phone.close(), wait(between(random, MINUTE, 80 * MINUTE)))],
-    [3, () => plan.clocksOff && clockOff()],
     [2, () => wait(between(random, MINUTE, 80 * MINUTE))],
     [0.3, () => endSessions(server.db, userId)],
     [0.3, (phone) => phone.signOut()],
     [2, (phone) => unchangedClocks.delete(phone) && (phone.clockError = pick(random, CLOCK_ERRORS))],
-    [3, () => plan.movesJobs && allocate(pick(random, jobIds), pick(random, [null, userId]))],
   ].flatMap(([weight, upset]) => Array(weight * 10).fill(upset));
 
   try {
@@ -129,6 +133,7 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
       const phone = pick(random, phones);
       if (phone.isClosed) await phone.restart();
       else if (!phone.session && phone.hasSignal) await phone.signIn();
+      else if ((plan.movesJobs || plan.clocksOff) && random() < 0.15) await interrupt(phone);
       else if (random() < 0.35) await pick(random, upsets)(phone);
       else await tap(phone, plan.bothClock || phone === phones[0]);
       await carry(random() * 10, plan.mishapRate);
@@ -148,6 +153,10 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
     await catchUp();
     await drain();
     await catchUp();
+    if (await answerAny(phones[0])) {
+      await drain();
+      await catchUp();
+    }
     await checkEnd(run);
     return diary;
   } catch (error) {

@@ -37,7 +37,10 @@ export function createTechnician(random: Random, now: () => number, partNumber: 
     diary.clockings.push({ phone, id, jobId: job.id, type: request.type, at: now() });
   }
 
-  async function answer(phone: Phone, interruption) {
+  /** Resolves to whether the phone was asking about a clock that someone else stopped. */
+  async function answerAny(phone: Phone) {
+    const interruption = phone.sees(INTERRUPTIONS, interruptionsOverlay)?.at(-1);
+    if (!interruption) return false;
     const { jobId, plannerRef, workedOn, nextStartedAt } = interruption;
     if (!workedOn && !nextStartedAt && random() < 0.5) {
       const id = randomUUID();
@@ -46,6 +49,7 @@ export function createTechnician(random: Random, now: () => number, partNumber: 
     }
     await add(phone, acknowledge(interruption));
     diary.answered.push(interruption.id);
+    return true;
   }
 
   async function noteOnChecklist(phone: Phone, { id: jobId }) {
@@ -106,9 +110,9 @@ export function createTechnician(random: Random, now: () => number, partNumber: 
 
   return {
     diary,
+    answerAny,
     async tap(phone: Phone, mayClock: boolean) {
-      const asked = phone.sees(INTERRUPTIONS, interruptionsOverlay)?.at(-1);
-      if (asked && mayClock && random() < 0.7) return answer(phone, asked);
+      if (mayClock && random() < 0.7 && (await answerAny(phone))) return;
       const jobs = phone.session ? shownJobs(phone.session) : [];
       if (jobs.length === 0) return;
       const action = mayClock && random() < 0.55 ? clock : pick(random, edits);
