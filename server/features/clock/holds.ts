@@ -15,7 +15,7 @@ export function holdOn(work: Work, job: JobRow, techId: string): Hold | undefine
   if (job.status === 'cancelled') return 'cancelled';
   if (job.status === 'complete') return 'completed';
   if (!worksOn(job, techId)) return 'moved';
-  return isAfterToday(work, job.plannedDate) ? 'postponed' : undefined;
+  return job.postponed && isAfterToday(work, job.plannedDate) ? 'postponed' : undefined;
 }
 
 /** A pause that the server makes now. Servers' clocks differ slightly, so it is kept after the newest event. */

@@ -180,3 +180,25 @@ test("a technician's pause reason is kept while a colleague's clock runs", async
   await tap(tech, job, 'on');
   expect((await tech.job('1042')).pauses).toEqual([]);
 });
+
+test('a job that was booked ahead can be started early, and then stays on today’s list', async ({
+  server,
+  tech,
+  controller,
+}) => {
+  const booking = {
+    plannerRef: '2001',
+    description: 'MOT',
+    plannedMinutes: 45,
+    allocatedTechId: tech.user.id,
+  };
+  const job = await controller.call('addJob', { body: { ...booking, plannedDate: '2027-02-05' } });
+  await tap(tech, job, 'on');
+  server.clock.advance(10 * MINUTE);
+  expect(await tap(tech, job, 'pause')).toMatchObject({ flags: [] });
+  expect(await refsOn(tech, 'today')).toContain('2001');
+
+  await change(controller, job, { plannedDate: '2027-02-04' });
+  expect(await refsOn(tech, 'today')).not.toContain('2001');
+  await expect(tap(tech, job, 'on')).rejects.toMatchObject({ code: 'job_postponed' });
+});

@@ -59,7 +59,7 @@ export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: s
       .unionAll(
         otherDays
           .where('status', 'in', ['in_progress', 'paused'])
-          .where((job) => job.or([job('status', '=', 'in_progress'), job('plannedDate', '<', day)])),
+          .where((job) => job.or([job('postponed', '=', 0), job('plannedDate', '<', day)])),
       )
       .unionAll(
         otherDays

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@workshop/core/api/answer';
-import { dayAt, toIso } from '@workshop/core/time/calendar';
+import { type Day, dayAt, toIso } from '@workshop/core/time/calendar';
+import { toFlag } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
@@ -100,6 +101,10 @@ async function replan(work: Work, job: JobRow, changes: JobChanges, leaving: str
   return { allocatedTechId, linesVersion: job.linesVersion + Number(relined), ...summary };
 }
 
+/** Moving an unbegun booking from one later day to another takes it from nobody. */
+const postpones = (job: JobRow, day: Day, today: Day) =>
+  day > today && (job.plannedDate <= today || job.status !== 'allocated' || job.postponed === 1);
+
 /** Pauses whoever will no longer have the job on today's list. */
 async function stopClocks(work: Work, locked: JobRow, changes: JobChanges, staying: string[]) {
   if (changes.cancelled) return holdJob(work, locked, 'cancelled', []);
@@ -141,6 +146,10 @@ export async function changeJob(
       ...(fields.dueTime !== undefined && { dueTimeSetOn: today }),
       ...(fields.customerWaiting !== undefined && { waitingSetOn: today }),
       ...(status !== job.status && { cancelledOn: status === 'cancelled' ? today : null }),
+      ...(fields.plannedDate &&
+        fields.plannedDate !== job.plannedDate && {
+          postponed: toFlag(postpones(job, fields.plannedDate, today)),
+        }),
       status,
     })
     .where('id', '=', job.id)

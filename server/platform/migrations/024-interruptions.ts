@@ -10,6 +10,10 @@ export async function interruptions(db: Schema) {
     .alterTable('jobs')
     .addColumn('pauses', 'text', (column) => column.notNull().defaultTo('[]'))
     .execute();
+  await db.schema
+    .alterTable('jobs')
+    .addColumn('postponed', 'integer', (column) => column.notNull().defaultTo(0))
+    .execute();
   await createTable(
     db,
     'clockInterruptions',

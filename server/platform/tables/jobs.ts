@@ -29,6 +29,8 @@ export interface JobTables {
     /** The other technicians who have the job on their list. */
     sharedWith: Generated<Json<string[]>>;
     plannedDate: string;
+    /** It was moved to a later day, and must wait for it. A job that was booked ahead can be started early. */
+    postponed: Generated<Flag>;
     position: number;
     dueTime: string | null;
     /** The days on which `dueTime` and `customerWaiting` were last changed. */
