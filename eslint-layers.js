@@ -5,15 +5,15 @@ const LAYERS = {
   'server/features': [
     ['auth', 'feed', 'ffmpeg', 'jobs', 'menu', 'stock'],
     ['checklist', 'clock', 'follow-ups', 'vhc', 'voice'],
-    ['dealerships', 'doctor', 'parts'],
+    ['dealerships', 'parts'],
     ['media', 'reports'],
     ['backup', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
-    ['authority', 'contact', 'imports', 'quote', 'uploads'],
+    ['authority', 'contact', 'doctor', 'imports', 'quote', 'uploads'],
     ['board', 'planner', 'staff'],
     ['privacy'],
   ],
   'mobile/features': [
-    ['account', 'admin', 'attachments', 'clock', 'figures', 'imports', 'settings', 'sync', 'vhc'],
+    ['account', 'admin', 'attachments', 'backups', 'clock', 'figures', 'imports', 'settings', 'sync', 'vhc'],
     [
       'checklist',
       'documents',

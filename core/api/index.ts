@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts';
+import { backupRoutes } from './backups';
 import { boardRoutes } from './board';
 import { checklistRoutes } from './checklist';
 import { clockRoutes } from './clock';
@@ -26,6 +27,7 @@ export const api = {
   ...readRoutes,
   ...dealershipRoutes,
   ...staffRoutes,
+  ...backupRoutes,
   ...privacyRoutes,
   ...jobRoutes,
   ...clockRoutes,

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { Command } from 'commander';
-import { backUp } from '../features/backup/back-up';
+import { backUp, lostFilesInWords } from '../features/backup/back-up';
 import type { Manifest } from '../features/backup/manifest';
 import { restore } from '../features/backup/restore';
 import { openLog } from '../platform/log';
@@ -16,10 +16,7 @@ export const backupCommand = new Command('backup')
     const { manifest, lost } = await backUp(readSettings(process.env), openLog('warn'), path.resolve(folder));
     console.log(`Saved ${contents(manifest)} in ${folder}.`);
     if (lost.length > 0) {
-      throw new Error(
-        `The media store lacks ${lost.length} file(s) that the database names, such as ${lost[0]}. ` +
-          "Check that DATA_DIR and the S3 settings are the server's.",
-      );
+      throw new Error(`${lostFilesInWords(lost)} Check that DATA_DIR and the S3 settings are the server's.`);
     }
   });
 

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { takeNightlyBackups } from '../features/backup/nightly';
 import { readSettings, transportProblem } from '../platform/settings';
 import { runServer } from './run-server';
 import { openSite } from './site';
@@ -13,5 +14,6 @@ export const serveCommand = new Command('serve')
     if (!(await services.db.selectFrom('dealerships').select('id').executeTakeFirst())) {
       services.log.warn('There is no dealership yet, so nobody can sign in. Run `workshop-technician init`.');
     }
-    services.log.info(`Workshop Technician is running at ${await runServer(services)}/app/`);
+    const address = await runServer(services, [takeNightlyBackups]);
+    services.log.info(`Workshop Technician is running at ${address}/app/`);
   });

@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/http/app';
 import { authRoutes } from './auth/routes';
 import { authorityRoutes } from './authority/routes';
+import { backupRoutes } from './backup/routes';
 import { boardRoutes } from './board/routes';
 import { checklistRoutes } from './checklist/routes';
 import { clockRoutes } from './clock/routes';
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   authRoutes,
   dealershipRoutes,
   staffRoutes,
+  backupRoutes,
   privacyRoutes,
   jobRoutes,
   clockRoutes,

@@ -30,6 +30,7 @@ export type Routes = {
   AdminBranding: undefined;
   AdminImports: undefined;
   AdminPlanner: undefined;
+  AdminStorage: undefined;
   AdminVehicles: undefined;
   AdminErasure: undefined;
 };

@@ -38,6 +38,7 @@ export const screenMap: Record<ScreenName, ScreenEntry> = {
   AdminMenu: { title: 'Menu items', path: 'admin/menu', roles: ['controller'] },
   AdminBranding: { title: 'Branding', path: 'admin/branding', roles: ['controller'] },
   AdminImports: { title: 'Imports', path: 'admin/imports', roles: ['controller'] },
+  AdminStorage: { title: 'Backups and storage', path: 'admin/storage', roles: ['controller'] },
   AdminPlanner: { title: 'Planner sync', path: 'admin/planner', roles: ['controller'] },
   AdminVehicles: { title: 'Vehicles', path: 'admin/vehicles', roles: ['controller'] },
   AdminErasure: { title: 'Erase a customer', path: 'admin/erasure', roles: ['controller'] },

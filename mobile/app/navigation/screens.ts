@@ -8,6 +8,7 @@ import { AdminImportsScreen } from '../admin-imports';
 import { AdminMenuScreen } from '../admin-menu';
 import { AdminPlannerScreen } from '../admin-planner';
 import { AdminStaffScreen } from '../admin-staff';
+import { AdminStorageScreen } from '../admin-storage';
 import { AdminVehiclesScreen } from '../admin-vehicles';
 import { AdminVhcTemplateScreen } from '../admin-vhc-template';
 import { AuthorityRecordScreen } from '../authority-record';
@@ -52,6 +53,7 @@ export const screens: { [Name in ScreenName]: () => ComponentType<ScreenProps<Na
   AdminMenu: () => AdminMenuScreen,
   AdminBranding: () => AdminBrandingScreen,
   AdminImports: () => AdminImportsScreen,
+  AdminStorage: () => AdminStorageScreen,
   AdminPlanner: () => AdminPlannerScreen,
   AdminVehicles: () => AdminVehiclesScreen,
   AdminErasure: () => AdminErasureScreen,

@@ -94,6 +94,13 @@ export const adminSections: { heading: string; pages: AdminPage[] }[] = [
         sentence: 'Look up a vehicle’s history, attach its documents or change its plate.',
         action: 'Look up a vehicle',
       },
+      {
+        screen: 'AdminStorage',
+        icon: 'server-outline',
+        title: 'Backups and storage',
+        sentence: 'When the last backup was taken, and where your data is kept.',
+        action: 'Check backups',
+      },
     ],
   },
   {

@@ -1,15 +1,15 @@
-import { createWriteStream, existsSync, readdirSync } from 'node:fs';
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
+import { existsSync, readdirSync } from 'node:fs';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { toIso } from '@workshop/core/time/calendar';
 import Sqlite from 'better-sqlite3';
 import type { Logger } from 'pino';
 import { openPostgres, openSqlite, sqliteFileIn } from '../../platform/database/open';
 import { appliedMigrations, migrate } from '../../platform/migrations';
 import type { Settings } from '../../platform/settings';
-import { MissingFileError, openStorage, type Storage } from '../../platform/storage';
+import { openStorage } from '../../platform/storage';
 import { keyOf } from '../media/files';
-import { checksum, manifestFileIn, mediaFileIn, type Manifest } from './manifest';
+import { copyNewMedia, type MediaOptions } from './copy-media';
+import { checksum, manifestFileIn, type Manifest } from './manifest';
 import { copyTables } from './tables';
 
 const MOST_SNAPSHOTS = 3;
@@ -44,22 +44,6 @@ async function snapshotDatabase({ databaseUrl, dataDir }: Settings, log: Logger,
   }
 }
 
-/** Copies the files that `copied` lacks. A stored file never changes, so those already copied are right. */
-async function copyNewMedia(storage: Storage, folder: string, copied: Manifest['media']) {
-  for await (const { key } of storage.list()) {
-    if (Object.hasOwn(copied, key)) continue;
-    const file = mediaFileIn(folder, key);
-    try {
-      const content = await storage.read(key);
-      await mkdir(path.dirname(file), { recursive: true });
-      await pipeline(content, createWriteStream(file, { flush: true }));
-      copied[key] = await checksum(file);
-    } catch (error) {
-      if (!(error instanceof MissingFileError)) throw error;
-    }
-  }
-}
-
 async function mediaInUse(file: string): Promise<string[]> {
   const db = openSqlite(file);
   const query = db
@@ -70,8 +54,20 @@ async function mediaInUse(file: string): Promise<string[]> {
   return rows.map((row) => keyOf(row, row.processing === 'ready' ? 'file' : 'source'));
 }
 
+export const lostFilesInWords = (lost: string[]) =>
+  `The media store lacks ${lost.length} file(s) that the database names, such as ${lost[0]}.`;
+
+interface BackupOptions extends MediaOptions {
+  now?: () => number;
+}
+
 /** Copies the database and media into a new folder while servers carry on. Returns the keys of files that the site has lost. */
-export async function backUp(settings: Settings, log: Logger, folder: string) {
+export async function backUp(
+  settings: Settings,
+  log: Logger,
+  folder: string,
+  { now = Date.now, ...options }: BackupOptions = {},
+) {
   if (!settings.databaseUrl && !existsSync(sqliteFileIn(settings.dataDir))) {
     throw new Error(
       `There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL as for the server.`,
@@ -81,27 +77,31 @@ export async function backUp(settings: Settings, log: Logger, folder: string) {
     throw new Error(`${folder} is not empty. Name a new folder for each backup.`);
   }
   await mkdir(folder, { recursive: true, mode: 0o700 });
+  const unfinished = `${manifestFileIn(folder)}.part`;
+  await writeFile(unfinished, '');
   const storage = openStorage(settings);
   const databaseFile = sqliteFileIn(folder);
   const media: Manifest['media'] = {};
 
   // Media is copied before the snapshot, for files removed after it, and again afterwards, for files added meanwhile.
   // One that came and went between the two is found missing, and a later snapshot no longer needs it.
-  await copyNewMedia(storage, folder, media);
+  await copyNewMedia(storage, folder, media, options);
   let takenAt: string;
   let lost: string[];
   let snapshots = 0;
   do {
-    takenAt = new Date().toISOString();
+    takenAt = toIso(now());
     await snapshotDatabase(settings, log, databaseFile);
-    await copyNewMedia(storage, folder, media);
+    await copyNewMedia(storage, folder, media, options);
     lost = (await mediaInUse(databaseFile)).filter((key) => !Object.hasOwn(media, key));
   } while (lost.length > 0 && ++snapshots < MOST_SNAPSHOTS);
 
   const handle = await open(databaseFile, 'r+');
   await handle.sync().finally(() => handle.close());
-  // Written last, so that a folder without it is known to be unfinished.
   const manifest: Manifest = { format: 1, takenAt, database: await checksum(databaseFile), media };
-  await writeFile(manifestFileIn(folder), JSON.stringify(manifest, null, 2), { flush: true });
+  // With `r+` this fails if the folder was cleared meanwhile, as by a server that took the backup over.
+  await writeFile(unfinished, JSON.stringify(manifest, null, 2), { flag: 'r+', flush: true });
+  // Named last, so that a folder without it is known to be unfinished.
+  await rename(unfinished, manifestFileIn(folder));
   return { manifest, lost };
 }

@@ -5,12 +5,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DAY } from '@workshop/core/time/calendar';
 import { readDemoMarker } from '../../demo/marker';
-import { openDatabase, sqliteFileIn } from '../../platform/database/open';
+import { openDatabase, sqliteFileIn, type Database } from '../../platform/database/open';
 import { readCertificate } from '../../platform/http/transport';
 import { openLog } from '../../platform/log';
 import { transportUrl } from '../../platform/mail';
 import { isLoopback, transportProblem, type Settings } from '../../platform/settings';
 import { openStorage } from '../../platform/storage';
+import { backupStatus, isOnDataDisk } from '../backup/status';
 import { findVideoTools } from '../ffmpeg/tools';
 import { missingSpeechTools } from '../voice/tools';
 
@@ -35,11 +36,16 @@ const broken = (says: string, fix: string): Finding => ({ state: 'broken', says,
 const GIGABYTE = 1e9;
 const install = (packages: string[]) => `On Debian or Ubuntu: sudo apt-get install ${packages.join(' ')}`;
 
-async function dataFolder({ dataDir }: Settings) {
-  let nearest = dataDir;
+/** The folder, or the one that it will be made in. Throws if this user cannot write there. */
+async function nearestWritable(folder: string) {
+  let nearest = folder;
   while (!existsSync(nearest)) nearest = path.dirname(nearest);
   await access(nearest, constants.W_OK | constants.X_OK);
-  const { bavail, bsize } = await statfs(nearest);
+  return nearest;
+}
+
+async function dataFolder({ dataDir }: Settings) {
+  const { bavail, bsize } = await statfs(await nearestWritable(dataDir));
   const free = (bavail * bsize) / GIGABYTE;
   const says = `${dataDir}, with ${free.toFixed(1)} GB free`;
   return free < 2
@@ -48,21 +54,42 @@ async function dataFolder({ dataDir }: Settings) {
 }
 
 /** Only reads: an older server may still be running on this database, so it is not migrated here. */
-async function database(settings: Settings) {
-  const notSetUp = broken('No dealership is set up.', 'Run: workshop-technician init');
-  if (!settings.databaseUrl && !existsSync(sqliteFileIn(settings.dataDir))) return notSetUp;
+async function ifSetUp<Result>(settings: Settings, read: (db: Database) => Promise<Result>) {
+  if (!settings.databaseUrl && !existsSync(sqliteFileIn(settings.dataDir))) return undefined;
   const db = await openDatabase(settings, openLog('silent'));
   try {
-    if (!(await db.introspection.getTables()).some(({ name }) => name === 'dealerships')) return notSetUp;
+    const tables = await db.introspection.getTables();
+    return tables.some(({ name }) => name === 'dealerships') ? await read(db) : undefined;
+  } finally {
+    await db.destroy();
+  }
+}
+
+async function database(settings: Settings) {
+  const finding = await ifSetUp(settings, async (db) => {
     if (await readDemoMarker({ db }))
       return broken('This is the demo’s data.', 'Set DATA_DIR to another folder.');
     const names = (await db.selectFrom('dealerships').select('name').execute()).map(({ name }) => name);
     return names.length
       ? ok(`${settings.databaseUrl ? 'PostgreSQL' : 'SQLite'}, for ${names.join(', ')}`)
-      : notSetUp;
-  } finally {
-    await db.destroy();
-  }
+      : undefined;
+  });
+  return finding ?? broken('No dealership is set up.', 'Run: workshop-technician init');
+}
+
+const BACKUP_ADVICE = 'Set BACKUP_DIR to a folder on another disk that this user can write to.';
+
+async function backups(settings: Settings) {
+  const { folder, kept } = settings.backups;
+  if (kept === 0)
+    return limited('Nightly backups are off.', 'Unset BACKUPS_KEPT, or take backups of your own.');
+  await nearestWritable(folder);
+  const { last, trouble } = (await ifSetUp(settings, (db) => backupStatus(db, settings, Date.now()))) ?? {};
+  const shared = isOnDataDisk(settings);
+  const when = last ? `The last was taken at ${last.takenAt}.` : 'None yet; `serve` takes one each night.';
+  const says = `${when} They go to ${folder}, ${shared ? 'on the same disk as' : 'on a different disk from'} the data.`;
+  if (trouble) return limited(`${trouble} ${says}`, 'Check that `serve` is running, and read its log.');
+  return shared ? limited(says, BACKUP_ADVICE) : ok(says);
 }
 
 async function mediaStore(settings: Settings) {
@@ -133,6 +160,7 @@ const checks: Check[] = [
     fix: 'Check DATA_DIR, or DATABASE_URL and that PostgreSQL is running.',
   },
   { subject: 'Media', run: mediaStore, fix: 'Check the S3 settings, and that the bucket exists.' },
+  { subject: 'Backups', run: backups, fix: BACKUP_ADVICE },
   { subject: 'HTTPS', run: https, fix: 'Check TLS_CERT and TLS_KEY.' },
   { subject: 'E-mail', run: mail, fix: 'Check the host, port, user and password in SMTP_URL.' },
   { subject: 'Video', run: video, fix: install(['ffmpeg']) },

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { folderStorage } from './folder';
 import type { S3Settings, Storage } from './storage';
 
-export type { ByteRange, Storage } from './storage';
+export type { ByteRange, Storage, StoredFile } from './storage';
 export { MissingFileError } from './storage';
 
 /** Opens the S3 store where one is configured, and otherwise the `media` folder of the data directory. */

@@ -42,6 +42,7 @@ export const accessTable: Record<string, Row> = {
   'POST /reads': { who: staff, body: { reads: [{ route: 'getJob', params: { id: '$job' }, tag: '' }] }, foreign: 200 },
   'PUT /dealership': { who: controller, body: { phone: '01632 960000' } },
   'GET /dealership/regions': { who: controller },
+  'GET /backups': { who: controller },
   'GET /staff': { who: controller },
   'POST /staff': { who: controller, body: { displayName: 'Ann', email: '$new@staff.example', role: 'parts', password: PASSWORD } },
   'PUT /staff/:id': { who: controller, params: ['$colleague'], body: { displayName: 'Ann' } },
