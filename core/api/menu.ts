@@ -35,7 +35,7 @@ export const labourMinutes = z
 
 const names = z.array(requiredText(60)).max(100, 'List at most 100');
 
-export const MAX_INCLUDED = 50;
+const MAX_INCLUDED = 500;
 
 export const menuItemFields = z.object({
   name: workName,
@@ -57,9 +57,14 @@ export const menuRoutes = {
   listMenuItems: route({
     method: 'GET',
     path: '/menu-items',
-    summary: 'The price menu by name: all of it, or the active items that fit a make and, if given, a model',
+    summary:
+      'The price menu by name: all of it, or the active items that fit a make and, if given, a model and a fuel',
     access: roles,
-    query: z.object({ make: z.string().max(100).optional(), model: z.string().max(100).optional() }),
+    query: z.object({
+      make: z.string().max(100).optional(),
+      model: z.string().max(100).optional(),
+      fuelType: z.string().max(40).optional(),
+    }),
     response: z.array(menuItem),
     stored: true,
     follows: 'menu',

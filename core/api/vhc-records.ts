@@ -17,6 +17,8 @@ const gauge = z.object({
   max: z.number(),
   /** Read at the inner edge, middle and outer edge, with the lowest as the value. */
   threeReadings: z.boolean(),
+  /** The item is not set until it has a reading, unless it was not checked. */
+  required: z.boolean().optional(),
 });
 export type Gauge = z.infer<typeof gauge>;
 
@@ -49,6 +51,8 @@ export const vhcItem = z.object({
   status: vhcStatus,
   /** Shown to the customer. For an item that was not checked, the reason. */
   note: z.string().nullable(),
+  /** While the item is not checked, the note that the reason took the place of. */
+  keptNote: z.string().nullable().default(null),
   value: z.number().nullable(),
   unit: z.string().nullable(),
   gauge: gauge.nullable(),

@@ -17,6 +17,7 @@ export const templateGauge = z
     recommendedBelow: limit,
     max: limit,
     threeReadings: z.boolean(),
+    required: z.boolean().optional(),
   })
   .refine((gauge) => gauge.recommendedBelow >= gauge.urgentBelow, {
     path: ['recommendedBelow'],

@@ -21,6 +21,18 @@ describe('an edit', () => {
     expect(editedItem(skipped, { status: 'urgent', note: 'Worn' }).note).toBe('Worn');
   });
 
+  test('brings back the note that the reason took the place of', () => {
+    const skipped = editedItem(tyre, { status: 'not_checked', note: 'No key' });
+    expect(editedItem(editedItem(skipped, { note: 'Too full' }), { status: 'urgent' })).toEqual(tyre);
+  });
+
+  test('keeps a good reading on approved work, which stays a finding', () => {
+    const approved = { ...tyre, quoteLines: [aLine({ decision: 'approved' })] };
+    const changes = { readings: [8, 8, 8], status: 'ok' };
+    expect(editErrors(approved, changes)).toEqual({});
+    expect(editedItem(approved, changes)).toMatchObject({ value: 8, status: 'urgent' });
+  });
+
   test.each([
     [tyre, { value: 25 }, 'value'],
     [tyre, { readings: [1, -1, 1] }, 'readings'],

@@ -43,13 +43,24 @@ export function editErrors(item: VhcItem, changes: ItemChanges): Record<string, 
 /** Spells out what an edit implies, so that each field can then be set by itself. */
 export function completeChanges(item: VhcItem, changes: ItemChanges) {
   const given = Object.entries(changes).filter(([, value]) => value !== undefined);
-  const complete: Partial<Pick<VhcItem, keyof ItemChanges>> = Object.fromEntries(given);
+  const complete: Partial<Pick<VhcItem, keyof ItemChanges | 'keptNote'>> = Object.fromEntries(given);
   if (changes.note === '') complete.note = null;
   if (changes.readings) complete.value = lowestReading(changes.readings);
   else if (changes.value !== undefined) complete.readings = null;
-  // The reason for not checking would be wrong as a note on a checked item.
-  const nowChecked = item.status === 'not_checked' && changes.status && changes.status !== 'not_checked';
-  if (nowChecked && changes.note === undefined) complete.note = null;
+  // A good reading cannot undo an approval, but it is still the reading.
+  const measured = complete.value !== undefined;
+  if (measured && complete.status && !isFinding(complete.status) && hasApprovedWork(item))
+    delete complete.status;
+
+  // The reason for not checking stands in for the note, and would be wrong on a checked item.
+  const [wasSkipped, isSkipped] = [item.status, complete.status ?? item.status].map(
+    (status) => status === 'not_checked',
+  );
+  if (isSkipped && !wasSkipped) complete.keptNote = item.note;
+  if (wasSkipped && !isSkipped) {
+    complete.keptNote = null;
+    if (changes.note === undefined) complete.note = item.keptNote;
+  }
   return complete;
 }
 
@@ -57,10 +68,6 @@ export const editedItem = (item: VhcItem, changes: ItemChanges): VhcItem => ({
   ...item,
   ...completeChanges(item, changes),
 });
-
-/** "Rest OK" changes only what is still unset, and its undo only what is still OK. */
-export const restOkStep = (undo = false) =>
-  undo ? ({ from: 'ok', to: 'unset' } as const) : ({ from: 'unset', to: 'ok' } as const);
 
 export const withLines = (item: VhcItem, quoteLines: QuoteLine[]): VhcItem => ({
   ...item,
@@ -76,6 +83,7 @@ export const oneOffItem = (id: string, jobId: string, { label, status, note }: N
   label,
   status,
   note: note || null,
+  keptNote: null,
   value: null,
   unit: null,
   gauge: null,

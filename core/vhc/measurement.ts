@@ -1,4 +1,5 @@
 import type { Gauge, VhcItem, VhcStatus } from '../api/vhc-records';
+import { statusWords } from './findings';
 
 export const readingNames = ['Inner', 'Middle', 'Outer'] as const;
 
@@ -35,6 +36,25 @@ export function suggestedStatus(value: number | null, gauge: Gauge | null) {
   if (value === null || !gauge) return null;
   if (value < gauge.urgentBelow) return 'urgent';
   return value < gauge.recommendedBelow ? 'recommended' : 'ok';
+}
+
+type Measured = Pick<VhcItem, 'value' | 'gauge'>;
+
+export const lacksReading = ({
+  status,
+  value,
+  gauge,
+}: Pick<VhcItem, 'status'> & Partial<Measured>): boolean =>
+  gauge?.required === true && value === null && status !== 'not_checked';
+
+/** Why only a tap on the item itself can make it OK, or null when nothing speaks against it. */
+export function doubtAbout(item: Measured & Pick<VhcItem, 'status' | 'readings'>): string | null {
+  const { value, gauge, readings, status } = item;
+  if (lacksReading(item)) return 'Its reading is required';
+  const suggested = suggestedStatus(value, gauge);
+  if (value === null || !suggested) return null;
+  if (suggested !== 'ok') return `${readingText(value)} ${gauge?.unit} suggests ${statusWords[suggested]}`;
+  return status === 'unset' && readings?.includes(null) ? 'A reading is missing' : null;
 }
 
 const gravity: Record<VhcStatus, number> = { unset: 0, not_checked: 0, ok: 1, recommended: 2, urgent: 3 };

@@ -1,19 +1,30 @@
 import type { Role } from '../api/route';
 import type { VhcItem, VhcReport } from '../api/vhc-records';
+import { lacksReading } from './measurement';
 
 type State = VhcReport['state'];
 
 export const SET_ALL_ITEMS = 'Set all items';
 
-export const allSet = (items: readonly Pick<VhcItem, 'status'>[]): boolean =>
-  items.every((item) => item.status !== 'unset');
+type Checked = Pick<VhcItem, 'status'> & Partial<Pick<VhcItem, 'label' | 'value' | 'gauge'>>;
+
+export const isSet = (item: Checked): boolean => item.status !== 'unset' && !lacksReading(item);
+
+export const allSet = (items: readonly Checked[]): boolean => items.every(isSet);
+
+/** What must be done before the health check can go anywhere, or null when it is finished. */
+export function stillToDo(items: readonly Checked[]): string | null {
+  if (items.some(({ status }) => status === 'unset')) return SET_ALL_ITEMS;
+  const unmeasured = items.find(lacksReading);
+  return unmeasured ? `Enter the reading for ${unmeasured.label}` : null;
+}
 
 /** Before it is sent, a report can be handed over, sent back and reviewed. */
 export const isUnsent = (state: State): boolean =>
   state === 'draft' || state === 'ready' || state === 'reviewed';
 
 interface SendCheck {
-  items: readonly Pick<VhcItem, 'status'>[];
+  items: readonly Checked[];
   state: State;
   role: Role;
   requireReview: boolean;
@@ -24,7 +35,8 @@ export const needsReview = ({ state, role, requireReview }: Omit<SendCheck, 'ite
 
 /** Why this person cannot send the report yet, or null when they can. */
 export function sendBlocker(check: SendCheck): string | null {
-  if (!allSet(check.items)) return SET_ALL_ITEMS;
+  const unfinished = stillToDo(check.items);
+  if (unfinished) return unfinished;
   if (!needsReview(check)) return null;
   return check.role === 'controller' ? 'Mark it reviewed first' : 'A controller must review it first';
 }

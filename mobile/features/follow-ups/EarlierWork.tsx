@@ -3,7 +3,7 @@ import type { Job } from '@workshop/core/api/jobs';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { isSameItem, requote } from '@workshop/core/report/follow-ups';
-import { fitsVehicle } from '@workshop/core/quote/menu';
+import { menuFor } from '@workshop/core/quote/fitment';
 import { priceMenuItem } from '@workshop/core/quote/lines';
 import { linesTotal, offeredLines } from '@workshop/core/vhc/findings';
 import { useState } from 'react';
@@ -30,7 +30,7 @@ function EarlierCard({
   const menu = useServerData('listMenuItems', {}).data;
   const quoteAgain = useQuoteAgain(job.id);
   const [busy, setBusy] = useState(false);
-  const today = menu && requote(earlier, menu.filter((each) => each.active).filter(fitsVehicle(job.vehicle)));
+  const today = menu && requote(earlier, menuFor(job.vehicle, menu));
   if (!today) return null;
 
   const price = money(linesTotal(today.priced.map((work) => priceMenuItem(work, dealership))));

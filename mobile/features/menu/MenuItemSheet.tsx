@@ -1,7 +1,7 @@
 import { menuItemFields, type MenuItem, type MenuItemFields } from '@workshop/core/api/menu';
 import { chargeFor, toMinor } from '@workshop/core/quote/money';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
   Button,
@@ -18,6 +18,8 @@ import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { typedList, typedMinutes, typedMoney } from '../quote/typedFields';
 import { useMoney } from '../../contexts/useMoney';
+import { FuelsField } from '../vhc/FuelsField';
+import { IncludesField } from './IncludesField';
 
 const pricedItem = menuItemFields.extend({
   makes: typedList(/[,;]/, menuItemFields.shape.makes),
@@ -49,6 +51,9 @@ export function MenuItemSheet({ item, onClose }: { item?: MenuItem; onClose: () 
     name: item?.name ?? '',
     makes: item?.makes.join(', ') ?? '',
     models: item?.models.join(', ') ?? '',
+    fuels: item?.fuels ?? [],
+    includes: item?.includes ?? [],
+    oncePerJob: item?.oncePerJob ?? false,
     labourMinutes: String(item?.labourMinutes ?? ''),
     partsPrice: priced?.partsPrice ?? '',
     labourPrice: priced?.labourPrice ?? '',
@@ -66,6 +71,8 @@ export function MenuItemSheet({ item, onClose }: { item?: MenuItem; onClose: () 
     },
   );
 
+  const { field: fuels } = useController({ control, name: 'fuels' });
+  const { field: includes } = useController({ control, name: 'includes' });
   const [parts, labour, outsideVat, onRequest] = useWatch({
     control,
     name: ['partsPrice', 'labourPrice', 'outsideVat', 'priceOnRequest'],
@@ -124,7 +131,19 @@ export function MenuItemSheet({ item, onClose }: { item?: MenuItem; onClose: () 
         hint="Separate with commas. Leave empty for every make."
       />
       <FormText control={control} name="models" label="Models" hint="Leave empty for every model." />
+      <FuelsField
+        hint="With none ticked it fits every vehicle, but engine work is not suggested for an electric car."
+        value={fuels.value}
+        onChange={fuels.onChange}
+      />
+      <IncludesField itemId={id} value={includes.value} onChange={includes.onChange} />
       <Stack gap="none">
+        <FormSwitch
+          control={control}
+          name="oncePerJob"
+          label="Once per job"
+          detail="Charged once, however many findings offer it"
+        />
         <FormSwitch control={control} name="outsideVat" label="Outside VAT" detail="Such as an MOT fee" />
         <FormSwitch
           control={control}

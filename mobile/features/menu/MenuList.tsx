@@ -10,8 +10,7 @@ import { useProfile } from '../../contexts/serverData';
 import { space } from '../../styles';
 import { dotted } from '@workshop/core/jobs/words';
 import { useMoney } from '../../contexts/useMoney';
-
-const fitment = ({ makes, models }: MenuItem) => dotted(makes.join(', ') || 'Every make', models.join(', '));
+import { fitmentWords } from './fitmentWords';
 
 type Listed = { item: MenuItem; name: string };
 type OnOpen = (item: MenuItem) => void;
@@ -54,7 +53,12 @@ function SearchedMenu({ index, onOpen }: { index: MenuIndex<Listed>; onOpen: OnO
       renderItem={({ item: { item } }) => (
         <ListRow
           title={item.name}
-          detail={`${item.labourMinutes} min · ${fitment(item)}`}
+          detail={dotted(
+            `${item.labourMinutes} min`,
+            fitmentWords(item),
+            item.oncePerJob && 'Once per job',
+            item.includes.length > 0 && 'Includes other work',
+          )}
           onPress={() => onOpen(item)}
           right={
             item.active ? (

@@ -54,7 +54,7 @@ export function MenuSheet({ job: { vehicle }, item, items, similar }: Props) {
       }
     >
       <Loaded query={menu}>
-        {(index) => <WorkList {...{ index, store, item, similar, onPick }} make={vehicle.make} />}
+        {(index) => <WorkList {...{ index, store, item, similar, vehicle, onPick }} />}
       </Loaded>
     </Sheet>
   );

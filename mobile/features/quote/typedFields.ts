@@ -2,18 +2,20 @@ import { money } from '@workshop/core/api/fields';
 import { labourMinutes } from '@workshop/core/api/menu';
 import { z } from 'zod';
 
-/** An amount as people type it: `£1,118.50`, or `12,50` from a keypad that has only a comma. */
+/** An amount as people type it: `£1,118.50`, `.50`, or `12,50` from a keypad that has only a comma. */
 export const typedMoney = z
   .string()
   .transform((text) => {
     const bare = text.trim().replace(/^[£€$]\s*/, '');
-    return /^\d{1,3}(,\d{3})+(\.\d*)?$/.test(bare) ? bare.replaceAll(',', '') : bare.replace(',', '.');
+    const grouped = /^\d{1,3}(,\d{3})+(\.\d*)?$/.test(bare);
+    const decimal = grouped ? bare.replaceAll(',', '') : bare.replace(',', '.');
+    return decimal.replace(/^\.(?=\d)/, '0.').replace(/^(\d+)\.$/, '$1');
   })
   .pipe(money);
 
 export const typedNumber = z.string().transform((text) => {
   const decimal = text.trim().replace(',', '.');
-  return /^-?\d*\.?\d+$/.test(decimal) && !/,\d{3}/.test(text) ? Number(decimal) : NaN;
+  return /^-?(\d+\.?\d*|\.\d+)$/.test(decimal) && !/,\d{3}/.test(text) ? Number(decimal) : NaN;
 });
 
 export const typedMinutes = typedNumber.pipe(labourMinutes);

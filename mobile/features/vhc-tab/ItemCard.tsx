@@ -1,6 +1,7 @@
 import type { VhcItem, VhcStatus } from '@workshop/core/api/vhc-records';
 import { isFinding, statusWords } from '@workshop/core/vhc/findings';
 import { editErrors } from '@workshop/core/vhc/edits';
+import { lacksReading } from '@workshop/core/vhc/measurement';
 import { View } from 'react-native';
 import { Badge, Card, Icon, IconButton, Row, Segmented, Text, toast, Touchable } from '../../components';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
@@ -69,7 +70,7 @@ export function ItemCard({ item, pointedOut }: Props) {
         <Text
           role={readings.error ? 'alert' : undefined}
           variant="small"
-          tone={readings.error ? 'urgent' : 'quiet'}
+          tone={readings.error || (status !== 'unset' && lacksReading(item)) ? 'urgent' : 'quiet'}
           style={!gauge?.threeReadings && styles.underField}
         >
           {hint}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Vhc } from '@workshop/core/api/vhc-records';
 import { stageOf } from '@workshop/core/report/progress';
-import { SET_ALL_ITEMS } from '@workshop/core/vhc/review';
+import { isSet, SET_ALL_ITEMS } from '@workshop/core/vhc/review';
 import { quotedTotals } from '@workshop/core/vhc/findings';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Footer, Row, Text, Touchable, useKeyboardShown } from '../../components';
@@ -30,7 +30,7 @@ export function VhcFooter({ vhc }: { vhc: Vhc }) {
   const { report, items } = vhc;
   const sending = isUnderWay(report, queued);
   const step = sending ? 'nothing' : nextStep(vhc, user.role, dealership.requireReview);
-  const unset = items.filter(({ status }) => status === 'unset');
+  const unset = items.filter((item) => !isSet(item));
   const inReview = report.state === 'ready' || report.state === 'reviewed';
   const controller = user.role === 'controller';
   return (

@@ -1,5 +1,5 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { readingText, suggestedStatus } from '@workshop/core/vhc/measurement';
+import { lacksReading, readingText, suggestedStatus } from '@workshop/core/vhc/measurement';
 import { briefDay } from '@workshop/core/report/words';
 import { statusWords } from '@workshop/core/vhc/findings';
 
@@ -11,6 +11,7 @@ export const lastVisitWords = ({ lastVisit, unit }: VhcItem) =>
 
 /** Which of a tyre's readings counts, and what the reading suggests where the technician has overruled it. */
 export function measurementWords(item: VhcItem): string | null {
+  if (lacksReading(item)) return 'A reading is required';
   const suggested = suggestedStatus(item.value, item.gauge);
   if (!suggested) return null;
   if (suggested !== item.status) return `${measured(item)} suggests ${statusWords[suggested]}`;

@@ -4,26 +4,35 @@ import { parseReading, readingText, statusAfterMeasuring } from '@workshop/core/
 import { editedItem } from '@workshop/core/vhc/edits';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
-
-type Typed = Record<number, string>;
+import { setUnread, useUnreadReadings, type Typed } from '../vhc/unreadReadings';
 
 const storedReadings = (item: VhcItem, gauge: Gauge) =>
   gauge.threeReadings ? (item.readings ?? [null, null, null]) : [item.value];
 
-/** The edit that the typed fields amount to. A field that cannot be read keeps its stored value. */
+/**
+ * The edit that the typed fields amount to. A field that cannot be read keeps its stored value, and since
+ * it may be the worst reading, the item is not OK until the technician says so.
+ */
 function changesFor(item: VhcItem, typed: Typed): ItemChanges | undefined {
   const { gauge } = item;
   if (!gauge) return undefined;
   const stored = storedReadings(item, gauge);
-  const readings = stored.map((value, index) => {
+  const parsed = stored.map((value, index) => {
     const text = typed[index];
-    const reading = text === undefined ? { value } : parseReading(text, gauge);
-    return 'value' in reading ? reading.value : value;
+    return text === undefined ? { value } : parseReading(text, gauge);
   });
-  if (readings.every((value, index) => value === stored[index])) return undefined;
-  const measured = gauge.threeReadings ? { readings } : { value: readings[0] };
-  const status = statusAfterMeasuring(item, editedItem(item, measured).value);
-  return status === item.status ? measured : { ...measured, status };
+  const readings = parsed.map((reading, index) =>
+    'value' in reading ? reading.value : (stored[index] ?? null),
+  );
+  const same = readings.every((value, index) => value === stored[index]);
+  const measured = same ? {} : gauge.threeReadings ? { readings } : { value: readings[0] };
+  const { value } = editedItem(item, measured);
+  // An item that was left unset has yet to follow its reading.
+  const suggested = statusAfterMeasuring(item.status === 'unset' ? { ...item, value: null } : item, value);
+  const doubtful = suggested === 'ok' && parsed.some((reading) => 'error' in reading);
+  const status = doubtful ? (item.status === 'ok' ? 'unset' : item.status) : suggested;
+  if (status !== item.status) return { ...measured, status };
+  return same ? undefined : measured;
 }
 
 /**
@@ -32,8 +41,8 @@ function changesFor(item: VhcItem, typed: Typed): ItemChanges | undefined {
  */
 export function useReadings(item: VhcItem, save: (changes: ItemChanges) => Promise<unknown>) {
   const { gauge } = item;
-  const [typed, setTyped] = useState<Typed>({});
-  const saved = useRef<Typed>(typed);
+  const [typed, setTyped] = useState<Typed>(() => useUnreadReadings.getState()[item.id] ?? {});
+  const typedSinceSave = useRef(false);
 
   const errorIn = (text?: string) => {
     if (!gauge || text === undefined) return undefined;
@@ -43,10 +52,10 @@ export function useReadings(item: VhcItem, save: (changes: ItemChanges) => Promi
 
   /** Saves what was typed, together with a status if one was just tapped. */
   async function commit(chosen?: ItemChanges) {
-    const measured = saved.current === typed ? undefined : changesFor(item, typed);
-    saved.current = typed;
+    const measured = typedSinceSave.current ? changesFor(item, typed) : undefined;
+    typedSinceSave.current = false;
     if ((measured || chosen) && !(await save({ ...measured, ...chosen }))) {
-      saved.current = {};
+      typedSinceSave.current = true;
       return;
     }
     const isUnsaved = ([index, text]: [string, string]) => text !== typed[Number(index)] || errorIn(text);
@@ -71,7 +80,11 @@ export function useReadings(item: VhcItem, save: (changes: ItemChanges) => Promi
   const fields = (gauge ? storedReadings(item, gauge) : []).map((value, index) => ({
     text: typed[index] ?? (value === null ? '' : readingText(value)),
     error: errorIn(typed[index]),
-    onChangeText: (text: string) => setTyped((now) => ({ ...now, [index]: text })),
+    onChangeText: (text: string) => {
+      typedSinceSave.current = true;
+      setTyped((now) => ({ ...now, [index]: text }));
+      setUnread(item.id, index, errorIn(text) && text);
+    },
   }));
   return { fields, commit, error: fields.find((field) => field.error)?.error };
 }

@@ -1,6 +1,6 @@
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { groupsOf } from '@workshop/core/vhc/findings';
-import { allSet } from '@workshop/core/vhc/review';
+import { allSet, isSet } from '@workshop/core/vhc/review';
 import { useStableParts } from '../../contexts/useStableParts';
 import { headingKey } from '../vhc/listPlaces';
 import type { ListState } from '../vhc/listState';
@@ -38,9 +38,12 @@ function rowsOfGroup(name: string, members: VhcItem[], state: ListState): Row[] 
   };
   const rows = members.map((item): ItemRow => ({
     key: item.id,
-    kind: item.status !== 'ok' || state.heldOpen.some(({ id }) => id === item.id) ? 'card' : 'line',
+    kind:
+      item.status !== 'ok' || !isSet(item) || state.heldOpen.some(({ id }) => id === item.id)
+        ? 'card'
+        : 'line',
     item,
-    pointedOut: item.id === state.pointedOut && item.status === 'unset',
+    pointedOut: item.id === state.pointedOut && !isSet(item),
   }));
   return [heading, ...rows.filter(({ kind }) => kind === 'card' || !folded)];
 }

@@ -20,7 +20,11 @@ import { TemplateItemSheet } from './TemplateItemSheet';
 
 function describe({ gauge, fuels }: TemplateItem) {
   const limits = gauge && `Limits ${gauge.urgentBelow} and ${gauge.recommendedBelow} ${gauge.unit}`;
-  return dotted(limits, fuels.length > 0 && `Only ${fuels.join(', ')}`);
+  return dotted(
+    limits,
+    gauge?.required && 'Reading required',
+    fuels.length > 0 && `Only ${fuels.join(', ')}`,
+  );
 }
 
 /** Each change is saved as it is made. */

@@ -1,25 +1,8 @@
-import { fuels, type Fuel, type TemplateItem } from '@workshop/core/api/vhc-template';
+import type { TemplateItem } from '@workshop/core/api/vhc-template';
 import { useController, useWatch } from 'react-hook-form';
-import {
-  Button,
-  CheckRow,
-  confirm,
-  Field,
-  FormSwitch,
-  FormText,
-  Notice,
-  Row,
-  Sheet,
-  useSchemaForm,
-} from '../../components';
+import { Button, confirm, FormSwitch, FormText, Notice, Row, Sheet, useSchemaForm } from '../../components';
+import { FuelsField } from '../vhc/FuelsField';
 import { templateForm, toForm } from './templateForm';
-
-const fuelWords: Record<Fuel, string> = {
-  petrol: 'Petrol',
-  diesel: 'Diesel',
-  hybrid: 'Hybrid',
-  electric: 'Electric',
-};
 
 interface Props {
   item: TemplateItem;
@@ -86,6 +69,12 @@ export function TemplateItemSheet({ item, busy, onSave, onRemove, onClose }: Pro
             name="gauge.threeReadings"
             label="Three readings"
             detail="Inner, middle and outer; the lowest counts"
+          />
+          <FormSwitch
+            control={control}
+            name="gauge.required"
+            label="Reading required"
+            detail="Rest OK skips it, and the check cannot be sent without it"
             last
           />
         </>
@@ -104,18 +93,7 @@ export function TemplateItemSheet({ item, busy, onSave, onRemove, onClose }: Pro
         hint="Words from the names of menu items, best first, such as: front pads, brake pads"
         autoCapitalize="none"
       />
-      <Field label="Only for these fuels" hint="Tick none for every vehicle.">
-        {fuels.map((fuel) => (
-          <CheckRow
-            key={fuel}
-            label={fuelWords[fuel]}
-            value={only.value.includes(fuel)}
-            onChange={(ticked) =>
-              only.onChange(fuels.filter((each) => (each === fuel ? ticked : only.value.includes(each))))
-            }
-          />
-        ))}
-      </Field>
+      <FuelsField hint="Tick none for every vehicle." value={only.value} onChange={only.onChange} />
       {onRemove && (
         <Button
           variant="plain"

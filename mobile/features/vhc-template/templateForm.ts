@@ -9,6 +9,7 @@ const typedGauge = z
     recommendedBelow: typedNumber,
     max: typedNumber,
     threeReadings: z.boolean(),
+    required: z.boolean().optional(),
   })
   .pipe(templateGauge);
 
@@ -44,5 +45,6 @@ export const toForm = ({
     recommendedBelow: String(gauge?.recommendedBelow ?? ''),
     max: String(gauge?.max ?? ''),
     threeReadings: gauge?.threeReadings ?? false,
+    required: gauge?.required ?? false,
   },
 });

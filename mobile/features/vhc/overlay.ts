@@ -3,7 +3,8 @@ import { quoteLine, type Vhc, type VhcItem, type VhcReport } from '@workshop/cor
 import { changedLine } from '@workshop/core/quote/changes';
 import { newLine } from '@workshop/core/quote/lines';
 import { allSet, stateAfterEdit } from '@workshop/core/vhc/review';
-import { editedItem, isVisibleEdit, oneOffItem, restOkStep, withLines } from '@workshop/core/vhc/edits';
+import { editedItem, isVisibleEdit, oneOffItem, withLines } from '@workshop/core/vhc/edits';
+import { restOkStep } from '@workshop/core/vhc/rest-ok';
 import type { Overlay } from '../../services/snapshots/snapshot';
 
 function withReport(vhc: Vhc, changes: Partial<VhcReport>): Vhc {
@@ -36,12 +37,8 @@ export const vhcOverlay: Overlay<'getVhc'> = {
     ),
 
   markRestOk(vhc, { input: { body } }) {
-    const { from, to } = restOkStep(body.undo);
-    return changeItems(
-      vhc,
-      (item) => item.status === from && body.itemIds.includes(item.id),
-      (item) => ({ ...item, status: to }),
-    );
+    const { applies, to } = restOkStep(body.itemIds, body.undo);
+    return changeItems(vhc, applies, (item) => ({ ...item, status: to }));
   },
 
   addFinding: (vhc, { input: { params, body } }) =>

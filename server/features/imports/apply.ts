@@ -3,7 +3,7 @@ import type { Dealership } from '@workshop/core/api/accounts';
 import type { ImportKind, ImportResult } from '@workshop/core/api/imports';
 import type { Services } from '../../platform/services';
 import { transact, type Work } from '../../platform/work';
-import { examiner, keyReader, type Candidate } from './examine';
+import { examiner, keyReader, lookAhead, type Candidate } from './examine';
 import { Problem, type Entry, type Fields, type Importer, type Outcome } from './kind';
 import { kinds } from './kinds';
 import { changesSince, lockSubject, recall, remember } from './memory';
@@ -36,6 +36,8 @@ export async function applyTable(
   const reading = { fields: kind.fields, columns: table.columns, context, importer };
   const tally = new Tally(kind.fields, table);
   const examine = examiner(reading, tally);
+
+  await lookAhead(reading, table);
 
   let rowsDone = 0;
   for await (const batch of recordBatches(table, kind.batchRows, keyReader(reading))) {

@@ -1,8 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CellContext } from './cells/cell';
 import { Problem, type Fields, type Importer, type Keyed, type Note, type Part } from './kind';
 import type { RecordRows } from './records';
 import { missing, rowReader } from './rows';
-import type { Column, NumberedRow } from './table/table';
+import { rowsOf, type Column, type NumberedRow, type Table } from './table/table';
 import type { Tally } from './tally';
 
 /** Keeps one record's transaction short. */
@@ -24,22 +25,43 @@ interface Reading {
   importer: Importer<Fields, object>;
 }
 
-/** Reads only the cells that name a row's record, so that a row with a fault elsewhere is still known as part of it. */
-export function keyReader({ fields, columns, context, importer }: Reading) {
-  const { merging } = importer;
-  if (!merging) return undefined;
+/** Reads only these fields, so that a fault elsewhere in a row does not hide them. */
+function partReader({ fields, columns, context }: Reading, by: string[]) {
   const keyColumns = columns.map(({ heading, field }) => ({
     heading,
-    field: field && merging.by.includes(field) ? field : null,
+    field: field && by.includes(field) ? field : null,
   }));
   const read = rowReader(fields, keyColumns, context);
   const width = columns.findLastIndex(({ heading }) => heading !== '') + 1;
   return (cells: NumberedRow[1]) => {
     const reading = read(cells.slice(0, width));
-    if ('problems' in reading) return undefined;
-    const record = importer.identify(reading.row, () => undefined, []);
-    return record instanceof Problem ? undefined : record.key;
+    return 'problems' in reading ? undefined : reading.row;
   };
+}
+
+/** Finds which record a row is part of, for a kind that merges rows. */
+export function keyReader(reading: Reading) {
+  const { importer } = reading;
+  if (!importer.merging) return undefined;
+  const read = partReader(reading, importer.merging.by);
+  return (cells: NumberedRow[1]) => {
+    const row = read(cells);
+    const record = row && importer.identify(row, () => undefined, []);
+    return record instanceof Problem ? undefined : record?.key;
+  };
+}
+
+export async function lookAhead(reading: Reading, table: Table) {
+  const { lookingAhead } = reading.importer;
+  if (!lookingAhead || !reading.columns.some(({ field }) => field === lookingAhead.column)) return;
+  const read = partReader(reading, lookingAhead.by);
+  for (const page of table.pages) {
+    for (const [, cells] of rowsOf(page)) {
+      const row = read(cells);
+      if (row) lookingAhead.see(row);
+    }
+    await nextTurn();
+  }
 }
 
 /** Where rows are not merged, the first for a record counts. Taking the last would make each repeat of the file a change. */

@@ -83,6 +83,8 @@ export interface Importer<Of extends Fields, Values> {
     by: string[];
     merge(parts: [Part<Values>, ...Part<Values>[]]): Values | Problem;
   };
+  /** For a `column` that names other rows: `see` is first shown every row of the file, with only the fields `by`. */
+  lookingAhead?: { column: string; by: string[]; see(row: Row<Of>): void };
   /** Returns an outcome for each entry, in order. */
   save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]>;
 }

@@ -2,6 +2,7 @@ import { allSet, stateAfterEdit } from '@workshop/core/vhc/review';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { reconcileReports } from '../reports/after-edit';
+import { loadItems } from '../vhc/queries';
 
 /** Call after any change that the customer would see: to an item, its lines or its photos. The job must be locked. */
 export async function vhcEdited(work: Work, job: JobRow) {
@@ -13,7 +14,7 @@ export async function vhcEdited(work: Work, job: JobRow) {
     .where('state', 'in', ['ready', 'reviewed'])
     .executeTakeFirst();
   if (report) {
-    const items = await db.selectFrom('vhcItems').select('status').where('jobId', '=', job.id).execute();
+    const items = await loadItems(db, job.id);
     const state = stateAfterEdit(report.state, allSet(items));
     await db.updateTable('vhcReports').set({ state }).where('id', '=', report.id).execute();
   }

@@ -140,3 +140,65 @@ test("a template edited before a colleague's save is refused, and does not undo 
   await expect(save(items.slice(1))).rejects.toMatchObject({ status: 409, code: 'template_changed' });
   expect(await controller.call('getVhcTemplate')).toEqual({ items: items.slice(0, 2), version: version + 1 });
 });
+
+test('"Rest OK" skips a reading that is low or incomplete', async ({ tech }) => {
+  const job = await inspect(tech, '1042');
+  await job.edit(TYRE, { readings: [null, 4, 5] });
+  await job.edit(PADS, { value: 1.2 });
+  await job.edit('Rear brake pads', { value: 9 });
+  await job.restOk();
+  const { items } = await job.vhc();
+  expect(items.filter(({ status }) => status !== 'ok').map(({ label }) => label)).toEqual([TYRE, PADS]);
+});
+
+test('a note outlasts "Not checked"', async ({ tech }) => {
+  const job = await inspect(tech, '1042');
+  await job.edit(PADS, { status: 'urgent', note: 'Worn' });
+  await job.edit(PADS, { status: 'not_checked', note: 'No key' });
+  await job.edit(PADS, { status: 'recommended' });
+  expect((await job.item(PADS)).note).toBe('Worn');
+});
+
+test('a required reading holds the health check until it is taken, or the item is not checked', async ({
+  tech,
+  controller,
+}) => {
+  const { items } = await controller.call('getVhcTemplate');
+  for (const { label, gauge } of items) if (label === PADS || label === TYRE) gauge.required = true;
+  await controller.call('saveVhcTemplate', { body: { items } });
+  const job = await inspect(tech, '1042');
+  const params = { id: (await job.vhc()).report.id };
+  await job.restOk();
+  expect((await job.item(PADS)).status).toBe('unset');
+
+  await job.edit(TYRE, { status: 'not_checked', note: 'No key' });
+  await job.edit(PADS, { status: 'ok' });
+  for (const route of ['handOverVhc', 'sendReport'])
+    await expect(tech.call(route, { params, body: {} })).rejects.toThrow(`Enter the reading for ${PADS}`);
+  await job.edit(PADS, { value: 8 });
+  expect((await tech.call('sendReport', { params, body: {} })).state).toBe('sent');
+});
+
+test('what a phone recorded on items that the template has since dropped is kept, and sent', async ({
+  tech,
+  controller,
+}) => {
+  const job = await inspect(tech, '1042');
+  const [onPhone, other] = [await job.vhc(), await inspect(tech, '1043')];
+  const { id } = await job.item(PADS);
+  const otherPads = await other.item(PADS);
+  const { items } = await controller.call('getVhcTemplate');
+  const save = (kept) => controller.call('saveVhcTemplate', { body: { items: kept } });
+  await save(items.filter(({ group }) => group !== 'Brakes'));
+  expect((await job.vhc()).items).toHaveLength(25);
+
+  await tech.call('updateVhcItem', { params: { id }, body: { status: 'urgent', value: 2 } });
+  await job.quote(PADS, 'Front brake pads, fitted');
+  await job.restOk({ itemIds: onPhone.items.map((item) => item.id) });
+  const sent = await tech.call('sendReport', { params: { id: onPhone.report.id }, body: {} });
+  expect(sent.findings).toMatchObject([{ label: PADS, lines: [{ priceTotal: '189.00' }] }]);
+  expect((await job.vhc()).items).toHaveLength(30);
+
+  await save(items);
+  expect((await other.item(PADS)).id).toBe(otherPads.id);
+});

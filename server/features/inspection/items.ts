@@ -8,9 +8,9 @@ import {
   editErrors,
   isVisibleEdit,
   ONE_OFF_GROUP,
-  restOkStep,
 } from '@workshop/core/vhc/edits';
 import { isFinding } from '@workshop/core/vhc/findings';
+import { restOkStep } from '@workshop/core/vhc/rest-ok';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
@@ -19,15 +19,17 @@ import type { VhcItemRow } from '../../platform/tables/vhc';
 import { lockJob } from '../jobs/access';
 import { worksOn } from '../jobs/technicians';
 import { vhcEdited } from './edited';
-import { loadItem } from '../vhc/queries';
+import { jobIdOfItem, restoreItems } from '../vhc/dropped-items';
+import { loadItem, loadItems } from '../vhc/queries';
 
 const MAX_ONE_OFFS = 50;
 
 /** Locks the item's job, and only then reads the item. */
 export async function lockItem(work: UserWork, id: string) {
-  const found = await work.db.selectFrom('vhcItems').select('jobId').where('id', '=', id).executeTakeFirst();
-  if (!found) throw notFound('That item');
-  const job = await lockJob(work, found.jobId);
+  const jobId = await jobIdOfItem(work.db, id);
+  if (!jobId) throw notFound('That item');
+  const job = await lockJob(work, jobId);
+  await restoreItems(work.db, jobId, [id]);
   return { job, ...(await loadItem(work.db, id)) };
 }
 
@@ -72,15 +74,16 @@ export async function updateItem(work: UserWork, id: string, asked: ItemChanges)
 /** It records no tap time, so a status that someone chose for one item beats it in whichever order they arrive. */
 export async function markRestOk(work: UserWork, jobId: string, itemIds: string[], undo?: boolean) {
   const job = await lockJob(work, jobId);
-  const { from, to } = restOkStep(undo);
+  await restoreItems(work.db, jobId, itemIds);
+  const { applies, to } = restOkStep(itemIds, undo);
+  const wanted = new Set((await loadItems(work.db, jobId)).filter(applies).map(({ id }) => id));
   const rows = await work.db
     .selectFrom('vhcItems')
     .select(['id', 'taps'])
     .where('jobId', '=', jobId)
-    .where('status', '=', from)
     .execute();
   const ids = rows
-    .filter((row) => itemIds.includes(row.id) && (tapsOf(row).status ?? 0) <= work.tappedAt)
+    .filter((row) => wanted.has(row.id) && (tapsOf(row).status ?? 0) <= work.tappedAt)
     .map(({ id }) => id);
   if (ids.length === 0) return;
   await work.db

@@ -5,7 +5,7 @@ import { toIso } from '@workshop/core/time/calendar';
 import { toDecimal } from '@workshop/core/quote/money';
 import { quotedFrom } from '@workshop/core/quote/pricing';
 import { buildOffer, revisionOf } from '@workshop/core/report/offer';
-import { allSet, SET_ALL_ITEMS } from '@workshop/core/vhc/review';
+import { stillToDo } from '@workshop/core/vhc/review';
 import { openPriceRequests } from '@workshop/core/vhc/findings';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict, notFound } from '../../platform/refusals';
@@ -42,7 +42,8 @@ async function move(work: Work, report: VhcReport, to: Move): Promise<VhcReport>
 }
 
 function requireAllSet({ items }: Vhc) {
-  if (!allSet(items)) throw conflict('items_unset', SET_ALL_ITEMS);
+  const unfinished = stillToDo(items);
+  if (unfinished) throw conflict('items_unset', unfinished);
 }
 
 export async function handOver(work: UserWork, reportId: string): Promise<VhcReport> {

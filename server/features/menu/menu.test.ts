@@ -8,6 +8,8 @@ test('the menu is filtered by make, and by model where an item names models', as
   expect(await names({ make: 'Ford' })).not.toContain('Run-flat tyre, fitted');
   expect(await names({ make: 'Ford', model: 'Focus' })).toContain('Wet timing belt, 1.0 EcoBoost');
   expect(await names({ make: 'Ford', model: 'Kuga' })).not.toContain('Wet timing belt, 1.0 EcoBoost');
+  expect(await names({ make: 'Kia', fuelType: 'Petrol' })).toContain('Oil and filter change');
+  expect(await names({ make: 'Kia', fuelType: 'Electric' })).not.toContain('Oil and filter change');
 });
 
 test('a controller makes, changes and retires an item, in their own dealership only', async ({

@@ -48,16 +48,29 @@ export async function listMenu(work: Work): Promise<MenuItem[]> {
   return rows.map(toMenuItem).sort((a, b) => byName.compare(a.name, b.name));
 }
 
-export async function findMenuItem(work: Work, id: string): Promise<MenuItem> {
+async function findMenuItem(work: Work, id: string): Promise<MenuItem> {
   const row = await ourMenu(work).where('id', '=', id).executeTakeFirst();
   if (!row) throw notFound('That menu item');
   return toMenuItem(row);
 }
 
+/** By id, what each item says that it includes. */
+export async function includesOnMenu(work: Work): Promise<Map<string, string[]>> {
+  const rows = await ourMenu(work).clearSelect().select(['id', 'includes']).execute();
+  return new Map(rows.map(({ id, includes }) => [id, fromJson(includes)]));
+}
+
+/** A menu item as it is quoted, naming all that it includes, however indirectly. */
+export async function findWork(work: Work, id: string): Promise<MenuItem> {
+  const item = await findMenuItem(work, id);
+  if (item.includes.length === 0) return item;
+  return { ...item, includes: allIncluded(item.includes, await includesOnMenu(work)) };
+}
+
 async function checkIncludes(work: Work, id: string, includes: string[]) {
-  const menu = new Map((await ourMenu(work).execute()).map((row) => [row.id, row]));
+  const menu = await includesOnMenu(work);
   if (!includes.every((each) => menu.has(each))) throw invalidField('includes', 'Choose items from the menu');
-  if (allIncluded(includes, (each) => fromJson(menu.get(each)?.includes ?? toJson([]))).includes(id)) {
+  if (allIncluded(includes, menu).includes(id)) {
     throw invalidField('includes', 'An item cannot include itself, or work that includes it');
   }
 }

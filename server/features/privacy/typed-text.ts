@@ -16,7 +16,7 @@ interface Place<Table extends keyof Tables> {
 const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   jobs: { by: 'id', text: ['description', 'noVhcReason'] },
   jobLines: { by: 'jobId', text: ['description'] },
-  vhcItems: { by: 'jobId', text: ['label', 'note', 'priceRequest'] },
+  vhcItems: { by: 'jobId', text: ['label', 'note', 'keptNote', 'priceRequest'] },
   quoteLines: { by: 'jobId', text: ['name', 'discountReason'] },
   vhcReports: { by: 'jobId', text: ['sendBackNote'] },
   offers: { by: 'jobId', json: ['content'] },

@@ -1,6 +1,6 @@
 import type { LineChanges, OneOffLine, PricedWork } from '@workshop/core/api/vhc';
 import type { QuoteLine } from '@workshop/core/api/vhc-records';
-import { fitsVehicle } from '@workshop/core/quote/menu';
+import { fitsVehicle } from '@workshop/core/quote/fitment';
 import { changedLine, lineErrors, sameTerms } from '@workshop/core/quote/changes';
 import { MOST_MONEY, toDecimal, toMinor } from '@workshop/core/quote/money';
 import { type LineRequest, newLine, priceMenuItem, priceWork } from '@workshop/core/quote/lines';
@@ -11,7 +11,7 @@ import type { UserWork } from '../../platform/http/implement';
 import { conflict, forbidden, invalidField, notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import { presentJob } from '../jobs/read';
-import { findMenuItem } from '../menu/menu';
+import { findWork } from '../menu/menu';
 import { vhcEdited } from '../inspection/edited';
 import { lockItem } from '../inspection/items';
 import { toQuoteLine } from '../vhc/queries';
@@ -134,14 +134,14 @@ export async function addLine(work: UserWork, line: NewLine, price: (job: JobRow
 
 export const quoteMenuItem = (work: UserWork, line: NewLine & { menuItemId: string }) =>
   addLine(work, line, async (job) => {
-    const menuItem = await findMenuItem(work, line.menuItemId);
+    const menuItem = await findWork(work, line.menuItemId);
     if (!menuItem.active) throw conflict('off_menu', `${menuItem.name} is no longer on the menu.`);
     if (menuItem.priceOnRequest) {
       throw conflict('price_on_request', `${menuItem.name} has no set price. Ask for a price instead.`);
     }
     const { vehicle } = await presentJob(work, job);
     if (!fitsVehicle(vehicle)(menuItem)) {
-      throw conflict('wrong_vehicle', `${menuItem.name} is not priced for this make and model.`);
+      throw conflict('wrong_vehicle', `${menuItem.name} is not priced for this make, model and fuel.`);
     }
     return priceMenuItem(menuItem, work.dealership);
   });

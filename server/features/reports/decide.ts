@@ -7,7 +7,7 @@ import { addUp, decisionError, linesTaken, type Quoted } from '@workshop/core/qu
 import { isPriced, isStillQuoted } from '@workshop/core/report/offer';
 import { isClosed } from '@workshop/core/report/progress';
 import { briefDay, methodWords, momentInWords } from '@workshop/core/report/words';
-import { allSet, SET_ALL_ITEMS } from '@workshop/core/vhc/review';
+import { stillToDo } from '@workshop/core/vhc/review';
 import { offeredLines } from '@workshop/core/vhc/findings';
 import type { z } from 'zod';
 import { toJson } from '../../platform/database/columns';
@@ -127,7 +127,8 @@ export async function recordSpokenDecision(
   const at = spoken.at ? Date.parse(spoken.at) : work.now;
   if (at > work.now) throw invalidField('at', 'That time has not come yet.');
   const items = await loadItems(work.db, job.id);
-  if (!allSet(items)) throw conflict('not_ready', SET_ALL_ITEMS);
+  const unfinished = stillToDo(items);
+  if (unfinished) throw conflict('not_ready', unfinished);
 
   const offer = currentOffer(items, subject, spoken.revision);
   const choices = toDecisions(offer, spoken.decisions);

@@ -14,6 +14,7 @@ import { mediaAdded } from './changes';
 import { mediaPresenter } from '../media/links';
 import { acceptUploads, missingField, readUpload } from '../media/receive';
 import { findRepeat, recordMedia, stageFile } from '../media/store';
+import { jobIdOfItem } from '../vhc/dropped-items';
 
 function checkedFields(data: UploadFields): UploadFields {
   if (isBranding(data.kind) && data.jobId) throw invalidField('jobId', 'Branding belongs to no job.');
@@ -24,8 +25,7 @@ function checkedFields(data: UploadFields): UploadFields {
 }
 
 async function checkItem({ db }: Work, jobId: string | null, id: string) {
-  const item = await db.selectFrom('vhcItems').select('jobId').where('id', '=', id).executeTakeFirst();
-  if (item?.jobId !== jobId) throw notFound('That health check item');
+  if ((await jobIdOfItem(db, id)) !== jobId) throw notFound('That health check item');
 }
 
 async function upload(http: FastifyRequest): Promise<Media> {

@@ -21,16 +21,15 @@ export const toQuoteLine = (row: QuoteLineRow): QuoteLine => ({
   needsParts: row.needsParts === 1,
 });
 
-/** All of a job's items come from one version of the template. */
-async function definitionsOf(db: Database, rows: VhcItemRow[]): Promise<Map<string | null, TemplateItem>> {
-  const id = rows.find((row) => row.templateId)?.templateId;
-  if (!id) return new Map();
-  const { items } = await db
-    .selectFrom('vhcTemplates')
-    .select('items')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return new Map(fromJson(items).map((item) => [item.key, item]));
+/** Each version's entries by key. An item that was dropped and put back has an older version than the rest. */
+async function definitionsOf(db: Database, rows: VhcItemRow[]) {
+  const ids = [...new Set(rows.flatMap((row) => row.templateId ?? []))];
+  const versions = ids.length
+    ? await db.selectFrom('vhcTemplates').select(['id', 'items']).where('id', 'in', ids).execute()
+    : [];
+  return new Map<string | null, Map<string | null, TemplateItem>>(
+    versions.map(({ id, items }) => [id, new Map(fromJson(items).map((item) => [item.key, item]))]),
+  );
 }
 
 /** The same vehicle's readings on earlier days, latest first. */
@@ -66,7 +65,11 @@ async function presentItems(db: Database, jobId: string, rows: VhcItemRow[]): Pr
     .orderBy('id')
     .execute();
   return rows.map((row) => {
-    const { gauge = null, readyNotes = [], workKeywords = [] } = definitions.get(row.key) ?? {};
+    const {
+      gauge = null,
+      readyNotes = [],
+      workKeywords = [],
+    } = definitions.get(row.templateId)?.get(row.key) ?? {};
     const quoteLines = lines.filter((line) => line.vhcItemId === row.id).map(toQuoteLine);
     const last = earlier.find(({ key, unit }) => key === row.key && unit === row.unit);
     return {

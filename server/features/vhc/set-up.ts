@@ -4,6 +4,7 @@ import { itemsForFuel } from '@workshop/core/vehicles/fuel';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
+import { dropItems, restoreItems } from './dropped-items';
 import { currentTemplate } from './template';
 
 /** Gives the job the template's items for its fuel. An item that is already there keeps its id, which phones hold. */
@@ -82,11 +83,7 @@ export async function refitVhcs(given: Work, only?: { vehicleId: string }) {
   for (const { id } of await candidates.orderBy('id').execute()) {
     const job = await lockJob(work, id);
     if (!(await untouchedJobs(work).where('id', '=', id).executeTakeFirst())) continue;
-    const keys = await fitItems(work, job);
-    await work.db
-      .deleteFrom('vhcItems')
-      .where('jobId', '=', id)
-      .$if(keys.length > 0, (items) => items.where('key', 'not in', keys))
-      .execute();
+    await restoreItems(work.db, id);
+    await dropItems(work.db, id, await fitItems(work, job));
   }
 }

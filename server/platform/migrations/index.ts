@@ -18,7 +18,7 @@ import { jobLines } from './015-job-lines';
 import { vehicleIdentity } from './016-vehicle-identity';
 import { plannerNames } from './017-planner-names';
 import { dmsFiles } from './018-dms-files';
-import { menuOverlaps } from './020-menu-overlaps';
+import { menuAndChecks } from './020-menu-and-checks';
 import { quoteOptions } from './019-quote-options';
 import { menuVersions } from './026-menu-versions';
 import { requiredVhcs } from './027-required-vhcs';
@@ -47,7 +47,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   plannerNames,
   dmsFiles,
   quoteOptions,
-  menuOverlaps,
+  menuAndChecks,
   menuVersions,
   requiredVhcs,
   interruptions,

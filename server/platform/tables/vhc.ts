@@ -25,6 +25,7 @@ export interface VhcTables {
     label: string;
     status: Generated<VhcStatus>;
     note: string | null;
+    keptNote: string | null;
     value: number | null;
     unit: string | null;
     readings: Json<(number | null)[]> | null;
@@ -36,6 +37,11 @@ export interface VhcTables {
     checkedBy: string | null;
     taps: Json<FieldTaps> | null;
   };
+  /** Items that left an untouched health check, which a phone with no signal may still be showing. */
+  droppedVhcItems: Pick<
+    VhcTables['vhcItems'],
+    'id' | 'jobId' | 'templateId' | 'key' | 'position' | 'group' | 'label' | 'unit'
+  >;
   quoteLines: {
     id: string;
     jobId: string;

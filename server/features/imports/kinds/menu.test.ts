@@ -72,3 +72,49 @@ test('POA is an item that cannot be quoted until it has a price', async ({ menu,
   await menu.send(itemised('93,100'));
   expect(await quote()).toMatchObject({ priceTotal: '193.00' });
 });
+
+test('an item includes others by name, wherever they stand, and a repeat changes nothing', async ({
+  menu,
+  controller,
+}) => {
+  const filler = Array.from({ length: 260 }, (_, n) => `Work ${n},1,,,`);
+  const file = [
+    'Name,Price,Includes,Once per job,Fuel',
+    'Tow bar,400,"front brake pads, fitted, Wiring kit; Unheard of",yes,Petrol / Diesel',
+    ...filler,
+    'Wiring kit,90,Tow bar,,All',
+  ].join('\n');
+  const { created, notes } = await menu.send(file);
+  expect(created).toBe(262);
+  expect(notes.join()).toMatch(
+    /Row 2, Includes: No menu item is called "Unheard of".*"Tow bar" is this item or includes it/,
+  );
+  const items = await controller.call('listMenuItems');
+  const [pads, wiring] = ['Front brake pads, fitted', 'Wiring kit'].map((name) =>
+    items.find((item) => item.name === name),
+  );
+  expect(await menu.item()).toMatchObject({
+    includes: [pads.id, wiring.id].sort(),
+    oncePerJob: true,
+    fuels: ['petrol', 'diesel'],
+  });
+  expect(wiring).toMatchObject({
+    includes: [],
+    oncePerJob: false,
+    fuels: ['petrol', 'diesel', 'hybrid', 'electric'],
+  });
+  expect(await menu.send(file)).toMatchObject({ unchanged: 262 });
+
+  await menu.send('Name,Price,Includes,Fuel\nTow bar,400,,');
+  expect(await menu.item()).toMatchObject({ includes: [], fuels: [], oncePerJob: true });
+});
+
+test('blank cells leave alone what was entered in Admin', async ({ menu, controller }) => {
+  const file = 'Name,Price,Includes,Once per job,Fuel\nTow bar,400,,,';
+  await menu.send(file);
+  const [{ id: other }] = await controller.call('listMenuItems');
+  const body = { includes: [other], oncePerJob: true, fuels: ['diesel'] };
+  await controller.call('saveMenuItem', { params: { id: (await menu.item()).id }, body });
+  await menu.send(file.replace('400', '410'));
+  expect(await menu.item()).toMatchObject(body);
+});

@@ -1,11 +1,15 @@
 import { hash } from 'node:crypto';
+import { fuels, type Fuel } from '@workshop/core/api/vhc-template';
+import { knownFuel } from '@workshop/core/vehicles/fuel';
 import { fromJson, toFlag, toJson, type Json } from '../../../platform/database/columns';
 import type { Tables } from '../../../platform/tables';
-import { plain, type CellReader } from '../cells/cell';
+import { includesOnMenu } from '../../menu/menu';
+import { CellError, plain, quoted, type CellReader } from '../cells/cell';
 import { text, yesOrNo } from '../cells/words';
 import { Problem, type Entry, type Fields, type Kind } from '../kind';
 import { into, saveAll } from './bulk';
 import { hoursField, minutesField } from './common-fields';
+import { IncludedWork } from './menu-includes';
 import { priceFields, pricingFor, type Prices } from './menu-prices';
 
 const names: CellReader<Json<string[]>> = (cell, context) => {
@@ -13,6 +17,20 @@ const names: CellReader<Json<string[]>> = (cell, context) => {
     .split(/[,;|/\n]/)
     .map((name) => name.trim());
   return toJson(list.filter((name) => !/^(\*|-|any|all( makes| models)?)?$/i.test(name)));
+};
+
+/** "All" is every fuel, which overrules what the item's name suggests. */
+const fuelNames: CellReader<Json<Fuel[]>> = (cell, context) => {
+  const named = fromJson(names(cell, context))
+    .flatMap((name) => name.split(/ (?:and|or|&) /i))
+    .map((name) => {
+      const fuel = knownFuel(name);
+      if (!fuel) throw new CellError(`${quoted(name)} is not petrol, diesel, hybrid or electric.`);
+      return fuel;
+    });
+  return toJson(
+    plain(cell) === '-' ? [] : fuels.filter((fuel) => named.length === 0 || named.includes(fuel)),
+  );
 };
 
 const fields = {
@@ -31,6 +49,12 @@ const fields = {
     strict: true,
   },
   models: { label: 'Models', read: names, headings: ['Model'], example: 'Focus, Ceed', strict: true },
+  fuels: {
+    label: 'Fuels',
+    read: fuelNames,
+    headings: ['Fuel', 'Fuel Type', 'Fuel Types'],
+    example: 'Petrol, Diesel, Hybrid, Electric',
+  },
   labourMinutes: {
     ...minutesField,
     label: 'Labour minutes',
@@ -52,14 +76,28 @@ const fields = {
     example: 'no',
     strict: true,
   },
+  includes: {
+    label: 'Includes',
+    read: text(2000),
+    headings: ['Included Items', 'Included Work'],
+    example: '-',
+  },
+  oncePerJob: {
+    label: 'Once per job',
+    read: yesOrNo,
+    headings: ['Once', 'Charge Once', 'Once Only'],
+    example: 'yes',
+  },
   active: { label: 'Active', read: yesOrNo, headings: ['Enabled', 'In Use'], example: 'yes', strict: true },
 } satisfies Fields;
 
 type MenuRow = Tables['menuItems'];
 type Details = Partial<
-  Pick<MenuRow, 'name' | 'makes' | 'models' | 'labourMinutes' | 'outsideVat' | 'active'>
+  Pick<MenuRow, 'name' | 'makes' | 'models' | 'labourMinutes' | 'outsideVat' | 'active' | 'oncePerJob'>
 >;
-type Values = Details & Prices;
+/** Null for a blank cell. */
+type Lists = { [Name in 'fuels' | 'includes']?: MenuRow[Name] | null };
+type Values = Details & Lists & Prices;
 
 const EVERY = toJson<string[]>([]);
 
@@ -78,7 +116,7 @@ function planFor(
 ) {
   const pricing = pricingFor(entry, existing);
   if (pricing instanceof Problem) return pricing;
-  const { price, ...given } = existing ? entry.changed : entry.values;
+  const { price, fuels, includes, ...given } = existing ? entry.changed : entry.values;
   const { partsPrice, labourPrice, priceOnRequest } = pricing;
   if (!existing && given.labourMinutes === undefined && !priceOnRequest) {
     if (!price) return new Problem('labourMinutes', 'Labour minutes is missing.');
@@ -96,13 +134,19 @@ function planFor(
     outsideVat: 0,
     active: 1,
   } as const;
-  return { existing, row: { ...(existing ?? blank), ...given, partsPrice, labourPrice, priceOnRequest } };
+  const base = existing ?? blank;
+  const lists = {
+    fuels: fuels === null ? blank.fuels : (fuels ?? base.fuels),
+    includes: includes === null ? blank.includes : (includes ?? base.includes),
+  };
+  return { existing, row: { ...base, ...given, ...lists, partsPrice, labourPrice, priceOnRequest } };
 }
 
 export const menu: Kind<typeof fields, Values> = {
   fields,
   batchRows: 250,
-  async begin({ db, dealership }) {
+  async begin(work) {
+    const { db, dealership } = work;
     const present = await db
       .selectFrom('menuItems')
       .select(['id', 'name', 'makes', 'models'])
@@ -112,17 +156,31 @@ export const menu: Kind<typeof fields, Values> = {
     const idsByKey = new Map(present.map((item) => [keyOf(item), item.id]));
     // An id made from the key still finds an imported item after it has been renamed in Admin.
     const idOf = (key: string) => idsByKey.get(key) ?? hash('sha1', dealership.id + key).slice(0, 32);
+    const included = new IncludedWork(await includesOnMenu(work));
+    for (const { name, id } of present) included.know(name, id);
 
     return {
-      identify({ makes, models, outsideVat, active, ...rest }) {
+      lookingAhead: {
+        column: 'includes',
+        by: ['name', 'makes', 'models'],
+        see: ({ name, makes, models }) =>
+          included.know(name, idOf(keyOf({ name, makes: makes ?? EVERY, models: models ?? EVERY }))),
+      },
+      identify({ makes, models, outsideVat, active, oncePerJob, includes: named, ...rest }, note) {
         const values = {
           ...rest,
           makes: makes ?? EVERY,
           models: models ?? EVERY,
           outsideVat: flag(outsideVat),
           active: flag(active),
+          oncePerJob: flag(oncePerJob),
         };
-        return { key: keyOf(values), values };
+        const key = keyOf(values);
+        if (named === undefined) return { key, values };
+        if (named === null || /^(-|none)$/i.test(named))
+          return { key, values: { ...values, includes: null } };
+        const ids = included.resolve(idOf(key), named, note);
+        return { key, values: { ...values, includes: ids && toJson(ids) } };
       },
       async save(work, entries) {
         const ids = entries.map(({ key }) => idOf(key));
