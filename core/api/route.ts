@@ -10,7 +10,7 @@ export const lanes = ['clock', 'edits', 'files'] as const;
 export type Lane = (typeof lanes)[number];
 
 /** What a live update says has changed. Only `job` comes with an id. */
-export type Topic = 'job' | 'menu' | 'stock' | 'settings';
+export type Topic = 'job' | 'menu' | 'stock' | 'tyres' | 'settings';
 export type Aspect = 'vhc' | 'checklist' | 'parts' | 'time' | 'media' | 'history';
 export interface Change {
   topic: Topic;
@@ -41,14 +41,17 @@ export interface Route {
   handlesRepeats?: true;
   /** A read that the phone fetches ahead and keeps for working offline. */
   stored?: true;
-  /** The live updates that make this read stale: `job` unless given. All but the menu also follow `settings`. */
+  /** The live updates that make this read stale: `job` unless given. All but a price list also follow `settings`. */
   follows?: Topic | readonly Topic[];
   /** The only side of a job that this write changes or this read shows. It spares phones most fetches after a tap. */
   aspect?: Aspect;
 }
 
+/** The long lists that every device keeps. The server reads one once for each change to it. */
+export const isPriceList = (topic: Route['follows']) => topic === 'menu' || topic === 'tyres';
+
 export function makesStale({ topic, aspect }: Change, read: Pick<Route, 'follows' | 'aspect'>) {
-  if (topic === 'settings') return read.follows !== 'menu';
+  if (topic === 'settings') return !isPriceList(read.follows);
   return [read.follows ?? 'job'].flat().includes(topic) && (!aspect || (read.aspect ?? aspect) === aspect);
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { openStatuses } from '@workshop/core/api/jobs';
-import type { Aspect, Topic } from '@workshop/core/api/route';
+import { isPriceList, type Aspect, type Topic } from '@workshop/core/api/route';
 import { compiledOnce } from './database/compiled-once';
 import type { Database } from './database/open';
 import type { Announcement } from './live';
@@ -46,7 +46,7 @@ export async function menuVersion(db: Database, dealershipId: string) {
 export async function recordChanges(db: Database, dealershipId: string, changes: Changes): Promise<News[]> {
   const news = [...changes.topics].map((topic): News => ({ topic }));
   for (const id of changes.jobIds) news.push(...(await newsOfJob(db, id, changes.aspect)));
-  if (changes.topics.has('menu')) {
+  if ([...changes.topics].some(isPriceList)) {
     const version = randomUUID();
     await db
       .insertInto('menuVersions')

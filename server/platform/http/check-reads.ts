@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CheckedRead, HeldRead } from '@workshop/core/api/reads';
+import { isPriceList } from '@workshop/core/api/route';
 import { differenceBetween } from '@workshop/core/text/difference';
 import { MINUTE } from '@workshop/core/time/calendar';
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
@@ -20,7 +21,7 @@ function parsed(part: string, schema: z.ZodType | undefined, given = {}) {
 
 /** Serves `POST /reads`, which runs the handlers of GET routes under their own rules of access and input. */
 export function checkReads(app: FastifyInstance, versions: Versions) {
-  // Every device asks for the same menu, so it is read once for each change to it.
+  // Every device asks for the same menu and tyres, so each is read once for each change to it.
   const menus = new LRUCache<string, Version, () => Promise<Version>>({
     maxSize: MOST_CHARACTERS_KEPT,
     sizeCalculation: ({ text }) => text.length,
@@ -42,7 +43,7 @@ export function checkReads(app: FastifyInstance, versions: Versions) {
       const answer = await handler({ params, query, body: {}, http });
       return versions.add(dealership.id, JSON.stringify(z.encode(route.response, answer)));
     }
-    if (route.follows !== 'menu') return read();
+    if (!isPriceList(route.follows)) return read();
     const version = await menuVersion(app.services.db, dealership.id);
     const key = JSON.stringify([dealership.id, version, user.role, held.route, params, query]);
     return menus.forceFetch(key, { context: read });

@@ -6,7 +6,7 @@ export interface PlatformTables {
   /** Each queued write that was applied, with the answer that a repeat gets. */
   actions: { userId: string; id: string; route: string; answer: Json<unknown> | null; at: number };
   attempts: { key: string; count: number; resetAt: number };
-  /** New with each change to what follows the `menu` topic. */
+  /** New with each change to the menu or the tyres. */
   menuVersions: { dealershipId: string; version: string };
   /** While a task runs, `runAt` is the end of its lease. */
   tasks: { id: string; kind: string; payload: Json<unknown>; tries: number; runAt: number };
