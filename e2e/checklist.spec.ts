@@ -1,4 +1,4 @@
-import { expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
 
 test('Acceptance 5: an unticked mandatory item blocks Complete job and is highlighted', async ({
   api,
@@ -6,14 +6,13 @@ test('Acceptance 5: an unticked mandatory item blocks Complete job and is highli
 }) => {
   const job = await (await api('tech')).job('1042');
   const phone = await device({ as: 'tech' });
-  const button = (name) => phone.getByRole('button', { name, exact: true });
   await phone.getByTestId('job-1042').getByText('Ford Focus').tap();
-  await button('Clock on').tap();
+  await button(phone, 'Clock on').tap();
   await phone.getByRole('checkbox', { name: 'Drain oil' }).tap();
   await expect(phone.getByText('12% complete')).toBeVisible();
   await screenshot(phone, 'checklist');
 
-  await button('Complete job').tap();
+  await button(phone, 'Complete job').tap();
   const wheelNuts = phone.getByRole('checkbox', { name: 'Torque wheel nuts' });
   await expect(phone.getByText('Tick “Torque wheel nuts” first.')).toBeVisible();
   await expect(wheelNuts).toContainText('Still to do');
@@ -24,9 +23,9 @@ test('Acceptance 5: an unticked mandatory item blocks Complete job and is highli
   // Both in one go, so that the tick cannot have been saved yet.
   await wheelNuts.evaluate(
     (tick, complete) => [tick, complete].forEach((control) => control.click()),
-    await button('Complete job').elementHandle(),
+    await button(phone, 'Complete job').elementHandle(),
   );
-  await button('Clock off and complete').tap();
+  await button(phone, 'Clock off and complete').tap();
   await expect(phone.getByTestId('job-1042')).toContainText('Complete');
 
   const desk = await device({ as: 'controller', size: 'desk', at: `/app/jobs/${job.id}` });
@@ -58,7 +57,7 @@ test('Acceptance 10: an item ticked in airplane mode syncs, and shows on a secon
 
   await goOnline(phone);
   await expect(oil(second)).toBeChecked();
-  await expect(oil(second)).toContainText('Sump plug <worn> & replaced');
+  await expect(second.getByText('Sump plug <worn> & replaced')).toBeVisible();
   await expect(second.getByRole('checkbox', { name: 'Refit roof bars' })).toBeChecked();
 });
 
@@ -81,4 +80,48 @@ test('a controller makes a checklist and gives it to one job', async ({ api, dev
   await desk.getByRole('button', { name: /^Checklist:/ }).click();
   await desk.getByRole('dialog').getByText('Brake job').click();
   await expect(desk.getByRole('checkbox')).toHaveText([/Bed in the pads.*Mandatory/]);
+});
+
+test('offline, an item is marked not applicable; a long note leaves its tick box in view; a prepared part is asked about', async ({
+  api,
+  device,
+}) => {
+  const tech = await api('tech');
+  const params = { id: (await tech.job('1042')).id };
+  await tech.call('addPart', { params, body: { id: crypto.randomUUID(), partNumber: 'OF-1001', qty: 1 } });
+  const items = await tech.call('getChecklist', { params });
+  const last = items.findLast(({ mandatory }) => mandatory);
+  await tech.call('tickChecklistItem', {
+    params: { ...params, key: last.key },
+    body: { note: 'Nut seized\n'.repeat(45) },
+  });
+  const phone = await device({ as: 'tech', at: `/app/jobs/${params.id}` });
+  await phone.getByRole('tab', { name: 'Parts' }).tap();
+  await expect(button(phone, /^Oil filter/)).toBeVisible();
+  await phone.getByRole('tab', { name: 'Checklist' }).tap();
+
+  await goOffline(phone);
+  await button(phone, /^Note on Drain oil/).tap();
+  await button(phone, 'Not applicable').tap();
+  await expect(phone.getByText('Say why it does not apply', { exact: true })).toBeVisible();
+  await phone.getByRole('textbox', { name: 'Note' }).fill('Electric car');
+  await screenshot(phone, 'not-applicable-sheet');
+  await button(phone, 'Not applicable').tap();
+  await expect(phone.getByRole('checkbox', { name: 'Drain oil' })).toContainText('Not applicable');
+  await expect(phone.getByText('0 of 7 done')).toBeVisible();
+  await screenshot(phone, 'not-applicable');
+  await button(phone, 'Complete job').tap();
+  const blocking = phone.getByRole('checkbox', { name: last.label });
+  await expect(blocking).toBeInViewport({ ratio: 1 });
+  await screenshot(phone, 'checklist-long-note');
+  await blocking.tap();
+  await button(phone, 'Complete job').tap();
+  await expect(phone.getByText('Prepared but not issued: 1 × Oil filter.')).toBeVisible();
+  await button(phone, 'Complete').tap();
+  await goOnline(phone);
+  await expect.poll(() => tech.job('1042')).toMatchObject({ status: 'complete' });
+  expect((await tech.call('getChecklist', { params }))[1]).toMatchObject({
+    done: false,
+    notApplicable: 'Electric car',
+  });
 });

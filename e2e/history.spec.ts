@@ -29,6 +29,22 @@ test('Acceptance 12: History fills in a new registration from the vehicle lookup
   await expect(page.getByText('No earlier jobs')).toBeVisible();
 });
 
+test("an edited mileage is still checked against the register's last reading", async ({
+  device,
+  api,
+  server,
+}) => {
+  const controller = await api('controller');
+  await sendFile(server, controller, 'vehicles', 'Reg,Mileage\nAB12CDE,80000');
+  const params = { id: (await controller.job('1042')).id };
+  await controller.call('saveJobVehicle', { params, body: { mileage: 84300 } });
+  const page = await device({ as: 'tech', at: `/app/jobs/${params.id}?tab=history` });
+  await page.getByRole('button', { name: 'Edit mileage' }).tap();
+  await page.getByRole('textbox', { name: 'Odometer reading' }).fill('78430');
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await expect(page.getByText('The last reading was 80,000 miles.')).toBeVisible();
+});
+
 test('a vehicle that the register lacks is left blank, and is entered by hand while offline', async ({
   device,
   api,

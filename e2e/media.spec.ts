@@ -209,15 +209,17 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
   await limitUploads(100_000);
   await chooseFiles(page, 'Choose a file', [
     file('Horn circuit – Ford Focus 2012 onwards, with the revised earth point.pdf', pdf),
+    file('Torn.heic', Buffer.from('not a picture')),
     file('Half.pdf', Buffer.concat([pdf.subarray(0, 300)], 2 ** 21)),
     file('Huge.pdf', Buffer.alloc(20 * 2 ** 20 + 1)),
   ]);
+  await expect(page.getByText('“Torn.heic” could not be read')).toBeVisible();
   await expect(page.getByText('Huge.pdf: This file is larger than 20 MB')).toBeVisible();
   await expect(page.getByText(/^Uploading [1-9]\d?%/)).toBeVisible();
   await limitUploads(-1);
   await expect(page.getByText('This PDF is damaged or was cut short').first()).toBeVisible();
   await chooseFiles(page, 'Take a photo', photo);
-  await expect(button(page, 'Open Photo.jpg')).toBeVisible();
+  await expect(button(page, /^Open Photo \d+ \w+ \d{4} \d\d\.\d\d\.\d\d\.jpg$/)).toBeVisible();
   await screenshot(page, 'documents');
   await expectAccessible(page);
   await button(page, 'Remove Half.pdf').tap();
@@ -233,13 +235,13 @@ test('photos outlive a restart, documents upload and open, and a denied camera e
   await button(viewer, 'Zoom in').tap();
   expect((await sheetWidth()) / fitted).toBeCloseTo(1.41, 1);
   await button(page, 'Back').last().tap();
-  await button(page, 'Open Photo.jpg').tap();
+  await button(page, /^Open Photo \d+ \w+ \d{4} \d\d\.\d\d\.\d\d\.jpg$/).tap();
   await expect(viewer.getByRole('img')).toHaveJSProperty('naturalWidth', 2000);
 
   await button(page, 'Back').last().tap();
   await goOffline(page);
   await expect(page.getByText('Offline – will sync')).toBeVisible();
-  await button(page, 'Open Photo.jpg').tap();
+  await button(page, /^Open Photo \d+ \w+ \d{4} \d\d\.\d\d\.\d\d\.jpg$/).tap();
   await expect(page.getByText('Documents need a connection')).toBeVisible();
   await goOnline(page);
   await expect(viewer.getByRole('img')).toBeVisible();

@@ -138,3 +138,59 @@ test('a note written offline reaches the Parts Inbox, and the technician hears w
   await button(desk, 'Documents and history').click();
   await expect(desk.getByRole('tabpanel', { name: 'Documents' })).toBeVisible();
 });
+
+test('a scan finds the prepared row, a second scan is asked about, and the wrong part goes back', async ({
+  api,
+  device,
+}, testInfo) => {
+  const [tech, parts] = [await api('tech'), await api('parts')];
+  const params = { id: (await tech.job('1042')).id };
+  const add = (qty, status) =>
+    parts.call('addPart', { params, body: { id: crypto.randomUUID(), partNumber: 'AF-3120', qty, status } });
+  const missing = await add(2, 'not_in_stock');
+  await add(1, 'prepared');
+  const camera = await photographBarcode(testInfo.outputPath('label.mjpeg'), missing.barcode, 'EAN13');
+  const phone = await device({ as: 'tech', at: `/app/jobs/${params.id}?tab=parts`, camera });
+  await openScanner(phone);
+  await expect(phone.getByRole('textbox', { name: 'Quantity' })).toHaveValue('1');
+  await button(phone, 'Issue').tap();
+  await expect.poll(() => onHand(tech, 'AF-3120')).toBe(6);
+
+  await parts.call('removePart', { params: missing });
+  await expect(phone.getByText('Taken off this job: 2 × Air filter')).toBeVisible();
+  await openScanner(phone);
+  await button(phone, 'Issue').tap();
+  await expect(phone.getByText('This job has already been issued 1 of this part.')).toBeVisible();
+  await screenshot(phone, 'issue-again');
+  await button(phone, 'Yes, issue').tap();
+  await expect.poll(() => onHand(tech, 'AF-3120')).toBe(5);
+
+  await goOffline(phone);
+  await button(phone, /^Air filter/)
+    .first()
+    .tap();
+  await phone.getByRole('textbox', { name: 'Reason' }).fill('For the diesel');
+  await screenshot(phone, 'return-sheet');
+  await button(phone, 'Ask for a return').tap();
+  await expect(phone.getByText('To confirm')).toBeVisible();
+  await goOnline(phone);
+  await tech.call('addPartsNote', { body: { id: crypto.randomUUID(), jobId: params.id, text: 'Sorry' } });
+
+  const desk = await device({ as: 'parts', size: 'desk' });
+  const card = desk.getByRole('button', { name: /Job 1042/ });
+  await expect(card).toContainText('1 return');
+  await card.click();
+  await screenshot(desk, 'return-to-confirm');
+  await button(desk, /To confirm/).click();
+  await button(desk, 'Confirm return').click();
+  await expect(phone.getByText('Returned', { exact: true })).toBeVisible();
+  expect(await onHand(tech, 'AF-3120')).toBe(6);
+  await screenshot(phone, 'returned');
+  await expectAccessible(desk);
+  await button(desk, 'Back').click();
+  await expect(card).toContainText('1 to answer');
+  await card.click();
+  await button(desk, 'Mark done').click();
+  await button(desk, 'Back').click();
+  await expect(desk.getByText('Nobody is waiting on you.')).toBeVisible();
+});

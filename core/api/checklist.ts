@@ -11,6 +11,7 @@ const checklistItem = z.object({
   /** From the template, added for this job alone, or extra work that the customer approved. */
   origin: z.enum(['template', 'job', 'approved']),
   done: z.boolean(),
+  notApplicable: z.string().nullable().default(null).describe('Why it does not apply, in place of a tick'),
   note: z.string().nullable(),
   by: id.nullable(),
   at: instant.nullable(),
@@ -18,6 +19,17 @@ const checklistItem = z.object({
 export type ChecklistItem = z.infer<typeof checklistItem>;
 
 export const CHECKLIST_NOTE_LIMIT = 500;
+
+export const notApplicableReason = requiredText(CHECKLIST_NOTE_LIMIT, 'Say why it does not apply');
+
+const checklistEdit = z
+  .object({
+    done: z.boolean(),
+    notApplicable: notApplicableReason,
+    note: text(CHECKLIST_NOTE_LIMIT).nullable(),
+  })
+  .partial();
+export type ChecklistEdit = z.infer<typeof checklistEdit>;
 
 export const checklistStep = z.object({
   label: requiredText(200, 'Say what is to be done'),
@@ -69,9 +81,9 @@ export const checklistRoutes = {
   tickChecklistItem: route({
     method: 'PUT',
     path: '/jobs/:id/checklist/:key',
-    summary: 'Tick a checklist item or change its note',
+    summary: 'Tick a checklist item, say why it does not apply, or change its note',
     access: workshop,
-    body: z.object({ done: z.boolean().optional(), note: text(CHECKLIST_NOTE_LIMIT).nullable().optional() }),
+    body: checklistEdit,
     response: checklistItem,
     lane: 'edits',
     aspect: 'checklist',

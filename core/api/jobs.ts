@@ -70,6 +70,11 @@ export const job = z.object({
   completedAt: instant.nullable(),
   checklistTemplateId: id.nullable(),
   mileage: z.number().nullable(),
+  mileageBefore: z
+    .number()
+    .nullable()
+    .default(null)
+    .describe("The register's reading that `mileage` replaced"),
 });
 export type Job = z.infer<typeof job>;
 

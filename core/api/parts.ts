@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clientId, done, id, instant, requiredText } from './fields';
+import { clientId, done, id, instant, requiredText, text } from './fields';
 import { job } from './jobs';
 import { roles, route } from './route';
 
@@ -23,6 +23,14 @@ export type StockItem = z.infer<typeof stockItem>;
 const readiness = z.enum(['prepared', 'not_in_stock']);
 export type Readiness = z.infer<typeof readiness>;
 
+const returnOutcome = z.enum(['confirmed', 'declined']);
+export type ReturnOutcome = z.infer<typeof returnOutcome>;
+
+const partReturn = z.object({ id, qty: z.number(), status: z.enum(['asked', ...returnOutcome.options]) });
+export type PartReturn = z.infer<typeof partReturn>;
+
+export const RETURN_REASON_LIMIT = 200;
+
 const part = z.object({
   id,
   jobId: id,
@@ -35,6 +43,7 @@ const part = z.object({
   issuedAt: instant.nullable(),
   /** What the stock list has of this part now. */
   onHand: z.number().nullable(),
+  returns: z.array(partReturn).default([]),
 });
 export type Part = z.infer<typeof part>;
 
@@ -58,6 +67,7 @@ const partsNote = z.object({
   at: instant,
   readByParts: z.boolean(),
   readByTechnician: z.boolean(),
+  awaitsParts: z.boolean().default(false).describe('Until the parts team answers it or marks it done'),
 });
 export type PartsNote = z.infer<typeof partsNote>;
 
@@ -65,13 +75,17 @@ const inboxEntry = z.object({
   job,
   technicianName: z.string().nullable(),
   unreadNotes: z.number(),
+  waitingNotes: z.number().describe('Read or not'),
   openRequests: z.number(),
+  openReturns: z.number(),
   lastMessage: z.string(),
   lastAt: instant.nullable(),
 });
 export type InboxEntry = z.infer<typeof inboxEntry>;
 
 const scan = z.object({ barcode: z.string().min(1).max(500) });
+
+const someNotes = z.object({ jobId: id, ids: z.array(id).min(1).max(500) });
 
 const partsTeam = ['parts', 'controller'] as const;
 
@@ -139,6 +153,24 @@ export const partsRoutes = {
     response: part,
     lane: 'edits',
   }),
+  askForReturn: route({
+    method: 'POST',
+    path: '/parts/:id/returns',
+    summary: 'Ask the parts team to take back some or all of an issued part',
+    access: roles,
+    body: z.object({ id: clientId, qty: quantity, reason: text(RETURN_REASON_LIMIT).optional() }),
+    response: part,
+    lane: 'edits',
+  }),
+  settleReturn: route({
+    method: 'PUT',
+    path: '/part-returns/:id',
+    summary:
+      'Decline a return, or confirm it, which puts it back in stock and tells the DMS. The issue stands.',
+    access: partsTeam,
+    body: z.object({ status: returnOutcome }),
+    response: part,
+  }),
   markPart: route({
     method: 'PUT',
     path: '/parts/:id',
@@ -150,7 +182,7 @@ export const partsRoutes = {
   removePart: route({
     method: 'DELETE',
     path: '/parts/:id',
-    summary: 'Take a part that has not been issued off its job',
+    summary: 'Take a part that has not been issued off its job, and tell the technician',
     access: partsTeam,
     response: done,
   }),
@@ -196,7 +228,15 @@ export const partsRoutes = {
     path: '/parts-notes/read',
     summary: "Mark notes as read by the caller's side of the thread",
     access: ['technician', 'parts'],
-    body: z.object({ jobId: id, ids: z.array(id).min(1).max(500) }),
+    body: someNotes,
+    response: done,
+  }),
+  markPartsNotesDone: route({
+    method: 'POST',
+    path: '/parts-notes/done',
+    summary: 'Take notes that need no reply out of the inbox',
+    access: partsTeam,
+    body: someNotes,
     response: done,
   }),
   getPartsInbox: route({

@@ -1,15 +1,30 @@
-import type { ChecklistItem, ChecklistTemplate } from '../api/checklist';
+import type { ChecklistEdit, ChecklistItem, ChecklistTemplate } from '../api/checklist';
 import type { Job } from '../api/jobs';
 import { counted } from '../text/plural';
 
-type Step = Pick<ChecklistItem, 'key' | 'label' | 'mandatory' | 'done'>;
+type Step = Pick<ChecklistItem, 'key' | 'label' | 'mandatory' | 'done' | 'notApplicable'>;
 
-/** Rounded down, so that 100% always means every item. */
-export const percentDone = (items: readonly Step[]) =>
-  items.length === 0 ? 100 : Math.floor((100 * items.filter(({ done }) => done).length) / items.length);
+/** An item is open, done or not applicable, so an edit to either field sets both. */
+export function outcomeOf({ done, notApplicable }: ChecklistEdit) {
+  if (notApplicable) return { done: false, notApplicable };
+  return done === undefined ? undefined : { done, notApplicable: null };
+}
+
+/** The customer pays for approved work, so only a controller's amendment can drop it. */
+export const mayNotApply = ({ origin }: Pick<ChecklistItem, 'origin'>) => origin !== 'approved';
+
+export const applicableItems = <Item extends Step>(items: readonly Item[]) =>
+  items.filter(({ notApplicable }) => !notApplicable);
+
+/** Rounded down, so that 100% always means every item that applies. */
+export function percentDone(items: readonly Step[]) {
+  const applicable = applicableItems(items);
+  if (applicable.length === 0) return 100;
+  return Math.floor((100 * applicable.filter(({ done }) => done).length) / applicable.length);
+}
 
 export const missingItems = <Item extends Step>(items: readonly Item[]) =>
-  items.filter(({ mandatory, done }) => mandatory && !done);
+  applicableItems(items).filter(({ mandatory, done }) => mandatory && !done);
 
 interface CompletionBlock {
   code: 'job_cancelled' | 'checklist_incomplete' | 'still_clocked_on';

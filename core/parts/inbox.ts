@@ -4,4 +4,4 @@ export const holdsUpTechnician = ({ job }: InboxEntry) =>
   job.status === 'paused' && job.pauseReason === 'awaiting_parts';
 
 export const needsAnswer = (entry: InboxEntry) =>
-  holdsUpTechnician(entry) || entry.unreadNotes + entry.openRequests > 0;
+  holdsUpTechnician(entry) || entry.waitingNotes + entry.openRequests + entry.openReturns > 0;

@@ -20,3 +20,6 @@ export function readQuantity(typed: string): TypedQuantity {
 
 export const describePart = ({ qty, description }: { qty: number; description: string }) =>
   `${qty} × ${description}`;
+
+export const totalQuantity = (rows: readonly { qty: number }[]) =>
+  roundQuantity(rows.reduce((sum, { qty }) => sum + qty, 0));

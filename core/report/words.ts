@@ -29,6 +29,8 @@ export const momentInWords = at("d MMMM yyyy 'at' HH:mm");
 export const briefMoment = at('d MMM, HH:mm');
 /** `Wed 09:41` */
 export const weekdayMoment = at('EEE HH:mm');
+/** `13 Jan 2027 09.41.07`, with nothing that a file's name cannot hold. */
+export const fileMoment = at('d MMM yyyy HH.mm.ss');
 /** `13 Jan 2027` */
 export const briefDate = at('d MMM yyyy');
 /** The same, for a day that has no time. */

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
 /** Writes a picture of a barcode, as a .mjpeg file that the fake camera can show. */
-export async function photographBarcode(file: string, text: string, format: 'UPCA' | 'Code128') {
+export async function photographBarcode(file: string, text: string, format: 'UPCA' | 'EAN13' | 'Code128') {
   const wasm = await readFile(createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm'));
   prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer } });
   const { svg } = await writeBarcode(text, { format, scale: 3 });

@@ -85,8 +85,8 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
       {canSend && plan.videoFailed && (
         <Notice
           tone="recommended"
-          title="No video"
-          message="It could not be prepared. Retry it on the VHC tab, or send without it."
+          title={plan.withVideo ? 'The earlier video will go' : 'No video'}
+          message={`${plan.withVideo ? 'The new one' : 'It'} could not be prepared. Retry it on the VHC tab, or send without it.`}
         />
       )}
       {canSend && <OfferGaps offer={offer} />}

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { Button } from './Button';
 import { SectionHeading } from './Header';
 import { Icon } from './Icon';
-import { Stack } from './Layout';
+import { Row, Stack } from './Layout';
 import { ListRow } from './ListRow';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
@@ -25,6 +25,8 @@ interface Props {
   saveLabel?: string;
   /** Resolves to something truthy once the text is safe. */
   onSave: (text: string) => Promise<unknown>;
+  /** A second button, which puts the text to another use. */
+  other?: Pick<Props, 'label' | 'schema' | 'onSave'>;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -41,6 +43,7 @@ export function TextSheet(props: Props) {
     multiline,
     saveLabel = 'Save',
     onSave,
+    other,
     onClose,
     children,
   } = props;
@@ -52,12 +55,12 @@ export function TextSheet(props: Props) {
   const [saving, setSaving] = useState(false);
   const offered = Object.entries(suggestions).filter(([, phrases]) => phrases.length > 0);
 
-  async function save(given: string) {
-    const parsed = schema.safeParse(given);
+  async function save(given: string, use = { schema, onSave }) {
+    const parsed = use.schema.safeParse(given);
     if (!parsed.success) return setError(parsed.error.issues[0]?.message);
-    if (parsed.data === saved) return onClose();
+    if (use !== other && parsed.data === saved) return onClose();
     setSaving(true);
-    if (await onSave(parsed.data)) onClose();
+    if (await use.onSave(parsed.data)) onClose();
     else setSaving(false);
   }
 
@@ -72,7 +75,20 @@ export function TextSheet(props: Props) {
       caption={caption}
       dirty={text.trim() !== untouched}
       onClose={onClose}
-      footer={<Button label={saveLabel} busy={saving} onPress={() => save(text)} />}
+      footer={
+        <Row wrap>
+          {other && (
+            <Button
+              grow
+              variant="plain"
+              label={other.label}
+              disabled={saving}
+              onPress={() => save(text, other)}
+            />
+          )}
+          <Button grow label={saveLabel} busy={saving} onPress={() => save(text)} />
+        </Row>
+      }
     >
       {typed && saved && saved !== typed.over && !saving && (
         <Notice

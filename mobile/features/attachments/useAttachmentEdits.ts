@@ -5,7 +5,7 @@ import { confirm, messageOf, toast } from '../../components';
 import { useEnqueue } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { keepFile, releaseFile, sizeOfFile } from '../../services/files/kept-files';
-import { CameraDenied, type PickedFile } from '../../services/files/pickers';
+import { CameraDenied, type PickedFile, type PickedFiles } from '../../services/files/pickers';
 import { whyNotSaved } from '../../services/store/why-not-saved';
 import type { Attachment } from './attachment';
 
@@ -48,13 +48,17 @@ export function useAttachmentEdits(jobId: string) {
   }
 
   /** Queues whatever is picked, and says why if any of it cannot be. */
-  async function add(picking: Promise<PickedFile[]>, details: Details, describe: (name: string) => string) {
+  async function add(picking: Promise<PickedFiles>, details: Details, describe: (name: string) => string) {
     const files = await picking.catch((error: unknown) => void explain(error));
+    const problems: string[] = [];
     for (const file of files ?? []) {
-      await addOne(file, details, describe).catch((error: unknown) =>
-        explain(`${file.name}: ${messageOf(error)}`),
-      );
+      if (file instanceof Error) problems.push(file.message);
+      else
+        await addOne(file, details, describe).catch((error: unknown) =>
+          problems.push(`${file.name}: ${messageOf(error)}`),
+        );
     }
+    if (problems.length > 0) await explain(problems.join('\n'));
   }
 
   /** A file that has not left the phone is just dropped. One that is on its way is removed once it has arrived. */

@@ -1,6 +1,6 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
 import type { Job } from '@workshop/core/api/jobs';
-import { missingItems, percentDone } from '@workshop/core/jobs/checklist';
+import { applicableItems, missingItems, percentDone } from '@workshop/core/jobs/checklist';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Loaded, Notice, ProgressBar, Row, Stack, Text, useListStyle } from '../../components';
@@ -24,7 +24,7 @@ function Progress({ items }: { items: ChecklistItem[] }) {
     <Stack gap="sm">
       <Row spread align="baseline">
         <Text variant="strong" grow tabular>
-          {`${items.filter(({ done }) => done).length} of ${items.length} done`}
+          {`${items.filter(({ done }) => done).length} of ${applicableItems(items).length} done`}
         </Text>
         <Text variant="small" tone="quiet" tabular>{`${percent}% complete`}</Text>
       </Row>

@@ -1,4 +1,5 @@
-import type { ChecklistItem } from '@workshop/core/api/checklist';
+import type { ChecklistEdit, ChecklistItem } from '@workshop/core/api/checklist';
+import { outcomeOf } from '@workshop/core/jobs/checklist';
 import { useEnqueue, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import type { Overlay } from '../../services/snapshots/snapshot';
@@ -9,7 +10,7 @@ export const checklistOverlay: Overlay<'getChecklist'> = {
       item.key === params.key
         ? {
             ...item,
-            done: body.done ?? item.done,
+            ...outcomeOf(body),
             note: body.note === undefined ? item.note : body.note || null,
           }
         : item,
@@ -17,7 +18,10 @@ export const checklistOverlay: Overlay<'getChecklist'> = {
   addChecklistItem: (items, { jobId, input: { body } }) =>
     items.some(({ key }) => key === body.key)
       ? items
-      : [...items, { ...body, jobId, origin: 'job', done: false, note: null, by: null, at: null }],
+      : [
+          ...items,
+          { ...body, jobId, origin: 'job', done: false, notApplicable: null, note: null, by: null, at: null },
+        ],
 };
 
 export const useChecklist = (jobId: string) =>
@@ -26,7 +30,7 @@ export const useChecklist = (jobId: string) =>
 export function useChecklistEdits(jobId: string) {
   const enqueue = useEnqueue();
   const { device } = useSession();
-  const edit = ({ key }: ChecklistItem, body: { done: boolean } | { note: string }, summary: string) =>
+  const edit = ({ key }: ChecklistItem, body: ChecklistEdit, summary: string) =>
     enqueue({
       route: 'tickChecklistItem',
       input: { params: { id: jobId, key }, body },
@@ -39,6 +43,8 @@ export function useChecklistEdits(jobId: string) {
       edit(item, { done }, `${done ? 'Ticked' : 'Unticked'} “${item.label}”`),
     note: (item: ChecklistItem, note: string) =>
       edit(item, { note }, `Note on “${item.label}”: ${note || 'cleared'}`),
+    notApplicable: (item: ChecklistItem, reason: string) =>
+      edit(item, { notApplicable: reason }, `“${item.label}” does not apply: ${reason}`),
     add(step: Pick<ChecklistItem, 'label' | 'mandatory'>) {
       const key = device.newId();
       const input = { params: { id: jobId }, body: { ...step, key } };

@@ -4,6 +4,7 @@ import { completionBlock } from '@workshop/core/jobs/checklist';
 import { othersClockedOn, othersYetToStart, stillClockedOn } from '@workshop/core/clock/own-clock';
 import { isOnJob } from '@workshop/core/jobs/lines';
 import { lacksRequiredVhc } from '@workshop/core/vhc/required';
+import { unissuedWarning } from '@workshop/core/parts/issuing';
 import { useNavigation } from '@react-navigation/native';
 import { confirm, toast } from '../../components';
 import { useProfile } from '../../contexts/serverData';
@@ -12,6 +13,7 @@ import { useEnqueueAndTell } from '../../contexts/useEnqueueAndTell';
 import { laneOf } from '../../services/outbox/action';
 import { applyOverlay } from '../../services/snapshots/snapshot';
 import { useClocking } from '../clock/useClocking';
+import { useParts } from '../parts/useParts';
 import { useVhc } from '../vhc/useVhc';
 import { askWhyNoVhc } from './askWhyNoVhc';
 import { checklistOverlay } from './useChecklist';
@@ -25,6 +27,7 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
   const { user, dealership } = useProfile();
   const vhc = useVhc(job.id).data;
   const unanswered = vhc?.reports.some(({ state }) => state === 'sent');
+  const parts = useParts(job.id).data ?? [];
 
   return async () => {
     // A tick is drawn only once it is saved, and on a slow phone this tap can come first.
@@ -47,6 +50,7 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
       ),
       unanswered &&
         'The customer has not answered the health check. Once the job is complete, they can only ask for a booking.',
+      unissuedWarning(parts),
       'Only a controller can reopen it.',
     ];
     const agreed = await confirm({

@@ -36,7 +36,7 @@ export function HistoryTab({ job }: { job: Job }) {
   const unknown = detailNames.every((name) => !vehicle[name]);
   // Once today's reading is in, it is also the register's.
   const previous =
-    (todaysMileage === null ? vehicle.mileage : null) ??
+    (job.mileage === null ? job.vehicle.mileage : job.mileageBefore) ??
     visits.data?.find(({ mileage }) => mileage !== null)?.mileage ??
     null;
   const mileage = todaysMileage ?? previous;

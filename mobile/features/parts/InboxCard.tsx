@@ -1,12 +1,14 @@
 import type { InboxEntry } from '@workshop/core/api/parts';
 import { holdsUpTechnician, needsAnswer } from '@workshop/core/parts/inbox';
+import { counted } from '@workshop/core/text/plural';
 import { weekdayMoment } from '@workshop/core/report/words';
 import { Badge, Card, Plate, Row, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { dotted, vehicleName } from '@workshop/core/jobs/words';
 
 export function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress: () => void }) {
-  const { job, technicianName, unreadNotes, openRequests, lastMessage, lastAt } = entry;
+  const { job, technicianName, unreadNotes, waitingNotes, openRequests, openReturns, lastMessage, lastAt } =
+    entry;
   const { timeZone } = useProfile().dealership;
   const holdsUp = holdsUpTechnician(entry);
   return (
@@ -30,6 +32,16 @@ export function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress: () =
         <Row wrap>
           {holdsUp && <Badge label="Technician waiting" tone="urgent" icon="pause" />}
           {unreadNotes > 0 && <Badge label={`${unreadNotes} unread`} tone="action" icon="chatbubble" />}
+          {waitingNotes > unreadNotes && (
+            <Badge
+              label={`${waitingNotes - unreadNotes} to answer`}
+              tone="action"
+              icon="chatbubble-outline"
+            />
+          )}
+          {openReturns > 0 && (
+            <Badge label={counted(openReturns, 'return')} tone="recommended" icon="arrow-undo" />
+          )}
           {openRequests > 0 && (
             <Badge label={`${openRequests} to prepare`} tone="recommended" icon="hourglass" />
           )}

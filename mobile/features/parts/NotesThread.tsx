@@ -15,7 +15,7 @@ import {
   Text,
   useSchemaForm,
 } from '../../components';
-import { useEnqueue, useProfile } from '../../contexts/serverData';
+import { useCommand, useEnqueue, useProfile } from '../../contexts/serverData';
 import { useIsOnline, useSession } from '../../contexts/session';
 import { useUnreadNotes } from './UnreadNotes';
 import { UNSENT, useNotes } from './useNotes';
@@ -64,8 +64,27 @@ export function NotesThread({ jobId }: { jobId: string }) {
   );
 }
 
+function MarkDone({ note: { id, jobId } }: { note: PartsNote }) {
+  const mark = useCommand((call) => call('markPartsNotesDone', { body: { jobId, ids: [id] } }));
+  return (
+    <Row>
+      <Button
+        compact
+        variant="plain"
+        icon="checkmark"
+        label="Mark done"
+        busy={mark.isPending}
+        onPress={mark.mutate}
+      />
+    </Row>
+  );
+}
+
 function Notes({ notes, fresh }: { notes: PartsNote[]; fresh: readonly string[] }) {
-  const { timeZone } = useProfile().dealership;
+  const {
+    user,
+    dealership: { timeZone },
+  } = useProfile();
   return (
     <>
       {notes.length === 0 && (
@@ -84,6 +103,7 @@ function Notes({ notes, fresh }: { notes: PartsNote[]; fresh: readonly string[] 
             <Receipt note={note} isNew={fresh.includes(note.id)} />
           </Row>
           <Text selectable>{note.text}</Text>
+          {note.awaitsParts && user.role !== 'technician' && <MarkDone note={note} />}
         </Card>
       ))}
     </>

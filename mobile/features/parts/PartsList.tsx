@@ -1,4 +1,5 @@
 import type { Part, PartsRequest, Readiness } from '@workshop/core/api/parts';
+import { stillOut } from '@workshop/core/parts/issuing';
 import { describePart } from '@workshop/core/parts/quantity';
 import type { ComponentProps } from 'react';
 import { ask, Badge, ListRow, LoadFailure, Row, SectionHeading, Stack, Text } from '../../components';
@@ -62,7 +63,15 @@ export function RequestsList({ jobId }: { jobId: string }) {
   );
 }
 
-export function PartsList({ parts, onIssue }: { parts: Part[]; onIssue: (part: Part) => void }) {
+interface Props {
+  parts: Part[];
+  onIssue: (part: Part) => void;
+  onReturn: (part: Part) => void;
+}
+
+const canOpen = (part: Part) => part.status !== 'issued' || stillOut(part) > 0;
+
+export function PartsList({ parts, onIssue, onReturn }: Props) {
   const isTechnician = useProfile().user.role === 'technician';
   const change = useCommand(
     (call, { id, choice }: { id: string; choice: Readiness | 'remove' }): Promise<unknown> =>
@@ -83,8 +92,11 @@ export function PartsList({ parts, onIssue }: { parts: Part[]; onIssue: (part: P
     if (choice === 'issue') onIssue(part);
     else if (choice) change.mutate({ id: part.id, choice });
   }
-  const open = isTechnician ? onIssue : offerChoices;
-  const hint = isTechnician ? 'Tap a prepared part to issue it.' : 'Tap a part to change it.';
+  const openUnissued = isTechnician ? onIssue : offerChoices;
+  const open = (part: Part) => (part.status === 'issued' ? onReturn(part) : openUnissued(part));
+  const hint = isTechnician
+    ? 'Tap a prepared part to issue it, or an issued one to return it.'
+    : 'Tap a part to change it.';
   return (
     <Stack gap="none">
       <SectionHeading title="Parts" />
@@ -93,7 +105,7 @@ export function PartsList({ parts, onIssue }: { parts: Part[]; onIssue: (part: P
           No parts are listed on this job yet.
         </Text>
       )}
-      {parts.some(({ status }) => status !== 'issued') && (
+      {parts.some(canOpen) && (
         <Text variant="small" tone="quiet">
           {hint}
         </Text>
@@ -104,7 +116,7 @@ export function PartsList({ parts, onIssue }: { parts: Part[]; onIssue: (part: P
           title={part.description}
           detail={`${part.partNumber} · Qty ${part.qty}`}
           right={<Status status={part.status} />}
-          onPress={part.status === 'issued' ? undefined : () => open(part)}
+          onPress={canOpen(part) ? () => open(part) : undefined}
         />
       ))}
     </Stack>

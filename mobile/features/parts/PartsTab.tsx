@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
-import type { StockItem } from '@workshop/core/api/parts';
+import type { Part, StockItem } from '@workshop/core/api/parts';
 import { useState } from 'react';
 import { Button, Footer, Grid, Loaded, Row, ScrollBody, Stack } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { NoteSheet, NotesThread } from './NotesThread';
 import { PartsList, RequestsList } from './PartsList';
 import { IssueSheet, PrepareSheet } from './QuantitySheet';
+import { ReturnSheet } from './ReturnSheet';
+import { ReturnsList } from './ReturnsList';
 import { StockSearchSheet } from './StockSearchSheet';
 import { preferPrepared, useParts, type PickedPart } from './useParts';
 
 type OpenSheet =
   | { kind: 'note' | 'search' }
   | { kind: 'issue'; picked: PickedPart }
+  | { kind: 'return'; picked: Part }
   | { kind: 'prepare'; picked: StockItem };
 
 /** The same view for both sides: a technician issues parts, and the parts team prepares them. */
@@ -46,7 +49,12 @@ export function PartsTab({ job: { id: jobId } }: { job: Job }) {
               {(rows) => (
                 <>
                   <RequestsList jobId={jobId} />
-                  <PartsList parts={rows} onIssue={(picked) => setSheet({ kind: 'issue', picked })} />
+                  <PartsList
+                    parts={rows}
+                    onIssue={(picked) => setSheet({ kind: 'issue', picked })}
+                    onReturn={(picked) => setSheet({ kind: 'return', picked })}
+                  />
+                  <ReturnsList parts={rows} />
                 </>
               )}
             </Loaded>
@@ -81,6 +89,7 @@ export function PartsTab({ job: { id: jobId } }: { job: Job }) {
         />
       )}
       {sheet?.kind === 'issue' && <IssueSheet jobId={jobId} picked={sheet.picked} onClose={close} />}
+      {sheet?.kind === 'return' && <ReturnSheet part={sheet.picked} onClose={close} />}
       {sheet?.kind === 'prepare' && <PrepareSheet jobId={jobId} picked={sheet.picked} onClose={close} />}
     </>
   );

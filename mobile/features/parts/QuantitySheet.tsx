@@ -1,43 +1,16 @@
 import type { StockItem } from '@workshop/core/api/parts';
-import { readQuantity } from '@workshop/core/parts/quantity';
-import { useState, type ReactNode } from 'react';
-import { Button, Notice, Row, Sheet, TextField } from '../../components';
-import { partFacts, usePartEdits, type PickedPart } from './useParts';
+import { issueDoubts } from '@workshop/core/parts/issuing';
+import { describePart } from '@workshop/core/parts/quantity';
+import type { ReactNode } from 'react';
+import { Button, confirm, Notice, Row, Sheet } from '../../components';
+import { useJob } from '../clock/useJobs';
+import { partFacts, usePartEdits, useParts, type PickedPart } from './useParts';
+import { useQuantity } from './useQuantity';
 
 interface Props<Picked> {
   jobId: string;
   picked: Picked;
   onClose: () => void;
-}
-
-function useQuantity(picked: PickedPart) {
-  const [typed, setTyped] = useState(String('qty' in picked ? picked.qty : 1));
-  const [tried, setTried] = useState(false);
-  const [busy, setBusy] = useState(false);
-  const { qty, error } = readQuantity(typed);
-  return {
-    qty,
-    busy,
-    field: (
-      <TextField
-        label="Quantity"
-        hint="Fluids take decimals, such as 4.3"
-        inputMode="decimal"
-        selectTextOnFocus
-        value={typed}
-        onChangeText={setTyped}
-        error={tried ? error : undefined}
-      />
-    ),
-    /** Makes a button's handler, which cannot run twice at once: an issue cannot be undone. */
-    submit: (save: (qty: number) => Promise<unknown>) => async () => {
-      setTried(true);
-      if (qty === undefined) return;
-      setBusy(true);
-      await save(qty);
-      setBusy(false);
-    },
-  };
 }
 
 function PartSheet({
@@ -59,9 +32,16 @@ export function IssueSheet({
   onIssued = onClose,
 }: Props<PickedPart> & { onIssued?: () => void }) {
   const edits = usePartEdits(jobId);
-  const { qty, busy, field, submit } = useQuantity(picked);
+  const { qty, busy, field, submit } = useQuantity('qty' in picked ? picked.qty : 1);
+  const doubts = issueDoubts(picked, useParts(jobId).data ?? [], useJob(jobId).data?.status);
   const short = qty !== undefined && picked.onHand !== null && qty > picked.onHand;
   const issue = submit(async (qty) => {
+    const question = {
+      title: `Issue ${describePart({ ...picked, qty })}?`,
+      message: doubts.join('\n\n'),
+      confirmLabel: 'Yes, issue',
+    };
+    if (doubts.length > 0 && !(await confirm(question))) return;
     if (await edits.issue(picked, qty)) onIssued();
   });
   return (
@@ -84,7 +64,7 @@ export function IssueSheet({
 /** The parts team puts a stock item on a job. */
 export function PrepareSheet({ jobId, picked, onClose }: Props<StockItem>) {
   const edits = usePartEdits(jobId);
-  const { busy, field, submit } = useQuantity(picked);
+  const { busy, field, submit } = useQuantity(1);
   const add = (status?: 'not_in_stock') =>
     submit(async (qty) => (await edits.add(picked, qty, status)) && onClose());
   const footer = (

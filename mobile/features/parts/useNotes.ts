@@ -20,6 +20,7 @@ const overlay: Overlay<'listPartsNotes'> = {
       at: toIso(tappedAt(action)),
       readByParts: true,
       readByTechnician: true,
+      awaitsParts: false,
     };
     return [...notes, action.answer ?? unsent];
   },

@@ -1,5 +1,6 @@
-import type { Part, StockItem } from '@workshop/core/api/parts';
+import type { Part } from '@workshop/core/api/parts';
 import { dotted } from '@workshop/core/jobs/words';
+import { rowToIssue } from '@workshop/core/parts/issuing';
 import { describePart, roundQuantity } from '@workshop/core/parts/quantity';
 import { useEnqueue, useServerData } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
@@ -23,6 +24,7 @@ const overlay: Overlay<'listParts'> = {
         issuedBy: null,
         issuedAt: null,
         onHand: null,
+        returns: [],
       },
     ];
   },
@@ -36,12 +38,20 @@ const overlay: Overlay<'listParts'> = {
           : [];
       return [{ ...part, qty, status: 'issued' }, ...remainder];
     }),
+  askForReturn: (parts, { input: { params, body } }) =>
+    parts.map((part) =>
+      part.id !== params.id || part.returns.some(({ id }) => id === body.id)
+        ? part
+        : { ...part, returns: [...part.returns, { id: body.id, qty: body.qty, status: 'asked' }] },
+    ),
 };
 
 export const useParts = (jobId: string) => useServerData('listParts', { params: { id: jobId } }, { overlay });
 
+type Stocked = Pick<Part, 'partNumber' | 'description' | 'onHand'>;
+
 /** A row that is already on the job, or a stock item that is not. */
-export type PickedPart = Part | StockItem;
+export type PickedPart = Part | Stocked;
 
 export const partFacts = (part: PickedPart) =>
   dotted(
@@ -50,16 +60,18 @@ export const partFacts = (part: PickedPart) =>
     part.onHand !== null && `${part.onHand} on hand`,
   );
 
-/** A stock item that was prepared for this job is issued from that row first. */
-export const preferPrepared = (item: StockItem, parts: readonly Part[]): PickedPart =>
-  parts.find(({ partNumber, status }) => partNumber === item.partNumber && status !== 'issued') ?? item;
+/** A part that was found by search or scan is issued from the job's own row, if it has one left. */
+export const preferPrepared = (
+  { partNumber, description, onHand }: Stocked,
+  parts: readonly Part[],
+): PickedPart => rowToIssue(partNumber, parts) ?? { partNumber, description, onHand };
 
 export function usePartEdits(jobId: string) {
   const enqueue = useEnqueue();
   const enqueueAndTell = useEnqueueAndTell();
   const { device } = useSession();
 
-  async function add({ partNumber, description }: StockItem, qty: number, status?: 'not_in_stock') {
+  async function add({ partNumber, description }: Stocked, qty: number, status?: 'not_in_stock') {
     const id = device.newId();
     const input = { params: { id: jobId }, body: { id, partNumber, qty, status } };
     const summary = `Add ${describePart({ qty, description })}`;
@@ -87,5 +99,11 @@ export function usePartEdits(jobId: string) {
     );
   }
 
-  return { add, issue };
+  function askForReturn(part: Part, qty: number, reason: string) {
+    const input = { params: { id: part.id }, body: { id: device.newId(), qty, reason } };
+    const summary = dotted(`Return ${describePart({ ...part, qty })}`, reason);
+    return enqueue({ route: 'askForReturn', input, jobId, summary, needs: [part.id] });
+  }
+
+  return { add, issue, askForReturn };
 }

@@ -14,9 +14,10 @@ export function useSendPlan(loaded: Vhc) {
   const queued = useQueuedSend(report);
   const send = useSend(report, revision);
 
-  const { stage, media } = useJobVideo(report.jobId);
-  const readyVideo = stage === 'ready' && media ? videoToSend([media], reports) : undefined;
+  const { stage, media, earlier } = useJobVideo(report.jobId);
   const videoOnItsWay = stage === 'waiting' || stage === 'processing';
+  const standing = stage === 'ready' ? media : earlier?.media;
+  const readyVideo = standing && !videoOnItsWay ? videoToSend([standing], reports) : undefined;
   const changed =
     hasUnsentChanges(vhc) || (isOut(report) && (readyVideo?.id ?? null) !== report.videoId && !videoOnItsWay);
   const underWay = isUnderWay(report, queued);

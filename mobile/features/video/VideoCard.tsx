@@ -12,7 +12,9 @@ export function VideoCard({ jobId, editable }: { jobId: string; editable?: boole
   if (video.stage === 'none') return null;
 
   const remove = async () => {
-    const message = 'A health check that was already sent keeps it.';
+    const message = video.earlier
+      ? 'The earlier video stays.'
+      : 'A health check that was already sent keeps it.';
     if (await confirm({ title: 'Remove this video?', message, confirmLabel: 'Remove', danger: true })) {
       await edits.remove(video, 'Remove the video');
     }
@@ -35,6 +37,14 @@ export function VideoCard({ jobId, editable }: { jobId: string; editable?: boole
         )}
       </Row>
       <ClipStatus clip={video} name="video" />
+      {video.earlier && (
+        <>
+          <Text variant="small" tone="quiet">
+            The earlier video stays until the new one is ready.
+          </Text>
+          <ClipStatus clip={video.earlier} name="earlier video" />
+        </>
+      )}
     </Card>
   );
 }

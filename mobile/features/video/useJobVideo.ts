@@ -25,11 +25,13 @@ export function usePollWhileProcessing({ stage, media }: JobVideo) {
   }, [finished, refresh]);
 }
 
-/** The job's newest video, wherever it has got to. */
-export function useJobVideo(jobId: string): JobVideo {
-  const video = useAttachments(jobId).attachments.findLast(({ kind }) => kind === 'video') ?? {
-    stage: 'none',
-  };
+/** The job's newest video, wherever it has got to, and the `earlier` one that stays until it is ready. */
+export function useJobVideo(jobId: string): JobVideo & { earlier?: Attachment } {
+  const videos = useAttachments(jobId).attachments.filter(({ kind }) => kind === 'video');
+  const video = videos.at(-1) ?? { stage: 'none' as const };
   usePollWhileProcessing(video);
-  return video;
+  return {
+    ...video,
+    earlier: video.stage === 'ready' ? undefined : videos.find(({ stage }) => stage === 'ready'),
+  };
 }

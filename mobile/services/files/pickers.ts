@@ -12,6 +12,9 @@ export interface PickedFile {
   name: string;
 }
 
+/** Among several files, one that cannot be read is given as its error, so that the rest still go. */
+export type PickedFiles = (PickedFile | Error)[];
+
 export class CameraDenied extends Error {}
 
 /** Also turns an iPhone's HEIC, which the server cannot read, into a JPEG. */
@@ -33,24 +36,26 @@ async function toJpeg(
   }
 }
 
+/** One at a time, since each image is decoded whole. */
+async function readEach<Asset>(assets: Asset[], read: (asset: Asset) => Promise<PickedFile>) {
+  const files: PickedFiles = [];
+  for (const asset of assets) files.push(await read(asset).catch((error: Error) => error));
+  return files;
+}
+
 const asFile = ({ uri, fileName }: ImagePickerAsset, unnamed: string) => ({ uri, name: fileName ?? unnamed });
 
 /** One photo from the camera, or several from the library, each no longer on a side than `pixels`. */
-export async function pickPhotos(source: 'camera' | 'library', pixels: number): Promise<PickedFile[]> {
+export async function pickPhotos(source: 'camera' | 'library', pixels: number): Promise<PickedFiles> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) throw new CameraDenied();
   const { assets } = await (source === 'camera'
     ? launchCameraAsync({ mediaTypes: 'images' })
     : launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: true, selectionLimit: 10 }));
 
-  const photos = [];
-  // One at a time, since each is decoded whole.
-  for (const asset of assets ?? []) {
+  return readEach(assets ?? [], (asset) => {
     const size = asset.width > asset.height ? { width: pixels } : { height: pixels };
-    photos.push(
-      await toJpeg(asFile(asset, 'Photo'), Math.max(asset.width, asset.height) > pixels ? size : undefined),
-    );
-  }
-  return photos;
+    return toJpeg(asFile(asset, 'Photo'), Math.max(asset.width, asset.height) > pixels ? size : undefined);
+  });
 }
 
 /** A video or an image from the library, as it is. */
@@ -59,9 +64,9 @@ export async function pickOriginal(mediaTypes: 'videos' | 'images'): Promise<Pic
   return asset && withoutHeic(asFile(asset, mediaTypes === 'videos' ? 'Video' : 'Image'));
 }
 
-const withoutHeic = (file: PickedFile) => (/\.hei[cf]$/i.test(file.name) ? toJpeg(file) : file);
+const withoutHeic = async (file: PickedFile) => (/\.hei[cf]$/i.test(file.name) ? toJpeg(file) : file);
 
-export async function pickDocuments(): Promise<PickedFile[]> {
+export async function pickDocuments(): Promise<PickedFiles> {
   const chosen = await chooseFiles({ type: ['application/pdf', 'image/*'], multiple: true });
-  return Promise.all(chosen.map(withoutHeic));
+  return readEach(chosen, withoutHeic);
 }

@@ -67,6 +67,7 @@ type ShownIn = ForEachQueuedRoute<{
   handOverVhc: 'getVhc';
   addPart: 'listParts';
   issuePart: 'listParts';
+  askForReturn: 'listParts';
   addPartsNote: 'listPartsNotes';
   uploadMedia: 'listJobMedia';
   // Screens draw these from the waiting action: see `mergeAttachments`, `useSend` and `useJobVehicle`.

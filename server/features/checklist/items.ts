@@ -1,10 +1,11 @@
-import type { ChecklistItem } from '@workshop/core/api/checklist';
+import type { ChecklistEdit, ChecklistItem } from '@workshop/core/api/checklist';
+import { mayNotApply, outcomeOf } from '@workshop/core/jobs/checklist';
 import { toIsoOrNull } from '@workshop/core/time/calendar';
 import { laterTapWins } from '@workshop/core/time/taps';
 import type { Selectable } from 'kysely';
 import { fromJson, toFlag, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
-import { notFound } from '../../platform/refusals';
+import { conflict, invalidField, notFound } from '../../platform/refusals';
 import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';
 
@@ -71,24 +72,33 @@ export async function removeChecklistItem(
 export async function tickChecklistItem(
   { db, user, tappedAt }: UserWork,
   item: Pick<ChecklistItem, 'jobId' | 'key'>,
-  edit: Partial<Pick<ChecklistItem, 'done' | 'note'>>,
+  edit: ChecklistEdit,
 ) {
+  if (edit.done && edit.notApplicable)
+    throw invalidField('notApplicable', 'An item cannot be both done and not applicable.');
   const row = await db
     .selectFrom('checklistItems')
     .selectAll()
     .where((each) => each.and(item))
     .executeTakeFirst();
   if (!row) throw notFound('That checklist item');
-  const { changes, taps } = laterTapWins({ done: edit.done, note: edit.note }, fromJson(row.taps), tappedAt);
+  if (edit.notApplicable && !mayNotApply(row))
+    throw conflict('approved_work', 'The customer approved this work. Ask a controller to cancel it.');
+  const { changes, taps } = laterTapWins(
+    { done: outcomeOf(edit), note: edit.note },
+    fromJson(row.taps),
+    tappedAt,
+  );
+  const { done: outcome, note } = changes;
   const changed = await db
     .updateTable('checklistItems')
     .set({
       taps: toJson(taps),
-      ...(changes.note !== undefined && { note: changes.note || null }),
-      ...(changes.done !== undefined && { done: toFlag(changes.done) }),
-      ...((changes.done !== undefined || row.at === null) && { by: user.id, at: tappedAt }),
+      ...(note !== undefined && { note: note || null }),
+      ...(outcome && { ...outcome, done: toFlag(outcome.done) }),
+      ...((outcome || row.at === null) && { by: user.id, at: tappedAt }),
       // Work done is a fact, even if the item left the template while the phone was offline.
-      ...((changes.done || changes.note) && row.origin !== 'approved' && { removed: 0 as const }),
+      ...((outcome?.done || note) && row.origin !== 'approved' && { removed: 0 as const }),
     })
     .where((each) => each.and(item))
     .returningAll()

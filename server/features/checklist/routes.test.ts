@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, toIso } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
+import { transact } from '../../platform/work';
 import { test } from '../../testing/fixtures';
 import { tap } from '../clock/testing/tap';
+import { addChecklistItem } from './items';
 
 async function open(device, plannerRef) {
   const { id } = await device.job(plannerRef);
@@ -164,4 +166,48 @@ test('a template takes only what is sent, and refuses items edited from a stale 
   });
   await controller.call('deleteChecklistTemplate', { params });
   await expect(save({ name: 'Back again', items, itemsVersion })).rejects.toMatchObject({ status: 404 });
+});
+
+test('a noted item of a checklist that the job no longer has stays, and stops blocking', async ({
+  tech,
+  controller,
+}) => {
+  const job = await open(tech, '1042');
+  await job.tick('oil', { note: 'Electric' });
+  await controller.call('saveChecklistTemplate', { params: { id: 'ev' }, body: oneStep('Battery', []) });
+  await controller.call('chooseChecklist', { params: job, body: { checklistTemplateId: 'ev' } });
+  await job.tick('only');
+  expect(await job.items()).toMatchObject([
+    { key: 'only' },
+    { key: 'oil', note: 'Electric', mandatory: false },
+  ]);
+  expect(await job.complete()).toMatchObject({ status: 'complete' });
+});
+
+test('"Not applicable" needs a reason, frees the job without a tick, and follows the later tap', async ({
+  server,
+  tech,
+}) => {
+  const job = await open(tech, '1042');
+  const ago = (minutes) => ({ deviceTime: toIso(server.clock.now() - minutes * MINUTE), clockOffset: 0 });
+  for (const body of [{ notApplicable: ' ' }, { notApplicable: 'Electric', done: true }])
+    await expect(job.tick('oil', body)).rejects.toHaveProperty('fields.notApplicable');
+  await job.tick('oil', { notApplicable: 'Electric', ...ago(5) });
+  expect(await job.tick('oil', { done: true, ...ago(9) })).toMatchObject({
+    done: false,
+    notApplicable: 'Electric',
+  });
+  expect(await job.tick('oil', { done: true, ...ago(1) })).toMatchObject({ done: true, notApplicable: null });
+  for (const { key, mandatory } of await job.items())
+    if (mandatory) await job.tick(key, { notApplicable: 'Electric' });
+  expect(await job.complete()).toMatchObject({ status: 'complete' });
+});
+
+test('work that the customer approved cannot be called not applicable', async ({ server, tech }) => {
+  const job = await open(tech, '1042');
+  const item = { jobId: job.id, key: 'pads', label: 'Pads', mandatory: true, origin: 'approved' };
+  await transact(server.services, tech, (work) => addChecklistItem(work, item));
+  await expect(job.tick('pads', { notApplicable: 'No time' })).rejects.toMatchObject({
+    code: 'approved_work',
+  });
 });

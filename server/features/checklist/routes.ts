@@ -18,7 +18,7 @@ export function checklistRoutes(app: FastifyInstance) {
   implement(app, 'tickChecklistItem', async (work, { params, body }) => {
     const job = await lockJob(work, params.id);
     // A late tick is still welcome, but a completed job must not be left with a mandatory item undone.
-    if (job.status === 'complete' && body.done === false) throw jobComplete();
+    if (job.status === 'complete' && body.done === false && !body.notApplicable) throw jobComplete();
     return tickChecklistItem(work, { jobId: job.id, key: params.key }, body);
   });
 

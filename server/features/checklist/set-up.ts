@@ -1,20 +1,20 @@
 import type { ChecklistTemplate } from '@workshop/core/api/checklist';
 import { templateFor } from '@workshop/core/jobs/checklist';
+import { sql } from 'kysely';
 import { toFlag } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { loadTemplates } from './templates';
 
-/** Gives the job its template's items. Whatever was already ticked or noted stays. */
+/** Gives the job its template's items. Whatever else was already ticked or noted stays, and is no longer mandatory. */
 export async function fitChecklist(work: Work, job: JobRow, templates?: ChecklistTemplate[]) {
   const { db } = work;
   const items = templateFor(job, templates ?? (await loadTemplates(work)))?.items ?? [];
   await db
     .updateTable('checklistItems')
-    .set({ removed: 1 })
-    .where((item) => item.and({ jobId: job.id, origin: 'template', done: 0 }))
-    .where('note', 'is', null)
+    .set({ mandatory: 0, removed: sql`case when done = 0 and note is null then 1 else removed end` })
+    .where((item) => item.and({ jobId: job.id, origin: 'template' }))
     .execute();
   if (items.length === 0) return;
   await db

@@ -5,7 +5,8 @@ import { compiledOnce } from '../../platform/database/compiled-once';
 import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';
 
-type FeedKind = 'clocking' | 'approved_work' | 'issued_part' | 'completion' | 'cancellation';
+type FeedKind =
+  'clocking' | 'approved_work' | 'issued_part' | 'returned_part' | 'completion' | 'cancellation';
 
 let written = 0;
 

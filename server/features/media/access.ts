@@ -1,6 +1,7 @@
 import type { UserWork } from '../../platform/http/implement';
 import { forbidden, notFound } from '../../platform/refusals';
 import type { MediaRow } from '../../platform/tables/media';
+import type { Work } from '../../platform/work';
 import { lockDealership } from '../dealerships/lock';
 import { findJob, lockJob } from '../jobs/access';
 
@@ -34,10 +35,15 @@ export function checkMayBrand({ user }: UserWork) {
   if (user.role !== 'controller') throw forbidden('Only a controller can change the branding.');
 }
 
-/** Checks the right to change a job's files, or with no job the dealership's, and makes other writers wait. */
-export async function lockOwner(work: UserWork, jobId: string | null): Promise<void> {
+/** Makes other writers of a job's files wait, or with no job, of the dealership's. */
+export async function lockFiles(work: Work, jobId: string | null): Promise<void> {
   if (jobId) return void (await lockJob(work, jobId));
-  checkMayBrand(work);
   await lockDealership(work);
   work.changed('settings');
+}
+
+/** `lockFiles` for a user, who must have the right to change them. */
+export async function lockOwner(work: UserWork, jobId: string | null): Promise<void> {
+  if (!jobId) checkMayBrand(work);
+  await lockFiles(work, jobId);
 }

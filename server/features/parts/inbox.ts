@@ -17,7 +17,7 @@ const byUrgency = (a: InboxEntry, b: InboxEntry) =>
   urgency(a) - urgency(b) || (a.lastAt ?? '').localeCompare(b.lastAt ?? '') * (urgency(a) < 2 ? 1 : -1);
 
 /**
- * Today's unfinished jobs, so that parts can be prepared ahead, and any other with an unread note or an open request.
+ * Today's unfinished jobs, so that parts can be prepared ahead, and any other with a note, request or return that waits.
  * A request lapses when its job ends.
  */
 export async function loadInbox(work: Work): Promise<InboxEntry[]> {
@@ -28,7 +28,8 @@ export async function loadInbox(work: Work): Promise<InboxEntry[]> {
   const wanting = db
     .selectFrom('partsNotes')
     .select('jobId')
-    .where('readByParts', '=', 0)
+    .where('awaitsParts', '=', 1)
+    .union(db.selectFrom('partReturns').select('jobId').where('status', '=', 'asked'))
     .union(
       db
         .selectFrom('partsRequests')
@@ -63,6 +64,12 @@ export async function loadInbox(work: Work): Promise<InboxEntry[]> {
     .where('status', '=', 'open')
     .orderBy('at')
     .execute();
+  const returns = await db
+    .selectFrom('partReturns')
+    .select('jobId')
+    .where('jobId', 'in', ids)
+    .where('status', '=', 'asked')
+    .execute();
   const staff = await db
     .selectFrom('users')
     .select(['id', 'displayName'])
@@ -81,7 +88,9 @@ export async function loadInbox(work: Work): Promise<InboxEntry[]> {
       job,
       technicianName: staff.find(({ id }) => id === job.allocatedTechId)?.displayName ?? null,
       unreadNotes: thread.filter(({ readByParts }) => !readByParts).length,
+      waitingNotes: thread.filter(({ awaitsParts }) => awaitsParts).length,
       openRequests: open.length,
+      openReturns: returns.filter(({ jobId }) => jobId === job.id).length,
       lastMessage: last?.text ?? '',
       lastAt: toIsoOrNull(last?.at ?? null),
     };

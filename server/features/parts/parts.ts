@@ -1,19 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import type { Part, Readiness } from '@workshop/core/api/parts';
 import { partKey } from '@workshop/core/parts/barcode';
-import { toIso, toIsoOrNull } from '@workshop/core/time/calendar';
-import { describePart, roundQuantity } from '@workshop/core/parts/quantity';
+import { toIsoOrNull } from '@workshop/core/time/calendar';
 import { sql } from 'kysely';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict, notFound } from '../../platform/refusals';
 import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
-import { appendToFeed } from '../feed/append';
 import { partNotFound } from '../stock/routes';
-import { addNote } from './notes';
 
-type PartRow = Tables['parts'];
+export type PartRow = Tables['parts'];
 
 export async function loadParts({ db, dealership }: Work, jobId: string): Promise<Part[]> {
   const rows = await db
@@ -24,11 +20,23 @@ export async function loadParts({ db, dealership }: Work, jobId: string): Promis
     .selectAll('parts')
     .select('onHand')
     .where('jobId', '=', jobId)
+    .where('removedAt', 'is', null)
     .orderBy('at')
     .orderBy('parts.partKey')
     .orderBy('id')
     .execute();
-  return rows.map((row) => ({ ...row, issuedAt: toIsoOrNull(row.issuedAt) }));
+  const returns = await db
+    .selectFrom('partReturns')
+    .selectAll()
+    .where('jobId', '=', jobId)
+    .orderBy('at')
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    issuedAt: toIsoOrNull(row.issuedAt),
+    returns: returns.filter(({ partId }) => partId === row.id),
+  }));
 }
 
 export async function loadPart(work: Work, { id, jobId }: Pick<Part, 'id' | 'jobId'>): Promise<Part> {
@@ -48,16 +56,13 @@ export async function lockPart(work: UserWork, id: string): Promise<PartRow> {
   return read();
 }
 
-export const announceReadiness = (work: UserWork, jobId: string, status: Readiness, what: string) =>
-  addNote(work, jobId, `${status === 'prepared' ? 'Prepared' : 'Not in stock'}: ${what}`);
-
-/** Takes a locked job. */
+/** Takes a locked job. Gives the new row, or nothing for a repeat. */
 export async function addPart(
   work: UserWork,
   jobId: string,
   given: { id: string; partNumber: string; qty: number; status?: Readiness },
 ) {
-  const { db, dealership, user } = work;
+  const { db, dealership } = work;
   const { id, qty, status = 'prepared' } = given;
   const item = await db
     .selectFrom('stockItems')
@@ -66,61 +71,23 @@ export async function addPart(
     .where('partKey', '=', partKey(given.partNumber))
     .executeTakeFirst();
   if (!item) throw partNotFound();
-  const added = await db
+  return db
     .insertInto('parts')
     .values({ ...item, barcode: item.barcode || null, id, jobId, qty, status, at: work.now })
     .onConflict((existing) => existing.doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (added && user.role === 'parts') await announceReadiness(work, jobId, status, describePart(added));
-  return loadPart(work, { id, jobId });
 }
 
-/** Takes the row from `lockPart`. A part that is already issued is left as it is, so stock falls once. */
-export async function issuePart(
-  work: UserWork,
-  part: PartRow,
-  { qty = part.qty, remainderId = randomUUID() }: { qty?: number; remainderId?: string },
-) {
-  if (part.status === 'issued') return;
-  const { db, dealership, user, tappedAt } = work;
-  await db
-    .updateTable('parts')
-    .set({ qty, status: 'issued', issuedBy: user.id, issuedAt: tappedAt })
-    .where('id', '=', part.id)
-    .execute();
-  if (qty < part.qty) {
-    const remainder = { ...part, id: remainderId, qty: roundQuantity(part.qty - qty) };
-    await db
-      .insertInto('parts')
-      .values(remainder)
-      .onConflict((existing) => existing.doNothing())
-      .execute();
-  }
-  const stock = await db
+/** Lowers or raises the quantity on hand, and gives the new one if the part is in the stock list. */
+export async function moveStock(work: Work, { partKey }: PartRow, by: number) {
+  const stock = await work.db
     .updateTable('stockItems')
-    .set({ onHand: sql`round(("onHand" - ${qty}) * 1000) / 1000` })
-    .where('dealershipId', '=', dealership.id)
-    .where('partKey', '=', part.partKey)
+    .set({ onHand: sql`round(("onHand" + ${by}) * 1000) / 1000` })
+    .where('dealershipId', '=', work.dealership.id)
+    .where('partKey', '=', partKey)
     .returning('onHand')
     .executeTakeFirst();
   work.changed('stock');
-  const { id: partId, partNumber, description } = part;
-  if (stock && stock.onHand < 0) {
-    const had = roundQuantity(stock.onHand + qty);
-    await addNote(
-      work,
-      part.jobId,
-      `Issued ${describePart({ qty, description })} (${partNumber}) with ${had} on hand. Please check the stock.`,
-    );
-  }
-  const feedEntryId = await appendToFeed(work, part.jobId, 'issued_part', {
-    partId,
-    partNumber,
-    description,
-    qty,
-    issuedBy: user.id,
-    issuedAt: toIso(tappedAt),
-  });
-  await db.updateTable('parts').set({ feedEntryId }).where('id', '=', part.id).execute();
+  return stock?.onHand;
 }

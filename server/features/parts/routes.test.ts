@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { needsAnswer } from '@workshop/core/parts/inbox';
+import { totalQuantity } from '@workshop/core/parts/quantity';
 import { MINUTE, toIso } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { transact } from '../../platform/work';
 import { test } from '../../testing/fixtures';
+import { readFeed } from '../planner/feed';
 import { requestParts, cancelPartsRequest } from './approved-work';
 
 const onHand = async (device, barcode) => (await device.call('findStockItem', { query: { barcode } })).onHand;
@@ -151,4 +154,132 @@ test('approved work makes one request, which follows a change of mind', async ({
     'Not in stock: parts for Front brake pads, fitted',
     'No longer going ahead: Front brake pads, fitted',
   ]);
+});
+
+const rowsOf = async (device, job) =>
+  (await device.call('listParts', { params: { id: job.id } }))
+    .map(({ status, qty }) => `${status} ${qty}`)
+    .sort();
+const queued = (qty) => ({ qty, actionId: randomUUID(), remainderId: randomUUID() });
+const feedOf = async (server, device) =>
+  (await transact(server.services, device, (work) => readFeed(work, { after: 0, limit: 100 }))).entries;
+const entryOf = async (parts, job) =>
+  (await parts.call('getPartsInbox')).find((each) => each.job.id === job.id);
+
+test.for([
+  { prepared: 4.3, first: 4.3, second: 5.5, rows: ['issued 1.2', 'issued 4.3'], total: 5.5 },
+  { prepared: 4.3, first: 5.5, second: 4.3, rows: ['issued 5.5'], total: 5.5 },
+  { prepared: 4, first: 1, second: 3, rows: ['issued 1', 'issued 3'], total: 4 },
+  { prepared: 4, first: 3, second: 1, rows: ['issued 1', 'issued 3'], total: 4 },
+  { prepared: 4, first: 1, second: 1, rows: ['issued 1', 'issued 1', 'prepared 2'], total: 2 },
+  { prepared: 1, first: 1, second: 1, rows: ['issued 1'], total: 1 },
+])(
+  'issues of $first and $second from one row of $prepared record $total, and both sides are told',
+  async ({ prepared, first, second, rows, total }, { server, tech, parts }) => {
+    const job = await tech.job('1042');
+    const part = await prepare(parts, job, 'OIL-5W30', prepared);
+    await issue(parts, part, queued(first));
+    const late = queued(second);
+    await issue(tech, part, late);
+    await issue(tech, part, late);
+    await issue(parts, part, { qty: first });
+    expect(await rowsOf(tech, job)).toEqual(rows);
+    expect(await onHand(tech, 'OIL-5W30')).toBe(180 - total);
+    expect(totalQuantity((await feedOf(server, parts)).map(({ data }) => data))).toBe(total);
+    expect((await thread(tech, job)).slice(1)).toMatchObject([
+      {
+        text: expect.stringContaining(`recorded as ${total} in all`),
+        readByParts: false,
+        readByTechnician: false,
+      },
+    ]);
+  },
+);
+
+test('a remainder that a colleague used up can still be issued from', async ({ tech, parts }) => {
+  const job = await tech.job('1042');
+  const part = await prepare(parts, job, 'SP-4402', 4);
+  await issue(parts, part, queued(1));
+  const offline = queued(3);
+  await issue(tech, part, offline);
+  expect(await issue(tech, { id: offline.remainderId }, queued(1))).toMatchObject({
+    status: 'issued',
+    qty: 1,
+  });
+});
+
+test('a part taken off is news to the technician, and is recorded if it was fitted meanwhile', async ({
+  tech,
+  parts,
+  controller,
+}) => {
+  const job = await tech.job('1042');
+  const part = await prepare(controller, job, 'OIL-5W30', 4.3);
+  await parts.call('removePart', { params: part });
+  expect(await rowsOf(tech, job)).toEqual([]);
+  await issue(tech, part, queued(4));
+  expect(await rowsOf(tech, job)).toEqual(['issued 4']);
+  expect(await onHand(tech, 'OIL-5W30')).toBe(176);
+  expect(await thread(tech, job)).toMatchObject([
+    { text: 'Prepared: 4.3 × Engine oil 5W-30, per litre', fromParts: true, readByTechnician: false },
+    {
+      text: 'Taken off this job: 4.3 × Engine oil 5W-30, per litre',
+      fromParts: true,
+      readByTechnician: false,
+    },
+    { text: expect.stringContaining('no longer on this job'), readByParts: false, readByTechnician: false },
+  ]);
+});
+
+test('a return moves stock and tells the DMS once parts confirm it, and the issue stands', async ({
+  server,
+  tech,
+  parts,
+}) => {
+  const job = await tech.job('1042');
+  const part = await prepare(parts, job, 'SP-4402', 4);
+  const askFor = (qty, id = randomUUID()) =>
+    tech.call('askForReturn', { params: part, body: { id, qty, reason: 'Wrong thread' } }).then(() => id);
+  const settle = (id, status) => parts.call('settleReturn', { params: { id }, body: { status } });
+  await expect(askFor(1)).rejects.toMatchObject({ code: 'not_issued' });
+  await issue(tech, part);
+  await settle(await askFor(4), 'declined');
+  const id = await askFor(3);
+  await askFor(3, id);
+  await expect(askFor(2)).rejects.toMatchObject({ code: 'return_too_large' });
+  expect(await onHand(tech, 'SP-4402')).toBe(28);
+  expect(await entryOf(parts, job)).toMatchObject({
+    openReturns: 1,
+    lastMessage: 'Please take back 3 × Spark plug (SP-4402): Wrong thread',
+  });
+
+  await settle(id, 'confirmed');
+  expect(await settle(id, 'confirmed')).toMatchObject({ status: 'issued', qty: 4, onHand: 31 });
+  await expect(settle(id, 'declined')).rejects.toMatchObject({ code: 'return_settled' });
+  expect(await feedOf(server, parts)).toMatchObject([
+    { kind: 'issued_part', data: { qty: 4 } },
+    { kind: 'returned_part', person: { id: parts.user.id }, data: { partId: part.id, qty: 3 } },
+  ]);
+  expect(needsAnswer(await entryOf(parts, job))).toBe(false);
+  expect((await thread(tech, job)).at(-1)).toMatchObject({
+    text: 'Return confirmed: 3 × Spark plug',
+    readByTechnician: false,
+  });
+});
+
+test("a note that was read waits until it is answered or marked done, even on another day's job", async ({
+  tech,
+  parts,
+  controller,
+}) => {
+  const job = await tech.job('1042');
+  await controller.call('changeJob', { params: { id: job.id }, body: { plannedDate: '2027-03-01' } });
+  const about = (note) => ({ body: { jobId: job.id, ids: [note.id] } });
+  await parts.call('markPartsNotesRead', about(await write(tech, job, 'Any sump washers?')));
+  expect(await entryOf(parts, job)).toMatchObject({ unreadNotes: 0, waitingNotes: 1 });
+  const unseen = await write(tech, job, 'And a bulb');
+  await write(parts, job, 'On the counter');
+  expect(await entryOf(parts, job)).toMatchObject({ unreadNotes: 1, waitingNotes: 1 });
+  await parts.call('markPartsNotesDone', about(unseen));
+  expect(await entryOf(parts, job)).toBeUndefined();
 });

@@ -1,3 +1,4 @@
+import type { Readiness } from '@workshop/core/api/parts';
 import { toIso } from '@workshop/core/time/calendar';
 import { describePart } from '@workshop/core/parts/quantity';
 import type { FastifyInstance } from 'fastify';
@@ -5,13 +6,19 @@ import { implement, type UserWork } from '../../platform/http/implement';
 import { conflict, notFound } from '../../platform/refusals';
 import { findJob, lockJob } from '../jobs/access';
 import { loadInbox } from './inbox';
-import { addNote, loadNotes } from './notes';
-import { addPart, announceReadiness, issuePart, loadPart, loadParts, lockPart } from './parts';
+import { issuePart } from './issue';
+import { addNote, loadNotes, markAnswered, markDone, markRead, tellTechnician } from './notes';
+import { addPart, loadPart, loadParts, lockPart } from './parts';
+import { askForReturn, settleReturn } from './returns';
+
+const announceReadiness = (work: UserWork, jobId: string, status: Readiness, what: string) =>
+  tellTechnician(work, jobId, `${status === 'prepared' ? 'Prepared' : 'Not in stock'}: ${what}`);
 
 async function lockUnissuedPart(work: UserWork, id: string) {
   const part = await lockPart(work, id);
+  if (part.removedAt !== null) throw notFound('That part');
   if (part.status === 'issued')
-    throw conflict('part_issued', 'This part has been issued, which cannot be undone here.');
+    throw conflict('part_issued', 'This part has been issued, which cannot be undone. Ask for a return.');
   return part;
 }
 
@@ -20,9 +27,15 @@ export function partsRoutes(app: FastifyInstance) {
     loadParts(work, (await findJob(work, params.id)).id),
   );
 
-  implement(app, 'addPart', async (work, { params, body }) =>
-    addPart(work, (await lockJob(work, params.id)).id, body),
-  );
+  implement(app, 'addPart', async (work, { params, body }) => {
+    const { id: jobId } = await lockJob(work, params.id);
+    const added = await addPart(work, jobId, body);
+    if (added && work.user.role !== 'technician') {
+      await announceReadiness(work, jobId, body.status ?? 'prepared', describePart(added));
+      await markAnswered(work, jobId);
+    }
+    return loadPart(work, { id: body.id, jobId });
+  });
 
   implement(app, 'issuePart', async (work, { params, body }) => {
     const part = await lockPart(work, params.id);
@@ -30,20 +43,28 @@ export function partsRoutes(app: FastifyInstance) {
     return loadPart(work, part);
   });
 
+  implement(app, 'askForReturn', async (work, { params, body }) => {
+    const part = await lockPart(work, params.id);
+    await askForReturn(work, part, body);
+    return loadPart(work, part);
+  });
+
+  implement(app, 'settleReturn', (work, { params, body }) => settleReturn(work, params.id, body.status));
+
   implement(app, 'markPart', async (work, { params, body: { status } }) => {
     const part = await lockUnissuedPart(work, params.id);
     if (part.status !== status) {
       await work.db.updateTable('parts').set({ status }).where('id', '=', part.id).execute();
       await announceReadiness(work, part.jobId, status, describePart(part));
+      await markAnswered(work, part.jobId);
     }
     return loadPart(work, part);
   });
 
   implement(app, 'removePart', async (work, { params }) => {
-    await work.db
-      .deleteFrom('parts')
-      .where('id', '=', (await lockUnissuedPart(work, params.id)).id)
-      .execute();
+    const part = await lockUnissuedPart(work, params.id);
+    await work.db.updateTable('parts').set({ removedAt: work.now }).where('id', '=', part.id).execute();
+    await tellTechnician(work, part.jobId, `Taken off this job: ${describePart(part)}`);
     return { ok: true };
   });
 
@@ -77,18 +98,19 @@ export function partsRoutes(app: FastifyInstance) {
     loadNotes(work, (await findJob(work, query.jobId)).id),
   );
 
-  implement(app, 'addPartsNote', async (work, { body }) =>
-    addNote(work, (await lockJob(work, body.jobId)).id, body.text, body.id),
-  );
+  implement(app, 'addPartsNote', async (work, { body }) => {
+    const job = await lockJob(work, body.jobId);
+    await markAnswered(work, job.id);
+    return addNote(work, job.id, body.text, { id: body.id });
+  });
 
   implement(app, 'markPartsNotesRead', async (work, { body }) => {
-    const job = await lockJob(work, body.jobId);
-    await work.db
-      .updateTable('partsNotes')
-      .set(work.user.role === 'parts' ? { readByParts: 1 } : { readByTechnician: 1 })
-      .where('jobId', '=', job.id)
-      .where('id', 'in', body.ids)
-      .execute();
+    await markRead(work, (await lockJob(work, body.jobId)).id, body.ids);
+    return { ok: true };
+  });
+
+  implement(app, 'markPartsNotesDone', async (work, { body }) => {
+    await markDone(work, (await lockJob(work, body.jobId)).id, body.ids);
     return { ok: true };
   });
 

@@ -25,7 +25,7 @@ const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   followUps: { by: 'jobId', text: ['note'] },
   clockEvents: { by: 'jobId', text: ['note'] },
   clockCorrections: { by: 'jobId', text: ['note'] },
-  checklistItems: { by: 'jobId', text: ['label', 'note'] },
+  checklistItems: { by: 'jobId', text: ['label', 'note', 'notApplicable'] },
   parts: { by: 'jobId', text: ['description'] },
   partsRequests: { by: 'jobId', text: ['description'] },
   partsNotes: { by: 'jobId', text: ['text'] },

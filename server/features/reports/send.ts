@@ -32,7 +32,7 @@ export function currentOffer(items: VhcItem[], { reports }: JobReport, previewed
   return offer;
 }
 
-async function videoFor({ db }: Work, { job, reports }: JobReport) {
+async function videoFor({ db }: Work, { job, reports }: JobReport, { waitForVideo }: SendOptions) {
   const videos = await db
     .selectFrom('media')
     .select(['id', 'processing'])
@@ -41,6 +41,8 @@ async function videoFor({ db }: Work, { job, reports }: JobReport) {
     .where('removedAt', 'is', null)
     .orderBy('at')
     .execute();
+  // A send that waits for a replacement must not fall back, unasked, on the video that it was to replace.
+  if (waitForVideo && videos.some(({ processing }) => processing === 'failed')) return undefined;
   return videoToSend(videos, reports);
 }
 
@@ -73,7 +75,7 @@ export async function sendReport(work: UserWork, subject: JobReport, options: Se
     sendBlocker({ items, state: stateForReview(report, revision), role: work.user.role, requireReview });
   if (blocker) throw conflict('not_ready', blocker);
 
-  const video = await videoFor(work, subject);
+  const video = await videoFor(work, subject, options);
   const videoId = video?.processing === 'ready' ? video.id : null;
   if (options.waitForVideo && !videoId) {
     if (!video)

@@ -74,3 +74,16 @@ test('F-7.5 and F-75 are two parts, and what fits both shows both', async ({ ser
   expect(await search(tech, 'grommet')).toEqual(['G-2.5']);
   expect([await find(tech, 'F-7.5'), await find(tech, '5012345678900')]).toEqual(['F-7.5', 'F-75']);
 });
+
+test("the demo's barcodes have right check digits, without which no camera reads them", async ({
+  server,
+}) => {
+  const items = await server.services.db
+    .selectFrom('stockItems')
+    .select('barcode')
+    .where('barcode', '!=', '')
+    .execute();
+  const checkSum = (code) =>
+    [...code].reverse().reduce((sum, digit, place) => sum + digit * (place % 2 ? 3 : 1), 0) % 10;
+  expect(items.map(({ barcode }) => checkSum(barcode))).toEqual(Array(19).fill(0));
+});

@@ -5,6 +5,7 @@ import type { UserWork } from '../../platform/http/implement';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
+import { datedJobsOf } from './dated-jobs';
 import { saveVehicle } from './save';
 
 async function lockTaps({ db }: Work, vehicleId: string): Promise<FieldTaps> {
@@ -18,14 +19,24 @@ async function lockTaps({ db }: Work, vehicleId: string): Promise<FieldTaps> {
 }
 
 /** Correcting an old visit's reading must not wind the register back. */
-const hasLaterReading = ({ db }: Work, job: JobRow) =>
-  db
-    .selectFrom('jobs')
-    .select('id')
-    .where('vehicleId', '=', job.vehicleId)
-    .where('plannedDate', '>', job.plannedDate)
-    .where('mileage', 'is not', null)
-    .executeTakeFirst();
+async function hasLaterReading(work: Work, job: JobRow) {
+  const jobs = await datedJobsOf(work, job.vehicleId);
+  const day = jobs.find(({ id }) => id === job.id)?.date ?? job.plannedDate;
+  return jobs.some(({ date, mileage }) => date > day && mileage !== null);
+}
+
+/** Says whether the register takes the reading too. If so, the job keeps the one that its first reading replaces. */
+async function recordMileage(work: Work, job: JobRow, mileage: number) {
+  const { db } = work;
+  const isLatest = !(await hasLaterReading(work, job));
+  const inRegister = db.selectFrom('vehicles').select('mileage').where('id', '=', job.vehicleId);
+  await db
+    .updateTable('jobs')
+    .set({ mileage, ...(isLatest && job.mileage === null && { mileageBefore: inRegister }) })
+    .where('id', '=', job.id)
+    .execute();
+  return isLatest;
+}
 
 export async function saveJobVehicle(
   work: UserWork,
@@ -48,7 +59,6 @@ export async function saveJobVehicle(
     .execute();
 
   const mileage = reading.changes[job.id];
-  if (mileage !== undefined) await db.updateTable('jobs').set({ mileage }).where('id', '=', job.id).execute();
-  const isLatest = mileage !== undefined && !(await hasLaterReading(work, job));
+  const isLatest = mileage !== undefined && (await recordMileage(work, job, mileage));
   await saveVehicle(work, { ...details.changes, ...(isLatest && { mileage }) }, job.vehicleId);
 }

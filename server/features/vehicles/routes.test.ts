@@ -3,7 +3,9 @@ import { expect, onTestFinished } from 'vitest';
 import { samplePdf } from '../../demo/sample-pdf';
 import { test } from '../../testing/fixtures';
 import { startTestServer } from '../../testing/test-server';
+import { tap } from '../clock/testing/tap';
 import { sendFile } from '../imports/testing/send-file';
+import { upload } from '../media/testing/uploads';
 
 const lookUp = (device, registration) => device.call('lookUpVehicle', { query: { registration } });
 const historyOf = async (device, plannerRef) =>
@@ -147,4 +149,53 @@ test('visits past the first hundred are given when asked for', async ({ server, 
   expect(
     await controller.call('getVehicleHistory', { query: { registration: 'AB12CDE', limit: 200 } }),
   ).toHaveLength(101);
+});
+
+test('a visit is dated when its work was done, and one with only documents is listed', async ({
+  server,
+  controller,
+  tech,
+}) => {
+  const book = (plannerRef, plannedDate) =>
+    controller.call('addJob', {
+      body: {
+        plannerRef,
+        plannedDate,
+        registration: 'AB12CDE',
+        description: 'Work',
+        jobType: 'valet',
+        plannedMinutes: 30,
+        allocatedTechId: tech.user.id,
+      },
+    });
+  const [late, clocked, papers] = [
+    await book('A', '2027-01-02'),
+    await book('B', '2027-01-03'),
+    await book('C', '2027-01-20'),
+  ];
+  await book('D', '2027-01-21');
+  await tap(tech, clocked, 'on');
+  server.clock.advance(60_000);
+  await controller.call('completeJob', { params: late });
+  await upload(server, controller, { jobId: papers.id, kind: 'document' }, await samplePdf(['Estimate']));
+  expect(await historyOf(tech, '1042')).toMatchObject([
+    { plannerRef: 'A', date: '2027-02-03' },
+    { plannerRef: 'B', date: '2027-02-03' },
+    { plannerRef: 'C', date: '2027-01-20', finished: false, documents: [{ mime: 'application/pdf' }] },
+  ]);
+});
+
+test("a job keeps the register's last reading, however often its own is edited", async ({
+  server,
+  controller,
+  tech,
+}) => {
+  await sendFile(server, controller, 'vehicles', 'Reg,Mileage\nAB12CDE,80000');
+  const params = { id: (await tech.job('1042')).id };
+  for (const mileage of [843000, 84300]) await tech.call('saveJobVehicle', { params, body: { mileage } });
+  expect(await tech.job('1042')).toMatchObject({
+    mileage: 84300,
+    mileageBefore: 80000,
+    vehicle: { mileage: 84300 },
+  });
 });

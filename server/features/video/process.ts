@@ -4,12 +4,13 @@ import type { Services } from '../../platform/services';
 import type { MediaRow } from '../../platform/tables/media';
 import { addTask, type Task } from '../../platform/tasks';
 import { transact } from '../../platform/work';
-import { lockJob } from '../jobs/access';
+import { lockFiles } from '../media/access';
 import { keyOf, sweepFiles, withScratch } from '../media/files';
 import { releaseHeldSend } from '../reports/send';
 import { UnusableClip } from '../ffmpeg/probe';
 import { ProgramFailed, ProgramTimedOut } from '../ffmpeg/run';
 import { renderBranding, renderRecording } from './render';
+import { replaceEarlier } from './replace';
 import { requireVideoTools } from '../ffmpeg/support';
 
 const findUnprocessed = ({ db }: Services, id: string) =>
@@ -25,17 +26,18 @@ async function settle(services: Services, row: MediaRow, outcome: Partial<MediaR
     services,
     { dealership: await loadDealership(services.db, row.dealershipId) },
     async (work) => {
-      if (row.jobId) await lockJob(work, row.jobId);
-      else work.changed('settings');
-      const { numUpdatedRows } = await work.db
+      await lockFiles(work, row.jobId);
+      const settled = await work.db
         .updateTable('media')
         .set(outcome)
         .where('id', '=', row.id)
         .where('processing', '=', 'processing')
-        .executeTakeFirstOrThrow();
+        .returningAll()
+        .executeTakeFirst();
       // If the record was deleted meanwhile, nothing else knows of the files just written.
-      if (!numUpdatedRows) await addTask(work, sweepFiles, row.storageRef);
-      else if (row.jobId) await releaseHeldSend(work, row.jobId);
+      if (!settled) return void (await addTask(work, sweepFiles, row.storageRef));
+      if (settled.processing === 'ready' && settled.removedAt === null) await replaceEarlier(work, settled);
+      if (row.jobId) await releaseHeldSend(work, row.jobId);
     },
   );
 }

@@ -85,11 +85,14 @@ export async function renderRecording(studio: Studio, row: MediaRow) {
     .where('jobId', 'is', null)
     .where('dealershipId', '=', row.dealershipId)
     .where('processing', '!=', 'failed')
+    // A replacement that is still `processing` comes before the `ready` clip that it will replace.
+    .orderBy('processing')
     .execute();
   const segmentsOf = (kind: 'intro' | 'outro') =>
     Promise.all(
       branding
         .filter((each) => each.kind === kind)
+        .slice(0, 1)
         .map((each) => brandingSegment(studio, each, clip.orientation)),
     );
 

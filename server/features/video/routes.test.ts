@@ -28,6 +28,13 @@ async function download(url) {
   return path;
 }
 
+async function spoilNextClip(server) {
+  await writeFile(join(folder, 'junk'), 'not a video');
+  await server.services.storage.put('junk', join(folder, 'junk'));
+  const release = holdNextRead(server);
+  return () => release('junk');
+}
+
 // First, because ffmpeg is remembered once it has been found.
 test('without ffmpeg the server runs, and says why there is no video', async ({ server, tech }) => {
   vi.stubEnv('PATH', folder);
@@ -85,9 +92,7 @@ test('with no branding, a send that waited goes out with the recording alone, an
 });
 
 test('a video that fails says so, and can be retried', async ({ server, tech }) => {
-  await writeFile(join(folder, 'junk'), 'not a video');
-  await server.services.storage.put('junk', join(folder, 'junk'));
-  holdNextRead(server)('junk');
+  (await spoilNextClip(server))();
   const video = await settled(tech, await upload(server, tech, await videoOn(tech), lime));
   expect(video).toMatchObject({
     processing: 'failed',
@@ -121,4 +126,39 @@ test('a video that is cut short is refused, and one that is replaced unsent is d
     second.id,
   ]);
   await expect.poll(async () => (await filesHeld(server)).join()).not.toContain(first.storageRef);
+});
+
+test('a video stays until its replacement is ready, and does not go out in its place unasked', async ({
+  server,
+  tech,
+}) => {
+  const job = await quotedCheck(tech);
+  const fields = await videoOn(tech);
+  const videos = async () =>
+    (await tech.call('listJobMedia', { params: job })).map(({ id, processing }) => [id, processing]);
+  const first = await settled(tech, await upload(server, tech, fields, red));
+  server.clock.advance(1000);
+  const fail = await spoilNextClip(server);
+  const second = await upload(server, tech, fields, lime);
+  await job.send({ waitForVideo: true });
+  fail();
+  await settled(tech, second);
+  expect(await videos()).toEqual([
+    [first.id, 'ready'],
+    [second.id, 'failed'],
+  ]);
+  expect(await job.report()).toMatchObject({ link: null, waitingForVideo: false });
+  await job.send();
+  expect(await job.report()).toMatchObject({ videoId: first.id });
+
+  await settled(tech, await tech.call('retryMedia', { params: second }));
+  expect(await videos()).toEqual([[second.id, 'ready']]);
+});
+
+test('an intro stays when its replacement fails', async ({ server, controller }) => {
+  const first = await settled(controller, await upload(server, controller, { kind: 'intro' }, red));
+  (await spoilNextClip(server))();
+  const failed = await settled(controller, await upload(server, controller, { kind: 'intro' }, blue));
+  await controller.call('removeMedia', { params: failed });
+  expect((await controller.call('getBranding')).intro).toMatchObject({ id: first.id, processing: 'ready' });
 });

@@ -20,6 +20,7 @@ import { plannerNames } from './017-planner-names';
 import { dmsFiles } from './018-dms-files';
 import { menuAndChecks } from './020-menu-and-checks';
 import { quoteOptions } from './019-quote-options';
+import { workshopRecords } from './023-workshop-records';
 import { menuVersions } from './026-menu-versions';
 import { requiredVhcs } from './027-required-vhcs';
 import { interruptions } from './024-interruptions';
@@ -48,6 +49,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   dmsFiles,
   quoteOptions,
   menuAndChecks,
+  workshopRecords,
   menuVersions,
   requiredVhcs,
   interruptions,

@@ -19,6 +19,7 @@ export interface ChecklistTables {
     origin: ChecklistItem['origin'];
     position: number;
     done: Generated<Flag>;
+    notApplicable: string | null;
     note: string | null;
     by: string | null;
     at: number | null;

@@ -53,6 +53,7 @@ export interface JobTables {
     cancelledOn: string | null;
     checklistTemplateId: string | null;
     mileage: number | null;
+    mileageBefore: number | null;
     createdAt: number;
   };
   jobLines: {

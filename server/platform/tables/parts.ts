@@ -1,14 +1,19 @@
-import type { Part, PartsRequest } from '@workshop/core/api/parts';
+import type { Part, PartReturn, PartsRequest } from '@workshop/core/api/parts';
 import type { Flag } from '../database/columns';
 
 export interface PartsTables {
-  parts: Omit<Part, 'issuedAt' | 'onHand'> & {
+  parts: Omit<Part, 'issuedAt' | 'onHand' | 'returns'> & {
     partKey: string;
     issuedAt: number | null;
     at: number;
     /** The entry that tells the DMS of its issue. */
     feedEntryId: string | null;
+    /** The first of the rows that one prepared quantity has been split into. */
+    splitFrom: string | null;
+    /** Kept rather than deleted, since an issue made offline may still be on its way. */
+    removedAt: number | null;
   };
+  partReturns: PartReturn & { jobId: string; partId: string; at: number };
   partsRequests: Omit<PartsRequest, 'at'> & { at: number };
   partsNotes: {
     id: string;
@@ -21,5 +26,6 @@ export interface PartsTables {
     at: number;
     readByParts: Flag;
     readByTechnician: Flag;
+    awaitsParts: Flag;
   };
 }

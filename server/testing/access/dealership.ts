@@ -174,6 +174,12 @@ export function recordsOf({ server, mark, userIds, headersOf, as }: TestDealersh
           body: { id: randomUUID(), partNumber: await get('partNumber'), qty: 2 },
         }),
       ),
+    issuedPart: async () => idOf(tech('issuePart', { params: { id: await get('part') }, body: {} })),
+    async partReturn() {
+      const body = { id: randomUUID(), qty: 1 };
+      await tech('askForReturn', { params: { id: await get('issuedPart') }, body });
+      return body.id;
+    },
     note: async () =>
       idOf(tech('addPartsNote', { body: { id: randomUUID(), jobId: await get('job'), text: mark } })),
     colleague: () =>

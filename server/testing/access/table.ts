@@ -140,6 +140,8 @@ export const accessTable: Record<string, Row> = {
   'GET /jobs/:id/parts': { who: staff, params: job },
   'POST /jobs/:id/parts': { who: staff, params: job, body: { id: '$new', partNumber: '$partNumber', qty: 1 } },
   'POST /parts/:id/issue': { who: staff, params: ['$part'], body: { qty: 1, remainderId: '$new' } },
+  'POST /parts/:id/returns': { who: staff, params: ['$issuedPart'], body: { id: '$new', qty: 1, reason: 'Wrong size' } },
+  'PUT /part-returns/:id': { who: partsTeam, params: ['$partReturn'], body: { status: 'confirmed' } },
   'PUT /parts/:id': { who: partsTeam, params: ['$part'], body: { status: 'not_in_stock' } },
   'DELETE /parts/:id': { who: partsTeam, params: ['$part'] },
   'GET /jobs/:id/parts-requests': { who: staff, params: job },
@@ -147,6 +149,7 @@ export const accessTable: Record<string, Row> = {
   'GET /parts-notes': { who: staff, query: { jobId: '$job' } },
   'POST /parts-notes': { who: staff, body: { id: '$new', jobId: '$job', text: 'Oil, please' } },
   'POST /parts-notes/read': { who: ['technician', 'parts'], body: { jobId: '$job', ids: ['$note'] } },
+  'POST /parts-notes/done': { who: partsTeam, body: { jobId: '$job', ids: ['$note'] } },
   'GET /parts-inbox': { who: partsTeam },
 
   'GET /vehicles': { who: controller, query: { search: '$registration' }, foreign: 200 },
