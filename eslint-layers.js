@@ -9,15 +9,15 @@ const LAYERS = {
     ['media', 'reports'],
     ['backup', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
     ['authority', 'contact', 'doctor', 'imports', 'quote', 'uploads'],
-    ['board', 'planner', 'staff'],
+    ['board', 'planner', 'price-requests', 'staff'],
     ['privacy'],
   ],
   'mobile/features': [
     ['account', 'admin', 'attachments', 'backups', 'clock', 'figures', 'imports', 'settings', 'sync', 'vhc'],
     ['documents', 'follow-ups', 'parts', 'photos', 'quote', 'review', 'timeline', 'video', 'voice'],
-    ['branding', 'checklist', 'history', 'menu', 'planner', 'report', 'scan', 'vhc-template'],
+    ['branding', 'checklist', 'history', 'menu', 'planner', 'price-requests', 'report', 'scan', 'vhc-template'],
     ['job-flags', 'job-lines', 'vhc-tab'],
-    ['board'],
+    ['board', 'quote-table'],
     ['jobs'],
   ],
 };

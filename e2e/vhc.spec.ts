@@ -256,7 +256,7 @@ test('a controller prices, sends back, rewords, reviews and sends a health check
   await tech.getByRole('searchbox').fill('Front caliper');
   await button(tech, 'Ask for a price').tap();
   await screenshot(tech, 'ask-price');
-  await button(tech, 'Ask the controller').tap();
+  await button(tech, 'Send the request').tap();
   await button(tech, 'Hand to review').tap();
   await expect(button(tech, 'Waiting for review')).toBeDisabled();
   await screenshot(tech, 'waiting');
@@ -268,6 +268,7 @@ test('a controller prices, sends back, rewords, reviews and sends a health check
   await expect(button(desk, 'Add a price')).toBeVisible();
   await screenshot(desk, 'review');
   await button(desk, 'Add a price').click();
+  await button(desk, 'Use the request’s wording').click();
   await desk.getByLabel('Price with VAT').fill('£1,245.50');
   await desk.getByLabel('Labour time').fill('60');
   await screenshot(desk, 'one-off');
@@ -284,6 +285,7 @@ test('a controller prices, sends back, rewords, reviews and sends a health check
   await button(tech, 'Hand to review').tap();
 
   await expect(button(desk, 'Send back')).toBeVisible();
+  await button(desk, 'The whole health check').click();
   await button(desk, 'Mark reviewed').click();
   await expect(button(tech, 'Send to customer')).toBeEnabled();
   await button(desk, 'Note: caliper sticking').click();

@@ -176,7 +176,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await openTab(desk, 'Admin');
     await press(desk, 'Open the queue');
     await text(desk, /Job 5102 · Dan/).click();
-    for (const step of ['Mark reviewed', 'Send to customer', 'Send now']) await press(desk, step);
+    await press(desk, 'Mark reviewed and send');
     await expect(button(desk, 'QR code')).toBeVisible();
 
     const zoe = await device({ at: (await check.report()).link });

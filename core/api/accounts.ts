@@ -24,6 +24,7 @@ export const dealership = z.object({
   timeZone: z.string(),
   vatPercent: z.number(),
   pricesIncludeVat: z.boolean(),
+  labourRate: z.string().nullable().default(null),
   requireReview: z.boolean(),
   dateOrder: dateOrder.default('unset'),
   vhcRequiredFor: z.array(z.string()).default([]).describe('Job types, in lower case'),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateOrder, dealership } from './accounts';
-import { requiredText, text } from './fields';
+import { money, requiredText, text } from './fields';
 import { controllers, route } from './route';
 
 const VAT_RANGE = 'Enter a rate from 0 to 100, such as 20';
@@ -12,6 +12,7 @@ export const dealershipFields = z.object({
   currency: requiredText(3, 'Choose a currency').toUpperCase(),
   vatPercent: z.number(VAT_RANGE).min(0, VAT_RANGE).max(100, VAT_RANGE).multipleOf(0.01, VAT_RANGE),
   pricesIncludeVat: z.boolean(),
+  labourRate: money.nullable().describe('For an hour, with or without VAT as the menu is kept'),
   requireReview: z.boolean(),
   dateOrder,
   vhcRequiredFor: z.array(requiredText(60).toLowerCase()).max(50),

@@ -12,6 +12,7 @@ import { mediaRoutes } from './media';
 import { menuRoutes } from './menu';
 import { partsRoutes } from './parts';
 import { plannerRoutes } from './planner';
+import { priceRequestRoutes } from './price-requests';
 import { privacyRoutes } from './privacy';
 import { readRoutes } from './reads';
 import { reportRoutes } from './reports';
@@ -39,6 +40,7 @@ export const api = {
   ...mediaRoutes,
   ...menuRoutes,
   ...vhcRoutes,
+  ...priceRequestRoutes,
   ...reportRoutes,
   ...voiceRoutes,
   ...importRoutes,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { day, id, instant, amount } from './fields';
 import { offeredFinding, offeredLine } from './offer-records';
+import { priceRequest } from './price-requests';
 
 export const vhcStatus = z.enum(['unset', 'ok', 'recommended', 'urgent', 'not_checked']);
 export type VhcStatus = z.infer<typeof vhcStatus>;
@@ -62,8 +63,9 @@ export const vhcItem = z.object({
   readyNotes: z.array(z.string()),
   /** Phrases that pick out the menu's fitting work, best first. */
   workKeywords: z.array(z.string()),
-  /** The work that the technician wants the controller to price. */
+  /** The notes of the requests that wait for a price, joined. */
   priceRequest: z.string().nullable(),
+  priceRequests: z.array(priceRequest).default([]),
   /** A technician changed it when the job had already gone to someone else, or been closed. */
   changedAfter: z.enum(['moved', 'cancelled', 'complete']).nullable(),
   photoIds: z.array(id),

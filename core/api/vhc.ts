@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { LONGEST_PRICE_REQUEST } from '../quote/price-request';
 import { amount, clientId, done, id, instant, money, requiredText, text } from './fields';
 import { job } from './jobs';
 import { labourMinutes, workName } from './menu';
 import { offeredAs } from './offer-records';
+import { acceptedPrice, requestNote } from './price-requests';
 import { controllers, route, workshop } from './route';
 import { quoteLine, vhc, vhcItem, vhcReport, vhcStatus } from './vhc-records';
 import { MAX_NOTE, MAX_VHC_ITEMS, vhcTemplate } from './vhc-template';
@@ -11,7 +11,6 @@ import { MAX_NOTE, MAX_VHC_ITEMS, vhcTemplate } from './vhc-template';
 export const findingLabel = requiredText(100, 'Say what you found');
 export const itemNote = text(MAX_NOTE);
 export const notCheckedReason = requiredText(MAX_NOTE, 'Say why it could not be checked');
-export const priceRequest = requiredText(LONGEST_PRICE_REQUEST, 'Say what work needs a price');
 
 export const itemChanges = z
   .object({
@@ -20,7 +19,7 @@ export const itemChanges = z
     value: z.number('Enter a number, such as 2.5').nullable(),
     readings: z.array(z.number().nullable()).length(3, 'Give the inner, middle and outer readings'),
     label: findingLabel,
-    priceRequest: priceRequest.nullable(),
+    priceRequest: requestNote.nullable().describe('Text adds a request. Null closes those that wait.'),
   })
   .partial();
 export type ItemChanges = z.infer<typeof itemChanges>;
@@ -84,6 +83,7 @@ export const lineChanges = lineOptions.extend({
     .optional()
     .describe('The `workKey` of each piece of work that this line does too'),
   oncePerJob: z.boolean().optional(),
+  availability: acceptedPrice.shape.availability.optional().describe('Controllers only'),
 });
 export type LineChanges = z.infer<typeof lineChanges>;
 
@@ -93,6 +93,7 @@ export const oneOffLine = z.object({
   price: money,
   labourMinutes,
   needsParts: z.boolean(),
+  availability: acceptedPrice.shape.availability.optional(),
 });
 export type OneOffLine = z.infer<typeof oneOffLine>;
 
@@ -107,6 +108,8 @@ const reviewEntry = z.object({
   recommended: z.number(),
   quoted: amount,
   priceRequests: z.array(z.string()),
+  pricedByParts: z.array(z.string()).describe('Those of `priceRequests` that the parts team has answered'),
+  pricedTooLate: z.array(z.string()).describe('Work that was priced after the report went to the customer'),
 });
 export type ReviewEntry = z.infer<typeof reviewEntry>;
 
@@ -183,6 +186,14 @@ export const vhcRoutes = {
     body: oneOffLine.extend({ ...lineOptions.shape, id: clientId, vhcItemId: id }),
     response: quoteLine,
   }),
+  changeOneOffLine: route({
+    method: 'PUT',
+    path: '/quote-lines/:id/one-off',
+    summary: 'Correct a line that is not from the menu. The price and time are for a quantity of one',
+    access: controllers,
+    body: oneOffLine.partial(),
+    response: quoteLine,
+  }),
   updateQuoteLine: route({
     method: 'PUT',
     path: '/quote-lines/:id',
@@ -217,6 +228,14 @@ export const vhcRoutes = {
     summary: 'Mark a health check reviewed; a stale revision gets 409',
     access: controllers,
     body: z.object({ revision: z.int().optional() }),
+    response: vhcReport,
+  }),
+  reviewAndSendVhc: route({
+    method: 'POST',
+    path: '/vhc-reports/:id/review-and-send',
+    summary: 'Mark a health check reviewed and send it, or do neither; a stale revision gets 409',
+    access: controllers,
+    body: z.object({ revision: z.int().optional(), waitForVideo: z.boolean().optional() }),
     response: vhcReport,
   }),
   sendVhcBack: route({

@@ -36,10 +36,11 @@ const typedAs = <Value>(read: (typed: string) => Value | undefined, message: str
 const NOT_A_TIME = 'Enter a time, such as 17:15';
 export const typedTime = typedAs(readClockTime, NOT_A_TIME);
 export const typedTimeOrNone = typedAs((typed) => (typed.trim() ? readClockTime(typed) : null), NOT_A_TIME);
-export const typedHoursOrNone = typedAs(
-  (typed) => (typed.trim() ? readHours(typed) : 0),
+export const typedHoursOrNull = typedAs(
+  (typed) => (typed.trim() ? readHours(typed) : null),
   'Enter the hours, such as 1.5',
 );
+export const typedHoursOrNone = typedHoursOrNull.transform((minutes) => minutes ?? 0);
 
 export const END_AFTER_START = 'The end must be after the start';
 export const NOT_YET = 'That time has not come yet';

@@ -4,7 +4,7 @@ import type { QuoteLine } from '../api/vhc-records';
 import { chargeFor, type Minor, MOST_MONEY, percentOf, toDecimal, toMinor } from './money';
 import { unitPriceOf } from './pricing';
 
-const discountOf = ({
+export const discountOf = ({
   priceBefore,
   priceTotal,
   discountPercent,
@@ -35,6 +35,7 @@ export function changedLine(line: QuoteLine, changes: LineChanges): QuoteLine {
     offeredAs,
     includes: [...new Set(includes)],
     oncePerJob,
+    availability: changes.availability ?? line.availability,
     priceTotal: toDecimal(charge.total),
     vat: toDecimal(charge.vat),
     labourMinutes: (line.labourMinutes / line.qty) * qty,
@@ -58,6 +59,7 @@ export function lineErrors(line: QuoteLine, changes: LineChanges, role: string):
   if (role === 'controller') return errors;
 
   if (changes.discount !== undefined) errors.discount = 'Only a controller can change a price';
+  if (changes.availability) errors.availability = 'Only a controller can say when work can be done';
   if (line.priceBefore !== null && qty !== line.qty)
     errors.qty = 'This line has a discount, so only a controller can change its quantity';
   if (line.oncePerJob && !oncePerJob) errors.oncePerJob = 'Only a controller can charge this work again';

@@ -1,7 +1,9 @@
 import type { MenuItem } from '../api/menu';
-import type { LineOptions, PricedWork } from '../api/vhc';
+import type { OfferedLine } from '../api/offer-records';
+import type { LineOptions, OneOffLine, PricedWork } from '../api/vhc';
 import type { QuoteLine, VhcItem } from '../api/vhc-records';
 import { changedLine } from './changes';
+import { unitPriceOf } from './pricing';
 import { chargeFor, type Minor, toDecimal, toMinor, type VatRules } from './money';
 import { offeredLines } from '../vhc/findings';
 
@@ -31,6 +33,22 @@ export function priceMenuItem(item: MenuItem, rules: VatRules): PricedWork {
   const work = { ...item, needsParts: parts > 0 };
   const priced = priceWork(work, parts + toMinor(item.labourPrice), rules, item.outsideVat);
   return { ...priced, workKey: item.id, includes: item.includes, oncePerJob: item.oncePerJob };
+}
+
+export const priceOneOff = (work: OneOffLine, rules: VatRules): PricedWork => ({
+  ...priceWork(work, toMinor(work.price), rules),
+  availability: work.availability ?? 'today',
+});
+
+/** A controller wrote it, so no menu or tyre list stands behind its price. */
+export const isOneOff = ({ id, workKey, tyre }: OfferedLine): boolean => workKey === id && !tyre;
+
+/** What a controller would type for one of this line, before any discount. */
+export function typedWork(line: QuoteLine, { pricesIncludeVat }: VatRules): Required<OneOffLine> {
+  const { name, needsParts, availability, qty } = line;
+  const vat = pricesIncludeVat ? 0 : toMinor(line.vatBefore ?? line.vat) / qty;
+  const price = toDecimal(unitPriceOf(line) - vat);
+  return { name, price, labourMinutes: line.labourMinutes / qty, needsParts, availability };
 }
 
 export interface LineRequest extends LineOptions {

@@ -23,6 +23,8 @@ export const toMinor = (decimal: string): Minor => Math.round(Number(decimal) * 
 /** `18950` → `"189.50"`, the form that money takes in JSON. */
 export const toDecimal = (amount: Minor): string => (amount / 100).toFixed(2);
 
+export const toMinorOrNull = (decimal: string | null) => (decimal === null ? null : toMinor(decimal));
+
 export const sum = (amounts: readonly number[]): number => amounts.reduce((total, each) => total + each, 0);
 
 const divideHalfUp = (dividend: number, divisor: number) =>
@@ -30,6 +32,9 @@ const divideHalfUp = (dividend: number, divisor: number) =>
 
 export const percentOf = (amount: Minor, percent: number): Minor =>
   divideHalfUp(amount * Math.round(percent * 100), 10_000);
+
+export const labourCharge = (hourlyRate: string, minutes: number): Minor =>
+  divideHalfUp(toMinor(hourlyRate) * minutes, 60);
 
 /** Prices one of something from its menu price. Quantities multiply the result, and totals are sums of lines. */
 export function chargeFor(menuPrice: Minor, rules: VatRules, outsideVat = false): Charge {

@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import type { ConfirmationMethod, HandOver, ReportFinding } from '../api/vhc-records';
 import { type Day, timeOn } from '../time/calendar';
+import { isOneOff } from '../quote/lines';
 import { formatMoney, type Minor } from '../quote/money';
 import { linesTaken, unitPriceOf } from '../quote/pricing';
 import type { OfferedLine } from '../api/offer-records';
@@ -79,7 +80,7 @@ function lineNotes(line: OfferedLine, beside: readonly OfferedLine[]): string {
     isRepeated && 'Charged once',
     line.availability === 'another_visit'
       ? 'Needs another visit'
-      : (anyLater || line.tyre) && 'Can be done today',
+      : (anyLater || line.tyre || (line.needsParts && isOneOff(line))) && 'Can be done today',
   );
 }
 

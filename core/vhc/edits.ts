@@ -92,6 +92,7 @@ export const oneOffItem = (id: string, jobId: string, { label, status, note }: N
   readyNotes: [],
   workKeywords: [],
   priceRequest: null,
+  priceRequests: [],
   changedAfter: null,
   photoIds: [],
   quoteLineIds: [],

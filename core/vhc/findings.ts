@@ -53,10 +53,6 @@ export function countByStatus(items: readonly Pick<VhcItem, 'status'>[]): Record
   return counts;
 }
 
-/** The work for which a price is still wanted. */
-export const openPriceRequests = (items: readonly VhcItem[]): string[] =>
-  items.flatMap((item) => (isFinding(item.status) && item.priceRequest) || []);
-
 /** Groups in the order in which they first appear. */
 export function groupsOf<Item extends { group: string }>(items: readonly Item[]) {
   const groups = new Map<string, Item[]>();

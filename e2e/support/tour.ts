@@ -52,6 +52,9 @@ export async function planTour(server: TestServer) {
       at('workshop', 'Add a job'),
       at('workshop', /Job 1043/),
       at('review'),
+      at(`${inReview}/quote`),
+      at(`${inReview}/quote`, 'Add a price'),
+      at(`${inReview}/quote`, /^Discount/),
       at(`${inReview}?tab=vhc`),
       at(`${wantsCall}?tab=vhc`),
       at(`${wantsCall}/send`),
@@ -66,7 +69,13 @@ export async function planTour(server: TestServer) {
       at('admin/menu', 'Add a menu item'),
       ...everyones,
     ],
-    parts: [at('parts-inbox'), at(`${wantsCall}/parts`), at(wantsCall), ...everyones],
+    parts: [
+      at('parts-inbox'),
+      at('parts-inbox', /Heated mirror glass/),
+      at(`${wantsCall}/parts`),
+      at(wantsCall),
+      ...everyones,
+    ],
   } satisfies Partial<Record<DemoName, Stop[]>>;
 }
 

@@ -1,6 +1,6 @@
 import { dealershipFields, typedVatPercent } from '@workshop/core/api/dealership';
 import { commaList } from '@workshop/core/api/fields';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { FormProvider, useFormState, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import {
   BackHeader,
@@ -19,9 +19,11 @@ import {
 import { useCommand, useProfile } from '../contexts/serverData';
 import { RegionFields } from '../features/admin/RegionFields';
 import type { ScreenProps } from './navigation/routes';
+import { typedMoneyOrNull } from '../features/quote/typedFields';
 
 const schema = dealershipFields.extend({
   vatPercent: typedVatPercent,
+  labourRate: typedMoneyOrNull,
   vhcRequiredFor: commaList.pipe(dealershipFields.shape.vhcRequiredFor),
 });
 
@@ -30,9 +32,14 @@ export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealersh
   const form = useSchemaForm(schema, {
     ...dealership,
     vatPercent: String(dealership.vatPercent),
+    labourRate: dealership.labourRate ?? '',
     vhcRequiredFor: dealership.vhcRequiredFor.join(', '),
   });
   const { isDirty, dirtyFields } = useFormState(form);
+  const [currency, pricesIncludeVat] = useWatch({
+    control: form.control,
+    name: ['currency', 'pricesIncludeVat'],
+  });
   const leave = useLeaveGuard(isDirty);
   const repriced = dirtyFields.currency || dirtyFields.pricesIncludeVat;
 
@@ -55,7 +62,7 @@ export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealersh
           {repriced && (
             <Notice
               tone="recommended"
-              message="Menu prices are not converted, so check them after saving. Reports that were already sent do not change."
+              message="Menu prices and the labour rate are not converted, so check them after saving. Reports that were already sent do not change."
             />
           )}
           <Button
@@ -71,6 +78,13 @@ export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealersh
         <FormText name="phone" label="Phone" hint="The number that customers call." inputMode="tel" />
         <RegionFields />
         <FormText name="vatPercent" label="VAT rate" unit="%" inputMode="decimal" />
+        <FormText
+          name="labourRate"
+          label={`Labour rate ${pricesIncludeVat ? 'with' : 'before'} VAT`}
+          hint="For an hour. It prices work that is not on the menu."
+          unit={currency}
+          inputMode="decimal"
+        />
         <FormText
           name="vhcRequiredFor"
           label="Job types that need a VHC"

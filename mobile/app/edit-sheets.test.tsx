@@ -13,6 +13,7 @@ import { DetailsSheet } from '../features/history/DetailsSheet';
 import { MileageSheet } from '../features/history/MileageSheet';
 import { useJobVehicle } from '../features/history/useJobVehicle';
 import { MenuItemSheet } from '../features/menu/MenuItemSheet';
+import { ChangeLineSheet } from '../features/quote-table/ChangeLineSheet';
 import { ContactRow } from '../features/report/ContactRow';
 import { ItemSheets } from '../features/vhc-tab/ItemSheets';
 import { TemplateEditor } from '../features/vhc-template/TemplateEditor';
@@ -26,15 +27,17 @@ const NOT_EDITS = [
   'AddJobSheet',
   'AddStaffSheet',
   'AmendSheet',
+  'AskPriceSheet',
   'ChangePasswordSheet',
   'ClockOffSheet',
   'CorrectionSheet',
   'DecisionSheet',
+  'DiscountSheet',
   'FindingSheet',
   'FinishTimeSheet',
   'NewKeySheet',
   'NotesThread',
-  'OneOffLineSheet',
+  'PartsAnswerSheet',
   'PlateSheet',
   'ResetPasswordSheet',
   'admin-erasure',
@@ -70,6 +73,20 @@ const EDITS = {
     colleague: ({ id }) => ['saveMenuItem', { params: { id }, body: { partsPrice: '77.00' } }],
     user: () => type('Name', 'Front brake pads, fitted today'),
     stored: { name: 'Front brake pads, fitted today', partsPrice: '77.00' },
+  },
+  OwnPriceSheet: {
+    async prepare(call, { items }) {
+      const { id } = items.at(-1);
+      const work = { name: 'Weld', price: '50.00', labourMinutes: 30, needsParts: false };
+      await call('updateVhcItem', { params: { id }, body: { status: 'urgent' } });
+      await call('addOneOffLine', { body: { ...work, id, vhcItemId: id } });
+    },
+    read: ofJob('getVhc'),
+    pick: ({ items }) => items.at(-1).quoteLines[0],
+    sheet: (line, props) => line && <ChangeLineSheet line={line} {...props} />,
+    colleague: ({ id }) => ['changeOneOffLine', { params: { id }, body: { price: '77.00' } }],
+    user: () => type('Work', 'Weld the sill'),
+    stored: { name: 'Weld the sill', priceTotal: '77.00' },
   },
   MemberSheet: {
     read: () => ['listStaff', {}],
@@ -200,6 +217,7 @@ test.each(Object.entries(EDITS))('%s keeps what a colleague changed while it was
   const vhc = await call(...ofJob('getVhc')(job));
   const read = edit.read(job);
   if (edit.before) await call(...edit.before(job));
+  await edit.prepare?.(call, vhc);
   const opened = pick(await call(...read));
   function Host() {
     const { data } = useServerData(...read);

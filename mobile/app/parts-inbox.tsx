@@ -4,6 +4,7 @@ import { EmptyState, Grid, Header, Loaded, Screen, SectionHeading, Text } from '
 import { useProfile, useServerData } from '../contexts/serverData';
 import { InboxCard } from '../features/parts/InboxCard';
 import type { ScreenProps } from './navigation/routes';
+import { PricesWanted } from '../features/price-requests/PricesWanted';
 
 export function PartsInboxScreen({ navigation }: ScreenProps<'PartsInbox'>) {
   const { dealership } = useProfile();
@@ -25,6 +26,7 @@ export function PartsInboxScreen({ navigation }: ScreenProps<'PartsInbox'>) {
       width="wide"
       onRefresh={inbox.refetch}
     >
+      <PricesWanted />
       <Loaded query={inbox}>
         {(entries) => {
           if (entries.length === 0)
@@ -41,7 +43,7 @@ export function PartsInboxScreen({ navigation }: ScreenProps<'PartsInbox'>) {
               <SectionHeading title="Waiting on parts" />
               {others.length === entries.length ? (
                 <Text variant="small" tone="quiet">
-                  Nobody is waiting on you.
+                  No notes to read and no parts to prepare.
                 </Text>
               ) : (
                 cards(entries.filter(needsAnswer))

@@ -19,6 +19,7 @@ import { SpokenDecision } from '../features/report/SpokenDecision';
 import { useSendPlan } from '../features/report/useSendPlan';
 import { useVhc } from '../features/vhc/useVhc';
 import type { ScreenProps } from './navigation/routes';
+import { UnpricedWarning } from '../features/price-requests/PriceNotices';
 
 const TITLE = 'Send to customer';
 
@@ -89,6 +90,7 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
           message={`${plan.withVideo ? 'The new one' : 'It'} could not be prepared. Retry it on the VHC tab, or send without it.`}
         />
       )}
+      {canSend && <UnpricedWarning vhc={vhc} />}
       {canSend && <OfferGaps offer={offer} />}
       {(changed || awaited) && (
         <OfferPreview job={job} offer={offer} agreed={plan.agreed} withVideo={plan.withVideo} />

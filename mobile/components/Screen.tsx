@@ -44,14 +44,14 @@ export function ScrollBody({ children, onRefresh, refreshing = false }: BodyProp
   );
 }
 
-/** Holds the main action under the thumb, clear of the home bar. At a desk it keeps a phone's width. */
-export function Footer({ children }: { children: ReactNode }) {
+/** Holds the main action under the thumb, clear of the home bar. At a desk it keeps a phone's width, unless `spread`. */
+export function Footer({ children, spread }: { children: ReactNode; spread?: boolean }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
       <View style={[layout.gutters, useColumn()]}>
-        <View style={[layout.actions, useIsWide() && layout.deskActions]}>
+        <View style={[layout.actions, useIsWide() && !spread && layout.deskActions]}>
           <TextGrowth value={TEXT_GROWTH.bar}>{children}</TextGrowth>
         </View>
       </View>

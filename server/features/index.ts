@@ -17,6 +17,7 @@ import { mediaRoutes } from './media/routes';
 import { menuRoutes } from './menu/routes';
 import { partsRoutes } from './parts/routes';
 import { plannerRoutes } from './planner/routes';
+import { priceRequestRoutes } from './price-requests/routes';
 import { privacyRoutes } from './privacy/routes';
 import { quoteRoutes } from './quote/routes';
 import { reportRoutes } from './reports/routes';
@@ -42,6 +43,7 @@ export const features: Feature[] = [
   videoRoutes,
   menuRoutes,
   quoteRoutes,
+  priceRequestRoutes,
   reportRoutes,
   contactRoutes,
   customerRoutes,

@@ -1,4 +1,5 @@
 import type { Dealership, User } from '@workshop/core/api/accounts';
+import { toDecimal } from '@workshop/core/quote/money';
 import { fromJson } from './database/columns';
 import type { Database } from './database/open';
 import { notFound } from './refusals';
@@ -8,6 +9,7 @@ export const toDealership = (row: Tables['dealerships']): Dealership => ({
   ...row,
   vhcRequiredFor: fromJson(row.vhcRequiredFor),
   pricesIncludeVat: row.pricesIncludeVat === 1,
+  labourRate: row.labourRate === null ? null : toDecimal(row.labourRate),
   requireReview: row.requireReview === 1,
 });
 

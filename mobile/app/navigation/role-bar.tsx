@@ -38,6 +38,11 @@ export function WithRoleBar({ role, current, children }: Props) {
   const insets = useSafeAreaInsets();
   const aboveBar = { ...insets, bottom: 0 };
   const reviews = useServerData('listReviewQueue', {}, { enabled: role === 'controller' }).data;
+  const prices = useServerData('listWantedPrices', {}, { enabled: role === 'parts' }).data;
+  const waiting: Partial<Record<BarScreen, number>> = {
+    Review: reviews?.length,
+    PartsInbox: prices?.filter(({ request }) => !request.parts).length,
+  };
 
   // Home stays mounted beneath the others, so it keeps its place and the back button returns to it.
   const select = (name: BarScreen) =>
@@ -55,7 +60,7 @@ export function WithRoleBar({ role, current, children }: Props) {
           key,
           label: screenMap[key].title,
           icon: ICONS[key],
-          waiting: key === 'Review' ? reviews?.length : undefined,
+          waiting: waiting[key],
         }))}
         current={current}
         onSelect={(name) => name !== current && select(name)}

@@ -13,6 +13,7 @@ export type Routes = {
   Settings: undefined;
 
   JobDetail: { jobId: string; tab?: JobTab };
+  Quote: { jobId: string };
   Send: { jobId: string };
   AuthorityRecord: { jobId: string };
   VideoRecorder: { jobId: string };

@@ -23,6 +23,7 @@ export const screenMap: Record<ScreenName, ScreenEntry> = {
   Admin: { title: 'Admin', path: 'admin', roles: ['controller'] },
   Settings: { title: 'Settings', path: 'settings', roles: everyone },
   JobDetail: { title: 'Job', path: 'jobs/:jobId', roles: everyone },
+  Quote: { title: 'Quote', path: 'jobs/:jobId/quote', roles: ['controller'] },
   Send: { title: 'Send to customer', path: 'jobs/:jobId/send', roles: workshopRoles },
   AuthorityRecord: { title: 'Authority record', path: 'jobs/:jobId/authority', roles: workshopRoles },
   VideoRecorder: { title: 'Record video', path: 'jobs/:jobId/video', roles: workshopRoles },

@@ -21,6 +21,7 @@ import { MyJobsScreen } from '../my-jobs';
 import { OutboxScreen } from '../outbox';
 import { PartsInboxScreen } from '../parts-inbox';
 import { PartsThreadScreen } from '../parts-thread';
+import { QuoteScreen } from '../quote';
 import { ReviewScreen } from '../review';
 import { SendScreen } from '../send';
 import { SettingsScreen } from '../settings';
@@ -38,6 +39,7 @@ export const screens: { [Name in ScreenName]: () => ComponentType<ScreenProps<Na
   Admin: () => AdminScreen,
   Settings: () => SettingsScreen,
   JobDetail: () => JobDetailScreen,
+  Quote: () => QuoteScreen,
   Send: () => SendScreen,
   AuthorityRecord: () => AuthorityRecordScreen,
   VideoRecorder: () => VideoRecorderScreen,

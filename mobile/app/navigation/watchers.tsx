@@ -7,6 +7,7 @@ import { PartsNewsWatcher } from '../../features/parts/UnreadNotes';
 import { PriceChangeWatcher } from '../../features/quote/PriceChangeWatcher';
 import { AnswerWatcher } from '../../features/report/AnswerWatcher';
 import { ReviewNewsWatcher, ReviewQueueWatcher } from '../../features/review/ReviewWatchers';
+import { PricesWantedWatcher } from '../../features/price-requests/PricesWanted';
 
 /** Components that run whichever screen is open, such as reminders and toasts for news. */
 const watchers: Record<Role, ComponentType[]> = {
@@ -20,7 +21,7 @@ const watchers: Record<Role, ComponentType[]> = {
     ReviewNewsWatcher,
   ],
   controller: [PriceChangeWatcher, ReviewQueueWatcher],
-  parts: [],
+  parts: [PricesWantedWatcher],
 };
 
 export function Watchers({ role }: { role: Role }) {

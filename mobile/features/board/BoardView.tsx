@@ -10,6 +10,7 @@ import { SetAside, Unallocated } from './JobPiles';
 import { JobSheet } from './JobSheet';
 import { Technicians } from './Technicians';
 import { TimeToCheck } from './TimeToCheck';
+import { UnavailableWork } from '../price-requests/PriceNotices';
 
 const TWO_COLUMNS_FROM = 1100;
 
@@ -31,6 +32,7 @@ export function BoardView({ board, backlog, onShowDay }: Props) {
 
   const pressing = (
     <>
+      <UnavailableWork />
       <TimeToCheck board={board} backlog={backlog} />
       <WaitingOnCustomers />
       <Unallocated board={board} saysWhenNone={wide} onOpen={setOpenId} />

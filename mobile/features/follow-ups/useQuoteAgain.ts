@@ -2,16 +2,17 @@ import type { EarlierWork } from '@workshop/core/api/follow-ups';
 import type { MenuItem } from '@workshop/core/api/menu';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { priceMenuItem } from '@workshop/core/quote/lines';
-import { priceRequestFor } from '@workshop/core/quote/price-request';
 import { isFinding } from '@workshop/core/vhc/findings';
 import { oneOffItem } from '@workshop/core/vhc/edits';
 import { useEnqueue, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { addFinding, addLine, editItem } from '../vhc/intents';
+import { useAskPrice } from '../vhc/useAskPrice';
 
 /** Raises earlier work on today's health check, as ordinary edits so that it works offline. */
 export function useQuoteAgain(jobId: string) {
   const enqueue = useEnqueue();
+  const askPrice = useAskPrice();
   const { device } = useSession();
   const { dealership } = useProfile();
 
@@ -40,8 +41,7 @@ export function useQuoteAgain(jobId: string) {
         }),
       );
     }
-    if (offMenu.length > 0)
-      await enqueue(editItem(item, { priceRequest: priceRequestFor(item.priceRequest, offMenu) }));
+    for (const note of offMenu) await askPrice(item, { note });
     return item.id;
   };
 }

@@ -1,7 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import type { MenuItem } from '@workshop/core/api/menu';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
-import { priceRequestFor } from '@workshop/core/quote/price-request';
 import { useState } from 'react';
 import { Button, Loaded, Sheet } from '../../components';
 import { useProfile } from '../../contexts/serverData';
@@ -10,6 +9,7 @@ import { createMenuSearch, MenuSearchField } from './MenuSearch';
 import { useAddWork } from './useAddWork';
 import { useMenu } from './useMenu';
 import { WorkList } from './WorkList';
+import { useAskPrice } from '../vhc/useAskPrice';
 
 interface Props {
   job: Job;
@@ -20,7 +20,8 @@ interface Props {
 
 /** Menu Pricing: the work that is priced for this vehicle, with what fits the finding on top. */
 export function MenuSheet({ job: { vehicle }, item, items, similar }: Props) {
-  const { openSheet, closeSheet, edit } = useInspection();
+  const { openSheet, closeSheet } = useInspection();
+  const askPrice = useAskPrice();
   const menu = useMenu(vehicle);
   const controller = useProfile().user.role === 'controller';
   const [store] = useState(createMenuSearch);
@@ -29,7 +30,7 @@ export function MenuSheet({ job: { vehicle }, item, items, similar }: Props) {
   async function onPick(work: MenuItem) {
     if (work.priceOnRequest && controller) return openSheet('oneOffLine', item, work.name);
     const saved = work.priceOnRequest
-      ? edit(item, { priceRequest: priceRequestFor(item.priceRequest, [work.name]) })
+      ? askPrice(item, { note: work.name, labourMinutes: work.labourMinutes || null })
       : addWork(work);
     if (await saved) closeSheet();
   }

@@ -1,11 +1,11 @@
 import type { QuoteLine, VhcItem } from '@workshop/core/api/vhc-records';
 import { isFinding } from '@workshop/core/vhc/findings';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, confirm, Divider, IconButton, Notice, Row, Stack, Text } from '../../components';
-import { useProfile } from '../../contexts/serverData';
+import { Badge, Button, Divider, IconButton, Row, Stack, Text } from '../../components';
 import { space, TOUCH_TARGET } from '../../styles';
 import { useInspection } from '../vhc/inspection';
-import { removeLine } from '../vhc/intents';
+import { useRemoveLine } from './useRemoveLine';
 import { useMoney } from '../../contexts/useMoney';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** The foot of a finding's card: its quote lines with the customer's decisions, and "Add work". */
-export function QuotedWork({ item }: Props) {
+export function QuotedWork({ item, children }: PropsWithChildren<Props>) {
   const actions = useInspection();
   if (!isFinding(item.status)) {
     return (
@@ -32,7 +32,7 @@ export function QuotedWork({ item }: Props) {
           ))}
         </Stack>
       )}
-      {item.priceRequest && <PriceRequest item={item} work={item.priceRequest} />}
+      {children}
       <Button
         compact
         variant="plain"
@@ -50,22 +50,8 @@ const decisions = {
 } as const;
 
 function Line({ line, item }: Props & { line: QuoteLine }) {
-  const actions = useInspection();
   const money = useMoney();
-
-  async function remove() {
-    // A technician could not put a controller's price back.
-    const sure =
-      line.menuItemId !== null ||
-      (await confirm({
-        title: `Remove “${line.name}”?`,
-        message: 'It is not on the menu, so a controller would have to price it again.',
-        confirmLabel: 'Remove',
-        danger: true,
-      }));
-    if (sure && (await actions.mayTakeOff([line]))) await actions.enqueue(removeLine(item, line));
-  }
-
+  const remove = useRemoveLine(item, line);
   return (
     <Row style={styles.line}>
       <Stack gap="xs" align="flex-start" grow style={styles.words}>
@@ -91,30 +77,8 @@ function Line({ line, item }: Props & { line: QuoteLine }) {
   );
 }
 
-function PriceRequest({ item, work }: Props & { work: string }) {
-  const actions = useInspection();
-  const controller = useProfile().user.role === 'controller';
-  return (
-    <Notice icon="pricetag" title={controller ? 'Price wanted' : 'Waiting for a price'} message={work}>
-      <Row wrap>
-        {controller && (
-          <Button compact label="Add a price" onPress={() => actions.openSheet('oneOffLine', item)} />
-        )}
-        <Button
-          compact
-          variant="link"
-          label={controller ? 'Dismiss' : 'Cancel the request'}
-          onPress={() => actions.edit(item, { priceRequest: null })}
-          style={!controller && styles.flush}
-        />
-      </Row>
-    </Notice>
-  );
-}
-
 const styles = StyleSheet.create({
   line: { minHeight: TOUCH_TARGET },
   words: { paddingVertical: space.xs },
   remove: { marginLeft: -space.sm, marginRight: -space.lg },
-  flush: { marginLeft: -space.md },
 });

@@ -13,6 +13,11 @@ export const typedMoney = z
   })
   .pipe(money);
 
+export const typedMoneyOrNull = z
+  .string()
+  .transform((text) => text.trim() || null)
+  .pipe(typedMoney.nullable());
+
 export const typedNumber = z.string().transform((text) => {
   const decimal = text.trim().replace(',', '.');
   return /^-?(\d+\.?\d*|\.\d+)$/.test(decimal) && !/,\d{3}/.test(text) ? Number(decimal) : NaN;

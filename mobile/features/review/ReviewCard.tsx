@@ -14,7 +14,7 @@ interface Props {
 
 export function ReviewCard({ entry, now, onPress }: Props) {
   const money = useMoney();
-  const { job, technicianName, priceRequests } = entry;
+  const { job, technicianName, priceRequests, pricedByParts, pricedTooLate } = entry;
   const findings = (['urgent', 'recommended'] as const).filter((status) => entry[status] > 0);
   return (
     <Card grow stripe={findings[0] ?? 'ok'} onPress={onPress}>
@@ -30,7 +30,13 @@ export function ReviewCard({ entry, now, onPress }: Props) {
           Price for “{work}”
         </Text>
       ))}
+      {pricedTooLate.map((work, index) => (
+        <Text key={index} variant="label">
+          The customer has not seen “{work}”
+        </Text>
+      ))}
       <Row wrap gap="xs">
+        {pricedByParts.length > 0 && <Badge tone="action" icon="pricetag" label="Priced by parts" />}
         <Badge icon="time-outline" label={`Waiting ${waitInWords(now - Date.parse(entry.waitingSince))}`} />
         {findings.map((status) => (
           <Badge

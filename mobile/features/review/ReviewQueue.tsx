@@ -5,11 +5,17 @@ import { useMinute } from '../../contexts/useTick';
 import { ReviewCard } from './ReviewCard';
 
 /** A car appears once, under the first thing that it waits for. */
-const stageOf = ({ priceRequests, state }: ReviewEntry) => {
+const stageOf = ({ priceRequests, pricedTooLate, state }: ReviewEntry) => {
   if (priceRequests.length > 0) return 'Prices wanted';
+  if (pricedTooLate.length > 0) return 'Priced, not yet offered';
   return state === 'reviewed' ? 'Ready to send' : 'To review';
 };
-const stages: ReturnType<typeof stageOf>[] = ['Prices wanted', 'To review', 'Ready to send'];
+const stages: ReturnType<typeof stageOf>[] = [
+  'Prices wanted',
+  'Priced, not yet offered',
+  'To review',
+  'Ready to send',
+];
 
 export function ReviewQueue({ entries }: { entries: ReviewEntry[] }) {
   const navigation = useNavigation();
@@ -36,7 +42,7 @@ export function ReviewQueue({ entries }: { entries: ReviewEntry[] }) {
                 key={entry.job.id}
                 entry={entry}
                 now={now}
-                onPress={() => navigation.navigate('JobDetail', { jobId: entry.job.id, tab: 'vhc' })}
+                onPress={() => navigation.navigate('Quote', { jobId: entry.job.id })}
               />
             ))}
           </Grid>

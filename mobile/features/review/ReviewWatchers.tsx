@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { vehicleLabel } from '@workshop/core/vehicles/label';
 import { useShallow } from 'zustand/react/shallow';
 import { toast } from '../../components';
-import { useServerData } from '../../contexts/serverData';
+import { useProfile, useServerData } from '../../contexts/serverData';
 import { useOnChange } from '../../contexts/useOnChange';
 import { useJobs } from '../clock/useJobs';
 import { newsForController, newsForTechnician, type News } from './news';
@@ -13,10 +13,15 @@ function useNews<Value>(
   compare: (before: Value, after: Value) => (Partial<News> & { jobId: string }) | undefined,
 ) {
   const navigation = useNavigation();
+  const controller = useProfile().user.role === 'controller';
   useOnChange(value, (before, after) => {
     const news = compare(before, after);
     if (!news?.message) return;
-    const open = () => navigation.navigate('JobDetail', { jobId: news.jobId, tab: 'vhc' });
+    const { jobId } = news;
+    const open = () =>
+      controller
+        ? navigation.navigate('Quote', { jobId })
+        : navigation.navigate('JobDetail', { jobId, tab: 'vhc' });
     toast(news.message, { tone: news.tone ?? 'recommended', action: { label: 'Open', onPress: open } });
   });
 }

@@ -13,6 +13,7 @@ import { lastVisitWords, lateWords, measurementWords } from './itemWords';
 import { OneReading, ThreeReadings } from './ReadingFields';
 import { statusLook, statusOption } from '../vhc/statusLook';
 import { useReadings } from './useReadings';
+import { ItemRequests } from '../price-requests/ItemRequests';
 
 const choices = (['ok', 'recommended', 'urgent'] as const).map(statusOption);
 
@@ -90,7 +91,11 @@ export function ItemCard({ item, pointedOut }: Props) {
         </Row>
       )}
       {(status !== 'unset' || item.note) && <Evidence item={item} />}
-      {(isFinding(status) || item.quoteLines.length > 0) && <QuotedWork item={item} />}
+      {(isFinding(status) || item.quoteLines.length > 0) && (
+        <QuotedWork item={item}>
+          <ItemRequests item={item} />
+        </QuotedWork>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { Job } from '@workshop/core/api/jobs';
-import { findingLabel, itemNote, notCheckedReason, priceRequest } from '@workshop/core/api/vhc';
+import { findingLabel, itemNote, notCheckedReason } from '@workshop/core/api/vhc';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { notCheckedReasons } from '@workshop/core/vhc/edits';
 import { MenuSheet } from '../quote/MenuSheet';
@@ -7,6 +7,7 @@ import { OneOffLineSheet } from '../quote/OneOffLineSheet';
 import { useInspection, type OpenSheet } from '../vhc/inspection';
 import { TextSheet } from '../../components';
 import { useSimilarItems } from './useSimilarItems';
+import { AskPriceSheet } from '../price-requests/AskPriceSheet';
 
 const RECENT_NOTES = 3;
 
@@ -27,21 +28,9 @@ export function ItemSheets({ open, job, items }: Props) {
     case 'menu':
       return <MenuSheet {...{ job, item, items, similar }} />;
     case 'oneOffLine':
-      return <OneOffLineSheet item={item} name={draft || item.priceRequest} onClose={onClose} />;
+      return <OneOffLineSheet item={item} name={draft} onClose={onClose} />;
     case 'priceRequest':
-      return (
-        <TextSheet
-          {...common}
-          title="Ask for a price"
-          label="Work needed"
-          hint="The controller adds the price to this item."
-          saveLabel="Ask the controller"
-          schema={priceRequest}
-          saved={item.priceRequest}
-          draft={draft}
-          onSave={(work) => edit(item, { priceRequest: work })}
-        />
-      );
+      return <AskPriceSheet item={item} draft={draft} onClose={onClose} />;
     case 'rename':
       return (
         <TextSheet

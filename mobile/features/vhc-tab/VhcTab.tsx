@@ -14,6 +14,8 @@ import { ItemSheets } from './ItemSheets';
 import { SummaryBar } from './SummaryBar';
 import { useVhc } from '../vhc/useVhc';
 import { VhcFooter } from './VhcFooter';
+import { PricedTooLate } from '../price-requests/PriceNotices';
+import { QuoteTableLink } from '../review/QuoteTableLink';
 
 export function VhcTab({ job }: { job: Job }) {
   return <Loaded query={useVhc(job.id)}>{(vhc) => <HealthCheck key={job.id} job={job} vhc={vhc} />}</Loaded>;
@@ -42,6 +44,8 @@ function Notices({ job, vhc }: { job: Job; vhc: Vhc }) {
   return (
     <Stack gap="sm" style={styles.notices}>
       <ReviewNotice report={vhc.report} />
+      <QuoteTableLink vhc={vhc} />
+      <PricedTooLate vhc={vhc} />
       <ReportStatus job={job} vhc={vhc} />
       <VideoCard jobId={job.id} editable />
       <EarlierWork job={job} items={vhc.items} onQuoted={goTo} />

@@ -44,7 +44,7 @@ test('a controller sees the review queue, the menu and the template', async () =
   const controller = await (await startWorkshop({ seed: 'full' })).signIn('controller');
   const navigations = await controller.show(ReviewScreen);
   await press(/Heated mirror glass/);
-  expect(navigations).toMatchObject([{ name: 'JobDetail', params: { tab: 'vhc' } }]);
+  expect(navigations).toMatchObject([{ name: 'Quote' }]);
   await controller.show(AdminMenuScreen);
   expect(await screen.findByText('Air conditioning service')).toBeTruthy();
   await controller.show(AdminVhcTemplateScreen);

@@ -3,6 +3,7 @@ import type { QuoteLine, VhcItem, VhcReport } from '@workshop/core/api/vhc-recor
 import { readingText } from '@workshop/core/vhc/measurement';
 import { statusWords } from '@workshop/core/vhc/findings';
 import { editedItem } from '@workshop/core/vhc/edits';
+import type { PriceAsked, PriceRequest } from '@workshop/core/api/price-requests';
 import type { Intent } from '../../services/outbox/action';
 
 /** An action on a one-off finding waits for the finding itself to reach the server. */
@@ -10,14 +11,13 @@ const about = (item: VhcItem) => ({ jobId: item.jobId, needs: [item.id] });
 
 function describeChanges(item: VhcItem, changes: ItemChanges): string {
   const { value, unit } = editedItem(item, changes);
-  const { label, status, note, priceRequest } = changes;
+  const { label, status, note } = changes;
   const measured = changes.value !== undefined || changes.readings !== undefined;
   return [
     label && `renamed “${label}”`,
     measured && (value === null ? 'measurement cleared' : `${readingText(value)} ${unit}`),
     status && statusWords[status],
     note !== undefined && (note ? `“${note}”` : 'note removed'),
-    priceRequest !== undefined && (priceRequest ? `price for “${priceRequest}”` : 'price no longer needed'),
   ]
     .filter(Boolean)
     .join(', ');
@@ -86,6 +86,25 @@ export const removeLine = (item: VhcItem, line: QuoteLine): Intent<'removeQuoteL
   input: { params: { id: line.id } },
   summary: `${item.label}: remove “${line.name}”`,
   needs: [item.id, line.id],
+});
+
+export const askPrice = (item: VhcItem, request: PriceAsked & { id: string }): Intent<'askPrice'> => ({
+  ...about(item),
+  route: 'askPrice',
+  input: { body: { ...request, vhcItemId: item.id } },
+  summary: `${item.label}: price for “${request.note}”`,
+  creates: request.id,
+});
+
+export const withdrawPriceRequest = (
+  item: VhcItem,
+  request: PriceRequest,
+): Intent<'withdrawPriceRequest'> => ({
+  jobId: item.jobId,
+  route: 'withdrawPriceRequest',
+  input: { params: { id: request.id } },
+  summary: `${item.label}: price for “${request.note}” no longer needed`,
+  needs: [item.id, request.id],
 });
 
 /** `after` holds the job's unsent photos, which travel in another lane, so that the controller sees them too. */

@@ -5,6 +5,8 @@ import { newLine } from '@workshop/core/quote/lines';
 import { allSet, stateAfterEdit } from '@workshop/core/vhc/review';
 import { editedItem, isVisibleEdit, oneOffItem, withLines } from '@workshop/core/vhc/edits';
 import { restOkStep } from '@workshop/core/vhc/rest-ok';
+import type { PriceRequest } from '@workshop/core/api/price-requests';
+import { newRequest, requestFields, requestsOf } from '@workshop/core/quote/price-request';
 import type { Overlay } from '../../services/snapshots/snapshot';
 
 function withReport(vhc: Vhc, changes: Partial<VhcReport>): Vhc {
@@ -83,6 +85,22 @@ export const vhcOverlay: Overlay<'getVhc'> = {
       (item) => item.quoteLineIds.includes(params.id),
       (item) => withLines(item, without(item, [params.id])),
     ),
+
+  askPrice: (vhc, { input: { body } }) =>
+    changeItems(
+      vhc,
+      (item) => item.id === body.vhcItemId && !item.priceRequests.some(({ id }) => id === body.id),
+      (item) => ({ ...item, ...requestFields([...requestsOf(item), newRequest(body.id, item.id, body)]) }),
+    ),
+
+  withdrawPriceRequest(vhc, { input: { params } }) {
+    const stays = ({ id, state }: PriceRequest) => id !== params.id || state !== 'waiting';
+    return changeItems(
+      vhc,
+      (item) => !requestsOf(item).every(stays),
+      (item) => ({ ...item, ...requestFields(requestsOf(item).filter(stays)) }),
+    );
+  },
 
   handOverVhc: (vhc) =>
     vhc.report.state === 'reviewed' || vhc.report.state === 'confirmed'

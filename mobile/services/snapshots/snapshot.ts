@@ -64,6 +64,8 @@ type ShownIn = ForEachQueuedRoute<{
   addQuoteLine: 'getVhc';
   updateQuoteLine: 'getVhc';
   removeQuoteLine: 'getVhc';
+  askPrice: 'getVhc';
+  withdrawPriceRequest: 'getVhc';
   handOverVhc: 'getVhc';
   addPart: 'listParts';
   issuePart: 'listParts';

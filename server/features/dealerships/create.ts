@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Dealership, User } from '@workshop/core/api/accounts';
 import { defaultVhcTemplate } from '@workshop/core/vhc/default-template';
+import { toMinorOrNull } from '@workshop/core/quote/money';
 import { toFlag, toJson } from '../../platform/database/columns';
 import { toUser } from '../../platform/accounts';
 import { invalidField } from '../../platform/refusals';
@@ -23,6 +24,7 @@ export function createDealership<Result>(
     timeZone: 'Europe/London',
     vatPercent: 20,
     pricesIncludeVat: true,
+    labourRate: null,
     requireReview: false,
     dateOrder: 'unset',
     vhcRequiredFor: [],
@@ -39,6 +41,7 @@ export function createDealership<Result>(
         ...dealership,
         vhcRequiredFor: toJson(dealership.vhcRequiredFor),
         pricesIncludeVat: toFlag(pricesIncludeVat),
+        labourRate: toMinorOrNull(dealership.labourRate),
         requireReview: toFlag(requireReview),
       })
       .execute();

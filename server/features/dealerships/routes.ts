@@ -1,3 +1,4 @@
+import { toMinorOrNull } from '@workshop/core/quote/money';
 import type { FastifyInstance } from 'fastify';
 import { toFlag, toJson } from '../../platform/database/columns';
 import { toDealership } from '../../platform/accounts';
@@ -7,7 +8,7 @@ import { checkRegion, listRegions } from './regions';
 
 export function dealershipRoutes(app: FastifyInstance) {
   implement(app, 'changeDealership', async (work, { body }) => {
-    const { pricesIncludeVat, requireReview, vhcRequiredFor, ...fields } = checkRegion(body);
+    const { pricesIncludeVat, labourRate, requireReview, vhcRequiredFor, ...fields } = checkRegion(body);
     if (fields.currency && fields.currency !== work.dealership.currency) await checkCurrencyCanChange(work);
     const row = await work.db
       .updateTable('dealerships')
@@ -16,6 +17,7 @@ export function dealershipRoutes(app: FastifyInstance) {
         vhcRequiredFor: vhcRequiredFor && toJson(vhcRequiredFor),
         pricesIncludeVat:
           pricesIncludeVat === undefined ? current.ref('pricesIncludeVat') : toFlag(pricesIncludeVat),
+        labourRate: labourRate === undefined ? undefined : toMinorOrNull(labourRate),
         requireReview: requireReview === undefined ? undefined : toFlag(requireReview),
       }))
       .where('id', '=', work.dealership.id)

@@ -21,6 +21,7 @@ import { worksOn } from '../jobs/technicians';
 import { vhcEdited } from './edited';
 import { jobIdOfItem, restoreItems } from '../vhc/dropped-items';
 import { loadItem, loadItems } from '../vhc/queries';
+import { setRequestField } from '../vhc/price-requests';
 
 const MAX_ONE_OFFS = 50;
 
@@ -45,14 +46,15 @@ const credit = ({ user }: UserWork) => (user.role === 'technician' ? { checkedBy
 
 const tapsOf = ({ taps }: Pick<VhcItemRow, 'taps'>) => (taps === null ? {} : fromJson(taps));
 
-export async function updateItem(work: UserWork, id: string, asked: ItemChanges): Promise<VhcItem> {
+export async function updateItem(work: UserWork, id: string, given: ItemChanges): Promise<VhcItem> {
+  const { priceRequest, ...asked } = given;
   const { job, row, item } = await lockItem(work, id);
   const timely = laterTapWins(asked, tapsOf(row), work.tappedAt).changes;
   const [error] = Object.entries(editErrors(item, timely));
   if (error) throw invalidField(...error);
 
   const { changes, taps } = laterTapWins(completeChanges(item, timely), tapsOf(row), work.tappedAt);
-  const { readings, priceRequest } = changes;
+  const { readings } = changes;
   const visible = isVisibleEdit(item, { ...item, ...changes });
   const late = visible ? lateness(work, job) : {};
   await work.db
@@ -62,13 +64,14 @@ export async function updateItem(work: UserWork, id: string, asked: ItemChanges)
       ...late,
       ...(changes.status && !(row.checkedBy && isFinding(row.status)) && credit(work)),
       readings: readings && toJson(readings),
-      priceRequestedAt: priceRequest ? work.tappedAt : undefined,
       taps: toJson(taps),
     })
     .where('id', '=', id)
     .execute();
   if (visible) await vhcEdited(work, job);
-  return { ...item, ...changes, ...late };
+  if (priceRequest === undefined) return { ...item, ...changes, ...late };
+  await setRequestField(work, item, priceRequest);
+  return (await loadItem(work.db, id)).item;
 }
 
 /** It records no tap time, so a status that someone chose for one item beats it in whichever order they arrive. */

@@ -63,3 +63,38 @@ test('an edit after review needs a new review, unless it changed nothing', async
   await job.edit('Exhaust', { status: 'unset' });
   expect(await job.state()).toBe('draft');
 });
+
+test('reviewing and sending is one step, and does neither to a check that has changed', async ({
+  tech,
+  controller,
+}) => {
+  const { params, ...job } = await finished(tech, '1042');
+  const shown = async () => {
+    const { items, reports } = await job.vhc();
+    return { revision: revisionOf(buildOffer(items, reports)) };
+  };
+  const stale = await shown();
+  await job.edit(PADS, { note: 'Reworded' });
+  await expect(controller.call('reviewAndSendVhc', { params, body: stale })).rejects.toMatchObject({
+    code: 'stale_revision',
+  });
+  expect(await job.state()).toBe('draft');
+  const body = await shown();
+  const { link } = await controller.call('reviewAndSendVhc', { params, body });
+  expect(await controller.call('reviewAndSendVhc', { params, body })).toMatchObject({ state: 'sent', link });
+});
+
+test('a sent check that is changed and changed back leaves the queue', async ({ tech, controller }) => {
+  await controller.call('changeDealership', { body: { requireReview: true } });
+  const { params, ...job } = await finished(tech, '1042');
+  await controller.call('reviewAndSendVhc', { params });
+  await job.edit(PADS, { status: 'recommended' });
+  await tech.call('handOverVhc', { params });
+  expect(await controller.call('listReviewQueue')).toHaveLength(1);
+
+  await (await inspect(controller, '1042')).edit(PADS, { status: 'urgent' });
+  expect(await job.state()).toBe('sent');
+  await tech.call('handOverVhc', { params });
+  expect(await job.state()).toBe('sent');
+  expect(await controller.call('listReviewQueue')).toEqual([]);
+});

@@ -1,18 +1,14 @@
-import { openStatuses } from '@workshop/core/api/jobs';
-import type { ReviewEntry } from '@workshop/core/api/vhc';
 import type { Vhc, VhcReport } from '@workshop/core/api/vhc-records';
-import { toIso } from '@workshop/core/time/calendar';
-import { toDecimal } from '@workshop/core/quote/money';
-import { quotedFrom } from '@workshop/core/quote/pricing';
 import { buildOffer, revisionOf } from '@workshop/core/report/offer';
+import { hasUnsentChanges } from '@workshop/core/report/progress';
 import { stillToDo } from '@workshop/core/vhc/review';
-import { openPriceRequests } from '@workshop/core/vhc/findings';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict, notFound } from '../../platform/refusals';
 import type { VhcReportRow } from '../../platform/tables/vhc';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
-import { presentJobs } from '../jobs/read';
+import { changeReport } from '../reports/queries';
+import { sendReport } from '../reports/send';
 import { loadVhc } from './load';
 
 /**
@@ -49,7 +45,8 @@ function requireAllSet({ items }: Vhc) {
 export async function handOver(work: UserWork, reportId: string): Promise<VhcReport> {
   const vhc = await lockLatest(work, reportId);
   requireAllSet(vhc);
-  if (vhc.report.state === 'ready' || vhc.report.state === 'reviewed') return vhc.report;
+  const inReview = vhc.report.state === 'ready' || vhc.report.state === 'reviewed';
+  if (inReview || !hasUnsentChanges(vhc)) return vhc.report;
   return move(work, vhc.report, { state: 'ready', sendBackNote: null, readyAt: work.now });
 }
 
@@ -59,8 +56,18 @@ export async function markReviewed(work: UserWork, reportId: string, revision?: 
   if (revision !== undefined && revision !== revisionOf(buildOffer(vhc.items, vhc.reports))) {
     throw conflict('stale_revision', 'The health check has just changed. Look at it again.');
   }
+  if (!hasUnsentChanges(vhc)) return vhc.report;
   const readyAt = vhc.report.state === 'ready' ? undefined : work.now;
   return move(work, vhc.report, { state: 'reviewed', sendBackNote: null, readyAt });
+}
+
+export async function reviewAndSend(
+  work: UserWork,
+  reportId: string,
+  options: { revision?: number; waitForVideo?: boolean },
+): Promise<VhcReport> {
+  const { id } = await markReviewed(work, reportId, options.revision);
+  return changeReport(work, id, (subject) => sendReport(work, subject, options));
 }
 
 export async function sendBack(work: UserWork, reportId: string, note: string): Promise<VhcReport> {
@@ -69,57 +76,4 @@ export async function sendBack(work: UserWork, reportId: string, note: string): 
     throw conflict('not_in_review', 'This health check is no longer waiting for review.');
   }
   return move(work, report, { state: 'draft', sendBackNote: note });
-}
-
-/** Each job that waits for the controller, with the time since when. */
-async function waitingJobs({ db, dealership }: Work): Promise<Map<string, number>> {
-  const inReview = await db
-    .selectFrom('vhcReports')
-    .select(['jobId', 'readyAt as since'])
-    .where('dealershipId', '=', dealership.id)
-    .where('state', 'in', ['ready', 'reviewed'])
-    .execute();
-  const unpriced = await db
-    .selectFrom('jobs')
-    .innerJoin('vhcItems', 'vhcItems.jobId', 'jobs.id')
-    .select(['jobId', 'priceRequestedAt as since'])
-    .where('dealershipId', '=', dealership.id)
-    .where('jobs.status', 'in', openStatuses)
-    .where('vhcItems.status', 'in', ['urgent', 'recommended'])
-    .where('priceRequest', 'is not', null)
-    .execute();
-  const waits = new Map<string, number>();
-  for (const { jobId, since } of [...inReview, ...unpriced]) {
-    waits.set(jobId, Math.min(since ?? 0, waits.get(jobId) ?? Infinity));
-  }
-  return waits;
-}
-
-export async function reviewQueue(work: Work): Promise<ReviewEntry[]> {
-  const waits = await waitingJobs(work);
-  if (waits.size === 0) return [];
-  const rows = await work.db
-    .selectFrom('jobs')
-    .leftJoin('users', 'users.id', 'jobs.allocatedTechId')
-    .selectAll('jobs')
-    .select('displayName')
-    .where('jobs.id', 'in', [...waits.keys()])
-    .where('status', '!=', 'cancelled')
-    .execute();
-  const entries: ReviewEntry[] = [];
-  for (const job of await presentJobs(work, rows)) {
-    const { items, reports, report } = await loadVhc(work, job.id);
-    const { findings } = buildOffer(items, reports);
-    entries.push({
-      job,
-      state: report.state,
-      technicianName: rows.find(({ id }) => id === job.id)?.displayName ?? null,
-      waitingSince: toIso(waits.get(job.id) ?? work.now),
-      urgent: findings.filter(({ status }) => status === 'urgent').length,
-      recommended: findings.filter(({ status }) => status === 'recommended').length,
-      quoted: toDecimal(quotedFrom(findings).total),
-      priceRequests: openPriceRequests(items),
-    });
-  }
-  return entries.sort((a, b) => a.waitingSince.localeCompare(b.waitingSince));
 }

@@ -4,7 +4,8 @@ import { implement } from '../../platform/http/implement';
 import { findJob } from '../jobs/access';
 import { addFinding, markRestOk, removeFinding, updateItem } from './items';
 import { loadVhc } from './load';
-import { handOver, markReviewed, reviewQueue, sendBack } from './review';
+import { handOver, markReviewed, reviewAndSend, sendBack } from './review';
+import { reviewQueue } from './review-queue';
 import { refitVhcs } from '../vhc/set-up';
 import { currentTemplate, replaceTemplate } from '../vhc/template';
 
@@ -30,6 +31,7 @@ export function inspectionRoutes(app: FastifyInstance) {
 
   implement(app, 'handOverVhc', (work, { params }) => handOver(work, params.id));
   implement(app, 'markVhcReviewed', (work, { params, body }) => markReviewed(work, params.id, body.revision));
+  implement(app, 'reviewAndSendVhc', (work, { params, body }) => reviewAndSend(work, params.id, body));
   implement(app, 'sendVhcBack', (work, { params, body }) => sendBack(work, params.id, body.note));
   implement(app, 'listReviewQueue', reviewQueue);
 

@@ -16,8 +16,9 @@ interface Place<Table extends keyof Tables> {
 const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   jobs: { by: 'id', text: ['description', 'noVhcReason'] },
   jobLines: { by: 'jobId', text: ['description'] },
-  vhcItems: { by: 'jobId', text: ['label', 'note', 'keptNote', 'priceRequest'] },
+  vhcItems: { by: 'jobId', text: ['label', 'note', 'keptNote'] },
   quoteLines: { by: 'jobId', text: ['name', 'discountReason'] },
+  priceRequests: { by: 'jobId', text: ['note', 'part', 'reason'] },
   vhcReports: { by: 'jobId', text: ['sendBackNote'] },
   offers: { by: 'jobId', json: ['content'] },
   offeredFindings: { by: 'jobId', text: ['label'], json: ['lines'] },

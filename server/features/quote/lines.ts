@@ -2,8 +2,8 @@ import type { LineChanges, OneOffLine, PricedWork } from '@workshop/core/api/vhc
 import type { QuoteLine } from '@workshop/core/api/vhc-records';
 import { fitsVehicle } from '@workshop/core/quote/fitment';
 import { changedLine, lineErrors, sameTerms } from '@workshop/core/quote/changes';
-import { MOST_MONEY, toDecimal, toMinor } from '@workshop/core/quote/money';
-import { type LineRequest, newLine, priceMenuItem, priceWork } from '@workshop/core/quote/lines';
+import { MOST_MONEY, toDecimal, toMinor, toMinorOrNull } from '@workshop/core/quote/money';
+import { type LineRequest, newLine, priceMenuItem, priceOneOff } from '@workshop/core/quote/lines';
 import { unitPriceOf } from '@workshop/core/quote/pricing';
 import { isFinding, linesTotal } from '@workshop/core/vhc/findings';
 import { toFlag, toJson } from '../../platform/database/columns';
@@ -23,7 +23,7 @@ interface NewLine extends LineRequest {
   shown?: Pick<PricedWork, 'priceTotal'>;
 }
 
-function refuseIfApproved({ decision }: QuoteLine) {
+export function refuseIfApproved({ decision }: QuoteLine) {
   if (decision === 'approved') {
     throw conflict('line_approved', 'The customer has approved this work. A controller can cancel it.');
   }
@@ -36,10 +36,8 @@ async function deleteLines({ db }: UserWork, lines: QuoteLine[]) {
   }
 }
 
-const toMinorOrNull = (amount: string | null) => (amount === null ? null : toMinor(amount));
-
 /** The columns that a change to a line can touch. */
-const termColumns = (line: QuoteLine) => ({
+export const termColumns = (line: QuoteLine) => ({
   qty: line.qty,
   offeredAs: line.offeredAs,
   priceTotal: toMinor(line.priceTotal),
@@ -52,10 +50,11 @@ const termColumns = (line: QuoteLine) => ({
   discountReason: line.discountReason,
   includes: toJson(line.includes),
   oncePerJob: toFlag(line.oncePerJob),
+  availability: line.availability,
 });
 
 /** The line as changed, unless the change is not this user's to make or passes a limit. */
-async function checkedChange(work: UserWork, jobId: string, line: QuoteLine, changes: LineChanges) {
+export async function checkedChange(work: UserWork, jobId: string, line: QuoteLine, changes: LineChanges) {
   const { role } = work.user;
   const errors = lineErrors(line, changes, role);
   if (errors.discount && role !== 'controller') throw forbidden(`${errors.discount}.`);
@@ -74,7 +73,8 @@ async function checkedChange(work: UserWork, jobId: string, line: QuoteLine, cha
       'The customer has made their choice for this item. A controller can amend it.',
     );
   }
-  const grows = others.length === rows.length || toMinor(changed.priceTotal) > toMinor(line.priceTotal);
+  const stored = rows.find(({ id }) => id === line.id);
+  const grows = !stored || toMinor(changed.priceTotal) > stored.priceTotal;
   if (grows && linesTotal([...others, changed]) > MOST_MONEY) {
     throw conflict('quote_too_large', `A job's quote can come to ${toDecimal(MOST_MONEY)} at most.`);
   }
@@ -125,9 +125,6 @@ export async function addLine(work: UserWork, line: NewLine, price: (job: JobRow
     .returningAll()
     .executeTakeFirst();
   if (!row) throw conflict('id_used', 'That id belongs to another line.');
-  if (work.user.role === 'controller' && item.priceRequest !== null) {
-    await db.updateTable('vhcItems').set({ priceRequest: null }).where('id', '=', vhcItemId).execute();
-  }
   await vhcEdited(work, job);
   return toQuoteLine(row);
 }
@@ -147,9 +144,9 @@ export const quoteMenuItem = (work: UserWork, line: NewLine & { menuItemId: stri
   });
 
 export const quoteOneOff = (work: UserWork, line: OneOffLine & LineRequest) =>
-  addLine(work, line, async () => priceWork(line, toMinor(line.price), work.dealership));
+  addLine(work, line, async () => priceOneOff(line, work.dealership));
 
-async function lockLine(work: UserWork, id: string) {
+export async function lockLine(work: UserWork, id: string) {
   const found = await work.db
     .selectFrom('quoteLines')
     .select('vhcItemId')

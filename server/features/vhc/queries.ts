@@ -1,10 +1,12 @@
 import type { QuoteLine, VhcItem } from '@workshop/core/api/vhc-records';
 import type { TemplateItem } from '@workshop/core/api/vhc-template';
 import { toDecimal } from '@workshop/core/quote/money';
+import { requestFields } from '@workshop/core/quote/price-request';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
 import { notFound } from '../../platform/refusals';
 import type { QuoteLineRow, VhcItemRow } from '../../platform/tables/vhc';
+import { loadPriceRequests } from './price-requests';
 
 const toDecimalOrNull = (amount: number | null) => (amount === null ? null : toDecimal(amount));
 
@@ -64,6 +66,7 @@ async function presentItems(db: Database, jobId: string, rows: VhcItemRow[]): Pr
     .orderBy('at')
     .orderBy('id')
     .execute();
+  const requests = await loadPriceRequests(db, jobId);
   return rows.map((row) => {
     const {
       gauge = null,
@@ -74,6 +77,7 @@ async function presentItems(db: Database, jobId: string, rows: VhcItemRow[]): Pr
     const last = earlier.find(({ key, unit }) => key === row.key && unit === row.unit);
     return {
       ...row,
+      ...requestFields(requests.filter(({ vhcItemId }) => vhcItemId === row.id)),
       gauge,
       readyNotes,
       workKeywords,

@@ -25,6 +25,7 @@ import { menuVersions } from './026-menu-versions';
 import { requiredVhcs } from './027-required-vhcs';
 import { interruptions } from './024-interruptions';
 import { cancellationDays } from './025-cancellation-days';
+import { priceRequests } from './022-price-requests';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -54,6 +55,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   requiredVhcs,
   interruptions,
   cancellationDays,
+  priceRequests,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -1,9 +1,11 @@
 import type { Dealership } from '@workshop/core/api/accounts';
 import type { Role } from '@workshop/core/api/route';
+import type { Minor } from '@workshop/core/quote/money';
 import type { Flag, Json } from '../database/columns';
 
 export interface AccountTables {
-  dealerships: Omit<Dealership, 'vhcRequiredFor' | 'pricesIncludeVat' | 'requireReview'> & {
+  dealerships: Omit<Dealership, 'vhcRequiredFor' | 'pricesIncludeVat' | 'labourRate' | 'requireReview'> & {
+    labourRate: Minor | null;
     pricesIncludeVat: Flag;
     requireReview: Flag;
     vhcRequiredFor: Json<string[]>;

@@ -9,6 +9,7 @@ import type { MediaTables } from './media';
 import type { OfferTables } from './offers';
 import type { PartsTables } from './parts';
 import type { PlatformTables } from './platform';
+import type { PriceRequestTables } from './price-requests';
 import type { VhcTables } from './vhc';
 
 export type Tables = AccountTables &
@@ -22,4 +23,5 @@ export type Tables = AccountTables &
   MediaTables &
   OfferTables &
   PlatformTables &
+  PriceRequestTables &
   VhcTables;

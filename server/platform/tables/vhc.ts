@@ -29,8 +29,6 @@ export interface VhcTables {
     value: number | null;
     unit: string | null;
     readings: Json<(number | null)[]> | null;
-    priceRequest: string | null;
-    priceRequestedAt: number | null;
     changedAfter: VhcItem['changedAfter'];
     customerDecision: Generated<CustomerDecision>;
     /** The technician who checked it, and who keeps the credit for a finding. */

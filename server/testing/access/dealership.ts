@@ -102,6 +102,17 @@ export function recordsOf({ server, mark, userIds, headersOf, as }: TestDealersh
           body: { id: randomUUID(), vhcItemId: await get('item'), menuItemId: await get('menuItem') },
         }),
       ),
+    async oneOffLine() {
+      const work = { name: mark, price: '5.00', labourMinutes: 6, needsParts: false };
+      return idOf(
+        controller('addOneOffLine', { body: { ...work, id: randomUUID(), vhcItemId: await get('item') } }),
+      );
+    },
+    async priceRequest() {
+      const id = randomUUID();
+      await tech('askPrice', { body: { id, vhcItemId: await get('item'), note: mark } });
+      return id;
+    },
     async report() {
       await get('line');
       const { items, report } = await vhc();
