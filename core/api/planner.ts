@@ -17,6 +17,8 @@ export const plannerKeyFields = z.object({
   name: requiredText(60, 'Name the system that will use this key'),
 });
 
+export const MOST_WAITING_COUNTED = 10_000;
+
 const plannerStatus = z.object({
   keys: z.array(plannerKey),
   /** On the server. It has a folder inside for each kind of file. */
@@ -27,7 +29,7 @@ const plannerStatus = z.object({
   syncs: z.array(importRun),
   /** Columns that a controller has set to be left out, each with the field that it would fill. */
   leftOut: z.array(leftOutColumn),
-  /** How many entries of the outgoing feed have never been fetched. */
+  /** How many entries of the outgoing feed have never been fetched, up to `MOST_WAITING_COUNTED`. */
   feedWaiting: z.number(),
 });
 

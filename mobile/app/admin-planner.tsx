@@ -1,3 +1,4 @@
+import { MOST_WAITING_COUNTED } from '@workshop/core/api/planner';
 import { importKinds } from '@workshop/core/api/imports';
 import { SECOND } from '@workshop/core/time/calendar';
 import { withCommas } from '@workshop/core/text/import-summary';
@@ -24,6 +25,7 @@ export function AdminPlannerScreen() {
             {keys.length > 0 && (
               <Text variant="small" tone="quiet">
                 Updates waiting for your DMS to fetch: {withCommas(feedWaiting)}
+                {feedWaiting === MOST_WAITING_COUNTED && ' or more'}
               </Text>
             )}
             <PlannerNames />

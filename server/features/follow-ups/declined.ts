@@ -1,6 +1,5 @@
-import type { EarlierWork, FollowUp, FollowUpQuery } from '@workshop/core/api/follow-ups';
-import { DAY, dayAt, toIso, toIsoOrNull } from '@workshop/core/time/calendar';
-import { usualDueDate } from '@workshop/core/report/follow-ups';
+import type { EarlierWork } from '@workshop/core/api/follow-ups';
+import { toIso } from '@workshop/core/time/calendar';
 import { toDecimal } from '@workshop/core/quote/money';
 import type { OfferedLine } from '@workshop/core/api/offer-records';
 import { quotedFrom, settle } from '@workshop/core/quote/pricing';
@@ -10,14 +9,12 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferedFindingRow } from '../../platform/tables/offers';
 import type { Work } from '../../platform/work';
 
-const FOLLOWED_FOR = 180 * DAY;
-
 /**
  * Priced findings that were not approved, or were approved for another visit, and still stand.
  * One lapses when a later visit finds the same item OK or
  * offers it again. The job `viewedFrom` is not counted as such a visit, since the phone knows its health check better.
  */
-function outstandingFindings({ db }: Work, viewedFrom = '') {
+export function outstandingFindings({ db }: Work, viewedFrom = '') {
   return db
     .selectFrom('jobs')
     .innerJoin('offeredFindings as found', 'found.jobId', 'jobs.id')
@@ -76,7 +73,7 @@ function linesToFollow(row: OfferedFindingRow): OfferedLine[] {
 
 const ANSWERS = { pending: 'unanswered', approved: 'approved', declined: 'declined' } as const;
 
-const present = (row: OfferedFindingRow) => ({
+export const present = (row: OfferedFindingRow) => ({
   ...row,
   work: linesToFollow(row).map(lineName),
   price: toDecimal(row.decision === 'approved' ? row.later : row.price),
@@ -109,77 +106,4 @@ export async function earlierWork(work: Work, job: JobRow): Promise<EarlierWork[
       menuItemId: quoted.find((line) => line.id === id)?.menuItemId ?? null,
     })),
   }));
-}
-
-const squeezed = (words: string) => words.toLowerCase().replace(/\s/g, '');
-
-/** Each word must be somewhere in it. Spaces do not count, as people put them in plates and phone numbers. */
-function matches(search: string, followUp: FollowUp) {
-  const { registration, vin, plannerRef, customerFirstName, customerContact, label, work, note } = followUp;
-  const facts = squeezed(
-    [registration, vin, plannerRef, customerFirstName, customerContact, label, ...work, note].join('|'),
-  );
-  return search.split(/\s+/).every((word) => facts.includes(squeezed(word)));
-}
-
-export async function followUps(
-  work: Work,
-  { only, search = '', limit }: FollowUpQuery,
-): Promise<FollowUp[]> {
-  const dayOf = (time: number) => dayAt(time, work.dealership.timeZone);
-  const open = outstandingFindings(work)
-    .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
-    .leftJoin('followUps', (own) =>
-      own.onRef('followUps.reportId', '=', 'found.reportId').onRef('followUps.itemId', '=', 'found.itemId'),
-    )
-    .select([
-      'plannerRef',
-      'registration',
-      'vin',
-      'customerFirstName',
-      'customerContact',
-      'dueDate',
-      'followUps.note',
-      'changedAt',
-    ])
-    .where('jobs.customerErasedAt', 'is', null)
-    .where('found.dealershipId', '=', work.dealership.id)
-    // A customer who asks for a booking reopens what the controller had closed.
-    .where(({ or, eb, ref }) =>
-      or([eb('outcome', 'is', null), eb('bookingRequestedAt', '>', ref('changedAt'))]),
-    );
-  const bookings = open.where('bookingRequestedAt', '>', 0);
-  // Work that nobody has touched drops off in time. What has a date or a note stays until it is closed.
-  const all = bookings
-    .union(open.where('found.offeredAt', '>=', work.now - FOLLOWED_FOR))
-    .union(open.where('deferredUntil', '>', ''))
-    .union(
-      open
-        .where(
-          'found.jobId',
-          'in',
-          work.db.selectFrom('followUps').select('jobId').where('outcome', 'is', null),
-        )
-        .where(({ or, eb }) => or([eb('dueDate', 'is not', null), eb('followUps.note', '>', '')])),
-    );
-  const rows = await (only === 'bookings' ? bookings : all).execute();
-  return rows
-    .map((row) => {
-      const newRequest =
-        row.bookingRequestedAt !== null &&
-        (row.dueDate === null || row.bookingRequestedAt > (row.changedAt ?? 0));
-      const dueDate = newRequest
-        ? dayOf(row.bookingRequestedAt ?? 0)
-        : (row.dueDate ?? row.deferredUntil ?? usualDueDate(row.status, dayOf(row.offeredAt)));
-      return { ...row, ...present(row), dueDate, bookingRequestedAt: toIsoOrNull(row.bookingRequestedAt) };
-    })
-    .filter((followUp) => matches(search, followUp))
-    .sort(
-      (a, b) =>
-        Number(!a.bookingRequestedAt) - Number(!b.bookingRequestedAt) ||
-        a.dueDate.localeCompare(b.dueDate) ||
-        a.plannerRef.localeCompare(b.plannerRef) ||
-        a.position - b.position,
-    )
-    .slice(0, limit);
 }

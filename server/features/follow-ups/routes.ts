@@ -2,7 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';
 import { notFound } from '../../platform/refusals';
 import { findJob, lockJob } from '../jobs/access';
-import { earlierWork, followUps } from './declined';
+import { earlierWork } from './declined';
+import { followUps } from './list';
 
 export function followUpRoutes(app: FastifyInstance) {
   implement(app, 'listEarlierWork', async (work, { params }) =>

@@ -1,5 +1,6 @@
 import { id, instant } from '@workshop/core/api/fields';
 import { jobLine } from '@workshop/core/api/jobs';
+import { MOST_WAITING_COUNTED } from '@workshop/core/api/planner';
 import { toIso } from '@workshop/core/time/calendar';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -39,9 +40,13 @@ const entriesOf = ({ db, dealership }: Work) =>
   db.selectFrom('feedEntries').where('feedEntries.dealershipId', '=', dealership.id);
 
 export async function countUnfetched(work: Work): Promise<number> {
-  const { count } = await entriesOf(work)
-    .select((entry) => entry.fn.countAll<number>().as('count'))
+  const waiting = entriesOf(work)
+    .select('position')
     .where('position', 'is', null)
+    .limit(MOST_WAITING_COUNTED);
+  const { count } = await work.db
+    .selectFrom(waiting.as('waiting'))
+    .select((entry) => entry.fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -64,11 +69,15 @@ async function numberEntries(work: Work, { after, limit }: z.output<typeof feedQ
   }
   const wanted = after + limit - last;
   if (wanted <= 0) return;
-  const next = entriesOf(work)
-    .select(['id', sql<number>`row_number() over (order by "at", "sequence", "id")`.as('place')])
+  // In the index's order, so that only these entries are read however many are waiting.
+  const oldest = entriesOf(work)
+    .select(['id', 'at', 'sequence'])
     .where('position', 'is', null)
-    .orderBy('place')
+    .orderBy(sql`"position", "at", "sequence", "id"`)
     .limit(wanted);
+  const next = work.db
+    .selectFrom(oldest.as('oldest'))
+    .select(['id', sql<number>`row_number() over (order by "at", "sequence", "id")`.as('place')]);
   await work.db
     .updateTable('feedEntries')
     .from(next.as('next'))

@@ -9,6 +9,8 @@ import type { Work } from '../../platform/work';
 /** The index of plates leaves out cars with none, and is used only by a query that says so in these words. */
 export const hasPlate = sql<boolean>`registration <> ''`;
 
+const indexedEnding = sql<string>`substr(vin, length(vin) - ${sql.lit(SHORTEST_VIN_SEARCH - 1)})`;
+
 const register = ({ db, dealership }: Work) =>
   db.selectFrom('vehicles').selectAll().where('dealershipId', '=', dealership.id).limit(MOST_VEHICLE_MATCHES);
 
@@ -19,7 +21,12 @@ async function withVinEnding(work: Work, typed: string) {
   const ending = normaliseVin(typed);
   if (ending.length < SHORTEST_VIN_SEARCH) return [];
   if (ending.length >= VIN_LENGTH) return register(work).where('vin', '=', ending).execute();
-  return register(work).where('vin', 'like', `%${ending}`).orderBy('vin').execute();
+  return register(work)
+    .where(indexedEnding, '=', ending.slice(-SHORTEST_VIN_SEARCH))
+    .where('vin', 'is not', null)
+    .where('vin', 'like', `%${ending}`)
+    .orderBy('vin')
+    .execute();
 }
 
 export const formerHolders = (work: Work, typed: string): Promise<Vehicle[]> =>

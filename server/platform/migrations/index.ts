@@ -26,6 +26,7 @@ import { requiredVhcs } from './027-required-vhcs';
 import { interruptions } from './024-interruptions';
 import { cancellationDays } from './025-cancellation-days';
 import { priceRequests } from './022-price-requests';
+import { longHistory } from './031-long-history';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -56,6 +57,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   interruptions,
   cancellationDays,
   priceRequests,
+  longHistory,
 };
 
 const MIGRATION_LOCK = 7_420_001;
