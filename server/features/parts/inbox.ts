@@ -32,9 +32,12 @@ export async function loadInbox(work: Work): Promise<InboxEntry[]> {
     .union(db.selectFrom('partReturns').select('jobId').where('status', '=', 'asked'))
     .union(
       db
-        .selectFrom('partsRequests')
-        .innerJoin('jobs', 'jobs.id', 'partsRequests.jobId')
+        .selectFrom('jobs')
+        // SQLite keeps a cross join's order, and so does not start from years of lapsed requests.
+        .crossJoin('partsRequests')
         .select('jobId')
+        .whereRef('partsRequests.jobId', '=', 'jobs.id')
+        .where('jobs.dealershipId', '=', dealership.id)
         .where('partsRequests.status', '=', 'open')
         .where('jobs.status', 'in', openStatuses),
     );
