@@ -5,7 +5,7 @@ const LAYERS = {
   'server/features': [
     ['auth', 'feed', 'ffmpeg', 'jobs', 'menu', 'stock'],
     ['checklist', 'clock', 'follow-ups', 'vhc', 'voice'],
-    ['dealerships', 'parts'],
+    ['day', 'dealerships', 'parts'],
     ['media', 'reports'],
     ['backup', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
     ['authority', 'contact', 'doctor', 'imports', 'quote', 'uploads'],

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { MOST_LINES, payTypes } from '../jobs/lines';
 import { workedInterval } from './clock';
+import { shownDay } from './day';
 import { clockTime, day, done, id, instant, listLimit, requiredText, text } from './fields';
 import { dayQuery, job } from './jobs';
 import { controllers, route } from './route';
 import { vin } from './vehicles';
 
-const boardTechnician = z.object({ id, displayName: z.string(), lastStoppedAt: instant.nullable() });
+const boardTechnician = z.object({
+  id,
+  displayName: z.string(),
+  lastStoppedAt: instant.nullable(),
+  day: shownDay.nullable().describe('Null if they have clocked nothing on the day'),
+});
 export type BoardTechnician = z.infer<typeof boardTechnician>;
 
 const flaggedInterval = workedInterval.extend({ plannerRef: z.string(), registration: z.string() });

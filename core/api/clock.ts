@@ -51,7 +51,7 @@ export type WorkedInterval = z.infer<typeof workedInterval>;
 const span = z.object({ startedAt: instant, endedAt: instant });
 
 /** Something that a controller did to a technician's time, and why. */
-const clockChange = z.object({
+export const clockChange = z.object({
   id,
   kind: z.enum(['correction', 'clock_off']),
   authorName: z.string(),

@@ -1,9 +1,18 @@
 import { z } from 'zod';
+import { hours, workDay } from './day';
 import { day, id } from './fields';
 import { controllers, route, workshop } from './route';
 
-const period = z.enum(['today', 'week', 'month']);
-export type Period = z.infer<typeof period>;
+export const periodQuery = z.object({
+  from: workDay.optional().describe('The first day'),
+  to: workDay.optional().describe('The last day, which is today unless given'),
+  period: z
+    .enum(['today', 'week', 'month'])
+    .optional()
+    .describe("Instead of `from`: the start of the last day's week or month"),
+  techId: id.optional().describe('One technician alone'),
+});
+export type PeriodQuery = z.infer<typeof periodQuery>;
 
 const tally = z.object({ count: z.number(), total: z.string() });
 export type Tally = z.infer<typeof tally>;
@@ -16,11 +25,12 @@ const sales = z.object({
 });
 export type Sales = z.infer<typeof sales>;
 
-const figures = z.object({
+const figures = hours.extend({
+  daysNotEnded: z.number().describe('Days that nobody ended, which stop at their last clocking'),
   jobsCompleted: z.number(),
   jobsWithVhc: z.number().describe('Of the completed jobs, those with every item of the health check set'),
-  allottedSeconds: z.number(),
-  workedSeconds: z.number(),
+  allottedSeconds: z.number().describe('Sold: the allotted time of the completed jobs'),
+  workedSeconds: z.number().describe('The time on the completed jobs, whenever it was clocked'),
   vhcsCompleted: z.number(),
   urgent: sales,
   recommended: sales,
@@ -44,24 +54,34 @@ const figuresReport = z.object({
 });
 export type FiguresReport = z.infer<typeof figuresReport>;
 
-const query = z.object({ period: period.default('today') });
+export const csvFile = z.object({ fileName: z.string(), csv: z.string() });
 
 export const figuresRoutes = {
   getFigures: route({
     method: 'GET',
     path: '/figures',
-    summary:
-      "Hours, health checks and extra work for today, this week or this month: a technician's own, or the workshop's",
+    summary: "Hours, health checks and extra work in a period: a technician's own, or the workshop's",
     access: workshop,
-    query,
+    query: periodQuery,
     response: figuresReport,
+    follows: ['job', 'day'],
   }),
   exportFigures: route({
     method: 'GET',
     path: '/figures/export',
     summary: "The workshop's figures as the text of a CSV file",
     access: controllers,
-    query,
-    response: z.object({ fileName: z.string(), csv: z.string() }),
+    query: periodQuery,
+    response: csvFile,
+    follows: ['job', 'day'],
+  }),
+  printFigures: route({
+    method: 'GET',
+    path: '/figures/print',
+    summary: "A period's figures and timesheets as a page to print or save as a PDF",
+    access: workshop,
+    query: periodQuery,
+    response: z.object({ title: z.string(), html: z.string() }),
+    follows: ['job', 'day'],
   }),
 };

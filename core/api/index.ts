@@ -3,6 +3,7 @@ import { backupRoutes } from './backups';
 import { boardRoutes } from './board';
 import { checklistRoutes } from './checklist';
 import { clockRoutes } from './clock';
+import { dayRoutes } from './day';
 import { dealershipRoutes } from './dealership';
 import { figuresRoutes } from './figures';
 import { followUpRoutes } from './follow-ups';
@@ -18,6 +19,7 @@ import { readRoutes } from './reads';
 import { reportRoutes } from './reports';
 import type { InputOf, ResponseOf } from './route';
 import { staffRoutes } from './staff';
+import { timesheetRoutes } from './timesheets';
 import { vehicleRoutes } from './vehicles';
 import { vhcRoutes } from './vhc';
 import { voiceRoutes } from './voice';
@@ -35,7 +37,9 @@ export const api = {
   ...boardRoutes,
   ...checklistRoutes,
   ...partsRoutes,
+  ...dayRoutes,
   ...figuresRoutes,
+  ...timesheetRoutes,
   ...followUpRoutes,
   ...mediaRoutes,
   ...menuRoutes,

@@ -10,7 +10,7 @@ export const lanes = ['clock', 'edits', 'files'] as const;
 export type Lane = (typeof lanes)[number];
 
 /** What a live update says has changed. Only `job` comes with an id. */
-export type Topic = 'job' | 'menu' | 'stock' | 'tyres' | 'settings';
+export type Topic = 'job' | 'day' | 'menu' | 'stock' | 'tyres' | 'settings';
 export type Aspect = 'vhc' | 'checklist' | 'parts' | 'time' | 'media' | 'history';
 export interface Change {
   topic: Topic;

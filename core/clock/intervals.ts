@@ -35,6 +35,11 @@ export interface Clocking {
   flags: Flag[];
 }
 
+/** Going on to an activity, or ending the day. It stops whichever job is running then. */
+export interface Leaving extends Pick<Clocking, 'sequence' | 'at' | 'flags'> {
+  type: 'activity' | 'end';
+}
+
 export interface Interval {
   /** The id of the event that opened it, or of the correction that set it. */
   id: string;
@@ -99,16 +104,20 @@ function afterStop(last: Interval, event: Clocking): Interval {
   return isImposed(last.stop) ? last : { ...last, stop };
 }
 
+const afterLeaving = (last: Interval, event: Leaving): Interval =>
+  last.endedAt === null ? end(last, event.at, event.type === 'end' ? 'off' : 'pause', event.flags) : last;
+
 /**
  * One technician's intervals, from their events in any order. Each event looks only at the latest
  * interval, so `last` can stand in for all of the history before the events.
  */
-export function deriveIntervals(events: readonly Clocking[], last?: Interval): Interval[] {
+export function deriveIntervals(events: readonly (Clocking | Leaving)[], last?: Interval): Interval[] {
   const intervals = last ? [last] : [];
   for (const event of [...events].sort((a, b) => a.at - b.at || a.sequence - b.sequence)) {
     const latest = intervals.pop();
     if (event.type === 'on') intervals.push(...afterOn(latest, event));
-    else if (latest) intervals.push(afterStop(latest, event));
+    else if (latest)
+      intervals.push('jobId' in event ? afterStop(latest, event) : afterLeaving(latest, event));
   }
   return intervals;
 }

@@ -1,12 +1,6 @@
-import type { Figures, Period, Sales } from '../api/figures';
-import { addDays, type Day } from '../time/calendar';
+import type { Figures, Sales } from '../api/figures';
+import { noHours } from '../day/hours';
 import { type Minor, sum, toDecimal, toMinor } from '../quote/money';
-
-/** Weeks start on Monday. */
-export function periodStart(period: Period, today: Day): Day {
-  if (period === 'month') return `${today.slice(0, 8)}01`;
-  return period === 'week' ? addDays(today, -((new Date(today).getUTCDay() + 6) % 7)) : today;
-}
 
 /** Splits a whole number in proportion to the weights. The shares always add up to it exactly. */
 export function shareOut(amount: number, weights: readonly number[]): number[] {
@@ -20,12 +14,22 @@ export function shareOut(amount: number, weights: readonly number[]): number[] {
 }
 
 /** There is no share of nothing. */
-const percent = (part: number, whole: number) => (whole > 0 ? Math.round((100 * part) / whole) : undefined);
+const percent = (part: number, whole: number, places = 0) =>
+  whole > 0 ? Math.round((10 ** (2 + places) * part) / whole) / 10 ** places : undefined;
 
-export const efficiency = ({
-  allottedSeconds,
-  workedSeconds,
-}: Pick<Figures, 'allottedSeconds' | 'workedSeconds'>) => percent(allottedSeconds, workedSeconds);
+export type TimeFigures = Pick<
+  Figures,
+  'attendedSeconds' | 'onJobSeconds' | 'allottedSeconds' | 'workedSeconds'
+>;
+
+/** Both sides are of the completed jobs, so a long job that is still open drags nobody down. */
+export const efficiency = (time: TimeFigures) => percent(time.allottedSeconds, time.workedSeconds, 1);
+
+export const utilisation = (time: TimeFigures) => percent(time.onJobSeconds, time.attendedSeconds, 1);
+
+export const productivity = (time: TimeFigures) => percent(time.allottedSeconds, time.attendedSeconds, 1);
+
+export const percentText = (share?: number) => (share === undefined ? '–' : `${share}%`);
 
 export const vhcRate = ({ jobsWithVhc, jobsCompleted }: Figures) => percent(jobsWithVhc, jobsCompleted);
 
@@ -43,6 +47,8 @@ const noSales = (): Sales => {
 };
 
 export const noFigures = (): Figures => ({
+  ...noHours(),
+  daysNotEnded: 0,
   jobsCompleted: 0,
   jobsWithVhc: 0,
   allottedSeconds: 0,

@@ -1,4 +1,3 @@
-import type { Period } from '@workshop/core/api/figures';
 import { useState } from 'react';
 import { Grid, Header, IconButton, Loaded, Screen, SectionHeading, Segmented } from '../components';
 import { useCommand, useProfile, useServerData } from '../contexts/serverData';
@@ -17,7 +16,7 @@ const periods = [
 export function FiguresScreen() {
   const { user, dealership } = useProfile();
   const isController = user.role === 'controller';
-  const [period, setPeriod] = useState<Period>('today');
+  const [period, setPeriod] = useState<'today' | 'week' | 'month'>('today');
   const figures = useServerData('getFigures', { query: { period } });
   const exporting = useCommand(async (call) => {
     const { fileName, csv } = await call('exportFigures', { query: { period } });

@@ -7,6 +7,7 @@ import { checklistRoutes } from './checklist/routes';
 import { clockRoutes } from './clock/routes';
 import { contactRoutes } from './contact/routes';
 import { customerRoutes } from './customer/routes';
+import { dayRoutes } from './day/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { figuresRoutes } from './figures/routes';
 import { followUpRoutes } from './follow-ups/routes';
@@ -51,6 +52,7 @@ export const features: Feature[] = [
   checklistRoutes,
   stockRoutes,
   partsRoutes,
+  dayRoutes,
   figuresRoutes,
   followUpRoutes,
   voiceRoutes,

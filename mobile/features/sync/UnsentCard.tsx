@@ -66,7 +66,13 @@ export function UnsentCard({ action, readiness, trouble }: UnsentAction) {
   return (
     <Card stripe={badge.tone} aria-label={action.summary}>
       <Row spread>
-        <JobLabel jobId={action.jobId} />
+        {action.jobId ? (
+          <JobLabel jobId={action.jobId} />
+        ) : (
+          <Text variant="small" tone="quiet">
+            Your day
+          </Text>
+        )}
         <Badge {...badge} />
       </Row>
       <Text variant="strong" selectable>

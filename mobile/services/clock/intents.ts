@@ -43,8 +43,12 @@ export const clockIntent = (
   },
 });
 
+export function timeOfTap(action: ActionOf<'recordClockEvent'>): number {
+  const at = action.answer?.at ?? action.input.body.stoppedAt;
+  return at ? Date.parse(at) : tappedAt(action);
+}
+
 export function waitingTap(action: ActionOf<'recordClockEvent'>, techId: string): WaitingTap {
-  const { id, jobId, type, reason, stoppedAt } = action.input.body;
-  const at = action.answer?.at ?? stoppedAt;
-  return { id, jobId, techId, type, reason, at: at ? Date.parse(at) : tappedAt(action) };
+  const { id, jobId, type, reason } = action.input.body;
+  return { id, jobId, techId, type, reason, at: timeOfTap(action) };
 }

@@ -9,7 +9,7 @@ export type QueuedRoute = RoutesWhere<{ lane: Lane }>;
 export interface Intent<Name extends QueuedRoute = QueuedRoute> {
   route: Name;
   input: Input<Name>;
-  jobId: string;
+  jobId: Name extends 'recordDayEvent' ? undefined : string;
   /** Another job to fetch again afterwards, such as the one that a clock-on pauses. */
   alsoChanges?: string;
   /** For the list of waiting and rejected actions. Include what was typed. */

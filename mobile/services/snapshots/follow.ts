@@ -48,7 +48,7 @@ export function followChanges(outbox: Outbox, refresh: (changes: Change[]) => Pr
   }
 
   const stopSettling = outbox.onSettled((action) => {
-    const wholeJob = (jobId: string) => changed({ topic: 'job', jobId, own: true });
+    const wholeJob = (jobId?: string) => changed({ topic: 'job', jobId, own: true });
     if (action.state === 'sent') changed({ ...changeBy(action), own: true });
     // A refusal may mean that the whole job has moved on.
     else wholeJob(action.jobId);

@@ -52,7 +52,8 @@ type ForEachQueuedRoute<Reads extends Record<QueuedRoute, ReadRoute | 'the outbo
 
 /** The reads that show each write before the server has it. Their overlays must have a step for it. */
 type ShownIn = ForEachQueuedRoute<{
-  recordClockEvent: 'listJobs' | 'listInterruptions';
+  recordClockEvent: 'listJobs' | 'listInterruptions' | 'getDayRecords';
+  recordDayEvent: 'getDayRecords';
   acknowledgeInterruption: 'listInterruptions';
   completeJob: 'listJobs' | 'getJob';
   tickChecklistItem: 'getChecklist';

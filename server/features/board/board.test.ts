@@ -64,6 +64,7 @@ describe('planning', () => {
     expect(board.technicians).toContainEqual({
       id: tech.user.id,
       displayName: 'Dan Whitlock',
+      day: null,
       lastStoppedAt: at('09:00'),
     });
 

@@ -3,12 +3,13 @@ import { dayAt, toIsoOrNull, type Day } from '@workshop/core/time/calendar';
 import { sql } from 'kysely';
 import type { Work } from '../../platform/work';
 import { namedIntervals, presentInterval } from '../clock/timeline';
+import { withDays } from '../day/present';
 import { jobsOn, presentJobs } from '../jobs/read';
 
 /** Hides a column from its index, which SQLite would otherwise choose and then walk through years of jobs. */
 const unindexed = (column: 'plannedDate' | 'status') => sql<string>`(${sql.ref(column)} || '')`;
 
-async function technicians({ db, dealership }: Work): Promise<Board['technicians']> {
+async function technicians({ db, dealership }: Work) {
   const rows = await db
     .selectFrom('users')
     .select(({ selectFrom }) => [
@@ -65,7 +66,7 @@ export async function readBoard(work: Work, day: Day, limit: number): Promise<Bo
     .execute();
   return {
     day,
-    technicians: await technicians(work),
+    technicians: await withDays(work, await technicians(work), day),
     jobs: await presentJobs(work, await jobsOn(work, day)),
     notStarted: await presentJobs(work, notStarted),
     cancelled: await presentJobs(work, [...cancelledLate, ...cancelled]),

@@ -4,7 +4,6 @@ import { isTimed, stampTap } from '@workshop/core/clock/stamp';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
-import type { JobRow } from '../../platform/tables/jobs';
 import { lockJob } from '../jobs/access';
 import { runningSinceOf } from '../jobs/technicians';
 import { holdOn, pauseNow } from './holds';
@@ -31,10 +30,16 @@ export async function firstAnswer({ db }: UserWork, id: string, techId: string) 
   return row && presentEvent(row);
 }
 
-function stamp(work: UserWork, clock: TechnicianClock, job: JobRow, tap: ClockEventInput, device: string) {
+/** `since` is the start of the clock that the tap stops, if it stops one. */
+export function stamp(
+  work: UserWork,
+  clock: TechnicianClock,
+  tap: Pick<ClockEventInput, 'deviceTime' | 'clockOffset' | 'sentAt'>,
+  device: string,
+  since?: number,
+) {
   const { [device]: previous, ...others } = fromJson(clock.lastTaps);
   // A device that has just signed in again has no earlier tap, but its stop still follows the start.
-  const since = tap.type === 'on' ? undefined : runningSinceOf(job, clock.techId);
   const start = since === undefined ? undefined : { at: since, deviceTime: Infinity };
   const { at, doubtful } = stampTap(tap, work.now, previous ?? start);
   const deviceTime = Date.parse(tap.deviceTime);
@@ -57,7 +62,8 @@ export async function recordTap(work: UserWork, tap: ClockEventInput, device: st
     throw conflict(`job_${hold}`, `Job ${job.plannerRef} ${NO_LONGER_OPEN[hold]}.`);
   }
 
-  const { at, doubtful, deviceTime, lastTaps } = stamp(work, clock, job, tap, device);
+  const since = tap.type === 'on' ? undefined : runningSinceOf(job, clock.techId);
+  const { at, doubtful, deviceTime, lastTaps } = stamp(work, clock, tap, device, since);
   const stated = tap.type === 'off' && tap.stoppedAt ? Date.parse(tap.stoppedAt) : undefined;
   const flags: (Flag | false | undefined)[] = [
     doubtful && 'clock_changed',

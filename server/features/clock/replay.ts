@@ -1,5 +1,6 @@
 import { applyCorrections } from '@workshop/core/clock/corrections';
-import { deriveIntervals, type Interval } from '@workshop/core/clock/intervals';
+import { deriveIntervals, type Interval, type Leaving } from '@workshop/core/clock/intervals';
+import { fromJson } from '../../platform/database/columns';
 import type { Work } from '../../platform/work';
 import { selectLastInterval } from './queries';
 import { toClocking, toCorrection, toInterval } from './rows';
@@ -13,6 +14,18 @@ export interface Rewrite {
 export async function lastIntervalBefore({ db }: Work, techId: string, before = Number.MAX_SAFE_INTEGER) {
   const [row] = await selectLastInterval(db, { techId, before });
   return row && toInterval(row);
+}
+
+async function leavingsFrom({ db }: Work, techId: string, from: number): Promise<Leaving[]> {
+  const rows = await db
+    .selectFrom('dayEvents')
+    .select(['sequence', 'type', 'at', 'flags'])
+    .where('techId', '=', techId)
+    .where('at', '>=', from)
+    .execute();
+  return rows.flatMap(({ type, flags, ...row }) =>
+    type === 'start' ? [] : { type, flags: fromJson(flags), ...row },
+  );
 }
 
 /**
@@ -47,7 +60,8 @@ export async function replayFrom(work: Work, techId: string, time: number): Prom
     .where('startedAt', '>=', from)
     .execute();
   const included = (at: number, order: number) => at > from || order >= sequence;
-  const derived = deriveIntervals(events.filter((row) => included(row.at, row.sequence)).map(toClocking));
+  const taps = [...events.map(toClocking), ...(await leavingsFrom(work, techId, from))];
+  const derived = deriveIntervals(taps.filter((tap) => included(tap.at, tap.sequence)));
   return {
     before: stored.filter((row) => included(row.startedAt, row.sequence)).map(toInterval),
     after: applyCorrections(derived, corrections),

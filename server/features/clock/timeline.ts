@@ -39,7 +39,7 @@ const presentSpan = ({ startedAt, endedAt }: Span) => ({
   endedAt: toIso(endedAt),
 });
 
-async function changesTo({ db }: Work, jobId: string): Promise<ClockChange[]> {
+export async function changesTo({ db }: Work, jobId: string): Promise<ClockChange[]> {
   const corrections = await db
     .selectFrom('clockCorrections')
     .innerJoin('users', 'users.id', 'authorId')

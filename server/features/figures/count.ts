@@ -1,24 +1,30 @@
-import type { Figures, FiguresReport, Period } from '@workshop/core/api/figures';
-import { noFigures, periodStart } from '@workshop/core/jobs/figures';
-import { dayAt, timeOn } from '@workshop/core/time/calendar';
+import type { Figures, FiguresReport } from '@workshop/core/api/figures';
+import { addHours, hoursOf } from '@workshop/core/day/hours';
+import { noFigures } from '@workshop/core/jobs/figures';
 import type { UserWork } from '../../platform/http/implement';
+import { daysIn, loadLedger } from '../day/ledger';
 import type { Credit } from './credit';
 import { countJobs, skippedVhcs } from './jobs';
 import { countSales, countVhcs } from './sales';
+import type { Scope } from './scope';
 
-export async function countFigures(work: UserWork, period: Period): Promise<FiguresReport> {
-  const { db, dealership, user, now } = work;
-  const to = dayAt(now, dealership.timeZone);
-  const from = periodStart(period, to);
-  const since = timeOn(from, dealership.timeZone);
-  const inView = (techId: string | null) => user.role !== 'technician' || techId === user.id;
+/** Everyone is looked at, since last month's technician may have left or become a controller. */
+async function countDays(work: UserWork, scope: Scope, credit: Credit) {
+  for (const { id } of scope.staff) {
+    for (const { spans, ending } of daysIn(work, await loadLedger(work, id, scope), scope.days)) {
+      const hours = hoursOf(spans, work.now, scope.activities);
+      credit(id, (figures) => {
+        addHours(figures, hours);
+        figures.daysNotEnded += Number(ending === 'assumed');
+      });
+    }
+  }
+}
 
-  const staff = await db
-    .selectFrom('users')
-    .select(['id', 'displayName', 'role', 'active'])
-    .where('dealershipId', '=', dealership.id)
-    .execute();
-  const working = staff.filter(({ id, role, active }) => role === 'technician' && active && inView(id));
+export async function countFigures(work: UserWork, scope: Scope): Promise<FiguresReport> {
+  const { from, to, staff, isWorkshop } = scope;
+  const inView = (techId: string | null) => isWorkshop || techId === staff[0].id;
+  const working = staff.filter(({ role, active }) => !isWorkshop || (role === 'technician' && active));
   const each = new Map<string | null, Figures>(working.map(({ id }) => [id, noFigures()]));
   const total = noFigures();
   const cars = new Map<Figures, Set<string>>();
@@ -35,10 +41,11 @@ export async function countFigures(work: UserWork, period: Period): Promise<Figu
     }
   };
 
-  const workshop = await countJobs(work, since, credit);
-  if (user.role !== 'technician') Object.assign(total, workshop);
-  await countVhcs(work, since, credit);
-  await countSales(work, since, credit);
+  const workshop = await countJobs(work, scope, credit);
+  if (isWorkshop) Object.assign(total, workshop);
+  await countDays(work, scope, credit);
+  await countVhcs(work, scope, credit);
+  await countSales(work, scope, credit);
 
   const technicians = [...each].map(([techId, figures]) => ({
     ...figures,
@@ -50,6 +57,6 @@ export async function countFigures(work: UserWork, period: Period): Promise<Figu
     to,
     total,
     technicians: technicians.sort((a, b) => a.name.localeCompare(b.name)),
-    skippedVhcs: user.role === 'technician' ? [] : await skippedVhcs(work, since),
+    skippedVhcs: isWorkshop ? await skippedVhcs(work, scope) : [],
   };
 }

@@ -1,51 +1,38 @@
-import type { Figures, FiguresReport } from '@workshop/core/api/figures';
-import { conversion, decimalHours, efficiency, salesPerCar, vhcRate } from '@workshop/core/jobs/figures';
-import { stringify } from 'csv-stringify/sync';
 import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';
 import { countFigures } from './count';
+import { figuresCsv, timesheetsCsv } from './csv';
+import { printedFigures } from './print';
+import { scopeOf, type Scope } from './scope';
+import { listTimesheets, readTimesheetDay } from './timesheets';
 
-function toCsv({ from, to, total, technicians }: FiguresReport, currency: string) {
-  const sales = (figures: Figures) =>
-    (['Urgent', 'Recommended'] as const).flatMap((severity) =>
-      (['quoted', 'approved', 'declined'] as const).flatMap((stage) => {
-        const { count, total } = (severity === 'Urgent' ? figures.urgent : figures.recommended)[stage];
-        return [
-          [`${severity} ${stage} (items)`, count],
-          [`${severity} ${stage} (${currency})`, total],
-        ];
-      }),
-    );
-  const rows = [...technicians, { ...total, name: 'Workshop' }].map((figures) => ({
-    From: from,
-    To: to,
-    Technician: figures.name,
-    'Jobs completed': figures.jobsCompleted,
-    'Hours allotted': decimalHours(figures.allottedSeconds),
-    'Hours worked': decimalHours(figures.workedSeconds),
-    'Efficiency (%)': efficiency(figures) ?? '',
-    'VHCs completed': figures.vhcsCompleted,
-    ...(Object.fromEntries(sales(figures)) as object),
-    'VHC rate (%)': vhcRate(figures) ?? '',
-    'Urgent sold (%)': conversion(figures.urgent) ?? '',
-    'Recommended sold (%)': conversion(figures.recommended) ?? '',
-    Cars: figures.cars,
-    [`Sales without VAT (${currency})`]: figures.salesWithoutVat,
-    [`Sales a car without VAT (${currency})`]: salesPerCar(figures) ?? '',
-    [`Discounts given (${currency})`]: figures.discountsGiven,
-  }));
-  // The byte-order mark is how Excel knows UTF-8.
-  return stringify(rows, { header: true, bom: true, escape_formulas: true, record_delimiter: 'windows' });
-}
+const fileName = (subject: string, { from, to }: Scope) => `${subject}-${from}-to-${to}.csv`;
 
 export function figuresRoutes(app: FastifyInstance) {
-  implement(app, 'getFigures', (work, { query }) => countFigures(work, query.period));
+  implement(app, 'getFigures', async (work, { query }) => countFigures(work, await scopeOf(work, query)));
 
   implement(app, 'exportFigures', async (work, { query }) => {
-    const report = await countFigures(work, query.period);
-    return {
-      fileName: `figures-${report.from}-to-${report.to}.csv`,
-      csv: toCsv(report, work.dealership.currency),
-    };
+    const scope = await scopeOf(work, query);
+    const csv = figuresCsv(await countFigures(work, scope), work.dealership.currency, scope.activities);
+    return { fileName: fileName('figures', scope), csv };
+  });
+
+  implement(app, 'printFigures', async (work, { query }) => {
+    const scope = await scopeOf(work, query);
+    return printedFigures(work, scope, await countFigures(work, scope), await listTimesheets(work, scope));
+  });
+
+  implement(app, 'listTimesheets', async (work, { query }) =>
+    listTimesheets(work, await scopeOf(work, query)),
+  );
+
+  implement(app, 'getTimesheetDay', async (work, { query: { techId, date } }) =>
+    readTimesheetDay(work, await scopeOf(work, { techId, from: date, to: date })),
+  );
+
+  implement(app, 'exportTimesheets', async (work, { query }) => {
+    const scope = await scopeOf(work, query);
+    const csv = timesheetsCsv(await listTimesheets(work, scope), work.dealership.timeZone, scope.activities);
+    return { fileName: fileName('timesheets', scope), csv };
   });
 }

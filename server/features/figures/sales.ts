@@ -1,16 +1,18 @@
 import type { Figures, Sales } from '@workshop/core/api/figures';
 import { addMoney } from '@workshop/core/jobs/figures';
+import type { TimeRange } from '@workshop/core/time/periods';
 import type { UserWork } from '../../platform/http/implement';
 import { isSold, latestFindings } from '../reports/overview';
 import type { Credit } from './credit';
 
 /** A health check counts once, when its first report goes to the customer, for whoever did it. */
-export async function countVhcs({ db, dealership }: UserWork, since: number, credit: Credit) {
+export async function countVhcs({ db, dealership }: UserWork, { since, until }: TimeRange, credit: Credit) {
   const rows = await db
     .selectFrom('offers')
     .select(['jobId', 'techId'])
     .where('dealershipId', '=', dealership.id)
     .where('firstSentAt', '>=', since)
+    .where('firstSentAt', '<', until)
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(
@@ -26,7 +28,7 @@ export async function countVhcs({ db, dealership }: UserWork, since: number, cre
 }
 
 /** Money counts as quoted when it was offered, and as approved or declined when it was decided. A finding on two reports is one item. */
-export async function countSales(work: UserWork, since: number, credit: Credit) {
+export async function countSales(work: UserWork, { since, until }: TimeRange, credit: Credit) {
   const findings = latestFindings(work)
     .select([
       'jobId',
@@ -41,8 +43,8 @@ export async function countSales(work: UserWork, since: number, credit: Credit) 
       'covered',
     ])
     .select((row) => isSold(row).as('sold'));
-  const offered = await findings.where('offeredAt', '>=', since).execute();
-  const decided = await findings.where('decidedAt', '>=', since).execute();
+  const offered = await findings.where('offeredAt', '>=', since).where('offeredAt', '<', until).execute();
+  const decided = await findings.where('decidedAt', '>=', since).where('decidedAt', '<', until).execute();
 
   const counted = new Set<string>();
   function tally(

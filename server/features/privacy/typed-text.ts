@@ -24,6 +24,7 @@ const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   offeredFindings: { by: 'jobId', text: ['label'], json: ['lines'] },
   reportEvents: { by: 'reportId', text: ['detail'] },
   followUps: { by: 'jobId', text: ['note'] },
+  dayCorrections: { by: 'dealershipId', text: ['note'] },
   clockEvents: { by: 'jobId', text: ['note'] },
   clockCorrections: { by: 'jobId', text: ['note'] },
   checklistItems: { by: 'jobId', text: ['label', 'note', 'notApplicable'] },

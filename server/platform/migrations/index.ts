@@ -23,6 +23,7 @@ import { quoteOptions } from './019-quote-options';
 import { workshopRecords } from './023-workshop-records';
 import { menuVersions } from './026-menu-versions';
 import { requiredVhcs } from './027-required-vhcs';
+import { workingDays } from './030-working-days';
 import { interruptions } from './024-interruptions';
 import { cancellationDays } from './025-cancellation-days';
 import { priceRequests } from './022-price-requests';
@@ -58,6 +59,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   cancellationDays,
   priceRequests,
   longHistory,
+  workingDays,
 };
 
 const MIGRATION_LOCK = 7_420_001;

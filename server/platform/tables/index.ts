@@ -3,6 +3,7 @@ import type { CatalogueTables } from './catalogue';
 import type { ChecklistTables } from './checklists';
 import type { ImportTables } from './imports';
 import type { ClockTables } from './clock';
+import type { DayTables } from './day';
 import type { FollowUpTables } from './follow-ups';
 import type { JobTables } from './jobs';
 import type { MediaTables } from './media';
@@ -15,6 +16,7 @@ import type { VhcTables } from './vhc';
 export type Tables = AccountTables &
   CatalogueTables &
   ClockTables &
+  DayTables &
   ChecklistTables &
   PartsTables &
   ImportTables &
