@@ -1,4 +1,5 @@
 // Installs the program outside the checkout, from a packed file and from a git URL, and does the main job with each.
+import assert from 'node:assert/strict';
 import { mkdir, mkdtemp, realpath, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -41,8 +42,9 @@ try {
     await mkdir(prefix);
     await npm({
       cwd: prefix,
-    })`npm install --global --install-links --prefix ${prefix} --loglevel=error ${await source()}`;
+    })`npm install --global --install-links --engine-strict --prefix ${prefix} --loglevel=error ${await source()}`;
     const program = await realpath(path.join(prefix, 'bin', manifest.name));
+    assert.equal((await execa(program, ['--version'])).stdout, manifest.version);
     const server = await startServerProcess({
       program,
       command: 'demo',

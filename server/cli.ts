@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import manifest from '../package.json' with { type: 'json' };
 import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { importCommand } from './commands/import';
@@ -8,7 +9,7 @@ import { doctorCommand } from './commands/doctor';
 import { initCommand } from './commands/init';
 import { resetPasswordCommand } from './commands/reset-password';
 
-program.name('workshop-technician').description('The Workshop Technician server');
+program.name(manifest.name).version(manifest.version).description('The Workshop Technician server');
 program.addCommand(demoCommand);
 program.addCommand(serveCommand);
 program.addCommand(backupCommand);

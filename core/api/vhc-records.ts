@@ -118,7 +118,10 @@ export const vhcReport = z.object({
   /** Why a report that staff sent is not with the customer. */
   setback: z.string().nullable(),
   /** `sent` means that the mail server accepted it. */
-  email: z.enum(['queued', 'sent', 'failed']).nullable(),
+  email: z
+    .enum(['queued', 'held', 'sent', 'failed'])
+    .nullable()
+    .describe('`held` until the mail settings are mended'),
   handedOver: handOver.nullable(),
   remindedAt: instant.nullable(),
   openedAt: instant.nullable(),

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { WebSocket } from 'ws';
 import { drawImage, upload } from '../features/media/testing/uploads';
 import { createTestDatabase } from '../testing/test-database';
+import { listen } from '../testing/listen';
 import { startTestServer } from '../testing/test-server';
 import { addTask, startTaskRunner } from './tasks';
 import { transact } from './work';
@@ -25,16 +25,6 @@ async function twoServers(settings = {}) {
     sql`select pg_terminate_backend(pid) from pg_stat_activity
         where application_name = ${name} and pid != pg_backend_pid()`.execute(servers[0].db);
   return { servers, tech, cutConnections, calls: servers.map((server) => server.callWith(tech.headers)) };
-}
-
-async function listen(server, name) {
-  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/live`);
-  await once(socket, 'open');
-  socket.send((await server.signIn(name)).accessToken);
-  await once(socket, 'message');
-  const changes = [];
-  socket.on('message', (change) => String(change) !== '{}' && changes.push(JSON.parse(change)));
-  return { socket, changes };
 }
 
 const note = (jobId) => ({ body: { id: randomUUID(), jobId, text: 'Oil, please' } });

@@ -5,3 +5,5 @@ export const forbidden = (message: string) => new Refusal(403, 'forbidden', mess
 export const conflict = (code: string, message: string) => new Refusal(409, code, message);
 export const invalidField = (field: string, message: string) =>
   new Refusal(400, 'invalid', message, { [field]: message });
+
+export const unusableFile = (message: string) => new Refusal(422, 'unusable_file', message);

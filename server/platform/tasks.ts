@@ -1,18 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@workshop/core/time/calendar';
+import type { Selectable } from 'kysely';
 import { fromJson, toJson } from './database/columns';
 import { isDiskFull } from './database/failures';
 import type { Services } from './services';
+import type { Tables } from './tables';
 import type { Work } from './work';
 
 /** Background work. It may run again after a crash, so `run` must be safe to repeat. */
 export interface Task<Payload> {
   kind: string;
   maxTries: number;
-  run(services: Services, payload: Payload, stopping: AbortSignal): Promise<void>;
+  /** How many one server runs side by side. The default is one. */
+  atOnce?: number;
+  /** Which of the due tasks goes next, as an index. The default is the oldest, which is the first. */
+  chooseNext?(services: Services, due: Payload[]): Promise<number>;
+  run(services: Services, payload: Payload, stopping: AbortSignal, taskId: string): Promise<void>;
   giveUp(services: Services, payload: Payload, error: unknown): Promise<void>;
 }
 
+/** Thrown by a task that cannot be done until the operator mends something. It is tried again for as long as that takes. */
+export class Blocked extends Error {}
+
+type TaskRow = Selectable<Tables['tasks']>;
+
+const BLOCKED_WAIT = 2 * MINUTE;
+const MOST_TO_CHOOSE_FROM = 500;
 const LEASE = 15 * SECOND;
 const LOOK_EVERY = SECOND;
 const retryDelay = (tries: number) => Math.min(5 * SECOND * 2 ** (tries - 1), 30 * MINUTE);
@@ -26,22 +39,31 @@ export async function addTask<Payload>(work: Work, { kind }: Pick<Task<Payload>,
   work.afterCommit(() => work.services.taskAdded.emit(kind));
 }
 
-async function claim({ db, now }: Services, kind: string) {
-  const due = db.selectFrom('tasks').select('id').where('kind', '=', kind).where('runAt', '<=', now());
+async function claim(services: Services, task: Task<unknown>, runningIds: string[]) {
+  const { db, now } = services;
+  const due = await db
+    .selectFrom('tasks')
+    .select(['id', 'payload'])
+    .where('kind', '=', task.kind)
+    .where('runAt', '<=', now())
+    .$if(runningIds.length > 0, (query) => query.where('id', 'not in', runningIds))
+    .orderBy('runAt')
+    .limit(task.chooseNext ? MOST_TO_CHOOSE_FROM : 1)
+    .execute();
+  const payloads = due.map(({ payload }) => fromJson(payload));
+  const next = due[task.chooseNext && due.length > 0 ? await task.chooseNext(services, payloads) : 0];
+  if (!next) return undefined;
   return db
     .updateTable('tasks')
     .set({ runAt: now() + LEASE })
-    .where('id', '=', due.orderBy('runAt').limit(1))
+    .where('id', '=', next.id)
     .where('runAt', '<=', now())
     .returningAll()
     .executeTakeFirst();
 }
 
-/** Runs the next due task of this kind, and says whether there was one. */
-async function runNext(services: Services, task: Task<unknown>, stopping: AbortSignal) {
+async function runClaimed(services: Services, task: Task<unknown>, row: TaskRow, stopping: AbortSignal) {
   const { db, now, log } = services;
-  const row = await claim(services, task.kind);
-  if (!row) return false;
   const postpone = (wait: number, tries = row.tries) =>
     db
       .updateTable('tasks')
@@ -53,33 +75,45 @@ async function runNext(services: Services, task: Task<unknown>, stopping: AbortS
     LEASE / 3,
   );
   try {
-    await task.run(services, fromJson(row.payload), stopping).finally(() => clearInterval(renewal));
+    await task.run(services, fromJson(row.payload), stopping, row.id).finally(() => clearInterval(renewal));
   } catch (err) {
-    // Being stopped or a full disk is not the task's fault, so it costs no try.
-    const tries = stopping.aborted || isDiskFull(err) ? row.tries : row.tries + 1;
-    if (!stopping.aborted) log.warn({ err, kind: task.kind, tries }, 'A task failed');
-    if (tries < task.maxTries) {
-      await postpone(stopping.aborted ? 0 : retryDelay(row.tries + 1), tries);
-      return true;
-    }
+    // None of these is the task's fault, so it costs no try.
+    const blocked = err instanceof Blocked;
+    const tries = stopping.aborted || blocked || isDiskFull(err) ? row.tries : row.tries + 1;
+    if (stopping.aborted) return void (await postpone(0));
+    log[blocked ? 'error' : 'warn']({ err, kind: task.kind, tries }, 'A task failed');
+    if (tries < task.maxTries)
+      return void (await postpone(blocked ? BLOCKED_WAIT : retryDelay(row.tries + 1), tries));
     await task.giveUp(services, fromJson(row.payload), err);
   }
   await db.deleteFrom('tasks').where('id', '=', row.id).execute();
-  return true;
 }
 
-/** Runs one task of this kind at a time until the returned function is called. */
+/** Runs the due tasks of this kind until the returned function is called. */
 export function startTaskRunner(services: Services, task: Task<unknown>): () => Promise<void> {
   const stopping = new AbortController();
-  let draining: Promise<void> | undefined;
-  const drain = async () => {
-    while (!stopping.signal.aborted && (await runNext(services, task, stopping.signal)));
-  };
-  const look = () => {
-    draining ??= drain()
-      .catch((err: unknown) => services.log.error({ err, kind: task.kind }, 'Tasks could not be read'))
-      .finally(() => (draining = undefined));
-  };
+  const running = new Map<string, Promise<void>>();
+  let claiming: Promise<void> | undefined;
+  const report = (err: unknown) => services.log.error({ err, kind: task.kind }, 'Tasks could not be read');
+
+  async function fill() {
+    while (!stopping.signal.aborted && running.size < (task.atOnce ?? 1)) {
+      const row = await claim(services, task, [...running.keys()]);
+      if (!row) return;
+      const makeRoom = () => {
+        running.delete(row.id);
+        look();
+      };
+      running.set(row.id, runClaimed(services, task, row, stopping.signal).catch(report).finally(makeRoom));
+    }
+  }
+
+  function look() {
+    claiming ??= fill()
+      .catch(report)
+      .finally(() => (claiming = undefined));
+  }
+
   const timer = setInterval(look, LOOK_EVERY);
   services.taskAdded.on(task.kind, look);
   look();
@@ -87,6 +121,7 @@ export function startTaskRunner(services: Services, task: Task<unknown>): () => 
     clearInterval(timer);
     services.taskAdded.off(task.kind, look);
     stopping.abort();
-    await draining;
+    await claiming;
+    await Promise.all(running.values());
   };
 }

@@ -15,6 +15,7 @@ export function deliveryLines(report: VhcReport, contact: string, now: number): 
   const { email } = readContact(contact);
   const emailed = {
     queued: `The e-mail to ${email} has not left yet. We keep trying.`,
+    held: `The e-mail to ${email} cannot leave until this server’s mail settings are mended. Tell whoever runs it, and pass the link on yourself.`,
     sent: `E-mailed to ${email}${report.remindedAt ? `, with a reminder ${ago(report.remindedAt, now)}` : ''}.`,
     failed: `The e-mail to ${email} could not be sent.`,
   };

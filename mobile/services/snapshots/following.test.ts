@@ -76,5 +76,5 @@ test.for(writes)("after %s, each open client's reads equal fresh ones", async ([
 
   expect(answer.statusCode, answer.body).toBe(row.status ?? 200);
   const behind = async () => (await Promise.all(watchers.map((watcher) => watcher()))).flat();
-  await expect.poll(behind, { interval: 40, timeout: 3000 }).toEqual([]);
+  await expect.poll(behind, { interval: 40 }).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { access, constants, mkdtemp, rm, statfs, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { DAY } from '@workshop/core/time/calendar';
+import { DAY, SECOND } from '@workshop/core/time/calendar';
 import { readDemoMarker } from '../../demo/marker';
 import { openDatabase, sqliteFileIn, type Database } from '../../platform/database/open';
 import { readCertificate } from '../../platform/http/transport';
@@ -134,7 +134,7 @@ async function mail({ smtpUrl }: Settings) {
     );
   }
   const { createTransport } = await import('nodemailer');
-  await createTransport(transportUrl(smtpUrl)).verify();
+  await createTransport(transportUrl(smtpUrl, 30 * SECOND)).verify();
   return ok(`${new URL(smtpUrl).host} answers`);
 }
 

@@ -1,4 +1,4 @@
-import { open, writeFile } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { Refusal } from '@workshop/core/api/answer';
 import {
   isClip,
@@ -8,8 +8,10 @@ import {
   type MediaKind,
 } from '@workshop/core/media/limits';
 import { fileTypeFromFile } from 'file-type';
+import { unusableFile } from '../../platform/refusals';
 import { CONTAINERS, probeClip, UnusableClip } from '../ffmpeg/probe';
 import { requireVideoTools } from '../ffmpeg/support';
+import { redraw } from './redraw';
 
 /** What an upload turned out to be, and the local files to store for it. */
 interface Inspected {
@@ -19,11 +21,9 @@ interface Inspected {
 }
 
 const IMAGES = new Set(['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif']);
-const MAX_IMAGE_PIXELS = 120_000_000;
 const THUMBNAIL_PIXELS = 480;
 const LOGO_PIXELS = 600;
 
-const unusable = (message: string) => new Refusal(422, 'unusable_file', message);
 const wrongType = (message: string) => new Refusal(415, 'wrong_file_type', message);
 
 async function readText(path: string, from: 'start' | 'end', length: number): Promise<string> {
@@ -49,38 +49,9 @@ async function inspectPdf(path: string): Promise<Inspected> {
   // A PDF has an end marker for each time it was saved, so only one with no object after it is the true end.
   const [, ...afterMarkers] = (await readText(path, 'end', 65_536)).split('%%EOF');
   if (/\d obj\b/.test(afterMarkers.at(-1) ?? '0 obj')) {
-    throw unusable('This PDF is damaged or was cut short. Save or download it again.');
+    throw unusableFile('This PDF is damaged or was cut short. Save or download it again.');
   }
   return { mime: 'application/pdf', file: path };
-}
-
-/** Turns the image upright and shrinks it. sharp writes no metadata, so the location goes too. */
-async function redraw(path: string, pixels: number, format: 'jpeg' | 'png'): Promise<string> {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  const image = sharp(path, {
-    autoOrient: true,
-    failOn: 'truncated',
-    limitInputPixels: MAX_IMAGE_PIXELS,
-  }).resize({
-    width: pixels,
-    height: pixels,
-    fit: 'inside',
-    withoutEnlargement: true,
-  });
-  const encoded =
-    format === 'png' ? image.png() : image.flatten({ background: 'white' }).jpeg({ quality: 82 });
-  // Encoding to memory first keeps a full disk from being blamed on the image.
-  const bytes = await encoded.toBuffer().catch((error: Error) => {
-    throw unusable(
-      error.message.includes('pixel limit')
-        ? `This image is larger than ${MAX_IMAGE_PIXELS / 1e6} megapixels. Choose a smaller one.`
-        : 'This image is damaged or was cut short. Take or save it again.',
-    );
-  });
-  const output = `${path}.${pixels}`;
-  await writeFile(output, bytes);
-  return output;
 }
 
 async function inspectImage(path: string, kind: MediaKind, mime: string): Promise<Inspected> {
@@ -96,14 +67,14 @@ async function inspectClip(path: string, kind: ClipKind, mime: string): Promise<
   if (!container) throw wrongType('This is not a video that can be used. Choose an MP4, MOV or WebM file.');
   await requireVideoTools();
   await probeClip(path, container, { maxSeconds: MAX_SECONDS[kind] }).catch((error) => {
-    throw error instanceof UnusableClip ? unusable(error.message) : error;
+    throw error instanceof UnusableClip ? unusableFile(error.message) : error;
   });
   return { mime, file: path };
 }
 
 /** Judges an upload by its bytes, never by its name or declared type. Other files are written beside it. */
 export async function inspect(path: string, kind: MediaKind): Promise<Inspected> {
-  if (!(await readText(path, 'start', 1))) throw unusable('This file is empty. Choose another.');
+  if (!(await readText(path, 'start', 1))) throw unusableFile('This file is empty. Choose another.');
   const mime = (await typeOf(path)) ?? '';
   if (isClip(kind)) return inspectClip(path, kind, mime);
   if (IMAGES.has(mime)) return inspectImage(path, kind, mime);

@@ -116,6 +116,8 @@ test('a bad file gets a clear refusal and leaves nothing behind', async ({ serve
     ['document', pdf.subarray(0, 400), 422, 'cut short'],
     ['document', Buffer.concat([pdf, pdf.subarray(9, 400)]), 422, 'cut short'],
     ['document', noisy.subarray(0, noisy.length / 2), 422, 'cut short'],
+    ['photo', await drawImage(6000, 4400).jpeg({ progressive: true }).toBuffer(), 422, 'than 26 megapixels'],
+    ['photo', await drawImage(20_001, 1).png().toBuffer(), 422, 'pixels long'],
     ['document', svg, 415, 'not a PDF or an image'],
     ['document', await drawImage().tiff().toBuffer(), 415, 'JPEG or PNG'],
     ['photo', heic, 415, 'Save it as a JPEG or PNG'],
@@ -225,4 +227,18 @@ test('a new logo replaces the last, and its files go', async ({ server, controll
   await controller.call('removeMedia', { params: logo });
   expect((await controller.call('getProfile')).dealership.logoId).toBeNull();
   await expect.poll(() => storedKeys(server)).toEqual([]);
+});
+
+test("the viewer cannot run a PDF's scripts", async ({ server }) => {
+  const statusOf = async (file) => (await server.app.inject(`/viewer/pdfjs/${file}`)).statusCode;
+  expect(await statusOf('legacy/build/pdf.min.mjs')).toBe(200);
+  for (const sandbox of [
+    'build/pdf.sandbox.mjs',
+    'legacy/build/pdf.sandbox.mjs',
+    'legacy/build/pdf.sandbox.min.mjs',
+  ])
+    expect(await statusOf(sandbox)).toBe(404);
+  const { headers, body } = await server.app.inject('/viewer/viewer.js');
+  expect(headers['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");
+  expect(body).not.toMatch(/scripting/i);
 });

@@ -15,7 +15,9 @@ const POLICY = [
   "frame-ancestors 'self'",
 ].join('; ');
 
-const PDFJS_FILES = /^\/(legacy\/(build|web)|cmaps|iccs|standard_fonts|wasm)\//;
+/** pdf.js's sandbox, which would run a PDF's own scripts, is left out. */
+const PDFJS_FILES =
+  /^\/(legacy\/build\/pdf(\.worker)?\.min\.mjs|(legacy\/web(\/images)?|cmaps|iccs|standard_fonts|wasm)\/[\w.-]+)$/;
 
 const variables = (palette: Palette) =>
   Object.entries(palette)

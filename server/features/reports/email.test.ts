@@ -1,33 +1,18 @@
-import { once } from 'node:events';
 import { HOUR } from '@workshop/core/time/calendar';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { transportUrl } from '../../platform/mail';
+import { startMailServer } from '../../testing/mail-server';
 import { startTestServer } from '../../testing/test-server';
 import { linkEmail } from './email';
 import { quotedCheck } from './testing/sent-report';
 
-/** A real mail server, which answers its first recipients with the given codes. */
 async function workshopWithMail(refusals = []) {
-  const inbox = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onRcptTo(_address, _session, done) {
-      const responseCode = refusals.shift();
-      done(responseCode && Object.assign(new Error('No'), { responseCode }));
-    },
-    onData: (stream, _session, done) => simpleParser(stream).then((mail) => void (inbox.push(mail), done())),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const server = await startTestServer({
-    env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`, MAIL_FROM: 'service@demo.example' },
-  });
+  const mail = await startMailServer({ refusals });
+  const { inbox } = mail;
+  const server = await startTestServer({ env: { ...mail.settings, LOG_LEVEL: 'silent' } });
   onTestFinished(async () => {
     await server.close();
-    smtp.close();
+    await mail.close();
   });
   const tech = await server.signIn('tech');
   const job = await quotedCheck(tech);
@@ -37,7 +22,7 @@ async function workshopWithMail(refusals = []) {
     server.services.taskAdded.emit(linkEmail.kind);
     return email();
   };
-  return { server, tech, job, inbox, email, later };
+  return { server, mail, tech, job, inbox, email, later };
 }
 
 test('the link is e-mailed once, again as a reminder, and afresh to a corrected address', async () => {
@@ -90,6 +75,52 @@ test('a refused address is reported at once, and can be tried again', async () =
   await expect.poll(email).toBe('failed');
   await tech.call('remindCustomer', { params: job.params });
   await expect.poll(email).toBe('sent');
+});
+
+test('a wrong password is logged and shown, and the e-mail goes once it is mended', async () => {
+  const { server, mail, job, inbox, email, later } = await workshopWithMail();
+  const logged = vi.spyOn(server.services.log, 'error');
+  const { password } = mail.behaviour;
+  mail.behaviour.password = 'changed';
+  await job.send();
+  await expect.poll(() => later().then(() => logged.mock.calls.length)).toBeGreaterThan(linkEmail.maxTries);
+  expect(await email()).toBe('held');
+  expect(logged.mock.calls[0][0].err.message).toContain('Check the user and password in SMTP_URL');
+
+  mail.behaviour.password = password;
+  await expect.poll(later).toBe('sent');
+  expect(inbox).toHaveLength(1);
+});
+
+test('a message that is slow to be answered goes once, and does not hold up the next', async () => {
+  const { mail, tech, job, inbox, later } = await workshopWithMail();
+  let answer;
+  mail.behaviour.answers.push(new Promise((resolve) => (answer = resolve)));
+  await job.send();
+  await expect.poll(() => inbox.length).toBe(1);
+  await tech.call('correctContact', { params: job.params, body: { contact: 'sam@work.example' } });
+  await expect.poll(later).toBe('sent');
+  answer();
+  expect(inbox.map(({ to }) => to.text)).toEqual(['sam@customer.example', 'sam@work.example']);
+  expect(transportUrl('smtp://mail.example')).toContain('socketTimeout=600000');
+});
+
+test('every try of a message has the same Message-ID', async () => {
+  const { mail, job, inbox, later } = await workshopWithMail();
+  mail.behaviour.answers.push(451);
+  await job.send();
+  await expect.poll(later).toBe('sent');
+  expect(inbox.map(({ messageId }) => messageId)).toEqual([expect.stringContaining('@'), inbox[0].messageId]);
+});
+
+test('a server that is stopping hangs up on a mail server that never answers, and keeps the message', async () => {
+  const { server, mail, job, inbox } = await workshopWithMail();
+  mail.behaviour.answers.push(new Promise(() => undefined));
+  await job.send();
+  await expect.poll(() => inbox.length).toBe(1);
+  await server.app.close();
+  const waiting = server.db.selectFrom('tasks').select('tries').where('kind', '=', linkEmail.kind);
+  expect(await waiting.execute()).toEqual([{ tries: 0 }]);
 });
 
 test('a customer with only a phone number gets no e-mail', async () => {

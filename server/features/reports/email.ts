@@ -7,10 +7,11 @@ import { palettes } from '@workshop/core/look/palette';
 import { makeAndModel } from '@workshop/core/vehicles/label';
 import { spacePlate } from '@workshop/core/vehicles/plate';
 import { dayInWords } from '@workshop/core/report/words';
-import { isRefusedMail, type Mail, sendMail } from '../../platform/mail';
+import type { Mail } from '../../platform/mail';
+import { type MailOutcome, mailTask } from '../../platform/mail-task';
 import type { Services } from '../../platform/services';
 import type { JobRow } from '../../platform/tables/jobs';
-import { addTask, type Task } from '../../platform/tasks';
+import { addTask } from '../../platform/tasks';
 import { transact, type Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { recordEvent } from './events';
@@ -51,43 +52,34 @@ function compose(link: Link, dealership: Dealership, url: string, reminder: bool
 async function noteOutcome(
   services: Services,
   { row, dealership, job }: Link,
-  email: 'sent' | 'failed',
-  detail = '',
+  email: MailOutcome,
+  detail: string,
 ) {
   await transact(services, { dealership }, async (work) => {
     await lockJob(work, row.jobId);
     const person = readContact(job.contact).email;
-    await recordEvent(work, row.reportId, email === 'sent' ? 'emailed' : 'email_failed', { person, detail });
+    if (email !== 'held')
+      await recordEvent(work, row.reportId, email === 'sent' ? 'emailed' : 'email_failed', {
+        person,
+        detail,
+      });
     const current = await findOffer(work.db, row.reportId);
     if (current?.token === row.token) await changeOffer(work.db, row.reportId, { email });
   });
 }
 
-export const linkEmail: Task<Errand> = {
-  kind: 'link-email',
-  // With the doubling delay this is about ten minutes, after which staff should ring instead.
-  maxTries: 8,
-  async run(services, { token, reminder }) {
-    const link = await readLink(services.db, token, services.now());
-    if (!link) return;
-    const to = readContact(link.job.contact).email;
-    if (!to || link.row.confirmedAt)
-      return void (await changeOffer(services.db, link.row.reportId, { email: null }));
-    const content = compose(link, link.dealership, linkUrl(services.settings, token), reminder);
-    try {
-      await sendMail(services.settings, { ...content, to });
-    } catch (error) {
-      if (isRefusedMail(error)) return noteOutcome(services, link, 'failed', 'The mail server refused it.');
-      // The mail server's own words may quote the address, which logs must not hold.
-      throw new Error(`The mail server did not take the message (${(error as { code?: string }).code}).`);
-    }
-    await noteOutcome(services, link, 'sent', reminder ? 'A reminder.' : '');
-  },
-  async giveUp(services, { token }) {
-    const link = await readLink(services.db, token, services.now());
-    if (link) await noteOutcome(services, link, 'failed', 'The mail server could not be reached.');
-  },
-};
+export const linkEmail = mailTask<Errand>('link-email', async (services, { token, reminder }) => {
+  const link = await readLink(services.db, token, services.now());
+  if (!link) return undefined;
+  const to = readContact(link.job.contact).email;
+  if (!to || link.row.confirmedAt)
+    return void (await changeOffer(services.db, link.row.reportId, { email: null }));
+  return {
+    mail: { ...compose(link, link.dealership, linkUrl(services.settings, token), reminder), to },
+    record: (outcome, detail) =>
+      noteOutcome(services, link, outcome, detail || (reminder ? 'A reminder.' : '')),
+  };
+});
 
 /** Queues the link's e-mail, and says whether there is an address to send it to and a server to send it by. */
 export async function emailLink(work: Work, job: JobRow, reportId: string, token: string, reminder = false) {

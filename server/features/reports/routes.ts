@@ -39,7 +39,7 @@ export function reportRoutes(app: FastifyInstance) {
     changeReport(work, params.id, async ({ job, report }) => {
       if (report.state === 'confirmed')
         throw conflict('already_confirmed', 'The customer has already answered.');
-      if (report.email === 'queued') return;
+      if (report.email === 'queued' || report.email === 'held') return;
       if (await emailLink(work, job, report.id, openToken(report), report.email === 'sent')) return;
       throw conflict(
         'no_email',

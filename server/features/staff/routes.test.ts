@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { DEMO_PASSWORD } from '../../demo/accounts';
 import { test } from '../../testing/fixtures';
+import { listen } from '../../testing/listen';
 
 const sam = {
   displayName: 'Sam Reed',
@@ -57,6 +58,13 @@ test('deactivating signs a technician out and returns their jobs to the board', 
   await change(controller, tech, { active: true });
   await expect(tech.call('getProfile')).rejects.toMatchObject({ status: 401 });
   expect((await signIn(server, tech.user.email, DEMO_PASSWORD)).user).toEqual(tech.user);
+});
+
+test('deactivating someone closes their open socket at once', async ({ server, controller, parts }) => {
+  const { socket, changes } = await listen(server, 'parts');
+  await change(controller, parts, { active: false });
+  await expect.poll(() => socket.readyState).toBe(socket.CLOSED);
+  expect(changes).toEqual([]);
 });
 
 test('the last controller must hand over first, and a new role applies at once', async ({

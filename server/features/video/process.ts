@@ -11,6 +11,7 @@ import { UnusableClip } from '../ffmpeg/probe';
 import { ProgramFailed, ProgramTimedOut } from '../ffmpeg/run';
 import { renderBranding, renderRecording } from './render';
 import { replaceEarlier } from './replace';
+import { nextInTurn } from './turns';
 import { requireVideoTools } from '../ffmpeg/support';
 
 const findUnprocessed = ({ db }: Services, id: string) =>
@@ -61,6 +62,7 @@ const isLasting = (error: unknown) =>
 export const processClip: Task<string> = {
   kind: 'process-clip',
   maxTries: 3,
+  chooseNext: nextInTurn,
   async run(services, id, signal) {
     const row = await findUnprocessed(services, id);
     if (!row) return;

@@ -91,6 +91,33 @@ test('with no branding, a send that waited goes out with the recording alone, an
   expect((await describeVideo(await download(`${link}/media/${video.id}`))).seconds).toBeCloseTo(0.2, 1);
 });
 
+test('a held send goes first, and then dealerships take turns', async ({
+  server,
+  tech,
+  controller,
+  other,
+}) => {
+  const job = await quotedCheck(tech);
+  const put = vi.spyOn(server.services.storage, 'put');
+  const release = holdNextRead(server);
+  const otherJobs = (await controller.call('listJobs', { query: { date: 'today' } })).filter(
+    ({ plannerRef }) => plannerRef !== '1042',
+  );
+  const videos = [];
+  for (const { id } of otherJobs.slice(0, 3))
+    videos.push(await upload(server, controller, { jobId: id, kind: 'video' }, lime));
+  const theirs = await upload(server, other, { kind: 'intro' }, red);
+  const held = await upload(server, tech, await videoOn(tech), lime);
+  await job.send({ waitForVideo: true });
+  release();
+  await settled(controller, videos[2]);
+
+  const finished = put.mock.calls.map(([key]) => key).filter((key) => key.endsWith('preview'));
+  expect(finished).toEqual(
+    [videos[0], held, theirs, videos[1], videos[2]].map((each) => keyOf(each, 'preview')),
+  );
+});
+
 test('a video that fails says so, and can be retried', async ({ server, tech }) => {
   (await spoilNextClip(server))();
   const video = await settled(tech, await upload(server, tech, await videoOn(tech), lime));

@@ -25,16 +25,22 @@ export function liveSocket(app: FastifyInstance) {
       if (!caller || socket.readyState !== socket.OPEN) return socket.close(SIGNED_OUT);
       clearTimeout(deadline);
       const { user } = caller;
+      // A socket ends with its token, and with the role that decides what it hears.
+      const sendIfStillAllowed = (message: string) =>
+        findCaller(services, accessToken).then(
+          (now) => (now?.user.role === user.role ? socket.send(message) : socket.close(SIGNED_OUT)),
+          () => socket.close(),
+        );
       const stop = services.live.listen(user.dealershipId, ({ topic, jobId, aspect, techIds, sessionId }) => {
         const concerned = user.role !== 'technician' || !techIds || techIds.includes(user.id);
         const own = sessionId === caller.sessionId || undefined;
-        if (concerned && (hearsOwn || !own))
-          socket.send(JSON.stringify({ topic, jobId, aspect, own } satisfies Change));
+        if (!concerned || (own && !hearsOwn)) return;
+        const message = JSON.stringify({ topic, jobId, aspect, own } satisfies Change);
+        // Every change to an account is announced under this topic.
+        if (topic === 'settings') void sendIfStillAllowed(message);
+        else socket.send(message);
       });
-      // A socket ends with its token, so a deactivated user stops hearing of changes.
-      const beat = async () =>
-        (await findCaller(services, accessToken)) ? socket.send('{}') : socket.close(SIGNED_OUT);
-      const heartbeat = setInterval(() => void beat().catch(() => socket.close()), HEARTBEAT);
+      const heartbeat = setInterval(() => void sendIfStillAllowed('{}'), HEARTBEAT);
       socket.once('close', () => {
         stop();
         clearInterval(heartbeat);
