@@ -3,7 +3,7 @@ import path from 'node:path';
 /** Each folder's features, lowest layer first. A feature imports only from the layers before its own. */
 const LAYERS = {
   'server/features': [
-    ['auth', 'feed', 'ffmpeg', 'jobs', 'menu', 'stock'],
+    ['auth', 'feed', 'ffmpeg', 'jobs', 'menu', 'stock', 'tyres'],
     ['checklist', 'clock', 'follow-ups', 'vhc', 'voice'],
     ['day', 'dealerships', 'parts'],
     ['media', 'reports'],
@@ -15,7 +15,18 @@ const LAYERS = {
   'mobile/features': [
     ['account', 'admin', 'attachments', 'backups', 'clock', 'figures', 'imports', 'settings', 'sync', 'vhc'],
     ['documents', 'follow-ups', 'parts', 'photos', 'quote', 'review', 'timeline', 'video', 'voice'],
-    ['branding', 'checklist', 'history', 'menu', 'planner', 'price-requests', 'report', 'scan', 'vhc-template'],
+    [
+      'branding',
+      'checklist',
+      'history',
+      'menu',
+      'planner',
+      'price-requests',
+      'report',
+      'scan',
+      'tyres',
+      'vhc-template',
+    ],
     ['job-flags', 'job-lines', 'vhc-tab'],
     ['board', 'quote-table'],
     ['jobs'],

@@ -19,6 +19,8 @@ const declinedWork = z.object({
 export const earlierWork = declinedWork.extend({
   /** The template entry, which is the same from visit to visit. */
   key: z.string().nullable(),
+  /** Tyres from the list are chosen afresh, by today's stock. */
+  fromTyreList: z.boolean().default(false),
   note: z.string().nullable(),
   lines: z.array(z.object({ name: z.string(), menuItemId: id.nullable() })),
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { clientId, done, id, instant, requiredText, text } from './fields';
 import { controllers, route } from './route';
 
-export const importKinds = ['jobs', 'menu', 'stock', 'vehicles', 'history'] as const;
+export const importKinds = ['jobs', 'menu', 'stock', 'tyres', 'vehicles', 'history'] as const;
 export const importKind = z.enum(importKinds, `Use one of: ${importKinds.join(', ')}`);
 export type ImportKind = z.infer<typeof importKind>;
 

@@ -20,6 +20,7 @@ import { reportRoutes } from './reports';
 import type { InputOf, ResponseOf } from './route';
 import { staffRoutes } from './staff';
 import { timesheetRoutes } from './timesheets';
+import { tyreRoutes } from './tyres';
 import { vehicleRoutes } from './vehicles';
 import { vhcRoutes } from './vhc';
 import { voiceRoutes } from './voice';
@@ -43,6 +44,7 @@ export const api = {
   ...followUpRoutes,
   ...mediaRoutes,
   ...menuRoutes,
+  ...tyreRoutes,
   ...vhcRoutes,
   ...priceRequestRoutes,
   ...reportRoutes,

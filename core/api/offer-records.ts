@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { tiers } from '../tyres/list';
 import { id, amount } from './fields';
 
 /** A needed line comes with approving its finding. The customer takes one of its choices, and any of its extras. */
 export const offeredAs = z.enum(['needed', 'choice', 'extra']);
 export type OfferedAs = z.infer<typeof offeredAs>;
 
-const tyre = z.object({ size: z.string(), tier: z.enum(['budget', 'mid', 'premium']), brand: z.string() });
+const tyre = z.object({ size: z.string(), tier: z.enum(tiers), brand: z.string() });
 
 export const offeredLine = z.object({
   id,

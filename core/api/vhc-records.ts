@@ -133,11 +133,21 @@ export const vhcReport = z.object({
 });
 export type VhcReport = z.infer<typeof vhcReport>;
 
+const tyreSizes = z.object({
+  front: z.string(),
+  /** Null while it is the same as the front. */
+  rear: z.string().nullable(),
+  fromEarlierVisit: z.boolean(),
+});
+export type TyreSizes = z.infer<typeof tyreSizes>;
+
 export const vhc = z.object({
   /** The latest report. */
   report: vhcReport,
   /** Every report, oldest first. */
   reports: z.array(vhcReport),
   items: z.array(vhcItem),
+  /** The vehicle's, once someone has entered them. */
+  tyreSizes: tyreSizes.nullable().default(null),
 });
 export type Vhc = z.infer<typeof vhc>;

@@ -15,7 +15,11 @@ export const isOut = (report: Pick<VhcReport, 'state' | 'linkToken'>): boolean =
   report.linkToken !== null && report.state !== 'confirmed' && report.state !== 'expired';
 
 /** Whether sending now would tell the customer anything that they have not been sent. */
-export function hasUnsentChanges({ report, reports, items }: Vhc): boolean {
+export function hasUnsentChanges({
+  report,
+  reports,
+  items,
+}: Pick<Vhc, 'report' | 'reports' | 'items'>): boolean {
   const offer = buildOffer(items, reports);
   if (reports.some(({ state }) => state === 'confirmed') && offer.findings.length === 0) return false;
   return !isOut(report) || report.revision !== revisionOf(offer);

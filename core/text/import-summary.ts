@@ -4,6 +4,7 @@ export const importNames: Record<ImportKind, string> = {
   jobs: 'Jobs',
   menu: 'Menu',
   stock: 'Stock',
+  tyres: 'Tyres',
   vehicles: 'Vehicles',
   history: 'History',
 };
@@ -15,6 +16,7 @@ const RECORD_NAMES: Record<ImportKind, string> = {
   jobs: 'job',
   menu: 'item',
   stock: 'part',
+  tyres: 'tyre',
   vehicles: 'vehicle',
   history: 'visit',
 };

@@ -15,6 +15,7 @@ import { useJobVehicle } from '../features/history/useJobVehicle';
 import { MenuItemSheet } from '../features/menu/MenuItemSheet';
 import { ChangeLineSheet } from '../features/quote-table/ChangeLineSheet';
 import { ContactRow } from '../features/report/ContactRow';
+import { TyreSizeSheet } from '../features/tyres/TyreSizeSheet';
 import { ItemSheets } from '../features/vhc-tab/ItemSheets';
 import { TemplateEditor } from '../features/vhc-template/TemplateEditor';
 import { InspectionContext, useInspectionState } from '../features/vhc/inspection';
@@ -179,6 +180,15 @@ const EDITS = {
     sheet: (job, props) => <VehicleSheet Sheet={MileageSheet} job={job} {...props} />,
     colleague: ({ id }) => ['saveJobVehicle', { params: { id }, body: { mileage: 90_100 } }],
     stored: { mileage: 90_100 },
+  },
+  TyreSizeSheet: {
+    read: ofJob('getVhc'),
+    sheet: ({ report, tyreSizes }, { onClose }) => (
+      <TyreSizeSheet jobId={report.jobId} sizes={tyreSizes} onSaved={onClose} onClose={onClose} />
+    ),
+    colleague: ({ report }) => ['saveTyreSizes', { params: { id: report.jobId }, body: { rear: '2554018' } }],
+    user: () => type('Front size', '2254518'),
+    stored: { tyreSizes: { front: '225/45 R18', rear: '255/40 R18' } },
   },
   ContactRow: {
     read: ofJob('getJob'),

@@ -24,6 +24,7 @@ import { quoteRoutes } from './quote/routes';
 import { reportRoutes } from './reports/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
+import { tyreRoutes } from './tyres/routes';
 import { uploadRoutes } from './uploads/routes';
 import { vehicleRoutes } from './vehicles/routes';
 import { videoRoutes } from './video/routes';
@@ -45,6 +46,7 @@ export const features: Feature[] = [
   menuRoutes,
   quoteRoutes,
   priceRequestRoutes,
+  tyreRoutes,
   reportRoutes,
   contactRoutes,
   customerRoutes,

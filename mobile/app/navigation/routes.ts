@@ -28,6 +28,7 @@ export type Routes = {
   AdminChecklists: undefined;
   AdminVhcTemplate: undefined;
   AdminMenu: undefined;
+  AdminTyres: undefined;
   AdminBranding: undefined;
   AdminImports: undefined;
   AdminPlanner: undefined;

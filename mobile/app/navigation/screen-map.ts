@@ -37,6 +37,7 @@ export const screenMap: Record<ScreenName, ScreenEntry> = {
   AdminChecklists: { title: 'Checklists', path: 'admin/checklists', roles: ['controller'] },
   AdminVhcTemplate: { title: 'VHC template', path: 'admin/vhc-template', roles: ['controller'] },
   AdminMenu: { title: 'Menu items', path: 'admin/menu', roles: ['controller'] },
+  AdminTyres: { title: 'Tyres', path: 'admin/tyres', roles: ['controller'] },
   AdminBranding: { title: 'Branding', path: 'admin/branding', roles: ['controller'] },
   AdminImports: { title: 'Imports', path: 'admin/imports', roles: ['controller'] },
   AdminStorage: { title: 'Backups and storage', path: 'admin/storage', roles: ['controller'] },

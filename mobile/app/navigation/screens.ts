@@ -9,6 +9,7 @@ import { AdminMenuScreen } from '../admin-menu';
 import { AdminPlannerScreen } from '../admin-planner';
 import { AdminStaffScreen } from '../admin-staff';
 import { AdminStorageScreen } from '../admin-storage';
+import { AdminTyresScreen } from '../admin-tyres';
 import { AdminVehiclesScreen } from '../admin-vehicles';
 import { AdminVhcTemplateScreen } from '../admin-vhc-template';
 import { AuthorityRecordScreen } from '../authority-record';
@@ -53,6 +54,7 @@ export const screens: { [Name in ScreenName]: () => ComponentType<ScreenProps<Na
   AdminChecklists: () => AdminChecklistsScreen,
   AdminVhcTemplate: () => AdminVhcTemplateScreen,
   AdminMenu: () => AdminMenuScreen,
+  AdminTyres: () => AdminTyresScreen,
   AdminBranding: () => AdminBrandingScreen,
   AdminImports: () => AdminImportsScreen,
   AdminStorage: () => AdminStorageScreen,

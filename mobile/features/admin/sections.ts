@@ -48,6 +48,13 @@ export const adminSections: { heading: string; pages: AdminPage[] }[] = [
         action: 'Edit menu',
       },
       {
+        screen: 'AdminTyres',
+        icon: 'disc-outline',
+        title: 'Tyres',
+        sentence: 'The tyres that technicians can offer, with their prices and stock.',
+        action: 'Look up a tyre',
+      },
+      {
         screen: 'AdminVhcTemplate',
         icon: 'pulse-outline',
         title: 'VHC template',
@@ -77,7 +84,7 @@ export const adminSections: { heading: string; pages: AdminPage[] }[] = [
         screen: 'AdminImports',
         icon: 'cloud-upload-outline',
         title: 'Imports',
-        sentence: 'Bring in jobs, menu, stock, vehicles and history from CSV or Excel.',
+        sentence: 'Bring in jobs, menu, stock, tyres, vehicles and history from CSV or Excel.',
         action: 'Import a file',
       },
       {

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { Badge, Button, Card, Row, Stack, Text } from '../../components';
 import { useProfile, useServerData } from '../../contexts/serverData';
 import { useMoney } from '../../contexts/useMoney';
+import { useInspection } from '../vhc/inspection';
 import { useQuoteAgain } from './useQuoteAgain';
 import { describeAnswer } from './words';
 
@@ -29,8 +30,10 @@ function EarlierCard({
   const money = useMoney();
   const menu = useServerData('listMenuItems', {}).data;
   const quoteAgain = useQuoteAgain(job.id);
+  const { openSheet } = useInspection();
+  const tyre = earlier.fromTyreList && item;
   const [busy, setBusy] = useState(false);
-  const today = menu && requote(earlier, menuFor(job.vehicle, menu));
+  const today = menu && requote(tyre ? { lines: [] } : earlier, menuFor(job.vehicle, menu));
   if (!today) return null;
 
   const price = money(linesTotal(today.priced.map((work) => priceMenuItem(work, dealership))));
@@ -39,13 +42,23 @@ function EarlierCard({
     const itemId = await quoteAgain(earlier, item, today);
     setBusy(false);
     if (itemId) onQuoted(itemId);
+    if (itemId && tyre) openSheet('tyres', tyre);
   };
   const label = today.offMenu.length > 0 ? 'Quote again and ask for a price' : `Quote again at ${price}`;
   return (
     <Card
       stripe={earlier.status}
       aria-label={`Not approved last time: ${earlier.label}`}
-      actions={<Button compact variant="plain" icon="refresh" label={label} busy={busy} onPress={press} />}
+      actions={
+        <Button
+          compact
+          variant="plain"
+          icon="refresh"
+          label={tyre ? 'Quote tyres again' : label}
+          busy={busy}
+          onPress={press}
+        />
+      }
     >
       <Row spread wrap>
         <Text variant="strong">{earlier.label}</Text>

@@ -24,6 +24,10 @@ const about: Record<ImportKind, { icon: IconName; sentence: string }> = {
     sentence: 'Priced work for quoting. Quotes that were already made keep their prices.',
   },
   stock: { icon: 'cube-outline', sentence: 'Part numbers, barcodes and quantities on hand.' },
+  tyres: {
+    icon: 'disc-outline',
+    sentence: 'Tyres by size, each with its grade and its price fitted, for quoting worn tyres.',
+  },
   vehicles: {
     icon: 'car-outline',
     sentence: 'Your register of vehicles, which fills in their details by registration or VIN.',

@@ -9,8 +9,10 @@ export function PriceChangeWatcher() {
   const { outbox } = useSession();
   const money = useMoney();
   const onSettled = useEffectEvent((action: Action) => {
-    if (action.route !== 'addQuoteLine' || !action.answer?.priceShown) return;
-    const { name, priceTotal, priceShown } = action.answer;
+    if (action.route !== 'addQuoteLine' && action.route !== 'quoteTyres') return;
+    const changed = [action.answer].flat().find((line) => line?.priceShown);
+    if (!changed?.priceShown) return;
+    const { name, priceTotal, priceShown } = changed;
     toast(`The price has changed: “${name}” is ${money(priceTotal)}, not ${money(priceShown)}.`, {
       tone: 'recommended',
     });

@@ -9,6 +9,7 @@ export function useRemoveLine(item: VhcItem, line: QuoteLine) {
     // A technician could not put a controller's price back.
     const sure =
       line.menuItemId !== null ||
+      line.tyre !== null ||
       (await confirm({
         title: `Remove “${line.name}”?`,
         message: 'It is not on the menu, so a controller would have to price it again.',

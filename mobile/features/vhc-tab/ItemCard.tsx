@@ -7,6 +7,7 @@ import { Badge, Card, Icon, IconButton, Row, Segmented, Text, toast, Touchable }
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { QuotedWork } from '../quote/QuotedWork';
+import { QuoteTyresButton } from '../tyres/QuoteTyresButton';
 import { askForMore } from './askForMore';
 import { useInspection } from '../vhc/inspection';
 import { lastVisitWords, lateWords, measurementWords } from './itemWords';
@@ -91,6 +92,7 @@ export function ItemCard({ item, pointedOut }: Props) {
         </Row>
       )}
       {(status !== 'unset' || item.note) && <Evidence item={item} />}
+      <QuoteTyresButton item={item} />
       {(isFinding(status) || item.quoteLines.length > 0) && (
         <QuotedWork item={item}>
           <ItemRequests item={item} />

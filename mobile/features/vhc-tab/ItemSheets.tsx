@@ -4,6 +4,7 @@ import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { notCheckedReasons } from '@workshop/core/vhc/edits';
 import { MenuSheet } from '../quote/MenuSheet';
 import { OneOffLineSheet } from '../quote/OneOffLineSheet';
+import { TyreSheets } from '../tyres/TyreSheets';
 import { useInspection, type OpenSheet } from '../vhc/inspection';
 import { TextSheet } from '../../components';
 import { useSimilarItems } from './useSimilarItems';
@@ -31,6 +32,8 @@ export function ItemSheets({ open, job, items }: Props) {
       return <OneOffLineSheet item={item} name={draft} onClose={onClose} />;
     case 'priceRequest':
       return <AskPriceSheet item={item} draft={draft} onClose={onClose} />;
+    case 'tyres':
+      return <TyreSheets job={job} item={item} />;
     case 'rename':
       return (
         <TextSheet

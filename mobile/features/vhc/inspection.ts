@@ -11,7 +11,7 @@ import { firstListState, withFolded, withHeld } from './listState';
 import { mayTakeOffOffer } from './mayTakeOffOffer';
 import { whySkipped } from './unreadReadings';
 
-export type ItemSheet = 'note' | 'notChecked' | 'rename' | 'menu' | 'priceRequest' | 'oneOffLine';
+export type ItemSheet = 'note' | 'notChecked' | 'rename' | 'menu' | 'tyres' | 'priceRequest' | 'oneOffLine';
 
 export interface OpenSheet {
   sheet: ItemSheet;

@@ -1,7 +1,10 @@
+import { wheelQuote } from '@workshop/core/api/tyres';
 import { pricedWork } from '@workshop/core/api/vhc';
 import { quoteLine, type Vhc, type VhcItem, type VhcReport } from '@workshop/core/api/vhc-records';
 import { changedLine } from '@workshop/core/quote/changes';
 import { newLine } from '@workshop/core/quote/lines';
+import { withTyres } from '@workshop/core/tyres/quote';
+import { sizesAfter } from '@workshop/core/tyres/worn';
 import { allSet, stateAfterEdit } from '@workshop/core/vhc/review';
 import { editedItem, isVisibleEdit, oneOffItem, withLines } from '@workshop/core/vhc/edits';
 import { restOkStep } from '@workshop/core/vhc/rest-ok';
@@ -101,6 +104,16 @@ export const vhcOverlay: Overlay<'getVhc'> = {
       (item) => ({ ...item, ...requestFields(requestsOf(item).filter(stays)) }),
     );
   },
+  quoteTyres: (vhc, { input: { body }, answer }) =>
+    withItems(
+      vhc,
+      vhc.items.map((item) => {
+        const wheel = body.wheels.find(({ vhcItemId }) => vhcItemId === item.id);
+        return wheel ? withTyres(item, wheelQuote.parse(wheel), answer) : item;
+      }),
+    ),
+
+  saveTyreSizes: (vhc, { input: { body } }) => ({ ...vhc, tyreSizes: sizesAfter(vhc.tyreSizes, body) }),
 
   handOverVhc: (vhc) =>
     vhc.report.state === 'reviewed' || vhc.report.state === 'confirmed'

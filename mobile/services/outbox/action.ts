@@ -49,11 +49,21 @@ export const needsAction = (action: Action, needed: Action) =>
   !onlyFollows(action) && (action.needs?.some((id) => id === needed.id || id === needed.creates) ?? false);
 
 /** Routes that set fields, so that setting them again leaves nothing of the time before. */
-const SETTERS: QueuedRoute[] = ['handOverVhc', 'tickChecklistItem', 'updateVhcItem', 'saveJobVehicle'];
+const SETTERS: QueuedRoute[] = [
+  'handOverVhc',
+  'tickChecklistItem',
+  'updateVhcItem',
+  'saveJobVehicle',
+  'saveTyreSizes',
+];
 
 /** Whether a later action sets all that an earlier one did. */
 export function replaces(later: Action, earlier: Action): boolean {
   if (later.route === 'completeJob') return earlier.route === 'completeJob' && earlier.jobId === later.jobId;
+  if (later.route === 'quoteTyres' && earlier.route === 'quoteTyres') {
+    const wheels = later.input.body.wheels.map(({ vhcItemId }) => vhcItemId);
+    return earlier.input.body.wheels.every(({ vhcItemId }) => wheels.includes(vhcItemId));
+  }
   if (later.route !== earlier.route || !SETTERS.includes(later.route)) return false;
   const [now, before] = [later.input, earlier.input] as [AnyInput, AnyInput];
   const given = ({ body = {} }: AnyInput) =>

@@ -67,6 +67,8 @@ type ShownIn = ForEachQueuedRoute<{
   removeQuoteLine: 'getVhc';
   askPrice: 'getVhc';
   withdrawPriceRequest: 'getVhc';
+  quoteTyres: 'getVhc';
+  saveTyreSizes: 'getVhc';
   handOverVhc: 'getVhc';
   addPart: 'listParts';
   issuePart: 'listParts';

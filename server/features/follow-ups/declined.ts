@@ -100,6 +100,7 @@ export async function earlierWork(work: Work, job: JobRow): Promise<EarlierWork[
   return rows.map((row) => ({
     ...present(row),
     key: row.key,
+    fromTyreList: linesToFollow(row).some(({ tyre }) => tyre),
     note: row.note,
     lines: linesToFollow(row).map(({ id, name }) => ({
       name,

@@ -85,7 +85,7 @@ async function recorded<Answer>(
     await inWork(request, async (work) => {
       if (request.dryRun) return void (await discardRun(work, id));
       await closeRun(work, name, end);
-      if (kind === 'menu' || kind === 'stock') work.changed(kind);
+      if (kind === 'menu' || kind === 'stock' || kind === 'tyres') work.changed(kind);
       // Any job may show a vehicle or a past visit.
       if (kind === 'vehicles' || kind === 'history') work.changed('settings');
     });

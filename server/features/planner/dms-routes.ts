@@ -28,7 +28,7 @@ export async function dmsRoutes(scope: FastifyInstance) {
       schema: {
         ...shared,
         operationId: 'syncFromPlanner',
-        summary: 'Send jobs, menu, stock, vehicles or history, as JSON rows or as a CSV or xlsx file',
+        summary: 'Send jobs, menu, stock, tyres, vehicles or history, as JSON rows or as a CSV or xlsx file',
         params: z.object({ kind: importKind }),
         querystring: importQuery.omit({ runId: true, headings: true }),
         body: { content: { 'application/json': { schema: jsonRows } } },

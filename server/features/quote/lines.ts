@@ -129,7 +129,11 @@ export async function addLine(work: UserWork, line: NewLine, price: (job: JobRow
   return toQuoteLine(row);
 }
 
-export const quoteMenuItem = (work: UserWork, line: NewLine & { menuItemId: string }) =>
+export const quoteMenuItem = (
+  work: UserWork,
+  line: NewLine & { menuItemId: string },
+  price = priceMenuItem,
+) =>
   addLine(work, line, async (job) => {
     const menuItem = await findWork(work, line.menuItemId);
     if (!menuItem.active) throw conflict('off_menu', `${menuItem.name} is no longer on the menu.`);
@@ -140,7 +144,7 @@ export const quoteMenuItem = (work: UserWork, line: NewLine & { menuItemId: stri
     if (!fitsVehicle(vehicle)(menuItem)) {
       throw conflict('wrong_vehicle', `${menuItem.name} is not priced for this make, model and fuel.`);
     }
-    return priceMenuItem(menuItem, work.dealership);
+    return price(menuItem, work.dealership);
   });
 
 export const quoteOneOff = (work: UserWork, line: OneOffLine & LineRequest) =>

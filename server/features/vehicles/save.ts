@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { VehicleRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { refitVhcs } from '../vhc/set-up';
+import { mergeTyreSizes } from '../vhc/tyre-sizes';
 import { Identities, type Sighting } from './identity';
 import { hasPlate } from './find';
 
@@ -49,7 +50,9 @@ async function readCandidates({ db, dealership }: Work, sightings: Sighting[]) {
   return { stored: new Map(stored.map((row) => [row.id, row])), formerPlates };
 }
 
-async function mergeVehicle({ db }: Work, id: string, into: string) {
+async function mergeVehicle(work: Work, id: string, into: string) {
+  const { db } = work;
+  await mergeTyreSizes(work, id, into);
   for (const table of ['jobs', 'formerPlates'] as const) {
     await db.updateTable(table).set({ vehicleId: into }).where('vehicleId', '=', id).execute();
   }

@@ -28,6 +28,7 @@ import { interruptions } from './024-interruptions';
 import { cancellationDays } from './025-cancellation-days';
 import { priceRequests } from './022-price-requests';
 import { longHistory } from './031-long-history';
+import { tyres } from './021-tyres';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -60,6 +61,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   priceRequests,
   longHistory,
   workingDays,
+  tyres,
 };
 
 const MIGRATION_LOCK = 7_420_001;

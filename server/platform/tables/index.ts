@@ -11,6 +11,7 @@ import type { OfferTables } from './offers';
 import type { PartsTables } from './parts';
 import type { PlatformTables } from './platform';
 import type { PriceRequestTables } from './price-requests';
+import type { TyreTables } from './tyres';
 import type { VhcTables } from './vhc';
 
 export type Tables = AccountTables &
@@ -26,4 +27,5 @@ export type Tables = AccountTables &
   OfferTables &
   PlatformTables &
   PriceRequestTables &
+  TyreTables &
   VhcTables;

@@ -177,6 +177,13 @@ export function recordsOf({ server, mark, userIds, headersOf, as }: TestDealersh
       await server.app.inject({ method: 'POST', url: '/imports/jobs', headers, body });
       return (await controller('listPlannerNames'))[0]?.id ?? '';
     },
+    async tyreBrand() {
+      const brand = unique();
+      const body = `size,brand,tier,price\n2055516,${brand},mid,99\n`;
+      const headers = { ...headersOf('controller'), 'content-type': 'text/csv' };
+      await server.app.inject({ method: 'POST', url: '/imports/tyres', headers, body });
+      return brand;
+    },
     partNumber: () => after('importRun', () => get('stockNumber')),
     part: async () =>
       idOf(

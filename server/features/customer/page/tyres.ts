@@ -3,14 +3,12 @@ import type { OfferedFinding, OfferedLine } from '@workshop/core/api/offer-recor
 import { dotted } from '@workshop/core/jobs/words';
 import { formatMoney, sum, toMinor } from '@workshop/core/quote/money';
 import { linesOffered, quotedFrom } from '@workshop/core/quote/pricing';
+import { tiers, tierWords } from '@workshop/core/tyres/list';
 import { CHOICE, allDecided, isPicked, type Pick } from '../choosing/fields';
 import { evidence, type Photo, statusBadge } from './findings';
 import { icons } from './icons';
 import { decisionForm, type Option, optionsOf } from './options';
 import type { PageView } from './view';
-
-const tiers = ['budget', 'mid', 'premium'] as const;
-const tierWords = { budget: 'Budget', mid: 'Mid-range', premium: 'Premium' };
 
 type Placed = { itemId: string; line: OfferedLine };
 

@@ -4,9 +4,10 @@ import { history } from './history';
 import { jobs } from './jobs';
 import { menu } from './menu';
 import { stock } from './stock';
+import { tyres } from './tyres';
 import { vehicles } from './vehicles';
 
-export const kinds: Record<ImportKind, Kind> = { jobs, menu, stock, vehicles, history };
+export const kinds: Record<ImportKind, Kind> = { jobs, menu, stock, tyres, vehicles, history };
 
 export function formatOf(kind: ImportKind): ImportFormat {
   const fields = Object.entries(kinds[kind].fields);
