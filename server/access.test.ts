@@ -203,7 +203,9 @@ test('generated requests, valid or not, never get a 5xx or cross a dealership', 
       for (const edit of chosen) edit(request);
       await check(request);
     }
-    // Later routes need a report that the technician may send.
+    // Later routes need the usual items, and a report that the technician may send.
+    if (route === 'PUT /vhc-template')
+      await neighbour.as('controller')('saveVhcTemplate', { body: row.body });
     await server.db.updateTable('dealerships').set({ requireReview: 0 }).execute();
   }
   expect(await watch.changes()).toEqual(UNCHANGED);
