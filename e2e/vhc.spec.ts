@@ -2,23 +2,14 @@ import { defaultVhcTemplate } from '@workshop/core/vhc/default-template';
 import { customerAt } from '../server/features/reports/testing/sent-report';
 import { inspect } from '../server/features/vhc/testing/inspect';
 import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
-import { markRestOk, scrollDownTo } from './support/vhc';
+import { addWork, card, markRestOk, scrollDownTo, setStatus, vhcTab } from './support/vhc';
 
 const PADS = 'Front brake pads';
 const TYRE = 'Nearside front tyre';
 
 const LAST_ITEM = defaultVhcTemplate.items.at(-1).label;
 
-const card = (page, label) => page.getByRole('group', { name: label, exact: true });
-const setStatus = (page, label, name) => card(page, label).getByRole('radio', { name }).tap();
-const vhcTab = (job) => `/app/jobs/${job.id}?tab=vhc`;
-
-async function addWork(page, label, work) {
-  await button(card(page, label), 'Add work').tap();
-  await page.getByRole('dialog', { name: 'Add work' }).getByRole('button', { name: work }).tap();
-}
-
-test('a 30-item health check with two findings is quoted and sent in 20 taps or fewer', async ({
+test('a 30-item health check with two findings is quoted and sent in 17 taps or fewer', async ({
   api,
   device,
 }) => {
@@ -50,7 +41,7 @@ test('a 30-item health check with two findings is quoted and sent in 20 taps or 
   ]);
   const taps = await page.evaluate(() => window.taps);
   test.info().annotations.push({ type: 'taps', description: String(taps) });
-  expect(taps).toBeLessThanOrEqual(20);
+  expect(taps).toBeLessThanOrEqual(17);
 });
 
 test('Acceptance 6: with one item unset, Send is disabled and says "Set all items"', async ({
@@ -159,9 +150,7 @@ test('Acceptance 8: Add work on an urgent brake item gives a quote line with a c
   await screenshot(page, 'menu-empty');
   await menu.getByRole('searchbox').fill('frnt disks');
   await menu.getByRole('button', { name: 'Front pads and discs' }).tap();
-  await expect(page.getByText('Replace or add?')).toBeVisible();
-  await screenshot(page, 'replace-or-add');
-  await button(page, 'Replace').tap();
+  await button(page, 'Replace what is there').tap();
   await expect(page.getByText('Quoted £389.00')).toBeVisible();
 
   await setStatus(page, PADS, 'OK');
@@ -204,9 +193,8 @@ test('inspecting and quoting work offline, and a price that has changed is point
   await screenshot(page, 'tyre-offline');
   await setStatus(page, 'Offside front tyre', 'Recommended');
   await addWork(page, 'Offside front tyre', 'Four-wheel alignment');
-  await expect(page.getByText('Charge for it twice?')).toBeVisible();
-  await button(page, 'Cancel').tap();
-  await button(page, 'Close').tap();
+  await expect(card(page, 'Offside front tyre')).toContainText('£84.00');
+  await expect(page.getByText('Quoted £84.00')).toBeVisible();
 
   await setStatus(page, 'Nearside rear tyre', 'OK');
   await button(page, 'Rest OK, Tyres').tap();
@@ -232,7 +220,7 @@ test('inspecting and quoting work offline, and a price that has changed is point
   await screenshot(page, 'price-changed');
   expect((await job.vhc()).items.filter(({ status }) => status !== 'unset')).toMatchObject([
     { label: TYRE, status: 'urgent', readings: [1.4, 3.5, 4], quoteLines: [{ priceTotal: '84.00' }] },
-    { label: 'Offside front tyre', status: 'recommended', quoteLines: [] },
+    { label: 'Offside front tyre', status: 'recommended', quoteLines: [{ oncePerJob: true }] },
     { label: 'Nearside rear tyre', status: 'ok' },
     { label: 'Leak under the engine', quoteLines: [{ priceTotal: '66.00' }] },
   ]);

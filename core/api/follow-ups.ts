@@ -22,7 +22,7 @@ export const earlierWork = declinedWork.extend({
   /** Tyres from the list are chosen afresh, by today's stock. */
   fromTyreList: z.boolean().default(false),
   note: z.string().nullable(),
-  lines: z.array(z.object({ name: z.string(), menuItemId: id.nullable() })),
+  lines: z.array(z.object({ name: z.string(), menuItemId: id.nullable(), qty: z.number().optional() })),
 });
 export type EarlierWork = z.infer<typeof earlierWork>;
 

@@ -35,7 +35,7 @@ export const labourMinutes = z
 
 const names = z.array(requiredText(60)).max(100, 'List at most 100');
 
-const MAX_INCLUDED = 500;
+export const MAX_INCLUDED = 500;
 
 export const menuItemFields = z.object({
   name: workName,

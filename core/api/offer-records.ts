@@ -6,6 +6,16 @@ import { id, amount } from './fields';
 export const offeredAs = z.enum(['needed', 'choice', 'extra']);
 export type OfferedAs = z.infer<typeof offeredAs>;
 
+/** How a new line stands beside its finding's other lines. */
+export const linePlace = z
+  .object({
+    offeredAs,
+    alternativeTo: id.describe('For a choice: a line of the same item that becomes a choice with it'),
+    replaces: z.array(id).max(50).describe('Lines of the same item to take off at the same time'),
+  })
+  .partial();
+export type LinePlace = z.infer<typeof linePlace>;
+
 const tyre = z.object({ size: z.string(), tier: z.enum(tiers), brand: z.string() });
 
 export const offeredLine = z.object({

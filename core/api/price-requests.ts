@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { clientId, day, done, id, instant, money, requiredText } from './fields';
 import { job } from './jobs';
 import { labourMinutes, workName } from './menu';
+import { linePlace } from './offer-records';
 import { controllers, route, workshop } from './route';
 
 const LONGEST_NOTE = 200;
@@ -95,6 +96,7 @@ export const priceRequestRoutes = {
     summary: "Quote the work. Fields left out come from the parts team's answer and the labour rate",
     access: controllers,
     body: acceptedPrice.partial().extend({
+      ...linePlace.shape,
       partsAt: instant
         .nullish()
         .describe("The time of the parts team's answer that was shown, or null. A newer answer gets 409."),

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { amount, clientId, done, id, instant, money, requiredText, text } from './fields';
 import { job } from './jobs';
-import { labourMinutes, workName } from './menu';
-import { offeredAs } from './offer-records';
+import { labourMinutes, MAX_INCLUDED, workName } from './menu';
+import { linePlace, offeredAs } from './offer-records';
 import { acceptedPrice, requestNote } from './price-requests';
 import { controllers, route, workshop } from './route';
 import { quoteLine, vhc, vhcItem, vhcReport, vhcStatus } from './vhc-records';
@@ -79,7 +79,7 @@ export type LineOptions = z.infer<typeof lineOptions>;
 export const lineChanges = lineOptions.extend({
   includes: z
     .array(id)
-    .max(100)
+    .max(MAX_INCLUDED)
     .optional()
     .describe('The `workKey` of each piece of work that this line does too'),
   oncePerJob: z.boolean().optional(),
@@ -169,8 +169,7 @@ export const vhcRoutes = {
       id: clientId,
       vhcItemId: id,
       menuItemId: id,
-      /** Lines of the same item to take off at the same time. */
-      replaces: z.array(id).max(50).optional(),
+      ...linePlace.shape,
       /** What the phone displayed. It sets nothing: a different price is only noted, as `priceShown`. */
       shown: pricedWork.optional(),
     }),
@@ -183,7 +182,7 @@ export const vhcRoutes = {
     path: '/quote-lines/one-off',
     summary: 'Quote work that is not on the menu, or free work',
     access: controllers,
-    body: oneOffLine.extend({ ...lineOptions.shape, id: clientId, vhcItemId: id }),
+    body: oneOffLine.extend({ ...lineOptions.shape, ...linePlace.shape, id: clientId, vhcItemId: id }),
     response: quoteLine,
   }),
   changeOneOffLine: route({

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { alsoQuotedOn, describeWork, priceMenuItem, replaceableLines } from './lines';
+import { describeWork, priceMenuItem, replaceableLines } from './lines';
 import { aLine, aMenuItem, anItem } from '../testing/vhc';
 import { quotedTotals } from '../vhc/findings';
 
@@ -25,17 +25,6 @@ describe('a quote', () => {
       anItem({ status: 'ok', quoteLines: [aLine()] }),
     ];
     expect(quotedTotals(items)).toEqual({ urgent: 18910, recommended: 11850, total: 30760, from: false });
-  });
-
-  test('notices the same work on offer for another finding', () => {
-    const quoteLines = [aLine({ menuItemId: 'alignment' })];
-    const items = [
-      anItem({ id: 'this', quoteLines }),
-      anItem({ id: 'other', quoteLines }),
-      anItem({ id: 'passed', status: 'ok', quoteLines }),
-    ];
-    expect(alsoQuotedOn(items, items[0], 'alignment').map(({ id }) => id)).toEqual(['other']);
-    expect(alsoQuotedOn(items, items[0], 'pads')).toEqual([]);
   });
 
   test('never offers to replace approved work', () => {

@@ -1,11 +1,10 @@
 import type { MenuItem } from '../api/menu';
-import type { OfferedLine } from '../api/offer-records';
+import type { LinePlace, OfferedLine } from '../api/offer-records';
 import type { LineOptions, OneOffLine, PricedWork } from '../api/vhc';
 import type { QuoteLine, VhcItem } from '../api/vhc-records';
 import { changedLine } from './changes';
 import { unitPriceOf } from './pricing';
 import { chargeFor, type Minor, toDecimal, toMinor, type VatRules } from './money';
-import { offeredLines } from '../vhc/findings';
 
 type Work = Pick<PricedWork, 'name' | 'labourMinutes' | 'needsParts'>;
 
@@ -51,7 +50,7 @@ export function typedWork(line: QuoteLine, { pricesIncludeVat }: VatRules): Requ
   return { name, price, labourMinutes: line.labourMinutes / qty, needsParts, availability };
 }
 
-export interface LineRequest extends LineOptions {
+export interface LineRequest extends LineOptions, LinePlace {
   id: string;
   vhcItemId: string;
   menuItemId?: string | null;
@@ -81,12 +80,6 @@ export function newLine(request: LineRequest, work: PricedWork): QuoteLine {
 /** The lines that a new one could take the place of. Approved work stays. */
 export const replaceableLines = (item: VhcItem): QuoteLine[] =>
   item.quoteLines.filter((line) => line.decision !== 'approved');
-
-/** The other findings that already offer this work, such as one alignment for two tyres. */
-export const alsoQuotedOn = (items: readonly VhcItem[], item: VhcItem, menuItemId: string): VhcItem[] =>
-  items.filter(
-    (other) => other.id !== item.id && offeredLines(other).some((line) => line.menuItemId === menuItemId),
-  );
 
 /** `"Adds 0.8 h · parts and labour"`. */
 export function describeWork({ labourMinutes, needsParts }: Omit<Work, 'name'>): string {

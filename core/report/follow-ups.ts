@@ -3,6 +3,7 @@ import type { MenuItem } from '../api/menu';
 import type { VhcItem } from '../api/vhc-records';
 import { addDays, type Day } from '../time/calendar';
 import type { Severity } from '../vhc/findings';
+import { lineName } from './offer';
 
 const DAYS_UNTIL_DUE: Record<Severity, number> = { urgent: 7, recommended: 60 };
 
@@ -19,9 +20,9 @@ export const isSameItem = (a: Named, b: Named) =>
 
 /** Today's menu items for earlier work, and the names of lines that the vehicle's menu no longer prices. */
 export function requote({ lines }: Pick<EarlierWork, 'lines'>, menu: readonly MenuItem[]) {
-  const found = lines.map(({ name, menuItemId }) => {
+  const found = lines.map(({ name, menuItemId, qty = 1 }) => {
     const work = menu.find(({ id }) => id === menuItemId) ?? menu.find((item) => sameWords(item.name, name));
-    return work && !work.priceOnRequest ? work : name;
+    return work && !work.priceOnRequest ? { work, qty: work.oncePerJob ? 1 : qty } : lineName({ name, qty });
   });
   return {
     priced: found.filter((line) => typeof line !== 'string'),

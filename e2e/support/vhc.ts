@@ -4,6 +4,16 @@ import { button } from './controls';
 
 const VHC_GROUPS = [...new Set(defaultVhcTemplate.items.map(({ group }) => group))];
 
+export const vhcTab = (job: { id: string }) => `/app/jobs/${job.id}?tab=vhc`;
+export const card = (page: Page, label: string) => page.getByRole('group', { name: label, exact: true });
+export const setStatus = (page: Page, label: string, name: string) =>
+  card(page, label).getByRole('radio', { name }).tap();
+
+export async function addWork(page: Page, label: string, work: string) {
+  await button(card(page, label), 'Add work').tap();
+  await page.getByRole('dialog', { name: 'Add work' }).getByRole('button', { name: work }).tap();
+}
+
 /** The list draws only the rows near the screen, so one further down is reached by scrolling. */
 export async function scrollDownTo(locator: Locator) {
   await expect

@@ -5,6 +5,7 @@ import { isClosed, isOut } from '@workshop/core/report/progress';
 import { BackHeader, Loaded, Notice, Screen } from '../components';
 import { useJob } from '../features/clock/useJobs';
 import { dotted, vehicleName } from '@workshop/core/jobs/words';
+import { SameWork } from '../features/quote/SameWork';
 import { CallRequests } from '../features/report/CallRequests';
 import { ChaseButtons } from '../features/report/ChaseButtons';
 import { ContactRow } from '../features/report/ContactRow';
@@ -17,6 +18,7 @@ import { SendFooter } from '../features/report/SendFooter';
 import { SendProgress } from '../features/report/SendProgress';
 import { SpokenDecision } from '../features/report/SpokenDecision';
 import { useSendPlan } from '../features/report/useSendPlan';
+import { DoubtfulReadings } from '../features/vhc/DoubtfulReadings';
 import { useVhc } from '../features/vhc/useVhc';
 import type { ScreenProps } from './navigation/routes';
 import { UnpricedWarning } from '../features/price-requests/PriceNotices';
@@ -64,6 +66,8 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
       }
     >
       <SendProgress report={report} queued={queued} />
+      {canSend && <DoubtfulReadings items={vhc.items} />}
+      {canSend && <SameWork vhc={vhc} />}
       <CallRequests job={job} reports={reports} />
       {awaited && (
         <DeliveryCard job={job} report={report}>

@@ -5,7 +5,8 @@ import { isOpen } from '@workshop/core/clock/overlay';
 import { isSameItem, requote } from '@workshop/core/report/follow-ups';
 import { menuFor } from '@workshop/core/quote/fitment';
 import { priceMenuItem } from '@workshop/core/quote/lines';
-import { linesTotal, offeredLines } from '@workshop/core/vhc/findings';
+import { sum, toMinor } from '@workshop/core/quote/money';
+import { offeredLines } from '@workshop/core/vhc/findings';
 import { useState } from 'react';
 import { Badge, Button, Card, Row, Stack, Text } from '../../components';
 import { useProfile, useServerData } from '../../contexts/serverData';
@@ -36,7 +37,9 @@ function EarlierCard({
   const today = menu && requote(tyre ? { lines: [] } : earlier, menuFor(job.vehicle, menu));
   if (!today) return null;
 
-  const price = money(linesTotal(today.priced.map((work) => priceMenuItem(work, dealership))));
+  const price = money(
+    sum(today.priced.map(({ work, qty }) => qty * toMinor(priceMenuItem(work, dealership).priceTotal))),
+  );
   const press = async () => {
     setBusy(true);
     const itemId = await quoteAgain(earlier, item, today);

@@ -1,7 +1,7 @@
 import type { EarlierWork } from '@workshop/core/api/follow-ups';
-import type { MenuItem } from '@workshop/core/api/menu';
 import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { priceMenuItem } from '@workshop/core/quote/lines';
+import type { requote } from '@workshop/core/report/follow-ups';
 import { isFinding } from '@workshop/core/vhc/findings';
 import { oneOffItem } from '@workshop/core/vhc/edits';
 import { useEnqueue, useProfile } from '../../contexts/serverData';
@@ -26,17 +26,18 @@ export function useQuoteAgain(jobId: string) {
   return async (
     earlier: EarlierWork,
     existing: VhcItem | undefined,
-    { priced, offMenu }: { priced: MenuItem[]; offMenu: string[] },
+    { priced, offMenu }: ReturnType<typeof requote>,
   ) => {
     const item = await raise(earlier, existing);
     if (!item) return undefined;
     const replaces = item.quoteLineIds;
-    for (const work of priced) {
+    for (const { work, qty } of priced) {
       await enqueue(
         addLine(item, {
           id: device.newId(),
           menuItemId: work.id,
           shown: priceMenuItem(work, dealership),
+          qty,
           replaces,
         }),
       );

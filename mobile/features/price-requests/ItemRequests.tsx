@@ -63,7 +63,7 @@ function ToSettle({ item, request }: Props) {
         </Text>
       )}
       <Row wrap>
-        <SettleButtons request={request} finding={item.label} />
+        <SettleButtons request={request} item={item} />
       </Row>
     </Notice>
   );

@@ -1,22 +1,24 @@
 import type { AcceptedPrice, PriceRequest } from '@workshop/core/api/price-requests';
+import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { formatHours } from '@workshop/core/clock/countdown';
 import { labourCharge } from '@workshop/core/quote/money';
 import { suggestedPrice } from '@workshop/core/quote/price-request';
 import { Button, Notice } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { useMoney } from '../../contexts/useMoney';
+import { askHowOffered } from '../quote/askHowOffered';
 import { OwnPriceSheet } from '../quote/OwnPriceSheet';
 import { usePricing } from './usePricing';
 import { arrivalLook, askedFor } from './words';
 
 interface Props {
   request: PriceRequest;
-  finding: string;
+  item: VhcItem;
   onClose: () => void;
 }
 
 /** The controller changes the suggested price, or gives one without waiting for parts. */
-export function PriceItSheet({ request, finding, onClose }: Props) {
+export function PriceItSheet({ request, item, onClose }: Props) {
   const { dealership, today } = usePricing();
   const money = useMoney();
   const { id, parts, labourMinutes } = request;
@@ -35,13 +37,17 @@ export function PriceItSheet({ request, finding, onClose }: Props) {
   const fromParts = parts
     ? `Parts: ${parts.part}, ${money(parts.price)}. ${arrivalLook(parts.availableOn, today).label}.`
     : 'Parts have not answered yet.';
+  async function save(line: AcceptedPrice) {
+    const place = await askHowOffered(item, line.name);
+    if (place) accept.mutate({ ...line, ...place });
+  }
   return (
     <OwnPriceSheet
       title="Price the work"
-      caption={finding}
+      caption={item.label}
       suggested={suggestedPrice(request, dealership, today)}
       busy={accept.isPending}
-      onSave={(line) => accept.mutate(line)}
+      onSave={save}
       onClose={onClose}
     >
       {(setName) => (

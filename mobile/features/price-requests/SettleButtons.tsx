@@ -1,9 +1,12 @@
+import type { LinePlace } from '@workshop/core/api/offer-records';
 import { acceptedPrice, dismissal, type PriceRequest } from '@workshop/core/api/price-requests';
+import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { chargeFor, toMinor } from '@workshop/core/quote/money';
 import { suggestedPrice } from '@workshop/core/quote/price-request';
 import { useState } from 'react';
 import { Button, TextSheet, toast } from '../../components';
 import { useCommand } from '../../contexts/serverData';
+import { askHowOffered } from '../quote/askHowOffered';
 import { PriceItSheet } from './PriceItSheet';
 import { usePricing } from './usePricing';
 
@@ -21,14 +24,18 @@ export function useReadyPrice(request: PriceRequest) {
 }
 
 /** A controller's three answers to a request. They belong in a row that wraps. */
-export function SettleButtons({ request, finding }: { request: PriceRequest; finding: string }) {
+export function SettleButtons({ request, item }: { request: PriceRequest; item: VhcItem }) {
   const [sheet, setSheet] = useState<'price' | 'dismiss'>();
   const close = () => setSheet(undefined);
   const ready = useReadyPrice(request);
   const params = { id: request.id };
-  const accept = useCommand((call) =>
-    call('acceptPrice', { params, body: { ...ready?.line, partsAt: request.parts?.at } }),
+  const accept = useCommand((call, place: LinePlace) =>
+    call('acceptPrice', { params, body: { ...ready?.line, ...place, partsAt: request.parts?.at } }),
   );
+  async function acceptAs(name: string) {
+    const place = await askHowOffered(item, name);
+    if (place) accept.mutate(place);
+  }
   const dismiss = useCommand((call, reason: string) =>
     call('dismissPriceRequest', { params, body: { reason } }).then(() => toast('Request dismissed')),
   );
@@ -41,8 +48,10 @@ export function SettleButtons({ request, finding }: { request: PriceRequest; fin
         label={ready ? 'Change' : 'Add a price'}
         onPress={() => setSheet('price')}
       />
-      {ready && <Button compact label="Accept" busy={accept.isPending} onPress={() => accept.mutate()} />}
-      {sheet === 'price' && <PriceItSheet request={request} finding={finding} onClose={close} />}
+      {ready && (
+        <Button compact label="Accept" busy={accept.isPending} onPress={() => acceptAs(ready.line.name)} />
+      )}
+      {sheet === 'price' && <PriceItSheet request={request} item={item} onClose={close} />}
       {sheet === 'dismiss' && (
         <TextSheet
           title="Dismiss the request"

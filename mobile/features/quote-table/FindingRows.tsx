@@ -26,7 +26,7 @@ export function FindingRows({ item, priced }: { item: VhcItem; priced: TakenLine
         <LineRow key={line.id} item={item} line={line} free={free.get(line.id)} />
       ))}
       {requests.map((request) => (
-        <RequestRow key={request.id} finding={item.label} request={request} />
+        <RequestRow key={request.id} item={item} request={request} />
       ))}
       {item.quoteLines.length + requests.length === 0 && (
         <TableRow

@@ -1,9 +1,10 @@
-import { MAX_QTY, type LineChanges } from '@workshop/core/api/vhc';
+import type { LineChanges } from '@workshop/core/api/vhc';
 import type { QuoteLine } from '@workshop/core/api/vhc-records';
 import { toMinor } from '@workshop/core/quote/money';
+import { offeredAsWords } from '@workshop/core/quote/offering';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ask, Badge, Button, IconButton, Row, Text, Touchable } from '../../components';
+import { ask, Badge, Button, Text, Touchable } from '../../components';
 import { useMoney } from '../../contexts/useMoney';
 import { TOUCH_TARGET } from '../../styles';
 import { DiscountSheet } from './DiscountSheet';
@@ -13,10 +14,10 @@ const visits = {
   another_visit: { label: 'Another visit', tone: 'recommended' },
 } as const;
 
-const ways = {
-  needed: { word: 'Needed', meaning: 'comes with approving' },
-  choice: { word: 'Choice', meaning: 'they take one of the choices' },
-  extra: { word: 'Extra', meaning: 'theirs to add' },
+const meanings = {
+  needed: 'comes with approving',
+  choice: 'they take one of the choices',
+  extra: 'theirs to add',
 };
 
 interface CellProps {
@@ -47,14 +48,14 @@ export function Availability({ line: { name, availability, decision }, onChange 
 }
 
 export function OfferedAs({ line: { name, offeredAs, decision }, onChange }: CellProps) {
-  const { word } = ways[offeredAs];
+  const word = offeredAsWords[offeredAs];
   if (decision === 'approved') return <Badge label={word} />;
   async function choose() {
     const chosen = await ask({
       title: `How is “${name}” offered?`,
       choices: (['needed', 'choice', 'extra'] as const).map((value) => ({
         value,
-        label: `${ways[value].word}: ${ways[value].meaning}`,
+        label: `${offeredAsWords[value]}: ${meanings[value]}`,
         variant: value === offeredAs ? 'filled' : 'plain',
       })),
     });
@@ -64,31 +65,6 @@ export function OfferedAs({ line: { name, offeredAs, decision }, onChange }: Cel
     <Touchable aria-label={`${word}, ${name}`} onPress={choose} style={styles.target}>
       <Badge label={word} tone="action" icon="chevron-down" />
     </Touchable>
-  );
-}
-
-export function Quantity({ line: { name, qty, decision, oncePerJob }, onChange }: CellProps) {
-  if (decision === 'approved') return <Text tabular>{`× ${qty}`}</Text>;
-  return (
-    <Row gap="none">
-      <IconButton
-        icon="remove-circle-outline"
-        tone="quiet"
-        label={`One fewer, ${name}`}
-        disabled={qty === 1}
-        onPress={() => onChange({ qty: qty - 1 })}
-      />
-      <Text tabular centred style={styles.count}>
-        {qty}
-      </Text>
-      <IconButton
-        icon="add-circle-outline"
-        tone="quiet"
-        label={`One more, ${name}`}
-        disabled={oncePerJob || qty === MAX_QTY}
-        onPress={() => onChange({ qty: qty + 1 })}
-      />
-    </Row>
   );
 }
 
@@ -122,5 +98,4 @@ export function Discount({ line, onChange }: CellProps) {
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  count: { minWidth: 24 },
 });

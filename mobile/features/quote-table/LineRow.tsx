@@ -1,18 +1,18 @@
 import type { LineChanges } from '@workshop/core/api/vhc';
 import type { QuoteLine, VhcItem } from '@workshop/core/api/vhc-records';
 import { formatHours } from '@workshop/core/clock/countdown';
-import { lineErrors } from '@workshop/core/quote/changes';
 import { isOneOff } from '@workshop/core/quote/lines';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, IconButton, Row, Stack, Text, toast } from '../../components';
+import { Badge, IconButton, Row, Stack, Text } from '../../components';
 import { useMoney } from '../../contexts/useMoney';
 import { space } from '../../styles';
+import { Quantity } from '../quote/Quantity';
+import { useChangeLine } from '../quote/useChangeLine';
 import { useRemoveLine } from '../quote/useRemoveLine';
 import { useInspection } from '../vhc/inspection';
-import { changeLine } from '../vhc/intents';
 import { ChangeLineSheet } from './ChangeLineSheet';
-import { Availability, Discount, OfferedAs, Quantity } from './LineCells';
+import { Availability, Discount, OfferedAs } from './LineCells';
 import { TableRow } from './TableRow';
 
 interface Props {
@@ -25,17 +25,12 @@ interface Props {
 export function LineRow({ item, line, free }: Props) {
   const actions = useInspection();
   const money = useMoney();
+  const change = useChangeLine(item);
   const remove = useRemoveLine(item, line);
   const [changing, setChanging] = useState(false);
   const { name, decision, priceBefore } = line;
 
-  async function onChange(changes: LineChanges) {
-    const [error] = Object.values(lineErrors(line, changes, 'controller'));
-    if (error) return toast(error, { tone: 'urgent' });
-    return (await actions.mayTakeOff([line])) && actions.enqueue(changeLine(item, line, changes));
-  }
-
-  const cell = { line, onChange };
+  const cell = { line, onChange: (changes: LineChanges) => change(line, changes) };
   return (
     <TableRow
       work={

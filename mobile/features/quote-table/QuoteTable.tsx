@@ -3,9 +3,11 @@ import { waitingRequests } from '@workshop/core/quote/price-request';
 import { quotedFrom } from '@workshop/core/quote/pricing';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { EmptyState, useListStyle } from '../../components';
+import { EmptyState, Stack, useListStyle } from '../../components';
 import { space } from '../../styles';
+import { SameWork } from '../quote/SameWork';
 import { useOffer } from '../report/useOffer';
+import { DoubtfulReadings } from '../vhc/DoubtfulReadings';
 import { FindingRows } from './FindingRows';
 import { ColumnHeadings } from './TableRow';
 
@@ -29,6 +31,10 @@ export function QuoteTable({ vhc }: { vhc: Vhc }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useListStyle(), styles.table]}
     >
+      <Stack>
+        <DoubtfulReadings items={vhc.items} />
+        <SameWork vhc={vhc} />
+      </Stack>
       {findings.length > 0 ? (
         <ColumnHeadings />
       ) : (

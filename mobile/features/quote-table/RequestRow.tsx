@@ -1,4 +1,5 @@
 import type { PriceRequest } from '@workshop/core/api/price-requests';
+import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { formatHours } from '@workshop/core/clock/countdown';
 import { clockTimeAt } from '@workshop/core/clock/typed-times';
 import { StyleSheet } from 'react-native';
@@ -11,7 +12,7 @@ import { arrivalLook } from '../price-requests/words';
 import { TableRow } from './TableRow';
 
 /** Work that is not on the quote until the controller gives it a price. */
-export function RequestRow({ request, finding }: { request: PriceRequest; finding: string }) {
+export function RequestRow({ request, item }: { request: PriceRequest; item: VhcItem }) {
   const money = useMoney();
   const { dealership, today } = usePricing();
   const ready = useReadyPrice(request);
@@ -45,7 +46,7 @@ export function RequestRow({ request, finding }: { request: PriceRequest; findin
       }
     >
       <Row wrap style={styles.answers}>
-        <SettleButtons request={request} finding={finding} />
+        <SettleButtons request={request} item={item} />
       </Row>
     </TableRow>
   );

@@ -3,6 +3,7 @@ import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { useState } from 'react';
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
+import { askHowOffered } from './askHowOffered';
 import { OwnPriceSheet } from './OwnPriceSheet';
 
 interface Props {
@@ -17,13 +18,17 @@ export function OneOffLineSheet({ item, name, onClose }: Props) {
     (call, line: OneOffLine) => call('addOneOffLine', { body: { ...line, id, vhcItemId: item.id } }),
     { onSuccess: onClose },
   );
+  async function save(line: OneOffLine) {
+    const place = await askHowOffered(item, line.name);
+    if (place) add.mutate({ ...line, ...place });
+  }
   return (
     <OwnPriceSheet
       title="One-off line"
       caption={item.label}
       suggested={{ name }}
       busy={add.isPending}
-      onSave={(line) => add.mutate(line)}
+      onSave={save}
       onClose={onClose}
     />
   );

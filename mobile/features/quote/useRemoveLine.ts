@@ -1,7 +1,8 @@
 import type { QuoteLine, VhcItem } from '@workshop/core/api/vhc-records';
+import { choiceLeftAlone } from '@workshop/core/quote/offering';
 import { confirm } from '../../components';
 import { useInspection } from '../vhc/inspection';
-import { removeLine } from '../vhc/intents';
+import { changeLine, removeLine } from '../vhc/intents';
 
 export function useRemoveLine(item: VhcItem, line: QuoteLine) {
   const actions = useInspection();
@@ -16,6 +17,8 @@ export function useRemoveLine(item: VhcItem, line: QuoteLine) {
         confirmLabel: 'Remove',
         danger: true,
       }));
-    if (sure && (await actions.mayTakeOff([line]))) await actions.enqueue(removeLine(item, line));
+    if (!sure || !(await actions.mayTakeOff([line]))) return;
+    const alone = (await actions.enqueue(removeLine(item, line))) && choiceLeftAlone(item, line);
+    if (alone) await actions.enqueue(changeLine(item, alone, { offeredAs: 'needed' }));
   };
 }

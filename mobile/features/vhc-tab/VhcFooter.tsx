@@ -31,6 +31,7 @@ export function VhcFooter({ vhc }: { vhc: Vhc }) {
   const sending = isUnderWay(report, queued);
   const step = sending ? 'nothing' : nextStep(vhc, user.role, dealership.requireReview);
   const unset = items.filter((item) => !isSet(item));
+  const quoted = quotedTotals(items);
   const inReview = report.state === 'ready' || report.state === 'reviewed';
   const controller = user.role === 'controller';
   return (
@@ -48,9 +49,9 @@ export function VhcFooter({ vhc }: { vhc: Vhc }) {
           </Text>
         )}
         <Text variant="small" tone="quiet" style={styles.quoted}>
-          Quoted{' '}
+          {quoted.from ? 'Quoted from ' : 'Quoted '}
           <Text variant="figure" tabular>
-            {money(quotedTotals(items).total)}
+            {money(quoted.total)}
           </Text>
         </Text>
       </Row>

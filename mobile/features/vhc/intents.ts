@@ -1,3 +1,4 @@
+import type { LinePlace } from '@workshop/core/api/offer-records';
 import type { ItemChanges, LineChanges, LineOptions, NewFinding, PricedWork } from '@workshop/core/api/vhc';
 import type { QuoteLine, VhcItem, VhcReport } from '@workshop/core/api/vhc-records';
 import { readingText } from '@workshop/core/vhc/measurement';
@@ -59,7 +60,7 @@ export const removeFinding = (item: VhcItem): Intent<'removeFinding'> => ({
 
 export const addLine = (
   item: VhcItem,
-  line: LineOptions & { id: string; menuItemId: string; shown: PricedWork; replaces?: string[] },
+  line: LineOptions & LinePlace & { id: string; menuItemId: string; shown: PricedWork },
 ): Intent<'addQuoteLine'> => ({
   ...about(item),
   route: 'addQuoteLine',

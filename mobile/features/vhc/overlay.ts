@@ -1,6 +1,12 @@
 import { wheelQuote } from '@workshop/core/api/tyres';
 import { pricedWork } from '@workshop/core/api/vhc';
-import { quoteLine, type Vhc, type VhcItem, type VhcReport } from '@workshop/core/api/vhc-records';
+import {
+  quoteLine,
+  type QuoteLine,
+  type Vhc,
+  type VhcItem,
+  type VhcReport,
+} from '@workshop/core/api/vhc-records';
 import { changedLine } from '@workshop/core/quote/changes';
 import { newLine } from '@workshop/core/quote/lines';
 import { withTyres } from '@workshop/core/tyres/quote';
@@ -58,14 +64,16 @@ export const vhcOverlay: Overlay<'getVhc'> = {
     ),
 
   addQuoteLine(vhc, { input: { body }, answer }) {
-    const { id, vhcItemId, shown, replaces = [] } = body;
+    const { id, vhcItemId, shown, replaces = [], alternativeTo } = body;
     // An action that an earlier version queued has fewer fields.
     const line = answer ? quoteLine.parse(answer) : shown && newLine(body, pricedWork.parse(shown));
     if (!line) return vhc;
+    const beside = (other: QuoteLine): QuoteLine =>
+      other.id === alternativeTo && other.decision !== 'approved' ? { ...other, offeredAs: 'choice' } : other;
     return changeItems(
       vhc,
       (item) => item.id === vhcItemId && !item.quoteLineIds.includes(id),
-      (item) => withLines(item, [...without(item, replaces), line]),
+      (item) => withLines(item, [...without(item, replaces).map(beside), line]),
     );
   },
 

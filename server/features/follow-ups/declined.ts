@@ -102,8 +102,9 @@ export async function earlierWork(work: Work, job: JobRow): Promise<EarlierWork[
     key: row.key,
     fromTyreList: linesToFollow(row).some(({ tyre }) => tyre),
     note: row.note,
-    lines: linesToFollow(row).map(({ id, name }) => ({
+    lines: linesToFollow(row).map(({ id, name, qty }) => ({
       name,
+      qty,
       menuItemId: quoted.find((line) => line.id === id)?.menuItemId ?? null,
     })),
   }));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { LinePlace } from '@workshop/core/api/offer-records';
 import {
   acceptedPrice,
   type AcceptedPrice,
@@ -70,7 +71,7 @@ export async function dismiss(work: UserWork, id: string, reason: string) {
   await change(work, id, { state: 'dismissed', reason, closedAt: work.now });
 }
 
-type Acceptance = Partial<AcceptedPrice> & { partsAt?: string | null };
+type Acceptance = Partial<AcceptedPrice> & LinePlace & { partsAt?: string | null };
 
 export async function accept(work: UserWork, id: string, { partsAt, ...given }: Acceptance) {
   const { dealership, now } = work;
@@ -87,6 +88,6 @@ export async function accept(work: UserWork, id: string, { partsAt, ...given }: 
   }
   const lineId = randomUUID();
   await change(work, id, { state: 'priced', lineId, closedAt: now });
-  await quoteOneOff(work, { ...line, id: lineId, vhcItemId: request.vhcItemId });
+  await quoteOneOff(work, { ...given, ...line, id: lineId, vhcItemId: request.vhcItemId });
   return { lineId };
 }

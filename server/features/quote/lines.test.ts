@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { quotedTotals } from '@workshop/core/vhc/findings';
 import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';
+import { openBooks } from '../reports/testing/books';
+import { TYRE } from '../reports/testing/sent-report';
 import { inspect } from '../vhc/testing/inspect';
 
 const PADS = 'Front brake pads';
@@ -45,11 +47,19 @@ test("a technician's request cannot set a price, and is told when its own was ou
   ).rejects.toMatchObject({ status: 403 });
 });
 
-test('an MOT is outside VAT', async ({ tech }) => {
-  const job = await withFinding(tech);
-  await job.quote(PADS, WORK);
+test('189.00 and an MOT outside VAT are 243.85 with VAT of 31.50, whatever the menu says later', async ({
+  server,
+  tech,
+  controller,
+}) => {
+  const job = await openBooks({ server, tech, controller }, [PADS]);
+  const { vhcItemId, menuItemId } = await job.quote(PADS, WORK);
   expect(await job.quote(PADS, 'MOT test')).toMatchObject({ priceTotal: '54.85', vat: '0.00' });
   expect(quotedTotals((await job.vhc()).items).total).toBe(24385);
+  await controller.call('saveMenuItem', { params: { id: menuItemId }, body: { partsPrice: '103.00' } });
+  const decisions = [{ itemId: vhcItemId, decision: 'approved' }];
+  const confirmed = await (await job.send()).post('confirm', { name: 'Sam Lee', decisions });
+  expect(confirmed).toMatchObject({ total: '243.85', vat: '31.50' });
 });
 
 test('prices kept without VAT are rounded once per line', async ({ server, tech, controller }) => {
@@ -99,4 +109,23 @@ test('a controller’s one-off line may be free', async ({ tech, controller }) =
   expect((await job.item(PADS)).quoteLines).toMatchObject([
     { menuItemId: null, priceTotal: '0.00', labourMinutes: 60 },
   ]);
+});
+
+test('a second grade makes a choice of the first, unless the customer has approved that meanwhile', async ({
+  server,
+  tech,
+  controller,
+}) => {
+  const job = await openBooks({ server, tech, controller }, [PADS, TYRE]);
+  const choiceWith = ({ id }) => ({ offeredAs: 'choice', alternativeTo: id });
+  await job.quote(PADS, 'Front pads and discs', choiceWith(await job.quote(PADS, WORK)));
+  expect((await job.item(PADS)).quoteLines).toMatchObject([{ offeredAs: 'choice' }, { offeredAs: 'choice' }]);
+
+  const mid = await job.quote(TYRE, 'Mid-range tyre, fitted');
+  const decisions = [{ itemId: mid.vhcItemId, decision: 'approved' }];
+  await (await job.send()).post('confirm', { name: 'Sam Lee', decisions });
+  await expect(job.quote(TYRE, 'Premium tyre, fitted', choiceWith(mid))).rejects.toMatchObject({
+    code: 'line_approved',
+  });
+  expect((await job.item(TYRE)).quoteLines).toMatchObject([{ offeredAs: 'needed' }]);
 });

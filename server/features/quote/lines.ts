@@ -19,7 +19,6 @@ import { toQuoteLine } from '../vhc/queries';
 const MAX_LINES = 20;
 
 interface NewLine extends LineRequest {
-  replaces?: string[];
   shown?: Pick<PricedWork, 'priceTotal'>;
 }
 
@@ -104,6 +103,8 @@ export async function addLine(work: UserWork, line: NewLine, price: (job: JobRow
     throw conflict('too_many_lines', `An item can have ${MAX_LINES} lines at most.`);
   }
   await deleteLines(work, replaced);
+  const alternative = item.quoteLines.find((each) => each.id === line.alternativeTo);
+  if (alternative && offeredAs === 'choice') await changeLine(work, alternative.id, { offeredAs });
 
   const one = newLine({ id, vhcItemId, menuItemId }, await price(job));
   const priced = await checkedChange(work, job.id, one, { qty, offeredAs, discount });
