@@ -14,6 +14,11 @@ const clockEventInput = actionFields.extend({
   source: clockSource,
   deviceTime: instant,
   reason: pauseReason.nullish(),
+  lineId: id
+    .nullish()
+    .describe(
+      'With "on": the line to work on. If the clock is running on another line of the job, it moves.',
+    ),
   leavesJobId: id.optional().describe('With "on": the job that the device showed as running'),
   stoppedAt: instant.optional().describe('With "off": when work really stopped, if the clock was left on'),
 });
@@ -37,6 +42,7 @@ export type ClockEvent = z.infer<typeof clockEvent>;
 export const workedInterval = z.object({
   id,
   jobId: id,
+  lineId: id.nullable().default(null),
   techId: id,
   techName: z.string(),
   startedAt: instant,
@@ -145,6 +151,7 @@ export const clockRoutes = {
       id: clientId,
       techId: id,
       intervalId: id.optional(),
+      lineId: id.optional().describe("The interval's own line, unless given"),
       remove: z.boolean().optional().describe('Removes the interval, and needs no times'),
       reason: changeReason,
     }),

@@ -8,6 +8,7 @@ import { dealershipRoutes } from './dealership';
 import { figuresRoutes } from './figures';
 import { followUpRoutes } from './follow-ups';
 import { importRoutes } from './imports';
+import { jobLineRoutes } from './job-lines';
 import { jobRoutes } from './jobs';
 import { mediaRoutes } from './media';
 import { menuRoutes } from './menu';
@@ -18,6 +19,7 @@ import { privacyRoutes } from './privacy';
 import { readRoutes } from './reads';
 import { reportRoutes } from './reports';
 import type { InputOf, ResponseOf } from './route';
+import { sharingRoutes } from './sharing';
 import { staffRoutes } from './staff';
 import { timesheetRoutes } from './timesheets';
 import { tyreRoutes } from './tyres';
@@ -34,6 +36,8 @@ export const api = {
   ...backupRoutes,
   ...privacyRoutes,
   ...jobRoutes,
+  ...jobLineRoutes,
+  ...sharingRoutes,
   ...clockRoutes,
   ...boardRoutes,
   ...checklistRoutes,

@@ -24,6 +24,9 @@ export type PauseReason = z.infer<typeof pauseReason>;
 /** The statuses of a job that is neither complete nor cancelled. */
 export const openStatuses = ['allocated', 'in_progress', 'paused'] as const;
 
+export const writeUp = z.object({ complaint: z.string(), cause: z.string(), correction: z.string() });
+export type WriteUp = z.infer<typeof writeUp>;
+
 export const jobLine = z.object({
   id,
   code: z.string(),
@@ -33,6 +36,8 @@ export const jobLine = z.object({
   techId: id.nullable().describe("Who does it: the line's own technician, else the job's"),
   techName: z.string().nullable(),
   workedSeconds: z.number(),
+  done: z.boolean().default(false),
+  writeUp: writeUp.nullable().default(null),
 });
 export type JobLine = z.infer<typeof jobLine>;
 
@@ -47,9 +52,23 @@ export const job = z.object({
   customerWaiting: z.boolean(),
   description: z.string().describe("The lines' descriptions, joined"),
   lines: z.array(jobLine),
+  approvedLines: z
+    .array(jobLine.pick({ id: true, description: true, workedSeconds: true }))
+    .default([])
+    .describe(
+      'Approved work, to which time can also be booked. It stays here once it has time, even if cancelled.',
+    ),
+  currentLines: z
+    .array(z.object({ techId: id, lineId: id }))
+    .default([])
+    .describe('For each technician who has begun: the line that they are on, or were last on'),
   linesVersion: z.number().default(1).describe('Rises with each change to the lines'),
   jobType: z.string(),
   allocatedTechId: id.nullable(),
+  helpers: z
+    .array(z.object({ id, name: z.string() }))
+    .default([])
+    .describe('Technicians who joined the job, or were added to it, without being given a line'),
   plannedDate: day,
   dueTime: z.string().nullable(),
   carriedOver: z.boolean(),

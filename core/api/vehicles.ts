@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { normaliseRegistration, plateOf } from '../vehicles/registration';
 import { isVin, SHORTEST_VIN_SEARCH, VIN_LENGTH, vinOf } from '../vehicles/vin';
 import { day, done, id, listLimit, text } from './fields';
-import { vehicle } from './jobs';
+import { jobLine, vehicle } from './jobs';
 import { media } from './media';
 import { controllers, roles, route, workshop } from './route';
 import { customerDecision } from './vhc-records';
@@ -49,6 +49,18 @@ export const visit = z.object({
   mileage: z.number().nullable(),
   description: z.string(),
   finished: z.boolean(),
+  lines: z
+    .array(
+      jobLine.pick({
+        id: true,
+        code: true,
+        description: true,
+        payType: true,
+        workedSeconds: true,
+        writeUp: true,
+      }),
+    )
+    .default([]),
   approvedWork: z.array(z.string()),
   findings: z.array(pastFinding),
   /** Findings as the DMS worded them. */

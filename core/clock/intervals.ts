@@ -11,8 +11,8 @@ export type Hold = (typeof holds)[number];
 export const imposedStops = ['controller', ...holds] as const;
 export type ImposedStop = (typeof imposedStops)[number];
 
-/** How an interval ended. `pause` is a pause with no reason given; `controller` is a clock-off by one. */
-export const stops = ['off', 'pause', 'switched', ...pauseReasons, ...imposedStops] as const;
+/** How an interval ended. `pause` is a pause with no reason given; `line` a move within the job; `controller` is a clock-off by one. */
+export const stops = ['off', 'pause', 'switched', 'line', ...pauseReasons, ...imposedStops] as const;
 export type Stop = (typeof stops)[number];
 
 /** Why the controller should look at an interval. */
@@ -87,12 +87,12 @@ function afterOn(last: Interval | undefined, event: Clocking): Interval[] {
   };
   const next = withFlags(opened, event.flags);
   if (!last) return [next];
-  if (last.endedAt === null && last.jobId === jobId) return [last];
+  if (last.endedAt === null && last.jobId === jobId && last.lineId === lineId) return [last];
   const workedUntilNow =
     last.endedAt === null || (canOverrule(event, last) && event.leavesJobId === last.jobId);
   if (!workedUntilNow) return [last, next];
   const aboutTheTime = event.flags.filter((flag) => flag === 'clock_changed');
-  return [end(last, at, 'switched', aboutTheTime), next];
+  return [end(last, at, last.jobId === jobId ? 'line' : 'switched', aboutTheTime), next];
 }
 
 function afterStop(last: Interval, event: Clocking): Interval {

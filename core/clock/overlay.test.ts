@@ -10,6 +10,8 @@ const fresh = (id) => ({
   status: 'allocated',
   workedSeconds: 0,
   lines: [],
+  approvedLines: [],
+  currentLines: [],
   pauses: [],
   running: [],
   runningSince: null,

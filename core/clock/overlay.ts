@@ -1,11 +1,12 @@
 import type { ClockEventInput, Timeline, WorkedInterval } from '../api/clock';
-import type { Job } from '../api/jobs';
+import type { Job, JobLine } from '../api/jobs';
 import { SECOND, toIso, toIsoOrNull } from '../time/calendar';
 import { runningSinceFor, workedAt } from './countdown';
 import { deriveIntervals } from './intervals';
+import { hasLine, lineToResume, runningLineOf, withCurrentLine } from './line-time';
 
 /** A tap that is still on the phone, with its time in server time. */
-export type WaitingTap = Pick<ClockEventInput, 'id' | 'jobId' | 'type' | 'reason'> & {
+export type WaitingTap = Pick<ClockEventInput, 'id' | 'jobId' | 'lineId' | 'type' | 'reason'> & {
   techId: string;
   at: number;
 };
@@ -39,27 +40,35 @@ function stop(job: Job, { techId, at }: WaitingTap, how = NO_REASON): Job {
   if (own.length === 0) return job;
   const workedSeconds = workedAt({ ...job, running: own }, at) / SECOND;
   const others = job.running.filter((clock) => clock.techId !== techId);
-  const booked = job.lines.find((line) => line.techId === techId);
-  const lines = job.lines.map((line) =>
-    line === booked
-      ? { ...line, workedSeconds: line.workedSeconds + workedSeconds - job.workedSeconds }
-      : line,
-  );
+  const book = <Line extends Pick<JobLine, 'id' | 'workedSeconds'>>(line: Line) =>
+    line.id === runningLineOf(job, techId)
+      ? { ...line, workedSeconds: workedAt({ ...line, running: own }, at) / SECOND }
+      : line;
+  const booked = { workedSeconds, lines: job.lines.map(book), approvedLines: job.approvedLines.map(book) };
   const pauses = withPause(job.pauses, techId, how.pauseReason);
-  return withClocks({ ...job, workedSeconds, lines, pauses }, others, how);
+  return withClocks({ ...job, ...booked, pauses }, others, how);
+}
+
+/** Starts the technician's clock, or moves it to another line. */
+function start(before: Job, tap: WaitingTap): Job {
+  const { techId, at } = tap;
+  const named = tap.lineId && hasLine(before, tap.lineId) ? tap.lineId : undefined;
+  const staysOn =
+    runningSinceFor(before, techId) !== null && (!named || named === runningLineOf(before, techId));
+  if (staysOn || !isOpen(before)) return before;
+  const job = stop(before, tap);
+  const currentLines = withCurrentLine(job.currentLines, techId, named ?? lineToResume(job, techId));
+  return withClocks(
+    { ...job, currentLines, pauses: withPause(job.pauses, techId, null) },
+    [...job.running, { techId, since: toIso(at) }].sort((a, b) => Date.parse(a.since) - Date.parse(b.since)),
+  );
 }
 
 function afterTap(job: Job, tap: WaitingTap): Job {
-  const { jobId, techId, type, reason = null, at } = tap;
+  const { jobId, type, reason = null } = tap;
   if (type !== 'on')
     return job.id === jobId ? stop(job, tap, { pauseReason: reason, clockedOff: type === 'off' }) : job;
-  if (job.id !== jobId) return stop(job, tap);
-  if (runningSinceFor(job, techId) !== null || !isOpen(job)) return job;
-  const running = [...job.running, { techId, since: toIso(at) }];
-  return withClocks(
-    { ...job, pauses: withPause(job.pauses, techId, null) },
-    running.sort((a, b) => Date.parse(a.since) - Date.parse(b.since)),
-  );
+  return job.id === jobId ? start(job, tap) : stop(job, tap);
 }
 
 /**
@@ -69,7 +78,7 @@ function afterTap(job: Job, tap: WaitingTap): Job {
 export const withTap = (jobs: Job[], tap: WaitingTap): Job[] =>
   jobs.some((job) => job.recentEventIds.includes(tap.id)) ? jobs : jobs.map((job) => afterTap(job, tap));
 
-const NOT_KNOWN_HERE = { lineId: null, leavesJobId: null, flags: [] };
+const NOT_KNOWN_HERE = { leavesJobId: null, flags: [] };
 
 /** A job's intervals with the technician's waiting taps, on this job or another, added at the end. */
 export function intervalsWithTaps(
@@ -81,11 +90,15 @@ export function intervalsWithTaps(
   const countedUntil = last ? Date.parse(last.endedAt ?? last.startedAt) : -Infinity;
   const events = taps
     .filter(({ id, at }) => at >= countedUntil && !recentEventIds.includes(id))
-    .map((tap, sequence) => ({ ...tap, ...NOT_KNOWN_HERE, sequence, reason: tap.reason ?? null }));
+    .map((tap, sequence) => ({
+      ...tap,
+      ...NOT_KNOWN_HERE,
+      sequence,
+      lineId: tap.lineId ?? last?.lineId ?? null,
+      reason: tap.reason ?? null,
+    }));
   const open =
-    last?.endedAt === null
-      ? { ...last, lineId: null, sequence: 0, startedAt: countedUntil, endedAt: null }
-      : undefined;
+    last?.endedAt === null ? { ...last, sequence: 0, startedAt: countedUntil, endedAt: null } : undefined;
   const added = deriveIntervals(events, open)
     .filter((interval) => interval.jobId === jobId)
     .map((one) => ({

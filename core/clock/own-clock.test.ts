@@ -3,14 +3,17 @@ import { expect, test } from 'vitest';
 import { understand } from '../voice/phrase';
 import { workedAt } from './countdown';
 import { withTap } from './overlay';
-import { byOwnClock, othersClockedOn, othersYetToStart } from './own-clock';
+import { byOwnClock, othersClockedOn, othersUnfinished } from './own-clock';
 
-const line = (techId, workedSeconds = 0) => ({ techId, techName: techId.toUpperCase(), workedSeconds });
+const line = (code, techId) => ({ id: code, code, techId, techName: techId.toUpperCase(), workedSeconds: 0 });
 const shared = {
   id: 'job',
   plannerRef: '8801',
   status: 'allocated',
-  lines: [line('ann'), line('bob'), line('bob')],
+  lines: [line('A', 'ann'), line('B', 'bob'), line('C', 'bob')],
+  approvedLines: [],
+  currentLines: [],
+  helpers: [],
   pauses: [],
   running: [],
   runningSince: null,
@@ -62,8 +65,13 @@ test("a technician's own pause reason shows whatever a colleague does", () => {
   ).toMatchObject(own);
 });
 
-test('a colleague is yet to start only while none of their lines has time on it', () => {
-  expect(othersYetToStart(shared, 'ann')).toEqual(['BOB']);
-  expect(othersYetToStart({ lines: [line('ann'), line('bob', 60), line('bob')] }, 'ann')).toEqual([]);
-  expect(othersYetToStart({ lines: [line('bob')] }, 'controller')).toEqual([]);
+test('whoever completes a shared job hears of a colleague who has not begun, or not finished', () => {
+  expect(othersUnfinished(shared, 'ann')).toEqual([expect.stringContaining('BOB has clocked no time')]);
+  const begun = after([{ techId: 'bob', type: 'on' }]);
+  expect(othersUnfinished(begun, 'ann')).toEqual([
+    expect.stringContaining('BOB has not marked lines B, C done'),
+  ]);
+  const lines = begun.lines.map((each) => ({ ...each, done: each.techId === 'bob' }));
+  expect(othersUnfinished({ ...begun, lines }, 'ann')).toEqual([]);
+  expect(othersUnfinished({ ...shared, lines: [line('A', 'bob')] }, 'controller')).toEqual([]);
 });

@@ -1,11 +1,12 @@
 import type { Job } from '../api/jobs';
 import { runningSinceFor } from './countdown';
+import { currentLineOf } from './line-time';
 
 const UNNAMED = 'Another technician';
 
-/** Whether the technician's lines have no finished time on them. */
-const hasNotBegun = ({ lines }: Pick<Job, 'lines'>, techId: string) =>
-  lines.every((line) => line.techId !== techId || line.workedSeconds === 0);
+type Staffed = Pick<Job, 'lines' | 'helpers'>;
+
+const hasNotBegun = (job: Pick<Job, 'currentLines'>, techId: string) => !currentLineOf(job, techId);
 
 /**
  * A job with `status`, `runningSince` and `pauseReason` following one technician's own clock, so that what a colleague
@@ -14,7 +15,8 @@ const hasNotBegun = ({ lines }: Pick<Job, 'lines'>, techId: string) =>
 export function byOwnClock(job: Job, techId: string): Job {
   const runningSince = runningSinceFor(job, techId);
   if (runningSince !== null) return runningSince === job.runningSince ? job : { ...job, runningSince };
-  const isShared = job.lines.some((line) => line.techId === techId) && techniciansOf(job).length > 1;
+  const technicians = techniciansOf(job);
+  const isShared = technicians.length > 1 && technicians.some(({ id }) => id === techId);
   if (job.runningSince === null && !(isShared && job.status === 'paused')) return job;
   const ownReason = job.pauses.find((pause) => pause.techId === techId)?.reason;
   const status = !ownReason && hasNotBegun(job, techId) ? 'allocated' : 'paused';
@@ -24,27 +26,32 @@ export function byOwnClock(job: Job, techId: string): Job {
 }
 
 /** The names of everyone but this user who is clocked on to the job. */
-export const othersClockedOn = (
-  { running, lines }: Pick<Job, 'running' | 'lines'>,
-  userId: string,
-): string[] =>
-  running
+export const othersClockedOn = (job: Staffed & Pick<Job, 'running'>, userId: string): string[] =>
+  job.running
     .filter(({ techId }) => techId !== userId)
-    .map(({ techId }) => lines.find((line) => line.techId === techId)?.techName ?? UNNAMED);
+    .map(({ techId }) => techniciansOf(job).find(({ id }) => id === techId)?.name ?? UNNAMED);
 
-/** Everyone who has a line on the job, once each. */
-export function techniciansOf({ lines }: Pick<Job, 'lines'>) {
-  const names = new Map(
-    lines.flatMap(({ techId, techName }) => (techId ? [[techId, techName] as const] : [])),
-  );
+/** Everyone who has a line on the job or helps with it, once each. */
+export function techniciansOf({ lines, helpers }: Staffed) {
+  const names = new Map([
+    ...lines.flatMap(({ techId, techName }) => (techId ? [[techId, techName] as const] : [])),
+    ...helpers.map(({ id, name }) => [id, name] as const),
+  ]);
   return [...names].map(([id, name]) => ({ id, name: name ?? UNNAMED }));
 }
 
-/** On a shared job, the names of everyone but this user who has clocked no time on it. */
-export function othersYetToStart(job: Pick<Job, 'lines'>, userId: string): string[] {
+/** What to know of the others on a shared job before completing it for them too, a sentence each. */
+export function othersUnfinished(job: Staffed & Pick<Job, 'currentLines'>, userId: string): string[] {
   const technicians = techniciansOf(job);
   if (technicians.length < 2) return [];
-  return technicians.filter(({ id }) => id !== userId && hasNotBegun(job, id)).map(({ name }) => name);
+  return technicians.flatMap(({ id, name }) => {
+    const codes = job.lines.filter(({ techId, done }) => techId === id && !done).map(({ code }) => code);
+    if (id === userId || (!hasNotBegun(job, id) && codes.length === 0)) return [];
+    const lack = hasNotBegun(job, id)
+      ? 'has clocked no time on this job'
+      : `has not marked ${codes.length > 1 ? 'lines' : 'line'} ${codes.join(', ')} done`;
+    return `${name} ${lack}, and the job will be complete for them too.`;
+  });
 }
 
 export const stillClockedOn = (names: string[]) =>

@@ -12,6 +12,7 @@ export const STOP_WORDS: Record<Stop, string> = {
   off: 'Clocked off',
   pause: 'Paused',
   switched: 'Went to another job',
+  line: 'Went to another line',
   controller: 'Clocked off by a controller',
   moved: 'Paused when the job was reallocated',
   cancelled: 'Paused when the job was cancelled',

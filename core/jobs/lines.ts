@@ -1,4 +1,5 @@
 import type { Job } from '../api/jobs';
+import { techniciansOf } from '../clock/own-clock';
 
 export const payTypes = ['customer', 'warranty', 'internal'] as const;
 export type PayType = (typeof payTypes)[number];
@@ -11,12 +12,20 @@ export const payTypeNames: Record<PayType, string> = {
 
 export const MOST_LINES = 100;
 
-/** Whether the job is on this technician's list, as a whole or for one of its lines. */
-export const isOnJob = (job: Pick<Job, 'allocatedTechId' | 'lines'>, techId: string): boolean =>
-  job.allocatedTechId === techId || job.lines.some((line) => line.techId === techId);
+/** Whether the job is on this technician's list: as a whole, for one of its lines, or as a helper. */
+export const isOnJob = (job: Pick<Job, 'allocatedTechId' | 'lines' | 'helpers'>, techId: string): boolean =>
+  job.allocatedTechId === techId ||
+  job.lines.some((line) => line.techId === techId) ||
+  job.helpers.some(({ id }) => id === techId);
 
-export const technicianName = ({ lines }: Pick<Job, 'lines'>, techId: string): string =>
-  lines.find((line) => line.techId === techId)?.techName ?? 'The job’s technician';
+export const technicianName = (job: Pick<Job, 'lines' | 'helpers'>, techId: string): string =>
+  techniciansOf(job).find(({ id }) => id === techId)?.name ?? 'The job’s technician';
+
+/** Each line that time can be booked to, under the name that people know it by. */
+export const namedLines = ({ lines, approvedLines }: Pick<Job, 'lines' | 'approvedLines'>) => [
+  ...lines.map(({ id, code, description }) => ({ id, name: `${code}: ${description}` })),
+  ...approvedLines.map(({ id, description }) => ({ id, name: description })),
+];
 
 /** A job's work in a few words: `Interim service, MOT and 1 more`. */
 export function workSummary({ description, lines }: Pick<Job, 'description' | 'lines'>): string {

@@ -19,6 +19,7 @@ import { TyreSizeSheet } from '../features/tyres/TyreSizeSheet';
 import { ItemSheets } from '../features/vhc-tab/ItemSheets';
 import { TemplateEditor } from '../features/vhc-template/TemplateEditor';
 import { InspectionContext, useInspectionState } from '../features/vhc/inspection';
+import { WriteUpSheet } from '../features/write-up/WriteUpSheet';
 import { press, startWorkshop, type } from '../testing/screens';
 import { AdminDealershipScreen } from './admin-dealership';
 
@@ -207,6 +208,17 @@ const EDITS = {
       { params: { id: jobId, key }, body: { note: 'Seat torn' } },
     ],
     stored: { note: 'Seat torn' },
+  },
+  WriteUpSheet: {
+    read: ofJob('getJob'),
+    sheet: (job, props) => <WriteUpSheet job={job} line={job.lines[0]} {...props} />,
+    colleague: ({ id, lines }) => [
+      'updateJobLine',
+      { params: { id, lineId: lines[0].id }, body: { cause: 'Chafed' } },
+    ],
+    user: () => type('Correction', 'Replaced'),
+    part: ({ lines }) => lines[0].writeUp,
+    stored: { cause: 'Chafed', correction: 'Replaced' },
   },
   ItemSheets: {
     read: ofJob('getVhc'),

@@ -13,6 +13,7 @@ import { figuresRoutes } from './figures/routes';
 import { followUpRoutes } from './follow-ups/routes';
 import { importRoutes } from './imports/routes';
 import { inspectionRoutes } from './inspection/routes';
+import { jobLineRoutes } from './job-lines/routes';
 import { jobRoutes } from './jobs/routes';
 import { mediaRoutes } from './media/routes';
 import { menuRoutes } from './menu/routes';
@@ -22,6 +23,7 @@ import { priceRequestRoutes } from './price-requests/routes';
 import { privacyRoutes } from './privacy/routes';
 import { quoteRoutes } from './quote/routes';
 import { reportRoutes } from './reports/routes';
+import { sharingRoutes } from './sharing/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
 import { tyreRoutes } from './tyres/routes';
@@ -37,6 +39,8 @@ export const features: Feature[] = [
   backupRoutes,
   privacyRoutes,
   jobRoutes,
+  jobLineRoutes,
+  sharingRoutes,
   clockRoutes,
   boardRoutes,
   inspectionRoutes,

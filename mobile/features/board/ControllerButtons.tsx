@@ -2,12 +2,13 @@ import type { Job } from '@workshop/core/api/jobs';
 import { technicianName } from '@workshop/core/jobs/lines';
 import { useState } from 'react';
 import { Button, Row } from '../../components';
+import { AddHelperSheet } from './AddHelperSheet';
 import { ChangeJobSheet } from './ChangeJobSheet';
 import { ClockOffSheet } from './ClockOffSheet';
 
 /** What a controller can do to an unfinished job's plan and clock. */
 export function ControllerButtons({ job }: { job: Job }) {
-  const [sheet, setSheet] = useState<'change' | Job['running'][number]>();
+  const [sheet, setSheet] = useState<'change' | 'helper' | Job['running'][number]>();
   const close = () => setSheet(undefined);
   return (
     <Row wrap>
@@ -18,6 +19,15 @@ export function ControllerButtons({ job }: { job: Job }) {
         grow
         onPress={() => setSheet('change')}
       />
+      {job.allocatedTechId && (
+        <Button
+          label="Add a technician"
+          icon="people"
+          variant="plain"
+          grow
+          onPress={() => setSheet('helper')}
+        />
+      )}
       {job.running.map((clock) => (
         <Button
           key={clock.techId}
@@ -29,6 +39,7 @@ export function ControllerButtons({ job }: { job: Job }) {
         />
       ))}
       {sheet === 'change' && <ChangeJobSheet job={job} onClose={close} />}
+      {sheet === 'helper' && <AddHelperSheet job={job} onClose={close} />}
       {typeof sheet === 'object' && <ClockOffSheet job={job} clock={sheet} onClose={close} />}
     </Row>
   );

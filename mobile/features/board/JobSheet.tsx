@@ -9,6 +9,7 @@ import { JobFlags } from '../job-flags/JobFlags';
 import { TimeLeft } from '../clock/Timers';
 import { dotted, vehicleName } from '@workshop/core/jobs/words';
 import { hasSeveralLines, JobLines } from '../job-lines/JobLines';
+import { Helpers } from '../sharing/Helpers';
 import { Timeline } from '../timeline/Timeline';
 import { ControllerButtons } from './ControllerButtons';
 import { useJobChange } from './useJobChange';
@@ -111,6 +112,7 @@ export function JobSheet({ job, jobs, onClose }: Props) {
       </Row>
       {hasSeveralLines(job) ? <JobLines job={job} /> : <Text>{job.description}</Text>}
       <JobFlags job={job} withStatus />
+      <Helpers job={job} />
       {isOpen(job) && <ControllerButtons job={job} />}
       <Order job={job} jobs={jobs} />
       <Divider />

@@ -1,10 +1,12 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
-import type { Job } from '@workshop/core/api/jobs';
+import type { Job, JobLine } from '@workshop/core/api/jobs';
 import { applicableItems, missingItems, percentDone } from '@workshop/core/jobs/checklist';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Loaded, Notice, ProgressBar, Row, Stack, Text, useListStyle } from '../../components';
 import { useProfile } from '../../contexts/serverData';
+import { WriteUpButton } from '../write-up/WriteUpButton';
+import { WriteUpSheet } from '../write-up/WriteUpSheet';
 import { AddItemSheet } from './AddItemSheet';
 import { ChecklistRow } from './ChecklistRow';
 import { CompletionFooter } from './CompletionFooter';
@@ -37,12 +39,14 @@ function Checklist({ job, items }: { job: Job; items: ChecklistItem[] }) {
   const { role } = useProfile().user;
   const edits = useChecklistEdits(job.id);
   const [sheet, setSheet] = useState<ChecklistItem | 'add'>();
+  const [writingUp, setWritingUp] = useState<JobLine>();
   const [stopped, setStopped] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const rows = useRef<View>(null);
   const firstMissingRow = useRef<View>(null);
   const missing = missingItems(items);
   const readOnly = role === 'parts' || job.status === 'complete';
+  const onlyLine = job.lines.length === 1 && job.lines[0];
   const closeSheet = () => setSheet(undefined);
 
   function showMissing() {
@@ -76,11 +80,21 @@ function Checklist({ job, items }: { job: Job; items: ChecklistItem[] }) {
         {!readOnly && (
           <Button variant="plain" compact icon="add" label="Add an item" onPress={() => setSheet('add')} />
         )}
+        {onlyLine && role !== 'parts' && (
+          <WriteUpButton line={onlyLine} onPress={() => setWritingUp(onlyLine)} />
+        )}
         {!readOnly && role === 'controller' && <TemplateChoice job={job} />}
       </ScrollView>
       {role !== 'parts' && (
-        <CompletionFooter job={job} items={items} stopped={stopped} onMissing={showMissing} />
+        <CompletionFooter
+          job={job}
+          items={items}
+          stopped={stopped}
+          onMissing={showMissing}
+          onUnwritten={setWritingUp}
+        />
       )}
+      {writingUp && <WriteUpSheet job={job} line={writingUp} onClose={() => setWritingUp(undefined)} />}
       {sheet === 'add' && <AddItemSheet jobId={job.id} onClose={closeSheet} />}
       {typeof sheet === 'object' && <ItemNoteSheet item={sheet} onClose={closeSheet} />}
     </>

@@ -5,19 +5,18 @@ import { isOnJob } from '@workshop/core/jobs/lines';
 import { Button, Footer, Text } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useIsCompleting } from '../clock/StatusBadge';
-import { useCompleteJob } from './useCompleteJob';
+import { useCompleteJob, type Obstacles } from './useCompleteJob';
 
-interface Props {
+interface Props extends Obstacles {
   job: Job;
   items: ChecklistItem[];
   /** Whether the user has been stopped by a missing item, and so should be told which. */
   stopped: boolean;
-  onMissing: () => void;
 }
 
-export function CompletionFooter({ job, items, stopped, onMissing }: Props) {
+export function CompletionFooter({ job, items, stopped, ...obstacles }: Props) {
   const { id, role } = useProfile().user;
-  const complete = useCompleteJob(job, items, onMissing);
+  const complete = useCompleteJob(job, items, obstacles);
   const reopen = useCommand((call) => call('reopenJob', { params: { id: job.id } }));
   const completing = useIsCompleting(job);
   if (job.status === 'cancelled') return null;

@@ -1,8 +1,9 @@
 import type { ChecklistItem } from '@workshop/core/api/checklist';
-import type { Job } from '@workshop/core/api/jobs';
+import type { Job, JobLine } from '@workshop/core/api/jobs';
 import { completionBlock } from '@workshop/core/jobs/checklist';
-import { othersClockedOn, othersYetToStart, stillClockedOn } from '@workshop/core/clock/own-clock';
+import { othersClockedOn, othersUnfinished, stillClockedOn } from '@workshop/core/clock/own-clock';
 import { isOnJob } from '@workshop/core/jobs/lines';
+import { needsWriteUp } from '@workshop/core/jobs/write-up';
 import { lacksRequiredVhc } from '@workshop/core/vhc/required';
 import { unissuedWarning } from '@workshop/core/parts/issuing';
 import { useNavigation } from '@react-navigation/native';
@@ -18,8 +19,14 @@ import { useVhc } from '../vhc/useVhc';
 import { askWhyNoVhc } from './askWhyNoVhc';
 import { checklistOverlay } from './useChecklist';
 
-/** Returns the handler for "Complete job", which calls `onMissing` if mandatory items stand in the way. */
-export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () => void) {
+/** What to show when mandatory items, or a line's write-up, stand in the way. */
+export interface Obstacles {
+  onMissing: () => void;
+  onUnwritten: (line: JobLine) => void;
+}
+
+/** Returns the handler for "Complete job". */
+export function useCompleteJob(job: Job, items: ChecklistItem[], { onMissing, onUnwritten }: Obstacles) {
   const enqueueAndTell = useEnqueueAndTell();
   const clock = useClocking();
   const navigation = useNavigation();
@@ -38,6 +45,8 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
     if (block && !running) return toast(block.message, { tone: 'urgent' });
     const others = othersClockedOn(job, user.id);
     if (others.length > 0) return toast(stillClockedOn(others), { tone: 'urgent' });
+    const unwritten = job.lines.find(needsWriteUp);
+    if (unwritten) return onUnwritten(unwritten);
 
     const skipsVhc = vhc && lacksRequiredVhc(dealership, job, vhc.items);
     const noVhcReason = skipsVhc ? await askWhyNoVhc() : undefined;
@@ -45,9 +54,7 @@ export function useCompleteJob(job: Job, items: ChecklistItem[], onMissing: () =
 
     const warnings = [
       running && 'You are still clocked on, and must clock off first.',
-      ...othersYetToStart(job, user.id).map(
-        (name) => `${name} has clocked no time on this job, and it will be complete for them too.`,
-      ),
+      ...othersUnfinished(job, user.id),
       unanswered &&
         'The customer has not answered the health check. Once the job is complete, they can only ask for a booking.',
       unissuedWarning(parts),

@@ -1,6 +1,7 @@
 import type { ClockSource } from '@workshop/core/api/clock';
 import type { Job } from '@workshop/core/api/jobs';
 import { isForgotten } from '@workshop/core/clock/countdown';
+import { lineToResume } from '@workshop/core/clock/line-time';
 import { toast } from '../../components';
 import { useEnqueue, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
@@ -27,7 +28,7 @@ export function useLateClockOff() {
 }
 
 /**
- * Clocks on, pauses or clocks off, without waiting for the network. Resolves to whether the tap was saved.
+ * Clocks on, changes line, pauses or clocks off, without waiting for the network. Resolves to whether the tap was saved.
  * Whatever would stop a clock that was left on overnight first asks when work really stopped.
  */
 export function useClocking() {
@@ -35,16 +36,26 @@ export function useClocking() {
   const { timeZone } = useProfile().dealership;
   const save = useSaveTap();
   const clockOffLate = useLateClockOff();
-  return async (job: Named, request: ClockRequest, source: ClockSource = 'tap') => {
+
+  /** A clock-on names its line, so that the time goes where the phone shows it going. */
+  function withLine({ id }: Named, request: ClockRequest): ClockRequest {
+    const job = shownJobs(session).find((each) => each.id === id);
+    if (!job || request.type !== 'on') return request;
+    return { ...request, lineId: request.lineId ?? lineToResume(job, session.profile.user.id) };
+  }
+
+  return async (job: Named, asked: ClockRequest, source: ClockSource = 'tap') => {
+    const request = withLine(job, asked);
     const running = runningIn(shownJobs(session));
-    const switches = request.type === 'on' && running?.id !== job.id;
-    const stops = request.type !== 'on' && running?.id === job.id;
-    if (running && (switches || stops) && isForgotten(running, session.connection.serverNow(), timeZone)) {
+    const starts = request.type === 'on';
+    const stops = !starts && running?.id === job.id;
+    if (running && (starts || stops) && isForgotten(running, session.connection.serverNow(), timeZone)) {
       return (await clockOffLate(running)) && (stops || save(job, request, source));
     }
-    const paused = switches ? running : undefined;
-    const saved = await save(job, request, source, paused);
-    if (saved && paused) toast(`Clocked on to job ${job.plannerRef}. Job ${paused.plannerRef} is paused.`);
+    const left = starts ? running : undefined;
+    const saved = await save(job, request, source, left);
+    if (saved && left && left.id !== job.id)
+      toast(`Clocked on to job ${job.plannerRef}. Job ${left.plannerRef} is paused.`);
     return saved;
   };
 }

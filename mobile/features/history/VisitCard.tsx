@@ -8,6 +8,7 @@ import { AddDocumentButton } from '../documents/AddDocumentButton';
 import { DocumentList } from '../documents/DocumentList';
 import { dotted } from '@workshop/core/jobs/words';
 import { inMiles } from './forms';
+import { VisitLines } from './VisitLines';
 
 const decisionWords = { approved: 'Approved', declined: 'Declined', pending: null };
 
@@ -57,7 +58,7 @@ export function VisitCard({ visit }: { visit: Visit }) {
           <Badge label="Not completed" tone="quiet" />
         </Row>
       )}
-      <Text>{description}</Text>
+      <VisitLines lines={visit.lines} description={description} />
       {approvedWork.length > 0 && <Text variant="small">Extra work approved: {approvedWork.join('; ')}</Text>}
       {(findings.length > 0 || importedFindings !== '') && <SectionHeading minor title="Findings" />}
       {findings.map((finding) => (

@@ -19,6 +19,11 @@ function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>, colleagues:
         icon: PAUSE_ICONS[pauseReason],
       },
     ...colleagues.map((name): Look => ({ label: `${name} is clocked on`, tone: 'action', icon: 'people' })),
+    job.running.length > 1 && {
+      label: `Time runs ${job.running.length}× as fast`,
+      tone: 'action',
+      icon: 'play-forward',
+    },
     news?.look,
     customerWaiting && { label: 'Customer waiting', tone: 'recommended', icon: 'person' },
     dueTime !== null && { label: `Due ${dueTime}`, tone: 'quiet', icon: 'time-outline' },

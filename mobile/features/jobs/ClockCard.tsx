@@ -7,7 +7,8 @@ import { JobFlags } from '../job-flags/JobFlags';
 import { StatusBadge } from '../clock/StatusBadge';
 import { CountdownRing, TimeWorked } from '../clock/Timers';
 import { TimelineSheet } from '../timeline/Timeline';
-import { hasSeveralLines, PayTypeBadge } from '../job-lines/JobLines';
+import { hasSeveralLines } from '../job-lines/JobLines';
+import { PayTypeBadge } from '../job-lines/LineRow';
 
 function CornerButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
   return (

@@ -1,6 +1,6 @@
-import type { Job } from '@workshop/core/api/jobs';
+import type { Job, JobLine } from '@workshop/core/api/jobs';
 import { isOpen } from '@workshop/core/clock/overlay';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { JobTab } from '../../app/navigation/routes';
 import {
@@ -23,6 +23,8 @@ import { ReasonQuestion } from '../clock/ReasonQuestion';
 import { TimeLeft } from '../clock/Timers';
 import { useJobClock } from '../clock/useJobClock';
 import { Timeline } from '../timeline/Timeline';
+import { Helpers } from '../sharing/Helpers';
+import { WriteUpSheet } from '../write-up/WriteUpSheet';
 import { ClockCard } from './ClockCard';
 import { hasSeveralLines, JobLines, LinesSummary } from '../job-lines/JobLines';
 import { JobTabs, tabFor } from './JobTabs';
@@ -53,6 +55,8 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
   // A controller types in sheets that belong to the clock card, which would close with it.
   const { showsRing, showRing } = useRingRoom(tab.key, { yieldsToKeyboard: role !== 'controller' });
   const clock = useJobClock(job);
+  const [writingUp, setWritingUp] = useState<JobLine>();
+  const lines = { job, canClock, onWriteUp: setWritingUp };
   const controls = canClock && isOpen(job) ? { job, clock } : undefined;
 
   // The clock card says this too, but is out of sight on the other tabs.
@@ -111,14 +115,18 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
               )}
               {role === 'controller' && isOpen(job) && <ControllerButtons job={job} />}
             </ClockCard>
-            {hasSeveralLines(job) && <JobLines job={job} />}
+            {hasSeveralLines(job) && <JobLines {...lines} />}
+            <Helpers job={job} />
             {wide && <Timeline job={job} />}
           </ScrollView>
         )}
-        {!wide && !showsRing && tab.key === 'checklist' && hasSeveralLines(job) && <LinesSummary job={job} />}
+        {!wide && !showsRing && tab.key === 'checklist' && hasSeveralLines(job) && (
+          <LinesSummary {...lines} />
+        )}
         <JobTabs job={job} role={role} tab={tab} onSelect={onSelectTab} />
       </Panes>
       <ReasonQuestion job={job} clock={clock} />
+      {writingUp && <WriteUpSheet job={job} line={writingUp} onClose={() => setWritingUp(undefined)} />}
     </Screen>
   );
 }

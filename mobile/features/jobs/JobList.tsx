@@ -6,6 +6,7 @@ import { ForgottenClock, useForgottenJob } from '../clock/ForgottenClock';
 import { InterruptionReminder } from '../clock/InterruptionNews';
 import { useJobs } from '../clock/useJobs';
 import { useToday } from '../../contexts/useTick';
+import { JoinButton } from '../sharing/JoinButton';
 import { JobCard } from './JobCard';
 import { useRefresh } from './useRefresh';
 
@@ -48,6 +49,7 @@ export function JobList() {
           <Button label="Check again" icon="refresh" variant="plain" busy={refreshing} onPress={onRefresh} />
         </EmptyState>
       )}
+      <JoinButton />
     </ScrollBody>
   );
 }

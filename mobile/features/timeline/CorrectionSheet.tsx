@@ -1,11 +1,13 @@
 import { changeReason, type WorkedInterval } from '@workshop/core/api/clock';
 import type { Job } from '@workshop/core/api/jobs';
 import { addDays } from '@workshop/core/time/calendar';
+import { useState } from 'react';
 import {
   Button,
   FormSelect,
   FormText,
   Row,
+  Select,
   Sheet,
   showRefusal,
   Stack,
@@ -24,12 +26,14 @@ interface Props {
   techId: string;
   /** Leave out to add time that was never clocked. */
   interval?: WorkedInterval;
+  /** Offered if there are several, so that time can be moved to the right one. */
+  lines?: { id: string; name: string }[];
   onClose: () => void;
 }
 
 const DAYS_BACK = 12;
 
-export function CorrectionSheet({ job, techId, interval, onClose }: Props) {
+export function CorrectionSheet({ job, techId, interval, lines = [], onClose }: Props) {
   const { connection, device } = useSession();
   const { timeZone } = useProfile().dealership;
   const words = useTimeWords();
@@ -41,11 +45,12 @@ export function CorrectionSheet({ job, techId, interval, onClose }: Props) {
     reason: '',
   });
   const { control } = form;
+  const [lineId, setLineId] = useState(interval ? (interval.lineId ?? undefined) : lines[0]?.id);
   const save = useCommand(
     async (call, change: { startedAt?: string; endedAt?: string; remove?: true; reason: string }) => {
       await call('correctInterval', {
         params: { id: job.id },
-        body: { ...change, id: device.newId(), techId, intervalId: interval?.id },
+        body: { ...change, id: device.newId(), techId, lineId, intervalId: interval?.id },
       });
       return change.remove ? 'removed' : 'updated';
     },
@@ -93,6 +98,14 @@ export function CorrectionSheet({ job, techId, interval, onClose }: Props) {
           name="day"
           label="Day"
           options={recentDays.map((value) => ({ value, label: words.day(value) }))}
+        />
+      )}
+      {lines.length > 1 && (
+        <Select
+          label="Line"
+          options={lines.map(({ id, name }) => ({ value: id, label: name }))}
+          value={lineId}
+          onChange={setLineId}
         />
       )}
       <Row align="flex-start" gap="md">

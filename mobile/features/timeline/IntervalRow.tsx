@@ -25,11 +25,12 @@ interface Props {
   /** When the gap after it ended. */
   resumedAt: string | undefined;
   showsName: boolean;
+  lineName?: string;
   onCorrect?: () => void;
 }
 
 /** A stretch of work on a solid rail, and the pause after it on a thin one. */
-export function IntervalRow({ interval, resumedAt, showsName, onCorrect }: Props) {
+export function IntervalRow({ interval, resumedAt, showsName, lineName, onCorrect }: Props) {
   const styles = useStyles();
   const words = useTimeWords();
   const { startedAt, endedAt, stop, techName } = interval;
@@ -50,9 +51,9 @@ export function IntervalRow({ interval, resumedAt, showsName, onCorrect }: Props
               {length}
             </Text>
           </Row>
-          {showsName && (
+          {(showsName || lineName) && (
             <Text variant="small" tone="quiet">
-              {techName}
+              {dotted(showsName && techName, lineName)}
             </Text>
           )}
           <IntervalFlags interval={interval} />
@@ -67,7 +68,7 @@ export function IntervalRow({ interval, resumedAt, showsName, onCorrect }: Props
           />
         )}
       </Row>
-      {stop && (
+      {stop && (stop !== 'line' || gap > 0) && (
         <Row gap="md">
           <View style={styles.paused} />
           <Text variant="small" tone="quiet" grow style={styles.words}>

@@ -2,6 +2,7 @@ import type { ClockChange, WorkedInterval } from '@workshop/core/api/clock';
 import type { Job } from '@workshop/core/api/jobs';
 import { resumedAfter } from '@workshop/core/clock/overlay';
 import { techniciansOf } from '@workshop/core/clock/own-clock';
+import { namedLines } from '@workshop/core/jobs/lines';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { Button, ListRow, Loaded, SectionHeading, Sheet, Stack, Text } from '../../components';
@@ -12,9 +13,11 @@ import { IntervalRow } from './IntervalRow';
 import { useTimeline } from './useTimeline';
 
 function Intervals({
+  job,
   intervals,
   onCorrect,
 }: {
+  job: Job;
   intervals: WorkedInterval[];
   onCorrect?: (interval: WorkedInterval) => void;
 }) {
@@ -22,6 +25,10 @@ function Intervals({
   const words = useTimeWords();
   if (intervals.length === 0) return <Text tone="quiet">No time has been clocked on this job yet.</Text>;
   const showsNames = intervals.some(({ techId }) => techId !== user.id);
+  const lines =
+    job.lines.length > 1 || intervals.some(({ lineId }) => lineId !== intervals[0]?.lineId)
+      ? namedLines(job)
+      : [];
   const days = [...new Set(intervals.map(({ startedAt }) => words.dayOf(startedAt)))];
   return days.map((day) => (
     <Fragment key={day}>
@@ -35,6 +42,7 @@ function Intervals({
                 interval={interval}
                 resumedAt={resumedAfter(interval, intervals.slice(index + 1))}
                 showsName={showsNames}
+                lineName={lines.find(({ id }) => id === interval.lineId)?.name}
                 onCorrect={onCorrect && (() => onCorrect(interval))}
               />
             ),
@@ -81,7 +89,7 @@ export function Timeline({ job }: { job: Job }) {
       <Loaded query={timeline} part="The clocked time">
         {({ intervals, changes }) => (
           <>
-            <Intervals intervals={intervals} onCorrect={isController ? correct : undefined} />
+            <Intervals job={job} intervals={intervals} onCorrect={isController ? correct : undefined} />
             <Changes changes={changes} />
           </>
         )}
@@ -96,7 +104,14 @@ export function Timeline({ job }: { job: Job }) {
           onPress={() => setEditing({ techId })}
         />
       ))}
-      {editing && <CorrectionSheet {...editing} job={job} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <CorrectionSheet
+          {...editing}
+          job={job}
+          lines={namedLines(job)}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </Stack>
   );
 }

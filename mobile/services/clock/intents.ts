@@ -6,7 +6,9 @@ import { tappedAt, type ActionOf, type Intent } from '../outbox/action';
 import { PAUSE_WORDS } from '@workshop/core/clock/words';
 
 export type ClockRequest =
-  { type: 'on' } | { type: 'pause'; reason?: PauseReason } | { type: 'off'; stoppedAt?: number };
+  | { type: 'on'; lineId?: string }
+  | { type: 'pause'; reason?: PauseReason }
+  | { type: 'off'; stoppedAt?: number };
 
 interface Tap {
   id: string;
@@ -29,14 +31,14 @@ export const clockIntent = (
   route: 'recordClockEvent',
   jobId: job.id,
   ...(request.type === 'on' && { alsoChanges: running?.id }),
-  summary: describe(request, job),
+  summary: running?.id === job.id ? `Move to another line of job ${job.plannerRef}` : describe(request, job),
   input: {
     body: {
       id,
       jobId: job.id,
       source,
       type: request.type,
-      ...(request.type === 'on' && { leavesJobId: running?.id }),
+      ...(request.type === 'on' && { leavesJobId: running?.id, lineId: request.lineId }),
       ...(request.type === 'pause' && { reason: request.reason }),
       ...(request.type === 'off' && request.stoppedAt && { stoppedAt: toIso(request.stoppedAt) }),
     },
@@ -49,6 +51,6 @@ export function timeOfTap(action: ActionOf<'recordClockEvent'>): number {
 }
 
 export function waitingTap(action: ActionOf<'recordClockEvent'>, techId: string): WaitingTap {
-  const { id, jobId, type, reason } = action.input.body;
-  return { id, jobId, techId, type, reason, at: timeOfTap(action) };
+  const { id, jobId, lineId, type, reason } = action.input.body;
+  return { id, jobId, lineId, techId, type, reason, at: timeOfTap(action) };
 }

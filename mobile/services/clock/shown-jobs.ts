@@ -3,6 +3,7 @@ import type { Job } from '@workshop/core/api/jobs';
 import { toIso } from '@workshop/core/time/calendar';
 import { isOpen, withTap } from '@workshop/core/clock/overlay';
 import { byOwnClock } from '@workshop/core/clock/own-clock';
+import { withLineEdit } from '@workshop/core/jobs/write-up';
 import { expectedActions, tappedAt, type Action, type ActionOf } from '../outbox/action';
 import type { Outbox } from '../outbox/outbox';
 import type { Session } from '../account/session';
@@ -14,12 +15,23 @@ function completed(job: Job, action: ActionOf<'completeJob'>): Job {
   return { ...job, status: 'complete', carriedOver: false, completedAt: toIso(tappedAt(action)) };
 }
 
+function edited(job: Job, { input: { params, body = {} } }: ActionOf<'updateJobLine'>): Job {
+  if (job.id !== params.id) return job;
+  return {
+    ...job,
+    lines: job.lines.map((line) => (line.id === params.lineId ? withLineEdit(line, body) : line)),
+  };
+}
+
 const jobsOverlay = (techId: string): Overlay<'listJobs'> => ({
   recordClockEvent: (jobs, action) => withTap(jobs, waitingTap(action, techId)),
   completeJob: (jobs, action) => jobs.map((job) => completed(job, action)),
+  updateJobLine: (jobs, action) => jobs.map((job) => edited(job, action)),
+  joinJob: (jobs, { jobId, shownJob }) =>
+    !shownJob || jobs.some(({ id }) => id === jobId) ? jobs : [...jobs, shownJob],
 });
 
-export const jobOverlay: Overlay<'getJob'> = { completeJob: completed };
+export const jobOverlay: Overlay<'getJob'> = { completeJob: completed, updateJobLine: edited };
 
 /** The one of `shownJobs` that the technician is clocked on to. */
 export const runningIn = (jobs: Job[]) => jobs.find(({ runningSince }) => runningSince !== null);

@@ -1,5 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 import type { Input, Output, RoutesWhere } from '@workshop/core/api';
+import type { Job } from '@workshop/core/api/jobs';
 import type { AnyInput, Lane } from '@workshop/core/api/route';
 import { routes } from '../api/routes';
 
@@ -16,6 +17,8 @@ export interface Intent<Name extends QueuedRoute = QueuedRoute> {
   summary: string;
   /** A name that the overlay shows, which the server looks up for itself. */
   shown?: string;
+  /** A job that the overlay adds to today's list. */
+  shownJob?: Job;
   /** The client id of a record that this makes. */
   creates?: string;
   /** Ids of records or earlier actions. This waits while one of them is unsent, and is held if one was rejected, unless it `onlyFollows`. */
@@ -52,6 +55,7 @@ export const needsAction = (action: Action, needed: Action) =>
 const SETTERS: QueuedRoute[] = [
   'handOverVhc',
   'tickChecklistItem',
+  'updateJobLine',
   'updateVhcItem',
   'saveJobVehicle',
   'saveTyreSizes',

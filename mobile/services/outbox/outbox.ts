@@ -81,6 +81,12 @@ export class Outbox {
   async add<Name extends QueuedRoute>(intent: Intent<Name>): Promise<string> {
     const tap = this.taps.time(laneOf(intent));
     const action = { ...intent, ...tap, id: this.device.newId(), state: 'waiting' } as Action;
+    // The server takes nothing for a colleague's job, in any lane, until it has the join.
+    const joins = this.unsentIds(
+      intent.jobId,
+      ({ route, state }) => route === 'joinJob' && state === 'waiting',
+    );
+    if (joins.length > 0) action.needs = [...(intent.needs ?? []), ...joins];
     const saved = this.list.append(action);
     this.lastSave = saved.catch(() => undefined);
     await saved;
@@ -103,7 +109,7 @@ export class Outbox {
   }
 
   /** For the `needs` of an action that must follow a job's other work, such as Send or Complete. */
-  unsentIds(jobId: string, matching: (action: Action) => boolean): string[] {
+  unsentIds(jobId: Action['jobId'], matching: (action: Action) => boolean): string[] {
     return this.actions
       .filter((each) => each.jobId === jobId && each.state !== 'sent' && matching(each))
       .map(({ id }) => id);

@@ -11,8 +11,8 @@ import { openWatcher } from '../../testing/watching';
 
 const rowOf = ({ method, path }) => accessTable[`${method} ${path}`];
 
-/** A controller's screens poll for these, since the DMS changes them by merely calling. */
-const POLLED = ['getPlannerStatus', 'listImportFormats'];
+/** Screens poll for these: the DMS changes the first two by merely calling, and nobody hears of a colleague's jobs. */
+const POLLED = ['getPlannerStatus', 'listImportFormats', 'listColleagueJobs'];
 /** Asking for these would itself send the report or confirm it, ahead of the write. */
 const NEEDS_ITS_OWN_STATE = ['getAuthorityRecord'];
 /** These end the session or its user, or are no write. */

@@ -56,6 +56,8 @@ type ShownIn = ForEachQueuedRoute<{
   recordDayEvent: 'getDayRecords';
   acknowledgeInterruption: 'listInterruptions';
   completeJob: 'listJobs' | 'getJob';
+  updateJobLine: 'listJobs' | 'getJob';
+  joinJob: 'listJobs';
   tickChecklistItem: 'getChecklist';
   addChecklistItem: 'getChecklist';
   updateVhcItem: 'getVhc';

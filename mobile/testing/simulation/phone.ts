@@ -14,6 +14,7 @@ export async function createPhone(server: TestServer, network: Network, userId: 
   let stop = () => {};
 
   const phone = {
+    userId,
     clockError,
     hasSignal: true,
 

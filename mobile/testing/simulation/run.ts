@@ -11,7 +11,7 @@ import { createNetwork } from './network';
 import { createPhone } from './phone';
 import { createTechnician } from './technician';
 
-const STEPS = 36;
+const STEPS_PER_PHONE = 18;
 const CLOCK_ERRORS = [0, 0, 40 * SECOND, -7 * MINUTE, 3 * HOUR, -3 * HOUR, -400 * DAY];
 /** Longer than any timeout or backoff. */
 const LONGEST_TIMER = 31 * SECOND;
@@ -20,38 +20,38 @@ const isBusy = ({ session }) =>
   !session?.connection.state.getState().online ||
   [...withReadiness(session.outbox.actions)].some(([, readiness]) => readiness === 'ready');
 
-/** A new technician with two jobs, on a morning of their own. */
-async function setUp(server: TestServer, controller: TestDevice) {
+/** Two new technicians, on a morning of their own. The first has two jobs, and may share a line of one with the second. */
+async function setUp(server: TestServer, controller: TestDevice, shares: boolean) {
   server.clock.set((Math.floor(server.clock.now() / DAY) + 1) * DAY + 5 * HOUR);
   const { id: dealershipId, timeZone } = controller.dealership;
-  const userId = randomUUID();
-  const user = { id: userId, dealershipId, role: 'technician', displayName: 'Simulated', active: 1 };
-  await server.db.insertInto('users').values(user).execute();
+  const [userId, colleagueId] = [randomUUID(), randomUUID()];
+  const user = { dealershipId, role: 'technician', displayName: 'Simulated', active: 1 };
+  await server.db
+    .insertInto('users')
+    .values([userId, colleagueId].map((id) => ({ id, ...user })))
+    .execute();
 
-  const jobIds = [];
-  for (const registration of ['SIM1', 'SIM2']) {
-    const plan = {
-      allocatedTechId: userId,
-      plannedDate: dayAt(server.clock.now(), timeZone),
-      plannedMinutes: 60,
-    };
-    const body = {
-      ...plan,
-      plannerRef: randomUUID(),
-      registration,
-      description: 'Service',
-      jobType: 'service',
-    };
-    jobIds.push((await controller.call('addJob', { body })).id);
-  }
+  const lines = [
+    { description: 'Service', minutes: 60 },
+    { description: 'Recall', minutes: 30 },
+    { description: 'MOT', minutes: 45, techId: shares ? colleagueId : null },
+  ];
+  const plan = {
+    allocatedTechId: userId,
+    plannedDate: dayAt(server.clock.now(), timeZone),
+    jobType: 'service',
+  };
+  const addJob = (registration, lines) =>
+    controller.call('addJob', { body: { ...plan, plannerRef: randomUUID(), registration, lines } });
+  const jobs = [await addJob('SIM1', lines), await addJob('SIM2', lines.slice(0, 1))];
 
   const item = { dealershipId, partNumber: 'SIM-PART' };
   const read = async () =>
     (await controller.call('findStockItem', { query: { barcode: item.partNumber } })).onHand;
-  return { userId, jobIds, stock: { ...item, read, atStart: await read() } };
+  return { userId, colleagueId, jobs, stock: { ...item, read, atStart: await read() } };
 }
 
-/** One seeded day: two phones of one technician, on a network that does its worst. Needs fake timers. */
+/** One seeded day: two phones of one technician and perhaps a colleague's, on a network that does its worst. Needs fake timers. */
 export async function simulate(server: TestServer, controller: TestDevice, seed: number) {
   const random = seededRandom(seed);
   const jitter = vi.spyOn(Math, 'random').mockImplementation(seededRandom(-seed));
@@ -61,15 +61,23 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
     changesClock: random() < 0.25,
     movesJobs: random() < 0.35,
     clocksOff: random() < 0.35,
+    shares: random() < 0.6,
   };
-  const { userId, jobIds, stock } = await setUp(server, controller);
+  const { userId, colleagueId, jobs, stock } = await setUp(server, controller, plan.shares);
+  const jobIds = jobs.map(({ id }) => id);
   const network = createNetwork(server, random);
   const phones = [
     await createPhone(server, network, userId, pick(random, CLOCK_ERRORS)),
     await createPhone(server, network, userId, pick(random, CLOCK_ERRORS)),
   ];
-  const { diary, tap, answerAny } = createTechnician(random, server.clock.now, stock.partNumber);
-  const run = { server, controller, plan, userId, jobIds, stock, phones, diary };
+  if (plan.shares) phones.push(await createPhone(server, network, colleagueId, pick(random, CLOCK_ERRORS)));
+  const { diary, tap, join, answerAny } = createTechnician(random, server.clock.now, stock.partNumber);
+  const run = { server, controller, plan, jobIds, stock, phones, diary };
+
+  // The colleague joins the second job by phone, unless it may be unallocated just then, and so refuse them.
+  const yetToJoin = new Set(plan.movesJobs ? [] : phones.slice(2));
+  if (plan.shares && plan.movesJobs)
+    await controller.call('addHelper', { params: { id: jobIds[1], techId: colleagueId } });
 
   async function carry(packets: number, mishapRate: number) {
     await setImmediate();
@@ -103,12 +111,12 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
   const allocate = (id: string, allocatedTechId: string | null) =>
     controller.call('changeJob', { params: { id }, body: { allocatedTechId } });
   async function clockOff() {
-    const jobs = await Promise.all(jobIds.map((id) => controller.call('getJob', { params: { id } })));
-    const running = jobs.find(({ runningSince }) => runningSince);
-    if (!running) return;
-    const body = { id: randomUUID(), reason: 'Wanted elsewhere' };
-    await controller.call('clockOffTechnician', { params: { id: running.id }, body });
-    diary.clockOffs.push(body.id);
+    const now = await Promise.all(jobIds.map((id) => controller.call('getJob', { params: { id } })));
+    const job = now.find(({ runningSince }) => runningSince);
+    if (!job) return;
+    const body = { id: randomUUID(), techId: pick(random, job.running).techId, reason: 'Wanted elsewhere' };
+    await controller.call('clockOffTechnician', { params: { id: job.id }, body });
+    diary.clockOffs.push(body);
   }
   /** The live update reaches one phone, and the other hears whenever it next catches up. */
   async function interrupt(phone) {
@@ -129,13 +137,14 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
 
   try {
     await carry(Infinity, 0);
-    for (let step = 0; step < STEPS; step++) {
+    for (let step = 0; step < STEPS_PER_PHONE * phones.length; step++) {
       const phone = pick(random, phones);
       if (phone.isClosed) await phone.restart();
       else if (!phone.session && phone.hasSignal) await phone.signIn();
       else if ((plan.movesJobs || plan.clocksOff) && random() < 0.15) await interrupt(phone);
       else if (random() < 0.35) await pick(random, upsets)(phone);
-      else await tap(phone, plan.bothClock || phone === phones[0]);
+      else if (phone.session && yetToJoin.delete(phone)) await join(phone, jobs[1]);
+      else await tap(phone, plan.bothClock || phone !== phones[1]);
       await carry(random() * 10, plan.mishapRate);
       wait(pick(random, [5, 300, 2 * SECOND, 6 * SECOND]));
       await setImmediate();

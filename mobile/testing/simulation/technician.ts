@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { lineToResume } from '@workshop/core/clock/line-time';
 import { pick, type Random } from '../../../server/testing/random';
 import { clockIntent } from '../../services/clock/intents';
 import { acknowledge, interruptionsOverlay } from '../../services/clock/interruptions';
+import { editLine, joinJob } from '../../services/clock/job-intents';
 import { shownJobs } from '../../services/clock/shown-jobs';
 import { addFinding, editItem } from '../../features/vhc/intents';
 import { vhcOverlay } from '../../features/vhc/overlay';
@@ -29,12 +31,19 @@ export function createTechnician(random: Random, now: () => number, partNumber: 
 
   async function clock(phone: Phone, job, jobs) {
     const id = randomUUID();
+    const onLine = { type: 'on', lineId: pick(random, job.lines).id };
     const request = job.runningSince
-      ? pick(random, [{ type: 'pause', reason: 'break' }, { type: 'off' }])
-      : { type: 'on' };
-    const running = jobs.find((each) => each.runningSince && each !== job);
+      ? pick(random, [{ type: 'pause', reason: 'break' }, { type: 'off' }, onLine])
+      : pick(random, [{ type: 'on', lineId: lineToResume(job, phone.userId) }, onLine]);
+    const running = jobs.find((each) => each.runningSince);
     await add(phone, clockIntent(job, request, { id, source: 'tap', running }));
-    diary.clockings.push({ phone, id, jobId: job.id, type: request.type, at: now() });
+    diary.clockings.push({ phone, id, jobId: job.id, ...request, at: now() });
+  }
+
+  async function writeUp(phone: Phone, job) {
+    const [line, note] = [pick(random, job.lines), someText()];
+    await add(phone, editLine(job, line, { cause: note, done: random() < 0.5 }));
+    diary.edits.push({ phone, field: line.id, note });
   }
 
   /** Resolves to whether the phone was asking about a clock that someone else stopped. */
@@ -106,11 +115,13 @@ export function createTechnician(random: Random, now: () => number, partNumber: 
     findSomething,
     writeToParts,
     issuePart,
+    writeUp,
   ];
 
   return {
     diary,
     answerAny,
+    join: (phone: Phone, job) => add(phone, joinJob(job, phone.session.profile.user)),
     async tap(phone: Phone, mayClock: boolean) {
       if (mayClock && random() < 0.7 && (await answerAny(phone))) return;
       const jobs = phone.session ? shownJobs(phone.session) : [];

@@ -3,7 +3,7 @@ import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { forgetImportedJob } from '../imports/memory';
-import { linesOf, timeOnLines } from '../jobs/lines';
+import { linesOf, workedLines } from '../jobs/lines';
 import { numberTaken } from '../planning/write';
 import { saveVehicle } from '../vehicles/save';
 
@@ -33,10 +33,10 @@ export async function checkLines(work: Work, job: JobRow, { lines, linesVersion 
   if (linesVersion !== undefined && linesVersion !== job.linesVersion) {
     throw conflict('lines_changed', 'Someone else has changed the lines. Bring in their changes first.');
   }
-  const clocked = await timeOnLines(work, [job.id]);
+  const worked = await workedLines(work, job.id);
   for (const { id, code } of (await linesOf(work, [job.id])).get(job.id) ?? []) {
-    if (clocked.has(id) && !lines.some((line) => (line.id ? line.id === id : line.code === code)))
-      throw conflict('line_clocked', `Line ${code} has clocked time, so it cannot be removed.`);
+    if (worked.has(id) && !lines.some((line) => (line.id ? line.id === id : line.code === code)))
+      throw conflict('line_clocked', `Line ${code} has clocked time or a write-up, so it cannot be removed.`);
   }
 }
 

@@ -3,6 +3,7 @@ import { MINUTE } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';
 import { tap } from '../clock/testing/tap';
+import { addOrder, feedOf } from '../job-lines/testing/repair-order';
 import { quotedCheck } from '../reports/testing/sent-report';
 
 const change = (controller, { id }, body) => controller.call('changeJob', { params: { id }, body });
@@ -10,27 +11,6 @@ const read = (device, { id }) => device.call('getJob', { params: { id } });
 const refs = async (device) => (await device.call('listJobs')).map((job) => job.plannerRef);
 const setActive = (controller, { user }, active) =>
   controller.call('changeStaff', { params: { id: user.id }, body: { active } });
-
-const addOrder = (controller, tech, tech2) =>
-  controller.call('addJob', {
-    body: {
-      plannerRef: '8801',
-      registration: 'KP19 RTA',
-      plannedDate: '2027-02-03',
-      allocatedTechId: tech.user.id,
-      lines: [
-        { description: 'Major service', minutes: 108 },
-        { description: 'Recall', minutes: 30, payType: 'warranty' },
-        { description: 'MOT', minutes: 42, techId: tech2.user.id },
-      ],
-    },
-  });
-
-async function feedOf(server, controller) {
-  const { key } = await controller.call('addPlannerKey', { body: { name: 'DMS' } });
-  const headers = { authorization: `Bearer ${key}` };
-  return (await server.app.inject({ url: '/planner/feed', headers })).json().entries;
-}
 
 test('lines for two technicians put the job on both lists, and both clocks draw it down', async ({
   server,

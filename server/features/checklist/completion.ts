@@ -1,7 +1,9 @@
 import { toIso } from '@workshop/core/time/calendar';
 import { othersClockedOn, stillClockedOn } from '@workshop/core/clock/own-clock';
 import { completionBlock } from '@workshop/core/jobs/checklist';
+import { needsWriteUp, writeUpFirst } from '@workshop/core/jobs/write-up';
 import { lacksRequiredVhc } from '@workshop/core/vhc/required';
+import { sql } from 'kysely';
 import { toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
@@ -34,6 +36,18 @@ async function excuseVhc({ db, dealership }: UserWork, job: JobRow, reason?: str
   );
 }
 
+/** Who worked how long on which line, as a warranty claim must say. */
+async function labourOn({ db }: UserWork, job: JobRow) {
+  const rows = await db
+    .selectFrom('clockIntervals')
+    .select(['lineId', 'techId', sql<number>`sum("endedAt" - "startedAt")`.as('workedMs')])
+    .where('jobId', '=', job.id)
+    .groupBy(['lineId', 'techId'])
+    .orderBy(({ fn }) => fn.min('startedAt'))
+    .execute();
+  return rows.map(({ workedMs, ...row }) => ({ ...row, workedSeconds: workedMs / 1000 }));
+}
+
 /** Takes the row from `lockJob`. */
 export async function completeJob(work: UserWork, job: JobRow, whyNoVhc?: string): Promise<JobRow> {
   if (job.status === 'complete') return job;
@@ -42,11 +56,14 @@ export async function completeJob(work: UserWork, job: JobRow, whyNoVhc?: string
     throw conflict('job_moved', 'This job has been moved to someone else, who will complete it.');
   }
   const block = completionBlock(job, await loadChecklist(work, job.id));
+  const presented = await presentJob(work, job);
   if (block?.code === 'still_clocked_on') {
-    const others = othersClockedOn(await presentJob(work, job), user.id);
+    const others = othersClockedOn(presented, user.id);
     if (others.length > 0) throw conflict(block.code, stillClockedOn(others));
   }
   if (block) throw conflict(block.code, block.message);
+  const unwritten = presented.lines.find(needsWriteUp);
+  if (unwritten) throw conflict('write_up_needed', writeUpFirst(unwritten));
   const noVhcReason = await excuseVhc(work, job, whyNoVhc);
   await appendToFeed(work, job.id, 'completion', {
     status: 'complete',
@@ -56,6 +73,14 @@ export async function completeJob(work: UserWork, job: JobRow, whyNoVhc?: string
     allottedMinutes: job.plannedMinutes + job.approvedMinutes,
     mileage: job.mileage,
     noVhcReason,
+    lines: presented.lines.map(({ id, code, workedSeconds, writeUp }) => ({
+      id,
+      code,
+      workedSeconds,
+      writeUp,
+    })),
+    approvedLines: presented.approvedLines,
+    labour: await labourOn(work, job),
   });
   return setStatus(work, job, { status: 'complete', completedAt: tappedAt, noVhcReason });
 }

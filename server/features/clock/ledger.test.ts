@@ -20,6 +20,7 @@ const anyStep = fc.record({
     'off',
     'move',
     'share',
+    'help',
     'cancel',
     'redate',
     'correct',
@@ -47,6 +48,10 @@ async function take({ kind, who, job: index, ago, pick }, { server, techs, contr
     ];
     return controller.call('changeJob', { params, body: { lines: pick < 7 ? lines : lines.slice(0, 1) } });
   }
+  if (kind === 'help')
+    return controller.call(pick < 7 ? 'addHelper' : 'removeHelper', {
+      params: { ...params, techId: tech.user.id },
+    });
   if (kind === 'redate')
     return controller.call('changeJob', { params, body: { plannedDate: `2027-02-0${pick < 3 ? 4 : 3}` } });
   if (kind === 'cancel') return controller.call('changeJob', { params, body: { cancelled: pick < 3 } });
@@ -56,7 +61,13 @@ async function take({ kind, who, job: index, ago, pick }, { server, techs, contr
       body: { ...signed, stoppedAt: toIso(then), techId: pick % 2 ? tech.user.id : undefined },
     });
   if (kind !== 'correct') {
-    return tap(tech, job, kind, { deviceTime: toIso(then), clockOffset: 0, leavesJobId: jobs[pick]?.id });
+    const lineId = (await controller.call('getJob', { params })).lines[pick % 3]?.id;
+    return tap(tech, job, kind, {
+      lineId,
+      deviceTime: toIso(then),
+      clockOffset: 0,
+      leavesJobId: jobs[pick]?.id,
+    });
   }
   const { intervals } = await controller.call('getTimeline', { params });
   const was = intervals[pick % (intervals.length + 1)];

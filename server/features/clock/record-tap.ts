@@ -8,7 +8,7 @@ import { lockJob } from '../jobs/access';
 import { runningSinceOf } from '../jobs/technicians';
 import { holdOn, pauseNow } from './holds';
 import { addEvent, lockClock } from './ledger';
-import { lineToBook } from './line-to-book';
+import { lineToBook, noSuchLine } from './line-to-book';
 import { selectEvent } from './queries';
 import { presentEvent, type TechnicianClock } from './rows';
 
@@ -70,10 +70,14 @@ export async function recordTap(work: UserWork, tap: ClockEventInput, device: st
     stated !== undefined && 'stated',
     hold,
   ];
+  const asked = { techId: work.user.id, at, lineId: tap.lineId };
+  const lineId = tap.type === 'on' ? await lineToBook(work, job, asked) : null;
+  // A queued tap keeps its time even if its line has been removed since.
+  if (lineId && tap.lineId && lineId !== tap.lineId && !isTimed(tap)) throw noSuchLine(job);
   const added = await addEvent(work, { ...clock, lastTaps }, job, {
     id: tap.id,
     type: tap.type,
-    lineId: tap.type === 'on' ? await lineToBook(work, job, work.user.id) : null,
+    lineId,
     reason: tap.type === 'pause' ? (tap.reason ?? null) : null,
     leavesJobId: tap.leavesJobId ?? null,
     at: Math.min(stated ?? at, at),

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { pauseReason } from '@workshop/core/api/jobs';
 import { ranOvernight } from '@workshop/core/clock/countdown';
 import { closedMs, withFlags, type Interval, type Stop } from '@workshop/core/clock/intervals';
+import { withCurrentLine } from '@workshop/core/clock/line-time';
 import { isOpen, withPause } from '@workshop/core/clock/overlay';
 import { fromJson, toFlag, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
@@ -28,6 +29,7 @@ function clockState(job: JobRow, techId: string, latest: Interval | undefined): 
     status: running.length > 0 ? 'in_progress' : 'paused',
     running: toJson(running.sort((a, b) => a.since - b.since)),
     pauses: toJson(pauses),
+    currentLines: toJson(withCurrentLine(fromJson(job.currentLines), techId, latest?.lineId)),
     ...(stop !== undefined && {
       pauseReason: reasonIn(stop),
       clockedOff: toFlag(stop === 'off' || stop === 'controller'),
@@ -71,7 +73,10 @@ export async function storeIntervals(
     const row = { ...interval, flags, corrected: toFlag(interval.corrected) };
     // Usually only the end moves, and leaving the indexed columns alone saves rewriting their pages.
     const sameStart =
-      stored?.startedAt === row.startedAt && stored.jobId === row.jobId && stored.sequence === row.sequence;
+      stored?.startedAt === row.startedAt &&
+      stored.jobId === row.jobId &&
+      stored.lineId === row.lineId &&
+      stored.sequence === row.sequence;
     if (stored)
       await updateInterval(db, sameStart ? { id: row.id, endedAt: row.endedAt, stop: row.stop, flags } : row);
     else await insertInterval(db, { techId, dealershipId: dealership.id, ...row });

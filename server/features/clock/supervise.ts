@@ -8,7 +8,7 @@ import type { JobRow } from '../../platform/tables/jobs';
 import { findJob, lockJob } from '../jobs/access';
 import { runningSinceOf } from '../jobs/technicians';
 import { addCorrection, addEvent, lockClock } from './ledger';
-import { lineToBook } from './line-to-book';
+import { lineToBook, noSuchLine } from './line-to-book';
 import { selectEvent } from './queries';
 import { firstAnswer, idUsed } from './record-tap';
 import { lastIntervalBefore } from './replay';
@@ -132,10 +132,17 @@ export async function correctInterval(work: UserWork, { params, body }: Request<
 
   if (await firstAnswer(work, id, techId)) throw idUsed();
   const was = intervalId === undefined ? undefined : await intervalToReplace(work, job, techId, intervalId);
+  const span = await fitBetweenOthers(work, techId, spanAsked(work, body, was), intervalId);
+  const lineId = await lineToBook(work, job, {
+    techId,
+    at: span.startedAt,
+    lineId: body.lineId ?? was?.lineId,
+  });
+  if (body.lineId && lineId !== body.lineId) throw noSuchLine(job);
   return addCorrection(work, clock, job, {
     id,
-    ...(await fitBetweenOthers(work, techId, spanAsked(work, body, was), intervalId)),
-    lineId: was?.lineId ?? (await lineToBook(work, job, techId)),
+    ...span,
+    lineId,
     wasStartedAt: was?.startedAt ?? null,
     wasEndedAt: was?.endedAt ?? null,
     stop: was?.stop ?? 'off',

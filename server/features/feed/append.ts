@@ -6,7 +6,7 @@ import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';
 
 type FeedKind =
-  'clocking' | 'approved_work' | 'issued_part' | 'returned_part' | 'completion' | 'cancellation';
+  'clocking' | 'approved_work' | 'issued_part' | 'returned_part' | 'completion' | 'cancellation' | 'write_up';
 
 let written = 0;
 

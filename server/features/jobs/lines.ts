@@ -1,4 +1,5 @@
-import type { JobLine } from '@workshop/core/api/jobs';
+import type { Job } from '@workshop/core/api/jobs';
+import { writeUpOf } from '@workshop/core/jobs/write-up';
 import { sum } from '@workshop/core/quote/money';
 import { SECOND } from '@workshop/core/time/calendar';
 import { sql } from 'kysely';
@@ -19,7 +20,7 @@ export async function linesOf({ db }: Work, jobIds: string[]): Promise<Map<strin
 }
 
 /** The closed time on each line of these jobs that has ever been clocked on to. */
-export async function timeOnLines({ db }: Work, jobIds: string[]): Promise<Map<string | null, number>> {
+async function timeOnLines({ db }: Work, jobIds: string[]): Promise<Map<string | null, number>> {
   if (jobIds.length === 0) return new Map();
   const rows = await db
     .selectFrom('clockIntervals')
@@ -30,9 +31,22 @@ export async function timeOnLines({ db }: Work, jobIds: string[]): Promise<Map<s
   return new Map(rows.map(({ lineId, workedMs }) => [lineId, Number(workedMs)]));
 }
 
-export async function presentLines(work: Work, jobs: JobRow[]): Promise<Map<string, JobLine[]>> {
+/** The lines of a job that have clocked time or a write-up, and so cannot be removed. */
+export async function workedLines(work: Work, jobId: string): Promise<Set<string | null>> {
+  const clocked = await timeOnLines(work, [jobId]);
+  const progress = await work.db.selectFrom('lineProgress').selectAll().where('jobId', '=', jobId).execute();
+  return new Set([...clocked.keys(), ...progress.filter(writeUpOf).map(({ lineId }) => lineId)]);
+}
+
+type PresentedLines = Pick<Job, 'lines' | 'approvedLines'>;
+
+export async function presentLines(
+  work: Work,
+  jobs: Pick<JobRow, 'id' | 'workedMs'>[],
+): Promise<Map<string, PresentedLines>> {
+  const { db } = work;
   const jobIds = jobs.map(({ id }) => id);
-  const named = await work.db
+  const named = await db
     .selectFrom('jobLines')
     .innerJoin('jobs', 'jobs.id', 'jobId')
     .leftJoin('users', (join) => join.on('users.id', '=', sql`coalesce("techId", "allocatedTechId")`))
@@ -41,22 +55,39 @@ export async function presentLines(work: Work, jobs: JobRow[]): Promise<Map<stri
     .where('jobId', 'in', jobIds)
     .orderBy('jobLines.position')
     .execute();
-  const stored = byJob(jobIds, named);
-  const divided = jobs.filter(({ id, workedMs }) => workedMs > 0 && stored.get(id)?.[1]);
+  const progressRows = await db.selectFrom('lineProgress').selectAll().where('jobId', 'in', jobIds).execute();
+  const progress = new Map(progressRows.map((row) => [row.lineId, row]));
+  // Each piece of approved work is a checklist item, whose row outlives its cancellation.
+  const tasks = await db
+    .selectFrom('checklistItems')
+    .select(['jobId', 'key as id', 'label as description', 'removed'])
+    .where('jobId', 'in', jobIds)
+    .where('origin', '=', 'approved')
+    .orderBy('position')
+    .execute();
+  const [planned, approved] = [byJob(jobIds, named), byJob(jobIds, tasks)];
+  const afterFirst = (id: string) => [...(planned.get(id) ?? []), ...(approved.get(id) ?? [])].slice(1);
+  const divided = jobs.filter(({ id, workedMs }) => workedMs > 0 && afterFirst(id).length > 0);
   const times = await timeOnLines(
     work,
     divided.map(({ id }) => id),
   );
+  const timeOn = ({ id }: { id: string }) => times.get(id) ?? 0;
   return new Map(
     jobs.map((job) => {
-      const lines = stored.get(job.id) ?? [];
       // The first line has whatever the others do not, so a one-line job's intervals need not be read.
-      const onFirst = job.workedMs - sum(lines.slice(1).map(({ id }) => times.get(id) ?? 0));
-      const presented = lines.map(({ id, code, description, minutes, payType, doneBy, techName }, index) => {
-        const workedSeconds = (index === 0 ? onFirst : (times.get(id) ?? 0)) / SECOND;
-        return { id, code, description, minutes, payType, techId: doneBy, techName, workedSeconds };
+      const onFirst = job.workedMs - sum(afterFirst(job.id).map(timeOn));
+      const lines = (planned.get(job.id) ?? []).map((line, index) => {
+        const { id, code, description, minutes, payType, doneBy: techId, techName } = line;
+        const workedSeconds = (index === 0 ? onFirst : timeOn(line)) / SECOND;
+        const said = progress.get(id);
+        const [done, writeUp] = [said?.done === 1, writeUpOf(said ?? {})];
+        return { id, code, description, minutes, payType, techId, techName, workedSeconds, done, writeUp };
       });
-      return [job.id, presented];
+      const approvedLines = (approved.get(job.id) ?? [])
+        .filter((task) => !task.removed || timeOn(task) > 0)
+        .map(({ id, description }) => ({ id, description, workedSeconds: timeOn({ id }) / SECOND }));
+      return [job.id, { lines, approvedLines }];
     }),
   );
 }

@@ -10,6 +10,13 @@ import { workedOnBy } from './technicians';
 const isStarted = (job: JobRow) => job.status === 'in_progress' || job.status === 'paused';
 const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 
+async function helperNames({ db }: Work, rows: JobRow[]): Promise<Map<string, string>> {
+  const ids = rows.flatMap((row) => fromJson(row.helpers));
+  if (ids.length === 0) return new Map();
+  const users = await db.selectFrom('users').select(['id', 'displayName']).where('id', 'in', ids).execute();
+  return new Map(users.map(({ id, displayName }) => [id, displayName]));
+}
+
 export async function presentJobs(work: Work, rows: JobRow[]): Promise<Job[]> {
   const { db, dealership, now } = work;
   if (rows.length === 0) return [];
@@ -18,6 +25,7 @@ export async function presentJobs(work: Work, rows: JobRow[]): Promise<Job[]> {
   const found = await db.selectFrom('vehicles').selectAll().where('id', 'in', vehicleIds).execute();
   const vehicles = new Map(found.map((vehicle) => [vehicle.id, vehicle]));
   const lines = await presentLines(work, rows);
+  const names = await helperNames(work, rows);
   return rows.flatMap((row) => {
     const vehicle = vehicles.get(row.vehicleId);
     if (!vehicle) return [];
@@ -25,7 +33,10 @@ export async function presentJobs(work: Work, rows: JobRow[]): Promise<Job[]> {
     // Spreading a row this wide is a third of the cost of a day's list.
     return Object.assign({}, row, dueAndWaitingOn(today, row), {
       vehicle,
-      lines: lines.get(row.id) ?? [],
+      lines: lines.get(row.id)?.lines ?? [],
+      approvedLines: lines.get(row.id)?.approvedLines ?? [],
+      currentLines: fromJson(row.currentLines),
+      helpers: fromJson(row.helpers).map((id) => ({ id, name: names.get(id) ?? '' })),
       carriedOver: row.plannedDate < today && isStarted(row),
       allottedMinutes: row.plannedMinutes + row.approvedMinutes,
       pauses: fromJson(row.pauses),

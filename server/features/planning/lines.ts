@@ -6,7 +6,7 @@ import { toJson } from '../../platform/database/columns';
 import { conflict } from '../../platform/refusals';
 import type { JobRow, LineRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
-import { timeOnLines } from '../jobs/lines';
+import { workedLines } from '../jobs/lines';
 
 /** What is left out stays as it is, or takes its default on a new line. */
 export type LineFields = Pick<LineRow, 'description' | 'minutes'> &
@@ -38,7 +38,7 @@ function linesWanted(job: Job, stored: LineRow[], { lines, description, plannedM
   ];
 }
 
-/** The lines that a job has after a change. A line is known by its id, else by its code, and one with clocked time is kept. */
+/** The lines that a job has after a change. A line is known by its id, else by its code, and one that was worked on is kept. */
 export async function planLines(work: Work, job: Job, stored: LineRow[], fields: WorkFields) {
   const wanted: LineFields[] | undefined = linesWanted(job, stored, fields);
   if (!wanted) return stored;
@@ -47,7 +47,7 @@ export async function planLines(work: Work, job: Job, stored: LineRow[], fields:
     (line) => stored.find(({ id }) => id === line.id) ?? unnamed.find(({ code }) => code === line.code),
   );
   const missing = stored.filter((line) => !matches.includes(line));
-  const clocked = await timeOnLines(work, missing.length > 0 ? [job.id] : []);
+  const worked = missing.length > 0 ? await workedLines(work, job.id) : undefined;
 
   const lines = wanted.map(({ description, minutes, ...line }, index): Omit<LineRow, 'position'> => {
     const match = matches[index];
@@ -63,7 +63,7 @@ export async function planLines(work: Work, job: Job, stored: LineRow[], fields:
       techId: techId === job.allocatedTechId ? null : techId,
     };
   });
-  for (const line of missing) if (clocked.has(line.id)) lines.splice(line.position, 0, line);
+  for (const line of missing) if (worked?.has(line.id)) lines.splice(line.position, 0, line);
   for (const [index, line] of lines.entries()) {
     const isTaken = lines.slice(0, index).some(({ code }) => code === line.code);
     if (!line.code || isTaken) line.code = freeLineCode([...lines, ...stored].map(({ code }) => code));
@@ -72,12 +72,16 @@ export async function planLines(work: Work, job: Job, stored: LineRow[], fields:
 }
 
 /** What a job's own row repeats of its lines, so that lists and the clock need not read them. */
-export function summariseLines({ allocatedTechId }: Pick<JobRow, 'allocatedTechId'>, lines: LineRow[]) {
+export function summariseLines(
+  { allocatedTechId }: Pick<JobRow, 'allocatedTechId'>,
+  lines: LineRow[],
+  helpers: string[] = [],
+) {
   const others = lines.flatMap(({ techId }) => (techId && techId !== allocatedTechId ? techId : []));
   return {
     description: lines.map(({ description }) => description).join(', '),
     plannedMinutes: sum(lines.map(({ minutes }) => minutes)),
-    sharedWith: toJson([...new Set(others)]),
+    sharedWith: toJson([...new Set([...others, ...helpers])]),
   };
 }
 

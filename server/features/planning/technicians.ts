@@ -15,8 +15,8 @@ export async function unavailableAmong({ db, dealership }: Work, ids: string[]):
   return ids.filter((id) => !available.some((user) => user.id === id));
 }
 
-export async function recordAllocations({ db }: Work, job: JobRow) {
-  const allocations = techniciansOn(job).map((techId) => ({ jobId: job.id, techId }));
+export async function recordAllocations({ db }: Work, job: JobRow, techIds = techniciansOn(job)) {
+  const allocations = techIds.map((techId) => ({ jobId: job.id, techId }));
   if (allocations.length === 0) return;
   await db
     .insertInto('allocations')

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@workshop/core/api/answer';
 import { type Day, dayAt, toIso } from '@workshop/core/time/calendar';
-import { toFlag } from '../../platform/database/columns';
+import { fromJson, toFlag, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
@@ -29,6 +29,7 @@ type Optional =
   | 'mileage';
 export type JobFields = Pick<JobRow, Essential> & Partial<Pick<JobRow, Optional>> & WorkFields;
 export type JobChanges = Partial<JobFields> & {
+  helpers?: string[];
   cancelled?: boolean;
   /** The planner knows of its own cancellations, so they stay out of the feed. */
   fromPlanner?: boolean;
@@ -95,10 +96,18 @@ async function replan(work: Work, job: JobRow, changes: JobChanges, leaving: str
     techId: unlessLeaving(line.techId),
   }));
   const relined = await storeLines(work, job.id, stored, lines);
+  const helpers = (changes.helpers ?? fromJson(job.helpers)).filter(
+    (techId) => unlessLeaving(techId) && techId !== allocatedTechId,
+  );
   // Imported history has no lines, and keeps its own description.
   const summary =
-    lines.length > 0 ? summariseLines({ allocatedTechId }, lines) : { sharedWith: job.sharedWith };
-  return { allocatedTechId, linesVersion: job.linesVersion + Number(relined), ...summary };
+    lines.length > 0 ? summariseLines({ allocatedTechId }, lines, helpers) : { sharedWith: job.sharedWith };
+  return {
+    allocatedTechId,
+    helpers: toJson(helpers),
+    linesVersion: job.linesVersion + Number(relined),
+    ...summary,
+  };
 }
 
 /** Moving an unbegun booking from one later day to another takes it from nobody. */

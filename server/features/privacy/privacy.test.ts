@@ -68,6 +68,10 @@ async function journey(server, words) {
     params: { ...params, key },
     body: { done: true, note: words, ...queued() },
   });
+  await tech.call('updateJobLine', {
+    params: { ...params, lineId: (await tech.call('getJob', { params })).lines[0].id },
+    body: { complaint: words, cause: words, correction: words, ...queued() },
+  });
   for (const author of [tech, parts]) {
     await author.call('addPartsNote', {
       body: { id: randomUUID(), jobId: job.id, text: `Tell ${words}`, ...queued() },

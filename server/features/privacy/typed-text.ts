@@ -16,6 +16,7 @@ interface Place<Table extends keyof Tables> {
 const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   jobs: { by: 'id', text: ['description', 'noVhcReason'] },
   jobLines: { by: 'jobId', text: ['description'] },
+  lineProgress: { by: 'jobId', text: ['complaint', 'cause', 'correction'] },
   vhcItems: { by: 'jobId', text: ['label', 'note', 'keptNote'] },
   quoteLines: { by: 'jobId', text: ['name', 'discountReason'] },
   priceRequests: { by: 'jobId', text: ['note', 'part', 'reason'] },

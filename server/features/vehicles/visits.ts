@@ -5,6 +5,7 @@ import type { Severity } from '@workshop/core/vhc/findings';
 import type { Caller } from '../../platform/http/caller';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
+import { presentLines } from '../jobs/lines';
 import { mediaPresenter } from '../media/links';
 import { datedJobsOf, type DatedJob } from './dated-jobs';
 import { isSameVisit, wasWorkedOn } from './same-visit';
@@ -76,6 +77,7 @@ export async function visitsOf(
     .orderBy('name')
     .execute();
   const present = await mediaPresenter(work, caller);
+  const lines = await presentLines(work, visits.flat());
 
   return visits.map((records) => {
     const [job] = records;
@@ -87,6 +89,7 @@ export async function visitsOf(
       mileage: job.mileage,
       description: job.description,
       finished: job.status === 'complete',
+      lines: lines.get(job.id)?.lines ?? [],
       approvedWork: approved.filter(ofJob).map(({ name }) => name),
       findings: findings.filter(ofJob),
       importedFindings: records.find((record) => record.findings)?.findings ?? '',

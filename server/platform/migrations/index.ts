@@ -29,6 +29,7 @@ import { cancellationDays } from './025-cancellation-days';
 import { priceRequests } from './022-price-requests';
 import { longHistory } from './031-long-history';
 import { tyres } from './021-tyres';
+import { lineProgress } from './029-line-progress';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -62,6 +63,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   longHistory,
   workingDays,
   tyres,
+  lineProgress,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -1,5 +1,6 @@
-import type { Job, PauseReason, Vehicle } from '@workshop/core/api/jobs';
+import type { Job, PauseReason, Vehicle, WriteUp } from '@workshop/core/api/jobs';
 import type { PayType } from '@workshop/core/jobs/lines';
+import type { FieldTaps } from '@workshop/core/time/taps';
 import type { Generated, Selectable } from 'kysely';
 import type { Flag, Json } from '../database/columns';
 
@@ -28,6 +29,8 @@ export interface JobTables {
     allocatedTechId: string | null;
     /** The other technicians who have the job on their list. */
     sharedWith: Generated<Json<string[]>>;
+    /** Those of `sharedWith` who joined or were added, and so need no line. */
+    helpers: Generated<Json<string[]>>;
     plannedDate: string;
     /** It was moved to a later day, and must wait for it. A job that was booked ahead can be started early. */
     postponed: Generated<Flag>;
@@ -46,6 +49,7 @@ export interface JobTables {
     workedMs: Generated<number>;
     /** The clocks that are running on it, earliest first. */
     running: Generated<Json<{ techId: string; since: number }[]>>;
+    currentLines: Generated<Json<Job['currentLines']>>;
     completedAt: number | null;
     /** Why it was completed without the health check that its type needs. */
     noVhcReason: string | null;
@@ -67,6 +71,8 @@ export interface JobTables {
     /** Null for the job's own technician. */
     techId: string | null;
   };
+  /** What the workshop says of a line, apart from the plan, which an import may rewrite. */
+  lineProgress: WriteUp & { lineId: string; jobId: string; done: Flag; taps: Json<FieldTaps> };
   /** Everyone who was ever allocated the job, since their late work on it is still taken. */
   allocations: { jobId: string; techId: string };
   feedEntries: {

@@ -71,6 +71,23 @@ export function recordsOf({ server, mark, userIds, headersOf, as }: TestDealersh
       ),
     registration: () => after('job', () => get('plate')),
     vehicle: async () => (await controller('getJob', { params: await onJob() })).vehicleId,
+    jobLine: async () => (await controller('getJob', { params: await onJob() })).lines[0]?.id ?? '',
+    secondTech: () =>
+      idOf(
+        controller('addStaff', {
+          body: {
+            displayName: mark,
+            email: `${unique()}@staff.example`,
+            role: 'technician',
+            password: PASSWORD,
+          },
+        }),
+      ),
+    async colleagueJob() {
+      const plan = { plannerRef: unique(), registration: unique(), description: mark, plannedDate: TODAY };
+      return idOf(controller('addJob', { body: { ...plan, allocatedTechId: await get('secondTech') } }));
+    },
+    joinedJob: async () => idOf(tech('joinJob', { params: { id: await get('colleagueJob') } })),
     async runningJob() {
       const jobId = await get('job');
       await tech('recordClockEvent', {

@@ -1,6 +1,6 @@
 import type { JobRow, LineRow } from '../../../platform/tables/jobs';
 import type { Work } from '../../../platform/work';
-import { timeOnLines } from '../../jobs/lines';
+import { workedLines } from '../../jobs/lines';
 import { Problem, type Note } from '../kind';
 import { planImportedLines, type GivenLine, type LinePlan } from './lines';
 import type { JobMemory } from './memory';
@@ -75,7 +75,8 @@ export async function planWork(
     ? followAssignment(given.technician, memory.technician, current)
     : { techId: current, memory: memory.technician };
   const isBegun = job && (job.status !== 'allocated' || job.workedMs > 0);
-  const clocked = await timeOnLines(work, isBegun && given.lines ? [job.id] : []);
+  const mayKeepLines = job && given.lines && (isBegun || stored.length > 1);
+  const clocked = mayKeepLines ? await workedLines(work, job.id) : new Set<string>();
   const lines = given.lines && planImportedLines(given.lines, { remembered: memory.lines, stored, clocked });
   return lines instanceof Problem ? lines : { allocatedTechId: techId, technician, lines };
 }
@@ -101,7 +102,7 @@ export function noteWork(given: GivenWork, plan: WorkPlan, { statement, note }: 
     const { code } = plan.lines?.lines.find((line) => line.id === id) ?? {};
     note(
       'plannerRef',
-      `Line ${code} of this job is no longer listed, but it has clocked time, so it was kept.`,
+      `Line ${code} of this job is no longer listed, but it has clocked time or a write-up, so it was kept.`,
     );
   }
 }
