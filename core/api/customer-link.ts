@@ -1,39 +1,57 @@
 import { z } from 'zod';
 import { id, instant, amount, requiredText } from './fields';
-import { decisionList, offer, offeredFinding } from './offer-records';
+import { decisionList, findingChange, lineIds, namedFinding, offer, offeredFinding } from './offer-records';
 import { customerDecision } from './vhc-records';
 
-export const decisionsBody = z.object({ decisions: decisionList });
+const revision = z.number().int().describe('Of the report that was shown. A stale one gets 409');
+
+export const decisionsBody = z.object({ decisions: decisionList, revision: revision.optional() });
+export type Choices = z.infer<typeof decisionsBody>;
 
 export const confirmBody = z.object({
   name: requiredText(100, 'Type your full name to confirm'),
   /** All that the page displays. Without them, the saved choices are confirmed. */
   decisions: decisionList.optional(),
   total: amount.optional(),
+  /** Needed once the link has shown a second version. */
+  revision: revision.optional(),
 });
 export type Confirmation = z.infer<typeof confirmBody>;
 
+export const openedBody = decisionsBody.pick({ revision: true });
+
 export const bookingBody = z.object({ itemId: id });
 
-/** What a link's holder may know. */
+const item = offeredFinding.extend({
+  photoUrls: z.array(z.string()),
+  priceTotal: amount,
+  decision: customerDecision,
+  lineIds,
+  bookingRequested: z.boolean(),
+});
+
+/** What a link's holder may know. Every link of a visit gives the same. */
 export const customerReport = offer.omit({ findings: true }).extend({
   state: z.enum(['sent', 'confirmed']),
+  revision: z.number(),
   dealership: z.object({ name: z.string(), phone: z.string(), currency: z.string() }),
   vehicle: z.object({ registration: z.string(), make: z.string(), model: z.string() }),
   customerFirstName: z.string(),
   visitEnded: z.boolean(),
   videoUrl: z.string().nullable(),
-  items: z.array(
-    offeredFinding.extend({
-      photoUrls: z.array(z.string()),
-      priceTotal: amount,
-      decision: customerDecision,
-      bookingRequested: z.boolean(),
-    }),
-  ),
-  /** Of the approved items. */
+  /** What there is to decide. Once there is nothing, all the visit's findings, oldest report first. */
+  items: z.array(item),
+  /** While there is something to decide, what earlier reports have settled. */
+  earlierItems: z.array(item),
+  /** Findings that cannot be approved until the workshop sends its change. They are not among `items`. */
+  updating: z.array(namedFinding),
+  /** Since the last version that was opened. */
+  changes: z.array(findingChange),
+  /** Of the approved `items`. */
   total: amount,
   vat: amount,
+  /** All that has been confirmed on this visit, as amended. */
+  agreedTotal: amount,
   expiresAt: instant.nullable(),
   callRequested: z.boolean(),
   confirmedName: z.string().nullable(),

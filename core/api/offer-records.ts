@@ -86,3 +86,12 @@ export type Decisions = Record<string, Decision>;
 
 export const decisionList = z.array(decision.extend({ itemId: id })).max(500);
 export type DecisionList = z.infer<typeof decisionList>;
+
+export const namedFinding = offeredFinding.pick({ itemId: true, label: true });
+export type NamedFinding = z.infer<typeof namedFinding>;
+
+/** How a finding differs from the version before. A choice survives only `reworded`: its note, reading or photos. */
+export const findingChange = namedFinding.extend({
+  change: z.enum(['added', 'requoted', 'reworded', 'removed']),
+});
+export type FindingChange = z.infer<typeof findingChange>;

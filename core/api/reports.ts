@@ -60,6 +60,7 @@ const waitingReport = jobHeading.extend({
     handedOver: true,
     openedAt: true,
     callRequestedAt: true,
+    updating: true,
   }).shape,
 });
 export type WaitingReport = z.infer<typeof waitingReport>;
@@ -67,6 +68,7 @@ export type WaitingReport = z.infer<typeof waitingReport>;
 const answer = jobHeading.extend({
   plannerRef: z.string(),
   confirmedAt: instant,
+  amended: z.boolean().default(false),
   approvedCount: z.number(),
   /** The names of the lines to do today. */
   taken: z.array(z.string()).default([]),
@@ -75,6 +77,8 @@ const answer = jobHeading.extend({
   approved: amount,
   /** What all the job's reports have approved. Null only in a phone's older snapshot. */
   jobApproved: amount.nullable().default(null),
+  /** What they have approved for another visit. */
+  jobLater: amount.default('0.00'),
   /** Added to the job, beyond the earlier work that it includes. */
   minutes: z.number(),
   pausedForAuthority: z.boolean(),
@@ -86,7 +90,7 @@ const overview = z.object({
   totals: z.object({ quoted: amount, approved: amount, waiting: amount }),
   /** Longest wait first. */
   waiting: z.array(waitingReport),
-  /** Confirmed today or yesterday, newest first. */
+  /** On open jobs, or confirmed or amended today or yesterday. Newest first. */
   answers: z.array(answer),
 });
 export type ReportOverview = z.infer<typeof overview>;
@@ -96,7 +100,7 @@ export const reportRoutes = {
     method: 'POST',
     path: '/vhc-reports/:id/send',
     summary:
-      'Freeze the offer and make its link. An offer that is already out keeps its link, unless `resend`',
+      "Freeze a version of the offer behind the report's link. `resend` ends the visit's links and makes a new one",
     access: workshop,
     body: z.object({
       revision: z.number().int().optional(),
@@ -116,7 +120,7 @@ export const reportRoutes = {
   correctContact: route({
     method: 'PUT',
     path: '/vhc-reports/:id/contact',
-    summary: "Correct the customer's contact. An open link is withdrawn, and a new one goes out",
+    summary: "Correct the customer's contact. The visit's links end, and a new one goes out",
     access: workshop,
     body: contactForm,
     response: vhcReport,

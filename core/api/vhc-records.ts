@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, id, instant, amount } from './fields';
-import { offeredFinding, offeredLine } from './offer-records';
+import { namedFinding, offeredFinding, offeredLine } from './offer-records';
 import { priceRequest } from './price-requests';
 
 export const vhcStatus = z.enum(['unset', 'ok', 'recommended', 'urgent', 'not_checked']);
@@ -111,6 +111,14 @@ export const vhcReport = z.object({
   link: z.string().nullable(),
   /** Identifies the offer that was frozen. */
   revision: z.number().nullable(),
+  /** Counts the versions that have been frozen. */
+  version: z.number().default(0),
+  /** The link has a newer version than any that the customer has opened. */
+  updateUnseen: z.boolean().default(false),
+  /** Changed since they were sent. The page says that they are being updated, and they cannot be approved. */
+  updating: z.array(namedFinding).default([]),
+  /** How many of the photos and video that were sent have since been taken off the page. */
+  filesRemoved: z.number().default(0),
   sentAt: instant.nullable(),
   expiresAt: instant.nullable(),
   /** Send was tapped, and the report goes as soon as its video is ready. */
@@ -149,5 +157,7 @@ export const vhc = z.object({
   items: z.array(vhcItem),
   /** The vehicle's, once someone has entered them. */
   tyreSizes: tyreSizes.nullable().default(null),
+  /** The job's video, unless it failed. */
+  video: z.object({ id, ready: z.boolean() }).nullable().default(null),
 });
 export type Vhc = z.infer<typeof vhc>;

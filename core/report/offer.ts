@@ -158,10 +158,11 @@ export function workName(
     .join(' + ');
 }
 
-/** The first line that the customer reads. */
-export function headline({ findings, notChecked }: Offer, firstName: string): string {
+/** The first line that the customer reads. A `partial` offer, such as a further report, is not all that was found. */
+export function headline({ findings, notChecked }: Offer, firstName: string, partial = false): string {
   const decisions = findings.filter(isPriced).length;
   let sentence = notChecked.length ? 'everything we could check is OK' : 'everything we checked is OK';
+  if (partial) sentence = 'we have an update on your vehicle';
   if (findings.length) sentence = `we have advice on ${counted(findings.length, 'thing')}`;
   if (decisions) sentence = `${counted(decisions, 'thing needs', 'things need')} your decision`;
   return firstName ? `${firstName}, ${sentence}` : sentence.charAt(0).toUpperCase() + sentence.slice(1);

@@ -1,4 +1,5 @@
 import type { Job } from '../api/jobs';
+import type { Offer } from '../api/offer-records';
 import type { Vhc, VhcReport } from '../api/vhc-records';
 import { DAY, HOUR, MINUTE } from '../time/calendar';
 import { isOpen } from '../clock/overlay';
@@ -14,41 +15,55 @@ export const isClosed = (job: Pick<Job, 'status'>): boolean => !isOpen(job);
 export const isOut = (report: Pick<VhcReport, 'state' | 'linkToken'>): boolean =>
   report.linkToken !== null && report.state !== 'confirmed' && report.state !== 'expired';
 
+/** All of a health check that can reach the customer. */
+export type Sendable = Pick<Vhc, 'report' | 'reports' | 'items' | 'video'>;
+
+/** The job's video, unless a confirmed report has already shown it. */
+export const newVideo = ({ reports, video }: Sendable): Vhc['video'] =>
+  reports.some(({ state, videoId }) => state === 'confirmed' && videoId === video?.id) ? null : video;
+
+/** The video that would go with the report now. Until a newer one is ready, the one that is out stays. */
+export function videoToSend(vhc: Sendable): string | null {
+  const video = newVideo(vhc);
+  if (video?.ready) return video.id;
+  return video && vhc.report.state !== 'confirmed' ? vhc.report.videoId : null;
+}
+
+/** A further report needs a finding or a video, unless it is out and has some to take back. */
+export const hasNothingNew = (vhc: Sendable, offer: Offer): boolean =>
+  vhc.reports.some(({ state }) => state === 'confirmed') &&
+  offer.findings.length === 0 &&
+  !newVideo(vhc) &&
+  !isOut(vhc.report);
+
+/** Whether the report was frozen with just this offer and this video. */
+export const isFrozenAs = (report: VhcReport, offer: Offer, videoId: string | null): boolean =>
+  report.videoId === videoId && report.revision === revisionOf(offer);
+
 /** Whether sending now would tell the customer anything that they have not been sent. */
-export function hasUnsentChanges({
-  report,
-  reports,
-  items,
-}: Pick<Vhc, 'report' | 'reports' | 'items'>): boolean {
-  const offer = buildOffer(items, reports);
-  if (reports.some(({ state }) => state === 'confirmed') && offer.findings.length === 0) return false;
-  return !isOut(report) || report.revision !== revisionOf(offer);
+export function hasUnsentChanges(vhc: Sendable): boolean {
+  const offer = buildOffer(vhc.items, vhc.reports);
+  if (hasNothingNew(vhc, offer)) return false;
+  return !isOut(vhc.report) || !isFrozenAs(vhc.report, offer, videoToSend(vhc));
 }
 
-/** The state that the review rules go by: an edit makes a draft again of a report that has been sent. */
-export function stateForReview(
-  report: Pick<VhcReport, 'state' | 'revision'>,
-  revision: number,
-): VhcReport['state'] {
-  return !isUnsent(report.state) && report.revision !== revision ? 'draft' : report.state;
-}
-
-/** The video that belongs with the next report: the newest, unless a confirmed report has already shown it. */
-export function videoToSend<Video extends { id: string; processing: string }>(
-  oldestFirst: readonly Video[],
-  reports: readonly Pick<VhcReport, 'state' | 'videoId'>[],
-): Video | undefined {
-  const newest = oldestFirst.filter((video) => video.processing !== 'failed').at(-1);
-  const shown = reports.some(({ state, videoId }) => state === 'confirmed' && videoId === newest?.id);
-  return shown ? undefined : newest;
+/**
+ * The state that the review rules go by. A change to what was sent, its video included, makes a draft of it again.
+ * So does one after a confirmation, whose further draft a phone with no signal has not been given yet.
+ */
+export function stateForReview(vhc: Sendable, videoId = videoToSend(vhc)): VhcReport['state'] {
+  const { report, reports, items } = vhc;
+  if (isUnsent(report.state)) return report.state;
+  const stands = report.state !== 'confirmed' && isFrozenAs(report, buildOffer(items, reports), videoId);
+  return stands ? report.state : 'draft';
 }
 
 export type Stage =
-  'wants_call' | 'confirmed' | 'expired' | 'withdrawn' | 'opened' | 'unopened' | 'not_passed_on';
+  'wants_call' | 'confirmed' | 'expired' | 'withdrawn' | 'updating' | 'opened' | 'unopened' | 'not_passed_on';
 
 type Progress = Pick<
   VhcReport,
-  'state' | 'linkToken' | 'email' | 'handedOver' | 'openedAt' | 'callRequestedAt'
+  'state' | 'linkToken' | 'email' | 'handedOver' | 'openedAt' | 'callRequestedAt' | 'updating'
 >;
 
 /** How far a report that was sent has got. A link that has not left the building is never called sent. */
@@ -56,6 +71,7 @@ export function stageOf(report: Progress): Stage {
   if (report.callRequestedAt) return 'wants_call';
   if (report.state === 'confirmed' || report.state === 'expired') return report.state;
   if (!report.linkToken) return 'withdrawn';
+  if (report.updating.length > 0) return 'updating';
   if (report.openedAt) return 'opened';
   return report.email === 'sent' || report.handedOver ? 'unopened' : 'not_passed_on';
 }

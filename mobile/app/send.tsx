@@ -81,7 +81,7 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
         <Notice
           tone="recommended"
           title="Changed since it was sent"
-          message="The new version gets a new link, and the old link stops working."
+          message="The customer keeps their link, and their choices on findings whose work has not changed."
         />
       )}
       {canSend && isClosed(job) && (

@@ -93,7 +93,7 @@ export function DecisionSheet({
   return (
     <Sheet
       title="Record a decision"
-      caption="This confirms the report for good, and the customer's link stops working."
+      caption="This confirms the report for good. The customer's link then shows what was agreed."
       dirty={isDirty || decisions.length > 0}
       onClose={onClose}
       footer={

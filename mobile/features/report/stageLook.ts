@@ -9,5 +9,6 @@ export const stageLook: Record<Stage, { label: string; tone: Tone; icon: IconNam
   wants_call: { label: 'Wants a call', tone: 'urgent', icon: 'call' },
   confirmed: { label: 'Confirmed', tone: 'ok', icon: 'checkmark-circle' },
   expired: { label: 'Link expired', tone: 'urgent', icon: 'time' },
+  updating: { label: 'Update not sent', tone: 'urgent', icon: 'create' },
   withdrawn: { label: 'Needs sending again', tone: 'urgent', icon: 'refresh-circle' },
 };

@@ -1,5 +1,6 @@
 import type { Vhc, VhcItem } from '@workshop/core/api/vhc-records';
-import { approvedIn, buildOffer, revisionOf } from '@workshop/core/report/offer';
+import { jobLedger } from '@workshop/core/report/ledger';
+import { buildOffer, revisionOf } from '@workshop/core/report/offer';
 import { useActions } from '../../contexts/serverData';
 import type { Action } from '../../services/outbox/action';
 
@@ -16,16 +17,17 @@ function withPhotoChanges(item: VhcItem, changes: readonly Action[]): VhcItem {
 }
 
 /** The offer as the server will build it once this phone's waiting edits and photos have arrived. */
-export function useOffer({ report, reports, items }: Vhc) {
+export function useOffer(loaded: Vhc) {
+  const { report, reports, items } = loaded;
   const changes = useActions(
     (action) => action.jobId === report.jobId && action.state !== 'rejected' && isPhotoChange(action),
   );
-  const vhc = { report, reports, items: items.map((item) => withPhotoChanges(item, changes)) };
+  const vhc = { ...loaded, items: items.map((item) => withPhotoChanges(item, changes)) };
   const offer = buildOffer(vhc.items, reports);
   return {
     vhc,
     offer,
-    agreed: reports.flatMap(({ findings }) => approvedIn(findings)),
+    agreed: jobLedger(reports).approved,
     revision: revisionOf(offer),
   };
 }

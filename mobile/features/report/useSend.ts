@@ -14,7 +14,8 @@ export function useQueuedSend(report: VhcReport) {
   const readiness = useStore(outbox.state, ({ actions }) =>
     action ? [...withReadiness(actions)].find(([each]) => each.id === action.id)?.[1] : undefined,
   );
-  const shown = action?.route === 'sendReport' && action.answer?.link && action.answer.link === report.link;
+  const answer = action?.route === 'sendReport' ? action.answer : undefined;
+  const shown = answer?.link && answer.link === report.link && answer.version <= report.version;
   return action && !shown ? { action, readiness: readiness ?? 'ready' } : undefined;
 }
 

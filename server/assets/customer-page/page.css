@@ -183,6 +183,29 @@ header {
 .notice h2 {
   color: var(--tone);
 }
+.changed {
+  padding: 6px 10px;
+  border-radius: 8px;
+  background: var(--actionTint);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+#news {
+  position: fixed;
+  inset: 8px 0 auto;
+  z-index: 1;
+}
+#news > div {
+  gap: 10px;
+  max-height: 60vh;
+  overflow: auto;
+  background: var(--card);
+  box-shadow: 0 4px 24px #0006;
+  font-weight: 600;
+}
+#news .button {
+  min-height: 44px;
+}
 .note {
   white-space: pre-line;
 }
@@ -485,6 +508,7 @@ dialog img {
   }
   .button,
   .bar,
+  #news,
   video,
   details.card,
   .screen {

@@ -8,7 +8,7 @@ import type { Work } from '../../platform/work';
 import { recordPage, recordTitle, type RecordView } from './record-page';
 import { presentJob } from '../jobs/read';
 import { keyOf } from '../media/files';
-import { findOffer, findReport } from '../reports/queries';
+import { filesIn, findOffer, findReport, replacedOffersOf } from '../reports/queries';
 
 interface Gathered {
   view: RecordView;
@@ -29,7 +29,8 @@ export async function gatherRecord(work: Work, reportId: string): Promise<Gather
     .where('reportId', '=', reportId)
     .orderBy('position')
     .execute();
-  const shown = new Set(offer.findings.flatMap(({ photoIds }) => photoIds));
+  const replaced = (await replacedOffersOf(db, job.id)).filter((each) => each.reportId === reportId);
+  const shown = new Set([frozen, ...replaced].flatMap(filesIn));
   const media = await db.selectFrom('media').selectAll().where('jobId', '=', job.id).execute();
   const { vehicle } = await presentJob(work, job);
   return {
@@ -37,6 +38,8 @@ export async function gatherRecord(work: Work, reportId: string): Promise<Gather
       dealership,
       job: { ...vehicle, plannerRef: job.plannerRef },
       offer,
+      updating: fromJson(frozen.updating),
+      replaced: replaced.map((each) => ({ ...each, offer: fromJson(each.content) })),
       report,
       reportId,
       agreedEarlier: agreedOutside(reports, reportId),
@@ -44,7 +47,7 @@ export async function gatherRecord(work: Work, reportId: string): Promise<Gather
       events,
       madeAt: work.now,
     },
-    photos: media.filter(({ id }) => shown.has(id)),
+    photos: media.filter(({ id, kind }) => kind === 'photo' && shown.has(id)),
   };
 }
 

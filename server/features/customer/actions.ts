@@ -1,55 +1,109 @@
-import type { Confirmation } from '@workshop/core/api/customer-link';
-import type { Decision, DecisionList } from '@workshop/core/api/offer-records';
+import type { Choices, Confirmation } from '@workshop/core/api/customer-link';
+import type { Decision, DecisionList, Decisions } from '@workshop/core/api/offer-records';
 import { formatMoney, toMinor } from '@workshop/core/quote/money';
-import { priceDecisions } from '@workshop/core/quote/pricing';
+import { linesTaken, priceDecisions } from '@workshop/core/quote/pricing';
+import { isPriced } from '@workshop/core/report/offer';
+import { hasItem } from '@workshop/core/report/versions';
 import { fromJson, toJson } from '../../platform/database/columns';
 import { conflict, notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
+import type { OfferRow } from '../../platform/tables/offers';
 import type { Work } from '../../platform/work';
 import { confirmReport, toDecisions, visitEnded } from '../reports/decide';
 import { recordEvent } from '../reports/events';
-import { agreedEarlier, changeOffer, findingRows } from '../reports/queries';
-import type { Link } from '../reports/read-link';
+import { agreedEarlier, changeOffer, jobFindings } from '../reports/queries';
+import { awaitsAnswer, hasMovedOn, type Link, onShow } from '../reports/read-link';
+import { versionInWords } from '../reports/record-words';
 
-const confirmedAlready = () =>
-  conflict('already_confirmed', 'This report has already been confirmed. Ring us to change anything.');
+const staleRevision = () =>
+  conflict(
+    'stale_revision',
+    'We have updated your health check since you opened it. Check it and try again.',
+  );
 
-const taken = (given?: Decision) => given?.decision === 'approved' && String(given.lineIds);
+const beingUpdated = (label: string) =>
+  conflict('being_updated', `We are updating “${label}”, so it cannot be approved just now.`);
 
-export async function markOpened(work: Work, { row }: Link) {
-  if (row.openedAt) return;
-  await changeOffer(work.db, row.reportId, { openedAt: work.now });
-  await recordEvent(work, row.reportId, 'opened');
+function requireAwaited(link: Link) {
+  if (awaitsAnswer(link)) return;
+  const { confirmedAt, updating } = link.row;
+  const [suspended] = fromJson(updating);
+  if (!confirmedAt && link.job.closed) throw visitEnded();
+  if (!confirmedAt && suspended) throw beingUpdated(suspended.label);
+  throw conflict('already_confirmed', 'This report has already been confirmed. Ring us to change anything.');
 }
 
-export async function saveChoices(work: Work, { row, offer, job }: Link, decisions: DecisionList) {
-  if (row.confirmedAt) throw confirmedAlready();
-  if (job.closed) throw visitEnded();
-  const choices = { ...fromJson(row.choices), ...toDecisions(offer, decisions) };
+/** A no to work that is being updated is dropped, since the update will ask again. */
+function decisionsOn({ row, offer }: Link, given: DecisionList): Decisions {
+  const updating = fromJson(row.updating);
+  const approvals = given.filter(({ decision }) => decision === 'approved');
+  const suspended = updating.find((finding) => hasItem(approvals, finding));
+  if (suspended) throw beingUpdated(suspended.label);
+  return toDecisions(
+    offer,
+    given.filter((decision) => !hasItem(updating, decision)),
+  );
+}
+
+/** The saved choices that the page shows. One on a finding that is being updated waits, in case that is undone. */
+export function choicesOnShow({ row, offer }: Link): Decisions {
+  const saved = Object.entries(fromJson(row.choices));
+  return Object.fromEntries(saved.filter(([itemId]) => hasItem(offer.findings, { itemId })));
+}
+
+/** A page that still shows an older `revision` is no sign that this one has been seen. */
+export async function markOpened(work: Work, { row }: Link, revision = row.revision) {
+  if (row.openedVersion === row.version || revision !== row.revision) return;
+  await changeOffer(work.db, row.reportId, { openedAt: work.now, openedVersion: row.version });
+  await recordEvent(work, row.reportId, 'opened', { detail: versionInWords(row).join() });
+}
+
+export async function saveChoices(work: Work, link: Link, { decisions, revision }: Choices) {
+  const { row } = link;
+  requireAwaited(link);
+  if (revision !== undefined && revision !== row.revision) throw staleRevision();
+  const choices = { ...fromJson(row.choices), ...decisionsOn(link, decisions) };
   await changeOffer(work.db, row.reportId, { choices: toJson(choices) });
 }
 
-export async function confirm(work: Work, link: Link, { name, decisions, total }: Confirmation, job: JobRow) {
-  const { row, offer } = link;
+async function requireTotal(work: Work, row: OfferRow, choices: Decisions, total: string | undefined) {
+  const approved = priceDecisions(onShow(row).findings, choices, await agreedEarlier(work.db, row)).total;
+  if (total === undefined || toMinor(total) === approved) return;
+  const now = formatMoney(approved, work.dealership.currency);
+  throw conflict('total_changed', `The approved work comes to ${now}. Check it and confirm again.`);
+}
+
+function repeats({ name, decisions }: Confirmation, row: OfferRow): boolean {
+  if (row.confirmedName !== name) return false;
+  if (!decisions) return true;
   const saved = fromJson(row.choices);
-  const choices = decisions ? toDecisions(offer, decisions) : saved;
-  const approved = priceDecisions(offer.findings, choices, await agreedEarlier(work.db, row)).total;
-  if (total !== undefined && toMinor(total) !== approved) {
-    const now = formatMoney(approved, work.dealership.currency);
-    throw conflict('total_changed', `The approved work comes to ${now}. Check it and confirm again.`);
-  }
-  if (row.confirmedAt) {
-    const sameWork = offer.findings.every(({ itemId }) => taken(choices[itemId]) === taken(saved[itemId]));
-    // A second tap, or a retry after a lost answer, has nothing to apologise for.
-    if (sameWork && name === row.confirmedName) return;
-    throw confirmedAlready();
-  }
-  if (link.job.closed) throw visitEnded();
+  return fromJson(row.content).findings.every((finding) => {
+    const taken = (given?: Decision) =>
+      given?.decision === 'approved' && String(linesTaken(finding, given.lineIds).map(({ id }) => id));
+    return taken(decisions.find(({ itemId }) => itemId === finding.itemId)) === taken(saved[finding.itemId]);
+  });
+}
+
+export async function confirm(work: Work, link: Link, given: Confirmation, job: JobRow) {
+  const { own, rows, row } = link;
+  const { name, decisions, total, revision } = given;
+  const meant = revision === undefined ? own : rows.findLast((each) => each.revision === revision);
+  // A second tap, or a retry after a lost answer, has nothing to apologise for.
+  if (meant && repeats(given, meant) && (revision !== undefined || own === row))
+    return requireTotal(work, meant, fromJson(meant.choices), total);
+  requireAwaited(link);
+  if (revision === undefined ? hasMovedOn(link) : meant !== row) throw staleRevision();
+
+  const saved = Object.entries(fromJson(row.choices)).map(([itemId, choice]) => ({ itemId, ...choice }));
+  // Only a total shows that the caller knows which of the saved choices are being updated.
+  const choices =
+    !decisions && total !== undefined ? choicesOnShow(link) : decisionsOn(link, decisions ?? saved);
+  await requireTotal(work, row, choices, total);
   await confirmReport(work, job, row.reportId, choices, { name, method: 'link', at: work.now });
 }
 
-export async function requestCall(work: Work, { row }: Link) {
-  if (row.callRequestedAt) return;
+export async function requestCall(work: Work, { row, rows }: Link) {
+  if (rows.some(({ callRequestedAt }) => callRequestedAt)) return;
   await changeOffer(work.db, row.reportId, { callRequestedAt: work.now });
   await recordEvent(work, row.reportId, 'call_requested');
 }
@@ -58,13 +112,12 @@ export async function requestCall(work: Work, { row }: Link) {
 export async function requestBooking(work: Work, { row, job }: Link, itemId: string) {
   if (!job.closed)
     throw conflict('visit_open', 'Your vehicle is still with us. Approve the work, or ring us.');
-  const findings = await findingRows(work.db, row.reportId);
-  const finding = findings.find(
-    (each) => each.itemId === itemId && each.priced && each.decision !== 'approved',
+  const findings = await jobFindings(work.db, row.jobId);
+  const finding = findings.findLast(
+    (each) => each.itemId === itemId && isPriced(each) && each.decision !== 'approved',
   );
   if (!finding) throw notFound('That item');
   if (finding.bookingRequestedAt) return;
-  // Follow-ups read a finding's latest offer, which may be on a later report than this link's.
   await work.db
     .updateTable('offeredFindings')
     .set({ bookingRequestedAt: work.now })
@@ -72,5 +125,5 @@ export async function requestBooking(work: Work, { row, job }: Link, itemId: str
     .where('itemId', '=', itemId)
     .where('decision', '!=', 'approved')
     .execute();
-  await recordEvent(work, row.reportId, 'booking_requested', { detail: finding.label });
+  await recordEvent(work, finding.reportId, 'booking_requested', { detail: finding.label });
 }

@@ -5,6 +5,7 @@ import { notFound } from '../../platform/refusals';
 import type { Services } from '../../platform/services';
 import { keyOf } from '../media/files';
 import { sendMedia } from '../media/send';
+import { onShow, videoOnShow } from '../reports/read-link';
 import { linkOf } from './link';
 import { LOGO_BOX } from './page/frame';
 
@@ -25,7 +26,7 @@ async function smallLogo(services: Services, id: string): Promise<Buffer> {
     .toBuffer();
 }
 
-/** A link reaches only the files that its own offer shows, and only while it works. */
+/** A link reaches only the files that its visit has on show, and only while it works. */
 export function serveLinkFiles(app: FastifyInstance) {
   const parts = [
     { suffix: '', part: 'file', summary: 'A photo or the video of this report' },
@@ -36,8 +37,9 @@ export function serveLinkFiles(app: FastifyInstance) {
       `/v/:token/media/:id${suffix}`,
       { schema: { summary } },
       async (request, reply) => {
-        const { row, offer } = await linkOf(request);
-        const shown = [row.videoId, ...offer.findings.flatMap(({ photoIds }) => photoIds)];
+        const link = await linkOf(request);
+        const findings = link.rows.flatMap((row) => onShow(row).findings);
+        const shown = [videoOnShow(link), ...findings.flatMap(({ photoIds }) => photoIds)];
         const id = shown.find((each) => each === request.params.id);
         return sendMedia(reply, await loadMedia(app.services, id), part);
       },

@@ -38,7 +38,7 @@ const withdrawn = (dealership: Dealership) =>
     410,
     'link_withdrawn',
     'This link has been withdrawn',
-    'The workshop has updated your health check or already has your decision. Look for a newer link from us.',
+    'Look for a newer link from us, or ask the workshop for one.',
     dealership,
   );
 

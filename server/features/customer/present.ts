@@ -1,76 +1,101 @@
 import type { CustomerReport } from '@workshop/core/api/customer-link';
-import { toIso, toIsoOrNull } from '@workshop/core/time/calendar';
+import type { OfferedFinding } from '@workshop/core/api/offer-records';
+import { toIso } from '@workshop/core/time/calendar';
 import { toDecimal } from '@workshop/core/quote/money';
-import { decisionsOf, priceDecisions, quotedFrom, shareOf } from '@workshop/core/quote/pricing';
+import { priceDecisions, quotedFrom, shareOf, type TakenLine } from '@workshop/core/quote/pricing';
+import { ledgerOf } from '@workshop/core/report/ledger';
+import { approvedIn } from '@workshop/core/report/offer';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
-import { agreedEarlier, findingRows, linkPath, toFinding } from '../reports/queries';
-import type { Link } from '../reports/read-link';
-import type { PageView } from './page/view';
+import type { OfferRow } from '../../platform/tables/offers';
+import { jobFindings, linkPath } from '../reports/queries';
+import { awaitsAnswer, type Link, onShow, videoOnShow } from '../reports/read-link';
+import { choicesOnShow } from './actions';
+import type { PageView, Recorded } from './page/view';
 
-export async function viewOf(db: Database, { token, row, offer, dealership, job }: Link): Promise<PageView> {
-  const findings = row.confirmedAt || job.closed ? await findingRows(db, row.reportId) : [];
-  const choices = fromJson(row.choices);
+/** The ledger's entries for these reports, each with what the customer was shown of it. */
+async function recordedIn(db: Database, rows: OfferRow[]): Promise<Recorded[]> {
+  if (!rows[0]) return [];
+  const { standing } = ledgerOf(await jobFindings(db, rows[0].jobId));
+  return rows.flatMap((row) =>
+    onShow(row).findings.flatMap((shown) => {
+      const entry = standing.find(
+        ({ reportId, itemId }) => reportId === row.reportId && itemId === shown.itemId,
+      );
+      return entry ? { ...shown, ...entry } : [];
+    }),
+  );
+}
+
+export async function viewOf(db: Database, link: Link): Promise<PageView> {
+  const { token, own, rows, row, offer, dealership, job } = link;
+  const deciding = awaitsAnswer(link);
+  const recorded = await recordedIn(db, deciding ? rows.slice(0, -1) : rows);
+  const open = !row.confirmedAt && !job.closed;
   return {
     base: linkPath(token),
+    expiresAt: toIso(own.expiresAt),
     dealership,
     job,
-    offer,
-    choices,
-    agreedEarlier: await agreedEarlier(db, row),
-    report: {
-      videoId: row.videoId,
-      expiresAt: toIso(row.expiresAt),
-      callRequestedAt: toIsoOrNull(row.callRequestedAt),
-      confirmedName: row.confirmedName,
-      confirmedAt: toIsoOrNull(row.confirmedAt),
-      confirmedMethod: row.confirmedMethod,
-      findings: findings.map(toFinding),
-    },
+    deciding,
+    offer: deciding ? offer : { ...offer, findings: recorded },
+    revision: row.revision,
+    videoId: videoOnShow(link),
+    choices: deciding ? choicesOnShow(link) : {},
+    changes: open ? fromJson(row.changes) : [],
+    updating: open ? fromJson(row.updating) : [],
+    recorded,
+    agreedEarlier: approvedIn(recorded),
+    signatures: rows.flatMap(({ confirmedName, confirmedAt, confirmedMethod }) =>
+      confirmedAt ? { confirmedName, confirmedMethod, confirmedAt: toIso(confirmedAt) } : [],
+    ),
+    callRequested: rows.some(({ callRequestedAt }) => callRequestedAt),
   };
 }
 
-export function toCustomerReport({
-  base,
-  dealership,
-  job,
-  offer,
-  choices,
-  agreedEarlier,
-  report,
-}: PageView): CustomerReport {
+type Answer = Pick<Recorded, 'decision' | 'takenLineIds'> & Partial<Pick<Recorded, 'bookingRequestedAt'>>;
+
+export function toCustomerReport(view: PageView): CustomerReport {
+  const { base, dealership, job, offer, choices, recorded, deciding, videoId } = view;
   const mediaUrl = (id: string) => `${base}/media/${id}`;
-  const standing = report.confirmedAt ? decisionsOf(report.findings) : choices;
-  const priced = priceDecisions(offer.findings, standing, agreedEarlier);
-  const items = offer.findings.map((offered) => {
-    const recorded = report.findings.find(({ itemId }) => itemId === offered.itemId);
-    const decision = recorded?.decision ?? choices[offered.itemId]?.decision ?? ('pending' as const);
-    return {
-      ...offered,
-      photoUrls: offered.photoIds.map(mediaUrl),
-      priceTotal: toDecimal(
-        (decision === 'approved' ? shareOf(priced, offered) : quotedFrom([offered])).total,
-      ),
-      decision,
-      bookingRequested: Boolean(recorded?.bookingRequestedAt),
-    };
+  const toItem = (finding: OfferedFinding, answer: Answer, priced: { lines: TakenLine[] }) => ({
+    ...finding,
+    photoUrls: finding.photoIds.map(mediaUrl),
+    priceTotal: toDecimal(
+      (answer.decision === 'approved' ? shareOf(priced, finding) : quotedFrom([finding])).total,
+    ),
+    decision: answer.decision,
+    lineIds: answer.takenLineIds,
+    bookingRequested: Boolean(answer.bookingRequestedAt),
   });
-  const { total, vat } = priced;
+  const ledger = ledgerOf(recorded);
+  const settled = recorded.map((finding) => toItem(finding, finding, ledger));
+  const priced = deciding ? priceDecisions(offer.findings, choices, ledger.approved) : ledger;
+  const asChosen = (finding: OfferedFinding) => {
+    const { decision = 'pending', lineIds = [] } = choices[finding.itemId] ?? {};
+    return toItem(finding, { decision, takenLineIds: lineIds }, priced);
+  };
+  const signed = deciding ? undefined : view.signatures.at(-1);
   return {
-    state: report.confirmedAt ? 'confirmed' : 'sent',
+    state: signed ? 'confirmed' : 'sent',
+    revision: view.revision,
     dealership: { name: dealership.name, phone: dealership.phone, currency: dealership.currency },
     vehicle: { registration: job.registration, make: job.make, model: job.model },
     customerFirstName: job.firstName,
     visitEnded: job.closed,
-    videoUrl: report.videoId && mediaUrl(report.videoId),
-    items,
+    videoUrl: videoId && mediaUrl(videoId),
+    items: deciding ? offer.findings.map(asChosen) : settled,
+    earlierItems: deciding ? settled : [],
+    updating: view.updating,
+    changes: view.changes,
     ok: offer.ok,
     notChecked: offer.notChecked,
-    total: toDecimal(total),
-    vat: toDecimal(vat),
-    expiresAt: report.expiresAt,
-    callRequested: report.callRequestedAt !== null,
-    confirmedName: report.confirmedName,
-    confirmedAt: report.confirmedAt,
+    total: toDecimal(priced.total),
+    vat: toDecimal(priced.vat),
+    agreedTotal: toDecimal(ledger.total),
+    expiresAt: view.expiresAt,
+    callRequested: view.callRequested,
+    confirmedName: signed?.confirmedName ?? null,
+    confirmedAt: signed?.confirmedAt ?? null,
   };
 }

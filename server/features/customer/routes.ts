@@ -1,6 +1,12 @@
 import { gzipSync } from 'node:zlib';
 import { Refusal } from '@workshop/core/api/answer';
-import { bookingBody, confirmBody, customerReport, decisionsBody } from '@workshop/core/api/customer-link';
+import {
+  bookingBody,
+  confirmBody,
+  customerReport,
+  decisionsBody,
+  openedBody,
+} from '@workshop/core/api/customer-link';
 import { errorBody } from '@workshop/core/api/fields';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -16,11 +22,15 @@ import { changeThrough, DeadLink, linkOf } from './link';
 import { contentPolicy } from './page/frame';
 import { noticePage } from './page/notices';
 import { reportPage } from './page/report-page';
+import { tagOf } from './page/view';
 import { toCustomerReport, viewOf } from './present';
 
 const FORM = 'application/x-www-form-urlencoded';
 
 const params = z.object({ token: z.string() });
+const querystring = z.object({
+  since: z.string().optional().describe("An open page's tag. 204 if it is current"),
+});
 const response = { 200: customerReport, '4xx': errorBody };
 
 const wantsPage = ({ method, headers }: FastifyRequest) =>
@@ -46,7 +56,8 @@ async function answerWithPage(error: FastifyError, request: FastifyRequest, repl
       const view = await viewOf(request.server.services.db, await linkOf(request));
       const problem = Object.values(refusal.fields ?? {})[0] ?? refusal.message;
       const name = z.object({ name: z.string() }).safeParse(request.body).data?.name ?? '';
-      return sendPage(reply.code(refusal.status), reportPage(view, { problem, name }));
+      const fromConfirm = request.url.endsWith('/confirm');
+      return sendPage(reply.code(refusal.status), reportPage(view, { problem, name, fromConfirm }));
     } catch (next) {
       if (!(next instanceof Refusal)) throw next;
       refusal = next;
@@ -83,7 +94,7 @@ function serveAction<Body>(
       const link = await linkOf(request);
       const changed = await changeThrough(app.services, link, async (work, locked, job) => {
         // Anything that a person does shows that they have opened it.
-        await markOpened(work, locked);
+        await markOpened(work, locked, openedBody.parse(given).revision);
         await run?.(work, locked, given, job);
       });
       if (wantsPage(request)) return reply.redirect(linkPath(link.token) + landing(given), 303);
@@ -104,15 +115,21 @@ export function customerRoutes(app: FastifyInstance) {
   });
 
   const summary = "The customer's page, or its report with Accept: application/json. It changes nothing";
-  app.get('/v/:token', { schema: { summary, params, response } }, async (request, reply) => {
-    const view = await viewOf(app.services.db, await linkOf(request));
-    return wantsPage(request) ? sendPage(reply, reportPage(view)) : toCustomerReport(view);
-  });
+  app.get<{ Querystring: z.infer<typeof querystring> }>(
+    '/v/:token',
+    { schema: { summary, params, querystring, response } },
+    async (request, reply) => {
+      const view = await viewOf(app.services.db, await linkOf(request));
+      const { since } = request.query;
+      if (since && since === tagOf(view)) return reply.code(204).send();
+      return wantsPage(request) ? sendPage(reply, reportPage(view)) : toCustomerReport(view);
+    },
+  );
 
   serveAction(app, 'decisions', {
     summary: 'Save choices. They bind nobody until they are confirmed',
     body: decisionsBody,
-    run: (work, link, { decisions }) => saveChoices(work, link, decisions),
+    run: saveChoices,
     landing: ({ decisions }) => `#item-${decisions[0]?.itemId}`,
   });
   serveAction(app, 'confirm', {
@@ -135,7 +152,7 @@ export function customerRoutes(app: FastifyInstance) {
   });
   serveAction(app, 'opened', {
     summary: 'Say that a person has the page open',
-    body: z.object({}),
+    body: openedBody,
     landing: () => '',
   });
   serveLinkFiles(app);

@@ -6,15 +6,20 @@ type Wanted = Pick<PartsRequest, 'id' | 'jobId' | 'description'>;
 
 /** Asks the parts team for the parts of approved work on a locked job. Safe to repeat. */
 export async function requestParts(work: Work, { id, jobId, description }: Wanted) {
+  const open = { description, status: 'open', at: work.now } as const;
+  const revived = await work.db
+    .updateTable('partsRequests')
+    .set(open)
+    .where('id', '=', id)
+    .where('status', '=', 'cancelled')
+    .returning('id')
+    .executeTakeFirst();
+  // The thread's last word on it is that it was off.
+  if (revived) return void (await addNote(work, jobId, `Now going ahead: ${description}`));
   await work.db
     .insertInto('partsRequests')
-    .values({ id, jobId, description, status: 'open', at: work.now })
-    .onConflict((existing) =>
-      existing
-        .column('id')
-        .doUpdateSet({ description, status: 'open', at: work.now })
-        .where('partsRequests.status', '=', 'cancelled'),
-    )
+    .values({ id, jobId, ...open })
+    .onConflict((existing) => existing.doNothing())
     .execute();
 }
 

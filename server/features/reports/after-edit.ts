@@ -1,15 +1,31 @@
 import { randomUUID } from 'node:crypto';
+import type { Offer } from '@workshop/core/api/offer-records';
 import { readContact } from '@workshop/core/people/contact';
-import { buildOffer, hasLostWork } from '@workshop/core/report/offer';
+import { buildOffer } from '@workshop/core/report/offer';
+import { hasNothingNew } from '@workshop/core/report/progress';
+import { outdatedIn, without } from '@workshop/core/report/versions';
+import { fromJson, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
+import type { OfferRow } from '../../platform/tables/offers';
 import type { Work } from '../../platform/work';
-import { loadItems } from '../vhc/queries';
-import { loadReports, offersOf } from './queries';
-import { clearFindings, withdrawLinks, withdrawReport } from './withdraw';
+import { clearFindings, listFindings } from './listing';
+import { changeOffer, loadReports, offersOf, withCheck } from './queries';
+import { withdrawLinks } from './withdraw';
+
+/** Takes sent findings that no longer hold out of the ledger, and puts back any whose change has been undone. */
+async function suspendOutdated(work: Work, job: JobRow, row: OfferRow, current: Offer) {
+  const sent = fromJson(row.content);
+  const outdated = outdatedIn(sent, current);
+  if (toJson(outdated) === row.updating) return;
+  await changeOffer(work.db, row.reportId, { updating: toJson(outdated) });
+  const itemIds = outdated.map(({ itemId }) => itemId);
+  if (row.token) await listFindings(work, job, row, without(sent, outdated));
+  else if (itemIds.length > 0) await clearFindings(work, job.id, row.reportId, itemIds);
+}
 
 /**
- * Keeps a locked job's reports true to its health check: a link that offers work which has since been
- * removed or changed is withdrawn, and a further report exists exactly while there is something new to send.
+ * Keeps a locked job's reports true to its health check: work that has been removed or changed since it was sent
+ * cannot be approved, and a further report exists exactly while there is something new to send.
  */
 export async function reconcileReports(work: Work, job: JobRow) {
   const { db } = work;
@@ -17,29 +33,27 @@ export async function reconcileReports(work: Work, job: JobRow) {
   const offers = await offersOf(db, jobId);
   if (offers.length === 0) return;
   const reports = await loadReports(work, jobId);
-  const latest = reports.at(-1);
-  if (!latest) return;
-  const offer = buildOffer(await loadItems(db, jobId), reports);
+  const report = reports.at(-1);
+  if (!report) return;
+  const vhc = await withCheck(db, { report, reports });
+  const offer = buildOffer(vhc.items, reports);
+  const nothingNew = hasNothingNew(vhc, offer);
+  const sent = offers.find(({ reportId }) => reportId === report.id);
 
-  if (latest.state === 'confirmed') {
-    if (offer.findings.length === 0) return;
+  if (report.state === 'confirmed') {
+    if (nothingNew) return;
     const further = { id: randomUUID(), jobId, sequence: reports.length + 1, state: 'draft' } as const;
     await db
       .insertInto('vhcReports')
       .values({ ...further, dealershipId: work.dealership.id, createdAt: work.now })
       .execute();
-  } else if (offers.some(({ reportId }) => reportId === latest.id)) {
-    const lost = latest.findings.filter((sent) => hasLostWork([sent], offer)).map(({ itemId }) => itemId);
-    if (lost.length > 0) {
-      await withdrawReport(work, job, latest.id, 'Offered work was removed or changed.');
-      await clearFindings(work, jobId, latest.id, lost);
-    }
+  } else if (sent) {
+    await suspendOutdated(work, job, sent, offer);
     // A further report that was taken back keeps its record, but with nothing left on it, it need not go again.
-    if (reports.length > 1 && offer.findings.length === 0) {
-      await db.updateTable('vhcReports').set({ setback: null }).where('id', '=', latest.id).execute();
-    }
-  } else if (offer.findings.length === 0) {
-    await db.deleteFrom('vhcReports').where('id', '=', latest.id).execute();
+    if (nothingNew)
+      await db.updateTable('vhcReports').set({ setback: null }).where('id', '=', report.id).execute();
+  } else if (nothingNew) {
+    await db.deleteFrom('vhcReports').where('id', '=', report.id).execute();
   }
 }
 

@@ -55,15 +55,15 @@ test('the app, the page, the record, the feed and Figures agree through any quot
       const ofReports = async (read) => sum(await Promise.all(customers.map(read)));
       const record = async ({ id }) => (await controller.call('getAuthorityRecord', { params: { id } })).html;
       expect({
-        json: await ofReports(async ({ read }) => toMinor((await read()).total)),
-        page: await ofReports(async ({ page }) => shownTotal(await page())),
+        json: await Promise.all(customers.map(async ({ read }) => toMinor((await read()).total))),
+        page: await Promise.all(customers.map(async ({ page }) => shownTotal(await page()))),
         record: await ofReports(async (customer) => shownTotal(await record(customer))),
         feed: await job.feed(),
         clock: await job.addedMinutes(),
         figures: (await figuresOf(controller)).map((amount, index) => amount - figuresBefore[index]),
       }).toEqual({
-        json: total,
-        page: total,
+        json: customers.map(() => total),
+        page: customers.map(() => total),
         record: total,
         feed: { total, vat, minutes },
         clock: minutes,

@@ -1,9 +1,10 @@
 import type { Choice, Decision, DecisionList, Decisions, Offer } from '@workshop/core/api/offer-records';
 import type { amendmentForm, spokenDecision } from '@workshop/core/api/reports';
 import type { AmendmentKind, ConfirmationMethod } from '@workshop/core/api/vhc-records';
-import { dayAt } from '@workshop/core/time/calendar';
+import { dayAt, MINUTE } from '@workshop/core/time/calendar';
 import { formatMoney } from '@workshop/core/quote/money';
 import { addUp, decisionError, linesTaken, type Quoted } from '@workshop/core/quote/pricing';
+import { isDone, jobLedger } from '@workshop/core/report/ledger';
 import { isPriced, isStillQuoted } from '@workshop/core/report/offer';
 import { isClosed } from '@workshop/core/report/progress';
 import { briefDay, methodWords, momentInWords } from '@workshop/core/report/words';
@@ -20,10 +21,9 @@ import { reconcileReports } from './after-edit';
 import { applyDecisions } from './approved-work';
 import { recordEvent } from './events';
 import { freeze } from './freeze';
-import { changeOffer, findingRows, type JobReport, toFinding } from './queries';
-import { offerInWords, takenInWords } from './record-words';
+import { changeOffer, findingRows, findOffer, type JobReport, toFinding, withCheck } from './queries';
+import { offerInWords, takenInWords, versionInWords } from './record-words';
 import { alreadyConfirmed, currentOffer, NO_HOLD } from './send';
-import { stopLink } from './withdraw';
 
 export const visitEnded = () =>
   conflict('visit_ended', 'This visit has ended, so no more work can be added to it.');
@@ -91,6 +91,7 @@ export async function confirmReport(
   const taken = settled.after.lines.filter(({ finding }) => finding.reportId === reportId);
   const detail = [
     `Given ${methodWords[signed.method]} on ${momentInWords(signed.at, timeZone)}.`,
+    ...versionInWords(await findOffer(db, reportId)),
     ...findings.flatMap((finding) => {
       const decision = choices[finding.itemId]?.decision ?? 'not approved';
       if (decision !== 'approved') return `${offerInWords(finding, currency, ',')}: ${decision}`;
@@ -126,14 +127,18 @@ export async function recordSpokenDecision(
   if (isClosed(job)) throw visitEnded();
   const at = spoken.at ? Date.parse(spoken.at) : work.now;
   if (at > work.now) throw invalidField('at', 'That time has not come yet.');
-  const items = await loadItems(work.db, job.id);
-  const unfinished = stillToDo(items);
+  // A typed time has no seconds.
+  if (at <= job.createdAt - MINUTE) {
+    const booked = momentInWords(job.createdAt, work.dealership.timeZone);
+    throw invalidField('at', `That is before the job was added, on ${booked}.`);
+  }
+  const vhc = await withCheck(work.db, subject);
+  const unfinished = stillToDo(vhc.items);
   if (unfinished) throw conflict('not_ready', unfinished);
 
-  const offer = currentOffer(items, subject, spoken.revision);
+  const offer = currentOffer(vhc, spoken.revision);
   const choices = toDecisions(offer, spoken.decisions);
-  await stopLink(work, report.id, `The decision was given ${methodWords[spoken.method]}.`);
-  await freeze(work, job, report.id, { offer, videoId: report.videoId }, null);
+  await freeze(work, job, report.id, { offer, videoId: report.videoId });
   await changeOffer(work.db, report.id, { callRequestedAt: null });
   await confirmReport(work, job, report.id, choices, { name: spoken.name, method: spoken.method, at });
 }
@@ -146,7 +151,7 @@ const AMENDMENTS: Record<AmendmentKind, { decision: Choice; word: string }> = {
 
 export async function amendDecision(
   work: UserWork,
-  { job, report }: JobReport,
+  { job, report, reports }: JobReport,
   itemId: string,
   { kind, reason, name, until, lineIds }: z.infer<typeof amendmentForm>,
 ) {
@@ -169,6 +174,10 @@ export async function amendDecision(
   const repeat = kind === 'approve' ? sameWork : row.amendment === kind;
   if (repeat && row.deferredUntil === deferredUntil)
     throw conflict('no_change', `This item is already ${word}.`);
+  const standing = report.findings.find((each) => each.itemId === itemId);
+  if (kind !== 'approve' && standing && isDone(job, jobLedger(reports), standing)) {
+    throw conflict('work_done', 'The job was completed with this work. Reopen the job to take it off.');
+  }
   if (kind === 'approve') {
     if (isClosed(job)) throw visitEnded();
     const item = (await loadItems(work.db, job.id)).find(({ id }) => id === itemId);
@@ -194,6 +203,7 @@ export async function amendDecision(
   const detail = [`${what}: ${change}`, `Reason: ${reason}`, ...knockOns(settled, isOwn, currency)].join(
     '\n',
   );
+  await changeOffer(work.db, report.id, { amendedAt: work.now });
   await recordEvent(work, report.id, 'amended', { person: name || null, detail });
   await reconcileReports(work, job);
 }

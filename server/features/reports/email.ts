@@ -16,26 +16,36 @@ import { transact, type Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { recordEvent } from './events';
 import { changeOffer, findOffer, linkUrl } from './queries';
-import { type Link, readLink } from './read-link';
+import { hasMovedOn, isPartial, type Link, readLink } from './read-link';
 
 interface Errand {
   token: string;
-  reminder: boolean;
+  reminder?: boolean;
+  /** The link is to a visit that is already confirmed. */
+  record?: boolean;
 }
 
-function compose(link: Link, dealership: Dealership, url: string, reminder: boolean): Omit<Mail, 'to'> {
+function compose(
+  link: Link,
+  dealership: Dealership,
+  url: string,
+  { reminder, record }: Errand,
+): Omit<Mail, 'to'> {
   const plate = spacePlate(link.job.registration);
   const vehicle = [makeAndModel(link.job) || 'vehicle', plate].filter(Boolean).join(', ');
-  const opening = `${headline(link.offer, link.job.firstName)}.`;
-  const hasChoices = quotedFrom(link.offer.findings).from;
-  const invitation = `We have checked your ${vehicle}.${hasChoices ? ' Some of the work has options at different prices.' : ''} We only do extra work that you approve.`;
-  const until = `The link works until ${dayInWords(link.row.expiresAt, dealership.timeZone)}.`;
+  const opening = record
+    ? 'Here is the record of what you agreed.'
+    : `${headline(link.offer, link.job.firstName, isPartial(link))}.`;
+  const updated = !record && hasMovedOn(link);
+  const hasChoices = !record && quotedFrom(link.offer.findings).from;
+  const invitation = `We have ${updated ? 'updated the health check of' : 'checked'} your ${vehicle}.${hasChoices ? ' Some of the work has options at different prices.' : ''} We only do extra work that you approve.`;
+  const until = `The link works until ${dayInWords(link.own.expiresAt, dealership.timeZone)}.`;
   const signature = [dealership.name, dealership.phone].filter(Boolean).join(', ');
   const { action, onFill, text } = palettes.light;
   const button = `display:inline-block;padding:14px 20px;border-radius:8px;font-weight:600;text-decoration:none;background:${action};color:${onFill}`;
   return {
     senderName: dealership.name,
-    subject: `${reminder ? 'Reminder: your' : 'Your'} vehicle health check${plate && ` for ${plate}`}`,
+    subject: `${reminder ? 'Reminder: your' : 'Your'} ${updated ? 'updated ' : ''}vehicle health check${plate && ` for ${plate}`}`,
     text: [opening, invitation, url, until, signature].join('\n\n'),
     html: String(
       html`<div style="max-width:32em;font:16px/1.5 system-ui,sans-serif;color:${text}">
@@ -51,7 +61,7 @@ function compose(link: Link, dealership: Dealership, url: string, reminder: bool
 
 async function noteOutcome(
   services: Services,
-  { row, dealership, job }: Link,
+  { own: row, dealership, job }: Link,
   email: MailOutcome,
   detail: string,
 ) {
@@ -68,23 +78,30 @@ async function noteOutcome(
   });
 }
 
-export const linkEmail = mailTask<Errand>('link-email', async (services, { token, reminder }) => {
+export const linkEmail = mailTask<Errand>('link-email', async (services, errand) => {
+  const { token, reminder } = errand;
   const link = await readLink(services.db, token, services.now());
   if (!link) return undefined;
   const to = readContact(link.job.contact).email;
-  if (!to || link.row.confirmedAt)
-    return void (await changeOffer(services.db, link.row.reportId, { email: null }));
+  if (!to || (link.own.confirmedAt && !errand.record))
+    return void (await changeOffer(services.db, link.own.reportId, { email: null }));
   return {
-    mail: { ...compose(link, link.dealership, linkUrl(services.settings, token), reminder), to },
+    mail: { ...compose(link, link.dealership, linkUrl(services.settings, token), errand), to },
     record: (outcome, detail) =>
       noteOutcome(services, link, outcome, detail || (reminder ? 'A reminder.' : '')),
   };
 });
 
 /** Queues the link's e-mail, and says whether there is an address to send it to and a server to send it by. */
-export async function emailLink(work: Work, job: JobRow, reportId: string, token: string, reminder = false) {
+export async function emailLink(
+  work: Work,
+  job: JobRow,
+  reportId: string,
+  token: string,
+  why: Omit<Errand, 'token'> = {},
+) {
   if (!work.services.settings.smtpUrl || !readContact(job.customerContact).email) return false;
-  await changeOffer(work.db, reportId, { email: 'queued', ...(reminder && { remindedAt: work.now }) });
-  await addTask(work, linkEmail, { token, reminder });
+  await changeOffer(work.db, reportId, { email: 'queued', ...(why.reminder && { remindedAt: work.now }) });
+  await addTask(work, linkEmail, { token, ...why });
   return true;
 }

@@ -173,7 +173,9 @@ test.for([
   const customer = await job.send();
   await controller.call('updateQuoteLine', { params: { id }, body });
   const decisions = [approve(job.itemIds[0])];
-  await expect(customer.post('confirm', { name, decisions })).rejects.toMatchObject({ status: 410 });
+  await expect(customer.post('confirm', { name, decisions })).rejects.toMatchObject({
+    code: 'being_updated',
+  });
   await expectBooks(job, 0, 0, 0);
 });
 

@@ -3,9 +3,11 @@ import type { ReportOverview } from '@workshop/core/api/reports';
 import { DAY, dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/time/calendar';
 import { sum, toDecimal } from '@workshop/core/quote/money';
 import { addUp, quotedFrom, settle } from '@workshop/core/quote/pricing';
+import { type Ledger, ledgerOf } from '@workshop/core/report/ledger';
 import { lineName } from '@workshop/core/report/offer';
 import { isClosed } from '@workshop/core/report/progress';
 import type { ExpressionBuilder } from 'kysely';
+import { fromJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import type { Tables } from '../../platform/tables';
 import type { OfferedFindingRow } from '../../platform/tables/offers';
@@ -29,6 +31,7 @@ function offersInView({ db, dealership, user }: UserWork, via: 'offers' | 'jobs'
     ])
     .select(['pauseReason', 'state', 'token', 'firstSentAt', 'sentAt', 'expiresAt', 'email', 'handedOver'])
     .select(['openedAt', 'callRequestedAt', 'confirmedAt', 'plannerRef', 'setback', 'heldRevision'])
+    .select(['updating', 'amendedAt', 'sequence'])
     .select((row) =>
       row
         .selectFrom('clockIntervals')
@@ -69,18 +72,24 @@ async function totalsSince(work: UserWork, since: number) {
   return { quoted: toDecimal(quoted.quoted ?? 0), approved: toDecimal(approved.price ?? 0) };
 }
 
-/** What a report's approvals come to beside the rest of their job. `ofJob` is oldest report first. */
-function workTaken(reportId: string, ofJob: OfferedFindingRow[]) {
-  const findings = ofJob.map((row) => ({ reportId: row.reportId, ...toFinding(row) }));
-  const job = settle(findings);
+const toEntry = (row: OfferedFindingRow) => ({
+  reportId: row.reportId,
+  quoted: row.quoted,
+  ...toFinding(row),
+});
+type Entry = ReturnType<typeof toEntry>;
+
+/** What a report's approvals come to beside the rest of their job. */
+function workTaken(reportId: string, job: Ledger<Entry>) {
   const lines = job.lines.filter(({ finding }) => finding.reportId === reportId);
   const named = (why: 'another_visit' | null) =>
     lines.filter(({ free }) => free === why).map(({ line }) => lineName(line));
-  const minutesWithout = settle(findings.filter((finding) => finding.reportId !== reportId)).minutes;
+  const minutesWithout = settle(job.standing.filter((finding) => finding.reportId !== reportId)).minutes;
   return {
     approvedCount: new Set(lines.map(({ finding }) => finding)).size,
     approved: toDecimal(addUp(lines).total),
     jobApproved: toDecimal(job.total),
+    jobLater: toDecimal(job.later),
     minutes: job.minutes - minutesWithout,
     taken: named(null),
     later: named('another_visit'),
@@ -91,10 +100,10 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
   const { timeZone } = work.dealership;
   const today = timeOn(dayAt(work.now, timeZone), timeZone);
   const offers = await offersInView(work, 'jobs')
-    .where('confirmedAt', 'is', null)
     .where('jobs.status', 'in', openStatuses)
     .union(offersInView(work).where('callRequestedAt', '>', 0))
     .union(offersInView(work).where('confirmedAt', '>=', today - DAY))
+    .union(offersInView(work).where('amendedAt', '>=', today - DAY))
     .execute();
   const jobIds = offers.map(({ jobId }) => jobId);
   const findings = jobIds.length
@@ -106,16 +115,26 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
         .execute()
     : [];
   const reports = offers.map((offer) => {
-    const own = findings.filter(({ reportId }) => reportId === offer.reportId);
-    const pending = isClosed(offer) ? [] : own.filter(({ decision }) => decision === 'pending');
-    return { ...offer, pending };
+    const ledger = ledgerOf(findings.filter(({ jobId }) => jobId === offer.jobId).map(toEntry));
+    const awaited = !isClosed(offer) && !offer.confirmedAt;
+    return {
+      ...offer,
+      ledger,
+      pending: awaited ? ledger.waiting : [],
+      updating: awaited && offer.token && offer.expiresAt > work.now ? fromJson(offer.updating) : [],
+    };
   });
-  const quoteOf = (rows: typeof findings) => toDecimal(sum(rows.map(({ quoted }) => quoted)));
+  const quoteOf = (rows: Entry[]) => toDecimal(sum(rows.map(({ quoted }) => quoted)));
 
   // A report with nothing to decide holds no car up. One that was taken back does, until it goes out again.
   const waiting = reports
     .filter(
-      (report) => report.callRequestedAt || report.pending.length || report.setback || report.heldRevision,
+      (report) =>
+        report.callRequestedAt ||
+        report.pending.length ||
+        report.updating.length ||
+        report.setback ||
+        report.heldRevision,
     )
     .map((report) => ({
       ...report,
@@ -123,10 +142,8 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     }))
     .sort((one, other) => one.since - other.since);
   const answered = reports
-    .flatMap(({ confirmedAt, ...report }) =>
-      confirmedAt && confirmedAt >= today - DAY ? { ...report, confirmedAt } : [],
-    )
-    .sort((one, other) => other.confirmedAt - one.confirmedAt);
+    .flatMap(({ confirmedAt, ...report }) => (confirmedAt ? { ...report, confirmedAt } : []))
+    .sort((one, other) => other.confirmedAt - one.confirmedAt || other.sequence - one.sequence);
 
   return {
     totals: {
@@ -138,7 +155,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
       state: stateAt(work.now, report.state, report.expiresAt),
       linkToken: report.expiresAt > work.now ? report.token : null,
       total: quoteOf(report.pending),
-      from: quotedFrom(report.pending.map(toFinding)).from,
+      from: quotedFrom(report.pending).from,
       waitingSince: toIso(report.since),
       sentAt: toIso(report.sentAt),
       openedAt: toIsoOrNull(report.openedAt),
@@ -147,10 +164,8 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     answers: answered.map((report) => ({
       ...report,
       confirmedAt: toIso(report.confirmedAt),
-      ...workTaken(
-        report.reportId,
-        findings.filter(({ jobId }) => jobId === report.jobId),
-      ),
+      amended: report.amendedAt !== null,
+      ...workTaken(report.reportId, report.ledger),
       // A pause that began after the answer is for something else.
       pausedForAuthority:
         report.status === 'paused' &&

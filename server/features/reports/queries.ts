@@ -1,4 +1,5 @@
 import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
+import type { Sendable } from '@workshop/core/report/progress';
 import { toIsoOrNull } from '@workshop/core/time/calendar';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
@@ -8,6 +9,7 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferedFindingRow, OfferRow } from '../../platform/tables/offers';
 import type { Work } from '../../platform/work';
 import { findJob, lockJob } from '../jobs/access';
+import { loadItems } from '../vhc/queries';
 
 export const linkPath = (token: string) => `/v/${token}`;
 export const linkUrl = ({ publicUrl = '' }: Settings, token: string) => publicUrl + linkPath(token);
@@ -56,6 +58,20 @@ export const findOffer = (db: Database, reportId: string) =>
 export const offersOf = (db: Database, jobId: string) =>
   db.selectFrom('offers').selectAll().where('jobId', '=', jobId).execute();
 
+export const replacedOffersOf = (db: Database, jobId: string) =>
+  db.selectFrom('replacedOffers').selectAll().where('jobId', '=', jobId).orderBy('version').execute();
+
+/** The ids of a version's photos and video. */
+export const filesIn = ({ content, videoId }: Pick<OfferRow, 'content' | 'videoId'>): string[] =>
+  fromJson(content)
+    .findings.flatMap(({ photoIds }) => photoIds)
+    .concat(videoId ?? []);
+
+function filesRemoved(row: OfferRow): number {
+  const removed = fromJson(row.removedFiles);
+  return removed.length && filesIn(row).filter((id) => removed.includes(id)).length;
+}
+
 export const changeOffer = (db: Database, reportId: string, changes: Partial<OfferRow>) =>
   db.updateTable('offers').set(changes).where('reportId', '=', reportId).execute();
 
@@ -86,6 +102,7 @@ export async function loadReports({ db, now, services }: Work, jobId: string): P
     const inForce = offer?.token || offer?.confirmedAt ? offer : undefined;
     const linked = offer?.token ? offer : undefined;
     const working = linked && linked.expiresAt > now ? linked.token : null;
+    const out = working && !linked?.confirmedAt ? linked : undefined;
     return {
       id,
       jobId,
@@ -95,6 +112,10 @@ export async function loadReports({ db, now, services }: Work, jobId: string): P
       waitingForVideo: heldRevision !== null,
       videoId: inForce?.videoId ?? null,
       revision: inForce?.revision ?? null,
+      version: offer?.version ?? 0,
+      updateUnseen: out !== undefined && out.version > Math.max(out.linkVersion, out.openedVersion),
+      updating: out ? fromJson(out.updating) : [],
+      filesRemoved: inForce ? filesRemoved(inForce) : 0,
       linkToken: working,
       link: working && linkUrl(services.settings, working),
       sentAt: toIsoOrNull(linked?.sentAt ?? null),
@@ -110,6 +131,28 @@ export async function loadReports({ db, now, services }: Work, jobId: string): P
       findings: findings.filter(({ reportId }) => reportId === id).map(toFinding),
     };
   });
+}
+
+/** Adds the live health check to a job's reports. */
+export async function withCheck(
+  db: Database,
+  { report, reports }: Pick<Sendable, 'report' | 'reports'>,
+): Promise<Sendable> {
+  const video = await db
+    .selectFrom('media')
+    .select(['id', 'processing'])
+    .where('jobId', '=', report.jobId)
+    .where('kind', '=', 'video')
+    .where('removedAt', 'is', null)
+    .where('processing', '!=', 'failed')
+    .orderBy('at', 'desc')
+    .executeTakeFirst();
+  return {
+    report,
+    reports,
+    items: await loadItems(db, report.jobId),
+    video: video ? { id: video.id, ready: video.processing === 'ready' } : null,
+  };
 }
 
 export interface JobReport {

@@ -15,3 +15,7 @@ export function takenInWords(taken: TakenLine, currency: string): string {
   const remark = whyFree(taken) ?? (line.priceBefore && `was ${money(toMinor(line.priceBefore))}`);
   return `${lineName(line)}, ${money(total || later)}${remark ? ` (${remark})` : ''}`;
 }
+
+/** Names a version where there is more than one. */
+export const versionInWords = ({ version } = { version: 1 }): string[] =>
+  version > 1 ? [`Version ${version}.`] : [];

@@ -40,7 +40,8 @@ export function reportRoutes(app: FastifyInstance) {
       if (report.state === 'confirmed')
         throw conflict('already_confirmed', 'The customer has already answered.');
       if (report.email === 'queued' || report.email === 'held') return;
-      if (await emailLink(work, job, report.id, openToken(report), report.email === 'sent')) return;
+      if (await emailLink(work, job, report.id, openToken(report), { reminder: report.email === 'sent' }))
+        return;
       throw conflict(
         'no_email',
         'E-mail needs an address, and a mail server set up. Text or share the link instead.',

@@ -1,50 +1,53 @@
 import { Refusal } from '@workshop/core/api/answer';
 import type { Offer } from '@workshop/core/api/offer-records';
-import type { VhcItem } from '@workshop/core/api/vhc-records';
 import { buildOffer, revisionOf } from '@workshop/core/report/offer';
-import { isOut, stateForReview, videoToSend } from '@workshop/core/report/progress';
+import {
+  hasNothingNew,
+  isFrozenAs,
+  isOut,
+  newVideo,
+  type Sendable,
+  stateForReview,
+  videoToSend,
+} from '@workshop/core/report/progress';
 import { sendBlocker } from '@workshop/core/vhc/review';
 import { toUser } from '../../platform/accounts';
 import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
-import { loadItems } from '../vhc/queries';
 import { emailLink } from './email';
-import { publish } from './freeze';
-import { type JobReport, reportOf } from './queries';
+import { publish, retireLinks, sendRecordLink } from './publish';
+import { type JobReport, reportOf, withCheck } from './queries';
 
 export const alreadyConfirmed = () =>
   conflict('already_confirmed', 'The customer has already confirmed this report.');
 
 /** The offer as the health check stands, provided that it is the one that the sender was looking at. */
-export function currentOffer(items: VhcItem[], { reports }: JobReport, previewed?: number): Offer {
-  const offer = buildOffer(items, reports);
+export function currentOffer(vhc: Sendable, previewed?: number): Offer {
+  const offer = buildOffer(vhc.items, vhc.reports);
   if (previewed !== undefined && previewed !== revisionOf(offer)) {
     throw conflict(
       'stale_revision',
       'The health check has changed since you looked. Check it and try again.',
     );
   }
-  if (reports.length > 1 && offer.findings.length === 0) {
+  if (hasNothingNew(vhc, offer)) {
     throw conflict('nothing_new', 'Nothing new has been found since the customer confirmed.');
   }
   return offer;
 }
 
-async function videoFor({ db }: Work, { job, reports }: JobReport, { waitForVideo }: SendOptions) {
-  const videos = await db
+/** A send that waits for a replacement must not fall back, unasked, on the video that it was to replace. */
+const failedVideo = ({ db }: Work, jobId: string) =>
+  db
     .selectFrom('media')
-    .select(['id', 'processing'])
-    .where('jobId', '=', job.id)
+    .select('id')
+    .where('jobId', '=', jobId)
     .where('kind', '=', 'video')
     .where('removedAt', 'is', null)
-    .orderBy('at')
-    .execute();
-  // A send that waits for a replacement must not fall back, unasked, on the video that it was to replace.
-  if (waitForVideo && videos.some(({ processing }) => processing === 'failed')) return undefined;
-  return videoToSend(videos, reports);
-}
+    .where('processing', '=', 'failed')
+    .executeTakeFirst();
 
 export const setHold = (
   { db }: Work,
@@ -61,29 +64,32 @@ interface SendOptions {
 }
 
 export async function sendReport(work: UserWork, subject: JobReport, options: SendOptions) {
-  const { job, report } = subject;
-  if (report.state === 'confirmed') throw alreadyConfirmed();
-  const items = await loadItems(work.db, job.id);
-  const offer = currentOffer(items, subject, options.revision);
-  const revision = revisionOf(offer);
+  const { job, report, reports } = subject;
+  if (report.state === 'confirmed') {
+    if (!options.resend || reports.some(isOut)) throw alreadyConfirmed();
+    return sendRecordLink(work, job, report.id);
+  }
+  const vhc = await withCheck(work.db, subject);
+  const offer = currentOffer(vhc, options.revision);
+  const video = newVideo(vhc);
+  const awaited = options.waitForVideo && video?.ready === false ? video : undefined;
+  const videoId = awaited?.id ?? videoToSend(vhc);
 
-  // An offer that has been out before has already passed these rules.
-  const unchanged = revision === report.revision;
+  // A version that has been out before has already passed these rules.
+  const unchanged = isFrozenAs(report, offer, videoId);
   const { requireReview } = work.dealership;
-  const blocker =
-    !unchanged &&
-    sendBlocker({ items, state: stateForReview(report, revision), role: work.user.role, requireReview });
+  const state = stateForReview(vhc, videoId);
+  const blocker = !unchanged && sendBlocker({ items: vhc.items, state, role: work.user.role, requireReview });
   if (blocker) throw conflict('not_ready', blocker);
+  if (options.waitForVideo && (!video || (await failedVideo(work, job.id))))
+    throw conflict('video_failed', 'The video could not be prepared. Retry it, or send without it.');
 
-  const video = await videoFor(work, subject, options);
-  const videoId = video?.processing === 'ready' ? video.id : null;
-  if (options.waitForVideo && !videoId) {
-    if (!video)
-      throw conflict('video_failed', 'The video could not be prepared. Retry it, or send without it.');
-    await setHold(work, report.id, { heldRevision: revision, heldBy: work.user.id, setback: null });
-  } else if (isOut(report) && unchanged && videoId === report.videoId && !options.resend) {
+  if (awaited) {
+    await setHold(work, report.id, { heldRevision: revisionOf(offer), heldBy: work.user.id, setback: null });
+  } else if (isOut(report) && unchanged && !options.resend) {
     await setHold(work, report.id, NO_HOLD);
   } else {
+    if (options.resend) await retireLinks(work, job);
     await emailLink(work, job, report.id, await publish(work, job, report.id, { offer, videoId }));
   }
 }

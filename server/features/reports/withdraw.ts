@@ -2,6 +2,7 @@ import { isOpen } from '@workshop/core/clock/overlay';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { recordEvent } from './events';
+import { clearFindings } from './listing';
 import { changeOffer, findOffer, offersOf } from './queries';
 
 /** Stops the report's link, if it has one, and says whether it had. */
@@ -15,24 +16,8 @@ export async function stopLink(work: Work, reportId: string, why: string): Promi
   return true;
 }
 
-/** Takes the report's findings, or those of `itemIds`, off offer. Any earlier offer of them is the latest again. */
-export async function clearFindings({ db }: Work, jobId: string, reportId: string, itemIds?: string[]) {
-  let offered = db.deleteFrom('offeredFindings').where('reportId', '=', reportId);
-  let earlier = db
-    .updateTable('offeredFindings')
-    .set({ supersededBy: null })
-    .where('jobId', '=', jobId)
-    .where('supersededBy', '=', reportId);
-  if (itemIds) {
-    offered = offered.where('itemId', 'in', itemIds);
-    earlier = earlier.where('itemId', 'in', itemIds);
-  }
-  await offered.execute();
-  await earlier.execute();
-}
-
 /** Takes an unconfirmed report back from the customer. It has to be sent again. */
-export async function withdrawReport(work: Work, job: JobRow, reportId: string, why: string) {
+async function withdrawReport(work: Work, job: JobRow, reportId: string, why: string) {
   if (!(await stopLink(work, reportId, why))) return;
   // After the visit its findings are the follow-up list, and may hold the customer's booking requests.
   if (isOpen(job)) await clearFindings(work, job.id, reportId);

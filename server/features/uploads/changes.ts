@@ -5,6 +5,7 @@ import type { MediaRow } from '../../platform/tables/media';
 import { addTask } from '../../platform/tasks';
 import type { Work } from '../../platform/work';
 import { findJob } from '../jobs/access';
+import { takeOffPage } from '../reports/sent-files';
 import { releaseHeldSend } from '../reports/send';
 import { vhcEdited } from '../inspection/edited';
 import { processClip } from '../video/process';
@@ -40,6 +41,7 @@ export async function removeMedia(work: UserWork, row: MediaRow) {
   }
   if (isBranding(row.kind))
     await pointBranding(work, row.kind, (await othersOfKind(work, row))[0]?.id ?? null);
+  await takeOffPage(work, row);
   await withdraw(work, row);
   await offerChanged(work, row);
   if (row.kind === 'video' && row.jobId) await releaseHeldSend(work, row.jobId);

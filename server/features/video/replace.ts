@@ -1,16 +1,7 @@
-import { fromJson } from '../../platform/database/columns';
 import type { MediaRow } from '../../platform/tables/media';
 import type { Work } from '../../platform/work';
 import { eraseMedia } from '../media/store';
-import { offersOf } from '../reports/queries';
-
-async function wasSent({ db }: Work, { id, jobId }: MediaRow): Promise<boolean> {
-  const offers = jobId ? await offersOf(db, jobId) : [];
-  return offers.some(
-    ({ content, videoId }) =>
-      videoId === id || fromJson(content).findings.some(({ photoIds }) => photoIds.includes(id)),
-  );
-}
+import { wasSent } from '../reports/sent-files';
 
 /** What a customer has been shown is part of the record, so it is only taken off the job. */
 export async function withdraw(work: Work, row: MediaRow) {

@@ -72,7 +72,7 @@ test('the intro and outro are encoded once, and joined to each video', async ({
     .toContain('no file');
 });
 
-test('with no branding, a send that waited goes out with the recording alone, and keeps it', async ({
+test('with no branding, a send that waited goes out with the recording alone, until that is removed', async ({
   server,
   tech,
 }) => {
@@ -86,9 +86,10 @@ test('with no branding, a send that waited goes out with the recording alone, an
   const { link, videoId } = await job.report();
   expect(videoId).toBe(video.id);
 
+  expect((await describeVideo(await download(`${link}/media/${video.id}`))).seconds).toBeCloseTo(0.2, 1);
   await tech.call('removeMedia', { params: video });
   expect(await tech.call('listJobMedia', { params: job })).toEqual([]);
-  expect((await describeVideo(await download(`${link}/media/${video.id}`))).seconds).toBeCloseTo(0.2, 1);
+  expect((await fetch(`${link}/media/${video.id}`)).status).toBe(404);
 });
 
 test('a held send goes first, and then dealerships take turns', async ({

@@ -30,6 +30,7 @@ import { priceRequests } from './022-price-requests';
 import { longHistory } from './031-long-history';
 import { tyres } from './021-tyres';
 import { lineProgress } from './029-line-progress';
+import { offerVersions } from './028-offer-versions';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -64,6 +65,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   workingDays,
   tyres,
   lineProgress,
+  offerVersions,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -1,4 +1,11 @@
-import type { Decisions, Offer, OfferedFinding, OfferedLine } from '@workshop/core/api/offer-records';
+import type {
+  Decisions,
+  FindingChange,
+  NamedFinding,
+  Offer,
+  OfferedFinding,
+  OfferedLine,
+} from '@workshop/core/api/offer-records';
 import type {
   AmendmentKind,
   ConfirmationMethod,
@@ -10,6 +17,8 @@ import type { Flag, Json } from '../database/columns';
 
 export type ReportEventKind =
   | 'sent'
+  | 'updated'
+  | 'file_removed'
   | 'emailed'
   | 'email_failed'
   | 'handed_over'
@@ -22,7 +31,7 @@ export type ReportEventKind =
   | 'booking_requested';
 
 export interface OfferTables {
-  /** A report's frozen offer and its link. Sending again replaces it; a confirmation fixes it for good. */
+  /** A report's latest frozen version, and its link. A confirmation fixes the version for good. */
   offers: {
     reportId: string;
     dealershipId: string;
@@ -32,7 +41,17 @@ export interface OfferTables {
     content: Json<Offer>;
     revision: number;
     videoId: string | null;
-    /** Null once the link is withdrawn, and for a decision that was spoken. */
+    version: number;
+    /** The version that the link first showed. */
+    linkVersion: number;
+    /** The last version that the customer opened, or 0. */
+    openedVersion: number;
+    changes: Json<FindingChange[]>;
+    /** Findings in `content` that are off offer until the next version. They have no `offeredFindings` row. */
+    updating: Json<NamedFinding[]>;
+    /** Ids of photos and videos that staff have removed since sending. Only the authority record keeps them. */
+    removedFiles: Json<string[]>;
+    /** Null once the link is withdrawn, and for a report that was decided without being sent. */
     token: string | null;
     /** What the customer has chosen so far, and then what they confirmed. Amendments never touch it. */
     choices: Json<Decisions>;
@@ -47,6 +66,16 @@ export interface OfferTables {
     confirmedName: string | null;
     confirmedAt: number | null;
     confirmedMethod: ConfirmationMethod | null;
+    amendedAt: number | null;
+  };
+  /** The versions before the latest, for the authority record. */
+  replacedOffers: {
+    reportId: string;
+    version: number;
+    jobId: string;
+    content: Json<Offer>;
+    videoId: string | null;
+    replacedAt: number;
   };
   /** Kept so that an old link can say that it was withdrawn. */
   withdrawnLinks: { token: string; dealershipId: string; expiresAt: number };

@@ -1,15 +1,17 @@
-// The page works without this script, which saves the customer a page load for each choice.
+// The page works without this script, which saves the customer a page load for each choice and keeps it current.
 import { all, post } from './dom';
-import { takeDecisions } from './take-decisions';
+import { afterUpdate, followChanges } from './follow';
+import { letUpdateSettle, takeDecisions } from './take-decisions';
 
 // Mail scanners fetch links and some run scripts, so only a person's touch or key counts as opening.
 function reportOpening() {
-  let reported = false;
+  let reported: string | undefined;
   for (const type of ['pointerdown', 'touchstart', 'keydown', 'wheel']) {
     const report = async (event: Event) => {
-      if (reported || !event.isTrusted) return;
-      reported = true;
-      reported = (await post('opened')) > 0;
+      const { tag } = document.body.dataset;
+      if (reported === tag || !event.isTrusted) return;
+      reported = tag;
+      if (!(await post('opened')).status) reported = undefined;
     };
     addEventListener(type, report, { passive: true });
   }
@@ -19,15 +21,15 @@ function enlargePhotos() {
   const dialog = document.querySelector('dialog');
   if (!dialog?.showModal) return;
   dialog.onclick = () => dialog.close();
-  for (const link of all('.photos a')) {
-    link.onclick = (event) => {
-      event.preventDefault();
-      const photo = { src: link.getAttribute('href'), alt: link.querySelector('img')?.alt };
-      dialog.querySelector('img')?.remove();
-      dialog.prepend(Object.assign(new Image(), photo));
-      dialog.showModal();
-    };
-  }
+  document.onclick = (event) => {
+    const link = (event.target as Element).closest('.photos a');
+    if (!link) return;
+    event.preventDefault();
+    const photo = { src: link.getAttribute('href'), alt: link.querySelector('img')?.alt };
+    dialog.querySelector('img')?.remove();
+    dialog.prepend(Object.assign(new Image(), photo));
+    dialog.showModal();
+  };
 }
 
 // Loading the page again would lose a typed name.
@@ -36,23 +38,27 @@ function askForCall() {
   if (!form || !thanks) return;
   form.onsubmit = async (event) => {
     event.preventDefault();
-    if ((await post('call')) !== 200) return form.closest('form')?.submit();
+    if ((await post('call')).status !== 200) return form.closest('form')?.submit();
     [form.hidden, thanks.hidden] = [true, false];
   };
 }
 
-function hideBarNear(confirmation: HTMLElement) {
-  const bar = all('.bar')[0];
-  const follow: IntersectionObserverCallback = ([seen]) =>
-    bar?.classList.toggle('away', seen?.isIntersecting);
-  new IntersectionObserver(follow, { rootMargin: '0px 0px -30% 0px' }).observe(confirmation);
+const nearConfirming = new IntersectionObserver(
+  (seen) => all('.bar')[0]?.classList.toggle('away', seen.pop()?.isIntersecting),
+  { rootMargin: '0px 0px -30% 0px' },
+);
+
+/** Runs again after each update, so it assigns handlers and never adds them. */
+function enhance() {
+  askForCall();
+  takeDecisions();
+  for (const button of all('#print')) Object.assign(button, { hidden: false, onclick: () => print() });
+  nearConfirming.disconnect();
+  for (const confirmation of all('#confirm')) nearConfirming.observe(confirmation);
 }
 
 reportOpening();
 enlargePhotos();
-askForCall();
-for (const button of all('[data-print]')) Object.assign(button, { hidden: false, onclick: () => print() });
-for (const confirmation of all<HTMLFormElement>('#confirm')) {
-  takeDecisions(confirmation);
-  hideBarNear(confirmation);
-}
+enhance();
+afterUpdate.push(enhance, letUpdateSettle);
+followChanges();

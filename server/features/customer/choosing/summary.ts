@@ -7,7 +7,7 @@ import { whyFree } from '@workshop/core/quote/why-free';
 /** All that the page's script needs to price the customer's choices with no signal. */
 export interface Choosing {
   /** The priced findings, in the order of their cards. */
-  findings: Pick<OfferedFinding, 'itemId' | 'lines'>[];
+  findings: Pick<OfferedFinding, 'itemId' | 'status' | 'lines'>[];
   decisions: Decisions;
   agreedEarlier: Answered[];
 }
@@ -22,6 +22,9 @@ export const freeLinesInWords = ({ lines }: ReturnType<typeof shareOf>): string 
     )
     .join(' ');
 
+export const laterInWords = (later: Minor, money: Money): string =>
+  later > 0 ? `A further ${money(later)} is for another visit, which we will contact you to book.` : '';
+
 export function visitInWords(
   { total, credit, visit, later }: ReturnType<typeof priceDecisions>,
   money: Money,
@@ -30,7 +33,7 @@ export function visitInWords(
     credit.total > 0 &&
       `This includes work that you agreed earlier, so ${money(credit.total)} comes off that.`,
     visit.total !== total && `All the extra work on this visit comes to ${money(visit.total)}.`,
-    later > 0 && `A further ${money(later)} is for another visit, which we will contact you to book.`,
+    laterInWords(later, money),
   ]
     .filter(Boolean)
     .join(' ');
@@ -40,7 +43,8 @@ export function visitInWords(
 export function summarise({ findings, decisions, agreedEarlier }: Choosing, money: Money) {
   const priced = priceDecisions(findings, decisions, agreedEarlier);
   const undecided = findings.filter(({ itemId }) => !decisions[itemId]);
-  const nothingToPay = findings.length ? 'Confirm at no extra cost' : 'Confirm that I have read this';
+  const free = agreedEarlier.length ? 'Confirm at no further cost' : 'Confirm at no extra cost';
+  const nothingToPay = findings.length ? free : 'Confirm that I have read this';
   const texts: Record<string, string> = {
     total: money(priced.total),
     vat: money(priced.vat),

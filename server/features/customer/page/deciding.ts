@@ -3,23 +3,26 @@ import { formatMoney } from '@workshop/core/quote/money';
 import { isPriced } from '@workshop/core/report/offer';
 import { fieldsOf } from '../choosing/fields';
 import { type Choosing, summarise } from '../choosing/summary';
+import { hidden } from './frame';
 import { icons } from './icons';
 import type { PageView, Retry } from './view';
 
-export const totalRow = (title: string, total: string, vat: string): SafeHtml =>
+/** The script keeps a row true to the choices, unless its names have a `prefix`. */
+export const totalRow = (title: string, total: string, vat: string, prefix = ''): SafeHtml =>
   html`<p class="row total">
     <span>
-      <b>${title}</b><small>includes <span data-show="vat">${vat}</span> VAT</small>
+      <b>${title}</b><small>includes <span data-show="${prefix}vat">${vat}</span> VAT</small>
     </span>
-    <span class="amount large" data-show="total">${total}</span>
+    <span class="amount large" data-show="${prefix}total">${total}</span>
   </p>`;
 
 /** The form that confirms, and the running total that leads to it. */
-export function deciding({ base, offer, choices, agreedEarlier, dealership }: PageView, retry?: Retry) {
+export function deciding(view: PageView, retry?: Retry) {
+  const { base, offer, revision, choices, agreedEarlier, dealership } = view;
   const { currency } = dealership;
   const priced = offer.findings.filter(isPriced);
   const choosing: Choosing = {
-    findings: priced.map(({ itemId, lines }) => ({ itemId, lines })),
+    findings: priced.map(({ itemId, status, lines }) => ({ itemId, status, lines })),
     decisions: choices,
     agreedEarlier: agreedEarlier.map(({ itemId, lines, decision, takenLineIds }) => ({
       itemId,
@@ -30,8 +33,6 @@ export function deciding({ base, offer, choices, agreedEarlier, dealership }: Pa
   };
   const { texts, next, total } = summarise(choosing, (amount) => formatMoney(amount, currency));
   const live = (name: string) => html`<span data-show="${name}">${texts[name]}</span>`;
-  const hidden = ([name, value]: [string, string]) =>
-    html`<input type="hidden" autocomplete="off" name="${name}" value="${value}" />`;
 
   const summary = html`<ul class="list">
       ${priced.map(
@@ -44,7 +45,7 @@ export function deciding({ base, offer, choices, agreedEarlier, dealership }: Pa
           </li>`,
       )}
     </ul>
-    ${totalRow('Extra work to pay', texts.total ?? '', texts.vat ?? '')}
+    ${totalRow(agreedEarlier.length ? 'Further work' : 'Extra work to pay', texts.total ?? '', texts.vat ?? '')}
     <p class="quiet" data-show="visit">${texts.visit}</p>`;
 
   const form = html`<form
@@ -57,7 +58,9 @@ export function deciding({ base, offer, choices, agreedEarlier, dealership }: Pa
   >
     <h2>${priced.length ? 'Check and confirm' : 'Confirm'}</h2>
     ${priced.length ? summary : html`<p>There is no extra work to pay for.</p>`}
-    ${fieldsOf(choices).map(hidden)}${hidden(['total', total])}
+    <div hidden>
+      ${fieldsOf(choices).map(hidden)}${hidden(['total', total])}${hidden(['revision', revision])}
+    </div>
     <label for="name">Your full name</label>
     <input
       id="name"
@@ -68,12 +71,14 @@ export function deciding({ base, offer, choices, agreedEarlier, dealership }: Pa
       required
       aria-describedby="problem"
     />
-    <p class="problem" id="problem" role="alert" data-show="problem">${retry?.problem}</p>
+    <p class="problem" id="problem" role="alert" data-show="problem">
+      ${retry?.fromConfirm ? retry.problem : null}
+    </p>
     <button class="button filled" data-show="confirm">${texts.confirm}</button>
     ${priced.length ? html`<small class="centred">We only do the work that you approve. No payment is taken on this page.</small>` : null}
   </form>`;
 
-  const bar = html`<aside class="bar" aria-label="Running total">
+  const bar = html`<aside class="bar" id="bar" aria-label="Running total">
     <div role="status">
       <span class="amount large" data-show="total">${texts.total}</span>
       <small data-show="progress">${texts.progress}</small>

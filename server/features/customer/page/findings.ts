@@ -7,15 +7,17 @@ import { ADVICE_ONLY, isPriced } from '@workshop/core/report/offer';
 import { gaugeColours } from '@workshop/core/look/palette';
 import { counted } from '@workshop/core/text/plural';
 import { statusWords } from '@workshop/core/vhc/findings';
+import { changeMark } from './changes';
 import { icons } from './icons';
 import { optionFor, optionRow } from './options';
-import type { PageView } from './view';
+import type { PageView, Recorded } from './view';
 
 export const badge = (tone: string, icon: SafeHtml | null, label: string): SafeHtml =>
   html`<span class="badge ${tone}">${icon}${label}</span>`;
 
 export function tally({ findings, ok, notChecked }: Offer): SafeHtml {
-  const count = (status: string) => findings.filter((finding) => finding.status === status).length;
+  const count = (status: string) =>
+    new Set(findings.flatMap((finding) => (finding.status === status ? finding.itemId : []))).size;
   const counts = [
     [count('urgent'), 'urgent', 'urgent', icons.urgent],
     [count('recommended'), 'recommended', 'recommended', icons.recommended],
@@ -55,16 +57,17 @@ export function evidence({ label, note, measurement, photoIds }: OfferedFinding,
   ${note ? html`<p class="note">${note}</p>` : null} ${measurement && gauge(measurement)}`;
 }
 
-type Shown = Pick<PageView, 'offer' | 'agreedEarlier' | 'dealership' | 'report'>;
+type Shown = Pick<PageView, 'offer' | 'agreedEarlier' | 'dealership'> & Partial<Pick<PageView, 'changes'>>;
+
+type Finding = OfferedFinding & Partial<Recorded>;
 
 /** With `canPick`, choices and extras are left to the form. Otherwise they are listed, with what was taken. */
-function priceList(finding: OfferedFinding, view: Shown, canPick: boolean): SafeHtml[] {
-  const answer = view.report.findings.find(({ itemId }) => itemId === finding.itemId);
+function priceList(finding: Finding, view: Shown, canPick: boolean): SafeHtml[] {
   const rows = finding.lines
     .filter(({ offeredAs }) => !canPick || offeredAs === 'needed')
     .map((line) => {
       const option = optionFor(finding.itemId, line, view);
-      const taken = answer?.decision === 'approved' && answer.takenLineIds.includes(line.id);
+      const taken = finding.decision === 'approved' && finding.takenLineIds?.includes(line.id);
       const offered = { needed: null, choice: 'One of the choices', extra: 'Optional' }[line.offeredAs];
       return { ...option, detail: dotted(offered && (taken ? 'Chosen' : offered), option.detail) };
     });
@@ -80,19 +83,21 @@ interface CardOptions {
   /** The form, or the decision that was made. */
   foot: SafeHtml | null;
   canPick?: boolean;
+  /** For a card whose item has another on the same page. */
+  id?: string;
 }
 
 export function findingCard(
-  finding: OfferedFinding,
+  finding: Finding,
   view: Shown,
-  { photo, foot, canPick = false }: CardOptions,
+  { photo, foot, canPick = false, id = `item-${finding.itemId}` }: CardOptions,
 ): SafeHtml {
-  return html`<section class="card finding ${finding.status}" id="item-${finding.itemId}">
+  return html`<section class="card finding ${finding.status}" id="${id}">
     <div class="row">
       <h2>${finding.label}</h2>
       ${statusBadge(finding)}
     </div>
-    ${evidence(finding, photo)}${priceList(finding, view, canPick)}
+    ${canPick ? changeMark(finding, view.changes) : null}${evidence(finding, photo)}${priceList(finding, view, canPick)}
     ${isPriced(finding) ? foot : html`<p class="quiet">${ADVICE_ONLY}</p>`}
   </section>`;
 }

@@ -38,8 +38,14 @@ export const contentPolicy = [
 const styleTag = html.raw`<style>${css}</style>`;
 const scriptTag = html.raw`<script type="module">${script}</script>`;
 
-/** A page gets the script only where it has a `base` for the script to talk to. */
-export function htmlDocument(title: string, body: SafeHtml, base?: string): string {
+interface Live {
+  base: string;
+  tag: string;
+  revision: number;
+}
+
+/** A page gets the script only where it is `live`, with a link for the script to talk to. */
+export function htmlDocument(title: string, body: SafeHtml, live?: Live): string {
   return String(
     html`<!doctype html>
       <html lang="en-GB">
@@ -51,8 +57,8 @@ export function htmlDocument(title: string, body: SafeHtml, base?: string): stri
           <link rel="icon" href="data:," />
           ${styleTag}
         </head>
-        <body data-base="${base}">
-          ${body}${base ? scriptTag : null}
+        <body data-base="${live?.base}" data-tag="${live?.tag}" data-revision="${live?.revision}">
+          ${body}${live ? scriptTag : null}
         </body>
       </html>`,
   );
@@ -72,8 +78,12 @@ export function masthead(dealership: Letterhead, registration?: string, logoUrl?
 export const phoneLink = (phone: string): SafeHtml =>
   html`<a href="tel:${phone.replace(/\(0\)|[^\d+]/g, '')}">${phone}</a>`;
 
-export const notice = (tone: string, title: string, detail: SafeHtml | string): SafeHtml =>
-  html`<section class="notice ${tone}">
+export const hidden = ([name, value]: [string, string | number]): SafeHtml =>
+  html`<input type="hidden" autocomplete="off" name="${name}" value="${value}" />`;
+
+/** `news` is what an open page announces when the notice turns up on it. */
+export const notice = (tone: string, title: string, detail: SafeHtml | string, news?: string): SafeHtml =>
+  html`<section class="notice ${tone}" data-news="${news}">
     <h2>${title}</h2>
-    <p>${detail}</p>
+    <p class="note">${detail}</p>
   </section>`;

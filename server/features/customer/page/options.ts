@@ -13,6 +13,7 @@ import {
   type Pick,
   picksValue,
 } from '../choosing/fields';
+import { hidden } from './frame';
 import { icons } from './icons';
 import type { PageView } from './view';
 
@@ -101,8 +102,14 @@ export function decisionForm(
     </button>`;
   };
   const hasOptions = choices.length + extras.length > 0;
-  return html`<form class="decide" method="post" action="${view.base}/decisions" autocomplete="off">
-    ${group('Choose one', CHOICE, choices)}${group('Add if you wish', EXTRA, extras)}
+  return html`<form
+    class="decide"
+    id="decide-${itemIds.join()}"
+    method="post"
+    action="${view.base}/decisions"
+    autocomplete="off"
+  >
+    ${hidden(['revision', view.revision])}${group('Choose one', CHOICE, choices)}${group('Add if you wish', EXTRA, extras)}
     ${hasOptions ? html`<p class="problem" role="alert"></p>` : null}
     <div class="choices">${button('approved')}${button('declined')}</div>
   </form>`;

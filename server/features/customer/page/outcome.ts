@@ -1,16 +1,17 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
-import { formatMoney, type Minor } from '@workshop/core/quote/money';
-import { decisionsOf, priceDecisions, shareOf } from '@workshop/core/quote/pricing';
-import { isPriced, workName } from '@workshop/core/report/offer';
+import { type Charge, formatMoney, type Minor } from '@workshop/core/quote/money';
+import { shareOf, type TakenLine } from '@workshop/core/quote/pricing';
+import { workName } from '@workshop/core/report/offer';
 import { briefDay, methodWords, momentInWords, outcomeOf } from '@workshop/core/report/words';
-import { freeLinesInWords, visitInWords } from '../choosing/summary';
+import { freeLinesInWords } from '../choosing/summary';
 import { totalRow } from './deciding';
 import { badge } from './findings';
 import { icons } from './icons';
-import type { Letterhead, PageView } from './view';
+import type { Letterhead, Signature } from './view';
 
-export function outcomeLine(finding: ReportFinding): SafeHtml {
+export function outcomeLine(finding: ReportFinding): SafeHtml | null {
+  if (finding.decision === 'pending') return null;
   const { label } = outcomeOf(finding);
   const until = finding.deferredUntil ? ` until ${briefDay(finding.deferredUntil)}` : '';
   return html`<p>
@@ -19,26 +20,36 @@ export function outcomeLine(finding: ReportFinding): SafeHtml {
   </p>`;
 }
 
-export function signedBy(report: PageView['report'], { timeZone }: Letterhead): string {
+export function signedBy(report: Signature, { timeZone }: Letterhead): string {
   const { confirmedName, confirmedAt, confirmedMethod } = report;
   if (!confirmedAt || !confirmedMethod) return '';
   return `Confirmed by ${confirmedName ?? 'the customer'}, ${methodWords[confirmedMethod]}, on ${momentInWords(confirmedAt, timeZone)}.`;
+}
+
+interface Summing {
+  /** The same findings, priced. */
+  charged: Charge & { lines: TakenLine[] };
+  remark?: string;
+  /** For a page that has more to decide. */
+  soFar?: boolean;
 }
 
 /** The decisions as they now stand, and what they come to. */
 export function outcomeSummary(
   findings: ReportFinding[],
   { currency }: Letterhead,
-  agreedEarlier: ReportFinding[],
+  { charged, remark, soFar }: Summing,
 ): SafeHtml | null {
-  const priced = findings.filter(isPriced);
+  const priced = findings.filter(({ decision }) => decision !== 'pending');
   if (!priced.length) return null;
-  const charged = priceDecisions(priced, decisionsOf(priced), agreedEarlier);
   const money = (amount: Minor) => formatMoney(amount, currency);
   const amount = (finding: ReportFinding) =>
     finding.decision === 'approved' ? money(shareOf(charged, finding).total) : outcomeOf(finding).label;
-  return html`<section class="card">
-    <h2>Decisions</h2>
+  const news = priced.some(({ amendment }) => amendment)
+    ? `After a change by the workshop, the agreed work comes to ${money(charged.total)}.`
+    : null;
+  return html`<section class="card" id="agreed">
+    <h2 data-news="${news}">${soFar ? 'Agreed so far' : 'Decisions'}</h2>
     <ul class="list">
       ${priced.map(
         (finding) =>
@@ -51,7 +62,7 @@ export function outcomeSummary(
           </li>`,
       )}
     </ul>
-    ${totalRow('Extra work approved', money(charged.total), money(charged.vat))}
-    <p class="quiet">${visitInWords(charged, money)}</p>
+    ${totalRow('Extra work approved', money(charged.total), money(charged.vat), soFar ? 'agreed-' : '')}
+    <p class="quiet">${remark}</p>
   </section>`;
 }

@@ -1,20 +1,22 @@
 import { dotted } from '@workshop/core/jobs/words';
 import { makeAndModel } from '@workshop/core/vehicles/label';
 import { html, type SafeHtml } from '@remix-run/html-template';
-import type { OfferedFinding } from '@workshop/core/api/offer-records';
 import type { ReportFinding } from '@workshop/core/api/vhc-records';
-import { approvedIn, headline, isPriced } from '@workshop/core/report/offer';
+import { formatMoney } from '@workshop/core/quote/money';
+import { ledgerOf } from '@workshop/core/report/ledger';
+import { headline } from '@workshop/core/report/offer';
+import { hasItem } from '@workshop/core/report/versions';
 import { dayInWords } from '@workshop/core/report/words';
+import { laterInWords } from '../choosing/summary';
+import { changesNotice, updatingCard } from './changes';
 import { deciding } from './deciding';
-import { badge, findingCard, otherItems, tally } from './findings';
+import { badge, findingCard, otherItems, type Photo, tally } from './findings';
 import { htmlDocument, masthead, notice, phoneLink } from './frame';
 import { icons } from './icons';
 import { decisionForm, optionsOf } from './options';
 import { outcomeLine, outcomeSummary, signedBy } from './outcome';
 import { tyresCard, tyresToGroup } from './tyres';
-import type { PageView, Retry } from './view';
-
-const isDeciding = ({ report, job }: PageView) => !report.confirmedAt && !job.closed;
+import { type PageView, type Retry, tagOf } from './view';
 
 function bookingButton(finding: ReportFinding, { base }: PageView): SafeHtml {
   if (finding.bookingRequestedAt) {
@@ -32,36 +34,78 @@ function bookingButton(finding: ReportFinding, { base }: PageView): SafeHtml {
   </form>`;
 }
 
-function cardFoot(offered: OfferedFinding, view: PageView): SafeHtml | null {
-  if (isDeciding(view)) return decisionForm(offered.label, [offered.itemId], optionsOf(offered, view), view);
-  const finding = view.report.findings.find(({ itemId }) => itemId === offered.itemId);
-  if (!finding) return null;
-  const bookable = view.job.closed && finding.decision !== 'approved';
-  return html`${view.report.confirmedAt ? outcomeLine(finding) : null}${bookable ? bookingButton(finding, view) : null}`;
+function openCards(view: PageView, photo: Photo) {
+  const tyres = tyresToGroup(view.offer.findings);
+  return view.offer.findings.map((finding) => {
+    if (tyres.includes(finding)) return finding === tyres[0] ? tyresCard(tyres, view, photo) : null;
+    const foot = decisionForm(finding.label, [finding.itemId], optionsOf(finding, view), view);
+    return findingCard(finding, view, { photo, canPick: true, foot });
+  });
 }
 
-function title(view: PageView): string {
-  const { firstName } = view.job;
-  if (view.report.confirmedAt) return firstName ? `Thank you, ${firstName}` : 'Thank you';
-  return isDeciding(view) ? headline(view.offer, firstName) : 'Your vehicle health check';
+const recordedCards = (view: PageView, photo: Photo) =>
+  view.recorded.map((finding, index) => {
+    const bookable = view.job.closed && finding.decision !== 'approved';
+    const foot = html`${outcomeLine(finding)}${bookable ? bookingButton(finding, view) : null}`;
+    const recurs = hasItem([...view.recorded.slice(index + 1), ...view.updating], finding);
+    return findingCard(finding, view, { photo, foot, id: recurs ? `earlier-${index}` : undefined });
+  });
+
+function title({ deciding, offer, job, signatures }: PageView): string {
+  if (deciding) return headline(offer, job.firstName);
+  if (signatures.length === 0) return 'Your vehicle health check';
+  return job.firstName ? `Thank you, ${job.firstName}` : 'Thank you';
 }
 
-function outcomeNotice(view: PageView, retry?: Retry): SafeHtml | null {
-  const { report, dealership, job, offer } = view;
-  if (report.confirmedAt) {
-    const goingAhead = approvedIn(report.findings).length > 0 && !job.closed;
-    return html`${retry ? notice('recommended', 'Nothing was changed', retry.problem) : null}
-    ${notice('ok', goingAhead ? 'We will go ahead with the approved work' : 'Your answer is recorded', signedBy(report, dealership))}
-    ${outcomeSummary(report.findings, dealership, view.agreedEarlier)}`;
-  }
-  if (!job.closed) return null;
-  const offerToBook = offer.findings.some(isPriced) ? ' You can ask us to book it for another day.' : '';
-  return notice('action', 'This visit has ended', `No more work can be added to it.${offerToBook}`);
+/** Where the visit stands: who has confirmed, and what is agreed across all its reports. */
+function standing({ deciding, signatures, recorded, agreedEarlier, dealership, job }: PageView): SafeHtml {
+  const signed = signatures.map((signature) => signedBy(signature, dealership));
+  const ledger = ledgerOf(recorded);
+  const later = laterInWords(ledger.later, (amount) => formatMoney(amount, dealership.currency));
+  const goingAhead = agreedEarlier.length > 0 && !job.closed;
+  const thanks = goingAhead ? 'We will go ahead with the approved work' : 'Your answer is recorded';
+  const unanswered = ledger.waiting.length > 0;
+  const ended = `No more work can be added to it.${unanswered ? ' You can ask us to book it for another day.' : ''}`;
+  return html`${[
+    signed.length > 0 && !deciding ? notice('ok', thanks, signed.join('\n'), signed.at(-1)) : null,
+    job.closed && (unanswered || signed.length === 0)
+      ? notice('action', 'This visit has ended', ended, `This visit has ended. ${ended}`)
+      : null,
+    signed.length > 0 && deciding
+      ? notice(
+          'action',
+          'We have found something more',
+          `Your earlier answer stands. ${signed.at(-1)}`,
+          `${signed.at(-1)} We have found something more since.`,
+        )
+      : null,
+    outcomeSummary(recorded, dealership, { charged: ledger, remark: later, soFar: deciding }),
+  ]}`;
 }
 
-function contact({ base, report, dealership }: PageView): SafeHtml {
+const video = ({ base, videoId }: PageView) =>
+  videoId &&
+  html`<video
+    id="video-${videoId}"
+    src="${base}/media/${videoId}"
+    poster="${base}/media/${videoId}/small"
+    aria-label="Video of your vehicle from the technician"
+    data-news="There is a new video of your vehicle."
+    preload="none"
+    controls
+    playsinline
+  ></video>`;
+
+/** Where the script says what has just changed, in view wherever the customer has got to. */
+const newsBar = html`<aside id="news" aria-label="Updates" aria-live="assertive" data-keep>
+  <div class="notice action" hidden>
+    <p data-show="news"></p>
+    <div class="wrap"><button class="button">Show me</button><button class="button">Dismiss</button></div>
+  </div>
+</aside>`;
+
+function contact({ base, callRequested: asked, expiresAt, dealership }: PageView): SafeHtml {
   const { phone, timeZone } = dealership;
-  const asked = report.callRequestedAt !== null;
   return html`<div id="call" class="screen" aria-live="polite">
       <form method="post" action="${base}/call" ${asked ? 'hidden' : null}>
         <button class="button">${icons.phone}Ask us to call you</button>
@@ -71,52 +115,35 @@ function contact({ base, report, dealership }: PageView): SafeHtml {
       </div>
     </div>
     ${phone ? html`<p class="centred">Questions? Ring ${dealership.name} on ${phoneLink(phone)}.</p>` : null}
-    ${
-      report.expiresAt
-        ? html`<small class="centred screen"
-            >This link works until ${dayInWords(report.expiresAt, timeZone)}.</small
-          >`
-        : null
-    }`;
+    <small class="centred screen">This link works until ${dayInWords(expiresAt, timeZone)}.</small>`;
 }
 
 export function reportPage(view: PageView, retry?: Retry): string {
-  const { base, dealership, job, offer, report } = view;
+  const { base, dealership, job, offer, revision } = view;
   const photo = (id: string, description: string) =>
     html`<a href="${base}/media/${id}">
       <img src="${base}/media/${id}/small" alt="${description}" width="96" height="72" loading="lazy" />
     </a>`;
-  const canPick = isDeciding(view);
-  const open = canPick ? deciding(view, retry) : undefined;
-  const tyres = canPick ? tyresToGroup(offer.findings) : [];
-  const cards = offer.findings.map((finding) => {
-    if (tyres.includes(finding)) return finding === tyres[0] ? tyresCard(tyres, view, photo) : null;
-    return findingCard(finding, view, { photo, canPick, foot: cardFoot(finding, view) });
-  });
-  const body = html`${masthead(dealership, job.registration, dealership.logoId ? `${base}/logo` : undefined)}
-    <main>
+  const open = view.deciding ? deciding(view, retry) : undefined;
+  const cards = (open ? openCards : recordedCards)(view, photo);
+  const refused = retry && (!open || !retry.fromConfirm) ? retry.problem : null;
+  const body = html`${newsBar}${masthead(dealership, job.registration, dealership.logoId ? `${base}/logo` : undefined)}
+    <main id="main">
       <div>
         <small>${dotted('Health check', makeAndModel(job))}</small>
         <h1>${title(view)}</h1>
       </div>
-      ${outcomeNotice(view, retry)}${tally(offer)}
-      ${
-        report.videoId
-          ? html`<video
-              src="${base}/media/${report.videoId}"
-              poster="${base}/media/${report.videoId}/small"
-              aria-label="Video of your vehicle from the technician"
-              preload="none"
-              controls
-              playsinline
-            ></video>`
-          : null
-      }
-      ${cards}${otherItems(offer)}${open?.form}
-      ${report.confirmedAt ? html`<button class="button" data-print hidden>Print or save this record</button>` : null}
+      ${refused && notice('recommended', 'Nothing was changed', refused)}
+      ${changesNotice(view.changes, revision)}${standing(view)}${tally(offer)}${video(view)}
+      ${cards}${view.updating.map(updatingCard)}${otherItems(offer)}${open?.form}
+      ${view.signatures.length > 0 && !open ? html`<button class="button" id="print" hidden>Print or save this record</button>` : null}
       ${contact(view)}
     </main>
     ${open?.bar}
-    <dialog aria-label="Enlarged photo"><button class="button">Close</button></dialog>`;
-  return htmlDocument(`Your vehicle health check from ${dealership.name}`, body, base);
+    <dialog id="photo" data-keep aria-label="Enlarged photo"><button class="button">Close</button></dialog>`;
+  return htmlDocument(`Your vehicle health check from ${dealership.name}`, body, {
+    base,
+    revision,
+    tag: tagOf(view),
+  });
 }

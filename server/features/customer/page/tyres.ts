@@ -5,6 +5,7 @@ import { formatMoney, sum, toMinor } from '@workshop/core/quote/money';
 import { linesOffered, quotedFrom } from '@workshop/core/quote/pricing';
 import { tiers, tierWords } from '@workshop/core/tyres/list';
 import { CHOICE, allDecided, isPicked, type Pick } from '../choosing/fields';
+import { changeMark } from './changes';
 import { evidence, type Photo, statusBadge } from './findings';
 import { icons } from './icons';
 import { decisionForm, type Option, optionsOf } from './options';
@@ -99,7 +100,7 @@ export function tyresCard(tyres: OfferedFinding[], view: PageView, photo: Photo)
     options.choices.some(({ picks }) => isPicked(view.choices, CHOICE, picks));
   const status = tyres.some((tyre) => tyre.status === 'urgent') ? 'urgent' : 'recommended';
   const title = `${tyres.length} tyres`;
-  return html`<section class="card finding ${status}">
+  return html`<section class="card finding ${status}" id="tyres">
     <div>
       <h2>${title}</h2>
       <small>${sizes.join(' and ')}</small>
@@ -111,7 +112,7 @@ export function tyresCard(tyres: OfferedFinding[], view: PageView, photo: Photo)
             <h3>${tyre.label}</h3>
             ${statusBadge(tyre)}
           </div>
-          ${evidence(tyre, photo)}
+          ${changeMark(tyre, view.changes)}${evidence(tyre, photo)}
         </div>`,
     )}
     ${decisionForm(title, itemIds, options, view)}

@@ -1,34 +1,54 @@
+import { hash } from 'node:crypto';
 import type { Dealership } from '@workshop/core/api/accounts';
-import type { Decisions, Offer } from '@workshop/core/api/offer-records';
+import type {
+  Decisions,
+  FindingChange,
+  NamedFinding,
+  Offer,
+  OfferedFinding,
+} from '@workshop/core/api/offer-records';
 import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
 import type { LinkedJob } from '../../reports/read-link';
 
 export type Letterhead = Pick<Dealership, 'name' | 'phone' | 'currency' | 'timeZone' | 'logoId'>;
 
-/** All that the templates need, so that rendering reads nothing. */
+/** A finding as it was shown, with its decision as it stands. */
+export type Recorded = OfferedFinding & ReportFinding;
+
+export type Signature = Pick<VhcReport, 'confirmedName' | 'confirmedAt' | 'confirmedMethod'>;
+
+/** All that the templates need, so that rendering reads nothing. An open page follows any change to it. */
 export interface PageView {
   /** The link's path, under which its forms and media live. */
   base: string;
+  expiresAt: string;
   dealership: Letterhead;
   job: LinkedJob;
+  /** Whether `offer` awaits an answer. Otherwise its findings are `recorded`. */
+  deciding: boolean;
   offer: Offer;
+  revision: number;
+  videoId: string | null;
   choices: Decisions;
-  /** What the job's other reports have approved. */
+  changes: FindingChange[];
+  updating: NamedFinding[];
+  /** The visit's findings that are not up for decision, oldest report first. */
+  recorded: Recorded[];
+  /** Those of them that are approved. */
   agreedEarlier: ReportFinding[];
-  report: Pick<
-    VhcReport,
-    | 'videoId'
-    | 'expiresAt'
-    | 'callRequestedAt'
-    | 'confirmedName'
-    | 'confirmedAt'
-    | 'confirmedMethod'
-    | 'findings'
-  >;
+  /** One for each confirmed report, oldest first. */
+  signatures: Signature[];
+  callRequested: boolean;
 }
+
+/** Changes when an open page is out of date. Choices are left out, because each page keeps its own. */
+export const tagOf = (view: PageView): string =>
+  hash('sha1', JSON.stringify({ ...view, choices: null }), 'base64url');
 
 /** A refused form, shown again with the reason and what was typed. */
 export interface Retry {
   problem: string;
   name: string;
+  /** The browser lands on the form that confirms, and not at the top. */
+  fromConfirm: boolean;
 }

@@ -1,6 +1,7 @@
 import type { Input } from '@workshop/core/api';
 import { readAnswer } from '@workshop/core/api/answer';
 import type { CustomerReport } from '@workshop/core/api/customer-link';
+import type { DecisionList } from '@workshop/core/api/offer-records';
 import type { TestDevice } from '../../../testing/test-server';
 import { inspect } from '../../vhc/testing/inspect';
 
@@ -24,6 +25,9 @@ export function customerAt(link: string | null) {
     link: link ?? '',
     read: () => ask(''),
     post: (action: string, body: object = {}) => ask(`/${action}`, body),
+    /** Confirms the version that is on show now. */
+    confirm: async (name: string, decisions?: DecisionList) =>
+      ask('/confirm', { name, decisions, revision: (await ask('')).revision }),
     page: async () => (await fetch(`${link}`)).text(),
   };
 }
