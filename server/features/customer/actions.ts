@@ -2,6 +2,7 @@ import type { Choices, Confirmation } from '@workshop/core/api/customer-link';
 import type { Decision, DecisionList, Decisions } from '@workshop/core/api/offer-records';
 import { formatMoney, toMinor } from '@workshop/core/quote/money';
 import { linesTaken, priceDecisions } from '@workshop/core/quote/pricing';
+import { ledgerOf } from '@workshop/core/report/ledger';
 import { isPriced } from '@workshop/core/report/offer';
 import { hasItem } from '@workshop/core/report/versions';
 import { fromJson, toJson } from '../../platform/database/columns';
@@ -112,8 +113,8 @@ export async function requestCall(work: Work, { row, rows }: Link) {
 export async function requestBooking(work: Work, { row, job }: Link, itemId: string) {
   if (!job.closed)
     throw conflict('visit_open', 'Your vehicle is still with us. Approve the work, or ring us.');
-  const findings = await jobFindings(work.db, row.jobId);
-  const finding = findings.findLast(
+  const { standing } = ledgerOf(await jobFindings(work.db, row.jobId));
+  const finding = standing.findLast(
     (each) => each.itemId === itemId && isPriced(each) && each.decision !== 'approved',
   );
   if (!finding) throw notFound('That item');
