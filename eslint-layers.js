@@ -10,7 +10,7 @@ const LAYERS = {
     ['backup', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
     ['authority', 'contact', 'doctor', 'imports', 'quote', 'uploads'],
     ['board', 'planner', 'price-requests', 'sharing', 'staff'],
-    ['privacy'],
+    ['privacy', 'recovery'],
   ],
   'mobile/features': [
     [

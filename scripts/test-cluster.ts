@@ -18,7 +18,11 @@ try {
   const env = Object.fromEntries(settings.map(([name, value]) => [`TEST_${name}`, value]));
   const { VITEST_MAX_WORKERS = String(availableParallelism()) } = process.env;
   const args = process.argv.slice(2);
-  conclude(await unitTests(args.length > 0 ? args : ['server/'], { env: { VITEST_MAX_WORKERS, ...env } }));
+  conclude(
+    await unitTests(args.length > 0 ? args : ['server/', 'outbox/restored-server'], {
+      env: { VITEST_MAX_WORKERS, ...env },
+    }),
+  );
 } finally {
   await Promise.all([database.stop(), store.stop()]);
 }

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import manifest from '../package.json' with { type: 'json' };
+import { admitCommand } from './commands/admit';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { importCommand } from './commands/import';
@@ -14,6 +15,7 @@ program.addCommand(demoCommand);
 program.addCommand(serveCommand);
 program.addCommand(backupCommand);
 program.addCommand(restoreCommand);
+program.addCommand(admitCommand);
 program.addCommand(initCommand);
 program.addCommand(importCommand);
 program.addCommand(resetPasswordCommand);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { done, email, id } from './fields';
+import { done, email, id, instant } from './fields';
 import { roles, route } from './route';
 
 export const user = z.object({
@@ -42,7 +42,16 @@ export const credentials = z.object({
 const profile = z.object({ user, dealership });
 export type Profile = z.infer<typeof profile>;
 
-const grant = profile.extend({ accessToken: z.string(), refreshToken: z.string() });
+/** The server lost whatever it was told between these two times. */
+export const restore = z.object({ backupTakenAt: instant, restoredAt: instant });
+export type Restore = z.infer<typeof restore>;
+
+const grant = profile.extend({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  /** A restore ends every sign-in, so this is where a phone learns of it. */
+  restores: z.array(restore).default([]),
+});
 export type Grant = z.infer<typeof grant>;
 
 export const accountRoutes = {

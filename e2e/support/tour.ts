@@ -30,7 +30,7 @@ export async function planTour(server: TestServer) {
   ]);
   const everyones = [at(`${own}/scan`), at(`documents/${media?.id}`), at('outbox'), at('settings')];
   const adminPages =
-    'staff dealership checklists vhc-template menu tyres branding imports planner vehicles storage erasure';
+    'staff dealership checklists vhc-template menu tyres branding imports planner vehicles storage restore erasure';
 
   return {
     tech: [

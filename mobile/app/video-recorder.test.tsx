@@ -39,6 +39,7 @@ async function openRecorder({ camera, microphone }) {
   const tech = await (await startWorkshop()).signIn('tech');
   tech.session.device.files = filesLane;
   await tech.show(VideoRecorderScreen, { jobId: (await tech.job('1042')).id });
+  return tech;
 }
 
 async function recordFor(seconds) {
@@ -66,7 +67,8 @@ test('a take stops at three minutes, can be retaken, and is uploaded from disk',
   await press('Submit');
   // No live updates reach this phone, so it learns of the result by asking.
   await screen.findByText('Ready', {}, { timeout: 50_000 });
-  await waitFor(() => expect(kept()).toEqual([]));
+  // It is kept for a week, in case the server is restored.
+  expect(kept()).toHaveLength(1);
 });
 
 test('a video whose answer never came is not sent again', async () => {
@@ -75,11 +77,11 @@ test('a video whose answer never came is not sent again', async () => {
     await sendFile(request);
     throw new Error('timeout');
   });
-  await openRecorder({ camera: true, microphone: true });
+  const { session } = await openRecorder({ camera: true, microphone: true });
   await recordFor(180);
   await press('Submit');
   await waitFor(() => expect(sending).toHaveBeenCalled());
-  await waitFor(() => expect(kept()).toEqual([]));
+  await waitFor(() => expect(session.outbox.actions).toEqual([]));
   expect(sending).toHaveBeenCalledTimes(1);
 });
 

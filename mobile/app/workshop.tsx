@@ -3,6 +3,7 @@ import type { Day } from '@workshop/core/time/calendar';
 import { useState } from 'react';
 import { Header, IconButton, Loaded, Screen, TotalsStrip, useListLimit } from '../components';
 import { useProfile, useServerData } from '../contexts/serverData';
+import { RestoreNotice } from '../features/backups/RestoreNotice';
 import { AddJobSheet } from '../features/board/AddJobSheet';
 import { BoardView } from '../features/board/BoardView';
 import { useToday } from '../contexts/useTick';
@@ -44,6 +45,7 @@ export function WorkshopScreen() {
         </>
       }
     >
+      <RestoreNotice />
       <Loaded query={board}>
         {(data) => <BoardView board={data} backlog={backlog} onShowDay={setDay} />}
       </Loaded>

@@ -5,6 +5,7 @@ import type { Manifest } from '../features/backup/manifest';
 import { restore } from '../features/backup/restore';
 import { openLog } from '../platform/log';
 import { readSettings } from '../platform/settings';
+import { heldControllersInWords } from './admit';
 
 const contents = ({ takenAt, media }: Manifest) =>
   `the database as at ${takenAt} and ${Object.keys(media).length} media file(s)`;
@@ -23,7 +24,16 @@ export const backupCommand = new Command('backup')
 export const restoreCommand = new Command('restore')
   .description('bring a backup into an empty DATA_DIR or DATABASE_URL')
   .argument('<folder>', 'a folder made by backup')
-  .action(async (folder: string) => {
-    const manifest = await restore(readSettings(process.env), openLog('warn'), path.resolve(folder));
+  .option('--planned-move', 'every server was stopped before the backup, so keep sign-ins, keys and links')
+  .action(async (folder: string, options: { plannedMove?: boolean }) => {
+    const manifest = await restore(readSettings(process.env), openLog('warn'), path.resolve(folder), options);
     console.log(`Restored ${contents(manifest)}.`);
+    if (options.plannedMove) return;
+    console.log(
+      [
+        'Everyone is signed out. People, keys and open links are on hold until a controller has looked them over.',
+        'For each dealership, let in a controller who still works there: workshop-technician admit EMAIL',
+        await heldControllersInWords(),
+      ].join('\n'),
+    );
   });

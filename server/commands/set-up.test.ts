@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { execa } from 'execa';
 import getPort from 'get-port';
@@ -7,6 +7,8 @@ import { buildServer } from '../../scripts/lib/builds';
 import { callOver } from '../../scripts/lib/http-client';
 import { builtProgram } from '../../scripts/lib/project';
 import { startServerProcess } from '../../scripts/lib/server-process';
+import { openServices } from '../platform/services';
+import { readSettings } from '../platform/settings';
 import { scratchFolder } from '../testing/scratch';
 import { createTestDatabase } from '../testing/test-database';
 
@@ -84,4 +86,32 @@ test('init names each option that is wrong, and doctor what is missing, and neit
     expect(doctor.stdout).toContain(advice);
   }
   expect(existsSync(DATA_DIR)).toBe(false);
+});
+
+test('serve takes a missed backup when it starts, and after a restore admit lets the controller in', async () => {
+  const newSite = async () => ({ DATA_DIR: scratchFolder(), DATABASE_URL: await createTestDatabase() });
+  async function serve(env) {
+    const server = await startServerProcess({ command: 'serve', env });
+    onTestFinished(() => server.stop());
+    return server;
+  }
+  const [lost, restored] = [await newSite(), await newSite()];
+  const password = 'a long password';
+  await run(lost, [...init, '--password-stdin'], password);
+  await (await serve(lost)).stop();
+  const { db, close } = await openServices(readSettings(lost));
+  await db.updateTable('tasks').set({ runAt: 0 }).execute().finally(close);
+  await expect.poll((await serve(lost)).output, { timeout: 40_000 }).toContain('nightly backup was taken');
+
+  const backups = path.join(lost.DATA_DIR, 'backups');
+  const { stdout } = await run(restored, ['restore', path.join(backups, readdirSync(backups)[0])]);
+  expect(stdout).toContain(`${email}  (Ann Hill, Hill Garage)`);
+  const { url } = await serve(restored);
+  const signIn = () => callOver(url)('signIn', { body: { email, password } });
+  await expect(signIn()).rejects.toMatchObject({ code: 'account_held' });
+  expect(await run(restored, ['admit', 'bob@hill.example', 'Ann@Hill.example'])).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('No active account has the address bob@hill.example'),
+  });
+  expect((await signIn()).restores).toHaveLength(1);
 });

@@ -22,6 +22,7 @@ import { plannerRoutes } from './planner/routes';
 import { priceRequestRoutes } from './price-requests/routes';
 import { privacyRoutes } from './privacy/routes';
 import { quoteRoutes } from './quote/routes';
+import { recoveryRoutes } from './recovery/routes';
 import { reportRoutes } from './reports/routes';
 import { sharingRoutes } from './sharing/routes';
 import { staffRoutes } from './staff/routes';
@@ -37,6 +38,7 @@ export const features: Feature[] = [
   dealershipRoutes,
   staffRoutes,
   backupRoutes,
+  recoveryRoutes,
   privacyRoutes,
   jobRoutes,
   jobLineRoutes,

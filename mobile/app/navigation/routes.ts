@@ -32,6 +32,7 @@ export type Routes = {
   AdminBranding: undefined;
   AdminImports: undefined;
   AdminPlanner: undefined;
+  AdminRestore: undefined;
   AdminStorage: undefined;
   AdminVehicles: undefined;
   AdminErasure: undefined;

@@ -40,6 +40,7 @@ export const screenMap: Record<ScreenName, ScreenEntry> = {
   AdminTyres: { title: 'Tyres', path: 'admin/tyres', roles: ['controller'] },
   AdminBranding: { title: 'Branding', path: 'admin/branding', roles: ['controller'] },
   AdminImports: { title: 'Imports', path: 'admin/imports', roles: ['controller'] },
+  AdminRestore: { title: 'After a restore', path: 'admin/restore', roles: ['controller'] },
   AdminStorage: { title: 'Backups and storage', path: 'admin/storage', roles: ['controller'] },
   AdminPlanner: { title: 'Planner sync', path: 'admin/planner', roles: ['controller'] },
   AdminVehicles: { title: 'Vehicles', path: 'admin/vehicles', roles: ['controller'] },

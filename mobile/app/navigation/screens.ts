@@ -7,6 +7,7 @@ import { AdminErasureScreen } from '../admin-erasure';
 import { AdminImportsScreen } from '../admin-imports';
 import { AdminMenuScreen } from '../admin-menu';
 import { AdminPlannerScreen } from '../admin-planner';
+import { AdminRestoreScreen } from '../admin-restore';
 import { AdminStaffScreen } from '../admin-staff';
 import { AdminStorageScreen } from '../admin-storage';
 import { AdminTyresScreen } from '../admin-tyres';
@@ -57,6 +58,7 @@ export const screens: { [Name in ScreenName]: () => ComponentType<ScreenProps<Na
   AdminTyres: () => AdminTyresScreen,
   AdminBranding: () => AdminBrandingScreen,
   AdminImports: () => AdminImportsScreen,
+  AdminRestore: () => AdminRestoreScreen,
   AdminStorage: () => AdminStorageScreen,
   AdminPlanner: () => AdminPlannerScreen,
   AdminVehicles: () => AdminVehiclesScreen,

@@ -3,6 +3,7 @@ import { momentInWords } from '@workshop/core/report/words';
 import { counted } from '@workshop/core/text/plural';
 import { Notice, SettingsCard, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
+import { BackupTrouble } from './BackupTrouble';
 
 function LastBackup({ takenAt, folder, onDataDisk }: NonNullable<BackupStatus['last']>) {
   const { timeZone } = useProfile().dealership;
@@ -25,7 +26,7 @@ function LastBackup({ takenAt, folder, onDataDisk }: NonNullable<BackupStatus['l
   );
 }
 
-export function BackupCard({ status: { kept, last, trouble } }: { status: BackupStatus }) {
+export function BackupCard({ status: { kept, last } }: { status: BackupStatus }) {
   return (
     <SettingsCard
       icon="server-outline"
@@ -36,7 +37,7 @@ export function BackupCard({ status: { kept, last, trouble } }: { status: Backup
           : 'Nightly backups are switched off on this server. Check that whoever runs it takes their own.'
       }
     >
-      {trouble && <Notice tone="urgent" title="Tell whoever runs your server" message={trouble} />}
+      <BackupTrouble />
       {last && <LastBackup {...last} />}
       {kept > 0 && !last && <Text variant="strong">No backup yet. The next is due tonight.</Text>}
     </SettingsCard>

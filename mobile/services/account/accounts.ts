@@ -93,6 +93,7 @@ export async function openAccounts(device: Device) {
       if (!session) return;
       await end();
       await session.outbox.remove(session.outbox.actions);
+      await session.outbox.acknowledged.forgetAll();
       const drafts = await store.takePreferences<string>(draftPreference(session.owner));
       for (const id of drafts) await device.files?.release(id);
       await store.emptyLog();

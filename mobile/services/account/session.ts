@@ -32,7 +32,7 @@ export async function openSession(
   const client = new ApiClient(connection, grant, tokens);
   const outbox = new Outbox(device, client, owner);
   const snapshots = new Snapshots(device.store, client, outbox, owner);
-  await outbox.load();
+  await outbox.load(grant.restores);
   await snapshots.load();
 
   async function refresh(changes?: Change[]) {
@@ -42,15 +42,26 @@ export async function openSession(
 
   const follower = followChanges(outbox, refresh);
 
+  async function tidy() {
+    // Offline, the time is only the phone's word, and the server may be being restored.
+    if (connection.state.getState().online) await outbox.acknowledged.forgetOld(connection.serverNow());
+    await device.store.emptyLog();
+  }
+
   let socketWait: ReturnType<typeof setTimeout> | undefined;
   function refreshAll() {
     clearTimeout(socketWait);
-    refresh().then(device.store.emptyLog).catch(console.warn);
+    outbox.retryLost().catch(console.warn);
+    refresh().then(tidy).catch(console.warn);
+  }
+
+  function changed(change: Change) {
+    if (change.topic === 'job' && !change.own) outbox.retryLost(change.jobId).catch(console.warn);
+    follower.changed(change);
   }
 
   const live =
-    device.openSocket &&
-    listenForChanges(device.openSocket, client, { connected: refreshAll, changed: follower.changed });
+    device.openSocket && listenForChanges(device.openSocket, client, { connected: refreshAll, changed });
 
   /** For when anything may have been missed. Connecting refreshes everything, so doing so first would ask twice. */
   function catchUp() {

@@ -35,6 +35,10 @@ export interface ActionOf<Name extends QueuedRoute> extends Intent<Name> {
   /** A try got no clear answer, so the server may have it already. */
   unanswered?: boolean;
   answer?: Output<Name>;
+  /** When the server took it, in server time. */
+  acknowledgedAt?: number;
+  /** The server took it once, and lost it in a restore. */
+  resent?: boolean;
 }
 
 export type Action = { [Name in QueuedRoute]: ActionOf<Name> }[QueuedRoute];

@@ -1,4 +1,5 @@
 import type { RouteName } from '@workshop/core/api';
+import type { Restore } from '@workshop/core/api/accounts';
 import { isFinal } from '@workshop/core/api/answer';
 import { lanes, type AnyInput, type Lane } from '@workshop/core/api/route';
 import { SECOND, toIso } from '@workshop/core/time/calendar';
@@ -6,6 +7,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import { backoff } from '../api/backoff';
 import type { Device } from '../device/device';
+import { Acknowledged } from './acknowledged';
 import {
   laneOf,
   needsAction,
@@ -16,6 +18,7 @@ import {
   type QueuedRoute,
 } from './action';
 import { ActionList } from './action-list';
+import { RECORD_LOST, rejectionOf } from './queued-again';
 import { TapClock } from './tap-clock';
 
 const LONGEST_RETRY_GAP = 30 * SECOND;
@@ -38,6 +41,7 @@ interface OutboxState {
 /** One user's writes to one server: saved before they are shown, sent in order in each lane, and never dropped. */
 export class Outbox {
   readonly state = createStore<OutboxState>(() => ({ actions: [], troubles: {} }));
+  readonly acknowledged: Acknowledged;
   private readonly lanes: Record<Lane, LaneState> = {
     clock: { failures: 0 },
     edits: { failures: 0 },
@@ -48,6 +52,7 @@ export class Outbox {
   private readonly taps: TapClock;
   private restored = new Set<string>();
   private lastSave: Promise<unknown> = Promise.resolve();
+  private acknowledgedAt = -Infinity;
   private stopped = false;
 
   constructor(
@@ -56,6 +61,7 @@ export class Outbox {
     owner: string,
   ) {
     this.list = new ActionList(device.store, owner, (actions) => this.state.setState({ actions }));
+    this.acknowledged = new Acknowledged(device, owner);
     this.taps = new TapClock(device, client.connection, owner);
   }
 
@@ -71,7 +77,8 @@ export class Outbox {
     });
   }
 
-  async load() {
+  async load(restores: Restore[]) {
+    await this.acknowledged.queueLostIn(restores);
     await this.list.load();
     this.restored = new Set(this.actions.map(({ id }) => id));
     await this.taps.load(this.actions);
@@ -121,9 +128,22 @@ export class Outbox {
     return () => this.listeners.delete(listener);
   }
 
-  async retry(id: string) {
-    const action = this.actions.find((each) => each.id === id && each.state === 'rejected');
-    if (action) this.list.update({ ...action, state: 'waiting', rejection: undefined, unanswered: false });
+  retry(id: string) {
+    return this.retryWhere((action) => action.id === id);
+  }
+
+  /** For when a job, or any job, may have been put back since a restore lost it. */
+  retryLost(jobId?: string) {
+    return this.retryWhere(
+      (action) => action.rejection?.code === RECORD_LOST.code && (!jobId || action.jobId === jobId),
+    );
+  }
+
+  private async retryWhere(matching: (action: Action) => boolean) {
+    const rejected = this.actions.filter((action) => action.state === 'rejected' && matching(action));
+    if (rejected.length === 0) return;
+    for (const action of rejected)
+      this.list.update({ ...action, state: 'waiting', rejection: undefined, unanswered: false });
     await this.list.commit();
     this.advance();
   }
@@ -145,11 +165,20 @@ export class Outbox {
   }
 
   async remove(actions: readonly Action[]) {
-    if (actions.length === 0) return;
-    await Promise.all([this.taps.forget(actions), this.list.remove(actions)]);
+    await this.unlist(actions);
     for (const action of actions) {
       if (action.route === 'uploadMedia') await this.device.files?.release(action.input.body.id);
     }
+  }
+
+  /** Moves sent actions, which no screen needs any more, to the acknowledged. */
+  async retire(actions: readonly Action[]) {
+    // The store writes in turn, so they are kept before they are deleted.
+    if (actions.length > 0) await Promise.all([this.acknowledged.keep(actions), this.unlist(actions)]);
+  }
+
+  private async unlist(actions: readonly Action[]) {
+    if (actions.length > 0) await Promise.all([this.taps.forget(actions), this.list.remove(actions)]);
   }
 
   /** Carries on once the server answers again. A lane that fails while it does answer still keeps to its backoff. */
@@ -251,10 +280,17 @@ export class Outbox {
       const answer = await (files && laneOf(action) === 'files'
         ? files.upload(action, this.client)
         : call(action.route, { ...input, body }));
-      return { ...action, state: 'sent', answer } as Action;
+      // It only rises, so that it also gives the order in which to send them again.
+      this.acknowledgedAt = Math.max(this.client.connection.serverNow(), this.acknowledgedAt + 1);
+      return {
+        ...action,
+        state: 'sent',
+        answer,
+        acknowledgedAt: this.acknowledgedAt,
+      } as Action;
     } catch (error) {
       if (!isFinal(error)) throw error;
-      return { ...action, state: 'rejected', rejection: { code: error.code, message: error.message } };
+      return { ...action, state: 'rejected', rejection: rejectionOf(action, error) };
     }
   }
 }

@@ -201,6 +201,6 @@ export class Snapshots {
         action.state === 'sent' &&
         !shown.some((query) => isMissingFrom(keyOf(query), query.state.data as Snapshot, action)),
     );
-    await this.outbox.remove(caughtUp);
+    await this.outbox.retire(caughtUp);
   }
 }

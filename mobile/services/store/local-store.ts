@@ -38,6 +38,8 @@ const migrations = [
          json_array(json_object('techId', value ->> 'allocatedTechId', 'since', value ->> 'runningSince'))))))
      from json_each(snapshot, '$.value'))))
    where key ->> 0 = 'listJobs';`,
+  `create table acknowledged (id text primary key, owner text not null, at integer not null, action text not null);
+   create index acknowledged_at on acknowledged (at);`,
 ];
 
 const givesNoRows = (sql: string) => /^(insert|update|delete)\b/.test(sql) && !/\breturning\b/.test(sql);

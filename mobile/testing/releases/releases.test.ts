@@ -28,7 +28,7 @@ test.each(versions)("version %s's database, open link and unsent work all carry 
   const stored = (name) => path.join(import.meta.dirname, version, name);
   const { reconnectsAt, openLink } = JSON.parse(await readFile(stored('facts.json'), 'utf8'));
   const settings = readSettings({ DATA_DIR: scratchFolder(), LOG_LEVEL: 'error' });
-  await restore(settings, openLog('error'), stored('backup'));
+  await restore(settings, openLog('error'), stored('backup'), { plannedMove: true });
   const site = await openSiteAt(settings, reconnectsAt);
   onTestFinished(site.close);
 

@@ -2,6 +2,7 @@ import { Refusal } from '@workshop/core/api/answer';
 import type { FastifyInstance } from 'fastify';
 import { refundAttempt, spendAttempt, type Allowance } from '../../platform/attempts';
 import { implement, implementBare } from '../../platform/http/implement';
+import { isHeld } from '../../platform/restores';
 import { passwordMatches } from './passwords';
 import { renewSession, startSession } from './sessions';
 
@@ -30,6 +31,14 @@ export function authRoutes(app: FastifyInstance) {
     for (const allowance of allowances) await refundAttempt(services, allowance);
     if (!user.active)
       throw new Refusal(401, 'deactivated', 'This account is switched off. Ask your workshop controller.');
+    if (await isHeld(services.db, user.id)) {
+      const helper = user.role === 'controller' ? 'whoever runs the server' : 'your workshop controller';
+      throw new Refusal(
+        401,
+        'account_held',
+        `The server was restored from a backup. Ask ${helper} to let you back in.`,
+      );
+    }
     return startSession(services, user.id);
   });
 

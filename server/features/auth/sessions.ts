@@ -4,6 +4,7 @@ import { DAY, HOUR } from '@workshop/core/time/calendar';
 import type { Database } from '../../platform/database/open';
 import { loadDealership, toUser } from '../../platform/accounts';
 import { signedOut } from '../../platform/http/caller';
+import { selectRestores, toRestore } from '../../platform/restores';
 import type { Services } from '../../platform/services';
 import { hashToken, newToken } from '../../platform/tokens';
 
@@ -57,6 +58,7 @@ export function renewSession(services: Services, refreshToken: string): Promise<
       refreshToken,
       user: toUser(user),
       dealership: await loadDealership(db, user.dealershipId),
+      restores: (await selectRestores(db, user.dealershipId).execute()).map(toRestore),
     };
   });
 }

@@ -70,7 +70,7 @@ async function contents({ db, storage }, tables) {
 async function move(from, to) {
   const folder = path.join(scratchFolder(), 'backup');
   expect((await backUp(from.settings, log, folder)).lost).toEqual([]);
-  await restore(to, log, folder);
+  await restore(to, log, folder, { plannedMove: true });
   return open(to);
 }
 

@@ -8,6 +8,7 @@ import { migrate } from '../../platform/migrations';
 import type { Settings } from '../../platform/settings';
 import { openStorage, type Storage } from '../../platform/storage';
 import { checksum, mediaFileIn, readManifest, type Manifest } from './manifest';
+import { markRestored } from './mark-restored';
 import { copyTables } from './tables';
 
 async function verify(folder: string, { database, media }: Manifest) {
@@ -60,8 +61,19 @@ async function withUpgradedCopy(folder: string, dataDir: string, use: (db: Datab
   }
 }
 
+interface RestoreOptions {
+  /** Every server was stopped before the backup, so nothing is missing from it. */
+  plannedMove?: boolean;
+  now?: () => number;
+}
+
 /** Brings a backup into an empty site. The rows go in last, in one transaction, so an interrupted restore can be run again. */
-export async function restore(settings: Settings, log: Logger, folder: string): Promise<Manifest> {
+export async function restore(
+  settings: Settings,
+  log: Logger,
+  folder: string,
+  { plannedMove = false, now = Date.now }: RestoreOptions = {},
+): Promise<Manifest> {
   const manifest = await readManifest(folder);
   await verify(folder, manifest);
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
@@ -79,6 +91,8 @@ export async function restore(settings: Settings, log: Logger, folder: string): 
       await site.transaction().execute(async (db) => {
         await refuseUsedDatabase(db, onPostgres);
         await copyTables({ db: source, onPostgres: false }, { db, onPostgres });
+        if (!plannedMove)
+          await markRestored(db, { backupTakenAt: Date.parse(manifest.takenAt), restoredAt: now() });
       });
     });
   } finally {

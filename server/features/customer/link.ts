@@ -3,6 +3,7 @@ import { Refusal } from '@workshop/core/api/answer';
 import type { FastifyRequest } from 'fastify';
 import { spendAttempt } from '../../platform/attempts';
 import { loadDealership } from '../../platform/accounts';
+import { isHeld } from '../../platform/restores';
 import type { Services } from '../../platform/services';
 import type { JobRow } from '../../platform/tables/jobs';
 import { transact, type Work } from '../../platform/work';
@@ -42,12 +43,22 @@ const withdrawn = (dealership: Dealership) =>
     dealership,
   );
 
+const held = (dealership: Dealership) =>
+  new DeadLink(
+    423,
+    'link_held',
+    'This link is paused',
+    'The workshop is checking its records. Try again later.',
+    dealership,
+  );
+
 /** Only wrong links count against an address, since a waiting room of customers shares one. */
 export async function linkOf({ server: { services }, params, ip }: FastifyRequest): Promise<Link> {
   const { token } = params as { token: string };
   const { db, now } = services;
   const wellFormed = /^[\w-]{32}$/.test(token);
   const link = wellFormed && (await readLink(db, token, now()));
+  if (link && (await isHeld(db, link.row.jobId))) throw held(link.dealership);
   if (link) return link;
   const old =
     wellFormed &&

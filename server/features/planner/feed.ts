@@ -9,6 +9,7 @@ import { conflict } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 import { lockSubject } from '../imports/memory';
 import { linesOf } from '../jobs/lines';
+import { cursorFloor } from './restored-feed';
 
 export const feedQuery = z.object({
   after: z.coerce.number().int().min(0).default(0),
@@ -57,17 +58,16 @@ export async function countUnfetched(work: Work): Promise<number> {
  */
 async function numberEntries(work: Work, { after, limit }: z.output<typeof feedQuery>) {
   await lockSubject(work, 'feed');
+  const floor = await cursorFloor(work, after);
   const { highest } = await entriesOf(work)
     .select((entry) => entry.fn.max('position').as('highest'))
     .executeTakeFirstOrThrow();
   const last = highest ?? 0;
-  if (after > last) {
-    throw conflict(
-      'cursor_ahead',
-      `The feed ends at ${last}. If a backup was restored, read it again from 0 and skip the ids that you have.`,
-    );
-  }
-  const wanted = after + limit - last;
+  if (after > last)
+    throw conflict('cursor_ahead', `The feed ends at ${last}. Check the cursor that you keep.`);
+  // Cursors jump at a restore, so the entries that are ready must be counted.
+  const ready = await entriesOf(work).select('position').where('position', '>', after).limit(limit).execute();
+  const wanted = limit - ready.length;
   if (wanted <= 0) return;
   // In the index's order, so that only these entries are read however many are waiting.
   const oldest = entriesOf(work)
@@ -81,7 +81,7 @@ async function numberEntries(work: Work, { after, limit }: z.output<typeof feedQ
   await work.db
     .updateTable('feedEntries')
     .from(next.as('next'))
-    .set({ position: sql`${last} + "next"."place"` })
+    .set({ position: sql`${Math.max(last, floor)} + "next"."place"` })
     .whereRef('feedEntries.id', '=', 'next.id')
     .execute();
 }

@@ -7,6 +7,7 @@ import type { FastifyRequest } from 'fastify';
 import { loadDealership } from '../../platform/accounts';
 import { bearerToken } from '../../platform/http/caller';
 import { notFound } from '../../platform/refusals';
+import { isHeld } from '../../platform/restores';
 import type { Tables } from '../../platform/tables';
 import { hashToken, newToken } from '../../platform/tokens';
 import type { Work } from '../../platform/work';
@@ -63,6 +64,12 @@ export async function requireKey(http: FastifyRequest) {
       401,
       'bad_key',
       'That key is unknown or revoked. A controller makes keys in Admin, under Planner.',
+    );
+  if (await isHeld(db, key.id))
+    throw new Refusal(
+      401,
+      'key_held',
+      'A backup was restored. This key is on hold until a controller has looked it over.',
     );
   if (now() - (key.lastUsedAt ?? 0) >= MINUTE) {
     await db.updateTable('plannerKeys').set({ lastUsedAt: now() }).where('id', '=', key.id).execute();

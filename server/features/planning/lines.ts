@@ -4,6 +4,7 @@ import { freeLineCode } from '@workshop/core/jobs/lines';
 import { sum } from '@workshop/core/quote/money';
 import { toJson } from '../../platform/database/columns';
 import { conflict } from '../../platform/refusals';
+import { lastingId } from '../../platform/restores';
 import type { JobRow, LineRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { workedLines } from '../jobs/lines';
@@ -53,7 +54,7 @@ export async function planLines(work: Work, job: Job, stored: LineRow[], fields:
     const match = matches[index];
     const { techId = match?.techId ?? null } = line;
     return {
-      id: match?.id ?? randomUUID(),
+      id: match?.id ?? (stored.length === 0 ? lastingId(job.id, 'line', index) : randomUUID()),
       jobId: job.id,
       code: line.code || (match?.code ?? ''),
       description,

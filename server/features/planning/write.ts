@@ -3,6 +3,7 @@ import { Refusal } from '@workshop/core/api/answer';
 import { type Day, dayAt, toIso } from '@workshop/core/time/calendar';
 import { fromJson, toFlag, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
+import { lastingId } from '../../platform/restores';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { fitChecklist, refitChecklist } from '../checklist/set-up';
@@ -50,10 +51,24 @@ export function numberTaken(plannerRef: string) {
   return new Refusal(409, 'job_exists', message, { plannerRef: message });
 }
 
+/** Follows from the job's number and plate, unless a job that has since been renumbered has that id. */
+async function newJobId({ db, dealership }: Work, { plannerRef, visit = 1, vehicleId }: JobFields) {
+  const vehicle = db.selectFrom('vehicles').select('registration').where('id', '=', vehicleId);
+  const { registration } = await vehicle.executeTakeFirstOrThrow();
+  const id = lastingId(dealership.id, plannerRef, visit, registration);
+  return (await db.selectFrom('jobs').select('id').where('id', '=', id).executeTakeFirst())
+    ? randomUUID()
+    : id;
+}
+
 /** The one way that a planned job comes to be, whether from a file, the planner's API or the board. */
 export async function createJob(work: Work, given: JobFields): Promise<JobRow> {
   const { lines: _, ...fields } = given;
-  const planned = { ...fields, id: randomUUID(), allocatedTechId: fields.allocatedTechId ?? null };
+  const planned = {
+    ...fields,
+    id: await newJobId(work, given),
+    allocatedTechId: fields.allocatedTechId ?? null,
+  };
   const lines = await planLines(work, planned, [], given);
   const job = await work.db
     .insertInto('jobs')
@@ -67,7 +82,7 @@ export async function createJob(work: Work, given: JobFields): Promise<JobRow> {
       position: fields.position ?? (await nextPosition(work, fields.plannedDate)),
       createdAt: work.now,
     })
-    .onConflict((existing) => existing.columns(['dealershipId', 'plannerRef', 'visit']).doNothing())
+    .onConflict((existing) => existing.doNothing())
     .returningAll()
     .executeTakeFirst();
   if (!job) throw numberTaken(fields.plannerRef);

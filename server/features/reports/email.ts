@@ -9,12 +9,14 @@ import { spacePlate } from '@workshop/core/vehicles/plate';
 import { dayInWords } from '@workshop/core/report/words';
 import type { Mail } from '../../platform/mail';
 import { type MailOutcome, mailTask } from '../../platform/mail-task';
+import { isHeld } from '../../platform/restores';
 import type { Services } from '../../platform/services';
 import type { JobRow } from '../../platform/tables/jobs';
 import { addTask } from '../../platform/tasks';
 import { transact, type Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { recordEvent } from './events';
+import { refuseHeldLink } from './held-link';
 import { changeOffer, findOffer, linkUrl } from './queries';
 import { hasMovedOn, isPartial, type Link, readLink } from './read-link';
 
@@ -83,7 +85,7 @@ export const linkEmail = mailTask<Errand>('link-email', async (services, errand)
   const link = await readLink(services.db, token, services.now());
   if (!link) return undefined;
   const to = readContact(link.job.contact).email;
-  if (!to || (link.own.confirmedAt && !errand.record))
+  if (!to || (await isHeld(services.db, link.own.jobId)) || (link.own.confirmedAt && !errand.record))
     return void (await changeOffer(services.db, link.own.reportId, { email: null }));
   return {
     mail: { ...compose(link, link.dealership, linkUrl(services.settings, token), errand), to },
@@ -100,6 +102,7 @@ export async function emailLink(
   token: string,
   why: Omit<Errand, 'token'> = {},
 ) {
+  await refuseHeldLink(work, job.id);
   if (!work.services.settings.smtpUrl || !readContact(job.customerContact).email) return false;
   await changeOffer(work.db, reportId, { email: 'queued', ...(why.reminder && { remindedAt: work.now }) });
   await addTask(work, linkEmail, { token, ...why });

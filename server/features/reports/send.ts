@@ -17,6 +17,7 @@ import { conflict } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { emailLink } from './email';
+import { refuseHeldLink } from './held-link';
 import { publish, retireLinks, sendRecordLink } from './publish';
 import { type JobReport, reportOf, withCheck } from './queries';
 
@@ -65,6 +66,7 @@ interface SendOptions {
 
 export async function sendReport(work: UserWork, subject: JobReport, options: SendOptions) {
   const { job, report, reports } = subject;
+  await refuseHeldLink(work, job.id);
   if (report.state === 'confirmed') {
     if (!options.resend || reports.some(isOut)) throw alreadyConfirmed();
     return sendRecordLink(work, job, report.id);

@@ -2,6 +2,7 @@ import type { Member } from '@workshop/core/api/staff';
 import { toFlag } from '../../platform/database/columns';
 import { toUser } from '../../platform/accounts';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
+import { releaseHold } from '../../platform/restores';
 import type { Tables } from '../../platform/tables';
 import type { Work } from '../../platform/work';
 import { endSessions } from '../auth/sessions';
@@ -92,6 +93,7 @@ export async function changeMember(
   }
   if (email !== member.email) await requireFreeEmail(work, email);
   if (plannerCode) await requireFreeCode(work, plannerCode, member.id);
+  if (changes.active !== undefined) await releaseHold(work.db, member.id);
   if (!active) await endSessions(work.db, member.id);
   await work.db
     .updateTable('users')

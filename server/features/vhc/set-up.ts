@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { openStatuses } from '@workshop/core/api/jobs';
 import { itemsForFuel } from '@workshop/core/vehicles/fuel';
+import { lastingId } from '../../platform/restores';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
@@ -16,7 +16,7 @@ async function fitItems(work: Work, job: JobRow): Promise<string[]> {
     .where('id', '=', job.vehicleId)
     .executeTakeFirstOrThrow();
   const rows = itemsForFuel(template.items, fuelType).map(({ key, group, label, gauge }, position) => ({
-    id: randomUUID(),
+    id: lastingId(job.id, 'item', key),
     jobId: job.id,
     templateId: template.id,
     key,
@@ -48,7 +48,7 @@ export async function setUpVhc(work: Work, job: JobRow) {
   await work.db
     .insertInto('vhcReports')
     .values({
-      id: randomUUID(),
+      id: lastingId(job.id, 'report'),
       jobId: job.id,
       dealershipId: job.dealershipId,
       sequence: 1,

@@ -31,6 +31,7 @@ import { longHistory } from './031-long-history';
 import { tyres } from './021-tyres';
 import { lineProgress } from './029-line-progress';
 import { offerVersions } from './028-offer-versions';
+import { restores } from './033-restores';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -66,6 +67,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   tyres,
   lineProgress,
   offerVersions,
+  restores,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -12,6 +12,7 @@ import type { PartsTables } from './parts';
 import type { PlatformTables } from './platform';
 import type { PriceRequestTables } from './price-requests';
 import type { TyreTables } from './tyres';
+import type { RestoreTables } from './restores';
 import type { VhcTables } from './vhc';
 
 export type Tables = AccountTables &
@@ -28,4 +29,5 @@ export type Tables = AccountTables &
   PlatformTables &
   PriceRequestTables &
   TyreTables &
+  RestoreTables &
   VhcTables;
