@@ -1,3 +1,4 @@
+import { drawImage, upload } from '../server/features/media/testing/uploads';
 import { inspect } from '../server/features/vhc/testing/inspect';
 import { button, expect, expectAccessible, goOffline, goOnline, press, screenshot, test } from './support';
 import { scrollDownTo } from './support/vhc';
@@ -9,12 +10,15 @@ const MIRROR = 'Driver door mirror';
 const group = (page, name) => page.getByRole('group', { name, exact: true });
 
 test('parts price a request, a controller accepts, discounts and sends, and the board tells of a missing part', async ({
+  server,
   api,
   device,
 }) => {
   test.slow();
   const job = await inspect(await api('tech'), '1042');
-  await job.edit(PADS, { status: 'urgent', value: 2 });
+  const { id: vhcItemId } = await job.edit(PADS, { status: 'urgent', value: 2 });
+  const photo = await drawImage().png().toBuffer();
+  await upload(server, await api('tech'), { jobId: job.id, kind: 'photo', vhcItemId }, photo, 'pads.png');
   await job.quote(PADS, 'Front brake pads, fitted');
   await job.edit(DISCS, { status: 'recommended', note: 'Lipped at the edge' });
   await job.quote(DISCS, 'Front pads and discs');
@@ -55,7 +59,17 @@ test('parts price a request, a controller accepts, discounts and sends, and the 
   await test.step('the controller accepts, discounts and sends', async () => {
     await desk.getByText(`Price for “${NOTE}”`).click();
     await expect(group(desk, MIRRORS)).toContainText('£312.00');
+    await expect(button(desk, `Photo 1 of ${PADS}`)).toBeVisible();
     await screenshot(desk, 'to-accept');
+    await press(desk, 'Change');
+    const [price, time] = [desk.getByLabel('Price with VAT'), desk.getByLabel('Labour time')];
+    await time.fill('60');
+    await expect(price).toHaveValue('360.00');
+    await price.fill('300');
+    await time.fill('45');
+    await expect(price).toHaveValue('300');
+    await press(desk, 'Close');
+    await press(desk, /^Discard/);
     await press(desk, 'Accept');
     await expect(group(tech, MIRRORS)).toContainText('£312.00');
     await press(desk, 'Discount, Front pads and discs');

@@ -46,6 +46,7 @@ export function PriceItSheet({ request, item, onClose }: Props) {
       title="Price the work"
       caption={item.label}
       suggested={suggestedPrice(request, dealership, today)}
+      priceFor={(minutes) => suggestedPrice({ parts, labourMinutes: minutes }, dealership, today).price}
       busy={accept.isPending}
       onSave={save}
       onClose={onClose}

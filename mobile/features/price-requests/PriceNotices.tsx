@@ -7,13 +7,18 @@ import { useServerData } from '../../contexts/serverData';
 
 /** Said before sending, which it does not stop: the rest of the work may be urgent. */
 export function UnpricedWarning({ vhc: { items } }: { vhc: Vhc }) {
-  const notes = items.flatMap(waitingRequests).map(({ note }) => `“${note}”`);
+  const requests = items.flatMap(waitingRequests);
+  const notes = requests.map(({ note }) => `“${note}”`);
   if (notes.length === 0) return null;
   return (
     <Notice
       tone="recommended"
       icon="pricetag"
-      title="Still waiting for a price"
+      title={
+        requests.every(({ parts }) => parts)
+          ? 'The price from parts is not accepted yet'
+          : 'Still waiting for a price'
+      }
       message={`If you send now, the customer is not offered ${notes.join(' or ')}. It must be sent again once it is priced.`}
     />
   );

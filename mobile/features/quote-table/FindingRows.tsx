@@ -3,12 +3,14 @@ import { dotted } from '@workshop/core/jobs/words';
 import { waitingRequests } from '@workshop/core/quote/price-request';
 import type { TakenLine } from '@workshop/core/quote/pricing';
 import { whyFree } from '@workshop/core/quote/why-free';
-import { counted } from '@workshop/core/text/plural';
+import { mayNeedTyre } from '@workshop/core/tyres/worn';
 import { statusWords } from '@workshop/core/vhc/findings';
 import { formatReading } from '@workshop/core/vhc/gauge';
 import { View } from 'react-native';
 import { Badge, Button, IconButton, Row, Text, Touchable, useIsWide } from '../../components';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
+import { PhotoStrip } from '../photos/PhotoStrip';
+import { QuoteTyresButton } from '../tyres/QuoteTyresButton';
 import { useInspection } from '../vhc/inspection';
 import { statusLook } from '../vhc/statusLook';
 import { LineRow } from './LineRow';
@@ -22,6 +24,7 @@ export function FindingRows({ item, priced }: { item: VhcItem; priced: TakenLine
   return (
     <>
       <FindingHeading item={item} />
+      {item.photoIds.length > 0 && <TableRow work={<PhotoStrip item={item} />} />}
       {item.quoteLines.map((line) => (
         <LineRow key={line.id} item={item} line={line} free={free.get(line.id)} />
       ))}
@@ -32,8 +35,17 @@ export function FindingRows({ item, priced }: { item: VhcItem; priced: TakenLine
         <TableRow
           work={
             <Text variant="small" tone="quiet">
-              No work is quoted, so the customer reads this as advice.
+              No work is quoted, so this is only advice.
             </Text>
+          }
+        />
+      )}
+      {mayNeedTyre(item) && (
+        <TableRow
+          work={
+            <Row>
+              <QuoteTyresButton item={item} />
+            </Row>
           }
         />
       )}
@@ -45,12 +57,8 @@ function FindingHeading({ item }: { item: VhcItem }) {
   const styles = useStyles();
   const { openSheet } = useInspection();
   const wide = useIsWide();
-  const { label, status, value, unit, note, photoIds } = item;
-  const evidence = dotted(
-    value !== null && formatReading(value, unit),
-    note,
-    photoIds.length > 0 && counted(photoIds.length, 'photo'),
-  );
+  const { label, status, value, unit, note } = item;
+  const evidence = dotted(value !== null && formatReading(value, unit), note || 'Add a note');
   const addWork = { icon: 'add', onPress: () => openSheet('menu', item) } as const;
   return (
     <View style={styles.heading}>
@@ -65,7 +73,7 @@ function FindingHeading({ item }: { item: VhcItem }) {
             {label}
           </Text>
           <Text variant="small" tone="quiet" style={styles.wraps}>
-            {evidence || 'Add a note'}
+            {evidence}
           </Text>
         </Row>
       </Touchable>

@@ -51,7 +51,7 @@ export function QuoteFooter({ vhc }: { vhc: Vhc }) {
         <Row wrap grow={wide} align="baseline">
           <Text variant="heading" tabular>{`${from ? 'From ' : ''}${money(total)}`}</Text>
           <Text variant="small" tone={finished ? 'quiet' : 'recommended'}>
-            {finished ? adds : 'The technician has not set every item yet'}
+            {finished ? adds : 'The health check is not finished yet'}
           </Text>
         </Row>
         {canSend ? (

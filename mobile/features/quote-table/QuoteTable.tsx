@@ -8,6 +8,7 @@ import { space } from '../../styles';
 import { SameWork } from '../quote/SameWork';
 import { useOffer } from '../report/useOffer';
 import { DoubtfulReadings } from '../vhc/DoubtfulReadings';
+import { VideoCard } from '../video/VideoCard';
 import { FindingRows } from './FindingRows';
 import { ColumnHeadings } from './TableRow';
 
@@ -54,8 +55,14 @@ export function QuoteTable({ vhc }: { vhc: Vhc }) {
           <FindingRows item={item} priced={lines} />
         </View>
       ))}
+      <View style={styles.video}>
+        <VideoCard jobId={vhc.report.jobId} />
+      </View>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ table: { gap: 0, paddingTop: space.sm } });
+const styles = StyleSheet.create({
+  table: { gap: 0, paddingTop: space.sm },
+  video: { paddingTop: space.lg, maxWidth: 420 },
+});

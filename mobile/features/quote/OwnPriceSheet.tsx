@@ -1,5 +1,5 @@
 import { acceptedPrice, type AcceptedPrice } from '@workshop/core/api/price-requests';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import {
   Button,
@@ -25,6 +25,8 @@ interface Props {
   title: string;
   caption: string;
   suggested: Partial<AcceptedPrice>;
+  /** The price that a labour time comes to. The form follows it until a price is typed. */
+  priceFor?: (labourMinutes: number) => string | undefined;
   busy: boolean;
   saveLabel?: string;
   onSave: (line: AcceptedPrice, changes: Partial<AcceptedPrice>) => void;
@@ -38,6 +40,7 @@ export function OwnPriceSheet({
   title,
   caption,
   suggested,
+  priceFor,
   busy,
   saveLabel = 'Add line',
   onSave,
@@ -45,13 +48,28 @@ export function OwnPriceSheet({
   children,
 }: Props) {
   const { dealership } = useProfile();
-  const { control, handleSubmit, setValue, changesIn } = useSchemaForm(schema, {
+  const { control, handleSubmit, setValue, subscribe, changesIn } = useSchemaForm(schema, {
     name: suggested.name ?? '',
     price: suggested.price ?? '',
     labourMinutes: String(suggested.labourMinutes ?? ''),
     needsParts: suggested.needsParts ?? true,
     availability: suggested.availability ?? 'today',
   });
+  const priceTyped = useRef(false);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, type, values }) {
+          if (name === 'price' && (type === 'change' || values.price === FREE)) priceTyped.current = true;
+          if (name !== 'labourMinutes' || priceTyped.current) return;
+          const minutes = typedMinutes.safeParse(values.labourMinutes).data;
+          const price = minutes === undefined ? undefined : priceFor?.(minutes);
+          if (price) setValue('price', price);
+        },
+      }),
+    [subscribe, setValue, priceFor],
+  );
   const { isDirty } = useFormState({ control });
   const free = useWatch({ control, name: 'price' }) === FREE;
   return (

@@ -176,4 +176,10 @@ test('approved work whose part is not in stock is listed for the board until tha
   ]);
   await mark('prepared');
   expect(await controller.call('listUnavailableWork')).toEqual([]);
+  await mark('not_in_stock');
+  await controller.call('amendDecision', {
+    params: { id: (await job.vhc()).report.id, itemId: job.vhcItemId },
+    body: { kind: 'cancel', reason: 'Part unavailable' },
+  });
+  expect(await controller.call('listUnavailableWork')).toEqual([]);
 });

@@ -59,6 +59,15 @@ async function journey(server, words) {
       needsParts: true,
     },
   });
+  const request = { id: randomUUID() };
+  await tech.call('askPrice', {
+    body: { ...request, vhcItemId: finding.id, note: `For ${words}`, ...queued() },
+  });
+  await parts.call('answerPriceRequest', {
+    params: request,
+    body: { part: `Key for ${words}`, price: '9.00', availableOn: '2027-02-03' },
+  });
+  await controller.call('dismissPriceRequest', { params: request, body: { reason: `Not for ${words}` } });
   const key = randomUUID();
   await tech.call('addChecklistItem', {
     params,
