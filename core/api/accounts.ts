@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { done, email, id, instant } from './fields';
 import { roles, route } from './route';
+import { remindAfterMinutes, USUAL_HOURS, USUAL_REMINDER_MINUTES, workingHours } from './working-hours';
 
 export const user = z.object({
   id,
@@ -28,6 +29,8 @@ export const dealership = z.object({
   requireReview: z.boolean(),
   dateOrder: dateOrder.default('unset'),
   vhcRequiredFor: z.array(z.string()).default([]).describe('Job types, in lower case'),
+  workingHours: workingHours.default(USUAL_HOURS),
+  remindAfterMinutes: remindAfterMinutes.default(USUAL_REMINDER_MINUTES),
   logoId: id.nullable(),
   introClipId: id.nullable(),
   outroClipId: id.nullable(),

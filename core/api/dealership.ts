@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dateOrder, dealership } from './accounts';
 import { money, requiredText, text } from './fields';
 import { controllers, route } from './route';
+import { remindAfterMinutes, workingHours } from './working-hours';
 
 const VAT_RANGE = 'Enter a rate from 0 to 100, such as 20';
 
@@ -16,6 +17,8 @@ export const dealershipFields = z.object({
   requireReview: z.boolean(),
   dateOrder,
   vhcRequiredFor: z.array(requiredText(60).toLowerCase()).max(50),
+  workingHours,
+  remindAfterMinutes,
 });
 
 /** A VAT rate as people type it: `20`, `17.5`, `7,7` or `20%`. */

@@ -18,10 +18,12 @@ import {
 } from '../components';
 import { useCommand, useProfile } from '../contexts/serverData';
 import { RegionFields } from '../features/admin/RegionFields';
+import { hoursAsTyped, typedHoursShape, WorkingHoursFields } from '../features/admin/WorkingHoursFields';
 import type { ScreenProps } from './navigation/routes';
 import { typedMoneyOrNull } from '../features/quote/typedFields';
 
 const schema = dealershipFields.extend({
+  ...typedHoursShape,
   vatPercent: typedVatPercent,
   labourRate: typedMoneyOrNull,
   vhcRequiredFor: commaList.pipe(dealershipFields.shape.vhcRequiredFor),
@@ -31,6 +33,7 @@ export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealersh
   const { dealership } = useProfile();
   const form = useSchemaForm(schema, {
     ...dealership,
+    ...hoursAsTyped(dealership),
     vatPercent: String(dealership.vatPercent),
     labourRate: dealership.labourRate ?? '',
     vhcRequiredFor: dealership.vhcRequiredFor.join(', '),
@@ -108,6 +111,7 @@ export function AdminDealershipScreen({ navigation }: ScreenProps<'AdminDealersh
             onPress={() => navigation.navigate('AdminBranding')}
           />
         </Stack>
+        <WorkingHoursFields />
       </FormProvider>
     </Screen>
   );

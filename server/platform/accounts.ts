@@ -8,6 +8,7 @@ import type { Tables } from './tables';
 export const toDealership = (row: Tables['dealerships']): Dealership => ({
   ...row,
   vhcRequiredFor: fromJson(row.vhcRequiredFor),
+  workingHours: fromJson(row.workingHours),
   pricesIncludeVat: row.pricesIncludeVat === 1,
   labourRate: row.labourRate === null ? null : toDecimal(row.labourRate),
   requireReview: row.requireReview === 1,

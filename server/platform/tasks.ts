@@ -31,10 +31,15 @@ const LOOK_EVERY = SECOND;
 const retryDelay = (tries: number) => Math.min(5 * SECOND * 2 ** (tries - 1), 30 * MINUTE);
 
 /** The task is saved in the transaction of its cause, so there is never one without the other. */
-export async function addTask<Payload>(work: Work, { kind }: Pick<Task<Payload>, 'kind'>, payload: Payload) {
+export async function addTask<Payload>(
+  work: Work,
+  { kind }: Pick<Task<Payload>, 'kind'>,
+  payload: Payload,
+  runAt = work.now,
+) {
   await work.db
     .insertInto('tasks')
-    .values({ id: randomUUID(), kind, payload: toJson<unknown>(payload), tries: 0, runAt: work.now })
+    .values({ id: randomUUID(), kind, payload: toJson<unknown>(payload), tries: 0, runAt })
     .execute();
   work.afterCommit(() => work.services.taskAdded.emit(kind));
 }

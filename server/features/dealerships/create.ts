@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Dealership, User } from '@workshop/core/api/accounts';
+import { USUAL_HOURS, USUAL_REMINDER_MINUTES } from '@workshop/core/api/working-hours';
 import { defaultVhcTemplate } from '@workshop/core/vhc/default-template';
 import { toMinorOrNull } from '@workshop/core/quote/money';
 import { toFlag, toJson } from '../../platform/database/columns';
@@ -28,6 +29,8 @@ export function createDealership<Result>(
     requireReview: false,
     dateOrder: 'unset',
     vhcRequiredFor: [],
+    workingHours: USUAL_HOURS,
+    remindAfterMinutes: USUAL_REMINDER_MINUTES,
     logoId: null,
     introClipId: null,
     outroClipId: null,
@@ -40,6 +43,7 @@ export function createDealership<Result>(
       .values({
         ...dealership,
         vhcRequiredFor: toJson(dealership.vhcRequiredFor),
+        workingHours: toJson(dealership.workingHours),
         pricesIncludeVat: toFlag(pricesIncludeVat),
         labourRate: toMinorOrNull(dealership.labourRate),
         requireReview: toFlag(requireReview),

@@ -8,13 +8,15 @@ import { checkRegion, listRegions } from './regions';
 
 export function dealershipRoutes(app: FastifyInstance) {
   implement(app, 'changeDealership', async (work, { body }) => {
-    const { pricesIncludeVat, labourRate, requireReview, vhcRequiredFor, ...fields } = checkRegion(body);
+    const { pricesIncludeVat, labourRate, requireReview, vhcRequiredFor, workingHours, ...fields } =
+      checkRegion(body);
     if (fields.currency && fields.currency !== work.dealership.currency) await checkCurrencyCanChange(work);
     const row = await work.db
       .updateTable('dealerships')
       .set((current) => ({
         ...fields,
         vhcRequiredFor: vhcRequiredFor && toJson(vhcRequiredFor),
+        workingHours: workingHours && toJson(workingHours),
         pricesIncludeVat:
           pricesIncludeVat === undefined ? current.ref('pricesIncludeVat') : toFlag(pricesIncludeVat),
         labourRate: labourRate === undefined ? undefined : toMinorOrNull(labourRate),

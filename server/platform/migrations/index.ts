@@ -32,6 +32,7 @@ import { tyres } from './021-tyres';
 import { lineProgress } from './029-line-progress';
 import { offerVersions } from './028-offer-versions';
 import { restores } from './033-restores';
+import { workingHours } from './034-working-hours';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -68,6 +69,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   lineProgress,
   offerVersions,
   restores,
+  workingHours,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -4,11 +4,15 @@ import type { Minor } from '@workshop/core/quote/money';
 import type { Flag, Json } from '../database/columns';
 
 export interface AccountTables {
-  dealerships: Omit<Dealership, 'vhcRequiredFor' | 'pricesIncludeVat' | 'labourRate' | 'requireReview'> & {
+  dealerships: Omit<
+    Dealership,
+    'vhcRequiredFor' | 'workingHours' | 'pricesIncludeVat' | 'labourRate' | 'requireReview'
+  > & {
     labourRate: Minor | null;
     pricesIncludeVat: Flag;
     requireReview: Flag;
     vhcRequiredFor: Json<string[]>;
+    workingHours: Json<Dealership['workingHours']>;
   };
   users: {
     id: string;
