@@ -84,17 +84,20 @@ test('reviewing and sending is one step, and does neither to a check that has ch
   expect(await controller.call('reviewAndSendVhc', { params, body })).toMatchObject({ state: 'sent', link });
 });
 
-test('a sent check that is changed and changed back leaves the queue', async ({ tech, controller }) => {
-  await controller.call('changeDealership', { body: { requireReview: true } });
-  const { params, ...job } = await finished(tech, '1042');
-  await controller.call('reviewAndSendVhc', { params });
-  await job.edit(PADS, { status: 'recommended' });
-  await tech.call('handOverVhc', { params });
-  expect(await controller.call('listReviewQueue')).toHaveLength(1);
+test.for(['recommended', 'ok'])(
+  'a sent check that is changed to %s and back leaves the queue',
+  async (status, { tech, controller }) => {
+    await controller.call('changeDealership', { body: { requireReview: true } });
+    const { params, ...job } = await finished(tech, '1042');
+    await controller.call('reviewAndSendVhc', { params });
+    await job.edit(PADS, { status });
+    await tech.call('handOverVhc', { params });
+    expect(await controller.call('listReviewQueue')).toHaveLength(1);
 
-  await (await inspect(controller, '1042')).edit(PADS, { status: 'urgent' });
-  expect(await job.state()).toBe('sent');
-  await tech.call('handOverVhc', { params });
-  expect(await job.state()).toBe('sent');
-  expect(await controller.call('listReviewQueue')).toEqual([]);
-});
+    await (await inspect(controller, '1042')).edit(PADS, { status: 'urgent' });
+    expect(await job.state()).toBe('sent');
+    await tech.call('handOverVhc', { params });
+    expect(await job.state()).toBe('sent');
+    expect(await controller.call('listReviewQueue')).toEqual([]);
+  },
+);
