@@ -20,7 +20,7 @@ const QUEUE_A_REQUEST = `update actions set action = json_set(action, '$.input.b
 
 test('price requests that 0.2.1 stored or left queued reach the parts team', async () => {
   const settings = readSettings({ DATA_DIR: scratchFolder(), LOG_LEVEL: 'error' });
-  await restore(settings, openLog('error'), stored('backup'));
+  await restore(settings, openLog('error'), stored('backup'), { plannedMove: true });
   const site = await openSiteAt(settings, facts.reconnectsAt);
   onTestFinished(site.close);
   const file = path.join(settings.dataDir, 'phone.sqlite');
