@@ -51,6 +51,7 @@ test('four worn tyres are offered in three grades in two taps with no signal, an
   await screenshot(page, 'tyres-page', { fullPage: true });
   await page.getByLabel('Your full name').fill('Sam Hill');
   await press(page, 'Confirm and agree to pay £558.00');
+  await expect(phone.getByText(/adding 114 min: 4 × Mid-range tyre/)).toBeVisible();
   await expect(card(phone, FIRST)).toContainText('Approved');
   await expect(button(phone, 'Change the tyres')).toHaveCount(0);
   await screenshot(phone, 'tyres-approved');

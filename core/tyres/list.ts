@@ -30,7 +30,7 @@ export const isShort = ({ onHand }: Pick<Tyre, 'onHand'>, needed: number) =>
 export function stockWords({ onHand }: Pick<Tyre, 'onHand'>, needed = 1): string {
   if (onHand === null) return 'Stock not counted';
   if (onHand === 0) return 'None in stock';
-  return `${onHand < needed ? 'Only ' : ''}${onHand} in stock`;
+  return `${onHand < needed ? 'Only ' : ''}${onHand}\u00a0in\u00a0stock`;
 }
 
 /** In stock, then not counted, then short. */

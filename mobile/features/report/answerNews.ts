@@ -1,8 +1,13 @@
 import type { CustomerAnswer } from '@workshop/core/api/reports';
+import { lineName } from '@workshop/core/report/offer';
 
 const MOST_NAMED = 3;
 
-function listed(names: string[]): string {
+/** The same tyre on several wheels is named once. */
+function listed(work: string[]): string {
+  const names = [...new Set(work)].map((name) =>
+    lineName({ name, qty: work.filter((each) => each === name).length }),
+  );
   const more = names.length - MOST_NAMED;
   return names.slice(0, MOST_NAMED).join('; ') + (more > 0 ? ` and ${more} more` : '');
 }
