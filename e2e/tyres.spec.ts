@@ -42,16 +42,21 @@ test('four worn tyres are offered in three grades in two taps with no signal, an
   expect(await phone.evaluate(() => window.taps)).toBe(2);
   await screenshot(phone, 'tyres-quoted');
 
+  await press(phone, 'Send to customer');
+  await expect(phone).toHaveURL(/send/);
+  await screenshot(phone, 'tyres-send');
+  await phone.getByRole('button', { name: /^Send/ }).last().tap();
+  await expect(phone.getByText('2 changes')).toBeVisible();
   await goOnline(phone);
-  await expect.poll(async () => (await job.vhc()).items.flatMap((item) => item.quoteLines)).toHaveLength(16);
-  const { link } = await tech.call('sendReport', { params: { id: (await job.vhc()).report.id } });
-  const page = await device({ at: link });
+  await expect.poll(async () => (await job.vhc()).report.state).toBe('sent');
+  const page = await device({ at: (await job.vhc()).report.link });
   await page.getByRole('radio', { name: 'Mid-range' }).first().tap();
   await page.getByRole('checkbox', { name: 'Four-wheel alignment' }).first().tap();
   await screenshot(page, 'tyres-page', { fullPage: true });
   await page.getByLabel('Your full name').fill('Sam Hill');
   await press(page, 'Confirm and agree to pay £558.00');
   await expect(phone.getByText(/adding 114 min: 4 × Mid-range tyre/)).toBeVisible();
+  await phone.goto(vhcTab(job));
   await expect(card(phone, FIRST)).toContainText('Approved');
   await expect(button(phone, 'Change the tyres')).toHaveCount(0);
   await screenshot(phone, 'tyres-approved');

@@ -11,6 +11,22 @@ export const sidewall: CellReader<string> = (cell, context) => {
   return writeSidewall(read);
 };
 
+const marking =
+  (form: RegExp, name: string): CellReader<string> =>
+  (cell, context) => {
+    const read = serialNumber(20)(cell, context)
+      .toUpperCase()
+      .replace(/[\s()]/g, '');
+    if (!form.test(read)) throw new CellError(`${quoted(cell)} is not ${name}.`);
+    return read;
+  };
+
+export const loadIndex = marking(
+  /^([6-9]|1[0-3])\d(\/\d{2,3})?[HJ-NP-WY]?$/,
+  'a load index, such as 91 or 91V',
+);
+export const speedRating = marking(/^[HJ-NP-WY]$/, 'a speed rating, such as V');
+
 const TIER_NAMES: [Tier, RegExp][] = [
   ['budget', /^(budget|economy|value)$/],
   ['mid', /^(mid|middle|medium)(\W?(range|market))?$/],

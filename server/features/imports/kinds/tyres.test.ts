@@ -37,6 +37,27 @@ test('a later list changes a tyre’s price, stock and grade, or takes it off', 
   expect(await list.offered('205/55 R16')).toEqual([]);
 });
 
+test('ratings in columns of their own tell a pattern’s tyres apart', async ({ list }) => {
+  const rows = [
+    '2055516,91,H,no',
+    '2055516 XL,94.0,w,',
+    '2055516,91V,,yes',
+    '2055516 91V,91,V,',
+    '2055516,9,V,',
+  ];
+  const file = [
+    'Size,Load,Speed,Run Flat,Brand,Tier,Price',
+    ...rows.map((row, at) => `${row},Avon,mid,9${at}`),
+  ];
+  expect(await list.send(file.join('\n'))).toMatchObject({ created: 4, rejected: [{ column: 'Load' }] });
+  expect((await list.find('Avon')).tyres.map(({ markings }) => markings)).toEqual([
+    '91H',
+    '94W XL',
+    '91V RFT',
+    '91V',
+  ]);
+});
+
 test('a row that cannot be read is rejected, by its column', async ({ list }) => {
   const rows = [
     '205/55,A,mid,89,1',

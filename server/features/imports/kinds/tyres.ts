@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
 import { formatMoney } from '@workshop/core/quote/money';
-import { readSidewall, SIZE_EXAMPLE } from '@workshop/core/tyres/size';
+import { ratingOf, readSidewall, SIZE_EXAMPLE } from '@workshop/core/tyres/size';
 import { toFlag } from '../../../platform/database/columns';
 import { refreshShortlists } from '../../tyres/list';
 import { plain, type CellContext } from '../cells/cell';
-import { sidewall, tier, tyreCount, tyrePrice } from '../cells/tyres';
+import { loadIndex, sidewall, speedRating, tier, tyreCount, tyrePrice } from '../cells/tyres';
 import { text, yesOrNo } from '../cells/words';
 import { Problem, type Fields, type Kind, type Row } from '../kind';
 import { into, onlyChanged, saveAll } from './bulk';
@@ -18,6 +18,21 @@ const fields = {
     example: SIZE_EXAMPLE,
     identifies: true,
   },
+  load: {
+    label: 'Load index',
+    read: loadIndex,
+    headings: ['Load Rating', 'Load Speed', 'LI'],
+    example: '91',
+    strict: true,
+  },
+  speed: {
+    label: 'Speed rating',
+    read: speedRating,
+    headings: ['Speed Index', 'Speed Symbol', 'SI'],
+    example: 'V',
+    strict: true,
+  },
+  runFlat: { label: 'Run-flat', read: yesOrNo, headings: ['RFT'], example: 'no', strict: true },
   brand: {
     label: 'Brand',
     read: text(60),
@@ -81,6 +96,14 @@ const fields = {
 type Values = Row<typeof fields>;
 type Identity = Pick<Values, 'size' | 'brand' | 'pattern' | 'tier'>;
 
+/** The size with the markings that have columns of their own, unless its cell gives them too. */
+function wholeSize({ size, load, speed, runFlat }: Values): string {
+  const read = readSidewall(size) ?? { size, markings: '' };
+  const given = ratingOf(read.markings);
+  const rating = load && !given.load && `${load}${/\d$/.test(load) ? (speed ?? '') : ''}`;
+  return [read.size, rating, read.markings, runFlat && !given.runFlat && 'RFT'].filter(Boolean).join(' ');
+}
+
 /** A pattern may move to another grade. With no pattern, the grade is all that tells a brand's tyres apart. */
 const keyOf = ({ size, brand, pattern, tier }: Identity) =>
   JSON.stringify([size, plain(brand), pattern ? plain(pattern) : tier]);
@@ -95,7 +118,10 @@ export const tyres: Kind<typeof fields, Values> = {
   begin({ dealership }) {
     let toldOfNoTime = false;
     return {
-      identify: (values) => ({ key: keyOf(values), values }),
+      identify(row) {
+        const values = { ...row, size: wholeSize(row) };
+        return { key: keyOf(values), values };
+      },
       save: onlyChanged(async (work, entries) => {
         const ids = entries.map(({ values }) => tyreId(dealership.id, values));
         const found = await work.db.selectFrom('tyres').selectAll().where('id', 'in', ids).execute();
