@@ -8,14 +8,15 @@ export interface Sidewall {
 
 export const SIZE_EXAMPLE = '205/55 R16 91V';
 
+/** The groups have no names, because the phone's bundler takes those out of a pattern's `source`. */
 const SIDEWALL = new RegExp(
   [
-    /^(?:P|LT)? ?(?<width>[1-3]\d[05])/,
-    /[ /\\.,X-]*(?<profile>[2-8][05])?/,
-    /[ /\\.,X-]*(?:[HVWYZ]? ?R(?<runFlat>F)?)?[ -]*(?<rim>1\d|2[0-4])(?<half>[.,]5)?/,
-    /(?: ?(?<van>C)P?(?![A-Z]))?/,
-    /(?:[ /,-]*\(?(?<load>(?:[6-9]|1[0-3])\d(?:\/\d{2,3})?) ?(?<speed>[HJ-NP-WY])?\)?(?![\dA-Z]))?/,
-    /(?<others>(?: [A-Z*+&()/-]+\d?| 3PMSF| \d{1,2}PR){0,6})$/,
+    /^(?:P|LT)? ?([1-3]\d[05])/,
+    /[ /\\.,X-]*([2-8][05])?/,
+    /[ /\\.,X-]*(?:[HVWYZ]? ?R(F)?)?[ -]*(1\d|2[0-4])([.,]5)?/,
+    /(?: ?(C)P?(?![A-Z]))?/,
+    /(?:[ /,-]*\(?((?:[6-9]|1[0-3])\d(?:\/\d{2,3})?) ?([HJ-NP-WY])?\)?(?![\dA-Z]))?/,
+    /((?: [A-Z*+&()/-]+\d?| 3PMSF| \d{1,2}PR){0,6})$/,
   ]
     .map(({ source }) => source)
     .join(''),
@@ -31,9 +32,9 @@ export function readSidewall(typed: string): Sidewall | null {
     .replace(/(?<=\d[A-Z]?)XL\b/, ' XL')
     .replace(/\s+/g, ' ')
     .trim();
-  const parts = text.length > 60 ? undefined : SIDEWALL.exec(text)?.groups;
+  const parts = text.length > 60 ? undefined : SIDEWALL.exec(text);
   if (!parts) return null;
-  const { width, profile, runFlat, rim, half, van = '', load = '', speed = '', others = '' } = parts;
+  const [, width, profile, runFlat, rim, half, van = '', load = '', speed = '', others = ''] = parts;
   // Only van tyres, such as 185 R14C, go without a profile. Otherwise it has been left out by mistake.
   if (!profile && !van) return null;
   return {
