@@ -113,6 +113,10 @@ const reviewEntry = z.object({
 });
 export type ReviewEntry = z.infer<typeof reviewEntry>;
 
+/** What the reviewer had on their screen. */
+const reviewed = z.object({ revision: z.int().optional(), videoId: id.nullable().optional() });
+export type Reviewed = z.infer<typeof reviewed>;
+
 export const vhcRoutes = {
   getVhc: route({
     method: 'GET',
@@ -226,7 +230,7 @@ export const vhcRoutes = {
     path: '/vhc-reports/:id/review',
     summary: 'Mark a health check reviewed; a stale revision gets 409',
     access: controllers,
-    body: z.object({ revision: z.int().optional() }),
+    body: reviewed,
     response: vhcReport,
   }),
   reviewAndSendVhc: route({
@@ -234,7 +238,7 @@ export const vhcRoutes = {
     path: '/vhc-reports/:id/review-and-send',
     summary: 'Mark a health check reviewed and send it, or do neither; a stale revision gets 409',
     access: controllers,
-    body: z.object({ revision: z.int().optional(), waitForVideo: z.boolean().optional() }),
+    body: reviewed.extend({ waitForVideo: z.boolean().optional() }),
     response: vhcReport,
   }),
   sendVhcBack: route({

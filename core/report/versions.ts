@@ -1,4 +1,4 @@
-import type { FindingChange, NamedFinding, Offer, OfferedFinding } from '../api/offer-records';
+import type { Decisions, FindingChange, NamedFinding, Offer, OfferedFinding } from '../api/offer-records';
 import { hasLostWork, isStillQuoted, revisionOf } from './offer';
 
 export const hasItem = (findings: readonly { itemId: string }[], { itemId }: { itemId: string }): boolean =>
@@ -42,4 +42,10 @@ export function changesBetween(
     .filter((finding) => !hasItem(after.findings, finding))
     .map((finding) => ({ ...named(finding), change: 'removed' as const }));
   return [...present, ...gone];
+}
+
+/** The choices that still mean what they meant: those on findings whose work is as it was. */
+export function choicesKept(choices: Decisions, before: Offer, after: Offer): Decisions {
+  const redone = changesBetween(before, after).filter(({ change }) => change !== 'reworded');
+  return Object.fromEntries(Object.entries(choices).filter(([itemId]) => !hasItem(redone, { itemId })));
 }

@@ -14,10 +14,11 @@ import { DeliveryCard } from '../features/report/DeliveryCard';
 import { OfferGaps } from '../features/report/OfferGaps';
 import { OfferPreview } from '../features/report/OfferPreview';
 import { PassOnButtons } from '../features/report/PassOnButtons';
+import { RecordLink } from '../features/report/RecordLink';
 import { SendFooter } from '../features/report/SendFooter';
 import { SendProgress } from '../features/report/SendProgress';
-import { SpokenDecision } from '../features/report/SpokenDecision';
 import { useSendPlan } from '../features/report/useSendPlan';
+import { useSpokenDecision } from '../features/report/useSpokenDecision';
 import { DoubtfulReadings } from '../features/vhc/DoubtfulReadings';
 import { useVhc } from '../features/vhc/useVhc';
 import type { ScreenProps } from './navigation/routes';
@@ -39,9 +40,10 @@ export function SendScreen({ route }: ScreenProps<'Send'>) {
 function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
   const { report, reports } = vhc;
   const { offer, queued, send, changed, canSend, ...plan } = useSendPlan(vhc);
+  const spoken = useSpokenDecision(job, vhc);
   const awaited = report.sentAt !== null && !report.confirmedAt;
   const settled = report.confirmedAt ? "Customer's decision" : 'Waiting on the customer';
-  return (
+  const screen = (
     <Screen
       // What happens after the tap is told at the top, so the page starts there again.
       key={String(canSend)}
@@ -76,7 +78,7 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
         </DeliveryCard>
       )}
       <ContactRow job={job} report={report} />
-      <SpokenDecision job={job} vhc={vhc} />
+      {spoken.button}
       {canSend && isOut(report) && (
         <Notice
           tone="recommended"
@@ -97,9 +99,22 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
       {canSend && <UnpricedWarning vhc={vhc} />}
       {canSend && <OfferGaps offer={offer} />}
       {(changed || awaited) && (
-        <OfferPreview job={job} offer={offer} agreed={plan.agreed} withVideo={plan.withVideo} />
+        <OfferPreview
+          job={job}
+          offer={offer}
+          agreed={plan.agreed}
+          withVideo={plan.withVideo}
+          further={reports.length > 1}
+        />
       )}
       <Decisions job={job} reports={reports} />
+      {!awaited && <RecordLink job={job} reports={reports} />}
     </Screen>
+  );
+  return (
+    <>
+      {screen}
+      {spoken.sheet}
+    </>
   );
 }

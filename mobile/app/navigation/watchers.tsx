@@ -6,6 +6,7 @@ import { TimeReminders } from '../../features/clock/TimeReminders';
 import { PartsNewsWatcher } from '../../features/parts/UnreadNotes';
 import { PriceChangeWatcher } from '../../features/quote/PriceChangeWatcher';
 import { AnswerWatcher } from '../../features/report/AnswerWatcher';
+import { StoppedSendWatcher } from '../../features/report/StoppedSendWatcher';
 import { ReviewNewsWatcher, ReviewQueueWatcher } from '../../features/review/ReviewWatchers';
 import { PricesWantedWatcher } from '../../features/price-requests/PricesWanted';
 
@@ -16,11 +17,12 @@ const watchers: Record<Role, ComponentType[]> = {
     FinishTimeQuestion,
     InterruptionNews,
     AnswerWatcher,
+    StoppedSendWatcher,
     PartsNewsWatcher,
     PriceChangeWatcher,
     ReviewNewsWatcher,
   ],
-  controller: [PriceChangeWatcher, ReviewQueueWatcher],
+  controller: [StoppedSendWatcher, PriceChangeWatcher, ReviewQueueWatcher],
   parts: [PricesWantedWatcher],
 };
 

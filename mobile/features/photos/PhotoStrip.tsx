@@ -32,7 +32,8 @@ export function PhotoStrip({ item: { id, jobId, label }, editable }: Props) {
     edits.add(pickPhotos(source, PHOTO_PIXELS), { kind: 'photo', vhcItemId: id }, () => `${label}: photo`);
 
   async function remove(photo: Attachment) {
-    if (await confirm({ title: 'Remove this photo?', confirmLabel: 'Remove', danger: true })) {
+    const message = 'If it has been sent, it leaves the customer’s page too.';
+    if (await confirm({ title: 'Remove this photo?', message, confirmLabel: 'Remove', danger: true })) {
       await edits.remove(photo, `${label}: remove a photo`);
     }
   }

@@ -30,7 +30,7 @@ export function QuoteFooter({ vhc }: { vhc: Vhc }) {
     (call, revision: number) =>
       call('reviewAndSendVhc', {
         params: { id: report.id },
-        body: { revision, waitForVideo: videoOnItsWay },
+        body: { revision, videoId: vhc.video?.id ?? null, waitForVideo: videoOnItsWay },
       }),
     { onSuccess: openSend },
   );

@@ -1,7 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { contactForm } from '@workshop/core/api/reports';
 import type { VhcReport } from '@workshop/core/api/vhc-records';
-import { isOut } from '@workshop/core/report/progress';
 import { useState } from 'react';
 import {
   Button,
@@ -32,7 +31,7 @@ function ContactSheet({ job, report, onClose }: Props & { onClose: () => void })
   return (
     <Sheet
       title="Customer's contact"
-      caption={isOut(report) ? 'The link that is out stops working, and a new one is made.' : undefined}
+      caption="Any link that is out stops working, and a new one is made."
       dirty={form.formState.isDirty}
       onClose={onClose}
       footer={<Button label="Save" busy={save.isPending} onPress={submit} />}

@@ -1,10 +1,11 @@
-import { clockTime } from '@workshop/core/api/fields';
 import type { Decision, Decisions, Offer, OfferedFinding } from '@workshop/core/api/offer-records';
 import { spokenDecisionForm } from '@workshop/core/api/reports';
-import type { ReportFinding } from '@workshop/core/api/vhc-records';
+import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
+import { typedTimeOrNone } from '@workshop/core/clock/typed-times';
 import { addDays, dayAt, timeOn, toIso } from '@workshop/core/time/calendar';
 import { decisionError, linesOffered, priceDecisions } from '@workshop/core/quote/pricing';
 import { isPriced, lineName, revisionOf, workInView } from '@workshop/core/report/offer';
+import { choicesKept } from '@workshop/core/report/versions';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -23,10 +24,11 @@ import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { useMoney } from '../../contexts/useMoney';
 import { OptionPicker } from './OptionPicker';
+import { Overtaken } from './Overtaken';
 import { useQuoteWords } from './useQuoteWords';
 
 const schema = spokenDecisionForm.extend({
-  at: z.union([z.literal(''), clockTime], 'Enter a time, such as 11:30'),
+  at: typedTimeOrNone,
   daysAgo: z.number(),
 });
 
@@ -44,13 +46,13 @@ const CHOICES = [
 ] as const;
 
 export function DecisionSheet({
-  reportId,
-  offer,
+  report,
+  current,
   agreed,
   onClose,
 }: {
-  reportId: string;
-  offer: Offer;
+  report: VhcReport;
+  current: Offer;
   agreed: ReportFinding[];
   onClose: () => void;
 }) {
@@ -63,6 +65,8 @@ export function DecisionSheet({
   const { isDirty, isSubmitted } = useFormState({ control });
   const timed = useWatch({ control, name: 'at' }) !== '';
   const [choices, setChoices] = useState<Decisions>({});
+  // The offer is held as it was read out.
+  const [offer, setOffer] = useState(current);
   const priced = offer.findings.filter(isPriced);
   const decisions = priced.flatMap(({ itemId }) => (choices[itemId] ? { itemId, ...choices[itemId] } : []));
 
@@ -71,7 +75,7 @@ export function DecisionSheet({
       const day = addDays(dayAt(connection.serverNow(), timeZone), -daysAgo);
       const when = at ? toIso(timeOn(day, timeZone, at)) : undefined;
       const body = { ...said, at: when, decisions, revision: revisionOf(offer) };
-      return call('recordDecision', { params: { id: reportId }, body });
+      return call('recordDecision', { params: { id: report.id }, body });
     },
     { onError: showRefusal(form), onSuccess: onClose },
   );
@@ -89,23 +93,33 @@ export function DecisionSheet({
     later > 0 && `${money(later)} is for another visit, and goes to Follow-ups.`,
   ].filter(Boolean);
   const submit = form.handleSubmit((said) => (unanswered ? undefined : record.mutate(said)));
+  const movedOn = report.state === 'confirmed' || revisionOf(offer) !== revisionOf(current);
+  const overtaken = movedOn && !record.isPending && !record.isSuccess;
+  function catchUp() {
+    setChoices(choicesKept(choices, offer, current));
+    setOffer(current);
+  }
 
   return (
     <Sheet
       title="Record a decision"
       caption="This confirms the report for good. The customer's link then shows what was agreed."
-      dirty={isDirty || decisions.length > 0}
+      dirty={report.state !== 'confirmed' && (isDirty || decisions.length > 0)}
       onClose={onClose}
       footer={
-        <Button
-          label={
-            decisions.some(({ decision }) => decision === 'approved')
-              ? `Record ${money(total)} approved`
-              : 'Record no extra work'
-          }
-          busy={record.isPending}
-          onPress={submit}
-        />
+        overtaken ? (
+          <Overtaken report={report} agreed={agreed} onClose={onClose} onCatchUp={catchUp} />
+        ) : (
+          <Button
+            label={
+              decisions.some(({ decision }) => decision === 'approved')
+                ? `Record ${money(total)} approved`
+                : 'Record no extra work'
+            }
+            busy={record.isPending}
+            onPress={submit}
+          />
+        )
       }
     >
       {priced.map((finding) => {

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@workshop/core/api/jobs';
 import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
 import { isOnJob } from '@workshop/core/jobs/lines';
-import { addUp, settle, shareOf, type TakenLine } from '@workshop/core/quote/pricing';
+import { addUp, shareOf, type TakenLine } from '@workshop/core/quote/pricing';
 import { whyFree } from '@workshop/core/quote/why-free';
+import { isDone, jobLedger, type Ledger } from '@workshop/core/report/ledger';
 import { isPriced, lineName, workName } from '@workshop/core/report/offer';
-import { isClosed, isOut } from '@workshop/core/report/progress';
+import { isClosed } from '@workshop/core/report/progress';
 import { briefDay, briefMoment, methodWords, outcomeOf } from '@workshop/core/report/words';
 import { useState } from 'react';
 import { Badge, Button, Card, Divider, IconButton, Row, Stack, Text } from '../../components';
@@ -64,12 +65,11 @@ function DecisionRow({ finding, lines, onAmend }: RowProps) {
 interface ReportProps {
   job: Job;
   report: VhcReport;
-  /** The findings of all the job's reports, oldest first. */
-  all: ReportFinding[];
+  ledger: Ledger;
   further: boolean;
 }
 
-function ConfirmedReport({ job, report, all, further }: ReportProps) {
+function ConfirmedReport({ job, report, ledger, further }: ReportProps) {
   const money = useMoney();
   const { user, dealership } = useProfile();
   const [amendingId, setAmendingId] = useState<string>();
@@ -77,8 +77,7 @@ function ConfirmedReport({ job, report, all, further }: ReportProps) {
   if (!confirmedAt || !confirmedMethod) return null;
   const priced = report.findings.filter(isPriced);
   const amending = priced.find(({ itemId }) => itemId === amendingId);
-  const settled = settle(all);
-  const taken = priced.flatMap((finding) => shareOf(settled, finding).lines);
+  const taken = priced.flatMap((finding) => shareOf(ledger, finding).lines);
   return (
     <Card stripe="ok" aria-label={further ? "Customer's further decisions" : "Customer's decisions"}>
       <Stack gap="none">
@@ -92,9 +91,9 @@ function ConfirmedReport({ job, report, all, further }: ReportProps) {
         <DecisionRow
           key={finding.itemId}
           finding={finding}
-          lines={shareOf(settled, finding).lines}
+          lines={shareOf(ledger, finding).lines}
           onAmend={
-            user.role === 'controller' && !finding.superseded
+            user.role === 'controller' && !finding.superseded && !isDone(job, ledger, finding)
               ? () => setAmendingId(finding.itemId)
               : undefined
           }
@@ -117,7 +116,7 @@ function ConfirmedReport({ job, report, all, further }: ReportProps) {
         <AmendSheet
           reportId={report.id}
           finding={amending}
-          all={all}
+          all={ledger.standing}
           visitEnded={isClosed(job)}
           onClose={() => setAmendingId(undefined)}
         />
@@ -134,8 +133,8 @@ export function Decisions({ job, reports }: { job: Job; reports: VhcReport[] }) 
   const money = useMoney();
   const confirmed = reports.filter(({ confirmedAt }) => confirmedAt);
   if (confirmed.length === 0) return null;
-  const all = reports.flatMap(({ findings }) => findings);
-  const answered = !reports.some(isOut);
+  const ledger = jobLedger(reports);
+  const answered = ledger.waiting.length === 0 && reports.every(({ updating }) => updating.length === 0);
   const paused = job.status === 'paused' && job.pauseReason === 'awaiting_authority';
   return (
     <>
@@ -154,14 +153,14 @@ export function Decisions({ job, reports }: { job: Job; reports: VhcReport[] }) 
               Approved on this job
             </Text>
             <Text variant="figure" tabular>
-              {money(settle(all).total)}
+              {money(ledger.total)}
             </Text>
           </Row>
         </Card>
       )}
       {reports
         .map((report, index) => (
-          <ConfirmedReport key={report.id} job={job} report={report} all={all} further={index > 0} />
+          <ConfirmedReport key={report.id} job={job} report={report} ledger={ledger} further={index > 0} />
         ))
         .reverse()}
       <Button

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Badge, Card, Row, Text, useAddressBreaks } from '../../components';
 import { useMinute } from '../../contexts/useTick';
 import { useVhc } from '../vhc/useVhc';
-import { deliveryLines } from './deliveryWords';
+import { deliveryLines, pageMeanwhile } from './deliveryWords';
 import { stageLook } from './stageLook';
 import { useQuoteWords } from './useQuoteWords';
 
@@ -23,16 +23,24 @@ export function DeliveryCard({ job, report, children }: Props) {
   const agreed = agreedOutside(useVhc(job.id).data?.reports ?? [], report.id);
   const now = useMinute();
   const withBreaks = useAddressBreaks();
+  const meanwhile = report.link && pageMeanwhile(report);
   const look = stageLook[stageOf(report)];
   return (
     <Card stripe={look.tone} aria-label="With the customer">
       <Row spread wrap>
         <Badge {...look} />
-        <Text variant="figure" tabular>
-          {quote(report.findings, agreed)}
-        </Text>
+        {report.findings.length > 0 && (
+          <Text variant="figure" tabular>
+            {quote(report.findings, agreed)}
+          </Text>
+        )}
       </Row>
       <Text aria-live="polite">{withBreaks(deliveryLines(report, job.customerContact, now).join(' '))}</Text>
+      {meanwhile ? (
+        <Text variant="label" tone="recommended">
+          {meanwhile}
+        </Text>
+      ) : null}
       {children}
     </Card>
   );

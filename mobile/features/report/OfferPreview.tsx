@@ -72,15 +72,16 @@ interface Props {
   offer: Offer;
   agreed: ReportFinding[];
   withVideo: boolean;
+  further?: boolean;
 }
 
 /** The customer's page in the app's own parts, built from the same offer, so that it can be seen with no signal. */
-export function OfferPreview({ job, offer, agreed, withVideo }: Props) {
+export function OfferPreview({ job, offer, agreed, withVideo, further }: Props) {
   const beside = workInView(offer.findings, agreed);
   return (
     <Stack>
       <SectionHeading minor title="Preview of the customer's page" />
-      <Text variant="heading">{headline(offer, job.customerFirstName)}</Text>
+      <Text variant="heading">{headline(offer, job.customerFirstName, further)}</Text>
       {withVideo && <VideoCard jobId={job.id} />}
       {offer.findings.map((finding) => (
         <FindingCard key={finding.itemId} finding={finding} beside={beside} jobId={job.id} />

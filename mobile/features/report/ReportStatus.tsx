@@ -6,14 +6,15 @@ import { CallRequests } from './CallRequests';
 import { Decisions } from './Decisions';
 import { DeliveryCard } from './DeliveryCard';
 import { SendProgress } from './SendProgress';
-import { SpokenDecision } from './SpokenDecision';
 import { useSendPlan } from './useSendPlan';
+import { useSpokenDecision } from './useSpokenDecision';
 
 /** Where the health check stands with the customer, for the top of the VHC tab. Nothing, for a first draft. */
 export function ReportStatus({ job, vhc }: { job: Job; vhc: Vhc }) {
   const navigation = useNavigation();
   const { report, reports } = vhc;
   const plan = useSendPlan(vhc);
+  const spoken = useSpokenDecision(job, vhc);
   const awaited = report.sentAt !== null && !report.confirmedAt;
   const changed = plan.canSend && reports.some(({ revision }) => revision !== null);
   return (
@@ -41,7 +42,8 @@ export function ReportStatus({ job, vhc }: { job: Job; vhc: Vhc }) {
           message="Send it as a further report. Approved work is left out."
         />
       )}
-      <SpokenDecision job={job} vhc={vhc} />
+      {spoken.button}
+      {spoken.sheet}
       <Decisions job={job} reports={reports} />
     </>
   );

@@ -16,7 +16,15 @@ function QueuedNotice({ action, readiness }: QueuedSend) {
 
   if (readiness === 'rejected') {
     return (
-      <Notice tone="urgent" title="Not sent" message={action.rejection?.message ?? ''}>
+      <Notice
+        tone="urgent"
+        title={
+          action.rejection?.code === 'outdated' && action.unanswered
+            ? 'The earlier version may have gone'
+            : 'Not sent'
+        }
+        message={action.rejection?.message ?? ''}
+      >
         <Button compact variant="plain" label="Dismiss" onPress={discard} />
       </Notice>
     );

@@ -29,3 +29,7 @@ test('work that takes the place of earlier work is one message, and so is its ca
     'the approved work has changed to £189.00: Pads',
   ]);
 });
+
+test('an amendment to an answer that had dropped off the list is not told as a new answer', () => {
+  expect(told([], [{ ...pads, amended: true }])).toEqual(['the approved work has changed to £189.00: Pads']);
+});

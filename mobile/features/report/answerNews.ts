@@ -39,9 +39,12 @@ export function answerNews(
   const jobIds = new Set(after.map(({ jobId }) => jobId).reverse());
   return [...jobIds].flatMap((jobId) => {
     const own = after.filter((answer) => answer.jobId === jobId);
-    const fresh = own.find((answer) => !known(answer));
+    const fresh = own.find((answer) => !known(answer) && !answer.amended);
     if (fresh) return { answer: fresh, amended: false, words: confirmation(fresh, money) };
-    const changed = own.find((answer) => workOf(known(answer) ?? answer) !== workOf(answer));
+    const changed = own.find((answer) => {
+      const old = known(answer);
+      return !old || workOf(old) !== workOf(answer);
+    });
     if (!changed) return [];
     const taken = own.flatMap((answer) => answer.taken);
     const total = money(changed.jobApproved ?? changed.approved);

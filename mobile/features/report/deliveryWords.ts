@@ -1,8 +1,22 @@
 import type { VhcReport } from '@workshop/core/api/vhc-records';
 import { MINUTE } from '@workshop/core/time/calendar';
 import { readContact } from '@workshop/core/people/contact';
+import { counted } from '@workshop/core/text/plural';
 import { waitInWords } from '@workshop/core/report/progress';
 import { handOverWords } from '@workshop/core/report/words';
+
+export const updatingInWords = (updating: VhcReport['updating']): string =>
+  `${updating.map(({ label }) => label).join(' and ')} ${updating.length > 1 ? 'are' : 'is'} being updated`;
+
+/** What the customer sees in place of changes that have not been sent. */
+export const pageMeanwhile = ({ updating, filesRemoved }: VhcReport): string =>
+  [
+    updating.length > 0 && `Their page says that ${updatingInWords(updating)}, and cannot be approved.`,
+    filesRemoved > 0 &&
+      `${counted(filesRemoved, 'removed photo or video is', 'removed photos or videos are')} no longer on their page.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 
 export function ago(moment: string, now: number): string {
   const wait = now - Date.parse(moment);
@@ -23,6 +37,9 @@ export function deliveryLines(report: VhcReport, contact: string, now: number): 
     report.email && emailed[report.email],
     report.handedOver && `${handOverWords[report.handedOver]}.`,
     report.openedAt && `Opened ${ago(report.openedAt, now)}.`,
+    report.openedAt && report.updateUnseen
+      ? 'They have not opened the update, which is on the same link.'
+      : null,
   ].filter((line) => line !== null);
   if (lines.length > 0) return lines;
   const why = email ? 'This server does not send e-mail' : 'There is no e-mail address';

@@ -30,7 +30,7 @@ export function useCustomerNews(jobId: string): { look: Look; endsPause: boolean
   const look: Look = workToday
     ? { ...stageLook.confirmed, label: `${money(approved)} approved` }
     : {
-        label: answer.later.length ? 'Approved for another visit' : 'No extra work',
+        label: toMinor(answer.jobLater) > 0 ? 'Approved for another visit' : 'No extra work',
         tone: 'quiet',
         icon: 'chatbubble-ellipses',
       };

@@ -38,14 +38,14 @@ export function HandOverButton({ report, prominent, style }: HandOverProps) {
 }
 
 /** It names what was on the screen, so a change that has only just arrived is never passed unseen. */
-export function MarkReviewedButton({ vhc: { report, reports, items } }: { vhc: Vhc }) {
+export function MarkReviewedButton({ vhc: { report, reports, items, video } }: { vhc: Vhc }) {
   const saving =
     useActions((action) => action.jobId === report.jobId && action.state === 'waiting').length > 0;
   const online = useIsOnline();
   const review = useCommand((call) =>
     call('markVhcReviewed', {
       params: { id: report.id },
-      body: { revision: revisionOf(buildOffer(items, reports)) },
+      body: { revision: revisionOf(buildOffer(items, reports)), videoId: video?.id ?? null },
     }),
   );
   return (

@@ -14,7 +14,7 @@ export function VideoCard({ jobId, editable }: { jobId: string; editable?: boole
   const remove = async () => {
     const message = video.earlier
       ? 'The earlier video stays.'
-      : 'A health check that was already sent keeps it.';
+      : 'If it has been sent, it leaves the customer’s page too.';
     if (await confirm({ title: 'Remove this video?', message, confirmLabel: 'Remove', danger: true })) {
       await edits.remove(video, 'Remove the video');
     }

@@ -82,6 +82,27 @@ export function replaces(later: Action, earlier: Action): boolean {
   );
 }
 
+const CHANGE_THE_OFFER: QueuedRoute[] = [
+  'updateVhcItem',
+  'markRestOk',
+  'addFinding',
+  'removeFinding',
+  'addQuoteLine',
+  'quoteTyres',
+  'updateQuoteLine',
+  'removeQuoteLine',
+  'removeMedia',
+];
+
+/** Whether a later action changes what a waiting Send previewed. The Send would arrive first, and carry the old. */
+export const outdates = (later: Action, earlier: Action): boolean =>
+  earlier.route === 'sendReport' &&
+  earlier.state === 'waiting' &&
+  earlier.jobId === later.jobId &&
+  (later.route === 'uploadMedia'
+    ? Boolean(later.input.body.vhcItemId)
+    : CHANGE_THE_OFFER.includes(later.route));
+
 export type Readiness = 'ready' | 'waiting' | 'held' | 'rejected';
 
 /** Each unsent action in order, with whether it can go, waits for another, or is held by one that was rejected. */

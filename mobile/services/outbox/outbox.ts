@@ -11,6 +11,7 @@ import { Acknowledged } from './acknowledged';
 import {
   laneOf,
   needsAction,
+  outdates,
   replaces,
   withReadiness,
   type Action,
@@ -25,6 +26,10 @@ const LONGEST_RETRY_GAP = 30 * SECOND;
 /** One failure is ordinary on workshop Wi-Fi, and not worth a word to the user. */
 const FAILURES_WORTH_TELLING = 2;
 const STOPPED = { code: 'stopped', message: 'Stopped, because a change that it depends on was discarded.' };
+const OUTDATED = {
+  code: 'outdated',
+  message: 'You changed the health check after pressing Send. Check it and send it again.',
+};
 
 interface LaneState {
   sending?: Action;
@@ -94,9 +99,10 @@ export class Outbox {
       ({ route, state }) => route === 'joinJob' && state === 'waiting',
     );
     if (joins.length > 0) action.needs = [...(intent.needs ?? []), ...joins];
+    const stopped = this.stopSendBefore(action);
     const saved = this.list.append(action);
     this.lastSave = saved.catch(() => undefined);
-    await saved;
+    await Promise.all([saved, stopped]);
     this.advance();
     return action.id;
   }
@@ -194,6 +200,17 @@ export class Outbox {
     this.stopped = true;
     this.cancelRetries();
     void this.list.commit();
+  }
+
+  private async stopSendBefore(later: Action) {
+    const send = this.actions.find(
+      (each) => outdates(later, each) && each.id !== this.lanes.edits.sending?.id,
+    );
+    if (!send) return;
+    const stopped: Action = { ...send, state: 'rejected', rejection: OUTDATED };
+    this.list.update(stopped);
+    await this.list.commit();
+    for (const listener of this.listeners) listener(stopped);
   }
 
   private cancelRetries() {

@@ -1,3 +1,4 @@
+import type { Reviewed } from '@workshop/core/api/vhc';
 import type { Vhc, VhcReport } from '@workshop/core/api/vhc-records';
 import { buildOffer, revisionOf } from '@workshop/core/report/offer';
 import { hasUnsentChanges } from '@workshop/core/report/progress';
@@ -50,10 +51,15 @@ export async function handOver(work: UserWork, reportId: string): Promise<VhcRep
   return move(work, vhc.report, { state: 'ready', sendBackNote: null, readyAt: work.now });
 }
 
-export async function markReviewed(work: UserWork, reportId: string, revision?: number): Promise<VhcReport> {
+export async function markReviewed(
+  work: UserWork,
+  reportId: string,
+  { revision, videoId }: Reviewed,
+): Promise<VhcReport> {
   const vhc = await lockLatest(work, reportId);
   requireAllSet(vhc);
-  if (revision !== undefined && revision !== revisionOf(buildOffer(vhc.items, vhc.reports))) {
+  const otherVideo = videoId !== undefined && videoId !== (vhc.video?.id ?? null);
+  if (otherVideo || (revision !== undefined && revision !== revisionOf(buildOffer(vhc.items, vhc.reports)))) {
     throw conflict('stale_revision', 'The health check has just changed. Look at it again.');
   }
   if (!hasUnsentChanges(vhc)) return vhc.report;
@@ -64,9 +70,9 @@ export async function markReviewed(work: UserWork, reportId: string, revision?: 
 export async function reviewAndSend(
   work: UserWork,
   reportId: string,
-  options: { revision?: number; waitForVideo?: boolean },
+  options: Reviewed & { waitForVideo?: boolean },
 ): Promise<VhcReport> {
-  const { id } = await markReviewed(work, reportId, options.revision);
+  const { id } = await markReviewed(work, reportId, options);
   return changeReport(work, id, (subject) => sendReport(work, subject, options));
 }
 

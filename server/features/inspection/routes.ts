@@ -30,7 +30,7 @@ export function inspectionRoutes(app: FastifyInstance) {
   });
 
   implement(app, 'handOverVhc', (work, { params }) => handOver(work, params.id));
-  implement(app, 'markVhcReviewed', (work, { params, body }) => markReviewed(work, params.id, body.revision));
+  implement(app, 'markVhcReviewed', (work, { params, body }) => markReviewed(work, params.id, body));
   implement(app, 'reviewAndSendVhc', (work, { params, body }) => reviewAndSend(work, params.id, body));
   implement(app, 'sendVhcBack', (work, { params, body }) => sendBack(work, params.id, body.note));
   implement(app, 'listReviewQueue', reviewQueue);

@@ -1,7 +1,7 @@
 import type { Offer } from '@workshop/core/api/offer-records';
 import { revisionOf } from '@workshop/core/report/offer';
 import { LINK_LIFETIME } from '@workshop/core/report/progress';
-import { changesBetween, hasItem } from '@workshop/core/report/versions';
+import { changesBetween, choicesKept } from '@workshop/core/report/versions';
 import { fromJson, toJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferRow } from '../../platform/tables/offers';
@@ -31,12 +31,10 @@ async function supersede({ db, now }: Work, old: OfferRow, next: Offer): Promise
     .values({ reportId, jobId, version, content, videoId, replacedAt: now })
     .execute();
   const before = fromJson(content);
-  const redone = changesBetween(before, next).filter(({ change }) => change !== 'reworded');
-  const kept = Object.entries(fromJson(old.choices)).filter(([itemId]) => !hasItem(redone, { itemId }));
   const unseen = old.openedVersion < version ? fromJson(old.changes) : [];
   return {
     version: version + 1,
-    choices: toJson(Object.fromEntries(kept)),
+    choices: toJson(choicesKept(fromJson(old.choices), before, next)),
     changes: toJson(changesBetween(before, next, unseen)),
   };
 }

@@ -3,11 +3,12 @@ import { handOverWords } from '@workshop/core/report/words';
 import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
+import { reconcileReports } from './after-edit';
 import { amendDecision, recordSpokenDecision } from './decide';
 import { emailLink, linkEmail } from './email';
 import { recordEvent } from './events';
 import { reportOverview } from './overview';
-import { changeOffer, changeReport, lockReport } from './queries';
+import { changeOffer, changeReport, loadReports, lockReport } from './queries';
 import { NO_HOLD, sendReport, setHold } from './send';
 
 function openToken(report: VhcReport): string {
@@ -21,10 +22,10 @@ export function reportRoutes(app: FastifyInstance) {
   app.server.once('listening', () => (app.services.settings.publicUrl = app.publicUrl()));
 
   implement(app, 'sendReport', async (work, { params, body }) => {
-    const { report, reports } = await lockReport(work, params.id);
+    const { job, report } = await lockReport(work, params.id);
+    if (report.confirmedAt) await reconcileReports(work, job);
     // Offline, a phone cannot learn the id of a further report. The revision says exactly what it means.
-    const meant =
-      body.revision !== undefined && body.revision !== report.revision ? reports.at(-1) : undefined;
+    const meant = body.revision === undefined ? report : (await loadReports(work, job.id)).at(-1);
     return changeReport(work, (meant ?? report).id, (subject) => sendReport(work, subject, body));
   });
 

@@ -16,6 +16,7 @@ import type { UserWork } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
+import { reconcileReports } from './after-edit';
 import { emailLink } from './email';
 import { refuseHeldLink } from './held-link';
 import { publish, retireLinks, sendRecordLink } from './publish';
@@ -72,10 +73,13 @@ export async function sendReport(work: UserWork, subject: JobReport, options: Se
     return sendRecordLink(work, job, report.id);
   }
   const vhc = await withCheck(work.db, subject);
-  const offer = currentOffer(vhc, options.revision);
   const video = newVideo(vhc);
   const awaited = options.waitForVideo && video?.ready === false ? video : undefined;
   const videoId = awaited?.id ?? videoToSend(vhc);
+  const offer = currentOffer(
+    videoId || options.waitForVideo ? vhc : { ...vhc, video: null },
+    options.revision,
+  );
 
   // A version that has been out before has already passed these rules.
   const unchanged = isFrozenAs(report, offer, videoId);
@@ -99,6 +103,7 @@ export async function sendReport(work: UserWork, subject: JobReport, options: Se
 /** To be called when a job's video becomes ready, fails or is removed: finishes a send that was waiting for it. */
 export async function releaseHeldSend(work: Work, jobId: string) {
   const job = await lockJob(work, jobId);
+  await reconcileReports(work, job);
   const held = await work.db
     .selectFrom('vhcReports')
     .innerJoin('users', 'users.id', 'vhcReports.heldBy')

@@ -1,5 +1,4 @@
 import type { Job } from '@workshop/core/api/jobs';
-import type { Offer } from '@workshop/core/api/offer-records';
 import type { Vhc } from '@workshop/core/api/vhc-records';
 import { isPriced } from '@workshop/core/report/offer';
 import { isClosed } from '@workshop/core/report/progress';
@@ -10,31 +9,28 @@ import { useMayCall } from '../../contexts/serverData';
 import { DecisionSheet } from './DecisionSheet';
 import { useOffer } from './useOffer';
 
-/** For a controller, whenever there is an offer that the customer could answer. */
-export function SpokenDecision({ job, vhc }: { job: Job; vhc: Vhc }) {
+/**
+ * A controller's button, whenever there is an offer that the customer could answer, and its sheet. They are apart
+ * because the sheet must outlast the button, to say so when someone else confirms first.
+ */
+export function useSpokenDecision(job: Job, vhc: Vhc) {
   const { offer, agreed } = useOffer(vhc);
-  // The offer is held as it was read out. If it changes meanwhile, the server refuses its revision.
-  const [readOut, setReadOut] = useState<Offer>();
-  const allowed = useMayCall('recordDecision');
+  const [reportId, setReportId] = useState<string>();
+  const allowed = useMayCall('recordDecision') && !isClosed(job);
   const answerable = vhc.report.state !== 'confirmed' && allSet(vhc.items) && offer.findings.some(isPriced);
-  if (!allowed || isClosed(job) || !answerable) return null;
-  return (
-    <>
+  const report = vhc.reports.find(({ id }) => id === reportId);
+  return {
+    button: allowed && answerable && (
       <Button
         compact
         variant="plain"
         icon="call-outline"
         label="Record a decision"
-        onPress={() => setReadOut(offer)}
+        onPress={() => setReportId(vhc.report.id)}
       />
-      {readOut && (
-        <DecisionSheet
-          reportId={vhc.report.id}
-          offer={readOut}
-          agreed={agreed}
-          onClose={() => setReadOut(undefined)}
-        />
-      )}
-    </>
-  );
+    ),
+    sheet: report && (
+      <DecisionSheet report={report} current={offer} agreed={agreed} onClose={() => setReportId(undefined)} />
+    ),
+  };
 }
