@@ -41,6 +41,24 @@ export const jobLine = z.object({
 });
 export type JobLine = z.infer<typeof jobLine>;
 
+const timeRequest = z.object({
+  id,
+  techId: id,
+  minutes: z.number(),
+  reason: z.string(),
+  askedAt: instant,
+  answer: z
+    .object({
+      minutes: z.number().describe('What was granted, which may be none'),
+      dueTime: z.string().nullable().describe('The new due time, if one was given'),
+      note: z.string(),
+      by: id,
+      at: instant,
+    })
+    .nullable(),
+});
+export type TimeRequest = z.infer<typeof timeRequest>;
+
 export const job = z.object({
   id,
   dealershipId: id,
@@ -71,10 +89,16 @@ export const job = z.object({
     .describe('Technicians who joined the job, or were added to it, without being given a line'),
   plannedDate: day,
   dueTime: z.string().nullable(),
+  confirmedReadyAt: instant
+    .nullable()
+    .default(null)
+    .describe('The only ready time that the customer is shown'),
   carriedOver: z.boolean(),
   plannedMinutes: z.number(),
   approvedMinutes: z.number(),
-  allottedMinutes: z.number(),
+  grantedMinutes: z.number().default(0).describe('More time that a controller allowed. It is not sold time.'),
+  allottedMinutes: z.number().describe('Planned, approved and granted'),
+  timeRequests: z.array(timeRequest).default([]),
   status: z.enum([...openStatuses, 'complete', 'cancelled']),
   pauseReason: pauseReason.nullable(),
   pauses: z

@@ -1,4 +1,5 @@
 import type { Job } from '@workshop/core/api/jobs';
+import { grantedIn } from '@workshop/core/jobs/more-time';
 import { dayAt, timeOn, toIso, toIsoOrNull, type Day } from '@workshop/core/time/calendar';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
@@ -30,6 +31,8 @@ export async function presentJobs(work: Work, rows: JobRow[]): Promise<Job[]> {
     const vehicle = vehicles.get(row.vehicleId);
     if (!vehicle) return [];
     const running = fromJson(row.running).map(({ techId, since }) => ({ techId, since: toIso(since) }));
+    const timeRequests = fromJson(row.timeRequests);
+    const grantedMinutes = grantedIn(timeRequests);
     // Spreading a row this wide is a third of the cost of a day's list.
     return Object.assign({}, row, dueAndWaitingOn(today, row), {
       vehicle,
@@ -38,7 +41,10 @@ export async function presentJobs(work: Work, rows: JobRow[]): Promise<Job[]> {
       currentLines: fromJson(row.currentLines),
       helpers: fromJson(row.helpers).map((id) => ({ id, name: names.get(id) ?? '' })),
       carriedOver: row.plannedDate < today && isStarted(row),
-      allottedMinutes: row.plannedMinutes + row.approvedMinutes,
+      allottedMinutes: row.plannedMinutes + row.approvedMinutes + grantedMinutes,
+      grantedMinutes,
+      timeRequests,
+      confirmedReadyAt: toIsoOrNull(row.confirmedReadyAt),
       pauses: fromJson(row.pauses),
       clockedOff: row.clockedOff === 1,
       recentEventIds: fromJson(row.recentEventIds),

@@ -173,7 +173,9 @@ export async function changeJob(
       ...(fields.plannedDate &&
         fields.plannedDate !== job.plannedDate && {
           postponed: toFlag(postpones(job, fields.plannedDate, today)),
+          confirmedReadyAt: null,
         }),
+      ...(cancelled && { confirmedReadyAt: null }),
       status,
     })
     .where('id', '=', job.id)

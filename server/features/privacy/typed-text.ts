@@ -14,7 +14,7 @@ interface Place<Table extends keyof Tables> {
 
 /** Every column in which a person's details can turn up, typed by staff or copied from elsewhere. */
 const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
-  jobs: { by: 'id', text: ['description', 'noVhcReason'] },
+  jobs: { by: 'id', text: ['description', 'noVhcReason'], json: ['timeRequests'] },
   jobLines: { by: 'jobId', text: ['description'] },
   lineProgress: { by: 'jobId', text: ['complaint', 'cause', 'correction'] },
   vhcItems: { by: 'jobId', text: ['label', 'note', 'keptNote'] },

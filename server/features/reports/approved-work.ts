@@ -70,7 +70,11 @@ async function post(work: Work, jobId: string, finding: Finding, lines: Charged[
   const { total, vat, minutes } = shareOf({ lines }, finding);
   const { approvedMinutes } = await work.db
     .updateTable('jobs')
-    .set((jobs) => ({ approvedMinutes: jobs('approvedMinutes', '+', sign * minutes) }))
+    .set((jobs) => ({
+      approvedMinutes: jobs('approvedMinutes', '+', sign * minutes),
+      // The customer was given that time for less work.
+      ...(sign * minutes > 0 && { confirmedReadyAt: null }),
+    }))
     .where('id', '=', jobId)
     .returning('approvedMinutes')
     .executeTakeFirstOrThrow();

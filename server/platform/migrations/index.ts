@@ -33,6 +33,7 @@ import { lineProgress } from './029-line-progress';
 import { offerVersions } from './028-offer-versions';
 import { restores } from './033-restores';
 import { workingHours } from './034-working-hours';
+import { readyTimes } from './036-ready-times';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -70,6 +71,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   offerVersions,
   restores,
   workingHours,
+  readyTimes,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -39,6 +39,9 @@ export interface JobTables {
     /** The days on which `dueTime` and `customerWaiting` were last changed. */
     dueTimeSetOn: string | null;
     waitingSetOn: string | null;
+    /** The ready time that a controller gave the customer. */
+    confirmedReadyAt: number | null;
+    timeRequests: Generated<Json<Job['timeRequests']>>;
     plannedMinutes: number;
     approvedMinutes: Generated<number>;
     status: Generated<Job['status']>;
