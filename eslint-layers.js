@@ -10,7 +10,7 @@ const LAYERS = {
     ['backup', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
     ['authority', 'contact', 'doctor', 'imports', 'quote', 'uploads'],
     ['board', 'planner', 'price-requests', 'sharing', 'staff'],
-    ['privacy', 'recovery'],
+    ['growth', 'privacy', 'recovery'],
   ],
   'mobile/features': [
     [
@@ -22,6 +22,7 @@ const LAYERS = {
       'figures',
       'imports',
       'settings',
+      'storage',
       'sync',
       'vhc',
       'write-up',

@@ -67,7 +67,7 @@ test('a controller runs the staff and the dealership’s settings, and erases a 
   await look(page, 'erasure');
   await press(page, `Erase ${job.customerFirstName}`);
   await press(page, 'Erase for good');
-  await expect(page.getByText('No customer details found')).toBeVisible();
+  await expect(page.getByText('Already erased')).toBeVisible();
 });
 
 test('a technician keeps a theme, changes their password, and deletes their account once their work is in', async ({

@@ -45,3 +45,6 @@ export function readAnswer({ status, body }: Answer): unknown {
   const { code, message, fields } = refusal.data.error;
   throw new Refusal(status, code, message, fields);
 }
+
+/** The refusal of a repeat that comes after its first answer has been pruned. The action stands. */
+export const ALREADY_APPLIED = 'already_applied';

@@ -21,6 +21,7 @@ import { reportRoutes } from './reports';
 import type { InputOf, ResponseOf } from './route';
 import { sharingRoutes } from './sharing';
 import { staffRoutes } from './staff';
+import { storageRoutes } from './storage';
 import { timesheetRoutes } from './timesheets';
 import { tyreRoutes } from './tyres';
 import { vehicleRoutes } from './vehicles';
@@ -35,6 +36,7 @@ export const api = {
   ...staffRoutes,
   ...backupRoutes,
   ...privacyRoutes,
+  ...storageRoutes,
   ...jobRoutes,
   ...jobLineRoutes,
   ...sharingRoutes,

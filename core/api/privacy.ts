@@ -5,6 +5,8 @@ import { controllers, roles, route } from './route';
 const customer = z.object({
   firstName: z.string(),
   contact: z.string(),
+  /** These jobs have been erased. Erasing them again can take out another name. */
+  erased: z.boolean().default(false),
   jobs: z.array(
     z.object({
       id,
@@ -12,10 +14,14 @@ const customer = z.object({
       registration: z.string(),
       vin: z.string().nullable().default(null),
       plannedDate: day,
+      /** A past job from the DMS, which names no customer. */
+      imported: z.boolean().default(false),
     }),
   ),
 });
 export type Customer = z.infer<typeof customer>;
+
+export const MOST_JOBS_ERASED = 500;
 
 export const customerSearch = z.object({ search: text(254).min(2, 'Enter at least 2 characters') });
 
@@ -40,7 +46,7 @@ export const privacyRoutes = {
     path: '/customers/search',
     summary: 'Find customers by first name, phone, e-mail, registration, VIN or job number',
     access: controllers,
-    body: customerSearch,
+    body: customerSearch.extend({ withErased: z.boolean().default(false) }),
     response: z.array(customer),
   }),
   eraseCustomer: route({
@@ -48,7 +54,14 @@ export const privacyRoutes = {
     path: '/customers/erase',
     summary: "Erase the customer's personal data from these jobs, for good",
     access: controllers,
-    body: z.object({ jobIds: z.array(id).min(1).max(500) }),
+    body: z.object({
+      jobIds: z.array(id).min(1).max(MOST_JOBS_ERASED),
+      otherNames: z
+        .array(text(100))
+        .max(20)
+        .default([])
+        .describe('Names that only the wording holds, such as a surname'),
+    }),
     response: done,
   }),
 };

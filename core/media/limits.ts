@@ -11,6 +11,7 @@ export const isBranding = (kind: MediaKind): kind is BrandingKind =>
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
+const GIGABYTE = KILOBYTE * MEGABYTE;
 
 export const MAX_MEGABYTES = {
   photo: 20,
@@ -33,8 +34,10 @@ export const maxBytes = (kind: MediaKind) => MAX_MEGABYTES[kind] * MEGABYTE;
 export const tooLargeMessage = (kind: MediaKind) =>
   `This file is larger than ${MAX_MEGABYTES[kind]} MB. Choose a smaller one.`;
 
-export const formatSize = (bytes: number) =>
-  bytes < MEGABYTE ? `${Math.ceil(bytes / KILOBYTE)} KB` : `${(bytes / MEGABYTE).toFixed(1)} MB`;
+export const formatSize = (bytes: number) => {
+  if (bytes < MEGABYTE) return `${Math.ceil(bytes / KILOBYTE)} KB`;
+  return bytes < GIGABYTE ? `${(bytes / MEGABYTE).toFixed(1)} MB` : `${(bytes / GIGABYTE).toFixed(1)} GB`;
+};
 
 const NAME_LENGTH = 120;
 

@@ -14,9 +14,12 @@ import { CustomerCard } from '../features/admin/CustomerCard';
 
 export function AdminErasureScreen() {
   const form = useSchemaForm(customerSearch, { search: '' });
-  const find = useCommand((call, body: { search: string }) => call('findCustomers', { body }), {
-    onError: showRefusal(form),
-  });
+  const find = useCommand(
+    (call, body: { search: string }) => call('findCustomers', { body: { ...body, withErased: true } }),
+    {
+      onError: showRefusal(form),
+    },
+  );
   const search = form.handleSubmit((body) => find.mutate(body));
 
   return (
@@ -37,13 +40,17 @@ export function AdminErasureScreen() {
       />
       <Button variant="plain" icon="search" label="Find" busy={find.isPending} onPress={search} />
       {find.data?.map((customer) => (
-        <CustomerCard key={customer.jobs[0]?.id} customer={customer} onErased={search} />
+        <CustomerCard
+          key={`${customer.erased} ${customer.jobs[0]?.id}`}
+          customer={customer}
+          onErased={search}
+        />
       ))}
       {find.data?.length === 0 && (
         <EmptyState
           icon="person-outline"
           title="No customer details found"
-          message="They may be erased already. Try their phone number, e-mail address or registration."
+          message="They may be erased already. Try their registration or job number."
         />
       )}
     </Screen>

@@ -67,6 +67,6 @@ test('a controller finds a customer by job number and erases them', async () => 
   await press('Find');
   await press(`Erase ${customerFirstName}`);
   await press('Erase for good');
-  await screen.findByText('No customer details found');
+  await screen.findByText('Already erased');
   expect(await controller.job('1042')).toMatchObject({ customerFirstName: '', customerContact: '' });
 });

@@ -11,6 +11,7 @@ import { dayRoutes } from './day/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { figuresRoutes } from './figures/routes';
 import { followUpRoutes } from './follow-ups/routes';
+import { growthRoutes } from './growth/routes';
 import { importRoutes } from './imports/routes';
 import { inspectionRoutes } from './inspection/routes';
 import { jobLineRoutes } from './job-lines/routes';
@@ -40,6 +41,7 @@ export const features: Feature[] = [
   backupRoutes,
   recoveryRoutes,
   privacyRoutes,
+  growthRoutes,
   jobRoutes,
   jobLineRoutes,
   sharingRoutes,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { redactorFor } from './redactor';
+import { customerRedactor, redactorFor } from './redactor';
 
 const { text, json, clues } = redactorFor(
   {
@@ -12,6 +12,7 @@ const { text, json, clues } = redactorFor(
 
 test.each([
   ['Told Will that it will pass', 'Told # that it will pass'],
+  ['Will O’Day-Ash rang. WILL COLLECTS', '# rang. # COLLECTS'],
   ['WILL, not William', '#, not William'],
   ['Signed by will  o’neil (jr.) today', 'Signed by # today'],
   ['Write to Will+Car@Mail.example.', 'Write to #.'],
@@ -29,4 +30,29 @@ test('JSON keeps its keys, statuses and amounts, whatever name the customer type
     confirmedName: '#',
     notes: ['Ask\n#'],
   });
+});
+
+test.each([
+  [
+    'Max',
+    'Ford',
+    'C-Max',
+    'Max brings the Ford C-Max, or C MAX, and takes the S-Max',
+    '# brings the Ford C-Max, or C MAX, and takes the S-Max',
+  ],
+  ['Zoë', 'Renault', 'Zoe R135', 'Zoe, ZOË and the Renault Zoe', '#, # and the Renault Zoe'],
+  ['Zoe', 'Citroën', 'C3', 'Zoë’s Citroën', '#’s Citroën'],
+  [
+    'Mercedes',
+    'Mercedes-Benz',
+    'A 180',
+    'Mercedes-Benz for Mercedes-ring first',
+    'Mercedes-Benz for #-ring first',
+  ],
+  ['Jo Ford', 'Ford', 'Ka', 'Mrs Ford, Jo Ford, Ford Ka', 'Mrs #, #, Ford Ka'],
+  ['Jo', '', '', 'Ring (01632) 960 111, +353 87 123 4567 or j@work.example', 'Ring #, # or #'],
+  ['Jo', '', '', 'Fit 0 986 494 524 and 0242235666, 2@45.00', 'Fit 0 986 494 524 and 0242235666, 2@45.00'],
+])('erasing %s, who has a %s %s', (name, make, model, typed, redacted) => {
+  const redactor = customerRedactor([name], { anyContact: true, cars: [{ make, model }] });
+  expect(redactor.text(typed)).toBe(redacted.replaceAll('#', '[erased]'));
 });

@@ -1,18 +1,36 @@
 import type { Customer } from '@workshop/core/api/privacy';
 import { briefDay } from '@workshop/core/report/words';
-import { Button, Card, confirm, Plate, Row, Text, toast, useAddressBreaks } from '../../components';
+import { useState } from 'react';
+import {
+  Button,
+  Card,
+  confirm,
+  Plate,
+  Row,
+  Text,
+  TextField,
+  toast,
+  useAddressBreaks,
+} from '../../components';
 import { useCommand } from '../../contexts/serverData';
 
 export function CustomerCard({ customer, onErased }: { customer: Customer; onErased: () => void }) {
-  const { firstName, contact, jobs } = customer;
+  const { firstName, contact, erased, jobs } = customer;
+  const [typed, setTyped] = useState('');
+  const otherNames = typed.split(',').flatMap((each) => each.trim() || []);
+  const title = erased ? 'Already erased' : firstName || 'No name';
   const withBreaks = useAddressBreaks();
   const name = firstName || 'this customer';
-  const erase = useCommand((call) => call('eraseCustomer', { body: { jobIds: jobs.map(({ id }) => id) } }), {
-    onSuccess() {
-      toast('The customer’s details are erased');
-      onErased();
+  const erase = useCommand(
+    (call) => call('eraseCustomer', { body: { jobIds: jobs.map(({ id }) => id), otherNames } }),
+    {
+      onSuccess() {
+        toast('The customer’s details are erased');
+        setTyped('');
+        onErased();
+      },
     },
-  });
+  );
 
   async function askToErase() {
     const sure = await confirm({
@@ -26,29 +44,41 @@ export function CustomerCard({ customer, onErased }: { customer: Customer; onEra
 
   return (
     <Card
-      aria-label={firstName || 'No name'}
+      aria-label={title}
       actions={
         <Button
           compact
           variant="danger"
-          label={`Erase ${name}`}
+          label={erased ? 'Erase these names' : `Erase ${name}`}
+          disabled={erased && otherNames.length === 0}
           busy={erase.isPending}
           onPress={askToErase}
         />
       }
     >
-      <Text variant="strong">{firstName || 'No name'}</Text>
+      <Text variant="strong">{title}</Text>
       <Text variant="small" tone="quiet">
-        {withBreaks(contact) || 'No contact details'}
+        {erased
+          ? 'If a name still shows on these jobs, give it below.'
+          : withBreaks(contact) || 'No contact details'}
       </Text>
-      {jobs.map(({ id, plannerRef, plannedDate, ...vehicle }) => (
+      {jobs.map(({ id, plannerRef, plannedDate, imported, ...vehicle }) => (
         <Row key={id}>
           <Plate vehicle={vehicle} />
           <Text variant="small" tone="quiet" grow>
-            Job {plannerRef} · {briefDay(plannedDate)}
+            {`${imported ? 'Past job' : 'Job'} ${plannerRef}`.trim()} · {briefDay(plannedDate)}
           </Text>
         </Row>
       ))}
+      <TextField
+        label={firstName ? 'Other names to erase' : 'Names to erase'}
+        hint="Any that were typed in these jobs, such as a surname. Put commas between them."
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={100}
+        value={typed}
+        onChangeText={setTyped}
+      />
     </Card>
   );
 }

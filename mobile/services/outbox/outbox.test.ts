@@ -3,6 +3,7 @@ import { HOUR, MINUTE, SECOND } from '@workshop/core/time/calendar';
 import { describe, expect, vi } from 'vitest';
 import { DEMO_PASSWORD, demoAccount } from '../../../server/demo/accounts';
 import { endSessions } from '../../../server/features/auth/sessions';
+import { ANSWERS_KEPT_FOR, pruneActions } from '../../../server/platform/spent-actions';
 import { test as withServer } from '../../../server/testing/fixtures';
 import { clockIntent } from '../clock/intents';
 import { shownJobs } from '../clock/shown-jobs';
@@ -106,6 +107,30 @@ describe('sending', () => {
     await phone.drained();
     expect(await notesOn(tech, job)).toEqual(['One', 'Two', 'Three']);
     expect((await tech.job('1042')).runningSince).toBe('2027-02-03T09:00:00.000Z');
+  });
+
+  test('an action whose answer was lost is done, not refused, when it is sent again weeks later', async ({
+    server,
+    phone,
+    tech,
+    job,
+  }) => {
+    phone.line = async (path, send) => {
+      if (path !== '/parts-notes') return send();
+      await send();
+      await phone.goOffline();
+      return noSignal();
+    };
+    await phone.outbox.add(note(job, 'One'));
+    await until(() => expect(phone.outbox.actions).toMatchObject([{ unanswered: true }]));
+    server.clock.advance(ANSWERS_KEPT_FOR + HOUR);
+    await pruneActions(server.services, new AbortController().signal);
+    expect(await server.db.selectFrom('actions').select('id').execute()).toEqual([]);
+
+    await phone.goOnline();
+    phone.outbox.flush();
+    await phone.drained();
+    expect(await notesOn(tech, job)).toEqual(['One']);
   });
 
   test('taps shown one by one leave the jobs as a restart finds them', async ({ server, phone }) => {

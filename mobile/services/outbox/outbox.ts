@@ -1,6 +1,6 @@
 import type { RouteName } from '@workshop/core/api';
 import type { Restore } from '@workshop/core/api/accounts';
-import { isFinal } from '@workshop/core/api/answer';
+import { ALREADY_APPLIED, isFinal } from '@workshop/core/api/answer';
 import { lanes, type AnyInput, type Lane } from '@workshop/core/api/route';
 import { SECOND, toIso } from '@workshop/core/time/calendar';
 import { createStore } from 'zustand/vanilla';
@@ -307,6 +307,7 @@ export class Outbox {
       } as Action;
     } catch (error) {
       if (!isFinal(error)) throw error;
+      if (error.code === ALREADY_APPLIED) return { ...action, state: 'sent' };
       return { ...action, state: 'rejected', rejection: rejectionOf(action, error) };
     }
   }

@@ -13,13 +13,16 @@ const rowOf = ({ method, path }) => accessTable[`${method} ${path}`];
 
 /** Screens poll for these: the DMS changes the first two by merely calling, and nobody hears of a colleague's jobs. */
 const POLLED = ['getPlannerStatus', 'listImportFormats', 'listColleagueJobs'];
+/** Anything on the machine changes these, so they are read when their screen opens. */
+const MEASURED = ['getDiskUse'];
 /** Asking for these would itself send the report or confirm it, ahead of the write. */
 const NEEDS_ITS_OWN_STATE = ['getAuthorityRecord'];
 /** These end the session or its user, or are no write. */
 const NOT_WATCHED = /^GET|\/auth\/|\/me\b|\/voice\/|\/reads/;
 
 const reads = Object.entries(api).filter(
-  ([name, route]) => route.method === 'GET' && route.access !== 'public' && !POLLED.includes(name),
+  ([name, route]) =>
+    route.method === 'GET' && route.access !== 'public' && ![...POLLED, ...MEASURED].includes(name),
 );
 const writes = Object.entries(accessTable).filter(([route]) => !NOT_WATCHED.test(route));
 

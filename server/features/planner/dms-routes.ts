@@ -18,6 +18,7 @@ export async function dmsRoutes(scope: FastifyInstance) {
   const app = scope.withTypeProvider<ZodTypeProvider>();
   const { services } = app;
   app.decorateRequest('plannerOf');
+  app.decorateRequest('plannerKeyId');
   app.addHook('onRequest', requireKey);
   await app.register(documentRoute);
   acceptFileBodies(app);
@@ -65,6 +66,9 @@ export async function dmsRoutes(scope: FastifyInstance) {
         response: { 200: feedPage, '4xx': errorBody },
       },
     },
-    (http) => transact(services, { dealership: http.plannerOf }, (work) => readFeed(work, http.query)),
+    (http) =>
+      transact(services, { dealership: http.plannerOf }, (work) =>
+        readFeed(work, http.plannerKeyId, http.query),
+      ),
   );
 }

@@ -9,6 +9,7 @@ import { conflict } from '../../platform/refusals';
 import type { Work } from '../../platform/work';
 import { lockSubject } from '../imports/memory';
 import { linesOf } from '../jobs/lines';
+import { noteReadersPlace } from './prune-feed';
 import { cursorFloor } from './restored-feed';
 
 export const feedQuery = z.object({
@@ -81,7 +82,7 @@ async function numberEntries(work: Work, { after, limit }: z.output<typeof feedQ
   await work.db
     .updateTable('feedEntries')
     .from(next.as('next'))
-    .set({ position: sql`${Math.max(last, floor)} + "next"."place"` })
+    .set({ position: sql`${Math.max(last, floor)} + "next"."place"`, readAt: work.now })
     .whereRef('feedEntries.id', '=', 'next.id')
     .execute();
 }
@@ -90,10 +91,12 @@ const personIdIn = ({ techId, issuedBy, by }: Record<string, unknown>) => techId
 
 export async function readFeed(
   work: Work,
+  keyId: string,
   query: z.output<typeof feedQuery>,
 ): Promise<z.infer<typeof feedPage>> {
   // One more than a page shows whether there is another.
   await numberEntries(work, { ...query, limit: query.limit + 1 });
+  await noteReadersPlace(work, keyId, query.after);
   const rows = await entriesOf(work)
     .innerJoin('jobs', 'jobs.id', 'feedEntries.jobId')
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')

@@ -33,6 +33,7 @@ export async function addKey({ db, dealership, now }: Work, name: string) {
     ending: key.slice(-4),
     createdAt: now,
     lastUsedAt: null,
+    readTo: null,
   };
   await db.insertInto('plannerKeys').values(row).execute();
   return { ...present(row), key };
@@ -51,6 +52,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set by `requireKey`. */
     plannerOf: Dealership;
+    plannerKeyId: string;
   }
 }
 
@@ -74,5 +76,6 @@ export async function requireKey(http: FastifyRequest) {
   if (now() - (key.lastUsedAt ?? 0) >= MINUTE) {
     await db.updateTable('plannerKeys').set({ lastUsedAt: now() }).where('id', '=', key.id).execute();
   }
+  http.plannerKeyId = key.id;
   http.plannerOf = await loadDealership(db, key.dealershipId);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@workshop/core/api/answer';
 import { type Day, dayAt, toIso } from '@workshop/core/time/calendar';
+import { indexCustomers } from '../../platform/customer-keys';
 import { fromJson, toFlag, toJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import { lastingId } from '../../platform/restores';
@@ -88,6 +89,7 @@ export async function createJob(work: Work, given: JobFields): Promise<JobRow> {
   if (!job) throw numberTaken(fields.plannerRef);
   await storeLines(work, job.id, [], lines);
   await recordAllocations(work, job);
+  if (job.customerFirstName || job.customerContact) await indexCustomers(work.db, [job]);
   await setUpVhc(work, job);
   await fitChecklist(work, job);
   work.jobChanged(job);
@@ -182,6 +184,8 @@ export async function changeJob(
     .returningAll()
     .executeTakeFirstOrThrow();
   await recordAllocations(work, changed);
+  if (changed.customerFirstName !== job.customerFirstName || changed.customerContact !== job.customerContact)
+    await indexCustomers(work.db, [changed]);
   if (restored || changed.vehicleId !== job.vehicleId) await refitVhcs(work, changed);
   await refitChecklist(work, job, changed);
   await withdrawStaleLinks(work, job, changed);

@@ -2,10 +2,8 @@ import type { Member } from '@workshop/core/api/staff';
 import type { Work } from '../../platform/work';
 import { forgetPlannerNames } from '../imports/jobs/planner-names';
 import { changeMember } from '../staff/members';
-import { redactorFor } from '../../platform/redactor';
-import { redactTypedText } from './typed-text';
-
-const FORMER_STAFF = 'Former staff';
+import { finishLater } from './finish';
+import { FORMER_STAFF } from './slices';
 
 /** The row stays, with nothing personal in it, so that clock events and job costs are unchanged. */
 export async function deleteAccount(work: Work, member: Member) {
@@ -17,8 +15,7 @@ export async function deleteAccount(work: Work, member: Member) {
     .where('id', '=', id)
     .execute();
   await forgetPlannerNames(work, member);
-  await work.db.deleteFrom('actions').where('userId', '=', id).execute();
   // Across a whole dealership's notes, a single word such as "Sam" or "Parts" is as likely to mean something else.
   const names = /\s/.test(displayName) ? [displayName] : [];
-  await redactTypedText(work, redactorFor({ names, emails: [email] }, FORMER_STAFF));
+  await finishLater(work, { of: 'account', names, emails: [email], jobsAfter: '' });
 }

@@ -3,10 +3,13 @@ import { implement } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
 import { lockMember } from '../staff/members';
 import { deleteAccount } from './delete-account';
-import { eraseCustomer } from './erase-customer';
 import { findCustomers } from './find-customers';
+import { finishErasure } from './finish';
+import { eraseCustomer } from './start-erasure';
 
 export function privacyRoutes(app: FastifyInstance) {
+  app.runTasks(finishErasure);
+
   implement(app, 'deleteAccount', async (work) => {
     await deleteAccount(work, await lockMember(work, work.user.id));
     return { ok: true };
@@ -19,10 +22,10 @@ export function privacyRoutes(app: FastifyInstance) {
     return { ok: true };
   });
 
-  implement(app, 'findCustomers', (work, { body }) => findCustomers(work, body.search));
+  implement(app, 'findCustomers', (work, { body }) => findCustomers(work, body.search, body.withErased));
 
   implement(app, 'eraseCustomer', async (work, { body }) => {
-    await eraseCustomer(work, body.jobIds);
+    await eraseCustomer(work, body.jobIds, body.otherNames);
     return { ok: true };
   });
 }

@@ -6,13 +6,13 @@ import type { Redactor } from '../../platform/redactor';
 type Columns<Table extends keyof Tables> = (keyof Tables[Table] & string)[];
 
 interface Place<Table extends keyof Tables> {
-  /** How a row is tied to a job. Rows with no tie are searched across the dealership. */
-  by: 'id' | 'jobId' | 'reportId' | 'dealershipId' | 'key' | 'answer';
+  /** How a row is tied to a job, which an index must start with. Rows with no tie are searched across the dealership. */
+  by: 'id' | 'jobId' | 'reportId' | 'dealershipId' | 'key';
   text?: Columns<Table>;
   json?: Columns<Table>;
 }
 
-/** Every column in which a person's details can turn up, typed by staff or copied from elsewhere. */
+/** Every column in which a person's details can turn up, typed by staff or copied from elsewhere. `stored-answers.ts` sees to `actions`. */
 const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   jobs: { by: 'id', text: ['description', 'noVhcReason'], json: ['timeRequests'] },
   jobLines: { by: 'jobId', text: ['description'] },
@@ -39,40 +39,46 @@ const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   plannerNames: { by: 'dealershipId', text: ['name'] },
   media: { by: 'jobId', text: ['fileName'] },
   feedEntries: { by: 'jobId', json: ['data'] },
-  actions: { by: 'answer', json: ['answer'] },
 };
 
-const anyOf = (conditions: Expression<unknown>[]) => sql`(${sql.join(conditions, sql` or `)})`;
+/** A long list of clues costs more than it saves. */
+const MOST_CLUES = 20;
 
-function rowsOf({ dealership }: Work, by: Place<never>['by'], jobIds?: string[]) {
-  const jobs = jobIds ? sql.join(jobIds) : sql`select id from jobs where "dealershipId" = ${dealership.id}`;
+function rowsOf({ dealership }: Work, by: Place<never>['by'], jobIds: string[] | 'no job') {
+  const ours = sql`"dealershipId" = ${dealership.id}`;
+  if (jobIds === 'no job') return by === 'dealershipId' ? ours : undefined;
+  const jobs = sql.join(jobIds);
   switch (by) {
     case 'dealershipId':
-      return sql`"dealershipId" = ${dealership.id}`;
+      return undefined;
     case 'reportId':
       return sql`"reportId" in (select id from "vhcReports" where "jobId" in (${jobs}))`;
     case 'key':
-      return sql`"dealershipId" = ${dealership.id} and key in (select "plannerRef" from jobs where id in (${jobs}))`;
-    case 'answer': {
-      const ours = sql`"userId" in (select id from users where "dealershipId" = ${dealership.id})`;
-      return jobIds ? sql`${ours} and ${anyOf(jobIds.map((id) => sql`answer like ${`%${id}%`}`))}` : ours;
-    }
+      return sql`${ours} and kind in ('jobs', 'history') and key in (select "plannerRef" from jobs where id in (${jobs}))`;
     default:
       return sql`${sql.id(by)} in (${jobs})`;
   }
 }
 
-/** Redacts what is held about these jobs, or about all the dealership's jobs if none are named. */
-export async function redactTypedText(work: Work, redactor: Redactor, jobIds?: string[]) {
-  if (redactor.clues.length === 0) return;
+function mayHold(column: Expression<unknown>, { clues }: Redactor) {
+  if (clues.length > MOST_CLUES) return sql`${column} is not null`;
+  const beyondAscii = sql`octet_length(${column}) > length(${column})`;
+  const signs = [beyondAscii, ...clues.map((clue) => sql`lower(${column}) like ${`%${clue}%`}`)];
+  return sql`${column} is not null and (${sql.join(signs, sql` or `)})`;
+}
+
+/** Redacts what is held about these few jobs, or else what the dealership holds that belongs to no job. */
+export async function redactTypedText(work: Work, redactor: Redactor, jobIds: string[] | 'no job') {
+  if (jobIds.length === 0) return;
   for (const [name, place] of Object.entries(PLACES)) {
     const [table, rows] = [sql.table(name), rowsOf(work, place.by, jobIds)];
+    if (!rows) continue;
     for (const form of ['text', 'json'] as const) {
       for (const column of (place[form] ?? []).map((each) => sql.id(each))) {
-        const likely = anyOf(redactor.clues.map((clue) => sql`lower(${column}) like ${`%${clue}%`}`));
-        const found = await sql<{
-          value: string;
-        }>`select distinct ${column} as value from ${table} where ${rows} and ${likely}`.execute(work.db);
+        const found = await sql<{ value: string }>`
+          select distinct ${column} as value from ${table} where ${rows} and ${mayHold(column, redactor)}`.execute(
+          work.db,
+        );
         for (const { value } of found.rows) {
           const redacted = redactor[form](value);
           if (redacted === value) continue;

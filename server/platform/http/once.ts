@@ -1,5 +1,7 @@
+import { ALREADY_APPLIED } from '@workshop/core/api/answer';
 import { fromJson, toJson } from '../database/columns';
 import { conflict } from '../refusals';
+import { isSpent } from '../spent-actions';
 import type { Work } from '../work';
 
 /** Applies a queued write and records it in the same transaction, so a repeat changes nothing and gets the first answer. */
@@ -16,6 +18,8 @@ export async function applyOnce(
     .onConflict((existing) => existing.doNothing())
     .executeTakeFirstOrThrow();
   if (numInsertedOrUpdatedRows) {
+    if (await isSpent(db, key))
+      throw conflict(ALREADY_APPLIED, 'This was saved weeks ago, so it has not been done again.');
     const answer = await apply();
     await db
       .updateTable('actions')

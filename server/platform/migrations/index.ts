@@ -34,6 +34,7 @@ import { offerVersions } from './028-offer-versions';
 import { restores } from './033-restores';
 import { workingHours } from './034-working-hours';
 import { readyTimes } from './036-ready-times';
+import { erasureAndGrowth } from './032-erasure-and-growth';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -72,6 +73,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   restores,
   workingHours,
   readyTimes,
+  erasureAndGrowth,
 };
 
 const MIGRATION_LOCK = 7_420_001;

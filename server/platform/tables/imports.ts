@@ -30,6 +30,8 @@ export interface ImportTables {
     ending: string;
     createdAt: number;
     lastUsedAt: number | null;
+    /** The last cursor that it sent. Null if it has never read the feed. */
+    readTo: number | null;
   };
   /** `version` is the size and time of the file when it was taken. */
   watchedFiles: {

@@ -11,6 +11,7 @@ import type { OfferTables } from './offers';
 import type { PartsTables } from './parts';
 import type { PlatformTables } from './platform';
 import type { PriceRequestTables } from './price-requests';
+import type { PrivacyTables } from './privacy';
 import type { TyreTables } from './tyres';
 import type { RestoreTables } from './restores';
 import type { VhcTables } from './vhc';
@@ -27,6 +28,7 @@ export type Tables = AccountTables &
   MediaTables &
   OfferTables &
   PlatformTables &
+  PrivacyTables &
   PriceRequestTables &
   TyreTables &
   RestoreTables &

@@ -22,6 +22,8 @@ export interface JobTables {
     customerContact: string;
     customerWaiting: Generated<Flag>;
     customerErasedAt: number | null;
+    /** An `erasureMark` for each word of the erased names. */
+    erasureMarks: Json<string[]> | null;
     /** Follows from the job's lines, like `plannedMinutes` and `sharedWith`. */
     description: string;
     linesVersion: Generated<number>;
@@ -89,6 +91,8 @@ export interface JobTables {
     sequence: number;
     /** Given when the feed is read, so that the order is the order in which entries became visible. */
     position: number | null;
+    /** When it was given its position. */
+    readAt: number | null;
   };
 }
 

@@ -52,6 +52,9 @@ export const accessTable: Record<string, Row> = {
   'PUT /staff/:id': { who: controller, params: ['$colleague'], body: { displayName: 'Ann' } },
   'POST /staff/:id/password': { who: controller, params: ['$colleague'], body: { password: PASSWORD } },
   'DELETE /staff/:id': { who: controller, params: ['$leaver'] },
+  'GET /disk-use': { who: controller },
+  'GET /retention': { who: controller },
+  'PUT /retention': { who: controller, body: { videoMonths: 12 } },
   'POST /customers/search': { who: controller, body: { search: '$registration' }, foreign: 200 },
 
   'GET /jobs': { who: staff },

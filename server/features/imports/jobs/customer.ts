@@ -1,7 +1,10 @@
-import { readContact } from '@workshop/core/people/contact';
-import { ERASED, escapePattern, redactorFor } from '../../../platform/redactor';
+import { TITLES } from '@workshop/core/people/names';
+import { erasureMark } from '../../../platform/customer-keys';
+import { fromJson } from '../../../platform/database/columns';
+import { customerRedactor, ERASED, escapePattern, type CarName } from '../../../platform/redactor';
+import type { JobRow } from '../../../platform/tables/jobs';
 
-const TITLE = /^(mr|mrs|ms|miss|mx|dr|prof|rev|sir|dame|lord|lady|master|&|and)\.?$/i;
+const TITLE = new RegExp(`^(${TITLES}|&|and)\\.?$`, 'i');
 const INITIALS = /^(\p{L}\.?|(\p{L}\.){2,})$/u;
 const BUSINESS =
   /\d|\b(ltd|limited|plc|llp|inc|co|company|motors|services|group|council|leasing|finance|fleet|sales|internal|cash|stock)\b/i;
@@ -38,30 +41,38 @@ const CONTEXT_LENGTH = 12;
 /** An address, a phone number, or a run of capitalised words. */
 const DETAIL = String.raw`\S+@[^\s,;]+|\+?\d[\d ]{5,}\d|\p{Lu}[\p{L}'’-]*(?: \p{Lu}\p{Ll}[\p{L}'’-]*)*`;
 
-/** What now stands where an erasure left its mark in the earlier text. */
-function detailsAtMarks(earlier: string, text: string): string[] {
-  const pieces = earlier.split(ERASED).slice(0, -1);
-  return pieces.flatMap((piece, at) => {
+/** What now stands where an erasure left `[erased]` in the earlier text. */
+function detailsInPlace(earlier: string, text: string): string[] {
+  const pieces = earlier.split(ERASED);
+  return pieces.slice(0, -1).flatMap((piece, at) => {
     const lead = at === 0 && piece === '' ? '^' : escapePattern(piece.slice(-CONTEXT_LENGTH));
-    return [...text.matchAll(new RegExp(`${lead}(${DETAIL})`, 'gu'))].flatMap(([, detail]) => detail ?? []);
+    // Any sentence starts with a capital, so there the words that follow must agree too.
+    const rest = /(^|[.!?;] )$/.test(piece)
+      ? escapePattern(pieces[at + 1]?.slice(0, CONTEXT_LENGTH) ?? '')
+      : '';
+    return [...text.matchAll(new RegExp(`${lead}(${DETAIL})${rest}`, 'gu'))].flatMap(
+      ([, detail]) => detail ?? [],
+    );
+  });
+}
+
+/** The words of a text that an erasure took out of one of these jobs. */
+export function erasedNamesIn(text: string, jobs: Pick<JobRow, 'dealershipId' | 'erasureMarks'>[]): string[] {
+  return jobs.flatMap(({ dealershipId, erasureMarks }) => {
+    if (!erasureMarks) return [];
+    const marks = fromJson(erasureMarks);
+    const words = text.match(/\p{Lu}[\p{L}\p{M}]+/gu) ?? [];
+    return words.filter((word) => !TITLE.test(word) && marks.includes(erasureMark(dealershipId, word)));
   });
 }
 
 /**
- * Takes an erased customer out of the planner's new words for their job. Nothing is kept of who they were, so they are
- * known by what the row says of them, and by where they stood in the earlier words.
+ * Takes an erased customer out of the planner's new words for their job: the details that are `known`, whatever stands
+ * where they stood in the earlier words, and any phone number or e-mail address.
  */
-export function withoutCustomer(text: string, stated: string[], earlier: string[]): string {
-  const details = [...stated, ...earlier.flatMap((each) => detailsAtMarks(each, text))];
-  const contacts = details.map(readContact);
+export function withoutCustomer(text: string, known: string[], earlier: string[], cars: CarName[]): string {
+  const details = [...known, ...earlier.flatMap((each) => detailsInPlace(each, text))];
   const words = details.flatMap((detail) => (detail.includes('@') ? [] : detail.split(/[\s,]+/)));
-  const redactor = redactorFor(
-    {
-      names: [...details, ...words.filter((word) => !TITLE.test(word))],
-      emails: contacts.flatMap(({ email }) => email ?? []),
-      phones: contacts.flatMap(({ phone }) => phone ?? []),
-    },
-    ERASED,
-  );
-  return redactor.text(text);
+  const names = words.filter((word) => !TITLE.test(word));
+  return customerRedactor([...details, ...names], { anyContact: true, cars }).text(text);
 }

@@ -356,6 +356,7 @@ describe('technicians', () => {
     await changeStaff(tech2, { active: false });
     await send(sent);
     await controller.call('deleteStaff', { params: { id: tech2.user.id } });
+    await erasuresDone(server);
     await send(sent);
     expect(await controller.call('listPlannerNames')).toMatchObject([{ name: null, jobsWaiting: 1 }]);
     for (const table of ['plannerNames', 'importedRecords', 'importRuns'])
@@ -481,6 +482,8 @@ test('new work shows on an erased customer’s job, without their name', async (
   expect(await send(sent('Service for Quentin'))).toMatchObject({ unchanged: 1 });
   await post([{ plannerRef: '402', description: 'Service for Quentin and replace cambelt' }]);
   expect((await job('402')).description).toBe('Service for [erased] and replace cambelt');
+  await post([{ plannerRef: '402', description: 'Cambelt. QUENTIN collects, on 07700 900402' }]);
+  expect((await job('402')).description).toBe('Cambelt. [erased] collects, on [erased]');
   await send(sent('Cambelt. Ring Mr Zeal'));
   expect(await job('402')).toMatchObject({ description: 'Cambelt. Ring Mr [erased]', customerFirstName: '' });
   expect(JSON.stringify(await server.db.selectFrom('importedRecords').selectAll().execute())).not.toMatch(

@@ -6,7 +6,7 @@ import { Problem, type Note, type Outcome } from '../kind';
 import { jobFields } from '../kinds/job-fields';
 import { changesSince } from '../memory';
 import { missing } from '../rows';
-import { withoutCustomer } from './customer';
+import { erasedNamesIn, withoutCustomer } from './customer';
 import { emptyMemory, memoryOf, type JobMemory, type StoredMemory } from './memory';
 import { statementOf, type JobRowValues, type JobValues } from './rows';
 import type { TechnicianFinder } from './technicians';
@@ -33,7 +33,11 @@ const FINISHED =
   'This job is complete, so its work and date were left as they are. Reopen it, or send a later date to book a return.';
 
 /** An erased customer comes back neither to the job nor to the memory of its import. */
-function withoutErased(rows: JobRowValues[], { job, lines }: Visit, memory: JobMemory): JobRowValues[] {
+function withoutErased(
+  rows: JobRowValues[],
+  { job, lines, vehicle }: Visit,
+  memory: JobMemory,
+): JobRowValues[] {
   if (job.customerErasedAt === null) return rows;
   const stated = rows.flatMap((row) => [
     row.customerName,
@@ -44,7 +48,11 @@ function withoutErased(rows: JobRowValues[], { job, lines }: Visit, memory: JobM
   const earlier = [...lines, ...memory.lines].flatMap(({ description }) => description ?? []);
   return rows.map((row) => ({
     ...row,
-    description: row.description && withoutCustomer(row.description, details, earlier),
+    description:
+      row.description &&
+      withoutCustomer(row.description, [...details, ...erasedNamesIn(row.description, [job])], earlier, [
+        vehicle,
+      ]),
     job: { ...row.job, customerFirstName: undefined, customerContact: undefined },
   }));
 }

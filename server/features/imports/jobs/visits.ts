@@ -1,5 +1,6 @@
 import { dayAt } from '@workshop/core/time/calendar';
 import type { VehicleIdentity } from '@workshop/core/vehicles/label';
+import type { CarName } from '../../../platform/redactor';
 import type { JobRow, LineRow } from '../../../platform/tables/jobs';
 import type { Work } from '../../../platform/work';
 import { sameWords } from './lines';
@@ -12,7 +13,7 @@ import { storedLines } from './write';
 /** The latest visit under a job number, locked. */
 export interface Visit {
   job: JobRow;
-  vehicle: VehicleIdentity;
+  vehicle: VehicleIdentity & CarName;
   lines: LineRow[];
   /** The visit before it. */
   earlier?: JobRow;
@@ -31,7 +32,7 @@ export async function lockVisit(work: Work, plannerRef: string): Promise<Visit |
   if (!job) return undefined;
   const vehicle = await db
     .selectFrom('vehicles')
-    .select(['registration', 'vin'])
+    .select(['registration', 'vin', 'make', 'model'])
     .where('id', '=', job.vehicleId)
     .executeTakeFirstOrThrow();
   return { job, vehicle, lines: await storedLines(work, job), earlier };

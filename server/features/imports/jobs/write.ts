@@ -60,7 +60,7 @@ interface NewJob {
 
 export async function addJob(work: Work, { plannerRef, values, plan, earlier }: NewJob) {
   const vehicle = await saveVehicleOf(work, values, earlier?.vehicleId);
-  const { customerFirstName, customerContact, customerErasedAt } = earlier ?? {};
+  const { customerFirstName, customerContact, customerErasedAt, erasureMarks } = earlier ?? {};
   const job = await createJob(work, {
     customerFirstName,
     customerContact,
@@ -73,7 +73,11 @@ export async function addJob(work: Work, { plannerRef, values, plan, earlier }: 
     lines: plan.lines?.lines,
   });
   if (customerErasedAt)
-    await work.db.updateTable('jobs').set({ customerErasedAt }).where('id', '=', job.id).execute();
+    await work.db
+      .updateTable('jobs')
+      .set({ customerErasedAt, erasureMarks })
+      .where('id', '=', job.id)
+      .execute();
   if (values.cancelled) await changeJob(work, job, { cancelled: true, fromPlanner: true });
   return workMemory(plan, await storedLines(work, job));
 }

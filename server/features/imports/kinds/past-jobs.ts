@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { indexCustomers } from '../../../platform/customer-keys';
+import type { CarName } from '../../../platform/redactor';
 import type { Work } from '../../../platform/work';
 import { isSameVisit, wasWorkedOn } from '../../vehicles/same-visit';
 import { saveVehicles } from '../../vehicles/save';
 import { plain } from '../cells/cell';
+import { erasedNamesIn, withoutCustomer } from '../jobs/customer';
 import type { Keyed, Outcome } from '../kind';
 import { into, saveAll } from './bulk';
 
@@ -24,7 +27,8 @@ async function readCandidates({ db, dealership }: Work, entries: Keyed<PastJob>[
     .selectFrom('jobs')
     .leftJoin('pastJobs', 'pastJobs.jobId', 'jobs.id')
     .select(['id', 'plannerRef', 'vehicleId', 'plannedDate', 'status', 'workedMs', 'completedAt'])
-    .select(['description', 'mileage', 'reference', 'findings', 'customerErasedAt']);
+    .select(['description', 'mileage', 'reference', 'findings'])
+    .select(['dealershipId', 'customerErasedAt', 'erasureMarks']);
   const ofVehicles = await jobs.where('vehicleId', 'in', [...new Set(vehicleIds)]).execute();
   const byKey = new Map(ofVehicles.map((job) => [job.plannerRef, job]));
   const keys = entries.map(({ key }) => key).filter((key) => !byKey.has(key));
@@ -47,6 +51,16 @@ const isImportOf = (job: StoredJob, { date, plannerRef, description }: PastJob) 
 const standsFor = (job: StoredJob, { plannerRef, date }: PastJob) =>
   isSameVisit(job, plannerRef, date) && (wasWorkedOn(job) || job.customerErasedAt !== null);
 
+/** A visit from before its car's customer was erased may be sent only afterwards. */
+function wordingAfterErasure({ date, description, findings }: PastJob, ofCar: StoredJob[], cars: CarName[]) {
+  const erased = ofCar.filter(
+    ({ customerErasedAt }) => customerErasedAt && customerErasedAt >= Date.parse(date),
+  );
+  if (erased.length === 0) return {};
+  const redacted = (text: string) => withoutCustomer(text, erasedNamesIn(text, erased), [], cars);
+  return { description: redacted(description), findings: findings && redacted(findings) };
+}
+
 export async function savePastJobs(work: Work, entries: Keyed<PastJob>[]): Promise<Outcome[]> {
   const saved = await saveVehicles(
     work,
@@ -58,11 +72,13 @@ export async function savePastJobs(work: Work, entries: Keyed<PastJob>[]): Promi
       seenOn: date,
     })),
   );
-  const vehicleIds = saved.map(({ vehicle }) => vehicle.id);
+  const vehicles = saved.map(({ vehicle }) => vehicle);
+  const vehicleIds = vehicles.map(({ id }) => id);
   const { byKey, ofVehicles } = await readCandidates(work, entries, vehicleIds);
 
   const plans = entries.map(({ key, values }, at) => {
     const others = ofVehicles.filter((job) => job.vehicleId === vehicleIds[at]);
+    Object.assign(values, wordingAfterErasure(values, others, vehicles.slice(at, at + 1)));
     const before = byKey.get(key) ?? others.find((job) => isImportOf(job, values));
     const leftAlone = before
       ? before.customerErasedAt !== null
@@ -107,6 +123,11 @@ export async function savePastJobs(work: Work, entries: Keyed<PastJob>[]): Promi
   const ofDetails = await saveAll(
     plans.map(({ leftAlone, details }) => (leftAlone ? 'unchanged' : details)),
     into(work, 'pastJobs', ['jobId']),
+  );
+  const taken = plans.filter(({ leftAlone }) => !leftAlone);
+  await indexCustomers(
+    work.db,
+    taken.map(({ job, details }) => ({ findings: details.row.findings, ...job.row })),
   );
   return ofJobs.map((outcome, at) => (ofDetails[at] === 'updated' ? 'updated' : outcome));
 }

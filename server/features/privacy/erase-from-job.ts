@@ -1,16 +1,13 @@
-import { readContact } from '@workshop/core/people/contact';
 import { sql } from 'kysely';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
-import { forgetImportedCustomer, lockSubject } from '../imports/memory';
-import { lockJob } from '../jobs/access';
+import { forgetImportedCustomer } from '../imports/memory';
 import { eraseMedia } from '../media/store';
 import { linkEmail } from '../reports/email';
 import { offersOf } from '../reports/queries';
 import { NO_HOLD } from '../reports/send';
 import { withdrawLinks } from '../reports/withdraw';
-import { ERASED, redactorFor } from '../../platform/redactor';
-import { redactTypedText } from './typed-text';
+import { ERASED } from '../../platform/redactor';
 
 /** Stops the job's links and their queued mail. Returns the names and addresses that its reports held. */
 async function eraseFromReports(work: Work, job: JobRow): Promise<string[]> {
@@ -59,33 +56,10 @@ async function eraseFiles(work: Work, jobId: string) {
   await eraseMedia(work, await files.where('kind', '!=', 'photo').execute());
 }
 
-async function eraseFromJob(work: Work, job: JobRow): Promise<string[]> {
+/** Returns the names and addresses that it came across. */
+export async function eraseFromJob(work: Work, job: JobRow): Promise<string[]> {
   const held = await eraseFromReports(work, job);
   await eraseFiles(work, job.id);
   await forgetImportedCustomer(work, job);
-  // Imports leave the customer out of a job that has `customerErasedAt`.
-  await work.db
-    .updateTable('jobs')
-    .set({ customerFirstName: '', customerContact: '', customerErasedAt: work.now })
-    .where('id', '=', job.id)
-    .execute();
-  return [job.customerFirstName, job.customerContact, ...held];
-}
-
-/** Decisions, prices, clockings and the vehicle's record stay, as the dealership's account of the work. */
-export async function eraseCustomer(work: Work, jobIds: string[]) {
-  // A running import would otherwise write back its copy of the customer.
-  await lockSubject(work, 'jobs');
-  const held = new Set<string>();
-  for (const id of [...new Set(jobIds)].sort()) {
-    for (const detail of await eraseFromJob(work, await lockJob(work, id))) held.add(detail);
-  }
-  held.delete(ERASED);
-  const contacts = [...held].map(readContact);
-  const details = {
-    names: [...held],
-    emails: contacts.flatMap(({ email }) => email ?? []),
-    phones: contacts.flatMap(({ phone }) => phone ?? []),
-  };
-  await redactTypedText(work, redactorFor(details, ERASED), jobIds);
+  return held;
 }
