@@ -105,7 +105,7 @@ export const adminSections: { heading: string; pages: AdminPage[] }[] = [
         screen: 'AdminStorage',
         icon: 'server-outline',
         title: 'Backups and storage',
-        sentence: 'When the last backup was taken, and where your data is kept.',
+        sentence: 'The last backup, disk use, and how long videos are kept.',
         action: 'Check backups',
       },
     ],

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@workshop/core/time/calendar';
 import { describe, expect } from 'vitest';
 import { test as base } from '../../../testing/fixtures';
+import { erasuresDone } from '../../privacy/testing/traces';
 import { drawImage } from '../../media/testing/uploads';
 import { fixture, sendFile } from '../testing/send-file';
 
