@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
-import { recordingOf } from '../server/features/voice/testing/speech';
+import { encode, recordingOf } from '../server/features/voice/testing/speech';
+import { RATE } from '../server/features/voice/tools';
 import { expect, expectAccessible, goOffline, screenshot, test } from './support';
 
 /** Chromium's microphone hears the file from its start each time that it is opened. */
@@ -77,4 +78,66 @@ test('with the microphone denied, or offline, a tap list says why', async ({ dev
   await screenshot(page, 'voice-offline');
   await sheet.getByRole('button', { name: /Clock on to job 1044/ }).tap();
   await expect(page.getByTestId('job-1044')).toContainText('In progress');
+});
+
+/** Says "clock on", which names no job, and gives the reply once the app has asked which was meant. */
+async function replying(device, reply) {
+  const microphone = await saying('clock on');
+  const sound = await (reply ? recordingOf(reply, 'wav', 3) : encode(new Float32Array(RATE), 'wav'));
+  async function prepare(page) {
+    await page.exposeFunction('reply', () => writeFile(microphone, sound));
+    await page.addInitScript(() => {
+      speechSynthesis.speak = (words) => window.reply().then(() => words.dispatchEvent(new Event('end')));
+    });
+  }
+  const page = await device({ as: 'tech', microphone, prepare });
+  await expect(page.getByTestId('job-1042')).toBeVisible();
+  const sheet = await openVoice(page);
+  await expect(sheet.getByText('Did you mean 1042?')).toBeVisible();
+  return page;
+}
+
+test('a spoken "yes" completes a doubtful command', async ({ device, server }) => {
+  await replying(device, 'yes');
+  await expect.poll(() => clockings(server)).toEqual([{ plannerRef: '1042', type: 'on', source: 'voice' }]);
+});
+
+for (const [reply, answer] of [
+  ['no', "Didn't catch that"],
+  ['', 'Nothing was clocked.'],
+  ['pass me the keys please', 'Nothing was clocked.'],
+]) {
+  test(`${reply ? `"${reply}"` : 'silence'} after "Did you mean" clocks nothing`, async ({
+    device,
+    server,
+  }) => {
+    const page = await replying(device, reply);
+    await expect(page.getByText(answer)).toBeVisible();
+    await screenshot(page, 'voice-no-reply');
+    expect(await clockings(server)).toEqual([]);
+  });
+}
+
+test('a clock link is spoken back, can be cancelled, and acts once and only for whoever is signed in', async ({
+  device,
+  server,
+}) => {
+  const page = await device({ as: 'tech', at: '/app/clock/next', prepare: noteSpeech });
+  const [card, sheet] = [page.getByTestId('job-1042'), page.getByRole('dialog')];
+  await expect(card).toContainText('Allocated');
+  await expect(sheet).toHaveCount(0);
+
+  await page.goto('/app/clock/next');
+  await expect(card).toContainText('In progress');
+  expect(await page.evaluate('spoken')).toEqual([expect.stringContaining('Clocking on to job 1 0 4 2')]);
+  await expect(page).toHaveURL(/my-jobs$/);
+
+  await page.goto('/app/clock/off');
+  await sheet.getByRole('button', { name: 'Cancel' }).tap();
+  await page.goto('/app/clock/pause');
+  await expect(sheet.getByText('Pausing job 1042')).toBeVisible();
+  await expect(card).toContainText('Paused');
+  await expect
+    .poll(() => clockings(server))
+    .toEqual(['on', 'pause'].map((type) => ({ plannerRef: '1042', type, source: 'voice' })));
 });

@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withAppDelegate, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  withAppDelegate,
+  withEntitlementsPlist,
+  withMainActivity,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import { version } from './package.json';
 
 const BLUE = '#2563eb';
@@ -17,6 +22,7 @@ const photosPermission =
 const config: ExpoConfig = {
   name: 'Workshop Technician',
   slug: 'workshop-technician',
+  scheme: 'workshop-technician',
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
@@ -96,4 +102,18 @@ const withoutBackup: ConfigPlugin = (app) =>
     return ios;
   });
 
-export default withoutBackup(withoutPush(config));
+const ON_CREATE = '    super.onCreate(null)';
+const FORGET_OLD_LINK = `    val fromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (fromRecents || savedInstanceState != null) intent.data = null
+`;
+
+/** Android restores an app with the link that first opened it, which would clock a second time. */
+const withoutOldLinks: ConfigPlugin = (app) =>
+  withMainActivity(app, (android) => {
+    const source = android.modResults.contents.replace(FORGET_OLD_LINK, '');
+    if (!source.includes(ON_CREATE)) throw new Error('MainActivity.kt has changed. Update ON_CREATE.');
+    android.modResults.contents = source.replace(ON_CREATE, FORGET_OLD_LINK + ON_CREATE);
+    return android;
+  });
+
+export default withoutOldLinks(withoutBackup(withoutPush(config)));

@@ -50,6 +50,15 @@ test('Android asks for only what the app uses, and allows no backup or plain HTT
   expect(manifest).not.toContain('usesCleartextTraffic');
 });
 
+test('both open clock links, and Android forgets one when it restores the app', async () => {
+  expect(await generated(`${IOS}/Info.plist`)).toContain('<array><string>workshop-technician</string>');
+  const main = 'android/app/src/main';
+  expect(await generated(`${main}/AndroidManifest.xml`)).toContain('android:scheme="workshop-technician"');
+  expect(await generated(`${main}/java/app/workshoptechnician/MainActivity.kt`)).toContain(
+    'intent.data = null',
+  );
+});
+
 test('iOS launches through a scene', async () => {
   expect(await generated(`${IOS}/Info.plist`)).toMatch(
     /<key>UIApplicationSceneManifest<.*<key>UISceneDelegateClassName<\/key><string>EXExpoAppSceneDelegate</,

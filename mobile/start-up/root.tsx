@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { AccountsContext, SessionProvider } from '../contexts/session';
+import { useClockLinks } from '../features/voice/useClockLinks';
 import type { Accounts } from '../services/account/accounts';
 import { setReminders } from '../services/notifications/reminders';
 import { forgetWebAddress } from '../app/navigation/linking';
@@ -16,6 +17,7 @@ function leaveNothingBehind(expiredFor?: string) {
 
 export function Root({ accounts }: { accounts: Accounts }) {
   const { session, reopening } = useStore(accounts.state);
+  useClockLinks(accounts);
   useEffect(
     () => accounts.state.subscribe((now) => void (now.session || leaveNothingBehind(now.expiredFor))),
     [accounts],

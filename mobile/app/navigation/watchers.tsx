@@ -9,6 +9,7 @@ import { AnswerWatcher } from '../../features/report/AnswerWatcher';
 import { StoppedSendWatcher } from '../../features/report/StoppedSendWatcher';
 import { ReviewNewsWatcher, ReviewQueueWatcher } from '../../features/review/ReviewWatchers';
 import { PricesWantedWatcher } from '../../features/price-requests/PricesWanted';
+import { ClockLinkAnswer } from '../../features/voice/ClockLinkAnswer';
 
 /** Components that run whichever screen is open, such as reminders and toasts for news. */
 const watchers: Record<Role, ComponentType[]> = {
@@ -16,6 +17,7 @@ const watchers: Record<Role, ComponentType[]> = {
     TimeReminders,
     FinishTimeQuestion,
     InterruptionNews,
+    ClockLinkAnswer,
     AnswerWatcher,
     StoppedSendWatcher,
     PartsNewsWatcher,

@@ -6,6 +6,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Button, ProgressBar, Row, Stack, Text } from '../../components';
 import { useSession } from '../../contexts/session';
 import { PAUSE_WORDS } from '@workshop/core/clock/words';
+import { say } from '../../services/audio/speaker';
+import type { Listener } from './listener';
+import { Reply, ReplyPrompt } from './Reply';
 import { Headline, Target } from './Target';
 import { commandWords, spokenConfirmation } from './words';
 
@@ -63,13 +66,22 @@ export function DoubtfulAnswer({
   running,
   onAccept,
   onRetry,
-}: AnswerProps & { onRetry: () => void }) {
+  listener,
+}: AnswerProps & { onRetry: () => void; listener: Listener }) {
+  const { connection } = useSession();
   const { ask, verb } = commandWords(command);
+  // The microphone opens once the question is over, or it would hear the phone's own voice.
+  const [asked, setAsked] = useState(false);
+  function acceptAloud() {
+    void say(spokenConfirmation(command, connection.serverNow()));
+    onAccept(command);
+  }
   return (
     <Stack>
-      <Headline>{ask}</Headline>
+      <Headline onSpoken={() => setAsked(true)}>{ask}</Headline>
       <Target job={command.job} />
       <Consequence command={command} running={running} />
+      {asked ? <Reply listener={listener} onYes={acceptAloud} onNo={onRetry} /> : <ReplyPrompt />}
       <Row wrap>
         <Button grow variant="plain" icon="mic" label="Try again" onPress={onRetry} />
         <Button grow icon="checkmark" label={`Yes, ${verb}`} onPress={() => onAccept(command)} />

@@ -8,9 +8,15 @@ import { say } from '../../services/audio/speaker';
 import { vehicleName } from '@workshop/core/jobs/words';
 import { aloud } from './words';
 
+interface HeadlineProps {
+  children: string;
+  spoken?: string;
+  onSpoken?: () => void;
+}
+
 /** The answer to a command, shown and said once. */
-export function Headline({ children, spoken = aloud(children) }: { children: string; spoken?: string }) {
-  const speak = useEffectEvent(() => say(spoken));
+export function Headline({ children, spoken = aloud(children), onSpoken }: HeadlineProps) {
+  const speak = useEffectEvent(() => void say(spoken).then(onSpoken));
   useEffect(() => speak(), [children]);
   return (
     <Text role="alert" variant="heading">

@@ -6,7 +6,10 @@ import { CannotListen } from './listener';
 import { fixedListener } from './testing/fixedListener';
 import { VoiceSheet } from './VoiceSheet';
 
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+jest.mock('expo-speech', () => ({
+  speak: jest.fn((_, { onDone }) => onDone()),
+  stop: jest.fn(async () => {}),
+}));
 
 let tech;
 beforeEach(async () => void (tech = await (await startWorkshop()).signIn('tech')));
@@ -37,16 +40,23 @@ function watchClockings() {
   return (...expected) => waitFor(() => expect(sent).toEqual(expected));
 }
 
-test('nothing heard offers a retry, and a doubtful number needs a tap', async () => {
+test('nothing heard offers a retry, and a question that gets no reply needs a tap', async () => {
   const expectClockings = watchClockings();
   await hear(['', 'clock on job ten forty two?']);
   await screen.findByText("Didn't catch that");
   await press('Try again');
   await screen.findByText('Did you mean 1042?');
   await waitFor(() => expect(Speech.speak).toHaveBeenCalledWith('Did you mean 1 0 4 2?', expect.anything()));
+  await screen.findByText('Nothing was clocked.');
   expect(tech.session.outbox.actions).toEqual([]);
   await press('Yes, clock on');
   await expectClockings('Clock on to job 1042 by voice');
+});
+
+test('"no" listens for the command again, and "yes" carries that one out', async () => {
+  const expectClockings = watchClockings();
+  await hear(['clock on job ten forty two?', 'no', 'clock on job ten forty three?', 'yes']);
+  await expectClockings('Clock on to job 1043 by voice');
 });
 
 test('a sure command says what it will pause, and Cancel stops it', async () => {

@@ -18,6 +18,7 @@ import { OBSTACLE_WORDS, setbackWords } from './words';
 
 interface Choices {
   jobs: Job[];
+  listener: Listener;
   onAccept: (command: Command<Job>) => void;
   onPick: (job: Job) => void;
   onRetry: () => void;
@@ -43,7 +44,7 @@ function Blocked({ obstacle, ...choices }: Choices & { obstacle: Obstacle }) {
 }
 
 /** The words are held against the live list, so a job that is moved in the meantime is not clocked. */
-function Heard({ words, ...choices }: Choices & { words: string }) {
+function Heard({ words, byLink, ...choices }: Choices & { words: string; byLink?: boolean }) {
   const meaning = understand(words, choices.jobs);
   if (meaning.kind !== 'command') {
     const { title, advice } = setbackWords(meaning);
@@ -58,11 +59,12 @@ function Heard({ words, ...choices }: Choices & { words: string }) {
   }
   const { command, exact } = meaning;
   const answer = { ...choices, command, running: runningIn(choices.jobs) };
-  if (command.type === 'pause' && !command.reason) return <PauseQuestion {...answer} />;
+  // A link is opened with no hand free to choose a reason.
+  if (command.type === 'pause' && !command.reason && !byLink) return <PauseQuestion {...answer} />;
   if (exact) return <SureAnswer key={command.job.id} {...answer} />;
   return (
     <>
-      <DoubtfulAnswer {...answer} />
+      <DoubtfulAnswer key={command.job.id} {...answer} />
       {command.type === 'on' && (
         <TapList {...choices} jobs={choices.jobs.filter((job) => job !== command.job)} />
       )}
@@ -70,8 +72,8 @@ function Heard({ words, ...choices }: Choices & { words: string }) {
   );
 }
 
-function Attempt({ listener, ...choices }: Choices & { listener: Listener }) {
-  const { hearing, level, finish } = useHearing(listener);
+function Attempt(choices: Choices) {
+  const { hearing, level, finish } = useHearing(choices.listener);
   if (hearing.stage === 'blocked') return <Blocked obstacle={hearing.obstacle} {...choices} />;
   if (hearing.stage === 'heard') return <Heard words={hearing.words} {...choices} />;
   const example = choices.jobs.findLast(({ status }) => status === 'allocated' || status === 'paused');
@@ -82,10 +84,12 @@ function Attempt({ listener, ...choices }: Choices & { listener: Listener }) {
 interface Props {
   listener: Listener;
   hasRecogniser: boolean;
+  /** The command of a link that opened the app, which is answered in place of listening. */
+  linkWords?: string;
   onClose: () => void;
 }
 
-export function VoiceSheet({ listener, hasRecogniser, onClose }: Props) {
+export function VoiceSheet({ listener, hasRecogniser, linkWords, onClose }: Props) {
   const jobs = useJobs((all) => all);
   const clock = useClocking();
   const online = useIsOnline();
@@ -98,7 +102,7 @@ export function VoiceSheet({ listener, hasRecogniser, onClose }: Props) {
 
   async function carryOut({ job, ...request }: Command<Job>, source: ClockSource) {
     onClose();
-    if (!(await clock(job, request, source)) && source === 'voice') say('That was not saved.');
+    if (!(await clock(job, request, source)) && source === 'voice') void say('That was not saved.');
   }
 
   function cancel() {
@@ -108,6 +112,7 @@ export function VoiceSheet({ listener, hasRecogniser, onClose }: Props) {
 
   const choices: Choices = {
     jobs,
+    listener,
     onAccept: (command) => carryOut(command, 'voice'),
     onPick: (job) => carryOut({ type: 'on', job }, 'tap'),
     onRetry: () => setAttempt({ count: attempt.count + 1, obstacle: obstacleNow }),
@@ -116,10 +121,12 @@ export function VoiceSheet({ listener, hasRecogniser, onClose }: Props) {
 
   return (
     <Sheet title="Voice clock-on" onClose={cancel}>
-      {attempt.obstacle ? (
+      {linkWords && attempt.count === 0 ? (
+        <Heard byLink words={linkWords} {...choices} />
+      ) : attempt.obstacle ? (
         <Blocked obstacle={attempt.obstacle} {...choices} />
       ) : (
-        <Attempt key={attempt.count} listener={listener} {...choices} />
+        <Attempt key={attempt.count} {...choices} />
       )}
     </Sheet>
   );

@@ -1,3 +1,5 @@
+import type { TranscribeQuery } from '@workshop/core/api/voice';
+
 /** Why a command cannot be heard at all, so that the technician must tap instead. */
 export type Obstacle = 'denied' | 'microphone' | 'offline' | 'no_recogniser' | 'server';
 
@@ -10,7 +12,7 @@ export class CannotListen extends Error {
   }
 }
 
-export interface ListenEvents {
+export interface ListenEvents extends Partial<TranscribeQuery> {
   /** Aborted when the words are no longer wanted. */
   signal?: AbortSignal;
   /** Aborted when the speaker says by a tap that they have finished. */
@@ -21,6 +23,6 @@ export interface ListenEvents {
 }
 
 export interface Listener {
-  /** The words of one command: empty if there was none, and ending in "?" if they are in doubt. */
+  /** The words of one command or reply: empty if there was none, and ending in "?" if they are in doubt. */
   listen(events?: ListenEvents): Promise<string>;
 }

@@ -22,11 +22,11 @@ function obstacleIn(error: unknown): Obstacle {
   return error.code === 'no_recogniser' ? 'no_recogniser' : 'server';
 }
 
-async function transcribe(client: ApiClient, uri: string): Promise<string> {
+async function transcribe(client: ApiClient, uri: string, expect = 'command'): Promise<string> {
   const body = new FormData();
   body.append('file', await openRecording(uri));
   const request = { method: 'POST', body, timeout: LONGEST_WAIT_FOR_WORDS };
-  const { text, sure } = (await client.send(TRANSCRIBE_PATH, request)) as Transcript;
+  const { text, sure } = (await client.send(`${TRANSCRIBE_PATH}?expect=${expect}`, request)) as Transcript;
   return text && !sure ? `${text}?` : text;
 }
 
@@ -43,7 +43,7 @@ async function hear(recorder: AudioRecorder, client: ApiClient, events: ListenEv
     });
     if (!uri || signal?.aborted) return '';
     onRecorded?.();
-    return await transcribe(client, uri);
+    return await transcribe(client, uri, events.expect);
   } catch (cause) {
     // A recording that was ended at once has no sound in it.
     if (cause instanceof Refusal && cause.code === 'unreadable') return '';

@@ -204,8 +204,11 @@ describe('sound', () => {
   test('words are spoken even if the last could not be stopped', async () => {
     Speech.stop.mockRejectedValueOnce(new Error('No voice'));
     const spoken = new Promise((resolve) => Speech.speak.mockImplementation((...call) => resolve(call)));
-    say('Clocking on');
-    expect(await spoken).toEqual(['Clocking on', { language: 'en' }]);
+    const said = say('Clocking on');
+    const [words, { language, onDone }] = await spoken;
+    expect([words, language]).toEqual(['Clocking on', 'en']);
+    onDone();
+    await said;
   });
 });
 

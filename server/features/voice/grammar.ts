@@ -1,7 +1,7 @@
 /** The grammars that pocketsphinx listens with, in JSGF, and the words they need. */
 import { jobNumber, type PhraseJob } from '@workshop/core/voice/phrase';
 import { DIGIT_WORDS, TEEN_WORDS, TENS_WORDS, waysToSay } from '@workshop/core/voice/spoken-number';
-import { PHONES } from './lexicon';
+import { NOT_REPLIES, PHONES } from './lexicon';
 
 /** Longer references are listened for by their last digits alone, which is how people say them. */
 const LONGEST_SAID_WHOLE = 7;
@@ -48,6 +48,12 @@ export function narrowGrammar(jobs: readonly PhraseJob[]): string {
   return commands(`<target> = ${running ? '<named>' : '[<named>]'};
 <number> = ${spokenNumbers(jobs)};`);
 }
+
+/** The answer to "Did you mean…?", or any other word. */
+export const REPLY_GRAMMAR = `#JSGF V1.0;
+grammar reply;
+public <reply> = yes [please] | no | ${anyOf(NOT_REPLIES)};
+`;
 
 /** Any run of speech sounds: the yardstick for how well the recording can be matched at all. */
 export const SOUNDS_GRAMMAR = `#JSGF V1.0;

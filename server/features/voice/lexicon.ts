@@ -59,6 +59,42 @@ const WORDS: Record<string, string> = {
   ninety: 'N AY N T IY',
 };
 
+const REPLY_WORDS = {
+  yes: 'Y EH S',
+  no: 'N OW, N OW P, N AA',
+};
+
+/** Everyday words, and those nearest to "yes". They give other speech something better to be heard as. */
+const DECOYS = {
+  cancel: 'K AE N S AH L',
+  chest: 'CH EH S T',
+  gas: 'G AE S',
+  guess: 'G EH S',
+  hello: 'HH AH L OW',
+  here: 'HH IY R, HH IY AH',
+  hey: 'HH EY',
+  is: 'IH Z',
+  it: 'IH T',
+  just: 'JH AH S T',
+  less: 'L EH S',
+  mess: 'M EH S',
+  not: 'N AA T',
+  press: 'P R EH S',
+  stop: 'S T AA P',
+  test: 'T EH S T',
+  that: 'DH AE T',
+  there: 'DH EH R, DH EH',
+  this: 'DH IH S',
+  what: 'W AH T, W AA T',
+  wrong: 'R AO NG',
+  yellow: 'Y EH L OW',
+  yesterday: 'Y EH S T ER D EY, Y EH S T AH D EY',
+  yet: 'Y EH T',
+  you: 'Y UW, Y UW Z',
+};
+
+export const NOT_REPLIES = Object.keys({ ...WORDS, ...DECOYS });
+
 export const PHONES =
   'AA AE AH AO AW AY B CH D DH EH ER EY F G HH IH IY JH K L M N NG OW OY P R S SH T TH UH UW V W Y Z ZH'.split(
     ' ',
@@ -66,7 +102,7 @@ export const PHONES =
 
 /** In pocketsphinx's format. Each phone is also a word of its own, `_AA`, for the sounds grammar. */
 export const DICTIONARY = [
-  ...Object.entries(WORDS).flatMap(([word, ways]) =>
+  ...Object.entries({ ...WORDS, ...REPLY_WORDS, ...DECOYS }).flatMap(([word, ways]) =>
     ways.split(', ').map((phones, index) => `${word}${index > 0 ? `(${index + 1})` : ''} ${phones}`),
   ),
   ...PHONES.map((phone) => `_${phone} ${phone}`),

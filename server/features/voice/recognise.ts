@@ -3,7 +3,7 @@ import type { Transcript } from '@workshop/core/api/voice';
 import { jobNumber, parsePhrase, understand, type PhraseJob } from '@workshop/core/voice/phrase';
 import { matchGrammars, type Match } from './decoder';
 import { openingFit, weakestDigitFit, wholeFit } from './fit';
-import { narrowGrammar, SOUNDS_GRAMMAR, STRICT_GRAMMAR } from './grammar';
+import { narrowGrammar, REPLY_GRAMMAR, SOUNDS_GRAMMAR, STRICT_GRAMMAR } from './grammar';
 
 const USUAL_FIT = { whole: 3, opening: 0, toSuggest: -26 };
 /** "Clock off" is too short to outscore loose sounds, and it has no job to get wrong. */
@@ -56,4 +56,15 @@ export async function recognise(samples: Int16Array, jobs: readonly PhraseJob[],
     { grammar: SOUNDS_GRAMMAR, beams: SOUND_BEAMS },
   ]);
   return judge({ narrow, strict, sounds }, jobs);
+}
+
+/** Hears "yes" or "no", which must fit as well as a command that is worth suggesting. */
+export async function recogniseReply(samples: Int16Array, modelDir: string): Promise<Transcript> {
+  const [reply, sounds] = await matchGrammars(samples, modelDir, [
+    { grammar: REPLY_GRAMMAR, beams: COMMAND_BEAMS },
+    { grammar: SOUNDS_GRAMMAR, beams: SOUND_BEAMS },
+  ]);
+  if (!reply || !sounds || wholeFit(reply, sounds) < USUAL_FIT.toSuggest) return NOTHING;
+  const [text] = reply.text.split(' ');
+  return text === 'yes' || text === 'no' ? { text, sure: true } : NOTHING;
 }

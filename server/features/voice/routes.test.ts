@@ -20,10 +20,10 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function transcribe(recording, device = tech, { url } = server) {
+async function transcribe(recording, device = tech, { url } = server, expected = 'command') {
   const body = new FormData();
   body.append('file', new Blob([recording]), 'command');
-  const answer = await fetch(`${url}/voice/transcribe`, {
+  const answer = await fetch(`${url}/voice/transcribe?expect=${expected}`, {
     method: 'POST',
     headers: await device.headers(),
     body,
@@ -48,6 +48,17 @@ test.concurrent.each([
 
 test.concurrent.each(['clock off', 'pause awaiting parts'])('"%s" is heard', async (words) => {
   expect(await transcribe(await recordingOf(words))).toEqual({ status: 200, text: words, sure: true });
+});
+
+test.concurrent.each([
+  ['yes', 'yes'],
+  ['yes please', 'yes'],
+  ['no', 'no'],
+  ['yesterday', ''],
+  ['yes but not now', ''],
+  ['Did you mean 1 0 4 2?', ''],
+])('"%s", as a reply, is "%s"', async (words, text) => {
+  expect(await transcribe(await recordingOf(words), tech, server, 'reply')).toMatchObject({ text });
 });
 
 test.concurrent.each(['ten forty six', 'ten forty seven'])(

@@ -3,7 +3,13 @@ import multipart from '@fastify/multipart';
 import { Refusal } from '@workshop/core/api/answer';
 import { errorBody } from '@workshop/core/api/fields';
 import { TRANSCRIBE_PATH } from '@workshop/core/api/route';
-import { MAX_RECORDING_BYTES, MAX_RECORDING_SECONDS, transcript } from '@workshop/core/api/voice';
+import {
+  MAX_RECORDING_BYTES,
+  MAX_RECORDING_SECONDS,
+  transcribeQuery,
+  transcript,
+  type TranscribeQuery,
+} from '@workshop/core/api/voice';
 import { byOwnClock } from '@workshop/core/clock/own-clock';
 import { dayAt } from '@workshop/core/time/calendar';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -12,7 +18,7 @@ import { requireRole } from '../../platform/http/caller';
 import { implementBare, transactAs } from '../../platform/http/implement';
 import { invalidField } from '../../platform/refusals';
 import { jobsOn, presentJobs } from '../jobs/read';
-import { recognise } from './recognise';
+import { recognise, recogniseReply } from './recognise';
 import { missingSpeechTools, RATE } from './tools';
 import { createUnpacker } from './unpacker';
 
@@ -52,30 +58,37 @@ export async function voiceRoutes(app: FastifyInstance) {
       "Hear a clock command in a recording (multipart field `file`), given the caller's jobs for today",
     security: [{ bearer: [] }],
     consumes: ['multipart/form-data'],
+    querystring: transcribeQuery,
     response: { 200: transcript, '4xx': errorBody },
   };
-  app.post(TRANSCRIBE_PATH, { schema, onRequest: requireRole(['technician']) }, async (http) => {
-    const recording = await readRecording(http);
-    if (!available()) {
-      throw new Refusal(503, 'no_recogniser', 'Speech recognition is not installed on the server.');
-    }
-    const jobs = await transactAs(http, async (work) => {
-      const rows = await jobsOn(work, dayAt(work.now, work.dealership.timeZone), work.user.id);
-      return (await presentJobs(work, rows)).map((job) => byOwnClock(job, work.user.id));
-    });
-    if (inTurn.pendingCount >= MOST_WAITING) {
-      throw new Refusal(429, 'busy', 'The server is busy listening to others. Try again in a moment.');
-    }
-    return inTurn(async () => {
-      const samples = await unpacker.samplesOf(recording);
-      if (samples.length > MAX_RECORDING_SECONDS * RATE) {
-        throw new Refusal(
-          413,
-          'too_long',
-          `A voice command can last up to ${MAX_RECORDING_SECONDS} seconds.`,
-        );
+  app.post<{ Querystring: TranscribeQuery }>(
+    TRANSCRIBE_PATH,
+    { schema, onRequest: requireRole(['technician']) },
+    async (http) => {
+      const recording = await readRecording(http);
+      if (!available()) {
+        throw new Refusal(503, 'no_recogniser', 'Speech recognition is not installed on the server.');
       }
-      return recognise(samples, jobs, speechModelDir);
-    }).finally(unpacker.standBy);
-  });
+      const jobs = await transactAs(http, async (work) => {
+        const rows = await jobsOn(work, dayAt(work.now, work.dealership.timeZone), work.user.id);
+        return (await presentJobs(work, rows)).map((job) => byOwnClock(job, work.user.id));
+      });
+      if (inTurn.pendingCount >= MOST_WAITING) {
+        throw new Refusal(429, 'busy', 'The server is busy listening to others. Try again in a moment.');
+      }
+      return inTurn(async () => {
+        const samples = await unpacker.samplesOf(recording);
+        if (samples.length > MAX_RECORDING_SECONDS * RATE) {
+          throw new Refusal(
+            413,
+            'too_long',
+            `A voice command can last up to ${MAX_RECORDING_SECONDS} seconds.`,
+          );
+        }
+        return http.query.expect === 'reply'
+          ? recogniseReply(samples, speechModelDir)
+          : recognise(samples, jobs, speechModelDir);
+      }).finally(unpacker.standBy);
+    },
+  );
 }
