@@ -35,5 +35,7 @@ export function useJob(jobId: string) {
   const [lastOwn, setLastOwn] = useState(own);
   if (own && own !== lastOwn) setLastOwn(own);
   if (own) return { ...today, data: own, canClock: true };
+  // Until the list has come, nobody can say that the job is not on it.
+  if (isTechnician && !today.data && !today.error) return { ...today, data: undefined, canClock: false };
   return { ...single, data: single.data ?? (lastOwn?.id === jobId ? lastOwn : undefined), canClock: false };
 }
