@@ -28,7 +28,7 @@ const LAYERS = {
       'write-up',
     ],
     [
-      'documents',
+      'day', 'documents',
       'follow-ups',
       'parts',
       'photos',
@@ -47,7 +47,7 @@ const LAYERS = {
       'planner',
       'price-requests',
       'report',
-      'scan',
+      'scan', 'timesheet',
       'tyres',
       'vhc-template',
     ],

@@ -22,14 +22,17 @@ test('a job that needs a health check asks why it has none, and the manager’s 
   await press(phone, 'Complete');
 
   await desk.goto('/app/figures');
-  await desk.getByRole('radio', { name: 'This week' }).click();
+  await desk.getByRole('radio', { name: 'Week' }).click();
   await expect(desk.getByRole('button', { name: /Job 1042 · Dan Whitlock/ })).toContainText(
     'There was no time',
   );
   const { total } = await (await api('controller')).call('getFigures', { query: { period: 'week' } });
-  const workshop = desk.getByRole('row', { name: /^Workshop/ }).getByRole('cell');
+  const workshop = desk
+    .getByRole('table', { name: 'Jobs and sales' })
+    .getByRole('row', { name: /^Workshop/ })
+    .getByRole('cell');
   await expect(workshop.nth(0)).toHaveText(String(total.jobsCompleted));
-  await expect(workshop.nth(4)).toHaveText(`${Math.round((100 * total.jobsWithVhc) / total.jobsCompleted)}%`);
+  await expect(workshop.nth(1)).toHaveText(`${Math.round((100 * total.jobsWithVhc) / total.jobsCompleted)}%`);
   expect(total.jobsWithVhc).toBeLessThan(total.jobsCompleted);
   await screenshot(desk, 'figures-table');
   await expectAccessible(desk);

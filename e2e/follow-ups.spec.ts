@@ -19,9 +19,11 @@ test('work declined last time is quoted again in one tap, at today’s price', a
     .toMatchObject({ status: 'recommended', quoteLines: [{ priceTotal: '126.00' }] });
 
   await phone.goto('/app/figures');
-  await phone.getByRole('radio', { name: 'This week' }).tap();
-  await expect(phone.getByRole('group', { name: 'Hours' })).toContainText(/Allotted4\.10 h.*Worked3\.75 h/);
-  await expect(phone.getByText('109%')).toBeVisible();
+  await phone.getByRole('radio', { name: 'Week' }).tap();
+  await expect(phone.getByRole('group', { name: 'Hours' })).toContainText(
+    /4\.10 hSold.*Worked on those jobs3\.75 h/,
+  );
+  await expect(phone.getByText('109.3%')).toBeVisible();
   await screenshot(phone, 'figures');
   await expectAccessible(phone);
 });
@@ -45,12 +47,13 @@ test('the controller works through follow-ups, and exports the figures', async (
   await expect(brakes).toContainText('Coming on Friday');
 
   await desk.goto('/app/figures');
-  await desk.getByRole('radio', { name: 'This month' }).click();
-  await expect(desk.getByRole('row', { name: /^Priya Nair/ })).toContainText('£137.50');
+  await desk.getByRole('radio', { name: 'Month' }).click();
+  await expect(desk.getByRole('row', { name: /^Priya Nair/ }).last()).toContainText('£137.50');
   await screenshot(desk, 'figures-desk');
   const download = desk.waitForEvent('download');
-  await desk.getByRole('button', { name: 'Export CSV' }).click();
+  await desk.getByRole('button', { name: 'Export' }).click();
+  await desk.getByRole('button', { name: 'Figures as CSV' }).click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
-    'Priya Nair,1,1.80,1.87,96,1,1,165.00',
+    'Priya Nair,1,1.80,1.87,96.4,1,1,165.00',
   );
 });

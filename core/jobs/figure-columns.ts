@@ -21,6 +21,7 @@ export const timeColumns: Column<Hours & TimeFigures>[] = [
   ['Hours attended', (time) => decimalHours(time.attendedSeconds)],
   ['Hours on jobs', (time) => decimalHours(time.onJobSeconds)],
   ['Hours sold', (time) => decimalHours(time.allottedSeconds)],
+  ['Hours worked on those sold', (time) => decimalHours(time.workedSeconds)],
   ['Efficiency', (time) => percentText(efficiency(time))],
   ['Utilisation', (time) => percentText(utilisation(time))],
   ['Productivity', (time) => percentText(productivity(time))],

@@ -17,9 +17,10 @@ export interface DayRange {
   to: Day;
 }
 
-export type Step = 'day' | 'week' | 'month';
+const STEPS = ['day', 'week', 'month'] as const;
+type Step = (typeof STEPS)[number];
 
-export const countDays = ({ from, to }: DayRange) => (Date.parse(to) - Date.parse(from)) / DAY + 1;
+const countDays = ({ from, to }: DayRange) => (Date.parse(to) - Date.parse(from)) / DAY + 1;
 
 export const timeRangeOf = ({ from, to }: DayRange, timeZone: string): TimeRange => ({
   since: timeOn(from, timeZone),
@@ -49,7 +50,22 @@ export function periodAround(step: Step, day: Day): DayRange {
   return { from, to: addDays(firstOfMonth(addDays(from, 31)), -1) };
 }
 
-export const LONGEST_PERIOD_DAYS = 366;
+/** Whether a period is a whole day, week or month. */
+export const stepOf = ({ from, to }: DayRange): Step | undefined =>
+  STEPS.find((step) => {
+    const whole = periodAround(step, from);
+    return whole.from === from && whole.to === to;
+  });
+
+/** The period before or after: the next month for a month, and otherwise as many days again. */
+export function periodBeside(period: DayRange, direction: -1 | 1): DayRange {
+  const { from, to } = period;
+  if (stepOf(period) === 'month') return periodAround('month', addDays(direction < 0 ? from : to, direction));
+  const days = direction * countDays(period);
+  return { from: addDays(from, days), to: addDays(to, days) };
+}
+
+const LONGEST_PERIOD_DAYS = 366;
 
 /** What is wrong with the last day of a period, if anything. */
 export function periodFault(range: DayRange): string | undefined {
@@ -65,8 +81,7 @@ export const weekdayAndDate = (day: Day) => written(day, 'EEE d MMM');
 /** `Wed 3 Feb 2027`, `February 2027` or `1 Feb – 7 Feb 2027`. */
 export function periodInWords({ from, to }: DayRange): string {
   if (from === to) return written(from, 'EEE d MMM yyyy');
-  const month = periodAround('month', from);
-  if (month.from === from && month.to === to) return written(from, 'MMMM yyyy');
+  if (stepOf({ from, to }) === 'month') return written(from, 'MMMM yyyy');
   const sameYear = from.slice(0, 4) === to.slice(0, 4);
   return `${written(from, sameYear ? 'd MMM' : 'd MMM yyyy')} – ${written(to, 'd MMM yyyy')}`;
 }

@@ -28,6 +28,7 @@ export async function planTour(server: TestServer) {
     pathOf('1048'),
     pathOf('1049'),
   ]);
+  const timesheet = `timesheets/${tech.user.id}/2027-02-02`;
   const everyones = [at(`${own}/scan`), at(`documents/${media?.id}`), at('outbox'), at('settings')];
   const adminPages =
     'staff dealership checklists vhc-template menu tyres branding imports planner vehicles storage restore erasure';
@@ -44,6 +45,8 @@ export async function planTour(server: TestServer) {
       at(`${own}/authority`),
       at(`${own}/video`),
       at(`${own}/parts`),
+      at('my-jobs', 'Other time'),
+      at(timesheet),
       at('figures'),
       ...everyones,
     ],
@@ -62,6 +65,11 @@ export async function planTour(server: TestServer) {
       at(`${sent}/video`),
       at(`${sent}/parts`),
       at('figures'),
+      at('figures', /choose dates/),
+      at(`figures/${tech.user.id}/2027-02-01/2027-02-28`),
+      at(timesheet),
+      at(timesheet, 'Add other time'),
+      at('admin/activities'),
       at('follow-ups'),
       at('admin'),
       ...adminPages.split(' ').map((name) => at(`admin/${name}`)),

@@ -8,6 +8,7 @@ import { MemberSheet } from '../features/admin/MemberSheet';
 import { ChangeJobSheet } from '../features/board/ChangeJobSheet';
 import { ItemNoteSheet } from '../features/checklist/ItemNoteSheet';
 import { TemplateSheet } from '../features/checklist/TemplateSheet';
+import { ActivitiesForm } from '../features/day/ActivitiesForm';
 import { FollowUpSheet } from '../features/follow-ups/FollowUpSheet';
 import { DetailsSheet } from '../features/history/DetailsSheet';
 import { MileageSheet } from '../features/history/MileageSheet';
@@ -33,6 +34,8 @@ const NOT_EDITS = [
   'ChangePasswordSheet',
   'ClockOffSheet',
   'CorrectionSheet',
+  'DatesSheet',
+  'DayCorrectionSheet',
   'DecisionSheet',
   'DiscountSheet',
   'FindingSheet',
@@ -106,6 +109,17 @@ const EDITS = {
     user: () => type('Name', 'Hilltop Motors'),
     shows: 'Dealership saved',
     stored: { name: 'Hilltop Motors', phone: '01632 960999' },
+  },
+  ActivitiesForm: {
+    read: () => ['listActivities', {}],
+    sheet: (list) => <ActivitiesForm {...list} />,
+    colleague: ({ items }) => ['saveActivities', { body: { items: [items[0], { name: 'Recovery' }] } }],
+    async user() {
+      await type('Activity 1', 'Dinner');
+      await press('Bring in their changes');
+    },
+    shows: 'Activities saved',
+    stored: { items: [{ name: 'Dinner' }, { name: 'Recovery' }] },
   },
   TemplateSheet: {
     read: () => ['listChecklistTemplates', {}],

@@ -45,7 +45,8 @@ async function findSubjects(controller) {
   const read = (route) => Promise.all(jobs.map(({ id }) => controller.call(route, { params: { id } })));
   const { report } = (await read('getVhc')).find(({ report }) => report.sentAt);
   const media = (await read('listJobMedia')).flat();
-  return { jobId: report.jobId, mediaId: media[0].id };
+  const { allocatedTechId: techId, plannedDate: date } = jobs.find(({ id }) => id === report.jobId);
+  return { jobId: report.jobId, mediaId: media[0].id, techId, date, from: date, to: date };
 }
 
 test('a new phone starts at the sign-in screen', async () => {

@@ -1,74 +1,24 @@
+import type { DayRange } from '@workshop/core/time/periods';
 import { useState } from 'react';
-import { Grid, Header, IconButton, Loaded, Screen, SectionHeading, Segmented } from '../components';
-import { useCommand, useProfile, useServerData } from '../contexts/serverData';
-import { HoursCard, SalesCard } from '../features/figures/FiguresCards';
-import { SkippedVhcs } from '../features/figures/SkippedVhcs';
-import { TechniciansTable } from '../features/figures/TechniciansTable';
-import { shareCsv } from '../services/sharing/share-file';
-import { maxWidth } from '../styles';
-
-const periods = [
-  { value: 'today', label: 'Today' },
-  { value: 'week', label: 'This week' },
-  { value: 'month', label: 'This month' },
-] as const;
+import { Header, Screen } from '../components';
+import { useProfile } from '../contexts/serverData';
+import { useToday } from '../contexts/useTick';
+import { ExportButton } from '../features/figures/ExportButton';
+import { FiguresView } from '../features/figures/FiguresView';
 
 export function FiguresScreen() {
   const { user, dealership } = useProfile();
-  const isController = user.role === 'controller';
-  const [period, setPeriod] = useState<'today' | 'week' | 'month'>('today');
-  const figures = useServerData('getFigures', { query: { period } });
-  const exporting = useCommand(async (call) => {
-    const { fileName, csv } = await call('exportFigures', { query: { period } });
-    await shareCsv(fileName, csv);
-  });
-  const exportButton = isController && (
-    <IconButton
-      variant="filled"
-      icon="download-outline"
-      label="Export CSV"
-      busy={exporting.isPending}
-      onPress={exporting.mutate}
-    />
-  );
-
+  const today = useToday();
+  const [chosen, choose] = useState<DayRange>();
+  const query = chosen ?? { from: today, to: today };
+  const whose = user.role === 'controller' ? dealership.name : user.displayName;
   return (
     <Screen
-      header={
-        <Header
-          caption={isController ? dealership.name : user.displayName}
-          title="Figures"
-          right={exportButton}
-        />
-      }
+      scroll={false}
       width="wide"
-      onRefresh={figures.refetch}
+      header={<Header caption={whose} title="Figures" right={<ExportButton query={query} />} />}
     >
-      <Segmented
-        label="Period"
-        hideLabel
-        options={periods}
-        value={period}
-        onChange={setPeriod}
-        style={{ maxWidth: maxWidth.form }}
-      />
-      <Loaded query={figures}>
-        {(report) => (
-          <>
-            <Grid>
-              <HoursCard figures={report.total} />
-              <SalesCard figures={report.total} />
-            </Grid>
-            {isController && report.technicians.length > 0 && (
-              <>
-                <SectionHeading title="Technicians" />
-                <TechniciansTable report={report} />
-                <SkippedVhcs jobs={report.skippedVhcs} />
-              </>
-            )}
-          </>
-        )}
-      </Loaded>
+      <FiguresView query={query} onPeriod={choose} />
     </Screen>
   );
 }

@@ -20,11 +20,14 @@ export type Routes = {
   BarcodeScan: { jobId: string };
   PartsThread: { jobId: string };
   DocumentViewer: { mediaId: string };
+  TechnicianFigures: { techId: string; from: string; to: string };
+  TimesheetDay: { techId: string; date: string };
   Outbox: undefined;
   FollowUps: undefined;
 
   AdminStaff: undefined;
   AdminDealership: undefined;
+  AdminActivities: undefined;
   AdminChecklists: undefined;
   AdminVhcTemplate: undefined;
   AdminMenu: undefined;

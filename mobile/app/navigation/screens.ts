@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AdminScreen } from '../admin';
+import { AdminActivitiesScreen } from '../admin-activities';
 import { AdminBrandingScreen } from '../admin-branding';
 import { AdminChecklistsScreen } from '../admin-checklists';
 import { AdminDealershipScreen } from '../admin-dealership';
@@ -27,6 +28,8 @@ import { QuoteScreen } from '../quote';
 import { ReviewScreen } from '../review';
 import { SendScreen } from '../send';
 import { SettingsScreen } from '../settings';
+import { TechnicianFiguresScreen } from '../technician-figures';
+import { TimesheetDayScreen } from '../timesheet-day';
 import { VideoRecorderScreen } from '../video-recorder';
 import { WorkshopScreen } from '../workshop';
 import type { ScreenName, ScreenProps } from './routes';
@@ -48,10 +51,13 @@ export const screens: { [Name in ScreenName]: () => ComponentType<ScreenProps<Na
   BarcodeScan: () => BarcodeScanScreen,
   PartsThread: () => PartsThreadScreen,
   DocumentViewer: () => DocumentViewerScreen,
+  TechnicianFigures: () => TechnicianFiguresScreen,
+  TimesheetDay: () => TimesheetDayScreen,
   Outbox: () => OutboxScreen,
   FollowUps: () => FollowUpsScreen,
   AdminStaff: () => AdminStaffScreen,
   AdminDealership: () => AdminDealershipScreen,
+  AdminActivities: () => AdminActivitiesScreen,
   AdminChecklists: () => AdminChecklistsScreen,
   AdminVhcTemplate: () => AdminVhcTemplateScreen,
   AdminMenu: () => AdminMenuScreen,

@@ -69,6 +69,13 @@ export const adminSections: { heading: string; pages: AdminPage[] }[] = [
         action: 'Edit checklists',
       },
       {
+        screen: 'AdminActivities',
+        icon: 'time-outline',
+        title: 'Activities',
+        sentence: 'What technicians clock when they are not on a job, such as cleaning or training.',
+        action: 'Edit activities',
+      },
+      {
         screen: 'Review',
         icon: 'shield-checkmark-outline',
         title: 'VHC review queue',

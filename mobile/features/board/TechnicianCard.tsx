@@ -7,7 +7,7 @@ import { space } from '../../styles';
 import { useEachMinute } from '../../contexts/useTick';
 import { dotted } from '@workshop/core/jobs/words';
 import { BoardJobRow } from './BoardJobRow';
-import { isClockedOn, offTheClock, STATE_BADGES, stateOf, workload } from './technicianState';
+import { dayBadge, isClockedOn, offTheClock, STATE_BADGES, stateOf, workload } from './technicianState';
 
 interface Props {
   technician: BoardTechnician;
@@ -20,7 +20,8 @@ interface Props {
 export function TechnicianCard({ technician, jobs, isToday, onOpen }: Props) {
   const { timeZone } = useProfile().dealership;
   const { id } = technician;
-  const state = STATE_BADGES[useEachMinute((now) => stateOf(id, jobs, now, timeZone))];
+  const byJobs = STATE_BADGES[useEachMinute((now) => stateOf(id, jobs, now, timeZone))];
+  const state = dayBadge(technician) ?? byJobs;
   const stopped = isToday && !jobs.some((job) => isClockedOn(job, id));
   const runningFirst = (a: Job, b: Job) => Number(isClockedOn(b, id)) - Number(isClockedOn(a, id));
   const summary = useEachMinute((now) =>

@@ -1,6 +1,6 @@
 import type { BoardTechnician } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
-import { dayAt, MINUTE } from '@workshop/core/time/calendar';
+import { MINUTE } from '@workshop/core/time/calendar';
 import {
   countdownAt,
   formatHours,
@@ -10,6 +10,7 @@ import {
   runningSinceFor,
 } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
+import { clockTimeAt } from '@workshop/core/clock/typed-times';
 import { sum } from '@workshop/core/quote/money';
 import { counted } from '@workshop/core/text/plural';
 
@@ -36,11 +37,21 @@ export function stateOf(
   return countdownAt(running, now).phase === 'overrun' ? 'overrun' : 'working';
 }
 
-export function offTheClock({ lastStoppedAt }: BoardTechnician, now: number, timeZone: string): string {
-  const stopped = lastStoppedAt === null ? undefined : Date.parse(lastStoppedAt);
-  if (stopped === undefined || dayAt(stopped, timeZone) !== dayAt(now, timeZone))
-    return 'Not clocked on today';
-  return `Off the clock for ${formatLength(Math.max(0, now - stopped))}`;
+/** Other time, or having gone home, says more than Idle or Free. */
+export function dayBadge({ day }: BoardTechnician) {
+  const current = day?.spans.at(-1);
+  if (day?.ending === 'ended') return { label: 'Day ended', tone: 'quiet', icon: 'home' } as const;
+  if (day?.ending !== 'open' || current?.kind !== 'activity') return undefined;
+  return { label: current.label, tone: 'quiet', icon: 'time' } as const;
+}
+
+export function offTheClock({ day }: BoardTechnician, now: number, timeZone: string): string {
+  if (!day) return 'Not clocked on today';
+  if (day.endedAt) return `Left at ${clockTimeAt(day.endedAt, timeZone)}`;
+  const current = day.spans.at(-1);
+  const since = Date.parse((current ?? day).startedAt);
+  if (current?.kind === 'activity') return `Since ${clockTimeAt(since, timeZone)}`;
+  return `Off the clock for ${formatLength(Math.max(0, now - since))}`;
 }
 
 /** Of a shared job's time left, a technician has only what is left of their own lines. */

@@ -1,89 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Figures, FiguresReport } from '@workshop/core/api/figures';
-import { conversion, decimalHours, efficiency, salesPerCar, vhcRate } from '@workshop/core/jobs/figures';
+import { salesColumns, timeColumns, type Column } from '@workshop/core/jobs/figure-columns';
+import { counted } from '@workshop/core/text/plural';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Stack, Text, useIsWide } from '../../components';
-import { useMoney } from '../../contexts/useMoney';
+import { Card, ListRow, SectionHeading, Stack, Text, useIsWide } from '../../components';
+import { useProfile } from '../../contexts/serverData';
 import { space, themedStyles } from '../../styles';
-import { FigureLine, percentText } from './FiguresCards';
+import { FigureLine } from './HoursCards';
 
-type Named = Figures & { name: string };
+type Named = FiguresReport['technicians'][number];
 
-function useColumns(): [heading: string, valueOf: (figures: Figures) => string][] {
-  const money = useMoney();
-  const perCar = (figures: Figures) => {
-    const amount = salesPerCar(figures);
-    return amount === undefined ? '–' : money(amount);
-  };
-  return [
-    ['Jobs', (figures) => String(figures.jobsCompleted)],
-    ['Hours sold', (figures) => decimalHours(figures.allottedSeconds)],
-    ['Hours worked', (figures) => decimalHours(figures.workedSeconds)],
-    ['Efficiency', (figures) => percentText(efficiency(figures))],
-    ['VHC rate', (figures) => percentText(vhcRate(figures))],
-    ['Urgent sold', (figures) => percentText(conversion(figures.urgent))],
-    ['Recommended sold', (figures) => percentText(conversion(figures.recommended))],
-    ['Sales a car', perCar],
-    ['Discounts', (figures) => money(figures.discountsGiven)],
-  ];
+interface TableProps {
+  title: string;
+  rows: Named[];
+  columns: Column<Figures>[];
+  nameOf: (row: Named) => ReactNode;
 }
 
-function Table({ rows }: { rows: Named[] }) {
-  const columns = useColumns();
+function Table({ title, rows, columns, nameOf }: TableProps) {
   const styles = useStyles();
   return (
-    <Card>
-      <View role="table" aria-label="Technicians">
-        <View role="row" style={styles.row}>
-          {['Technician', ...columns.map(([heading]) => heading)].map((heading, index) => (
-            <View key={heading} role="columnheader" style={index === 0 ? styles.name : styles.cell}>
-              <Text variant="caption" tone="quiet" style={index > 0 && styles.number}>
-                {heading}
-              </Text>
-            </View>
-          ))}
-        </View>
-        {rows.map((row, index) => {
-          const variant = index === rows.length - 1 ? 'label' : 'small';
-          return (
-            <View key={index} role="row" style={[styles.row, styles.lined]}>
-              <View role="rowheader" style={styles.name}>
-                <Text variant="label">{row.name}</Text>
+    <>
+      <SectionHeading title={title} />
+      <Card>
+        <View role="table" aria-label={title}>
+          <View role="row" style={styles.row}>
+            {['Technician', ...columns.map(([heading]) => heading)].map((heading, index) => (
+              <View key={heading} role="columnheader" style={index === 0 ? styles.name : styles.cell}>
+                <Text variant="caption" tone="quiet" style={index > 0 && styles.number}>
+                  {heading}
+                </Text>
               </View>
-              {columns.map(([heading, valueOf]) => (
-                <View key={heading} role="cell" style={styles.cell}>
-                  <Text variant={variant} tabular style={styles.number}>
-                    {valueOf(row)}
-                  </Text>
+            ))}
+          </View>
+          {rows.map((row, index) => {
+            const variant = index === rows.length - 1 ? 'label' : 'small';
+            return (
+              <View key={index} role="row" style={[styles.row, styles.lined]}>
+                <View role="rowheader" style={styles.name}>
+                  {nameOf(row)}
                 </View>
-              ))}
-            </View>
-          );
-        })}
-      </View>
-    </Card>
+                {columns.map(([heading, valueOf]) => (
+                  <View key={heading} role="cell" style={styles.cell}>
+                    <Text variant={variant} tabular style={styles.number}>
+                      {valueOf(row)}
+                    </Text>
+                  </View>
+                ))}
+              </View>
+            );
+          })}
+        </View>
+      </Card>
+    </>
   );
 }
 
-function Cards({ rows }: { rows: Named[] }) {
-  const columns = useColumns();
-  return rows.map((row, index) => (
-    <Card key={index} aria-label={row.name}>
-      <Text variant="strong">{row.name}</Text>
-      <Stack gap="xs">
-        {columns.map(([heading, valueOf]) => (
-          <FigureLine key={heading} label={heading} value={valueOf(row)} />
-        ))}
-      </Stack>
-    </Card>
-  ));
-}
-
-/** A table at a desk, and a card for each of its rows on a phone. */
-export function TechniciansTable({ report: { technicians, total } }: { report: FiguresReport }) {
-  const rows = [...technicians, { ...total, name: 'Workshop' }];
+function Cards({ title, rows, columns, nameOf }: TableProps) {
   return (
     <>
-      {useIsWide() ? <Table rows={rows} /> : <Cards rows={rows} />}
+      <SectionHeading title={title} />
+      {rows.map((row, index) => (
+        <Card key={index} aria-label={row.name}>
+          {nameOf(row)}
+          <Stack gap="xs">
+            {columns.map(([heading, valueOf]) => (
+              <FigureLine key={heading} label={heading} value={valueOf(row)} />
+            ))}
+          </Stack>
+        </Card>
+      ))}
+    </>
+  );
+}
+
+/** Two tables at a desk, and a card for each technician on a phone. A name opens their timesheet. */
+export function TechniciansTable({ report: { from, to, technicians, total } }: { report: FiguresReport }) {
+  const navigation = useNavigation();
+  const sales = salesColumns(useProfile().dealership.currency);
+  const rows = [...technicians, { ...total, techId: null, name: 'Workshop' }];
+  const open = (techId: string) =>
+    from === to
+      ? navigation.navigate('TimesheetDay', { techId, date: from })
+      : navigation.navigate('TechnicianFigures', { techId, from, to });
+  const linked = ({ techId, name, daysNotEnded }: Named) => (
+    <ListRow
+      title={name}
+      detail={daysNotEnded ? `${counted(daysNotEnded, 'day')} not ended` : null}
+      onPress={techId ? () => open(techId) : undefined}
+      last
+    />
+  );
+  return (
+    <>
+      {useIsWide() ? (
+        <>
+          <Table title="Time" rows={rows} columns={timeColumns} nameOf={linked} />
+          <Table
+            title="Jobs and sales"
+            rows={rows}
+            columns={sales}
+            nameOf={({ name }) => <Text variant="label">{name}</Text>}
+          />
+        </>
+      ) : (
+        <Cards title="Technicians" rows={rows} columns={[...timeColumns, ...sales]} nameOf={linked} />
+      )}
       <Text variant="caption" tone="quiet">
         VHC rate is the share of completed jobs with every item set. Urgent and recommended sold are the
         shares of the findings quoted in this period that are approved. Sales a car are without VAT.
@@ -93,7 +116,7 @@ export function TechniciansTable({ report: { technicians, total } }: { report: F
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 36 },
   lined: { borderTopWidth: 1, borderColor: colours.line },
   name: { flex: 1.6 },
   cell: { flex: 1 },

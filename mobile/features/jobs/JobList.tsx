@@ -5,6 +5,7 @@ import { useIsOnline } from '../../contexts/session';
 import { ForgottenClock, useForgottenJob } from '../clock/ForgottenClock';
 import { InterruptionReminder } from '../clock/InterruptionNews';
 import { useJobs } from '../clock/useJobs';
+import { DayCard } from '../day/DayCard';
 import { useToday } from '../../contexts/useTick';
 import { JoinButton } from '../sharing/JoinButton';
 import { JobCard } from './JobCard';
@@ -37,6 +38,7 @@ export function JobList() {
           message="Today's jobs appear once the phone reaches the server. You can still clock on to these."
         />
       )}
+      <DayCard />
       {ids.map((id) => (
         <ListedJob key={id} id={id} />
       ))}

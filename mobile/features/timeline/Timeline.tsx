@@ -5,9 +5,10 @@ import { techniciansOf } from '@workshop/core/clock/own-clock';
 import { namedLines } from '@workshop/core/jobs/lines';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
-import { Button, ListRow, Loaded, SectionHeading, Sheet, Stack, Text } from '../../components';
+import { Button, Loaded, SectionHeading, Sheet, Stack, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { useTimeWords } from '../clock/useTimeWords';
+import { ChangeRow, describeChange } from './ChangeRow';
 import { CorrectionSheet } from './CorrectionSheet';
 import { IntervalRow } from './IntervalRow';
 import { useTimeline } from './useTimeline';
@@ -54,22 +55,15 @@ function Intervals({
 
 function Changes({ changes }: { changes: ClockChange[] }) {
   const words = useTimeWords();
-  function describe({ kind, was, ...span }: ClockChange) {
-    if (kind === 'clock_off') return `Clocked off at ${words.time(span.endedAt)}`;
-    if (!was) return `Added ${words.span(span)}`;
-    if (span.startedAt === span.endedAt) return `Removed ${words.span(was)}`;
-    if (words.span(was) === words.span(span)) return `Accepted ${words.span(was)}`;
-    return `Changed ${words.span(was)} to ${words.span(span)}`;
-  }
   if (changes.length === 0) return null;
   return (
     <View>
       <SectionHeading minor title="Changes by controllers" />
       {changes.map((change, index) => (
-        <ListRow
+        <ChangeRow
           key={change.id}
-          title={describe(change)}
-          detail={`${change.authorName}, ${words.moment(change.madeAt)}: ${change.reason}`}
+          title={describeChange(change, words)}
+          change={change}
           last={index === changes.length - 1}
         />
       ))}
