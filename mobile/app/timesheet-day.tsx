@@ -18,14 +18,14 @@ export function TimesheetDayScreen({ route, navigation }: ScreenProps<'Timesheet
       <IconButton
         repeatable
         variant="plain"
-        icon="chevron-back"
+        icon="caret-back"
         label="The day before"
         onPress={() => step(-1)}
       />
       <IconButton
         repeatable
         variant="plain"
-        icon="chevron-forward"
+        icon="caret-forward"
         label="The day after"
         disabled={date >= today}
         onPress={() => step(1)}

@@ -16,7 +16,7 @@ const batches = Array.from({ length: Math.ceil(runs / RUNS_PER_SERVER) }, (_, in
 });
 
 // The other stored reads work in the same way, and would take most of the time.
-const READS_IN_PLAY = ['listJobs', 'getVhc', 'getChecklist'];
+const READS_IN_PLAY = ['listJobs', 'getVhc', 'getChecklist', 'getDayRecords'];
 for (const [name, route] of Object.entries(api)) if (!READS_IN_PLAY.includes(name)) delete route.stored;
 // In the app a watcher keeps this read fresh, and here no screen does.
 api.listInterruptions.stored = true;

@@ -43,6 +43,10 @@ test.each(versions)("version %s's database, open link and unsent work all carry 
   const tech = await signInOver(site.url, 'tech');
   const job = await tech.job('1042');
   expect(job).toMatchObject({ status: 'paused', workedSeconds: 25 * 60 });
+  const { jobs } = await tech.call('getTimesheetDay', {
+    query: { techId: tech.user.id, date: job.plannedDate },
+  });
+  expect(jobs.find(({ id }) => id === job.id).onJobSeconds).toBe(25 * 60);
   expect((await tech.call('getChecklist', { params: { id: job.id } }))[0].done).toBe(true);
   expect(await (await inspect(tech, '1042')).item(PADS)).toMatchObject({
     status: 'urgent',

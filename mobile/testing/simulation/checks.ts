@@ -8,14 +8,17 @@ import { expect } from 'vitest';
 import { shownJobs } from '../../services/clock/shown-jobs';
 import { vhcOverlay } from '../../features/vhc/overlay';
 import { withReadiness } from '../../services/outbox/action';
+import { checkDay, checkDayOnScreen, tapsOf } from './day-checks';
 import { INTERRUPTIONS, vhcKey } from './technician';
 
-/** The rule in its plainest form, on the true times: "on" stops whatever runs, and a stop stops only its own job. */
+const stopsAnyJob = ({ type }) => ['on', 'activity', 'end'].includes(type);
+
+/** The rule in its plainest form, on the true times: some taps stop whatever runs, and a pause or clock-off stops only its own job. */
 function trueWorkedMs(clockings, lineId: string, now: number): number {
   let worked = 0;
   let running;
   for (const tap of [...clockings, { type: 'on', at: now }]) {
-    if (tap.type !== 'on' && tap.jobId !== running?.jobId) continue;
+    if (!stopsAnyJob(tap) && tap.jobId !== running?.jobId) continue;
     if (running?.lineId === lineId) worked += tap.at - running.at;
     running = tap.type === 'on' ? tap : undefined;
   }
@@ -40,7 +43,8 @@ export function checkScreen({ server, diary, plan, phones, jobIds }, phone) {
   if (!phone.session || phone !== phones[0] || plan.bothClock || plan.changesClock || isInterrupted(plan))
     return;
   const now = server.clock.now();
-  const own = diary.clockings.filter((tap) => tap.phone === phone);
+  checkDayOnScreen({ server, diary }, phone);
+  const own = tapsOf(diary, phone.userId);
   const shownNow = phone.session.connection.serverNow();
   for (const job of shownJobs(phone.session)) {
     if (diary.clockings.some((tap) => tap.jobId === job.id && tap.phone !== phone)) continue;
@@ -65,11 +69,11 @@ function checkNothingInvented({ diary, plan }, all) {
 }
 
 /** Whoever stopped the clock meanwhile, a stretch that the technician ended runs up to their tap. */
-function checkNothingDropped({ clockings }, intervals) {
+function checkNothingDropped(taps, intervals) {
   let running;
-  for (const { type, jobId, at } of clockings) {
-    if (type === 'on') running = jobId;
-    else if (jobId === running) {
+  for (const { type, jobId, at } of taps) {
+    if (stopsAnyJob({ type })) running = jobId;
+    else if (running && jobId === running) {
       running = undefined;
       expect(intervals, 'work up to a stop').toContainEqual(expect.objectContaining({ jobId, endedAt: at }));
     }
@@ -77,7 +81,8 @@ function checkNothingDropped({ clockings }, intervals) {
 }
 
 /** One technician's own time, whatever a colleague did on the same jobs. */
-async function checkClockings({ server, diary: everyones, plan }, userId, jobs) {
+async function checkClockings(run, userId, jobs) {
+  const { server, diary: everyones, plan } = run;
   const diary = {
     clockings: everyones.clockings.filter(({ phone }) => phone.userId === userId),
     clockOffs: everyones.clockOffs.filter(({ techId }) => techId === userId),
@@ -109,14 +114,15 @@ async function checkClockings({ server, diary: everyones, plan }, userId, jobs) 
 
   const clocks = jobs.flatMap(({ running }) => running).filter(({ techId }) => techId === userId);
   expect(clocks.length).toBeLessThanOrEqual(1);
+  await checkDay(run, userId, !doubted && !isInterrupted(plan));
   if (doubted) return;
-  checkNothingDropped(diary, intervals);
+  const taps = tapsOf(everyones, userId);
+  checkNothingDropped(taps, intervals);
+  // A stop that overrules someone else's makes the job run up to it, over any other time.
+  const deciding = isInterrupted(plan) ? diary.clockings : taps;
   const now = server.clock.now();
   for (const line of jobs.flatMap(({ lines }) => lines)) {
-    const [worked, tapped] = [
-      lengthOf(onLine(intervals, line), now),
-      trueWorkedMs(diary.clockings, line.id, now),
-    ];
+    const [worked, tapped] = [lengthOf(onLine(intervals, line), now), trueWorkedMs(deciding, line.id, now)];
     if (isInterrupted(plan)) expect(worked, 'worked time').toBeLessThanOrEqual(tapped);
     else expect(worked, 'worked time').toBe(tapped);
   }

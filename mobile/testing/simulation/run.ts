@@ -71,7 +71,7 @@ export async function simulate(server: TestServer, controller: TestDevice, seed:
     await createPhone(server, network, userId, pick(random, CLOCK_ERRORS)),
   ];
   if (plan.shares) phones.push(await createPhone(server, network, colleagueId, pick(random, CLOCK_ERRORS)));
-  const { diary, tap, join, answerAny } = createTechnician(random, server.clock.now, stock.partNumber);
+  const { diary, tap, join, answerAny } = createTechnician(random, server.clock, stock.partNumber);
   const run = { server, controller, plan, jobIds, stock, phones, diary };
 
   // The colleague joins the second job by phone, unless it may be unallocated just then, and so refuse them.

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { lineToResume } from '@workshop/core/clock/line-time';
 import { pick, type Random } from '../../../server/testing/random';
+import { dayIntent } from '../../services/clock/day';
 import { clockIntent } from '../../services/clock/intents';
 import { acknowledge, interruptionsOverlay } from '../../services/clock/interruptions';
 import { editLine, joinJob } from '../../services/clock/job-intents';
@@ -13,10 +14,18 @@ export const vhcKey = (jobId: string) => ['getVhc', { params: { id: jobId } }];
 export const INTERRUPTIONS = ['listInterruptions', {}];
 const checklistKey = (jobId: string) => ['getChecklist', { params: { id: jobId } }];
 
+const DAY_TAPS = [
+  { type: 'start' },
+  { type: 'activity', activity: 'cleaning' },
+  { type: 'activity', activity: 'lunch' },
+  { type: 'end' },
+];
+
 /** Taps what the phone shows, and keeps a diary of it in true time for the checks to hold against the server. */
-export function createTechnician(random: Random, now: () => number, partNumber: string) {
+export function createTechnician(random: Random, { now, advance }, partNumber: string) {
   const diary = {
     clockings: [],
+    dayTaps: [],
     clockOffs: [],
     answered: [],
     edits: [],
@@ -38,6 +47,20 @@ export function createTechnician(random: Random, now: () => number, partNumber: 
     const running = jobs.find((each) => each.runningSince);
     await add(phone, clockIntent(job, request, { id, source: 'tap', running }));
     diary.clockings.push({ phone, id, jobId: job.id, ...request, at: now() });
+  }
+
+  /** As in the app, a job that the phone shows as running is stopped first. One that it knows nothing of is left to the server. */
+  async function markDay(phone: Phone, _job, jobs) {
+    const mark = { id: randomUUID(), ...pick(random, DAY_TAPS) };
+    const running = jobs.find((each) => each.runningSince);
+    if (running && mark.type !== 'start') {
+      const [id, type] = [randomUUID(), mark.type === 'end' ? 'off' : 'pause'];
+      await add(phone, clockIntent(running, { type }, { id, source: 'tap' }));
+      diary.clockings.push({ phone, id, jobId: running.id, type, at: now() });
+      advance(20);
+    }
+    await add(phone, dayIntent(mark, ''));
+    diary.dayTaps.push({ phone, ...mark, at: now() });
   }
 
   async function writeUp(phone: Phone, job) {
@@ -126,7 +149,8 @@ export function createTechnician(random: Random, now: () => number, partNumber: 
       if (mayClock && random() < 0.7 && (await answerAny(phone))) return;
       const jobs = phone.session ? shownJobs(phone.session) : [];
       if (jobs.length === 0) return;
-      const action = mayClock && random() < 0.55 ? clock : pick(random, edits);
+      const action =
+        mayClock && random() < 0.6 ? pick(random, [clock, clock, clock, markDay]) : pick(random, edits);
       await action(phone, pick(random, jobs), jobs);
     },
   };
