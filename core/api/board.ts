@@ -101,6 +101,7 @@ export const boardRoutes = {
     access: controllers,
     query: dayQuery.extend({ limit: listLimit(BACKLOG_AT_FIRST) }),
     response: board,
+    follows: ['job', 'day'],
     aspect: 'time',
   }),
   addJob: route({

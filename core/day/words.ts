@@ -27,9 +27,12 @@ export function labelOf({ kind, activity, reason }: Doing, names: readonly Activ
 }
 
 export const remarksOn = ({ ending, corrected, flags }: TimesheetRow): string[] =>
-  [ending === 'assumed' && 'Not ended', flags.length > 0 && 'To check', corrected && 'Corrected'].flatMap(
-    (remark) => remark || [],
-  );
+  [
+    ending === 'open' && 'Still open',
+    ending === 'assumed' && 'Not ended',
+    flags.length > 0 && 'To check',
+    corrected && 'Corrected',
+  ].flatMap((remark) => remark || []);
 
 /** `08:02 – 17:04` */
 export function inAndOut(

@@ -1,6 +1,7 @@
 import { defaultActivities } from '@workshop/core/day/activities';
 import { hoursOf } from '@workshop/core/day/hours';
 import { ledgerOf } from '@workshop/core/day/overlay';
+import { lengthAt } from '@workshop/core/day/spans';
 import { restOf } from '@workshop/core/day/words';
 import { workingDays } from '@workshop/core/day/working-day';
 import { sum } from '@workshop/core/quote/money';
@@ -10,37 +11,31 @@ import { expect } from 'vitest';
 import { dayOverlay } from '../../services/clock/day';
 
 /** The rule in its plainest form, on the true times: each tap lasts until the next, and a stop stops only its own job. */
-function trueSeconds(taps, now: number) {
-  const spent = { job: 0, cleaning: 0, lunch: 0, between: 0, away: 0 };
+function trueMs(taps, now: number) {
+  const spent = { job: 0, cleaning: 0, lunch: 0, idle: 0, away: 0 };
   let [doing, jobId] = ['away', undefined];
   for (const [index, tap] of taps.entries()) {
     if (tap.type === 'on') [doing, jobId] = ['job', tap.jobId];
     else if (tap.type === 'activity') doing = tap.activity;
     else if (tap.type === 'end') doing = 'away';
-    else if (doing === 'job' ? tap.jobId === jobId : tap.type === 'start') doing = 'between';
-    spent[doing] += ((taps[index + 1]?.at ?? now) - tap.at) / SECOND;
+    else if (doing === 'job' ? tap.jobId === jobId : tap.type === 'start') doing = 'idle';
+    spent[doing] += (taps[index + 1]?.at ?? now) - tap.at;
   }
   return spent;
 }
 
-function expectAsTapped(hours, taps, now: number, where: string) {
-  const tapped = trueSeconds(taps, now);
-  const counted = {
-    job: hours.onJobSeconds,
-    cleaning: sum(hours.activities.map(({ seconds }) => seconds)),
-    lunch: hours.lunchSeconds,
-    between: hours.idleSeconds + hours.breakSeconds,
-  };
-  for (const [what, seconds] of Object.entries(counted))
-    expect(Math.abs(seconds - tapped[what]), `${what} time ${where}`).toBeLessThan(1);
+function expectAsTapped(spans, taps, now: number) {
+  const counted = { job: 0, cleaning: 0, lunch: 0, idle: 0 };
+  for (const span of spans) counted[span.activity ?? span.kind] += lengthAt(span, now);
+  expect(trueMs(taps, now), 'where the day went').toMatchObject(counted);
 }
 
-function hoursOn(phone, now: number) {
+function spansOn(phone, now: number) {
   const records = phone.sees(['getDayRecords', {}], dayOverlay);
   if (!records) return undefined;
   const { timeZone } = phone.session.profile.dealership;
   const [day] = workingDays(ledgerOf(records), [calendarDay(dayAt(now, timeZone), timeZone)], now, timeZone);
-  return hoursOf(day?.spans ?? [], now, defaultActivities);
+  return day?.spans ?? [];
 }
 
 /** A technician's taps on jobs and on their day, in the order in which they were made. */
@@ -50,8 +45,8 @@ export const tapsOf = ({ clockings, dayTaps }, userId: string) =>
 /** For the one phone that a technician clocks on, while nobody interrupts them. */
 export function checkDayOnScreen({ server, diary }, phone) {
   const now = server.clock.now();
-  const hours = hoursOn(phone, now);
-  if (hours) expectAsTapped(hours, tapsOf(diary, phone.userId), now, 'on screen');
+  const spans = spansOn(phone, now);
+  if (spans) expectAsTapped(spans, tapsOf(diary, phone.userId), now);
 }
 
 /** The day adds up to the second, on the server and on each phone. With nothing to upset it, it is the day that was tapped. */
@@ -72,7 +67,9 @@ export async function checkDay({ server, controller, diary, phones }, techId: st
   const parts = day.onJobSeconds + sum(restOf(day).map(({ seconds }) => seconds));
   expect([day.attendedSeconds, parts], 'attended time').toEqual([whole, whole]);
 
-  for (const phone of phones.filter(({ userId }) => userId === techId))
-    expect(day, 'the day on a phone').toMatchObject(hoursOn(phone, now));
-  if (undisturbed) expectAsTapped(day, taps, now, 'on the server');
+  for (const phone of phones.filter(({ userId }) => userId === techId)) {
+    const spans = spansOn(phone, now);
+    expect(day, 'the day on a phone').toMatchObject(hoursOf(spans, now, defaultActivities));
+    if (undisturbed) expectAsTapped(spans, taps, now);
+  }
 }
