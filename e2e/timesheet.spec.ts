@@ -32,6 +32,7 @@ test('a day is clocked with no connection, and reaches the board and the timeshe
   await expect(card).toContainText(/Idle.*In since 09:0\d · 1 h (49|5\d) min/);
   await press(phone, 'Clock on to job 1043');
   await expect(card).toContainText('On a job');
+  await card.scrollIntoViewIfNeeded();
   await screenshot(phone, 'day-under-way');
   await expectAccessible(phone);
   await clock.advance(20 * MINUTE);

@@ -5,7 +5,7 @@ import { hoursOf } from '@workshop/core/day/hours';
 import { lengthAt } from '@workshop/core/day/spans';
 import { labelOf } from '@workshop/core/day/words';
 import { SECOND } from '@workshop/core/time/calendar';
-import { Row, Stack, Text } from '../../components';
+import { Row, Stack, Text, useIsNarrow } from '../../components';
 import { useMinute } from '../../contexts/useTick';
 import { useJobs } from '../clock/useJobs';
 import { useTimeWords } from '../clock/useTimeWords';
@@ -33,6 +33,8 @@ export function DaySoFar({ myDay: { at, known, failed } }: { myDay: MyDay }) {
   const { all: activities } = useActivities();
   const jobs = useJobs((all) => all);
   const words = useTimeWords();
+  // On the smallest phones the strip would push the first job's button off the screen.
+  const hasRoom = !useIsNarrow();
   const day = at(now);
   const spans = day?.spans ?? [];
   const current = day?.ending === 'open' ? spans.at(-1) : undefined;
@@ -75,11 +77,13 @@ export function DaySoFar({ myDay: { at, known, failed } }: { myDay: MyDay }) {
           {detail}
         </Text>
       </Stack>
-      <DayStrip
-        since={Math.min(day?.startedAt ?? now, now)}
-        blocks={isOver ? blocks : [...blocks, ...blocksToCome(jobs, now)]}
-        now={current && now}
-      />
+      {hasRoom && (
+        <DayStrip
+          since={Math.min(day?.startedAt ?? now, now)}
+          blocks={isOver ? blocks : [...blocks, ...blocksToCome(jobs, now)]}
+          now={current && now}
+        />
+      )}
     </Stack>
   );
 }
