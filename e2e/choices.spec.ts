@@ -28,7 +28,7 @@ async function sendChoices(server, api) {
   });
   await job.restOk();
   const { link } = await tech.call('sendReport', { params: { id: (await job.vhc()).report.id } });
-  return { link, minutes: async () => (await tech.job('1042')).approvedMinutes };
+  return { job, link, minutes: async () => (await tech.job('1042')).approvedMinutes };
 }
 
 const option = (scope, name) =>
@@ -84,4 +84,21 @@ test('choices are made and confirmed without JavaScript', async ({ server, api, 
   await press(page, 'Confirm and agree to pay £321.00');
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Thank you, Sam');
   expect(await minutes()).toBe(78);
+});
+
+test('an update leaves each open page with its own options, and no other', async ({
+  server,
+  api,
+  device,
+}) => {
+  const { job, link } = await sendChoices(server, api);
+  const [page, other] = [await device({ at: link }), await device({ at: link })];
+  await page.getByText('Decide each tyre').tap();
+  await Promise.all([page.waitForResponse(/decisions/), option(page, 'Premium').tap()]);
+  await job.edit('Front brake pads', { status: 'ok' });
+
+  for (const each of [page, other]) await press(each, 'Dismiss');
+  await expect(option(page.getByRole('group', { name: OFFSIDE }), 'Premium')).toBeChecked();
+  await expect(button(page, 'Confirm and agree to pay £330.00')).toBeVisible();
+  await expect(other.locator('input:checked')).toHaveCount(0);
 });

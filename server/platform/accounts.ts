@@ -1,6 +1,7 @@
 import type { Dealership, User } from '@workshop/core/api/accounts';
 import { toDecimal } from '@workshop/core/quote/money';
 import { fromJson } from './database/columns';
+import { compiledOnce } from './database/compiled-once';
 import type { Database } from './database/open';
 import { notFound } from './refusals';
 import type { Tables } from './tables';
@@ -30,8 +31,12 @@ export const toUser = ({
   active: active === 1,
 });
 
+const dealershipWithId = compiledOnce((db, { id }: { id: string }) =>
+  db.selectFrom('dealerships').selectAll().where('id', '=', id),
+);
+
 export async function loadDealership(db: Database, id: string): Promise<Dealership> {
-  const row = await db.selectFrom('dealerships').selectAll().where('id', '=', id).executeTakeFirst();
+  const [row] = await dealershipWithId(db, { id });
   if (!row) throw notFound('That dealership');
   return toDealership(row);
 }

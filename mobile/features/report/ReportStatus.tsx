@@ -23,7 +23,7 @@ export function ReportStatus({ job, vhc }: { job: Job; vhc: Vhc }) {
       <CallRequests job={job} reports={reports} />
       {awaited && (
         <DeliveryCard job={job} report={report}>
-          {changed && report.link ? (
+          {changed && report.link && report.updating.length === 0 ? (
             <Text variant="label" tone="recommended">
               The customer has not been sent your latest changes.
             </Text>

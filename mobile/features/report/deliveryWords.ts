@@ -38,7 +38,7 @@ export function deliveryLines(report: VhcReport, contact: string, now: number): 
     report.handedOver && `${handOverWords[report.handedOver]}.`,
     report.openedAt && `Opened ${ago(report.openedAt, now)}.`,
     report.openedAt && report.updateUnseen
-      ? 'They have not opened the update, which is on the same link.'
+      ? 'They have not opened the update since. It is on the same link.'
       : null,
   ].filter((line) => line !== null);
   if (lines.length > 0) return lines;

@@ -1,4 +1,3 @@
-import { gzipSync } from 'node:zlib';
 import { Refusal } from '@workshop/core/api/answer';
 import {
   bookingBody,
@@ -19,11 +18,11 @@ import { confirm, markOpened, requestBooking, requestCall, saveChoices } from '.
 import { serveLinkFiles } from './files';
 import { readForm } from './forms';
 import { changeThrough, DeadLink, linkOf } from './link';
-import { contentPolicy } from './page/frame';
 import { noticePage } from './page/notices';
 import { reportPage } from './page/report-page';
 import { tagOf } from './page/view';
 import { toCustomerReport, viewOf } from './present';
+import { sendPage, sendReportPage } from './send-page';
 
 const FORM = 'application/x-www-form-urlencoded';
 
@@ -38,15 +37,6 @@ const wantsPage = ({ method, headers }: FastifyRequest) =>
     ? headers['content-type']?.startsWith(FORM)
     : !headers.accept?.includes('application/json');
 
-/** Compressed, the page fits in the first flight of packets, which saves a round trip on a poor signal. */
-function sendPage(reply: FastifyReply, page: string) {
-  reply
-    .type('text/html; charset=utf-8')
-    .headers({ 'content-security-policy': contentPolicy, vary: 'accept, accept-encoding' });
-  if (!reply.request.headers['accept-encoding']?.includes('gzip')) return reply.send(page);
-  return reply.header('content-encoding', 'gzip').send(gzipSync(page, { level: 1 }));
-}
-
 /** A refused form gets the report as it now stands, with the reason and the typed name. */
 async function answerWithPage(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   if (!wantsPage(request)) return answerError(error, request, reply);
@@ -57,7 +47,7 @@ async function answerWithPage(error: FastifyError, request: FastifyRequest, repl
       const problem = Object.values(refusal.fields ?? {})[0] ?? refusal.message;
       const name = z.object({ name: z.string() }).safeParse(request.body).data?.name ?? '';
       const fromConfirm = request.url.endsWith('/confirm');
-      return sendPage(reply.code(refusal.status), reportPage(view, { problem, name, fromConfirm }));
+      return sendReportPage(reply.code(refusal.status), reportPage(view, { problem, name, fromConfirm }));
     } catch (next) {
       if (!(next instanceof Refusal)) throw next;
       refusal = next;
@@ -122,7 +112,7 @@ export function customerRoutes(app: FastifyInstance) {
       const view = await viewOf(app.services.db, await linkOf(request));
       const { since } = request.query;
       if (since && since === tagOf(view)) return reply.code(204).send();
-      return wantsPage(request) ? sendPage(reply, reportPage(view)) : toCustomerReport(view);
+      return wantsPage(request) ? sendReportPage(reply, reportPage(view)) : toCustomerReport(view);
     },
   );
 

@@ -144,3 +144,13 @@ test('an open page is sent nothing until something other than a choice changes',
   await customer.confirm(name);
   expect(await status()).toBe(200);
 });
+
+test('the page is the same compressed or not', async ({ tech }) => {
+  const job = await quotedCheck(tech);
+  await job.edit(PADS, { note: 'Zoë’s are worn' });
+  const { link } = await job.send();
+  const read = (encoding) => fetch(link, { headers: { 'accept-encoding': encoding } });
+  const [packed, plain] = [await read('gzip'), await read('identity')];
+  expect([packed, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null]);
+  expect(await packed.text()).toBe(await plain.text());
+});

@@ -73,6 +73,7 @@ export function readOffer(form: HTMLFormElement | undefined) {
   const isFirst = !symbol;
   const before = choosing.findings.map((finding) => JSON.stringify(finding));
   const kept = fresh.findings.flatMap((each) => (before.includes(JSON.stringify(each)) ? each.itemId : []));
+  const answered = { ...fresh.decisions, ...choosing.decisions };
   fresh.decisions = Object.fromEntries([
     ...Object.entries(fresh.decisions).filter(([itemId]) => !kept.includes(itemId)),
     ...Object.entries(choosing.decisions).filter(([itemId]) => kept.includes(itemId)),
@@ -81,9 +82,9 @@ export function readOffer(form: HTMLFormElement | undefined) {
   Object.assign(choosing, fresh);
   failing &&= unsaved.size > 0;
   symbol = form?.dataset.symbol ?? '';
-  // An extra can be ticked ahead of its finding's answer, so undecided findings that were kept are left alone.
+  // An extra can be ticked ahead of its finding's answer, so a kept finding that nobody has answered is left alone.
   const itemIds = fresh.findings.map(({ itemId }) => itemId);
-  if (!isFirst) redraw(itemIds.filter((itemId) => fresh.decisions[itemId] || !kept.includes(itemId)));
+  if (!isFirst) redraw(itemIds.filter((itemId) => answered[itemId] || !kept.includes(itemId)));
 }
 
 addEventListener('pagehide', () => unsaved.size && post('decisions', { decisions: listOf(unsaved) }));

@@ -1,19 +1,11 @@
-import morphdom from 'morphdom';
 import { all, ask, base, show } from './dom';
+import { morph } from './morph';
 
 const ASK_EVERY_MS = 3000;
 const { body } = document;
 
 /** Run after the page has been brought up to date. */
 export const afterUpdate: (() => void)[] = [];
-
-/** Whether an element may take the server's version. What the customer has typed, ticked or unfolded stays. */
-function mayUpdate(shown: HTMLElement, fresh: HTMLElement): boolean {
-  if (shown.matches('details[open]')) fresh.setAttribute('open', '');
-  if (!shown.matches('textarea, select, input:not([type=hidden])')) return !shown.matches('[data-keep]');
-  const identity = shown.matches('[type=radio], [type=checkbox]') ? ['type', 'name', 'value'] : ['name'];
-  return identity.some((name) => shown.getAttribute(name) !== fresh.getAttribute(name));
-}
 
 /** Makes a change without moving the field in use, or else the first card in view. */
 function keepingPlace(change: () => void) {
@@ -57,7 +49,7 @@ async function update() {
   // An empty answer means no change, and a Wi-Fi portal's page has no tag either.
   if (!fresh.dataset.tag) return;
   keepingPlace(() => {
-    morphdom(body, fresh, { onBeforeElUpdated: mayUpdate });
+    morph(body, fresh);
     for (const listener of afterUpdate) listener();
   });
   announce();

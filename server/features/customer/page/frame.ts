@@ -11,13 +11,16 @@ const variables = (palette: Palette) =>
     .map(([name, colour]) => `--${name}:${colour}`)
     .join(';')}}`;
 
-/** Indentation is a fifth of the page's weight. */
-const unindent = (source: string) => source.replace(/\n\s+/g, '\n');
+const squeeze = (source: string) =>
+  source
+    .replace(/\/\*.*?\*\//gs, '')
+    .replace(/\s+/g, ' ')
+    .replace(/(?<=[{};:,]) | (?=\{)/g, '');
 
 const css = [
   variables(palettes.light),
   `@media screen and (prefers-color-scheme:dark){:root{color-scheme:dark}${variables(palettes.dark)}}`,
-  unindent(readAsset('customer-page/page.css')),
+  squeeze(readAsset('customer-page/page.css')),
 ].join('');
 
 const hashOf = (source: string) => `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
@@ -35,8 +38,15 @@ export const contentPolicy = [
   "frame-ancestors 'none'",
 ].join('; ');
 
-const styleTag = html.raw`<style>${css}</style>`;
-const scriptTag = html.raw`<script type="module">${script}</script>`;
+const head = [
+  '<!doctype html><html lang="en-GB"><head><meta charset="utf-8">',
+  '<meta name="viewport" content="width=device-width,initial-scale=1">',
+  '<meta name="robots" content="noindex,nofollow"><link rel="icon" href="data:,">',
+  `<style>${css}</style>`,
+].join('');
+
+/** How every report's page begins, which is most of its weight. */
+export const liveHead = `${head}<script type="module">${script}</script>`;
 
 interface Live {
   base: string;
@@ -44,25 +54,19 @@ interface Live {
   revision: number;
 }
 
-/** A page gets the script only where it is `live`, with a link for the script to talk to. */
-export function htmlDocument(title: string, body: SafeHtml, live?: Live): string {
-  return String(
-    html`<!doctype html>
-      <html lang="en-GB">
-        <head>
-          <meta charset="utf-8" />
-          <meta name="viewport" content="width=device-width,initial-scale=1" />
-          <meta name="robots" content="noindex,nofollow" />
-          <title>${title}</title>
-          <link rel="icon" href="data:," />
-          ${styleTag}
-        </head>
-        <body data-base="${live?.base}" data-tag="${live?.tag}" data-revision="${live?.revision}">
-          ${body}${live ? scriptTag : null}
-        </body>
-      </html>`,
-  );
-}
+/** The rest of a page. `live` tells the script what it shows, and where to ask for changes. */
+export const afterHead = (title: string, body: SafeHtml, live?: Live): string =>
+  [
+    html`<title>${title}</title>`,
+    '</head>',
+    html`<body data-base="${live?.base}" data-tag="${live?.tag}" data-revision="${live?.revision}">
+      ${body}
+    </body>`,
+    '</html>',
+  ].join('');
+
+/** A whole page, with no script. */
+export const htmlDocument = (title: string, body: SafeHtml): string => head + afterHead(title, body);
 
 export const LOGO_BOX = { width: 64, height: 40 };
 

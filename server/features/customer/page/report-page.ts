@@ -11,7 +11,7 @@ import { laterInWords } from '../choosing/summary';
 import { changesNotice, updatingCard } from './changes';
 import { deciding } from './deciding';
 import { badge, findingCard, otherItems, type Photo, tally } from './findings';
-import { htmlDocument, masthead, notice, phoneLink } from './frame';
+import { afterHead, masthead, notice, phoneLink } from './frame';
 import { icons } from './icons';
 import { decisionForm, optionsOf } from './options';
 import { outcomeLine, outcomeSummary, signedBy } from './outcome';
@@ -67,7 +67,9 @@ function standing({ deciding, signatures, recorded, agreedEarlier, dealership, j
   const unanswered = ledger.waiting.length > 0;
   const ended = `No more work can be added to it.${unanswered ? ' You can ask us to book it for another day.' : ''}`;
   return html`${[
-    signed.length > 0 && !deciding ? notice('ok', thanks, signed.join('\n'), signed.at(-1)) : null,
+    signed.length > 0 && !deciding
+      ? notice('ok', thanks, signed.join('\n'), `This has just been answered. ${signed.at(-1)}`)
+      : null,
     job.closed && (unanswered || signed.length === 0)
       ? notice('action', 'This visit has ended', ended, `This visit has ended. ${ended}`)
       : null,
@@ -118,6 +120,7 @@ function contact({ base, callRequested: asked, expiresAt, dealership }: PageView
     <small class="centred screen">This link works until ${dayInWords(expiresAt, timeZone)}.</small>`;
 }
 
+/** All of the page that follows `liveHead`. */
 export function reportPage(view: PageView, retry?: Retry): string {
   const { base, dealership, job, offer, revision } = view;
   const photo = (id: string, description: string) =>
@@ -141,7 +144,7 @@ export function reportPage(view: PageView, retry?: Retry): string {
     </main>
     ${open?.bar}
     <dialog id="photo" data-keep aria-label="Enlarged photo"><button class="button">Close</button></dialog>`;
-  return htmlDocument(`Your vehicle health check from ${dealership.name}`, body, {
+  return afterHead(`Your vehicle health check from ${dealership.name}`, body, {
     base,
     revision,
     tag: tagOf(view),
