@@ -100,7 +100,7 @@ try {
   const board = await picture(desk, 'workshop');
   await desk.setViewportSize(PHONE);
   await visit(desk, { path: 'figures', presses: [] });
-  await desk.getByRole('radio', { name: 'This month' }).click();
+  await desk.getByRole('radio', { name: 'Month' }).click();
   await saveStrip(`${FOLDER}/workshop.png`, [board, await picture(desk)]);
   console.log(`The pictures are in ${FOLDER}.`);
 } finally {
