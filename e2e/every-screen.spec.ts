@@ -59,8 +59,10 @@ for (const name of ['tech', 'controller', 'parts'] as const) {
   test(`every ${role} screen passes axe, has 48 px targets and fits 320 px`, async ({ server, device }) => {
     test.slow();
     const stops = (await planTour(server))[name];
-    const toured = stops.map(({ path }) => path.replace(/\?.*/, '').replace(/[\da-f-]{36}/, ':id'));
-    const reachable = screensFor(role).map((screen) => screenMap[screen].path.replace(/:\w+/, ':id'));
+    const toured = stops.map(({ path }) =>
+      path.replace(/\?.*/, '').replace(/[\da-f-]{36}|\d{4}-\d\d-\d\d/g, ':id'),
+    );
+    const reachable = screensFor(role).map((screen) => screenMap[screen].path.replace(/:\w+/g, ':id'));
     expect(new Set(toured)).toEqual(new Set(reachable));
 
     const page = await device({ as: name, size: SMALL_PHONE, dark: name === 'controller' });

@@ -28,7 +28,7 @@ export function lookOf({ kind, reason }: Doing, goingOn: boolean): Block['look']
 /** So that the morning's first minutes do not fill the strip. */
 const SHORTEST = 8 * HOUR;
 /** As shares of the strip's width on the smallest phone. */
-const [LETTER_WIDTH, THINNEST] = [0.032, 0.004];
+const [LETTER_WIDTH, THINNEST] = [0.03, 0.004];
 
 /** A day from left to right. It is a picture of what the words around it say, so screen readers skip it. */
 export function DayStrip({ since, blocks, now }: { since: number; blocks: Block[]; now?: number }) {

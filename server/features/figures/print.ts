@@ -4,7 +4,6 @@ import type { TimesheetRow } from '@workshop/core/api/timesheets';
 import { HOW_RATIOS_WORK, inAndOut, remarksOn, restOf } from '@workshop/core/day/words';
 import { salesColumns, timeColumns, type Column } from '@workshop/core/jobs/figure-columns';
 import { decimalHours } from '@workshop/core/jobs/figures';
-import { dotted } from '@workshop/core/jobs/words';
 import { palettes } from '@workshop/core/look/palette';
 import { momentInWords } from '@workshop/core/report/words';
 import { periodInWords, weekdayAndDate } from '@workshop/core/time/periods';
@@ -15,13 +14,14 @@ const { text, quiet, line, action } = palettes.light;
 
 const STYLE = html.raw`<style>
   @page { size: A4; margin: 16mm }
-  body { margin: 0; font: 11px/1.4 system-ui, sans-serif; font-variant-numeric: tabular-nums; color: ${text} }
+  body { margin: 0; font: 9.5px/1.4 system-ui, sans-serif; font-variant-numeric: tabular-nums; color: ${text} }
   h1 { margin: 0; font-size: 22px }
   h2 { margin: 22px 0 4px; font-size: 14px; color: ${action}; break-after: avoid }
   p, thead { color: ${quiet} }
   table { width: 100%; border-collapse: collapse }
   tr { break-inside: avoid; border-bottom: 1px solid ${line} }
   th, td { padding: 4px; text-align: right }
+  td { white-space: pre }
   thead th { font-weight: normal; vertical-align: bottom }
   th:first-child { min-width: 70px; padding-left: 0; text-align: left }
 </style>`;
@@ -68,7 +68,7 @@ export function printedFigures(
       `Timesheet: ${name}`,
       days.filter((row) => row.techId === techId),
       ['Day', (row) => weekdayAndDate(row.day)],
-      [['In and out', (row) => dotted(inAndOut(row, timeZone), ...remarksOn(row))], ...timeColumns],
+      [['In and out', (row) => [inAndOut(row, timeZone), ...remarksOn(row)].join('\n')], ...timeColumns],
     ),
   );
   const page = html`<!doctype html>
