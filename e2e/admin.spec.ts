@@ -76,7 +76,6 @@ test('a controller sees disk use, and is asked before old videos are set to go',
   await page.getByText('Free on the server’s disk').waitFor();
   await page.getByText('Keep videos').scrollIntoViewIfNeeded();
   await look(page, 'disk-use');
-  await page.emulateMedia({ colorScheme: 'dark' });
   await press(page, 'Keep videos: For good');
   await page.getByRole('radio', { name: '1 year' }).tap();
   await page.getByText('Delete videos after 1 year?').waitFor();
@@ -84,7 +83,6 @@ test('a controller sees disk use, and is asked before old videos are set to go',
   await press(page, 'Delete old videos');
   await page.getByLabel('Keep videos: 1 year').waitFor();
   expect(await controller.call('getRetention')).toEqual({ videoMonths: 12 });
-  await screenshot(page, 'video-age');
 });
 
 test('a technician keeps a theme, changes their password, and deletes their account once their work is in', async ({

@@ -32,7 +32,7 @@ export function AdminErasureScreen() {
         control={form.control}
         name="search"
         label="Customer"
-        hint="First name, phone, e-mail, registration, VIN or job number."
+        hint="Phone, e-mail, registration, VIN or job number. A first name finds only its latest customers."
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

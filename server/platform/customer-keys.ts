@@ -55,6 +55,13 @@ export async function indexCustomers(db: Database, jobs: Keyed[]) {
   if (rows.length > 0) await db.insertInto('customerKeys').values(rows).execute();
 }
 
+/** A migration calls this, so it may read only the columns that existed then. */
+export async function indexAllCustomers(db: Database) {
+  const after = (id = '') => selectKeyed(db).where('id', '>', id).orderBy('id').limit(500).execute();
+  for (let jobs = await after(); jobs.length > 0; jobs = await after(jobs.at(-1)?.id))
+    await indexCustomers(db, jobs);
+}
+
 /** Stands for one word of an erased name. It is short, so that many words share it. */
 export const erasureMark = (dealershipId: string, word: string) =>
   firstNameKey(dealershipId, word).slice(0, 3);

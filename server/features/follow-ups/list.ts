@@ -24,8 +24,10 @@ function matches(search: string, row: Row, work: string[]) {
 
 /** Has the database leave out what cannot match. SQLite lowers only ASCII, so nothing else is looked for. */
 function mayMatch(search: string) {
-  const facts = sql`concat(registration, vin, jobs."plannerRef", jobs."customerFirstName", jobs."customerContact",
-    found.label, found.lines, "followUps".note)`;
+  // As subqueries, these are read before the costlier check for a later visit.
+  const facts = sql`concat(jobs."plannerRef", jobs."customerFirstName", jobs."customerContact", found.label, found.lines,
+    (select concat(registration, vin) from vehicles where id = jobs."vehicleId"),
+    (select note from "followUps" where "reportId" = found."reportId" and "itemId" = found."itemId"))`;
   const clues = search.toLowerCase().match(/[a-z0-9]+/g) ?? [];
   return clues.map((clue) => sql<boolean>`replace(lower(${facts}), ' ', '') like ${`%${clue}%`}`);
 }

@@ -78,6 +78,12 @@ async function searchJobs(work: Work, erasure: AccountErasure, after: string): P
   return { ...erasure, jobsAfter: jobs.at(-1)?.id ?? null };
 }
 
+/** Away from their own cars' jobs, "Sam" is more likely one of the staff. */
+const withoutBareNames = (erasure: Erasure): Erasure =>
+  erasure.of === 'customer'
+    ? { ...erasure, details: erasure.details.filter((detail) => /[\s@\d]/.test(detail)) }
+    : erasure;
+
 /** Does one transaction's worth, and returns what is left, if anything. */
 export async function nextSlice(work: Work, erasure: Erasure): Promise<Erasure | undefined> {
   let jobIds: string[] | undefined;
@@ -90,6 +96,6 @@ export async function nextSlice(work: Work, erasure: Erasure): Promise<Erasure |
   }
   const answersAfter = await redactAnswers(work, redactorOf(erasure, true), erasure.answersAfter, jobIds);
   if (answersAfter) return { ...erasure, answersAfter };
-  await redactTypedText(work, redactorOf(erasure), 'no job');
+  await redactTypedText(work, redactorOf(withoutBareNames(erasure)), 'no job');
   return undefined;
 }

@@ -1,13 +1,7 @@
 import { sql } from 'kysely';
-import { indexCustomers, selectKeyed } from '../customer-keys';
+import { indexAllCustomers } from '../customer-keys';
 import type { Database } from '../database/open';
 import { createTable, references, type Schema } from './schema';
-
-async function indexStoredCustomers(db: Database) {
-  const after = (id = '') => selectKeyed(db).where('id', '>', id).orderBy('id').limit(500).execute();
-  for (let jobs = await after(); jobs.length > 0; jobs = await after(jobs.at(-1)?.id))
-    await indexCustomers(db, jobs);
-}
 
 export async function erasureAndGrowth(db: Schema) {
   await createTable(
@@ -16,7 +10,7 @@ export async function erasureAndGrowth(db: Schema) {
     { key: 'text not null', at: 'bigint not null', jobId: references('jobs') },
     { indexes: [['key', 'at'], ['jobId']] },
   );
-  await indexStoredCustomers(db as unknown as Database);
+  await indexAllCustomers(db as unknown as Database);
   await sql`create index jobs_number on jobs (lower("plannerRef"))`.execute(db);
   await sql`create index "pastJobs_number" on "pastJobs" (lower(reference))`.execute(db);
   await db.schema.alterTable('jobs').addColumn('erasureMarks', 'text').execute();

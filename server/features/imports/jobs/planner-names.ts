@@ -114,7 +114,7 @@ export async function forgetAllocationsTo(work: Work, techId: string) {
     .selectFrom('jobs')
     .select('plannerRef')
     .where('dealershipId', '=', work.dealership.id)
-    .where('status', '!=', 'complete')
+    .where('status', 'in', [...openStatuses, 'cancelled'])
     .where(workedOnBy(techId))
     .execute();
   for (const { plannerRef: key } of jobs) {
