@@ -9,7 +9,7 @@ const LAYERS = {
     ['media', 'reports'],
     ['backup', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
     ['authority', 'contact', 'doctor', 'imports', 'quote', 'uploads'],
-    ['board', 'planner', 'price-requests', 'sharing', 'staff'],
+    ['board', 'due-time', 'planner', 'price-requests', 'sharing', 'staff'],
     ['growth', 'privacy', 'recovery'],
   ],
   'mobile/features': [
@@ -30,6 +30,7 @@ const LAYERS = {
     [
       'day',
       'documents',
+'due-time',
       'follow-ups',
       'parts',
       'photos',

@@ -19,6 +19,8 @@ const flaggedInterval = workedInterval.extend({ plannerRef: z.string(), registra
 export type FlaggedInterval = z.infer<typeof flaggedInterval>;
 
 export const BACKLOG_AT_FIRST = 100;
+export const MOST_JOBS_FOUND = 30;
+export const LONGEST_JOB_SEARCH = 60;
 
 const board = z.object({
   day,
@@ -119,6 +121,23 @@ export const boardRoutes = {
     access: controllers,
     body: jobChanges,
     response: job,
+  }),
+  moveJob: route({
+    method: 'POST',
+    path: '/jobs/:id/move',
+    summary: "Give one technician's part of a job to another. Null is nobody.",
+    access: controllers,
+    body: z.object({ from: id.nullable(), to: id.nullable() }),
+    response: job,
+  }),
+  searchJobs: route({
+    method: 'GET',
+    path: '/board/search',
+    summary: "Jobs of any day by number, registration, VIN or customer's first name, unfinished ones first",
+    access: controllers,
+    query: z.object({ search: requiredText(LONGEST_JOB_SEARCH) }),
+    response: z.array(job),
+    aspect: 'time',
   }),
   orderJobs: route({
     method: 'PUT',

@@ -19,6 +19,7 @@ import { privacyRoutes } from './privacy';
 import { readRoutes } from './reads';
 import { reportRoutes } from './reports';
 import type { InputOf, ResponseOf } from './route';
+import { dueTimeRoutes } from './due-time';
 import { sharingRoutes } from './sharing';
 import { staffRoutes } from './staff';
 import { storageRoutes } from './storage';
@@ -40,6 +41,7 @@ export const api = {
   ...jobRoutes,
   ...jobLineRoutes,
   ...sharingRoutes,
+  ...dueTimeRoutes,
   ...clockRoutes,
   ...boardRoutes,
   ...checklistRoutes,

@@ -88,6 +88,7 @@ export const job = z.object({
     .default([])
     .describe('Technicians who joined the job, or were added to it, without being given a line'),
   plannedDate: day,
+  position: z.number().default(0).describe("Orders the day's jobs"),
   dueTime: z.string().nullable(),
   confirmedReadyAt: instant
     .nullable()

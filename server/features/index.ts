@@ -25,6 +25,7 @@ import { privacyRoutes } from './privacy/routes';
 import { quoteRoutes } from './quote/routes';
 import { recoveryRoutes } from './recovery/routes';
 import { reportRoutes } from './reports/routes';
+import { dueTimeRoutes } from './due-time/routes';
 import { sharingRoutes } from './sharing/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
@@ -45,6 +46,7 @@ export const features: Feature[] = [
   jobRoutes,
   jobLineRoutes,
   sharingRoutes,
+  dueTimeRoutes,
   clockRoutes,
   boardRoutes,
   inspectionRoutes,

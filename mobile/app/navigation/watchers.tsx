@@ -10,11 +10,13 @@ import { StoppedSendWatcher } from '../../features/report/StoppedSendWatcher';
 import { ReviewNewsWatcher, ReviewQueueWatcher } from '../../features/review/ReviewWatchers';
 import { PricesWantedWatcher } from '../../features/price-requests/PricesWanted';
 import { ClockLinkAnswer } from '../../features/voice/ClockLinkAnswer';
+import { TimeAnswerWatcher, TimeRequestWatcher } from '../../features/due-time/TimeWatchers';
 
 /** Components that run whichever screen is open, such as reminders and toasts for news. */
 const watchers: Record<Role, ComponentType[]> = {
   technician: [
     TimeReminders,
+ TimeAnswerWatcher,
     FinishTimeQuestion,
     InterruptionNews,
     ClockLinkAnswer,
@@ -24,7 +26,7 @@ const watchers: Record<Role, ComponentType[]> = {
     PriceChangeWatcher,
     ReviewNewsWatcher,
   ],
-  controller: [StoppedSendWatcher, PriceChangeWatcher, ReviewQueueWatcher],
+  controller: [TimeRequestWatcher, StoppedSendWatcher, PriceChangeWatcher, ReviewQueueWatcher],
   parts: [PricesWantedWatcher],
 };
 

@@ -1,17 +1,14 @@
-import { addDays, type Day } from '@workshop/core/time/calendar';
+import type { Day } from '@workshop/core/time/calendar';
 import { FormSelect, FormSwitch, FormText, LoadFailure, Row, Stack } from '../../components';
-import { useTimeWords } from '../clock/useTimeWords';
+import { useDayOptions } from '../clock/useDayOptions';
 import { NOBODY } from './jobForm';
 import { useTechnicianOptions } from './useTechnicianOptions';
 
-const DAYS_AHEAD = 60;
 
 /** Who does the job, and when. `day` is offered even if it has passed. */
 export function PlanFields({ day }: { day: Day }) {
-  const words = useTimeWords();
+  const days = useDayOptions(day);
   const { options, staff } = useTechnicianOptions();
-  const ahead = Array.from({ length: DAYS_AHEAD }, (_, days) => addDays(words.today, days));
-  const days = [...new Set([day, ...ahead])].sort();
   return (
     <>
       <FormSelect
@@ -25,7 +22,7 @@ export function PlanFields({ day }: { day: Day }) {
           <FormSelect
             name="plannedDate"
             label="Day"
-            options={days.map((value) => ({ value, label: words.day(value) }))}
+            options={days}
           />
         </Stack>
         <Stack grow>

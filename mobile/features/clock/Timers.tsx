@@ -87,9 +87,10 @@ export function CountdownRing({ job, small }: Props & { small?: boolean }) {
 /** `47:42 worked of 1.5 h` */
 export function TimeWorked({ job, centred }: Props & { centred?: boolean }) {
   const { phase, workedText } = useCountdown(job);
-  const allotted = job.approvedMinutes
-    ? `${formatHours(job.plannedMinutes)} planned + ${formatHours(job.approvedMinutes)} approved`
-    : formatHours(job.allottedMinutes);
+  const added = Object.entries({ approved: job.approvedMinutes, granted: job.grantedMinutes })
+    .map(([how, minutes]) => (minutes ? ` + ${formatHours(minutes)} ${how}` : ''))
+    .join('');
+  const allotted = added ? `${formatHours(job.plannedMinutes)} planned${added}` : formatHours(job.allottedMinutes);
   return (
     <Text testID="time-worked" variant="small" tone="quiet" tabular centred={centred}>
       {phase === 'untimed' ? 'No time allotted yet' : `${workedText} worked of ${allotted}`}

@@ -6,10 +6,12 @@ import { Badge, Row } from '../../components';
 import { useActions, useProfile, useServerData } from '../../contexts/serverData';
 import { PAUSE_ICONS, useStatusLook, type Look } from '../clock/StatusBadge';
 import { useCustomerNews } from '../report/useCustomerNews';
+import { ReadyBadge } from '../due-time/ReadyBadge';
+import { timeRequestLook } from '../due-time/words';
 
 /** What else to know about an unfinished job, most pressing first. */
 function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>, colleagues: string[]): Look[] {
-  const { pauseReason, customerWaiting, dueTime, carriedOver } = job;
+  const { pauseReason, customerWaiting, carriedOver } = job;
   const answered = pauseReason === 'awaiting_authority' && news?.endsPause;
   const flags: (Look | false | undefined)[] = [
     pauseReason !== null &&
@@ -26,7 +28,6 @@ function flagsOf(job: Job, news: ReturnType<typeof useCustomerNews>, colleagues:
     },
     news?.look,
     customerWaiting && { label: 'Customer waiting', tone: 'recommended', icon: 'person' },
-    dueTime !== null && { label: `Due ${dueTime}`, tone: 'quiet', icon: 'time-outline' },
     carriedOver && { label: 'Carried over', tone: 'quiet', icon: 'return-down-forward' },
   ];
   return flags.flatMap((flag) => flag || []);
@@ -49,17 +50,21 @@ export function JobFlags({ job, withStatus }: { job: Job; withStatus?: boolean }
   const { user } = useProfile();
   const colleagues = user.role === 'technician' ? othersClockedOn(job, user.id) : [];
   const sentBack = useSentBack(job.id, user.role === 'technician' && isOpen(job));
+  const unsent = useActions(({ route, jobId, state }) => route === 'askMoreTime' && jobId === job.id && state === 'waiting');
+  const moreTime = isOpen(job) && timeRequestLook(job, unsent.length > 0);
   const looks = [
     ...(withStatus ? [status] : []),
     ...(sentBack ? [SENT_BACK] : []),
     ...(isOpen(job) ? flagsOf(job, news, colleagues) : []),
+ ...(moreTime ? [moreTime] : []),
   ];
-  if (looks.length === 0) return null;
+  if (looks.length === 0 && !isOpen(job)) return null;
   return (
     <Row wrap gap="xs">
       {looks.map((look) => (
         <Badge key={look.label} {...look} />
       ))}
+{isOpen(job) && <ReadyBadge job={job} />}
     </Row>
   );
 }

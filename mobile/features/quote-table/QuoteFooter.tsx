@@ -10,6 +10,7 @@ import { Button, Footer, Row, Stack, Text, useIsWide } from '../../components';
 import { useActions, useCommand } from '../../contexts/serverData';
 import { useIsOnline } from '../../contexts/session';
 import { useMoney } from '../../contexts/useMoney';
+import { ReadyIf } from '../due-time/ReadyBadge';
 import { PricedTooLate, UnpricedWarning } from '../price-requests/PriceNotices';
 import { SentButton } from '../report/SentButton';
 import { useSendPlan } from '../report/useSendPlan';
@@ -53,6 +54,7 @@ export function QuoteFooter({ vhc }: { vhc: Vhc }) {
           <Text variant="small" tone={finished ? 'quiet' : 'recommended'}>
             {finished ? adds : 'The health check is not finished yet'}
           </Text>
+{minutes > 0 && <ReadyIf jobId={jobId} minutes={minutes} lead="If approved" />}
         </Row>
         {canSend ? (
           <>

@@ -3,6 +3,7 @@ import type { Job } from '@workshop/core/api/jobs';
 import { toIso } from '@workshop/core/time/calendar';
 import { isOpen, withTap } from '@workshop/core/clock/overlay';
 import { byOwnClock } from '@workshop/core/clock/own-clock';
+import { withTimeRequest } from '@workshop/core/jobs/more-time';
 import { withLineEdit } from '@workshop/core/jobs/write-up';
 import { expectedActions, tappedAt, type Action, type ActionOf } from '../outbox/action';
 import type { Outbox } from '../outbox/outbox';
@@ -23,10 +24,18 @@ function edited(job: Job, { input: { params, body = {} } }: ActionOf<'updateJobL
   };
 }
 
+function askedFor(job: Job, action: ActionOf<'askMoreTime'>, techId: string): Job {
+  if (job.id !== action.jobId) return job;
+  const { id, minutes, reason } = action.input.body;
+  const asked = { id, minutes, reason, techId, askedAt: toIso(tappedAt(action)), answer: null };
+  return { ...job, timeRequests: withTimeRequest(job.timeRequests, asked) };
+}
+
 const jobsOverlay = (techId: string): Overlay<'listJobs'> => ({
   recordClockEvent: (jobs, action) => withTap(jobs, waitingTap(action, techId)),
   completeJob: (jobs, action) => jobs.map((job) => completed(job, action)),
   updateJobLine: (jobs, action) => jobs.map((job) => edited(job, action)),
+  askMoreTime: (jobs, action) => jobs.map((job) => askedFor(job, action, techId)),
   joinJob: (jobs, { jobId, shownJob }) =>
     !shownJob || jobs.some(({ id }) => id === jobId) ? jobs : [...jobs, shownJob],
 });

@@ -57,6 +57,7 @@ type ShownIn = ForEachQueuedRoute<{
   acknowledgeInterruption: 'listInterruptions';
   completeJob: 'listJobs' | 'getJob';
   updateJobLine: 'listJobs' | 'getJob';
+  askMoreTime: 'listJobs';
   joinJob: 'listJobs';
   tickChecklistItem: 'getChecklist';
   addChecklistItem: 'getChecklist';

@@ -1,5 +1,6 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { grantedIn } from '@workshop/core/jobs/more-time';
+import { byPlannerOrder } from '@workshop/core/jobs/queue';
 import { dayAt, timeOn, toIso, toIsoOrNull, type Day } from '@workshop/core/time/calendar';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
@@ -9,7 +10,6 @@ import { presentLines } from './lines';
 import { workedOnBy } from './technicians';
 
 const isStarted = (job: JobRow) => job.status === 'in_progress' || job.status === 'paused';
-const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 async function helperNames({ db }: Work, rows: JobRow[]): Promise<Map<string, string>> {
   const ids = rows.flatMap((row) => fromJson(row.helpers));
@@ -85,8 +85,5 @@ export async function jobsOn({ db, dealership, now }: Work, day: Day, techId?: s
       );
   }
   // Given an ORDER BY, SQLite walks all the dealership's jobs by date to save itself the sort.
-  return (await jobs.execute()).sort(
-    (a, b) =>
-      compare(a.plannedDate, b.plannedDate) || a.position - b.position || compare(a.plannerRef, b.plannerRef),
-  );
+  return (await jobs.execute()).sort(byPlannerOrder);
 }

@@ -125,6 +125,12 @@ export function recordsOf({ server, mark, userIds, headersOf, as }: TestDealersh
         controller('addOneOffLine', { body: { ...work, id: randomUUID(), vhcItemId: await get('item') } }),
       );
     },
+    jobNumber: () => after('job', () => get('plate')),
+    async timeRequest() {
+      const id = randomUUID();
+      await tech('askMoreTime', { params: await onJob(), body: { id, minutes: 30, reason: mark } });
+      return id;
+    },
     async priceRequest() {
       const id = randomUUID();
       await tech('askPrice', { body: { id, vhcItemId: await get('item'), note: mark } });

@@ -1,0 +1,49 @@
+import type { Job } from '../api/jobs';
+import { clockTimeAt } from '../clock/typed-times';
+import { dayInWords } from '../report/words';
+import { dayAt, MINUTE, timeOn, type Day } from '../time/calendar';
+
+const CLOSE = 15 * MINUTE;
+
+export interface Calendar {
+  today: Day;
+  timeZone: string;
+}
+
+export type Standing = 'inTime' | 'close' | 'late';
+
+/** The day that a job's due time belongs to. */
+export const dayOfWork = ({ plannedDate }: Pick<Job, 'plannedDate'>, today: Day) =>
+  plannedDate > today ? plannedDate : today;
+
+/** The due time, or the ready time that the customer was given if that is sooner. */
+export function deadlineOf(job: Job, { today, timeZone }: Calendar) {
+  const due = job.dueTime ? timeOn(dayOfWork(job, today), timeZone, job.dueTime) : Infinity;
+  const promised = job.confirmedReadyAt ? Date.parse(job.confirmedReadyAt) : Infinity;
+  if (promised < due) return { word: 'promised', at: promised };
+  return job.dueTime ? { word: 'due', at: due } : undefined;
+}
+
+/** Close from 15 minutes before the deadline, and late past it. A job with no ready time is judged by the present. */
+export function standingOf(readyOrNow: number, deadline = Infinity): Standing {
+  if (readyOrNow > deadline) return 'late';
+  return deadline - readyOrNow <= CLOSE ? 'close' : 'inTime';
+}
+
+/** `Ready about 15:50, due 16:00`, or as much of that as is known. */
+export function readyWords(job: Job, ready: number | undefined, calendar: Calendar): string {
+  const { today, timeZone } = calendar;
+  const day = dayOfWork(job, today);
+  const deadline = deadlineOf(job, calendar);
+  function estimate(at: number) {
+    if (dayAt(at, timeZone) > day) return `not ready ${day === today ? 'today' : 'that day'}`;
+    const time = clockTimeAt(at, timeZone);
+    return job.allocatedTechId ? `ready about ${time}` : `ready ${time} at best`;
+  }
+  const moment = (at: number) =>
+    `${dayAt(at, timeZone) === day ? '' : `${dayInWords(at, timeZone)} `}${clockTimeAt(at, timeZone)}`;
+  const words = [ready !== undefined && estimate(ready), deadline && `${deadline.word} ${moment(deadline.at)}`]
+    .filter(Boolean)
+    .join(', ');
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
