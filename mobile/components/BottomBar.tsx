@@ -9,17 +9,19 @@ import { useKeyboardShown } from './useKeyboardShown';
 interface Props<Key> {
   items: readonly { key: Key; label: string; icon: IconName; waiting?: number }[];
   current: Key;
+  /** Stands upright, at the side of a wide window. */
+  upright?: boolean;
   onSelect: (key: Key) => void;
 }
 
-export function BottomBar<Key extends string>({ items, current, onSelect }: Props<Key>) {
+export function BottomBar<Key extends string>({ items, current, upright, onSelect }: Props<Key>) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   // It would ride above the keyboard, in the room that the typing needs.
-  if (useKeyboardShown()) return null;
+  if (useKeyboardShown() && !upright) return null;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
-      <View role="tablist" style={styles.row}>
+    <View role="navigation" style={[styles.bar, upright && styles.side, { paddingBottom: bottom }]}>
+      <View role="tablist" style={!upright && styles.row}>
         {items.map(({ key, label, icon, waiting }) => {
           const selected = key === current;
           const tone = selected ? 'action' : 'quiet';
@@ -30,7 +32,7 @@ export function BottomBar<Key extends string>({ items, current, onSelect }: Prop
               aria-label={waiting ? `${label}, ${waiting} waiting` : label}
               aria-selected={selected}
               onPress={() => onSelect(key)}
-              style={styles.item}
+              style={[styles.item, !upright && styles.across]}
             >
               <Icon name={icon} size={24} tone={tone} />
               <Text
@@ -59,8 +61,9 @@ export function BottomBar<Key extends string>({ items, current, onSelect }: Prop
 const useStyles = themedStyles(({ colours }) => ({
   bar: { borderTopWidth: 1, borderColor: colours.line, backgroundColor: colours.card },
   row: { flexDirection: 'row', width: '100%', maxWidth: maxWidth.page, alignSelf: 'center' },
+  side: { width: 96, paddingTop: space.lg, borderTopWidth: 0, borderRightWidth: 1, backgroundColor: colours.raised },
+  across: { flex: 1 },
   item: {
-    flex: 1,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

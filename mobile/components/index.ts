@@ -31,7 +31,7 @@ export { Touchable } from './Touchable';
 export { useAddressBreaks } from './useAddressBreaks';
 export { useKeyboardShown } from './useKeyboardShown';
 export { useLeaveGuard } from './useLeaveGuard';
-export { useIsCramped, useIsNarrow, useIsWide } from './useRoom';
+export { useHasSideRoom, useIsCramped, useIsNarrow, useIsVeryWide, useIsWide } from './useRoom';
 export { mergeFields } from './mergeEdits';
 export { ShowMore, useListLimit, type ListLimit } from './ShowMore';
 export { useVersionedList } from './useVersionedList';

@@ -13,6 +13,12 @@ const useWindowTest = (test: (size: ScaledSize) => boolean) =>
 /** Whether the window is a desk's, with room for columns. */
 export const useIsWide = () => useWindowTest(({ width }) => width >= 900);
 
+/** Whether a whole working day fits across the window, beside a column. */
+export const useIsVeryWide = () => useWindowTest(({ width, fontScale }) => width / fontScale >= 1180);
+
+/** Whether the widest screen still leaves room for the role's bar at its side. */
+export const useHasSideRoom = () => useWindowTest(({ width }) => width >= 1400);
+
 /** Whether this is a small phone, or enlarged text has left a bigger one as little room. */
 export const useIsNarrow = () => useWindowTest(({ width, fontScale }) => width / fontScale < 360);
 

@@ -20,7 +20,7 @@ export const radius = { control: 8, card: 12, sheet: 20, pill: 999 } as const;
 export const TOUCH_TARGET = 48;
 
 /** How wide content grows in a desktop window. */
-export const maxWidth = { form: 440, page: 760, wide: 1280 } as const;
+export const maxWidth = { form: 440, page: 760, wide: 1280, board: 2400 } as const;
 
 export const fonts = {
   regular: 'Inter_400Regular',

@@ -1,8 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { Role } from '@workshop/core/api/route';
 import { type ReactNode } from 'react';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BottomBar, type IconName } from '../../components';
+import { BottomBar, useHasSideRoom, type IconName } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { screenMap } from './screen-map';
 
@@ -36,7 +37,8 @@ interface Props {
 export function WithRoleBar({ role, current, children }: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const aboveBar = { ...insets, bottom: 0 };
+  const upright = useHasSideRoom();
+  const clearOfBar = upright ? insets : { ...insets, bottom: 0 };
   const reviews = useServerData('listReviewQueue', {}, { enabled: role === 'controller' }).data;
   const prices = useServerData('listWantedPrices', {}, { enabled: role === 'parts' }).data;
   const waiting: Partial<Record<BarScreen, number>> = {
@@ -53,8 +55,8 @@ export function WithRoleBar({ role, current, children }: Props) {
     });
 
   return (
-    <>
-      <SafeAreaInsetsContext value={aboveBar}>{children}</SafeAreaInsetsContext>
+<View style={{ flex: 1, flexDirection: upright ? 'row-reverse' : 'column' }}>
+      <SafeAreaInsetsContext value={clearOfBar}>{children}</SafeAreaInsetsContext>
       <BottomBar
         items={bars[role].map((key) => ({
           key,
@@ -62,9 +64,9 @@ export function WithRoleBar({ role, current, children }: Props) {
           icon: ICONS[key],
           waiting: waiting[key],
         }))}
-        current={current}
+        current={current} upright={upright}
         onSelect={(name) => name !== current && select(name)}
       />
-    </>
+    </View>
   );
 }

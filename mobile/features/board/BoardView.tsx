@@ -1,46 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Board } from '@workshop/core/api/board';
 import type { Day } from '@workshop/core/time/calendar';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Divider, Row, Stack, useIsWide, type ListLimit } from '../../components';
+import { ScrollView } from 'react-native';
+import { Divider, Row, Stack, useIsVeryWide, type ListLimit } from '../../components';
+import { space, themedStyles } from '../../styles';
+import { RestoreNotice } from '../backups/RestoreNotice';
 import { FollowUpsLink } from '../follow-ups/FollowUpsLink';
 import { ImportLink } from '../imports/ImportLink';
-import { WaitingOnCustomers } from '../report/WaitingOnCustomers';
+import { DayChart } from './desk/DayChart';
+import { TechnicianSheet } from './desk/TechnicianSheet';
+import { FoundJobs } from './FoundJobs';
 import { SetAside, Unallocated } from './JobPiles';
 import { JobSheet } from './JobSheet';
-import { Technicians } from './Technicians';
-import { TimeToCheck } from './TimeToCheck';
-import { UnavailableWork } from '../price-requests/PriceNotices';
-
-const TWO_COLUMNS_FROM = 1100;
+import { NeedsYou } from './NeedsYou';
+import { NothingPlanned, Technicians } from './Technicians';
 
 interface Props {
   board: Board;
   /** How many of the jobs never started, and of the time to check, were asked for. */
   backlog: ListLimit;
+  search: string;
   onShowDay: (day?: Day) => void;
 }
 
-/** On a phone, what needs the controller comes first. At a desk it stands beside the technicians. */
-export function BoardView({ board, backlog, onShowDay }: Props) {
-  const wide = useIsWide();
-  const columns = useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1;
+/** On a phone, what needs the controller comes before the technicians' cards. At a desk it stands beside their rows. */
+export function BoardView({ board, backlog, search, onShowDay }: Props) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const atDesk = useIsVeryWide();
+  // A job's or a technician's.
   const [openId, setOpenId] = useState<string>();
-  const opened = [...board.jobs, ...board.notStarted, ...board.cancelled].find(({ id }) => id === openId);
+  const close = () => setOpenId(undefined);
+  const jobs = [...board.jobs, ...board.notStarted, ...board.cancelled];
+  const job = jobs.find(({ id }) => id === openId);
+  const technician = board.technicians.find(({ id }) => id === openId);
   // A job that has left this board must not open again by itself on its new day.
-  if (openId && !opened) setOpenId(undefined);
+  if (openId && !job && !technician) setOpenId(undefined);
+  const open = (jobId: string) =>
+    jobs.some(({ id }) => id === jobId) ? setOpenId(jobId) : navigation.navigate('JobDetail', { jobId });
 
-  const pressing = (
+  const top = (
     <>
-      <UnavailableWork />
-      <TimeToCheck board={board} backlog={backlog} />
-      <WaitingOnCustomers />
-      <Unallocated board={board} saysWhenNone={wide} onOpen={setOpenId} />
+      <RestoreNotice />
+      {search ? <FoundJobs typed={search} onOpen={open} /> : null}
     </>
   );
-  const technicians = (
-    <Technicians board={board} columns={columns} onShowDay={onShowDay} onOpen={setOpenId} />
-  );
+  const needsYou = <NeedsYou board={board} backlog={backlog} onOpen={open} />;
   const setAside = (
     <>
       <Stack gap="none">
@@ -48,29 +54,40 @@ export function BoardView({ board, backlog, onShowDay }: Props) {
         <FollowUpsLink />
         <ImportLink />
       </Stack>
-      <SetAside board={board} backlog={backlog} onOpen={setOpenId} />
+      <SetAside board={board} backlog={backlog} onOpen={open} />
     </>
   );
   return (
     <>
-      {wide ? (
-        <Row align="flex-start" gap="xxl">
-          <Stack grow>{technicians}</Stack>
-          <Stack style={styles.aside}>
-            {pressing}
+      {atDesk ? (
+        <Row grow align="stretch" gap="none">
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.main} contentContainerStyle={styles.pane}>
+            {top}
+            <NothingPlanned board={board} />
+            <DayChart board={board} onOpen={open} onOpenTechnician={setOpenId} />
+          </ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.aside} contentContainerStyle={styles.pane}>
+            {needsYou}
             {setAside}
-          </Stack>
+          </ScrollView>
         </Row>
       ) : (
         <>
-          {pressing}
-          {technicians}
+          {top}
+          {needsYou}
+          <Unallocated board={board} onOpen={open} />
+          <Technicians board={board} onShowDay={onShowDay} onOpen={open} />
           {setAside}
         </>
       )}
-      {opened && <JobSheet job={opened} jobs={board.jobs} onClose={() => setOpenId(undefined)} />}
+      {job && <JobSheet job={job} jobs={board.jobs} onClose={close} />}
+      {technician && <TechnicianSheet board={board} technician={technician} onOpen={open} onClose={close} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ aside: { width: 360, paddingTop: 11 } });
+const useStyles = themedStyles(({ colours }) => ({
+  main: { flex: 1 },
+  aside: { width: 330, flexGrow: 0, flexShrink: 0, borderLeftWidth: 1, borderColor: colours.line },
+  pane: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: space.md },
+}));

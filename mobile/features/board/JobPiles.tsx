@@ -2,7 +2,7 @@ import type { Board } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
 import { useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, SectionHeading, ShowMore, Text, type ListLimit } from '../../components';
+import { Button, Card, SectionHeading, ShowMore, type ListLimit } from '../../components';
 import { space } from '../../styles';
 import { useToday } from '../../contexts/useTick';
 import { useTimeWords } from '../clock/useTimeWords';
@@ -87,23 +87,8 @@ interface Props extends Pick<PileProps, 'onOpen'> {
   board: Board;
 }
 
-export function Unallocated({
-  board: { jobs, technicians },
-  onOpen,
-  saysWhenNone,
-}: Props & { saysWhenNone: boolean }) {
+export function Unallocated({ board: { jobs, technicians }, onOpen }: Props) {
   const nobodys = jobs.filter((job) => !technicians.some(({ id }) => id === job.allocatedTechId));
-  if (nobodys.length === 0 && saysWhenNone)
-    return (
-      <>
-        <SectionHeading title="Not allocated" />
-        <Text tone="quiet">
-          {jobs.length > 0
-            ? 'Every job has a technician.'
-            : 'No jobs are planned for this day. Add one, or import them.'}
-        </Text>
-      </>
-    );
   return <Pile title="Not allocated" jobs={nobodys} onOpen={onOpen} />;
 }
 

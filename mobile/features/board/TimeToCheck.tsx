@@ -1,4 +1,4 @@
-import type { Board, FlaggedInterval } from '@workshop/core/api/board';
+import type { FlaggedInterval } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
 import { LONGEST_STRETCH } from '@workshop/core/clock/corrections';
 import { formatLength, isForgotten } from '@workshop/core/clock/countdown';
@@ -9,16 +9,14 @@ import {
   Button,
   Card,
   Row,
-  SectionHeading,
   ShowMore,
   Stack,
   Text,
   toast,
   type ListLimit,
 } from '../../components';
-import { useCommand, useProfile } from '../../contexts/serverData';
+import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
-import { useMinute } from '../../contexts/useTick';
 import { useTimeWords } from '../clock/useTimeWords';
 import { FLAG_WORDS } from '@workshop/core/clock/words';
 import { dotted } from '@workshop/core/jobs/words';
@@ -109,20 +107,24 @@ function Flagged({ interval }: { interval: FlaggedInterval }) {
   );
 }
 
-/** Clocks left running, and intervals that were flagged, until the controller has dealt with each. */
-export function TimeToCheck({ board: { jobs, flagged }, backlog }: { board: Board; backlog: ListLimit }) {
-  const { timeZone } = useProfile().dealership;
-  const now = useMinute();
-  const [shown, setShown] = useState(SHOWN_AT_ONCE);
-  const leftRunning = jobs.flatMap((job) =>
+export const clocksLeftRunning = (jobs: Job[], now: number, timeZone: string) =>
+  jobs.flatMap((job) =>
     job.running
       .filter(({ since }) => isForgotten({ runningSince: since }, now, timeZone))
       .map((clock) => ({ job, clock })),
   );
-  if (leftRunning.length + flagged.length === 0) return null;
+
+interface Props {
+  leftRunning: ReturnType<typeof clocksLeftRunning>;
+  flagged: FlaggedInterval[];
+  backlog: ListLimit;
+}
+
+/** Clocks left running, and intervals that were flagged, until the controller has dealt with each. */
+export function TimeToCheck({ leftRunning, flagged, backlog }: Props) {
+  const [shown, setShown] = useState(SHOWN_AT_ONCE);
   return (
     <>
-      <SectionHeading title="Time to check" />
       {leftRunning.map(({ job, clock }) => (
         <LeftRunning key={clock.techId} job={job} clock={clock} />
       ))}

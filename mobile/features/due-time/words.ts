@@ -6,10 +6,10 @@ import type { Look } from '../clock/StatusBadge';
 export const lengthOf = ({ minutes }: { minutes: number }) => formatLength(minutes * MINUTE);
 
 /** `30 min more granted, now due 17:00: “Customer told”` */
-export function answerLook(answer: NonNullable<TimeRequest['answer']>): Look {
+export function answerLook(answer: NonNullable<TimeRequest['answer']>) {
   const outcome = answer.minutes ? `${lengthOf(answer)} more granted` : 'No time added';
   const label = `${outcome}${answer.dueTime ? `, now due ${answer.dueTime}` : ''}${answer.note && `: “${answer.note}”`}`;
-  return { label, tone: answer.minutes || answer.dueTime ? 'ok' : 'recommended', icon: 'timer-outline' };
+  return { label, tone: answer.minutes || answer.dueTime ? 'ok' : 'recommended', icon: 'timer-outline' } as const;
 }
 
 /** How the job's latest request for more time stands. `unsent` is one that is still on the phone. */

@@ -1,7 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Card, Icon, Row, Stack, Text, Touchable, type IconName } from '../../components';
+import { Button, Card, Icon, Row, Stack, Text, Touchable, type IconName } from '../../components';
 import { space, TOUCH_TARGET } from '../../styles';
 import { JobFlags } from '../job-flags/JobFlags';
 import { StatusBadge } from '../clock/StatusBadge';
@@ -59,11 +59,12 @@ interface Props {
   job: Job;
   /** Given on a phone, where the card shares the screen with a tab and its timeline opens in a sheet. */
   onShrink?: () => void;
+  onAskMoreTime?: () => void;
   /** What the viewer can do to the clock. */
   children?: ReactNode;
 }
 
-function FullFace({ job, onShrink }: Props) {
+function FullFace({ job, onShrink, onAskMoreTime }: Props) {
   return (
     <>
       <Row align="flex-start">
@@ -80,19 +81,21 @@ function FullFace({ job, onShrink }: Props) {
           <TimeWorked job={job} centred />
         </Stack>
         {onShrink && <CornerButtons job={job} onShrink={onShrink} style={styles.corners} />}
+{onAskMoreTime && <View style={styles.lowCorner}><CornerButton icon="timer-outline" label="More time" onPress={onAskMoreTime} /></View>}
       </View>
     </>
   );
 }
 
 /** Leaves room for the job's lines beneath, which say what the work is. */
-function CompactFace({ job, onShrink }: Props) {
+function CompactFace({ job, onShrink, onAskMoreTime }: Props) {
   return (
     <Row gap="md">
       <CountdownRing job={job} small />
       <Stack grow gap="xs">
         <TimeWorked job={job} />
         <JobFlags job={job} withStatus />
+{onAskMoreTime && <Button label="More time" icon="timer-outline" variant="link" compact onPress={onAskMoreTime} style={styles.link} />}
         {onShrink && <CornerButtons job={job} onShrink={onShrink} />}
       </Stack>
     </Row>
@@ -113,5 +116,7 @@ const styles = StyleSheet.create({
   longDescription: { flex: 1, gap: 2 },
   dial: { marginTop: space.xs },
   corner: { minWidth: 56, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  lowCorner: { position: 'absolute', bottom: space.xl, left: -space.sm },
+  link: { alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -space.xs },
   corners: { position: 'absolute', top: 0, left: -space.sm, right: -space.sm, pointerEvents: 'box-none' },
 });

@@ -22,6 +22,7 @@ import { ClockButtons, RoundClockButton } from '../clock/ClockButtons';
 import { ReasonQuestion } from '../clock/ReasonQuestion';
 import { TimeLeft } from '../clock/Timers';
 import { useJobClock } from '../clock/useJobClock';
+import { AskMoreTimeSheet } from '../due-time/AskMoreTimeSheet';
 import { Timeline } from '../timeline/Timeline';
 import { Helpers } from '../sharing/Helpers';
 import { WriteUpSheet } from '../write-up/WriteUpSheet';
@@ -56,6 +57,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
   const { showsRing, showRing } = useRingRoom(tab.key, { yieldsToKeyboard: role !== 'controller' });
   const clock = useJobClock(job);
   const [writingUp, setWritingUp] = useState<JobLine>();
+  const [askingTime, setAskingTime] = useState(false);
   const lines = { job, canClock, onWriteUp: setWritingUp };
   const controls = canClock && isOpen(job) ? { job, clock } : undefined;
 
@@ -105,7 +107,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
             }
             contentContainerStyle={wide ? styles.asideContent : styles.aboveContent}
           >
-            <ClockCard job={job} onShrink={wide ? undefined : () => showRing(false)}>
+            <ClockCard job={job} onShrink={wide ? undefined : () => showRing(false)} onAskMoreTime={controls && (() => setAskingTime(true))}>
               {controls && <ClockButtons {...controls} />}
               {role === 'technician' && !canClock && isOpen(job) && (
                 <Notice
@@ -126,6 +128,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
         <JobTabs job={job} role={role} tab={tab} onSelect={onSelectTab} />
       </Panes>
       <ReasonQuestion job={job} clock={clock} />
+{askingTime && <AskMoreTimeSheet job={job} onClose={() => setAskingTime(false)} />}
       {writingUp && <WriteUpSheet job={job} line={writingUp} onClose={() => setWritingUp(undefined)} />}
     </Screen>
   );
