@@ -30,7 +30,7 @@ const LAYERS = {
     [
       'day',
       'documents',
-'due-time',
+      'due-time',
       'follow-ups',
       'parts',
       'photos',

@@ -42,7 +42,11 @@ export const typedHoursOrNull = typedAs(
 );
 export const typedHoursOrNone = typedHoursOrNull.transform((minutes) => minutes ?? 0);
 
-export const typedMinutes = z.string().trim().regex(/^\d+$/, 'Enter the minutes, such as 30').transform(Number);
+export const typedMinutes = z
+  .string()
+  .trim()
+  .regex(/^\d+$/, 'Enter the minutes, such as 30')
+  .transform(Number);
 
 export const END_AFTER_START = 'The end must be after the start';
 export const NOT_YET = 'That time has not come yet';

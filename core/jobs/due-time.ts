@@ -33,15 +33,15 @@ export function standingOf(readyOrNow: number, deadline = Infinity): Standing {
   return deadline - readyOrNow <= CLOSE ? 'close' : 'inTime';
 }
 
-export function isLate(job: Job, plan: DayPlan, calendar: Calendar): boolean {
+export function standingIn(plan: DayPlan, job: Job, calendar: Calendar): Standing {
   const deadline = isOpen(job) && deadlineOf(job, calendar);
-  return deadline ? standingOf(readyAt(job.id, plan) ?? plan.now, deadline.at) === 'late' : false;
+  return deadline ? standingOf(readyAt(job.id, plan) ?? plan.now, deadline.at) : 'inTime';
 }
 
 /** The jobs that will miss their time, the soonest due first. */
 export function lateJobs(plan: DayPlan, calendar: Calendar): Job[] {
   const dueAt = (job: Job) => deadlineOf(job, calendar)?.at ?? 0;
-  return plan.jobs.filter((job) => isLate(job, plan, calendar)).sort((a, b) => dueAt(a) - dueAt(b));
+  return plan.jobs.filter((job) => standingIn(plan, job, calendar) === 'late').sort((a, b) => dueAt(a) - dueAt(b));
 }
 
 /** `Ready about 15:50 · Due 16:00`, or as much of that as is known. */
@@ -56,5 +56,8 @@ export function readyWords(job: Job, ready: number | undefined, calendar: Calend
   }
   const moment = (at: number) =>
     `${dayAt(at, timeZone) === day ? '' : `${dayInWords(at, timeZone)} `}${clockTimeAt(at, timeZone)}`;
-  return dotted(ready !== undefined && estimate(ready), deadline && `${deadline.word} ${moment(deadline.at)}`);
+  return dotted(
+    ready !== undefined && estimate(ready),
+    deadline && `${deadline.word} ${moment(deadline.at)}`,
+  );
 }

@@ -111,7 +111,9 @@ export const withMove = (plan: DayPlan, jobId: string, { from, to }: Move) =>
       ...job,
       allocatedTechId,
       position: whole ? Number.MAX_SAFE_INTEGER : job.position,
-      lines: job.lines.map((line) => (line.techId === from ? { ...line, techId: to ?? allocatedTechId } : line)),
+      lines: job.lines.map((line) =>
+        line.techId === from ? { ...line, techId: to ?? allocatedTechId } : line,
+      ),
       helpers: job.helpers.filter(({ id }) => id !== from && id !== allocatedTechId),
     };
   });

@@ -9,6 +9,7 @@ import { ChangeJobSheet } from '../features/board/ChangeJobSheet';
 import { ItemNoteSheet } from '../features/checklist/ItemNoteSheet';
 import { TemplateSheet } from '../features/checklist/TemplateSheet';
 import { ActivitiesForm } from '../features/day/ActivitiesForm';
+import { PromiseSheet } from '../features/due-time/PromiseSheet';
 import { FollowUpSheet } from '../features/follow-ups/FollowUpSheet';
 import { DetailsSheet } from '../features/history/DetailsSheet';
 import { MileageSheet } from '../features/history/MileageSheet';
@@ -30,6 +31,8 @@ const NOT_EDITS = [
   'AddJobSheet',
   'AddStaffSheet',
   'AmendSheet',
+  'AnswerTimeSheet',
+  'AskMoreTimeSheet',
   'AskPriceSheet',
   'ChangePasswordSheet',
   'ClockOffSheet',
@@ -222,6 +225,13 @@ const EDITS = {
       { params: { id: jobId, key }, body: { note: 'Seat torn' } },
     ],
     stored: { note: 'Seat torn' },
+  },
+  PromiseSheet: {
+    read: ofJob('getJob'),
+    sheet: (job, props) => <PromiseSheet job={job} {...props} />,
+    colleague: ({ id }) => ['confirmReadyTime', { params: { id }, body: { at: '2099-02-03T16:00:00Z' } }],
+    user: () => type('Due by', ''),
+    stored: { confirmedReadyAt: '2099-02-03T16:00:00.000Z', dueTime: null },
   },
   WriteUpSheet: {
     read: ofJob('getJob'),

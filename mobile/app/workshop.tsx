@@ -2,7 +2,18 @@ import { BACKLOG_AT_FIRST } from '@workshop/core/api/board';
 import { dotted } from '@workshop/core/jobs/words';
 import type { Day } from '@workshop/core/time/calendar';
 import { useState } from 'react';
-import { Button, Header, IconButton, Loaded, Screen, SearchField, Stack, TotalsStrip, useIsVeryWide, useListLimit } from '../components';
+import {
+  Button,
+  Header,
+  IconButton,
+  Loaded,
+  Screen,
+  SearchField,
+  Stack,
+  TotalsStrip,
+  useIsVeryWide,
+  useListLimit,
+} from '../components';
 import { useProfile, useServerData } from '../contexts/serverData';
 import { AddJobSheet } from '../features/board/AddJobSheet';
 import { BoardView } from '../features/board/BoardView';
@@ -25,7 +36,9 @@ export function WorkshopScreen() {
     { keepPrevious: true },
   );
   const { quoted, approved, waiting } = useSales();
-  const search = <SearchField label="Find a job, registration or name" value={typed} onChangeText={setTyped} />;
+  const search = (
+    <SearchField label="Find a job" placeholder="Find a job, registration or name" value={typed} onChangeText={setTyped} />
+  );
   const add = { icon: 'add', label: 'Add a job', onPress: () => setAdding(true) } as const;
   const deskTools = (
     <>
@@ -35,14 +48,16 @@ export function WorkshopScreen() {
     </>
   );
   return (
-    <Screen width={atDesk ? 'board' : 'page'} scroll={!atDesk}
+    <Screen
+      width={atDesk ? 'board' : 'page'}
+      scroll={!atDesk}
       {...useRefresh()}
       header={
         <>
           <Header
             title="Workshop"
             caption={dotted(dealership.name, atDesk && date(board.data?.day ?? today))}
-right={atDesk ? deskTools : <IconButton {...add} variant="filled" />}
+            right={atDesk ? deskTools : <IconButton {...add} variant="filled" />}
           />
           <TotalsStrip
             totals={[

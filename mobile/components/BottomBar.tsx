@@ -61,7 +61,13 @@ export function BottomBar<Key extends string>({ items, current, upright, onSelec
 const useStyles = themedStyles(({ colours }) => ({
   bar: { borderTopWidth: 1, borderColor: colours.line, backgroundColor: colours.card },
   row: { flexDirection: 'row', width: '100%', maxWidth: maxWidth.page, alignSelf: 'center' },
-  side: { width: 96, paddingTop: space.lg, borderTopWidth: 0, borderRightWidth: 1, backgroundColor: colours.raised },
+  side: {
+    width: 96,
+    paddingTop: space.lg,
+    borderTopWidth: 0,
+    borderRightWidth: 1,
+    backgroundColor: colours.raised,
+  },
   across: { flex: 1 },
   item: {
     minHeight: 60,

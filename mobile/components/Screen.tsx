@@ -6,7 +6,12 @@ import { TEXT_GROWTH, TextGrowth } from './Text';
 import { useIsWide } from './useRoom';
 
 const column = (width: number) => ({ width: '100%', maxWidth: width, alignSelf: 'center' }) as const;
-const columns = { form: column(maxWidth.form), page: column(maxWidth.page), wide: column(maxWidth.wide), board: column(maxWidth.board) };
+const columns = {
+  form: column(maxWidth.form),
+  page: column(maxWidth.page),
+  wide: column(maxWidth.wide),
+  board: column(maxWidth.board),
+};
 const WidthContext = createContext<keyof typeof columns>('page');
 
 /** Keeps content centred and readable in a wide window, at the width of the screen that holds it. */

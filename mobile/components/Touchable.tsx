@@ -16,7 +16,7 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'disabl
 /** A button unless given another role. It dims while it is held. */
 export function Touchable({ style, onPress, repeatable, ref, ...rest }: TouchableProps) {
   const own = useRef<View>(null);
-const control = ref ?? own;
+  const control = ref ?? own;
   return (
     <Pressable
       role="button"

@@ -55,7 +55,7 @@ export function WithRoleBar({ role, current, children }: Props) {
     });
 
   return (
-<View style={{ flex: 1, flexDirection: upright ? 'row-reverse' : 'column' }}>
+    <View style={{ flex: 1, flexDirection: upright ? 'row-reverse' : 'column' }}>
       <SafeAreaInsetsContext value={clearOfBar}>{children}</SafeAreaInsetsContext>
       <BottomBar
         items={bars[role].map((key) => ({
@@ -64,7 +64,8 @@ export function WithRoleBar({ role, current, children }: Props) {
           icon: ICONS[key],
           waiting: waiting[key],
         }))}
-        current={current} upright={upright}
+        current={current}
+        upright={upright}
         onSelect={(name) => name !== current && select(name)}
       />
     </View>

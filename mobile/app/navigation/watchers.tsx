@@ -16,7 +16,7 @@ import { TimeAnswerWatcher, TimeRequestWatcher } from '../../features/due-time/T
 const watchers: Record<Role, ComponentType[]> = {
   technician: [
     TimeReminders,
- TimeAnswerWatcher,
+    TimeAnswerWatcher,
     FinishTimeQuestion,
     InterruptionNews,
     ClockLinkAnswer,

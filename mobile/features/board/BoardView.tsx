@@ -61,12 +61,20 @@ export function BoardView({ board, backlog, search, onShowDay }: Props) {
     <>
       {atDesk ? (
         <Row grow align="stretch" gap="none">
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.main} contentContainerStyle={styles.pane}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.main}
+            contentContainerStyle={styles.pane}
+          >
             {top}
             <NothingPlanned board={board} />
             <DayChart board={board} onOpen={open} onOpenTechnician={setOpenId} />
           </ScrollView>
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.aside} contentContainerStyle={styles.pane}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.aside}
+            contentContainerStyle={styles.pane}
+          >
             {needsYou}
             {setAside}
           </ScrollView>

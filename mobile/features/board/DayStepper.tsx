@@ -8,7 +8,13 @@ export function DayStepper({ day, onShowDay }: { day: Day; onShowDay: (day?: Day
   const step = (days: number) => onShowDay(addDays(day, days) === today ? undefined : addDays(day, days));
   return (
     <Row gap="none">
-      <IconButton icon="chevron-back" tone="action" label="Previous day" repeatable onPress={() => step(-1)} />
+      <IconButton
+        icon="chevron-back"
+        tone="action"
+        label="Previous day"
+        repeatable
+        onPress={() => step(-1)}
+      />
       <Button label="Today" variant="link" compact disabled={day === today} onPress={onShowDay} />
       <IconButton icon="chevron-forward" tone="action" label="Next day" repeatable onPress={() => step(1)} />
     </Row>

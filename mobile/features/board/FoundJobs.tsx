@@ -2,7 +2,7 @@ import { LONGEST_JOB_SEARCH, MOST_JOBS_FOUND } from '@workshop/core/api/board';
 import { technicianName, workSummary } from '@workshop/core/jobs/lines';
 import { dotted } from '@workshop/core/jobs/words';
 import { counted } from '@workshop/core/text/plural';
-import { writtenDay } from '@workshop/core/time/written-day';
+import { periodInWords } from '@workshop/core/time/periods';
 import { vehicleLabel } from '@workshop/core/vehicles/label';
 import { useDebounce } from 'use-debounce';
 import { Card, ListRow, Loaded, Stack, Text } from '../../components';
@@ -12,8 +12,11 @@ import { StatusBadge } from '../clock/StatusBadge';
 const TYPING_PAUSE = 200;
 
 function summary(count: number) {
-  if (count === 0) return 'No job matches. For one from over 90 days ago, give its whole number or registration.';
-  return count === MOST_JOBS_FOUND ? `The first ${count} jobs. Type more to narrow it.` : counted(count, 'job');
+  if (count === 0)
+    return 'No job matches. For one from over 90 days ago, give its whole number or registration.';
+  return count === MOST_JOBS_FOUND
+    ? `The first ${count} jobs. Type more to narrow it.`
+    : counted(count, 'job');
 }
 
 export function FoundJobs({ typed, onOpen }: { typed: string; onOpen: (jobId: string) => void }) {
@@ -31,7 +34,11 @@ export function FoundJobs({ typed, onOpen }: { typed: string; onOpen: (jobId: st
               <ListRow
                 key={job.id}
                 title={dotted(vehicleLabel(job.vehicle), `Job ${job.plannerRef}`, job.customerFirstName)}
-                detail={dotted(writtenDay(job.plannedDate), job.allocatedTechId && technicianName(job, job.allocatedTechId), workSummary(job))}
+                detail={dotted(
+                  periodInWords({ from: job.plannedDate, to: job.plannedDate }),
+                  job.allocatedTechId && technicianName(job, job.allocatedTechId),
+                  workSummary(job),
+                )}
                 right={<StatusBadge job={job} />}
                 last={index === jobs.length - 1}
                 onPress={() => onOpen(job.id)}

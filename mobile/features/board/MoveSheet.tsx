@@ -24,9 +24,18 @@ export function MoveSheet({ job, onClose }: { job: Job; onClose: () => void }) {
     .map((technician) => ({ ...technician, free: freeTimeOf(technician, plan, hours) }))
     .sort((a, b) => (b.free ?? Number.MIN_SAFE_INTEGER) - (a.free ?? Number.MIN_SAFE_INTEGER));
   const readyWith = (to: string) =>
-    readyWords({ ...job, allocatedTechId: to }, readyAt(job.id, withMove(plan, job.id, { from, to })), calendar);
+    readyWords(
+      { ...job, allocatedTechId: to },
+      readyAt(job.id, withMove(plan, job.id, { from, to })),
+      calendar,
+    );
   return (
-    <Sheet title={`Move job ${job.plannerRef}`} caption="It joins the end of their list." gap="none" onClose={onClose}>
+    <Sheet
+      title={`Move job ${job.plannerRef}`}
+      caption="It joins the end of their list."
+      gap="none"
+      onClose={onClose}
+    >
       <LoadFailure query={board} part="The technicians" />
       {board.data && others.length === 0 && <Text tone="quiet">There is no other technician.</Text>}
       {others.map(({ id, displayName, day, free }) => (

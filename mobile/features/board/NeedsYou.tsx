@@ -6,7 +6,18 @@ import { technicianName } from '@workshop/core/jobs/lines';
 import { waitingTimeRequests } from '@workshop/core/jobs/more-time';
 import { dotted } from '@workshop/core/jobs/words';
 import { useState, type ReactNode } from 'react';
-import { Badge, Button, Card, LoadFailure, Plate, Row, SectionHeading, Stack, Text, type ListLimit } from '../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  LoadFailure,
+  Plate,
+  Row,
+  SectionHeading,
+  Stack,
+  Text,
+  type ListLimit,
+} from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useMinute } from '../../contexts/useTick';
 import type { Tone } from '../../styles';
@@ -76,28 +87,56 @@ export function NeedsYou({ board: { flagged }, backlog, onOpen }: Props) {
 
   return (
     <Stack role="region" aria-label="Needs you">
-      <SectionHeading title="Needs you" right={count > 0 && <Badge label={`${count} to do`} tone="recommended" />} />
-      <LoadFailure query={[todays, reviews].find(({ data }) => !data) ?? unavailable} part="Some of this list" />
+      <SectionHeading
+        title="Needs you"
+        right={count > 0 && <Badge label={`${count} to do`} tone="recommended" />}
+      />
+      <LoadFailure
+        query={[todays, reviews].find(({ data }) => !data) ?? unavailable}
+        part="Some of this list"
+      />
       {count === 0 && todays.data && lists.every(Boolean) && <Text tone="quiet">Nothing at the moment.</Text>}
       <UnavailableWork />
       {asked.map(({ job, request }) => (
-        <JobEntry key={request.id} job={job} name={`More time asked on job ${job.plannerRef}`} tone="recommended" onOpen={onOpen}>
+        <JobEntry
+          key={request.id}
+          job={job}
+          name={`More time asked on job ${job.plannerRef}`}
+          tone="recommended"
+          onOpen={onOpen}
+        >
           <TimeAsked job={job} request={request} />
         </JobEntry>
       ))}
       {(showsAllLate ? late : late.slice(0, LATE_AT_ONCE)).map((job) => (
-        <JobEntry key={job.id} job={job} name={`Job ${job.plannerRef} will be late`} tone="urgent" onOpen={onOpen}>
+        <JobEntry
+          key={job.id}
+          job={job}
+          name={`Job ${job.plannerRef} will be late`}
+          tone="urgent"
+          onOpen={onOpen}
+        >
           <Row wrap>
             <ReplanButtons job={job} compact />
           </Row>
         </JobEntry>
       ))}
       {!showsAllLate && late.length > LATE_AT_ONCE && (
-        <Button label={`Show all ${late.length} late jobs`} variant="link" compact onPress={() => setShowsAllLate(true)} />
+        <Button
+          label={`Show all ${late.length} late jobs`}
+          variant="link"
+          compact
+          onPress={() => setShowsAllLate(true)}
+        />
       )}
       <WaitingOnCustomers />
       {reviews.data?.map((entry) => (
-        <ReviewCard key={entry.job.id} entry={entry} now={now} onPress={() => navigation.navigate('Quote', { jobId: entry.job.id })} />
+        <ReviewCard
+          key={entry.job.id}
+          entry={entry}
+          now={now}
+          onPress={() => navigation.navigate('Quote', { jobId: entry.job.id })}
+        />
       ))}
       <TimeToCheck leftRunning={leftRunning} flagged={flagged} backlog={backlog} />
     </Stack>

@@ -4,7 +4,6 @@ import { useDayOptions } from '../clock/useDayOptions';
 import { NOBODY } from './jobForm';
 import { useTechnicianOptions } from './useTechnicianOptions';
 
-
 /** Who does the job, and when. `day` is offered even if it has passed. */
 export function PlanFields({ day }: { day: Day }) {
   const days = useDayOptions(day);
@@ -19,11 +18,7 @@ export function PlanFields({ day }: { day: Day }) {
       <LoadFailure query={staff} part="The technicians" />
       <Row align="flex-start" gap="md">
         <Stack grow>
-          <FormSelect
-            name="plannedDate"
-            label="Day"
-            options={days}
-          />
+          <FormSelect name="plannedDate" label="Day" options={days} />
         </Stack>
         <Stack grow>
           <FormText name="dueTime" label="Due by" inputMode="decimal" hint="Optional" />

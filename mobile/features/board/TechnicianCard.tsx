@@ -1,5 +1,6 @@
 import type { BoardTechnician } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
+import { isClockedOn } from '@workshop/core/jobs/queue';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Row, Stack, Text } from '../../components';
 import { useProfile } from '../../contexts/serverData';
@@ -7,7 +8,7 @@ import { space } from '../../styles';
 import { useEachMinute } from '../../contexts/useTick';
 import { dotted } from '@workshop/core/jobs/words';
 import { BoardJobRow } from './BoardJobRow';
-import { dayBadge, isClockedOn, offTheClock, STATE_BADGES, stateOf, workload } from './technicianState';
+import { dayBadge, offTheClock, STATE_BADGES, stateOf, workload } from './technicianState';
 
 interface Props {
   technician: BoardTechnician;

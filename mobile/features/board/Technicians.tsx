@@ -12,12 +12,18 @@ export function NothingPlanned({ board: { technicians, jobs } }: { board: Board 
   const navigation = useNavigation();
   if (technicians.length === 0)
     return (
-      <EmptyState icon="people-outline" title="No technicians yet" message="Add your technicians, then allocate jobs to them here.">
+      <EmptyState
+        icon="people-outline"
+        title="No technicians yet"
+        message="Add your technicians, then allocate jobs to them here."
+      >
         <Button label="Add staff" onPress={() => navigation.navigate('AdminStaff')} />
       </EmptyState>
     );
   if (jobs.length > 0) return null;
-  return <Notice message="No jobs are planned for this day. Add one with the + button, or import your planner's file in Admin." />;
+  return (
+    <Notice message="No jobs are planned for this day. Add one with the + button, or import your planner's file in Admin." />
+  );
 }
 
 interface Props {
@@ -32,10 +38,19 @@ export function Technicians({ board, onShowDay, onOpen }: Props) {
   const isToday = day === words.today;
   return (
     <>
-      <SectionHeading title={isToday ? 'Technicians' : words.day(day)} right={<DayStepper day={day} onShowDay={onShowDay} />} />
+      <SectionHeading
+        title={isToday ? 'Technicians' : words.day(day)}
+        right={<DayStepper day={day} onShowDay={onShowDay} />}
+      />
       <NothingPlanned board={board} />
       {technicians.map((technician) => (
-        <TechnicianCard key={technician.id} technician={technician} jobs={jobs.filter((job) => isOnJob(job, technician.id))} isToday={isToday} onOpen={onOpen} />
+        <TechnicianCard
+          key={technician.id}
+          technician={technician}
+          jobs={jobs.filter((job) => isOnJob(job, technician.id))}
+          isToday={isToday}
+          onOpen={onOpen}
+        />
       ))}
     </>
   );

@@ -4,17 +4,7 @@ import { LONGEST_STRETCH } from '@workshop/core/clock/corrections';
 import { formatLength, isForgotten } from '@workshop/core/clock/countdown';
 import { technicianName } from '@workshop/core/jobs/lines';
 import { useState } from 'react';
-import {
-  Badge,
-  Button,
-  Card,
-  Row,
-  ShowMore,
-  Stack,
-  Text,
-  toast,
-  type ListLimit,
-} from '../../components';
+import { Badge, Button, Card, Row, ShowMore, Stack, Text, toast, type ListLimit } from '../../components';
 import { useCommand } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { useTimeWords } from '../clock/useTimeWords';

@@ -6,13 +6,14 @@ import {
   formatHours,
   formatLength,
   isForgotten,
-  remainingAt,
   runningSinceFor,
 } from '@workshop/core/clock/countdown';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { clockTimeAt } from '@workshop/core/clock/typed-times';
+import { freeTime, isClockedOn, turnsOf, type DayPlan } from '@workshop/core/jobs/queue';
 import { sum } from '@workshop/core/quote/money';
 import { counted } from '@workshop/core/text/plural';
+import type { hoursOn } from '@workshop/core/time/working-hours';
 
 export const STATE_BADGES = {
   working: { label: 'Working', tone: 'action', icon: 'play' },
@@ -21,8 +22,6 @@ export const STATE_BADGES = {
   idle: { label: 'Idle', tone: 'recommended', icon: 'pause' },
   free: { label: 'Free', tone: 'ok', icon: 'checkmark-circle' },
 } as const;
-
-export const isClockedOn = (job: Job, techId: string) => runningSinceFor(job, techId) !== null;
 
 /** Idle is off the clock with work waiting; free is having none left. */
 export function stateOf(
@@ -54,23 +53,20 @@ export function offTheClock({ day }: BoardTechnician, now: number, timeZone: str
   return `Off the clock for ${formatLength(Math.max(0, now - since))}`;
 }
 
-/** Of a shared job's time left, a technician has only what is left of their own lines. */
-function timeLeftFor(techId: string, job: Job, now: number): number {
-  const theirs = job.lines.filter((line) => line.techId === techId);
-  const left = Math.max(0, remainingAt(job, now));
-  if (theirs.length === job.lines.length) return left;
-  const approved = job.allocatedTechId === techId ? job.approvedMinutes : 0;
-  const allottedMinutes = approved + sum(theirs.map(({ minutes }) => minutes));
-  const workedSeconds = sum(theirs.map((line) => line.workedSeconds));
-  const running = job.running.filter((clock) => clock.techId === techId);
-  return Math.min(left, Math.max(0, remainingAt({ allottedMinutes, workedSeconds, running }, now)));
-}
+export const tenthsOfHours = (ms: number) => formatHours(Math.round(ms / (6 * MINUTE)) * 6);
+
+/** Someone who has gone home has none, whatever is left on their list. */
+export const freeTimeOf = ({ id, day }: BoardTechnician, plan: DayPlan, hours: ReturnType<typeof hoursOn>) =>
+  day?.ending === 'ended' ? undefined : freeTime(id, plan, hours);
+
+export const freeWords = (free: number | undefined) =>
+  free === undefined ? '' : `${tenthsOfHours(Math.abs(free))} ${free < 0 ? 'overbooked' : 'free'}`;
 
 /** `2 jobs to do, 3.5 h` */
 export function workload(techId: string, jobs: Job[], now: number): string {
   const open = jobs.filter(isOpen);
   if (open.length === 0) return 'No jobs to do';
-  const tenths = Math.round(sum(open.map((job) => timeLeftFor(techId, job, now))) / (6 * MINUTE));
+  const left = sum(turnsOf(techId, { jobs, now }).map(({ startsAt, endsAt }) => endsAt - startsAt));
   const count = `${counted(open.length, 'job')} to do`;
-  return tenths ? `${count}, ${formatHours(tenths * 6)}` : count;
+  return left >= 3 * MINUTE ? `${count}, ${tenthsOfHours(left)}` : count;
 }

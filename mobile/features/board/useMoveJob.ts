@@ -6,7 +6,8 @@ import { useCommand } from '../../contexts/serverData';
 
 /** Moves a job between technicians, and asks first if that will stop a clock. */
 export function useMoveJob(technicians: BoardTechnician[], onMoved?: () => void) {
-  const nameOf = (techId: string | null) => technicians.find(({ id }) => id === techId)?.displayName ?? 'nobody';
+  const nameOf = (techId: string | null) =>
+    technicians.find(({ id }) => id === techId)?.displayName ?? 'nobody';
   const { mutate } = useCommand(
     async (call, { id, ...body }: Move & { id: string }) => {
       const { plannerRef } = await call('moveJob', { params: { id }, body });

@@ -90,7 +90,9 @@ export function TimeWorked({ job, centred }: Props & { centred?: boolean }) {
   const added = Object.entries({ approved: job.approvedMinutes, granted: job.grantedMinutes })
     .map(([how, minutes]) => (minutes ? ` + ${formatHours(minutes)} ${how}` : ''))
     .join('');
-  const allotted = added ? `${formatHours(job.plannedMinutes)} planned${added}` : formatHours(job.allottedMinutes);
+  const allotted = added
+    ? `${formatHours(job.plannedMinutes)} planned${added}`
+    : formatHours(job.allottedMinutes);
   return (
     <Text testID="time-worked" variant="small" tone="quiet" tabular centred={centred}>
       {phase === 'untimed' ? 'No time allotted yet' : `${workedText} worked of ${allotted}`}

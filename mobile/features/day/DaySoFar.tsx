@@ -1,34 +1,35 @@
 import type { Job } from '@workshop/core/api/jobs';
-import { formatLength, remainingAt } from '@workshop/core/clock/countdown';
-import { isOpen } from '@workshop/core/clock/overlay';
+import { formatLength } from '@workshop/core/clock/countdown';
 import { hoursOf } from '@workshop/core/day/hours';
 import { lengthAt } from '@workshop/core/day/spans';
 import { labelOf } from '@workshop/core/day/words';
+import { turnsOf } from '@workshop/core/jobs/queue';
 import { SECOND } from '@workshop/core/time/calendar';
 import { Row, Stack, Text, useIsNarrow } from '../../components';
+import { useProfile } from '../../contexts/serverData';
 import { useMinute } from '../../contexts/useTick';
 import { useJobs } from '../clock/useJobs';
 import { useTimeWords } from '../clock/useTimeWords';
-import { DayStrip, lookOf, type Block } from './DayStrip';
+import { lookOf, type Block } from './blockLook';
+import { DayStrip } from './DayStrip';
 import { useActivities, type MyDay } from './useMyDay';
 
 /** More would be slivers, and a tap would cost more on a long list. */
 const JOBS_TO_COME = 4;
 
-/** The time left on the next jobs, end to end, with the running one first. */
-function blocksToCome(jobs: Job[], now: number): Block[] {
-  const open = jobs.filter(isOpen).sort((a, b) => Number(!a.runningSince) - Number(!b.runningSince));
-  const blocks: Block[] = [];
-  for (const job of open.slice(0, JOBS_TO_COME)) {
-    const startedAt = blocks.at(-1)?.endedAt ?? now;
-    const endedAt = startedAt + Math.max(0, remainingAt(job, now));
-    blocks.push({ startedAt, endedAt, look: 'toCome', label: job.plannerRef });
-  }
-  return blocks;
-}
+const blocksToCome = (techId: string, jobs: Job[], now: number) =>
+  turnsOf(techId, { jobs, now })
+    .slice(0, JOBS_TO_COME)
+    .map(({ job, startsAt, endsAt }): Block => ({
+      startedAt: startsAt,
+      endedAt: endsAt,
+      look: 'toCome',
+      label: job.plannerRef,
+    }));
 
 /** The one part of the day's card that follows the minutes. */
 export function DaySoFar({ myDay: { at, known, failed } }: { myDay: MyDay }) {
+  const { user } = useProfile();
   const now = useMinute();
   const { all: activities } = useActivities();
   const jobs = useJobs((all) => all);
@@ -80,7 +81,7 @@ export function DaySoFar({ myDay: { at, known, failed } }: { myDay: MyDay }) {
       {hasRoom && (
         <DayStrip
           since={Math.min(day?.startedAt ?? now, now)}
-          blocks={isOver ? blocks : [...blocks, ...blocksToCome(jobs, now)]}
+          blocks={isOver ? blocks : [...blocks, ...blocksToCome(user.id, jobs, now)]}
           now={current && now}
         />
       )}

@@ -1,29 +1,9 @@
-import type { Span } from '@workshop/core/clock/corrections';
-import type { Doing } from '@workshop/core/day/spans';
 import { HOUR } from '@workshop/core/time/calendar';
 import { View } from 'react-native';
 import { Text } from '../../components';
 import { themedStyles } from '../../styles';
-
-const INKS = {
-  worked: 'ok',
-  running: 'onFill',
-  toCome: 'action',
-  heldUp: 'recommended',
-  other: 'text',
-} as const;
-
-export interface Block extends Span {
-  look: keyof typeof INKS;
-  label?: string;
-}
-
-/** Idle time is the strip's own ground, and has no block. */
-export function lookOf({ kind, reason }: Doing, goingOn: boolean): Block['look'] | undefined {
-  if (kind === 'job') return goingOn ? 'running' : 'worked';
-  if (kind === 'activity' || reason === 'break') return 'other';
-  return reason ? 'heldUp' : undefined;
-}
+import { BLOCK_INKS, type Block } from './blockLook';
+import { useBlockStyles } from './useBlockStyles';
 
 /** So that the morning's first minutes do not fill the strip. */
 const SHORTEST = 8 * HOUR;
@@ -33,6 +13,7 @@ const [LETTER_WIDTH, THINNEST] = [0.03, 0.004];
 /** A day from left to right. It is a picture of what the words around it say, so screen readers skip it. */
 export function DayStrip({ since, blocks, now }: { since: number; blocks: Block[]; now?: number }) {
   const styles = useStyles();
+  const looks = useBlockStyles();
   const length = Math.max(since + SHORTEST, now ?? since, ...blocks.map(({ endedAt }) => endedAt)) - since;
   const percent = (ms: number) => `${(100 * Math.max(0, ms)) / length}%` as const;
   return (
@@ -42,9 +23,15 @@ export function DayStrip({ since, blocks, now }: { since: number; blocks: Block[
         const place = { left: percent(startedAt - since), width: percent(endedAt - startedAt) };
         return (
           share >= THINNEST && (
-            <View key={index} style={[styles.block, styles[look], place]}>
+            <View key={index} style={[styles.block, looks[look], place]}>
               {label && share >= label.length * LETTER_WIDTH ? (
-                <Text variant="tag" tone={INKS[look]} numberOfLines={1} allowFontScaling={false} centred>
+                <Text
+                  variant="tag"
+                  tone={BLOCK_INKS[look]}
+                  numberOfLines={1}
+                  allowFontScaling={false}
+                  centred
+                >
                   {label}
                 </Text>
               ) : null}
@@ -67,10 +54,5 @@ const useStyles = themedStyles(({ colours }) => ({
     borderWidth: 1,
     borderRadius: 6,
   },
-  worked: { backgroundColor: colours.okTint, borderColor: colours.ok },
-  running: { backgroundColor: colours.action, borderColor: colours.action },
-  toCome: { backgroundColor: colours.actionTint, borderColor: colours.action, borderStyle: 'dashed' },
-  heldUp: { backgroundColor: colours.recommendedTint, borderColor: colours.recommended },
-  other: { backgroundColor: colours.line, borderColor: colours.quiet },
   now: { position: 'absolute', top: -4, bottom: -4, width: 2, marginLeft: -1, backgroundColor: colours.text },
 }));

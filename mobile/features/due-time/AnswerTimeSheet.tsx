@@ -31,10 +31,23 @@ export function AnswerTimeSheet({ job, request, onClose }: Props) {
       caption={`Asked for ${lengthOf(request)}`}
       dirty={isDirty}
       onClose={onClose}
-      footer={<Button label="Send the answer" busy={answer.isPending} onPress={form.handleSubmit((body) => answer.mutate(body))} />}
+      footer={
+        <Button
+          label="Send the answer"
+          busy={answer.isPending}
+          onPress={form.handleSubmit((body) => answer.mutate(body))}
+        />
+      }
     >
       <Text>“{request.reason}”</Text>
-      <FormText control={control} name="minutes" label="Time to grant" unit="min" inputMode="numeric" hint="0 for none. It goes on the countdown, and is not sold." />
+      <FormText
+        control={control}
+        name="minutes"
+        label="Time to grant"
+        unit="min"
+        inputMode="numeric"
+        hint="0 for none. It goes on the countdown, and is not sold."
+      />
       <ReadyIf jobId={job.id} minutes={minutes} lead="With that" />
       <FormText control={control} name="dueTime" label="New due time" inputMode="decimal" hint="Optional" />
       <FormText control={control} name="note" label="Note for the technician" hint="Optional" />

@@ -53,7 +53,12 @@ export function AskMoreTimeSheet({ job, onClose }: { job: Job; onClose: () => vo
       <FormText control={control} name="minutes" label="How much longer" unit="min" inputMode="numeric" />
       <Row wrap>
         {LENGTHS.map((minutes) => (
-          <Button key={minutes} {...shortcut} label={lengthOf({ minutes })} onPress={() => fill('minutes', String(minutes))} />
+          <Button
+            key={minutes}
+            {...shortcut}
+            label={lengthOf({ minutes })}
+            onPress={() => fill('minutes', String(minutes))}
+          />
         ))}
       </Row>
       <FormText control={control} name="reason" label="Reason" hint="The customer never sees it." />

@@ -7,7 +7,18 @@ import { dotted } from '@workshop/core/jobs/words';
 import { timeOn, toIso } from '@workshop/core/time/calendar';
 import { useFormState } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, FormSelect, FormText, Row, Sheet, showRefusal, Stack, Text, toast, useSchemaForm } from '../../components';
+import {
+  Button,
+  FormSelect,
+  FormText,
+  Row,
+  Sheet,
+  showRefusal,
+  Stack,
+  Text,
+  toast,
+  useSchemaForm,
+} from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useDayOptions } from '../clock/useDayOptions';
 import { useTimeWords } from '../clock/useTimeWords';
@@ -22,11 +33,16 @@ export function PromiseSheet({ job, onClose }: { job: Job; onClose: () => void }
   const confirmed = job.confirmedReadyAt;
   const readyOn = confirmed ? words.dayOf(confirmed) : dayOfWork(job, words.today);
   const days = useDayOptions(readyOn);
-  const form = useSchemaForm(schema, { dueTime: job.dueTime ?? '', at: confirmed ? words.time(confirmed) : '', day: readyOn });
+  const form = useSchemaForm(schema, {
+    dueTime: job.dueTime ?? '',
+    at: confirmed ? words.time(confirmed) : '',
+    day: readyOn,
+  });
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const save = useCommand(
-    (call, body: Input<'confirmReadyTime'>['body']) => call('confirmReadyTime', { params: { id: job.id }, body }),
+    (call, body: Input<'confirmReadyTime'>['body']) =>
+      call('confirmReadyTime', { params: { id: job.id }, body }),
     {
       onError: showRefusal(form),
       onSuccess() {
@@ -50,7 +66,13 @@ export function PromiseSheet({ job, onClose }: { job: Job; onClose: () => void }
       <Row>
         <ReadyBadge job={job} />
       </Row>
-      <FormText control={control} name="dueTime" label="Due by" inputMode="decimal" hint="Only staff see this." />
+      <FormText
+        control={control}
+        name="dueTime"
+        label="Due by"
+        inputMode="decimal"
+        hint="Only staff see this."
+      />
       <Row align="flex-end" gap="md">
         <Stack grow>
           <FormText control={control} name="at" label="Confirmed ready time" inputMode="decimal" />

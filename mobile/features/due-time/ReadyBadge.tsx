@@ -12,7 +12,10 @@ const LOOKS = {
   late: { tone: 'urgent', icon: 'alert-circle' },
 } as const;
 
-export const useCalendar = (): Calendar => ({ today: useToday(), timeZone: useProfile().dealership.timeZone });
+export const useCalendar = (): Calendar => ({
+  today: useToday(),
+  timeZone: useProfile().dealership.timeZone,
+});
 
 /** A ready time against the job's due time. */
 export function ReadyAt({ job, ready }: { job: Job; ready: number | undefined }) {
@@ -25,7 +28,9 @@ export function ReadyAt({ job, ready }: { job: Job; ready: number | undefined })
 
 const ByOwnList = ({ job }: { job: Job }) => <ReadyAt job={job} ready={useOwnReadyAt(job)} />;
 
-const ByWorkshop = ({ job }: { job: Job }) => <ReadyAt job={job} ready={readyAt(job.id, usePlanAround(job))} />;
+const ByWorkshop = ({ job }: { job: Job }) => (
+  <ReadyAt job={job} ready={readyAt(job.id, usePlanAround(job))} />
+);
 
 export function ReadyBadge({ job }: { job: Job }) {
   return useProfile().user.role === 'technician' ? <ByOwnList job={job} /> : <ByWorkshop job={job} />;

@@ -21,7 +21,12 @@ export function TimeAsked({ job, request }: { job: Job; request: TimeRequest }) 
       </Text>
       <ReadyIf jobId={job.id} minutes={minutes} lead="If granted" />
       <Row wrap>
-        <Button {...button} label={`Grant ${lengthOf(request)}`} busy={grant.isPending} onPress={() => grant.mutate({ minutes })} />
+        <Button
+          {...button}
+          label={`Grant ${lengthOf(request)}`}
+          busy={grant.isPending}
+          onPress={() => grant.mutate({ minutes })}
+        />
         <Button {...button} label="Other answer" onPress={() => setAnswering(true)} />
       </Row>
       {answering && <AnswerTimeSheet job={job} request={request} onClose={() => setAnswering(false)} />}

@@ -15,7 +15,9 @@ export function usePlanAround(job: Job): DayPlan {
   const todays = useServerData('listJobs', {}).data ?? [];
   const isLater = job.plannedDate > today && !todays.some(({ id }) => id === job.id);
   const later = useServerData('listJobs', { query: { date: job.plannedDate } }, { enabled: isLater }).data;
-  return isLater ? { jobs: later ?? [], now, from: openingOf(job.plannedDate, dealership) } : { jobs: todays, now };
+  return isLater
+    ? { jobs: later ?? [], now, from: openingOf(job.plannedDate, dealership) }
+    : { jobs: todays, now };
 }
 
 /** When one of a technician's jobs will be ready, with their waiting taps counted. */

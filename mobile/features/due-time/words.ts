@@ -9,7 +9,11 @@ export const lengthOf = ({ minutes }: { minutes: number }) => formatLength(minut
 export function answerLook(answer: NonNullable<TimeRequest['answer']>) {
   const outcome = answer.minutes ? `${lengthOf(answer)} more granted` : 'No time added';
   const label = `${outcome}${answer.dueTime ? `, now due ${answer.dueTime}` : ''}${answer.note && `: “${answer.note}”`}`;
-  return { label, tone: answer.minutes || answer.dueTime ? 'ok' : 'recommended', icon: 'timer-outline' } as const;
+  return {
+    label,
+    tone: answer.minutes || answer.dueTime ? 'ok' : 'recommended',
+    icon: 'timer-outline',
+  } as const;
 }
 
 /** How the job's latest request for more time stands. `unsent` is one that is still on the phone. */

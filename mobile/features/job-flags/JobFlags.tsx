@@ -50,13 +50,15 @@ export function JobFlags({ job, withStatus }: { job: Job; withStatus?: boolean }
   const { user } = useProfile();
   const colleagues = user.role === 'technician' ? othersClockedOn(job, user.id) : [];
   const sentBack = useSentBack(job.id, user.role === 'technician' && isOpen(job));
-  const unsent = useActions(({ route, jobId, state }) => route === 'askMoreTime' && jobId === job.id && state === 'waiting');
+  const unsent = useActions(
+    ({ route, jobId, state }) => route === 'askMoreTime' && jobId === job.id && state === 'waiting',
+  );
   const moreTime = isOpen(job) && timeRequestLook(job, unsent.length > 0);
   const looks = [
     ...(withStatus ? [status] : []),
     ...(sentBack ? [SENT_BACK] : []),
     ...(isOpen(job) ? flagsOf(job, news, colleagues) : []),
- ...(moreTime ? [moreTime] : []),
+    ...(moreTime ? [moreTime] : []),
   ];
   if (looks.length === 0 && !isOpen(job)) return null;
   return (
@@ -64,7 +66,7 @@ export function JobFlags({ job, withStatus }: { job: Job; withStatus?: boolean }
       {looks.map((look) => (
         <Badge key={look.label} {...look} />
       ))}
-{isOpen(job) && <ReadyBadge job={job} />}
+      {isOpen(job) && <ReadyBadge job={job} />}
     </Row>
   );
 }

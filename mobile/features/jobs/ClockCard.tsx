@@ -81,7 +81,11 @@ function FullFace({ job, onShrink, onAskMoreTime }: Props) {
           <TimeWorked job={job} centred />
         </Stack>
         {onShrink && <CornerButtons job={job} onShrink={onShrink} style={styles.corners} />}
-{onAskMoreTime && <View style={styles.lowCorner}><CornerButton icon="timer-outline" label="More time" onPress={onAskMoreTime} /></View>}
+        {onAskMoreTime && (
+          <View style={styles.lowCorner}>
+            <CornerButton icon="timer-outline" label="More time" onPress={onAskMoreTime} />
+          </View>
+        )}
       </View>
     </>
   );
@@ -95,7 +99,16 @@ function CompactFace({ job, onShrink, onAskMoreTime }: Props) {
       <Stack grow gap="xs">
         <TimeWorked job={job} />
         <JobFlags job={job} withStatus />
-{onAskMoreTime && <Button label="More time" icon="timer-outline" variant="link" compact onPress={onAskMoreTime} style={styles.link} />}
+        {onAskMoreTime && (
+          <Button
+            label="More time"
+            icon="timer-outline"
+            variant="link"
+            compact
+            onPress={onAskMoreTime}
+            style={styles.link}
+          />
+        )}
         {onShrink && <CornerButtons job={job} onShrink={onShrink} />}
       </Stack>
     </Row>

@@ -107,7 +107,11 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
             }
             contentContainerStyle={wide ? styles.asideContent : styles.aboveContent}
           >
-            <ClockCard job={job} onShrink={wide ? undefined : () => showRing(false)} onAskMoreTime={controls && (() => setAskingTime(true))}>
+            <ClockCard
+              job={job}
+              onShrink={wide ? undefined : () => showRing(false)}
+              onAskMoreTime={controls && (() => setAskingTime(true))}
+            >
               {controls && <ClockButtons {...controls} />}
               {role === 'technician' && !canClock && isOpen(job) && (
                 <Notice
@@ -128,7 +132,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
         <JobTabs job={job} role={role} tab={tab} onSelect={onSelectTab} />
       </Panes>
       <ReasonQuestion job={job} clock={clock} />
-{askingTime && <AskMoreTimeSheet job={job} onClose={() => setAskingTime(false)} />}
+      {askingTime && <AskMoreTimeSheet job={job} onClose={() => setAskingTime(false)} />}
       {writingUp && <WriteUpSheet job={job} line={writingUp} onClose={() => setWritingUp(undefined)} />}
     </Screen>
   );

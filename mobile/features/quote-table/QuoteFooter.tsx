@@ -54,7 +54,7 @@ export function QuoteFooter({ vhc }: { vhc: Vhc }) {
           <Text variant="small" tone={finished ? 'quiet' : 'recommended'}>
             {finished ? adds : 'The health check is not finished yet'}
           </Text>
-{minutes > 0 && <ReadyIf jobId={jobId} minutes={minutes} lead="If approved" />}
+          {minutes > 0 && <ReadyIf jobId={jobId} minutes={minutes} lead="If approved" />}
         </Row>
         {canSend ? (
           <>

@@ -22,7 +22,8 @@ import {
 } from '../../components';
 import { useMayCall, useProfile, useServerData } from '../../contexts/serverData';
 import { useMinute } from '../../contexts/useTick';
-import { DayStrip, lookOf } from '../day/DayStrip';
+import { lookOf } from '../day/blockLook';
+import { DayStrip } from '../day/DayStrip';
 import { hoursText, Ratios } from '../figures/HoursCards';
 import { TimelineSheet } from '../timeline/Timeline';
 import { DayChanges } from './DayChanges';

@@ -44,6 +44,7 @@ describe('planning', () => {
     expect(await change(controller, a, { allocatedTechId })).toEqual({
       ...a,
       allocatedTechId,
+      position: 10,
       lines: [{ ...a.lines[0], techId: allocatedTechId, techName: tech2.user.displayName }],
     });
     expect(refs(await tech2.call('listJobs'))).toEqual(['1045', '1046', '1042']);

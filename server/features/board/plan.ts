@@ -60,7 +60,10 @@ function dayAfter(today: Day, job: JobRow, body: Request<'changeJob'>['body']): 
 }
 
 /** A job that moves to another technician or day joins the end of that list. */
-export async function replanJob(work: Work, { params, body }: Pick<Request<'changeJob'>, 'params' | 'body'>): Promise<JobRow> {
+export async function replanJob(
+  work: Work,
+  { params, body }: Pick<Request<'changeJob'>, 'params' | 'body'>,
+): Promise<JobRow> {
   const job = await lockJob(work, params.id);
   if (job.status === 'complete') {
     throw conflict('job_completed', `Job ${job.plannerRef} is complete. Reopen it to change it.`);

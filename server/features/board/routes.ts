@@ -15,7 +15,9 @@ export function boardRoutes(app: FastifyInstance) {
 
   implement(app, 'moveJob', async (work, request) => presentJob(work, await moveJob(work, request)));
 
-  implement(app, 'searchJobs', async (work, { query }) => presentJobs(work, await searchJobs(work, query.search)));
+  implement(app, 'searchJobs', async (work, { query }) =>
+    presentJobs(work, await searchJobs(work, query.search)),
+  );
 
   implement(app, 'orderJobs', async (work, { body }) => {
     await orderJobs(work, body.jobIds);

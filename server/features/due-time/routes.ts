@@ -46,7 +46,8 @@ async function answer(work: UserWork, { params, body }: Request<'answerTimeReque
   const job = await lockOpenJob(work, params.id);
   const requests = fromJson(job.timeRequests);
   const request = requests.find(({ id }) => id === params.requestId);
-  if (!request) throw conflict('request_replaced', 'The technician has changed this request. Look at it again.');
+  if (!request)
+    throw conflict('request_replaced', 'The technician has changed this request. Look at it again.');
   if (request.answer) throw conflict('already_answered', 'This request has already been answered.');
   const { minutes, dueTime = null, note } = body;
   if (dueTime) await setDueTime(work, job, dueTime);

@@ -1,6 +1,6 @@
 import type { Span } from '@workshop/core/clock/corrections';
 import { PAUSE_WORDS } from '@workshop/core/clock/words';
-import { isLate, readyWords } from '@workshop/core/jobs/due-time';
+import { readyWords, standingIn } from '@workshop/core/jobs/due-time';
 import { workSummary } from '@workshop/core/jobs/lines';
 import { readyAt, type DayPlan } from '@workshop/core/jobs/queue';
 import { dotted } from '@workshop/core/jobs/words';
@@ -71,8 +71,10 @@ function ToDo({ job, ...props }: Props & { job: NonNullable<BoardBlock['toDo']> 
   const calendar = useCalendar();
   const news = useCustomerNews(job.id);
   const wait = job.pauseReason === 'awaiting_authority' && news?.endsPause ? null : job.pauseReason;
+  const standing = standingIn(plan, job, calendar);
   const possible: (Note | false | null | undefined)[] = [
-    isLate(job, plan, calendar) && { label: 'Late', icon: 'alert-circle' },
+    standing === 'late' && { label: 'Late', icon: 'alert-circle' },
+standing === 'close' && { label: 'Nearly late', icon: 'hourglass' },
     wait && { label: PAUSE_WORDS[wait], icon: PAUSE_ICONS[wait] },
     news?.look,
     job.customerWaiting && { label: 'Customer waiting', icon: 'person' },
@@ -86,7 +88,14 @@ function ToDo({ job, ...props }: Props & { job: NonNullable<BoardBlock['toDo']> 
     readyWords(job, readyAt(job.id, plan), calendar),
   );
   return (
-    <Movable job={job} from={techId} carrier={carrier} label={label} place={placeOf(props)} style={styles.fill}>
+    <Movable
+      job={job}
+      from={techId}
+      carrier={carrier}
+      label={label}
+      place={placeOf(props)}
+      style={styles.fill}
+    >
       <Face block={block} axis={axis} note={notes[0]} />
     </Movable>
   );
@@ -115,7 +124,15 @@ export const BlockView = (props: Props) =>
 const styles = StyleSheet.create({
   place: { position: 'absolute', top: 0, bottom: 0 },
   fill: { flex: 1 },
-  face: { flex: 1, marginVertical: 4, marginRight: 1, justifyContent: 'center', borderWidth: 1, borderRadius: 6, overflow: 'hidden' },
+  face: {
+    flex: 1,
+    marginVertical: 4,
+    marginRight: 1,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 6,
+    overflow: 'hidden',
+  },
   padded: { paddingLeft: 4 },
   words: { fontSize: 11, lineHeight: 14 },
   mark: { position: 'absolute', right: 1, bottom: 1 },

@@ -3,7 +3,7 @@ import { isOpen } from '@workshop/core/clock/overlay';
 import { openingOf, turnsOf, type DayPlan } from '@workshop/core/jobs/queue';
 import { addDays, HOUR, timeOn } from '@workshop/core/time/calendar';
 import { hoursOn, type Opening } from '@workshop/core/time/working-hours';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '../../../contexts/serverData';
 import { useStableParts } from '../../../contexts/useStableParts';
@@ -11,12 +11,12 @@ import { useMinute, useToday } from '../../../contexts/useTick';
 import { freeTimeOf } from '../technicianState';
 import { useMoveJob } from '../useMoveJob';
 import { axisFor } from './blocks';
-import { ROW_HEIGHT } from './columns';
 import { InHand } from './InHand';
 import { Headings, Legend, NowLine } from './Scale';
 import { TechnicianRow } from './TechnicianRow';
 import { Tray } from './Tray';
 import { createCarrying, type Carrier } from './useCarry';
+import { useDrag } from './useDrag';
 
 const CLOSED_DAY_LENGTH = 10 * HOUR;
 
@@ -28,7 +28,9 @@ function planOf({ day, jobs }: Board, today: string, now: number, opening: Openi
 
 function axisOf({ day, technicians }: Board, plan: DayPlan, isToday: boolean, opening: Opening) {
   const startedAt = openingOf(day, opening);
-  const clocked = technicians.flatMap(({ day: theirs }) => (theirs ? [theirs.startedAt, theirs.endedAt ?? theirs.startedAt] : []));
+  const clocked = technicians.flatMap(({ day: theirs }) =>
+    theirs ? [theirs.startedAt, theirs.endedAt ?? theirs.startedAt] : [],
+  );
   return axisFor(
     { startedAt, endedAt: hoursOn(day, opening)?.closesAt ?? startedAt + CLOSED_DAY_LENGTH },
     { startedAt: timeOn(day, opening.timeZone), endedAt: timeOn(addDays(day, 1), opening.timeZone) },
@@ -55,7 +57,6 @@ export function DayChart({ board, onOpen, onOpenTechnician }: Props) {
   const axis = useStableParts(axisOf(board, plan, isToday, dealership));
   const hours = day < today ? undefined : hoursOn(day, dealership);
 
-  const chart = useRef<View>(null);
   const [carrying] = useState(createCarrying);
   const rows = [...technicians.map(({ id }) => id), null];
   const carrier: Carrier = {
@@ -63,20 +64,14 @@ export function DayChart({ board, onOpen, onOpenTechnician }: Props) {
     rows,
     open: onOpen,
     move: useMoveJob(technicians),
-    locate: (inWindow, found) =>
-      chart.current?.measure((_x, _y, width, height, left, top) => {
-        const [x, y] = [inWindow.x - left, inWindow.y - top];
-        const inside = x >= 0 && x <= width && y >= 0 && y <= height;
-        found({ x, y }, inside ? (rows[Math.floor(y / ROW_HEIGHT)] ?? null) : undefined);
-      }),
   };
+  const { chart, handlers } = useDrag(carrier);
 
   return (
     <View>
       <Headings axis={axis} isToday={isToday} />
-      <View ref={chart} collapsable={false}>
+      <View {...handlers} ref={chart} collapsable={false}>
         <View>
-          {isToday && <NowLine axis={axis} now={now} />}
           {technicians.map((technician) => (
             <TechnicianRow
               key={technician.id}
@@ -89,6 +84,7 @@ export function DayChart({ board, onOpen, onOpenTechnician }: Props) {
               onOpenTechnician={onOpenTechnician}
             />
           ))}
+{isToday && <NowLine axis={axis} now={now} />}
         </View>
         <Tray jobs={jobs.filter((job) => isOpen(job) && !job.allocatedTechId)} carrier={carrier} />
         <InHand carrier={carrier} technicians={technicians} plan={plan} />

@@ -4,6 +4,9 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '../../../components';
 import { useCarry, type Carrier } from './useCarry';
 
+/** In a browser, a finger that drags a job would otherwise scroll the board too. */
+const NO_SCROLLING = { touchAction: 'none' } as ViewStyle;
+
 interface Props {
   job: Job;
   /** Whose row it is in. */
@@ -17,9 +20,9 @@ interface Props {
 
 /** A press opens the job. A drag, or the up and down keys and then Enter, gives it to someone else. */
 export function Movable({ job, from, carrier, label, place, style, children }: Props) {
-  const { button, drag, keys } = useCarry(job, from, carrier);
+  const { button, grip, keys } = useCarry(job, from, carrier);
   return (
-    <View {...drag} style={place}>
+    <View {...grip} style={[place, NO_SCROLLING]}>
       <Touchable {...keys} ref={button} testID={`job-${job.plannerRef}`} aria-label={label} style={style}>
         {children}
       </Touchable>

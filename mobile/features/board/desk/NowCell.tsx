@@ -15,17 +15,28 @@ const WAITS: Record<PauseReason, string> = {
 };
 
 /** What a technician is doing: their job's countdown, or why their clock is stopped and for how long. */
-export function NowCell({ technician, jobs, now }: { technician: BoardTechnician; jobs: Job[]; now: number }) {
+export function NowCell({
+  technician,
+  jobs,
+  now,
+}: {
+  technician: BoardTechnician;
+  jobs: Job[];
+  now: number;
+}) {
   const { timeZone } = useProfile().dealership;
   const state = stateOf(technician.id, jobs, now, timeZone);
   const running = jobs.find((job) => isClockedOn(job, technician.id));
   if (state === 'forgotten') return <Badge {...STATE_BADGES.forgotten} />;
   if (running) return <TimeLeft job={running} size="label" />;
+  if (!technician.day) return <Badge label="Not in yet" />;
   const otherwise = dayBadge(technician);
   if (otherwise) return <Badge {...otherwise} />;
 
-  const current = technician.day?.spans.at(-1);
+  const current = technician.day.spans.at(-1);
   const length = current ? now - Date.parse(current.startedAt) : 0;
-  const { label, tone } = current?.reason ? { ...STATE_BADGES.idle, label: WAITS[current.reason] } : STATE_BADGES[state];
+  const { label, tone } = current?.reason
+    ? { ...STATE_BADGES.idle, label: WAITS[current.reason] }
+    : STATE_BADGES[state];
   return <Badge tone={tone} label={length < MINUTE ? label : `${label} ${formatLength(length)}`} />;
 }

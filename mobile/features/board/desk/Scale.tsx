@@ -15,7 +15,10 @@ const BETWEEN_MARKS = 2 * HOUR;
 export function Headings({ axis, isToday }: { axis: Span; isToday: boolean }) {
   const styles = useStyles();
   const words = useTimeWords();
-  const marks = Array.from({ length: Math.ceil(lengthOf(axis) / BETWEEN_MARKS) }, (_, n) => n * BETWEEN_MARKS);
+  const marks = Array.from(
+    { length: Math.ceil(lengthOf(axis) / BETWEEN_MARKS) },
+    (_, n) => n * BETWEEN_MARKS,
+  );
   return (
     <Row gap="none" style={styles.headings}>
       <Text {...heading} style={COLUMNS.name}>
@@ -50,6 +53,7 @@ const MEANINGS: [Block['look'], string][] = [
   ['running', 'Running'],
   ['overrun', 'Overrun'],
   ['toCome', 'To come'],
+  ['close', 'Nearly late'],
   ['late', 'Will be late'],
   ['heldUp', 'Held up'],
   ['other', 'Other time'],
@@ -80,7 +84,14 @@ export function Legend() {
 const useStyles = themedStyles(({ colours }) => ({
   headings: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colours.line },
   mark: { position: 'absolute' },
-  overDay: { position: 'absolute', top: 0, bottom: 0, left: COLUMNS.name.width + COLUMNS.now.width, right: COLUMNS.free.width, pointerEvents: 'none' },
+  overDay: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: COLUMNS.name.width + COLUMNS.now.width,
+    right: COLUMNS.free.width,
+    pointerEvents: 'none',
+  },
   now: { position: 'absolute', top: 0, bottom: 0, width: 2, marginLeft: -2, backgroundColor: colours.text },
   legend: { paddingTop: space.md },
   swatch: { width: 14, height: 14, borderWidth: 1, borderRadius: 4 },

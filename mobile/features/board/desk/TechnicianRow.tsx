@@ -40,7 +40,13 @@ export function TechnicianRow({ technician, plan, axis, free, isToday, carrier, 
         </Text>
       </Touchable>
       <View style={COLUMNS.now}>
-        {isToday && <NowCell technician={technician} jobs={plan.jobs.filter((job) => isOnJob(job, id))} now={plan.now} />}
+        {isToday && (
+          <NowCell
+            technician={technician}
+            jobs={plan.jobs.filter((job) => isOnJob(job, id))}
+            now={plan.now}
+          />
+        )}
       </View>
       <View style={COLUMNS.day}>
         {blocks.map((block) => (
@@ -62,7 +68,13 @@ export function TechnicianRow({ technician, plan, axis, free, isToday, carrier, 
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  row: { height: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colours.line },
+  row: {
+    height: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colours.line,
+  },
   target: { backgroundColor: colours.actionTint },
   cell: { alignSelf: 'stretch', justifyContent: 'center' },
 }));

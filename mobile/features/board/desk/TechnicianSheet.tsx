@@ -21,8 +21,17 @@ export function TechnicianSheet({ board: { day, jobs }, technician, onOpen, onCl
     navigation.navigate('TimesheetDay', { techId: technician.id, date: day });
   }
   return (
-    <Sheet title={words.day(day)} onClose={onClose} footer={<Button label="Open the timesheet" variant="plain" onPress={openTimesheet} />}>
-      <TechnicianCard technician={technician} jobs={jobs.filter((job) => isOnJob(job, technician.id))} isToday={day === words.today} onOpen={onOpen} />
+    <Sheet
+      title={words.day(day)}
+      onClose={onClose}
+      footer={<Button label="Open the timesheet" variant="plain" onPress={openTimesheet} />}
+    >
+      <TechnicianCard
+        technician={technician}
+        jobs={jobs.filter((job) => isOnJob(job, technician.id))}
+        isToday={day === words.today}
+        onOpen={onOpen}
+      />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import type { BoardTechnician } from '@workshop/core/api/board';
 import type { Job } from '@workshop/core/api/jobs';
 import type { Span } from '@workshop/core/clock/corrections';
 import { countdownAt } from '@workshop/core/clock/countdown';
-import { isLate, type Calendar } from '@workshop/core/jobs/due-time';
+import { standingIn, type Calendar } from '@workshop/core/jobs/due-time';
 import { isClockedOn, turnsOf, type DayPlan } from '@workshop/core/jobs/queue';
 import { HOUR } from '@workshop/core/time/calendar';
 import { vehicleLabel } from '@workshop/core/vehicles/label';
@@ -24,12 +24,19 @@ const MOST_OVERTIME = 2 * HOUR;
 export const lengthOf = ({ startedAt, endedAt }: Span) => endedAt - startedAt;
 
 /** Opening hours, widened by whole hours to take in these times, but never beyond the day. */
-export function axisFor(opening: Span, wholeDay: Span, { past, planned }: { past: number[]; planned: number[] }): Span {
+export function axisFor(
+  opening: Span,
+  wholeDay: Span,
+  { past, planned }: { past: number[]; planned: number[] },
+): Span {
   const wholeHours = (ms: number) => Math.ceil(Math.max(0, ms) / HOUR) * HOUR;
   const latest = Math.max(opening.endedAt, ...past);
   const overtime = Math.min(MOST_OVERTIME, Math.max(latest, ...planned) - latest);
   return {
-    startedAt: Math.max(wholeDay.startedAt, opening.startedAt - wholeHours(opening.startedAt - Math.min(...past))),
+    startedAt: Math.max(
+      wholeDay.startedAt,
+      opening.startedAt - wholeHours(opening.startedAt - Math.min(...past)),
+    ),
     endedAt: Math.min(wholeDay.endedAt, opening.endedAt + wholeHours(latest + overtime - opening.endedAt)),
   };
 }
@@ -39,7 +46,10 @@ export function blocksOf({ id, day }: BoardTechnician, plan: DayPlan, axis: Span
   const past = (day?.spans ?? []).flatMap((span): BoardBlock[] => {
     const look = lookOf(span, span.endedAt === null);
     const job = span.kind === 'job' && plan.jobs.find((each) => each.id === span.jobId);
-    const times = { startedAt: Date.parse(span.startedAt), endedAt: span.endedAt ? Date.parse(span.endedAt) : plan.now };
+    const times = {
+      startedAt: Date.parse(span.startedAt),
+      endedAt: span.endedAt ? Date.parse(span.endedAt) : plan.now,
+    };
     const label = job ? vehicleLabel(job.vehicle) : span.label;
     return look ? [{ key: span.startedAt + look, look, label, jobId: span.jobId, ...times }] : [];
   });
@@ -49,11 +59,20 @@ export function blocksOf({ id, day }: BoardTechnician, plan: DayPlan, axis: Span
   const toCome = turnsOf(id, plan).map(({ job, startsAt, endsAt }): BoardBlock => {
     const running = isClockedOn(job, id) && past.find(({ look }) => look === 'running');
     const onTheClock = countdownAt(job, plan.now).phase === 'overrun' ? 'overrun' : 'running';
-    const waiting = isLate(job, plan, calendar) ? 'late' : 'toCome';
+    const standing = standingIn(plan, job, calendar);
+const waiting = standing === 'inTime' ? 'toCome' : standing;
     const startedAt = Math.max(drawnTo, running ? running.startedAt : startsAt);
     drawnTo = Math.max(endsAt, startedAt + shortest);
     const look = running ? onTheClock : waiting;
-    return { key: job.id, jobId: job.id, toDo: job, label: vehicleLabel(job.vehicle), look, startedAt, endedAt: drawnTo };
+    return {
+      key: job.id,
+      jobId: job.id,
+      toDo: job,
+      label: vehicleLabel(job.vehicle),
+      look,
+      startedAt,
+      endedAt: drawnTo,
+    };
   });
 
   const fitting = toCome.filter(({ startedAt }) => startedAt + shortest <= axis.endedAt);
