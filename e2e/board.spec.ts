@@ -3,7 +3,12 @@ import { at } from '../server/features/day/testing/day';
 import { button, expect, expectAccessible, screenshot, test } from './support';
 import { fillWorkshop } from './support/full-workshop';
 
-test('twelve technicians fit a desk, and a job moves by drag, by keyboard and from "Needs you"', async ({ server, device, api, clock }) => {
+test('twelve technicians fit a desk, and a job moves by drag, by keyboard and from "Needs you"', async ({
+  server,
+  device,
+  api,
+  clock,
+}) => {
   await clock.set(at('10:40'));
   await fillWorkshop(server.url, clock.now());
   const tech = await api('tech');
@@ -66,7 +71,9 @@ test('twelve technicians fit a desk, and a job moves by drag, by keyboard and fr
 
   await test.step('a search', async () => {
     await desk.getByRole('searchbox').fill('px70');
-    await row('Jobs found').getByRole('button', { name: /Job 1045 · Morgan/ }).click();
+    await row('Jobs found')
+      .getByRole('button', { name: /Job 1045 · Morgan/ })
+      .click();
     await expect(desk.getByRole('dialog', { name: 'Job 1045' })).toContainText('Ready about');
     await screenshot(desk, 'board-search');
   });

@@ -159,8 +159,8 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await press(phone, 'Complete job');
     await press(phone, 'Clock off and complete');
     await press(desk, 'Dan Whitlock');
-await expect(desk.getByRole('dialog').getByTestId('job-5101')).toContainText('Complete');
-await press(desk, 'Close');
+    await expect(desk.getByRole('dialog').getByTestId('job-5101')).toContainText('Complete');
+    await press(desk, 'Close');
     await expect(text(counter, 'Job 5101')).toBeHidden();
   });
 

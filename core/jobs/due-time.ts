@@ -41,7 +41,9 @@ export function standingIn(plan: DayPlan, job: Job, calendar: Calendar): Standin
 /** The jobs that will miss their time, the soonest due first. */
 export function lateJobs(plan: DayPlan, calendar: Calendar): Job[] {
   const dueAt = (job: Job) => deadlineOf(job, calendar)?.at ?? 0;
-  return plan.jobs.filter((job) => standingIn(plan, job, calendar) === 'late').sort((a, b) => dueAt(a) - dueAt(b));
+  return plan.jobs
+    .filter((job) => standingIn(plan, job, calendar) === 'late')
+    .sort((a, b) => dueAt(a) - dueAt(b));
 }
 
 /** `Ready about 15:50 · Due 16:00`, or as much of that as is known. */

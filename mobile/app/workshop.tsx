@@ -37,7 +37,12 @@ export function WorkshopScreen() {
   );
   const { quoted, approved, waiting } = useSales();
   const search = (
-    <SearchField label="Find a job" placeholder="Find a job, registration or name" value={typed} onChangeText={setTyped} />
+    <SearchField
+      label="Find a job"
+      placeholder="Find a job, registration or name"
+      value={typed}
+      onChangeText={setTyped}
+    />
   );
   const add = { icon: 'add', label: 'Add a job', onPress: () => setAdding(true) } as const;
   const deskTools = (

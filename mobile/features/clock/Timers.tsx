@@ -57,7 +57,7 @@ export function TimeBar({ job }: Props) {
   );
 }
 
-const FULL_RING = 168;
+export const FULL_RING = 168;
 const SMALL_RING = 128;
 
 /** The largest type in which the digits clear the full ring. */

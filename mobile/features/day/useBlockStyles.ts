@@ -7,6 +7,10 @@ export const useBlockStyles = themedStyles(({ colours }) => ({
   heldUp: { backgroundColor: colours.recommendedTint, borderColor: colours.recommended },
   other: { backgroundColor: colours.line, borderColor: colours.quiet },
   overrun: { backgroundColor: colours.urgent, borderColor: colours.urgent },
-  close: { backgroundColor: colours.recommendedTint, borderColor: colours.recommended, borderStyle: 'dashed' },
+  close: {
+    backgroundColor: colours.recommendedTint,
+    borderColor: colours.recommended,
+    borderStyle: 'dashed',
+  },
   late: { backgroundColor: colours.urgentTint, borderColor: colours.urgent, borderStyle: 'dashed' },
 }));

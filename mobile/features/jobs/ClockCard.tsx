@@ -5,7 +5,7 @@ import { Button, Card, Icon, Row, Stack, Text, Touchable, type IconName } from '
 import { space, TOUCH_TARGET } from '../../styles';
 import { JobFlags } from '../job-flags/JobFlags';
 import { StatusBadge } from '../clock/StatusBadge';
-import { CountdownRing, TimeWorked } from '../clock/Timers';
+import { CountdownRing, FULL_RING, TimeWorked } from '../clock/Timers';
 import { TimelineSheet } from '../timeline/Timeline';
 import { hasSeveralLines } from '../job-lines/JobLines';
 import { PayTypeBadge } from '../job-lines/LineRow';
@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   longDescription: { flex: 1, gap: 2 },
   dial: { marginTop: space.xs },
   corner: { minWidth: 56, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-  lowCorner: { position: 'absolute', bottom: space.xl, left: -space.sm },
+  lowCorner: { position: 'absolute', top: FULL_RING - TOUCH_TARGET, left: -space.sm },
   link: { alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -space.xs },
   corners: { position: 'absolute', top: 0, left: -space.sm, right: -space.sm, pointerEvents: 'box-none' },
 });

@@ -3,15 +3,27 @@ import { test } from '../../testing/fixtures';
 import { tap } from '../clock/testing/tap';
 
 const move = (controller, { id }, from, to) =>
-  controller.call('moveJob', { params: { id }, body: { from: from?.user.id ?? null, to: to?.user.id ?? null } });
+  controller.call('moveJob', {
+    params: { id },
+    body: { from: from?.user.id ?? null, to: to?.user.id ?? null },
+  });
 
-test('a move pauses whoever had the job, and a second one from a stale board is refused', async ({ controller, tech, tech2 }) => {
+test('a move pauses whoever had the job, and a second one from a stale board is refused', async ({
+  controller,
+  tech,
+  tech2,
+}) => {
   const job = await tech.job('1042');
   await tap(tech, job, 'on');
-  expect(await move(controller, job, tech, tech2)).toMatchObject({ allocatedTechId: tech2.user.id, running: [] });
+  expect(await move(controller, job, tech, tech2)).toMatchObject({
+    allocatedTechId: tech2.user.id,
+    running: [],
+  });
   for (const from of [tech, null])
     await expect(move(controller, job, from, tech)).rejects.toMatchObject({ code: 'job_moved' });
-  await expect(move(controller, job, tech2, controller)).rejects.toMatchObject({ fields: { to: 'Choose an active technician' } });
+  await expect(move(controller, job, tech2, controller)).rejects.toMatchObject({
+    fields: { to: 'Choose an active technician' },
+  });
 });
 
 test("of a shared job, only the one technician's part moves", async ({ server, controller, tech, tech2 }) => {
@@ -32,10 +44,18 @@ test("of a shared job, only the one technician's part moves", async ({ server, c
   expect(await staffAfter(tech3, null)).toEqual(ids(tech2, tech2, tech4));
 });
 
-test('the search finds recent jobs by part of a number, plate or name, and old ones by the whole', async ({ controller }) => {
-  const old = { plannerRef: 'WIP-77', registration: 'AB12 CDE', plannedDate: '2025-01-06', description: 'MOT' };
+test('the search finds recent jobs by part of a number, plate or name, and old ones by the whole', async ({
+  controller,
+}) => {
+  const old = {
+    plannerRef: 'WIP-77',
+    registration: 'AB12 CDE',
+    plannedDate: '2025-01-06',
+    description: 'MOT',
+  };
   await controller.call('addJob', { body: old });
-  const found = async (search) => (await controller.call('searchJobs', { query: { search } })).map((job) => job.plannerRef);
+  const found = async (search) =>
+    (await controller.call('searchJobs', { query: { search } })).map((job) => job.plannerRef);
   expect(await found('wip-77')).toEqual(['WIP-77']);
   expect(await found('ab12 cde')).toEqual(expect.arrayContaining(['1042', 'WIP-77']));
   expect(await found('68 xy')).toEqual(['1043']);

@@ -18,7 +18,8 @@ const test = base.extend({
     await use({
       plan,
       setTime: (time) => server.clock.advance(at(time) - server.clock.now()),
-      change: async (ref, body) => controller.call('changeJob', { params: { id: (await controller.job(ref)).id }, body }),
+      change: async (ref, body) =>
+        controller.call('changeJob', { params: { id: (await controller.job(ref)).id }, body }),
       async says(ref) {
         const job = await controller.job(ref);
         const ready = readyAt(job.id, await plan());
@@ -29,7 +30,10 @@ const test = base.extend({
   },
 });
 
-test('15:00, due at 16:00, 50 min left: amber at 15:50; with 48 more approved, red at 16:38', async ({ tech, day }) => {
+test('15:00, due at 16:00, 50 min left: amber at 15:50; with 48 more approved, red at 16:38', async ({
+  tech,
+  day,
+}) => {
   day.setTime('15:00');
   const job = await day.change('1042', { plannedMinutes: 50, dueTime: '16:00' });
   expect(await day.says('1042')).toBe('close: Ready about 15:50 · Due 16:00');
@@ -44,7 +48,10 @@ test('amber runs from 15 minutes before the due time to the due time itself', ()
   expect(standings).toEqual(['inTime', 'close', 'close', 'late']);
 });
 
-test('a job waits for those ahead, holds still while the clock runs, and slips in a pause or overrun', async ({ tech, day }) => {
+test('a job waits for those ahead, holds still while the clock runs, and slips in a pause or overrun', async ({
+  tech,
+  day,
+}) => {
   expect(await day.says('1043')).toBe('inTime: Ready about 11:30');
   await tap(tech, await tech.job('1043'), 'on');
   day.setTime('09:40');
@@ -58,7 +65,9 @@ test('a job waits for those ahead, holds still while the clock runs, and slips i
   expect(await day.says('1042')).toBe('late: Not ready today · Due 11:30');
 });
 
-test('a job with no technician gives its best case, and one with no hours only its due time', async ({ day }) => {
+test('a job with no technician gives its best case, and one with no hours only its due time', async ({
+  day,
+}) => {
   await day.change('1044', { allocatedTechId: null });
   expect(await day.says('1044')).toBe('inTime: Ready 11:00 at best · Due 16:30');
   await day.change('1042', { plannedMinutes: 0 });
@@ -67,7 +76,11 @@ test('a job with no technician gives its best case, and one with no hours only i
   expect(await day.says('1042')).toBe('late: Due 11:30');
 });
 
-test("a helper halves the time left, and a colleague's line waits for the colleague's list", async ({ tech, tech2, day }) => {
+test("a helper halves the time left, and a colleague's line waits for the colleague's list", async ({
+  tech,
+  tech2,
+  day,
+}) => {
   const job = await tech.job('1042');
   await tech2.call('joinJob', { params: { id: job.id } });
   expect(await day.says('1042')).toMatch('10:30');
@@ -82,25 +95,40 @@ test("a helper halves the time left, and a colleague's line waits for the collea
 
 test('the shares of a job always add up to its time left', async ({ tech }) => {
   const job = await tech.job('1042');
-  const line = fc.record({ techId: fc.constantFrom('a', 'b', 'c', null), minutes: fc.nat(200), workedSeconds: fc.nat(9000), done: fc.boolean() });
-  const property = fc.property(fc.array(line, { minLength: 1 }), fc.nat(100), fc.subarray(['a', 'b', 'h']), (lines, approved, on) => {
-    const shared = {
-      ...job,
-      lines,
-      allocatedTechId: 'a',
-      helpers: [{ id: 'h' }, { id: 'b' }],
-      allottedMinutes: approved + sum(lines.map(({ minutes }) => minutes)),
-      workedSeconds: sum(lines.map(({ workedSeconds }) => workedSeconds)),
-      running: on.map((techId) => ({ techId, since: `${DATE}T09:00:00Z` })),
-    };
-    const shares = [...sharesOf(shared, at('09:20')).values()];
-    expect(Math.min(...shares)).toBeGreaterThanOrEqual(0);
-    expect(sum(shares)).toBeCloseTo(Math.max(0, remainingAt(shared, at('09:20'))));
+  const line = fc.record({
+    techId: fc.constantFrom('a', 'b', 'c', null),
+    minutes: fc.nat(200),
+    workedSeconds: fc.nat(9000),
+    done: fc.boolean(),
   });
+  const property = fc.property(
+    fc.array(line, { minLength: 1 }),
+    fc.nat(100),
+    fc.subarray(['a', 'b', 'h']),
+    (lines, approved, on) => {
+      const shared = {
+        ...job,
+        lines,
+        allocatedTechId: 'a',
+        helpers: [{ id: 'h' }, { id: 'b' }],
+        allottedMinutes: approved + sum(lines.map(({ minutes }) => minutes)),
+        workedSeconds: sum(lines.map(({ workedSeconds }) => workedSeconds)),
+        running: on.map((techId) => ({ techId, since: `${DATE}T09:00:00Z` })),
+      };
+      const shares = [...sharesOf(shared, at('09:20')).values()];
+      expect(Math.min(...shares)).toBeGreaterThanOrEqual(0);
+      expect(sum(shares)).toBeCloseTo(Math.max(0, remainingAt(shared, at('09:20'))));
+    },
+  );
   fc.assert(property, { seed: 1 });
 });
 
-test('free time runs from the end of the list to closing, and a move turns out as it was foreseen', async ({ tech, tech2, controller, day }) => {
+test('free time runs from the end of the list to closing, and a move turns out as it was foreseen', async ({
+  tech,
+  tech2,
+  controller,
+  day,
+}) => {
   const hours = { opensAt: at('08:00'), closesAt: at('18:00') };
   const free = async ({ user }) => freeTime(user.id, await day.plan(), hours) / MINUTE;
   expect([await free(tech), await free(tech2)]).toEqual([270, 240]);

@@ -11,7 +11,8 @@ const test = base.extend({
       read: () => tech.call('getJob', { params }),
       change: (body) => controller.call('changeJob', { params, body }),
       promise: (body) => controller.call('confirmReadyTime', { params, body }),
-      answer: (requestId, body) => controller.call('answerTimeRequest', { params: { ...params, requestId }, body }),
+      answer: (requestId, body) =>
+        controller.call('answerTimeRequest', { params: { ...params, requestId }, body }),
       async ask(minutes, more = {}) {
         const body = { id: randomUUID(), minutes, reason: 'Seized bolt', ...more };
         await tech.call('askMoreTime', { params, body });
@@ -37,7 +38,9 @@ test('granted time goes on the countdown once, apart from planned and approved t
 
 test('a new due time can be given in place of time, but not one that has passed', async ({ job }) => {
   const id = await job.ask(30);
-  await expect(job.answer(id, { minutes: 0, dueTime: '04:30' })).rejects.toMatchObject({ fields: { dueTime: expect.stringContaining('has passed') } });
+  await expect(job.answer(id, { minutes: 0, dueTime: '04:30' })).rejects.toMatchObject({
+    fields: { dueTime: expect.stringContaining('has passed') },
+  });
   expect(await job.answer(id, { minutes: 0, dueTime: '16:30', note: 'Told' })).toMatchObject({
     allottedMinutes: 90,
     dueTime: '16:30',
@@ -45,7 +48,9 @@ test('a new due time can be given in place of time, but not one that has passed'
   });
 });
 
-test('the later request stands, whichever arrives last, and the one that it replaced cannot be granted', async ({ job }) => {
+test('the later request stands, whichever arrives last, and the one that it replaced cannot be granted', async ({
+  job,
+}) => {
   const first = await job.ask(15, madeAt('08:40'));
   await job.ask(60, madeAt('08:50'));
   await job.ask(30, madeAt('08:45'));
@@ -59,9 +64,14 @@ test('a cancelled job takes a late request, but no answer or promise', async ({ 
   await expect(job.promise({ at: iso('16:00') })).rejects.toMatchObject({ code: 'job_closed' });
 });
 
-test('a confirmed ready time stands until more work is approved, or the job changes day or is cancelled', async ({ tech, job }) => {
+test('a confirmed ready time stands until more work is approved, or the job changes day or is cancelled', async ({
+  tech,
+  job,
+}) => {
   const at = iso('16:00');
-  await expect(job.promise({ at: iso('04:00') })).rejects.toMatchObject({ fields: { at: expect.any(String) } });
+  await expect(job.promise({ at: iso('04:00') })).rejects.toMatchObject({
+    fields: { at: expect.any(String) },
+  });
   await job.promise({ at });
   expect(await job.promise({ dueTime: '17:00' })).toMatchObject({ confirmedReadyAt: at, dueTime: '17:00' });
 

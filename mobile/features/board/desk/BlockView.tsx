@@ -27,6 +27,7 @@ interface Props {
 
 interface Note {
   label: string;
+  short?: string;
   icon?: IconName;
 }
 
@@ -53,7 +54,7 @@ function Face({ block, axis, note }: Pick<Props, 'block' | 'axis'> & { note?: No
         <Row gap="xs">
           {note.icon && <Icon name={note.icon} size={11} tone={tone} />}
           <Text {...words} variant="caption" numberOfLines={1} grow>
-            {note.label}
+            {note.short ?? note.label}
           </Text>
         </Row>
       )}
@@ -74,10 +75,10 @@ function ToDo({ job, ...props }: Props & { job: NonNullable<BoardBlock['toDo']> 
   const standing = standingIn(plan, job, calendar);
   const possible: (Note | false | null | undefined)[] = [
     standing === 'late' && { label: 'Late', icon: 'alert-circle' },
-standing === 'close' && { label: 'Nearly late', icon: 'hourglass' },
+    standing === 'close' && { label: 'Nearly late', icon: 'hourglass' },
     wait && { label: PAUSE_WORDS[wait], icon: PAUSE_ICONS[wait] },
     news?.look,
-    job.customerWaiting && { label: 'Customer waiting', icon: 'person' },
+    job.customerWaiting && { label: 'Customer waiting', short: 'Waiting', icon: 'person' },
   ];
   const notes = possible.flatMap((note) => note || []);
   const label = dotted(

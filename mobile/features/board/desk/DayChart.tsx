@@ -36,7 +36,10 @@ function axisOf({ day, technicians }: Board, plan: DayPlan, isToday: boolean, op
     { startedAt: timeOn(day, opening.timeZone), endedAt: timeOn(addDays(day, 1), opening.timeZone) },
     {
       past: [...clocked.map(Date.parse), ...(isToday ? [plan.now] : [])],
-      planned: technicians.flatMap(({ id }) => turnsOf(id, plan).at(-1)?.endsAt ?? []),
+      // Even a short job needs about an hour's width for its registration.
+      planned: technicians
+        .flatMap(({ id }) => turnsOf(id, plan))
+        .map(({ startsAt, endsAt }) => Math.max(endsAt, startsAt + HOUR)),
     },
   );
 }
@@ -84,7 +87,7 @@ export function DayChart({ board, onOpen, onOpenTechnician }: Props) {
               onOpenTechnician={onOpenTechnician}
             />
           ))}
-{isToday && <NowLine axis={axis} now={now} />}
+          {isToday && <NowLine axis={axis} now={now} />}
         </View>
         <Tray jobs={jobs.filter((job) => isOpen(job) && !job.allocatedTechId)} carrier={carrier} />
         <InHand carrier={carrier} technicians={technicians} plan={plan} />

@@ -60,7 +60,7 @@ export function blocksOf({ id, day }: BoardTechnician, plan: DayPlan, axis: Span
     const running = isClockedOn(job, id) && past.find(({ look }) => look === 'running');
     const onTheClock = countdownAt(job, plan.now).phase === 'overrun' ? 'overrun' : 'running';
     const standing = standingIn(plan, job, calendar);
-const waiting = standing === 'inTime' ? 'toCome' : standing;
+    const waiting = standing === 'inTime' ? 'toCome' : standing;
     const startedAt = Math.max(drawnTo, running ? running.startedAt : startsAt);
     drawnTo = Math.max(endsAt, startedAt + shortest);
     const look = running ? onTheClock : waiting;
@@ -75,7 +75,9 @@ const waiting = standing === 'inTime' ? 'toCome' : standing;
     };
   });
 
-  const fitting = toCome.filter(({ startedAt }) => startedAt + shortest <= axis.endedAt);
+  const fitting = toCome.filter(
+    ({ startedAt }, index) => index === 0 || startedAt + shortest <= axis.endedAt,
+  );
   const blocks = [...past.filter(({ look }) => look !== 'running'), ...fitting]
     .map((block) => ({
       ...block,

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import type { GestureResponderEvent, NativeSyntheticEvent, View } from 'react-native';
 import { createStore } from 'zustand';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
@@ -31,12 +31,14 @@ export interface Carrier {
 
 const ROW_STEPS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
 
-export const pointOf = ({ nativeEvent }: GestureResponderEvent) => ({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+export const pointOf = ({ nativeEvent }: GestureResponderEvent) => ({
+  x: nativeEvent.pageX,
+  y: nativeEvent.pageY,
+});
 
 /** Lets a job be carried to another row: `grip` goes on a view around its button, and `keys` on the button. */
 export function useCarry(job: Job, from: string | null, { carrying, rows, move, open }: Carrier) {
   const button = useRef<View>(null);
-  const pressedAt = useRef<Point>({ x: 0, y: 0 });
   const putBack = () => carrying.setState({ held: undefined });
   const target = () => (carrying.getState().held ?? { to: from }).to;
 
@@ -68,7 +70,7 @@ export function useCarry(job: Job, from: string | null, { carrying, rows, move, 
       if (to !== undefined) carrying.setState({ held: to === from ? undefined : { job, from, to } });
     },
     onBlur: () => carrying.getState().held?.job.id === job.id && putBack(),
- onPressOut: () => carrying.setState({ pressed: undefined }),
+    onPressOut: () => carrying.setState({ pressed: undefined }),
     onPress() {
       if (target() === from) return open(job.id);
       move(job, { from, to: target() });
