@@ -7,7 +7,7 @@ const LAYERS = {
     ['checklist', 'clock', 'follow-ups', 'job-lines', 'vhc', 'voice'],
     ['day', 'dealerships', 'parts'],
     ['media', 'reports'],
-    ['backup', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
+    ['backup', 'chasing', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
     ['authority', 'contact', 'doctor', 'imports', 'quote', 'uploads'],
     ['board', 'due-time', 'planner', 'price-requests', 'sharing', 'staff'],
     ['growth', 'privacy', 'recovery'],

@@ -38,7 +38,7 @@ test('Acceptance 7: the customer approves one item and confirms, and the technic
 
   const page = await device({ at: link });
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sam, 2 things need your decision');
-  await expect(text(phone, 'Not opened')).toBeVisible();
+  await expect(text(phone, 'Not with the customer yet')).toBeVisible();
   await screenshot(page, 'page-top');
   await page.getByRole('link', { name: `${PADS}, photo 1` }).tap();
   await expect(page.getByRole('dialog').getByRole('img')).toHaveJSProperty('naturalWidth', 800);
@@ -101,7 +101,9 @@ test('the page works with no JavaScript, by keyboard, at 320 px and at 200% text
 
   const plain = await device({ at: link, javaScript: false });
   await button(plain, `Approve ${PADS}`).tap();
-  await button(plain, 'Ask us to call you').tap();
+  await text(plain, 'Ask us to call you').tap();
+  await plain.getByLabel('Your phone number').fill('07700 900321');
+  await button(plain, 'Request a call').tap();
   await expect(text(plain, 'We will call you')).toBeVisible();
   await plain.getByLabel('Your full name').fill(NAME);
   await plain.keyboard.press('Enter');
@@ -135,7 +137,7 @@ test('Send waits for a connection and for photos, can be cancelled, and stops if
   await button(phone, 'Send to customer').tap();
   await button(phone, 'Send now').tap();
   await goOnline(phone);
-  await expect(button(phone, 'QR code')).toBeVisible();
+  await expect(button(phone, 'More ways to pass the link on')).toBeVisible();
   expect((await customerAt((await job.report()).link).read()).items[0].photoUrls).toHaveLength(1);
 
   await job.edit(TYRE, { status: 'ok' });
@@ -184,15 +186,16 @@ test('a link is passed on by share sheet, e-mail or clipboard, or opened on the 
     return phone.evaluate('window.passedOn');
   }
 
-  expect(await passOn('Share', 'Handed to the share sheet')).toContain(link);
-  expect(await passOn('E-mail', 'Put in an e-mail')).toMatch(
-    new RegExp(`^mailto:sam@customer.example.+${link}`, 's'),
-  );
+  await button(phone, 'More ways to pass the link on').tap();
   await passOn('Copy link', 'Link copied');
   expect(await phone.evaluate('navigator.clipboard.readText()')).toBe(link);
   const opened = phone.context().waitForEvent('page');
   await passOn('Open here', 'Opened on a staff device');
   await expect(button(await opened, `Approve ${PADS}`)).toBeVisible();
+  expect(await passOn('Share', 'Handed to the share sheet')).toContain(link);
+  expect(await passOn('E-mail', 'Put in an e-mail')).toMatch(
+    new RegExp(`^mailto:sam@customer.example.+${link}`, 's'),
+  );
 });
 
 test('a stray tap on work that the customer has been offered asks before it takes that off their page', async ({
@@ -225,8 +228,10 @@ test('a controller answers a call, records the decision, amends it and opens the
   await expect(text(desk, 'Wants a call')).toBeVisible();
   await screenshot(desk, 'board');
   await text(desk, 'Wants a call').tap();
+  await button(desk, 'Call them').tap();
   await expect(button(desk, 'Ring 07700900123')).toBeVisible();
   await screenshot(desk, 'wants-call');
+  await button(desk, 'Close').tap();
 
   await button(desk, 'Record a decision').tap();
   const choose = (label: string, name: string) =>

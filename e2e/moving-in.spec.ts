@@ -84,6 +84,7 @@ test('a dealership goes from an empty folder to a confirmed report, which surviv
   await markRestOk(phone);
   await press(phone, 'Send to customer');
   await press(phone, 'Send now');
+  await press(phone, 'More ways to pass the link on');
   await press(phone, 'QR code');
   const link = await phone
     .getByText(/\/v\/[\w-]{32}$/)

@@ -83,7 +83,7 @@ test('parts price a request, a controller accepts, discounts and sends, and the 
     await screenshot(desk, 'table');
     await expectAccessible(desk);
     await press(desk, 'Mark reviewed and send');
-    await expect(button(desk, 'QR code')).toBeVisible();
+    await expect(button(desk, 'More ways to pass the link on')).toBeVisible();
   });
 
   await test.step('the customer approves', async () => {
@@ -126,7 +126,7 @@ test('sending before a price warns, the card opens at the request, and its price
   await expect(tech.getByText('Still waiting for a price')).toBeInViewport();
   await screenshot(tech, 'warning');
   await press(tech, 'Send now');
-  await expect(button(tech, 'QR code')).toBeVisible();
+  await expect(button(tech, 'More ways to pass the link on')).toBeVisible();
 
   await controller.getByText(`Price for “${NOTE}”`).tap();
   await expect(button(controller, 'Add a price')).toBeInViewport({ ratio: 1 });

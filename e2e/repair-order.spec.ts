@@ -56,6 +56,7 @@ test('a repair order of three lines goes from the DMSâ€™s file to the customerâ€
     await markRestOk(dan);
     await press(dan, 'Send to customer');
     await press(dan, 'Send now');
+    await press(dan, 'More ways to pass the link on');
     await press(dan, 'QR code');
     return shown(dan.getByText(/\/v\/[\w-]{32}$/)).innerText();
   });

@@ -142,7 +142,7 @@ test('a decision taken at 9:30 is recorded against the version that was read out
   await expect(text(desk, '09:30, by phone')).toBeVisible();
 
   await button(desk, 'Send a new link').tap();
-  await button(desk, 'QR code').scrollIntoViewIfNeeded();
+  await button(desk, 'More ways to pass the link on').scrollIntoViewIfNeeded();
   await screenshot(desk, 'link-to-the-record');
   expect((await customerAt((await job.report()).link).read()).total).toBe('391.50');
 });
@@ -168,6 +168,6 @@ test('a note corrected after an offline Send stops it, so the old text never goe
   await expect.poll(() => job.item(PADS)).toMatchObject({ note: 'Down to the metal.' });
   expect((await job.report()).link).toBeNull();
   await button(phone, 'Send now').tap();
-  await expect(button(phone, 'QR code')).toBeVisible();
+  await expect(button(phone, 'More ways to pass the link on')).toBeVisible();
   expect((await customerAt((await job.report()).link).read()).items[0].note).toBe('Down to the metal.');
 });

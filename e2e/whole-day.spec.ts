@@ -181,10 +181,12 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await press(desk, 'Open the queue');
     await text(desk, /Job 5102 · Dan/).click();
     await press(desk, 'Mark reviewed and send');
-    await expect(button(desk, 'QR code')).toBeVisible();
+    await expect(button(desk, 'More ways to pass the link on')).toBeVisible();
 
     const zoe = await device({ at: (await check.report()).link });
-    await press(zoe, 'Ask us to call you');
+    await text(zoe, 'Ask us to call you').tap();
+    await zoe.getByLabel('Your phone number').fill('07700 900321');
+    await press(zoe, 'Request a call');
     await expect(text(desk, 'Zoë wants a call')).toBeVisible();
     await press(desk, 'Record a decision');
     for (const name of [PADS, TYRE])

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, amount, requiredText } from './fields';
+import { id, instant, amount, phoneOrNone, requiredText, text } from './fields';
 import { decisionList, findingChange, lineIds, namedFinding, offer, offeredFinding } from './offer-records';
 import { customerDecision } from './vhc-records';
 
@@ -21,6 +21,39 @@ export type Confirmation = z.infer<typeof confirmBody>;
 export const openedBody = decisionsBody.pick({ revision: true });
 
 export const bookingBody = z.object({ itemId: id });
+
+export const LONGEST_MESSAGE = 500;
+
+export const questionBody = z.object({
+  id: id
+    .regex(/^[\w-]+$/, 'Use a UUID')
+    .optional()
+    .describe('Sending the same one again adds nothing'),
+  text: requiredText(LONGEST_MESSAGE, 'Type your question'),
+  itemId: id.nullish().describe('The finding that it is about'),
+});
+export type NewQuestion = z.infer<typeof questionBody>;
+
+export const callBody = z.object({ phone: phoneOrNone, message: text(LONGEST_MESSAGE) }).partial();
+export type CallRequest = z.infer<typeof callBody>;
+
+const said = z.object({ id, text: z.string(), at: instant });
+
+const question = said.extend({
+  itemId: id.nullable(),
+  label: z.string().nullable(),
+  unanswered: z.boolean(),
+  replies: z.array(said),
+});
+export type Question = z.infer<typeof question>;
+
+const timing = z.object({
+  inWorkshop: z.boolean(),
+  answerBy: instant.nullable().describe('For all the work on offer to be done today'),
+  tooLateForToday: z.boolean(),
+  readyAt: instant.nullable().describe('Only a time that a controller has confirmed'),
+});
+export type Timing = z.infer<typeof timing>;
 
 const item = offeredFinding.extend({
   photoUrls: z.array(z.string()),
@@ -54,6 +87,8 @@ export const customerReport = offer.omit({ findings: true }).extend({
   agreedTotal: amount,
   expiresAt: instant.nullable(),
   callRequested: z.boolean(),
+  questions: z.array(question),
+  timing,
   confirmedName: z.string().nullable(),
   confirmedAt: instant.nullable(),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateOrder, dealership } from './accounts';
-import { money, requiredText, text } from './fields';
+import { money, phoneOrNone, requiredText } from './fields';
 import { controllers, route } from './route';
 import { remindAfterMinutes, workingHours } from './working-hours';
 
@@ -8,7 +8,7 @@ const VAT_RANGE = 'Enter a rate from 0 to 100, such as 20';
 
 export const dealershipFields = z.object({
   name: requiredText(80, 'Enter the dealership’s name'),
-  phone: text(30).regex(/^(\+?[\d ().-]{6,})?$/, 'Enter a phone number, such as 01632 960123'),
+  phone: phoneOrNone,
   timeZone: requiredText(60, 'Choose a time zone'),
   currency: requiredText(3, 'Choose a currency').toUpperCase(),
   vatPercent: z.number(VAT_RANGE).min(0, VAT_RANGE).max(100, VAT_RANGE).multipleOf(0.01, VAT_RANGE),

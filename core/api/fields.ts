@@ -24,6 +24,11 @@ export const email = z.string().trim().toLowerCase().max(254).check(z.email('Ent
 export const text = (max: number) => z.string().trim().max(max, `Use at most ${max} characters`);
 export const requiredText = (max: number, whenEmpty = 'Fill this in') => text(max).min(1, whenEmpty);
 
+export const phoneOrNone = text(30).regex(
+  /^(\+?[\d ().-]{6,})?$/,
+  'Enter a phone number, such as 01632 960123',
+);
+
 /** Words typed with commas between. */
 export const commaList = z.string().transform((typed) => typed.split(',').filter((word) => word.trim()));
 

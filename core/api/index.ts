@@ -17,6 +17,7 @@ import { plannerRoutes } from './planner';
 import { priceRequestRoutes } from './price-requests';
 import { privacyRoutes } from './privacy';
 import { readRoutes } from './reads';
+import { customerMessageRoutes } from './customer-messages';
 import { reportRoutes } from './reports';
 import type { InputOf, ResponseOf } from './route';
 import { dueTimeRoutes } from './due-time';
@@ -56,6 +57,7 @@ export const api = {
   ...vhcRoutes,
   ...priceRequestRoutes,
   ...reportRoutes,
+  ...customerMessageRoutes,
   ...voiceRoutes,
   ...importRoutes,
   ...plannerRoutes,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { readContact } from '../people/contact';
-import { day, id, instant, amount, requiredText, text } from './fields';
+import { callForm, customerMessage } from './customer-messages';
+import { clientId, day, id, instant, amount, requiredText, text } from './fields';
 import { decisionList, lineIds } from './offer-records';
 import { controllers, route, workshop } from './route';
 import { amendmentKind, handOver, vhcReport } from './vhc-records';
@@ -52,11 +53,24 @@ const waitingReport = jobHeading.extend({
   total: amount,
   /** `total` is the least that approving all costs, and the customer has dearer choices. */
   from: z.boolean().default(false),
+  /** What the customer has ticked without confirming, if anything. */
+  ticked: amount.nullable().default(null),
+  /** Since when the job has been paused for this answer. */
+  stoppedSince: instant.nullable().default(null),
+  /** The job's unanswered ones, on its latest report. */
+  questions: z.array(customerMessage).default([]),
+  callRequest: customerMessage.nullable().default(null),
+  lastCall: customerMessage.nullable().default(null),
+  contact: z.string().default(''),
+  /** The link, in the words of a text message. */
+  invitation: z.string().nullable().default(null),
   ...vhcReport.pick({
     state: true,
     linkToken: true,
     sentAt: true,
     email: true,
+    emailedAt: true,
+    reminder: true,
     handedOver: true,
     openedAt: true,
     callRequestedAt: true,
@@ -143,8 +157,9 @@ export const reportRoutes = {
   noteCallMade: route({
     method: 'POST',
     path: '/vhc-reports/:id/called',
-    summary: "Clear the customer's request for a call",
+    summary: 'Log a call to the customer. Having spoken, which is the default, clears their request for one',
     access: workshop,
+    body: callForm.extend({ id: clientId }).partial(),
     response: vhcReport,
   }),
   recordDecision: route({

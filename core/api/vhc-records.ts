@@ -99,6 +99,12 @@ const reportFinding = offeredFinding.pick({ itemId: true, label: true, status: t
 });
 export type ReportFinding = z.infer<typeof reportFinding>;
 
+/** `sent` means that the mail server accepted it. */
+export const mailState = z
+  .enum(['queued', 'held', 'sent', 'failed'])
+  .nullable()
+  .describe('`held` until the mail settings are mended');
+
 export const vhcReport = z.object({
   id,
   jobId: id,
@@ -125,11 +131,10 @@ export const vhcReport = z.object({
   waitingForVideo: z.boolean(),
   /** Why a report that staff sent is not with the customer. */
   setback: z.string().nullable(),
-  /** `sent` means that the mail server accepted it. */
-  email: z
-    .enum(['queued', 'held', 'sent', 'failed'])
-    .nullable()
-    .describe('`held` until the mail settings are mended'),
+  /** Of the latest version's e-mail. */
+  email: mailState,
+  emailedAt: instant.nullable().default(null).describe('When any e-mail with this link last went'),
+  reminder: mailState.default(null),
   handedOver: handOver.nullable(),
   remindedAt: instant.nullable(),
   openedAt: instant.nullable(),

@@ -1,4 +1,5 @@
 import type { Job } from '../api/jobs';
+import { formatMinutes } from '../text/minutes';
 import { dayAt, HOUR, MINUTE, SECOND } from '../time/calendar';
 import { counted } from '../text/plural';
 
@@ -35,11 +36,7 @@ function formatSeconds(seconds: number): string {
 export const formatHours = (minutes: number): string => `${(minutes / 60).toFixed(2).replace(/0$/, '')} h`;
 
 /** A length of time to the minute: `40 min`, `1 h 5 min`. */
-export function formatLength(ms: number): string {
-  const minutes = Math.round(ms / MINUTE);
-  const parts = [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`];
-  return parts.filter(Boolean).join(' ') || 'under 1 min';
-}
+export const formatLength = (ms: number): string => formatMinutes(Math.round(ms / MINUTE));
 
 const unlessZero = (count: number, unit: string) => (count ? [counted(count, unit)] : []);
 

@@ -63,8 +63,12 @@ export type Stage =
 
 type Progress = Pick<
   VhcReport,
-  'state' | 'linkToken' | 'email' | 'handedOver' | 'openedAt' | 'callRequestedAt' | 'updating'
+  'state' | 'linkToken' | 'email' | 'emailedAt' | 'handedOver' | 'openedAt' | 'callRequestedAt' | 'updating'
 >;
+
+/** A link that was only copied or shown is not known to have reached anyone until it is opened. */
+export const isAMessage = (way: VhcReport['handedOver']): boolean =>
+  way === 'text' || way === 'mail' || way === 'share';
 
 /** How far a report that was sent has got. A link that has not left the building is never called sent. */
 export function stageOf(report: Progress): Stage {
@@ -73,8 +77,12 @@ export function stageOf(report: Progress): Stage {
   if (!report.linkToken) return 'withdrawn';
   if (report.updating.length > 0) return 'updating';
   if (report.openedAt) return 'opened';
-  return report.email === 'sent' || report.handedOver ? 'unopened' : 'not_passed_on';
+  return report.email === 'sent' || report.emailedAt || isAMessage(report.handedOver)
+    ? 'unopened'
+    : 'not_passed_on';
 }
+
+export const isWithCustomer = (stage: Stage): boolean => stage === 'opened' || stage === 'unopened';
 
 /** `12 min`, `2 h 5 min`, `3 days` */
 export function waitInWords(wait: number): string {

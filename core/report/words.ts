@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
+import type { CallOutcome } from '../api/customer-messages';
 import type { ConfirmationMethod, HandOver, ReportFinding } from '../api/vhc-records';
 import { type Day, timeOn } from '../time/calendar';
 import { isOneOff } from '../quote/lines';
@@ -13,16 +14,20 @@ import type { Tone } from '../look/palette';
 const at = (pattern: string) => (time: number | string, timeZone: string) =>
   format(new TZDate(new Date(time), timeZone), pattern);
 
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
-
-/** `Wednesday 13 January`. Every page shows one, and a kept format is many times quicker than `at`. */
-export function dayInWords(time: number | string, timeZone: string): string {
-  const words =
-    dayFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', { timeZone, weekday: 'long', day: 'numeric', month: 'long' });
-  dayFormats.set(timeZone, words);
-  return words.format(new Date(time)).replace(',', '');
+/** For what every page shows: a kept format is many times quicker than `at`. */
+function keptFormat(options: Intl.DateTimeFormatOptions) {
+  const formats = new Map<string, Intl.DateTimeFormat>();
+  return (time: number | string, timeZone: string): string => {
+    const words = formats.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', { timeZone, ...options });
+    formats.set(timeZone, words);
+    return words.format(new Date(time)).replace(',', '');
+  };
 }
+
+/** `Wednesday 13 January` */
+export const dayInWords = keptFormat({ weekday: 'long', day: 'numeric', month: 'long' });
+/** `09:41` */
+export const timeInWords = keptFormat({ hour: '2-digit', minute: '2-digit' });
 
 /** `13 January 2027 at 09:41` */
 export const momentInWords = at("d MMMM yyyy 'at' HH:mm");
@@ -51,6 +56,12 @@ export const handOverWords: Record<HandOver, string> = {
   copy: 'Link copied',
   qr: 'QR code shown',
   device: 'Opened on a staff device',
+};
+
+export const callOutcomeWords: Record<CallOutcome, string> = {
+  spoke: 'Spoke to them',
+  no_answer: 'No answer',
+  left_message: 'Left a message',
 };
 
 /** How a finding of a confirmed report stands, in the same words for staff and customer. */

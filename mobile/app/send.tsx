@@ -1,7 +1,7 @@
 import type { Job } from '@workshop/core/api/jobs';
-import type { Vhc } from '@workshop/core/api/vhc-records';
+import type { Vhc, VhcReport } from '@workshop/core/api/vhc-records';
 import { vehicleLabel } from '@workshop/core/vehicles/label';
-import { isClosed, isOut } from '@workshop/core/report/progress';
+import { isClosed, isOut, isWithCustomer, stageOf } from '@workshop/core/report/progress';
 import { BackHeader, Loaded, Notice, Screen } from '../components';
 import { useJob } from '../features/clock/useJobs';
 import { dotted, vehicleName } from '@workshop/core/jobs/words';
@@ -9,11 +9,11 @@ import { SameWork } from '../features/quote/SameWork';
 import { CallRequests } from '../features/report/CallRequests';
 import { ChaseButtons } from '../features/report/ChaseButtons';
 import { ContactRow } from '../features/report/ContactRow';
+import { Conversation } from '../features/report/Conversation';
 import { Decisions } from '../features/report/Decisions';
 import { DeliveryCard } from '../features/report/DeliveryCard';
 import { OfferGaps } from '../features/report/OfferGaps';
 import { OfferPreview } from '../features/report/OfferPreview';
-import { PassOnButtons } from '../features/report/PassOnButtons';
 import { RecordLink } from '../features/report/RecordLink';
 import { SendFooter } from '../features/report/SendFooter';
 import { SendProgress } from '../features/report/SendProgress';
@@ -25,6 +25,14 @@ import type { ScreenProps } from './navigation/routes';
 import { UnpricedWarning } from '../features/price-requests/PriceNotices';
 
 const TITLE = 'Send to customer';
+
+function titleOnceSent(job: Job, report: VhcReport): string {
+  if (report.confirmedAt) return "Customer's decision";
+  const stage = stageOf({ ...report, callRequestedAt: null });
+  if (stage === 'not_passed_on') return report.email === 'queued' ? 'Sending the link' : 'Pass the link on';
+  if (!isWithCustomer(stage)) return TITLE;
+  return isClosed(job) ? 'With the customer' : 'Waiting on the customer';
+}
 
 export function SendScreen({ route }: ScreenProps<'Send'>) {
   const job = useJob(route.params.jobId);
@@ -42,7 +50,7 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
   const { offer, queued, send, changed, canSend, ...plan } = useSendPlan(vhc);
   const spoken = useSpokenDecision(job, vhc);
   const awaited = report.sentAt !== null && !report.confirmedAt;
-  const settled = report.confirmedAt ? "Customer's decision" : 'Waiting on the customer';
+  const lastOut = reports.filter(({ version }) => version > 0).at(-1);
   const screen = (
     <Screen
       // What happens after the tap is told at the top, so the page starts there again.
@@ -50,7 +58,7 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
       width="form"
       header={
         <BackHeader
-          title={changed ? TITLE : settled}
+          title={changed ? TITLE : titleOnceSent(job, report)}
           caption={dotted(vehicleLabel(job.vehicle), vehicleName(job))}
         />
       }
@@ -73,10 +81,14 @@ function Sending({ job, vhc }: { job: Job; vhc: Vhc }) {
       <CallRequests job={job} reports={reports} />
       {awaited && (
         <DeliveryCard job={job} report={report}>
-          {report.link ? <PassOnButtons job={job} report={report} link={report.link} /> : null}
-          <ChaseButtons report={report} onResend={changed ? undefined : () => send({ resend: true })} />
+          <ChaseButtons
+            job={job}
+            report={report}
+            onNewLink={changed ? undefined : () => send({ resend: true })}
+          />
         </DeliveryCard>
       )}
+      {lastOut && <Conversation job={job} report={lastOut} />}
       <ContactRow job={job} report={report} />
       {spoken.button}
       {canSend && isOut(report) && (

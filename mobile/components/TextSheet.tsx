@@ -12,6 +12,8 @@ import { TextField } from './TextField';
 interface Props {
   title: string;
   caption?: string;
+  /** Shown above the field. */
+  intro?: ReactNode;
   label: string;
   hint?: string;
   schema: z.ZodString;
@@ -97,6 +99,7 @@ export function TextSheet(props: Props) {
           message={saved}
         />
       )}
+      {props.intro}
       <TextField
         label={label}
         hint={hint}

@@ -3,6 +3,7 @@ import { authRoutes } from './auth/routes';
 import { authorityRoutes } from './authority/routes';
 import { backupRoutes } from './backup/routes';
 import { boardRoutes } from './board/routes';
+import { chasingRoutes } from './chasing/routes';
 import { checklistRoutes } from './checklist/routes';
 import { clockRoutes } from './clock/routes';
 import { contactRoutes } from './contact/routes';
@@ -58,6 +59,7 @@ export const features: Feature[] = [
   priceRequestRoutes,
   tyreRoutes,
   reportRoutes,
+  chasingRoutes,
   contactRoutes,
   customerRoutes,
   authorityRoutes,

@@ -1,32 +1,43 @@
+import type { Job } from '@workshop/core/api/jobs';
 import type { VhcReport } from '@workshop/core/api/vhc-records';
-import { Button, confirm, Row, toast } from '../../components';
+import { isClosed } from '@workshop/core/report/progress';
+import { Button, confirm, toast } from '../../components';
 import { useCommand } from '../../contexts/serverData';
+import { PassOnButtons } from './PassOnButtons';
 
-/** `onResend` is left out where the health check has changed, and has to be sent as a new version instead. */
-export function ChaseButtons({ report, onResend }: { report: VhcReport; onResend?: () => void }) {
+interface Props {
+  job: Job;
+  report: VhcReport;
+  /** Left out where the health check has changed, and has to be sent as a new version instead. */
+  onNewLink?: () => void;
+}
+
+export function ChaseButtons({ job, report, onNewLink }: Props) {
   const remind = useCommand((call) => call('remindCustomer', { params: { id: report.id } }), {
     onSuccess: () => toast('The e-mail is queued'),
   });
-  async function resend() {
+  async function replaceLink() {
     const message = 'The old link stops working, and any choices made on it are cleared.';
-    if (await confirm({ title: 'Send a new link?', message, confirmLabel: 'Send a new link' })) onResend?.();
+    if (await confirm({ title: 'Send a new link?', message, confirmLabel: 'Send a new link' })) onNewLink?.();
   }
-  const canRemind = report.link !== null && (report.email === 'sent' || report.email === 'failed');
-  if (!canRemind && !onResend) return null;
+  if (!report.link)
+    return onNewLink && <Button compact icon="refresh" label="Send a new link" onPress={onNewLink} />;
+  const canRemind = report.email === 'sent' && !isClosed(job) && report.updating.length === 0;
   return (
-    <Row wrap align="stretch">
-      {canRemind && (
+    <>
+      <PassOnButtons job={job} report={report} link={report.link}>
+        {onNewLink && <Button compact variant="link" icon="refresh" label="New link" onPress={replaceLink} />}
+      </PassOnButtons>
+      {(canRemind || report.email === 'failed') && (
         <Button
           compact
-          grow
           variant="link"
           icon="mail-outline"
-          label={report.email === 'failed' ? 'Try the e-mail again' : 'Remind'}
+          label={canRemind ? 'Remind' : 'Try the e-mail again'}
           busy={remind.isPending}
           onPress={() => remind.mutate()}
         />
       )}
-      {onResend && <Button compact grow variant="link" icon="refresh" label="Resend" onPress={resend} />}
-    </Row>
+    </>
   );
 }

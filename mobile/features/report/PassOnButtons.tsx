@@ -2,8 +2,9 @@ import type { Job } from '@workshop/core/api/jobs';
 import type { HandOver, VhcReport } from '@workshop/core/api/vhc-records';
 import { readContact } from '@workshop/core/people/contact';
 import { nameForCustomer } from '@workshop/core/vehicles/label';
+import { stageOf } from '@workshop/core/report/progress';
 import { linkMessage } from '@workshop/core/report/words';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button, Row, Sheet, Stack, Text, toast, type IconName } from '../../components';
@@ -18,7 +19,17 @@ interface Way {
   open: () => Promise<unknown>;
 }
 
-export function PassOnButtons({ job, report, link }: { job: Job; report: VhcReport; link: string }) {
+interface Props {
+  job: Job;
+  report: VhcReport;
+  link: string;
+  /** Further buttons for under More. */
+  children?: ReactNode;
+}
+
+/** The way that best suits the customer, with the rest under More. They unfold in place, as a sheet cannot share. */
+export function PassOnButtons({ job, report, link, children }: Props) {
+  const [more, setMore] = useState(false);
   const { dealership } = useProfile();
   const [showingCode, setShowingCode] = useState(false);
   const note = useCommand(
@@ -34,14 +45,14 @@ export function PassOnButtons({ job, report, link }: { job: Job; report: VhcRepo
 
   const ways: Way[] = [
     { way: 'text', label: 'Text', icon: 'chatbubble-outline', open: () => composeText(phone ?? '', message) },
-    { way: 'share', label: 'Share', icon: 'share-outline', open: () => shareMessage(message) },
-    { way: 'qr', label: 'QR code', icon: 'qr-code-outline', open: async () => setShowingCode(true) },
     {
       way: 'mail',
       label: 'E-mail',
       icon: 'mail-outline',
       open: () => composeMail(email ?? '', `The health check for ${plate}`, message),
     },
+    { way: 'share', label: 'Share', icon: 'share-outline', open: () => shareMessage(message) },
+    { way: 'qr', label: 'QR code', icon: 'qr-code-outline', open: async () => setShowingCode(true) },
     { way: 'copy', label: 'Copy link', icon: 'copy-outline', open: () => copyText(link) },
     { way: 'device', label: 'Open here', icon: 'open-outline', open: () => Linking.openURL(link) },
   ];
@@ -52,7 +63,9 @@ export function PassOnButtons({ job, report, link }: { job: Job; report: VhcRepo
     share: !canShare,
   };
   const offered = ways.filter(({ way }) => !missing[way]);
-  const unsent = !report.handedOver && !report.openedAt && !serverMails;
+  const best = offered.filter(({ way }) => way === 'qr' || !job.customerWaiting).slice(0, 1);
+  const shown = more ? [...new Set([...best, ...offered])] : best;
+  const unsent = stageOf(report) === 'not_passed_on' && !serverMails;
 
   async function passOn({ way, open }: Way) {
     try {
@@ -65,18 +78,30 @@ export function PassOnButtons({ job, report, link }: { job: Job; report: VhcRepo
   }
 
   return (
-    <Row wrap align="stretch">
-      {offered.map((each, index) => (
+    <>
+      <Row wrap align="stretch">
+        {shown.map((each, index) => (
+          <Button
+            key={each.way}
+            compact
+            variant={unsent && index === 0 ? 'filled' : 'plain'}
+            label={each.label}
+            icon={each.icon}
+            style={styles.way}
+            onPress={() => passOn(each)}
+          />
+        ))}
         <Button
-          key={each.way}
           compact
-          variant={unsent && index === 0 ? 'filled' : 'plain'}
-          label={each.label}
-          icon={each.icon}
+          variant="plain"
+          label={more ? 'Fewer' : 'More'}
+          aria-label={`${more ? 'Fewer' : 'More'} ways to pass the link on`}
+          icon={more ? 'chevron-up' : 'chevron-down'}
           style={styles.way}
-          onPress={() => passOn(each)}
+          onPress={() => setMore(!more)}
         />
-      ))}
+      </Row>
+      {more && children}
       <Sheet open={showingCode} title="Scan to open" caption={plate} onClose={() => setShowingCode(false)}>
         <Stack align="center">
           <Stack role="img" aria-label="QR code of the link">
@@ -87,7 +112,7 @@ export function PassOnButtons({ job, report, link }: { job: Job; report: VhcRepo
           </Text>
         </Stack>
       </Sheet>
-    </Row>
+    </>
   );
 }
 

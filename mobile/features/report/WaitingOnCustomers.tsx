@@ -1,46 +1,40 @@
-import { useNavigation } from '@react-navigation/native';
 import type { WaitingReport } from '@workshop/core/api/reports';
-import { stageOf, waitInWords } from '@workshop/core/report/progress';
-import { Badge, Card, LoadFailure, Plate, Row, SectionHeading, Text } from '../../components';
+import { type Chase, rankWaits } from '@workshop/core/report/waits';
+import { useState } from 'react';
+import { LoadFailure } from '../../components';
 import { useServerData } from '../../contexts/serverData';
 import { useMinute } from '../../contexts/useTick';
-import { dotted } from '@workshop/core/jobs/words';
-import { useMoney } from '../../contexts/useMoney';
-import { stageLook } from './stageLook';
+import { CallSheet } from './CallSheet';
+import { ReplySheet } from './ReplySheet';
+import { TextLinkSheet } from './TextLinkSheet';
+import { WaitCard } from './WaitCard';
 
-function WaitingCard({ report }: { report: WaitingReport }) {
-  const navigation = useNavigation();
-  const money = useMoney();
-  const wait = waitInWords(useMinute() - Date.parse(report.waitingSince));
-  return (
-    <Card onPress={() => navigation.navigate('Send', { jobId: report.jobId })}>
-      <Row spread wrap>
-        <Plate vehicle={report} />
-        <Text variant="strong" tabular>
-          {report.state === 'confirmed' ? 'Confirmed' : `${report.from ? 'from ' : ''}${money(report.total)}`}
-        </Text>
-      </Row>
-      <Row spread wrap>
-        <Text variant="small" tone="quiet">
-          {dotted(report.firstName, `waiting ${wait}`)}
-        </Text>
-        <Badge {...stageLook[stageOf(report)]} />
-      </Row>
-    </Card>
-  );
+interface Chasing {
+  chase: Chase;
+  wait: WaitingReport;
 }
 
-/** The cars that are held up for an answer, longest wait first. Nothing when there are none. */
+function ChaseSheet({ chase, wait, onClose }: Chasing & { onClose: () => void }) {
+  const [question] = wait.questions;
+  if (chase === 'reply' && question)
+    return <ReplySheet customer={wait} question={question} onClose={onClose} />;
+  if (chase === 'text' && wait.invitation)
+    return <TextLinkSheet customer={wait} message={wait.invitation} onClose={onClose} />;
+  return <CallSheet customer={wait} onClose={onClose} />;
+}
+
+/** The customers to chase or answer, most pressing first. A sheet outlives its card, so that a note is not lost. */
 export function WaitingOnCustomers() {
   const overview = useServerData('getReportOverview', {});
-  const waiting = overview.data?.waiting ?? [];
-  if (waiting.length === 0) return <LoadFailure query={overview} part="The cars waiting on customers" />;
+  const waits = rankWaits(overview.data?.waiting ?? [], useMinute());
+  const [chasing, setChasing] = useState<Chasing>();
   return (
     <>
-      <SectionHeading title="Waiting on customers" />
-      {waiting.map((report) => (
-        <WaitingCard key={report.reportId} report={report} />
+      <LoadFailure query={overview} part="The cars waiting on customers" />
+      {waits.map((wait) => (
+        <WaitCard key={wait.reportId} wait={wait} onChase={(chase) => setChasing({ chase, wait })} />
       ))}
+      {chasing && <ChaseSheet {...chasing} onClose={() => setChasing(undefined)} />}
     </>
   );
 }

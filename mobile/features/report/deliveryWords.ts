@@ -26,15 +26,23 @@ export function ago(moment: string, now: number): string {
 /** What is known to have happened to the link, and no more. */
 export function deliveryLines(report: VhcReport, contact: string, now: number): string[] {
   if (!report.link) return ['The link stopped working after 7 days. Send a new one.'];
-  const { email } = readContact(contact);
+  const { email, phone } = readContact(contact);
   const emailed = {
     queued: `The e-mail to ${email} has not left yet. We keep trying.`,
     held: `The e-mail to ${email} cannot leave until this server’s mail settings are mended. Tell whoever runs it, and pass the link on yourself.`,
-    sent: `E-mailed to ${email}${report.remindedAt ? `, with a reminder ${ago(report.remindedAt, now)}` : ''}.`,
+    sent: `E-mailed to ${email}.`,
     failed: `The e-mail to ${email} could not be sent.`,
   };
+  const reminded = {
+    queued: 'A reminder is queued.',
+    held: 'A reminder cannot leave until this server’s mail settings are mended.',
+    sent: report.remindedAt && `Reminded ${ago(report.remindedAt, now)}.`,
+    failed: 'The reminder could not be sent.',
+  };
   const lines = [
+    report.emailedAt && report.email !== 'sent' ? 'They were e-mailed this link before the update.' : null,
     report.email && emailed[report.email],
+    report.reminder && reminded[report.reminder],
     report.handedOver && `${handOverWords[report.handedOver]}.`,
     report.openedAt && `Opened ${ago(report.openedAt, now)}.`,
     report.openedAt && report.updateUnseen
@@ -43,5 +51,7 @@ export function deliveryLines(report: VhcReport, contact: string, now: number): 
   ].filter((line) => line !== null);
   if (lines.length > 0) return lines;
   const why = email ? 'This server does not send e-mail' : 'There is no e-mail address';
-  return [`The link is ready. ${why}, so pass it on yourself.`];
+  return [
+    `The link is ready. ${why}, so pass it on yourself${phone ? ', or leave it for the desk to text' : ''}.`,
+  ];
 }

@@ -2,7 +2,19 @@ import type { Stage } from '@workshop/core/report/progress';
 import type { IconName } from '../../components';
 import type { Tone } from '../../styles';
 
-export const stageLook: Record<Stage, { label: string; tone: Tone; icon: IconName }> = {
+export interface Look {
+  label: string;
+  tone: Tone;
+  icon: IconName;
+}
+
+export const questionLook: Look = {
+  label: 'Has a question',
+  tone: 'recommended',
+  icon: 'chatbubble-ellipses',
+};
+
+export const stageLook: Record<Stage, Look> = {
   not_passed_on: { label: 'Not with the customer yet', tone: 'urgent', icon: 'send' },
   unopened: { label: 'Not opened', tone: 'recommended', icon: 'mail-unread' },
   opened: { label: 'Opened', tone: 'action', icon: 'eye' },

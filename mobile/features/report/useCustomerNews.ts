@@ -2,9 +2,7 @@ import { toMinor } from '@workshop/core/quote/money';
 import { stageOf } from '@workshop/core/report/progress';
 import { useProfile, useServerData } from '../../contexts/serverData';
 import { useMoney } from '../../contexts/useMoney';
-import { stageLook } from './stageLook';
-
-type Look = (typeof stageLook)['opened'];
+import { type Look, questionLook, stageLook } from './stageLook';
 
 const AWAITED_WORDS = {
   not_passed_on: 'Link not passed on',
@@ -17,7 +15,10 @@ export function useCustomerNews(jobId: string): { look: Look; endsPause: boolean
   const money = useMoney();
   const enabled = useProfile().user.role !== 'parts';
   const overview = useServerData('getReportOverview', {}, { enabled }).data;
-  const awaited = overview?.waiting.find((report) => report.jobId === jobId);
+  const awaited = overview?.waiting.find(
+    (report) => report.jobId === jobId && stageOf(report) !== 'confirmed',
+  );
+  if (awaited?.questions.length) return { look: questionLook, endsPause: false };
   if (awaited) {
     const stage = stageOf(awaited);
     const words: Partial<Record<typeof stage, string>> = AWAITED_WORDS;

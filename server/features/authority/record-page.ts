@@ -38,7 +38,9 @@ const HEADINGS: Record<ReportEventKind, (event: RecordEvent) => string> = {
   handed_over: ({ staffName }) => `Link passed on${by('by', staffName)}`,
   opened: () => 'Opened by the customer',
   call_requested: () => 'The customer asked for a call',
-  called: ({ staffName }) => `Call marked as made${by('by', staffName)}`,
+  called: ({ staffName }) => `Customer rung${by('by', staffName)}`,
+  asked: () => 'The customer asked a question',
+  replied: ({ staffName }) => `Reply written${by('by', staffName)}`,
   withdrawn: () => 'Link withdrawn',
   confirmed: ({ person, staffName }) =>
     `Confirmed${by('by', person)}${staffName ? `, taken by ${staffName}` : ''}`,

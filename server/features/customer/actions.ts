@@ -103,12 +103,6 @@ export async function confirm(work: Work, link: Link, given: Confirmation, job: 
   await confirmReport(work, job, row.reportId, choices, { name, method: 'link', at: work.now });
 }
 
-export async function requestCall(work: Work, { row, rows }: Link) {
-  if (rows.some(({ callRequestedAt }) => callRequestedAt)) return;
-  await changeOffer(work.db, row.reportId, { callRequestedAt: work.now });
-  await recordEvent(work, row.reportId, 'call_requested');
-}
-
 /** Feeds the follow-up list, and leaves the job alone. */
 export async function requestBooking(work: Work, { row, job }: Link, itemId: string) {
   if (!job.closed)

@@ -7,11 +7,14 @@ import { ledgerOf } from '@workshop/core/report/ledger';
 import { approvedIn } from '@workshop/core/report/offer';
 import { fromJson } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
+import type { Services } from '../../platform/services';
 import type { OfferRow } from '../../platform/tables/offers';
 import { jobFindings, linkPath } from '../reports/queries';
 import { awaitsAnswer, type Link, onShow, videoOnShow } from '../reports/read-link';
 import { choicesOnShow } from './actions';
+import { conversationOf } from './asking';
 import type { PageView, Recorded } from './page/view';
+import { timingOf } from './timing';
 
 /** The ledger's entries for these reports, each with what the customer was shown of it. */
 async function recordedIn(db: Database, rows: OfferRow[]): Promise<Recorded[]> {
@@ -27,7 +30,7 @@ async function recordedIn(db: Database, rows: OfferRow[]): Promise<Recorded[]> {
   );
 }
 
-export async function viewOf(db: Database, link: Link): Promise<PageView> {
+export async function viewOf({ db, now }: Services, link: Link): Promise<PageView> {
   const { token, own, rows, row, offer, dealership, job } = link;
   const deciding = awaitsAnswer(link);
   const recorded = await recordedIn(db, deciding ? rows.slice(0, -1) : rows);
@@ -49,7 +52,8 @@ export async function viewOf(db: Database, link: Link): Promise<PageView> {
     signatures: rows.flatMap(({ confirmedName, confirmedAt, confirmedMethod }) =>
       confirmedAt ? { confirmedName, confirmedMethod, confirmedAt: toIso(confirmedAt) } : [],
     ),
-    callRequested: rows.some(({ callRequestedAt }) => callRequestedAt),
+    timing: timingOf(link, now()),
+    ...(await conversationOf(db, link)),
   };
 }
 
@@ -95,6 +99,8 @@ export function toCustomerReport(view: PageView): CustomerReport {
     agreedTotal: toDecimal(ledger.total),
     expiresAt: view.expiresAt,
     callRequested: view.callRequested,
+    questions: view.questions,
+    timing: view.timing,
     confirmedName: signed?.confirmedName ?? null,
     confirmedAt: signed?.confirmedAt ?? null,
   };

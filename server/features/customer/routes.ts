@@ -1,10 +1,12 @@
 import { Refusal } from '@workshop/core/api/answer';
 import {
   bookingBody,
+  callBody,
   confirmBody,
   customerReport,
   decisionsBody,
   openedBody,
+  questionBody,
 } from '@workshop/core/api/customer-link';
 import { errorBody } from '@workshop/core/api/fields';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -14,11 +16,13 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { linkPath } from '../reports/queries';
 import type { Link } from '../reports/read-link';
-import { confirm, markOpened, requestBooking, requestCall, saveChoices } from './actions';
+import { confirm, markOpened, requestBooking, saveChoices } from './actions';
+import { askQuestion, requestCall } from './asking';
 import { serveLinkFiles } from './files';
-import { readForm } from './forms';
+import { readForm, typedMessage } from './forms';
 import { changeThrough, DeadLink, linkOf } from './link';
 import { noticePage } from './page/notices';
+import { threadId } from './page/questions';
 import { reportPage } from './page/report-page';
 import { tagOf } from './page/view';
 import { toCustomerReport, viewOf } from './present';
@@ -37,17 +41,18 @@ const wantsPage = ({ method, headers }: FastifyRequest) =>
     ? headers['content-type']?.startsWith(FORM)
     : !headers.accept?.includes('application/json');
 
-/** A refused form gets the report as it now stands, with the reason and the typed name. */
+/** A refused form gets the report as it now stands, with the reason and what was typed. */
 async function answerWithPage(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   if (!wantsPage(request)) return answerError(error, request, reply);
   let refusal = refusalFor(error, request);
   if (request.method === 'POST' && [400, 404, 409].includes(refusal.status) && !(error instanceof DeadLink)) {
     try {
-      const view = await viewOf(request.server.services.db, await linkOf(request));
+      const view = await viewOf(request.server.services, await linkOf(request));
       const problem = Object.values(refusal.fields ?? {})[0] ?? refusal.message;
       const name = z.object({ name: z.string() }).safeParse(request.body).data?.name ?? '';
       const fromConfirm = request.url.endsWith('/confirm');
-      return sendReportPage(reply.code(refusal.status), reportPage(view, { problem, name, fromConfirm }));
+      const typed = typedMessage.safeParse(request.body).data;
+      return sendReportPage(reply.code(refusal.status), reportPage({ ...view, typed }, { problem, name, fromConfirm }));
     } catch (next) {
       if (!(next instanceof Refusal)) throw next;
       refusal = next;
@@ -88,7 +93,7 @@ function serveAction<Body>(
         await run?.(work, locked, given, job);
       });
       if (wantsPage(request)) return reply.redirect(linkPath(link.token) + landing(given), 303);
-      return toCustomerReport(await viewOf(app.services.db, changed));
+      return toCustomerReport(await viewOf(app.services, changed));
     },
   );
 }
@@ -109,7 +114,7 @@ export function customerRoutes(app: FastifyInstance) {
     '/v/:token',
     { schema: { summary, params, querystring, response } },
     async (request, reply) => {
-      const view = await viewOf(app.services.db, await linkOf(request));
+      const view = await viewOf(app.services, await linkOf(request));
       const { since } = request.query;
       if (since && since === tagOf(view)) return reply.code(204).send();
       return wantsPage(request) ? sendReportPage(reply, reportPage(view)) : toCustomerReport(view);
@@ -130,9 +135,15 @@ export function customerRoutes(app: FastifyInstance) {
   });
   serveAction(app, 'call', {
     summary: 'Ask the workshop to call',
-    body: z.object({}),
+    body: callBody,
     run: requestCall,
     landing: () => '#call',
+  });
+  serveAction(app, 'questions', {
+    summary: 'Ask about one finding, or the whole report',
+    body: questionBody,
+    run: askQuestion,
+    landing: ({ itemId }) => `#${threadId(itemId)}`,
   });
   serveAction(app, 'book', {
     summary: 'Ask for a booking for one item, once the visit has ended',

@@ -8,6 +8,7 @@ import { offersOf } from '../reports/queries';
 import { NO_HOLD } from '../reports/send';
 import { withdrawLinks } from '../reports/withdraw';
 import { ERASED } from '../../platform/redactor';
+import { eraseMessages } from './erase-messages';
 
 /** Stops the job's links and their queued mail. Returns the names and addresses that its reports held. */
 async function eraseFromReports(work: Work, job: JobRow): Promise<string[]> {
@@ -58,7 +59,7 @@ async function eraseFiles(work: Work, jobId: string) {
 
 /** Returns the names and addresses that it came across. */
 export async function eraseFromJob(work: Work, job: JobRow): Promise<string[]> {
-  const held = await eraseFromReports(work, job);
+  const held = [...(await eraseFromReports(work, job)), ...(await eraseMessages(work, job.id))];
   await eraseFiles(work, job.id);
   await forgetImportedCustomer(work, job);
   return held;

@@ -80,6 +80,13 @@ async function journey(server, words) {
   const invoice = await upload(server, tech, { jobId: job.id, kind: 'document' }, image, `${words}.png`);
 
   const customer = await job.send(queued());
+  await customer.post('questions', { id: 'why', text: 'Zoë Quill here. Why?', itemId: finding.id });
+  await customer.post('call', { phone: '01632 900555', message: 'Ask for Mrs Quill' });
+  await controller.call('replyToQuestion', {
+    params: { ...params, questionId: 'why' },
+    body: { id: randomUUID(), text: words },
+  });
+  await controller.call('noteCallMade', { params: job.params, body: { note: words } });
   const decisions = [...job.approvePads, { itemId: finding.id, decision: 'approved' }];
   await customer.post('confirm', { name: 'Zoë Quill', decisions });
   const invoiced = `ZZ19ZZZ,${dayAt(server.clock.now(), 'Europe/London')},7001,Service for ${words}`;

@@ -25,6 +25,7 @@ const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   replacedOffers: { by: 'jobId', json: ['content'] },
   offeredFindings: { by: 'jobId', text: ['label'], json: ['lines'] },
   reportEvents: { by: 'reportId', text: ['detail'] },
+  customerMessages: { by: 'jobId', text: ['text', 'label'] },
   followUps: { by: 'jobId', text: ['note'] },
   dayCorrections: { by: 'dealershipId', text: ['note'] },
   clockEvents: { by: 'jobId', text: ['note'] },

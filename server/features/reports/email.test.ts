@@ -1,28 +1,14 @@
-import { HOUR } from '@workshop/core/time/calendar';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { transportUrl } from '../../platform/mail';
-import { startMailServer } from '../../testing/mail-server';
-import { startTestServer } from '../../testing/test-server';
 import { linkEmail } from './email';
 import { quotedCheck } from './testing/sent-report';
+import { workshopWithMail as withReminders } from './testing/workshop-with-mail';
 
+/** These tests skip hours at a time and count the messages. */
 async function workshopWithMail(refusals = []) {
-  const mail = await startMailServer({ refusals });
-  const { inbox } = mail;
-  const server = await startTestServer({ env: { ...mail.settings, LOG_LEVEL: 'silent' } });
-  onTestFinished(async () => {
-    await server.close();
-    await mail.close();
-  });
-  const tech = await server.signIn('tech');
-  const job = await quotedCheck(tech);
-  const email = async () => (await job.report()).email;
-  const later = () => {
-    server.clock.advance(HOUR);
-    server.services.taskAdded.emit(linkEmail.kind);
-    return email();
-  };
-  return { server, mail, tech, job, inbox, email, later };
+  const workshop = await withReminders(refusals);
+  await workshop.server.db.updateTable('dealerships').set({ remindAfterMinutes: null }).execute();
+  return workshop;
 }
 
 test('the link is e-mailed once, again as a reminder, and afresh to a corrected address', async () => {

@@ -1,13 +1,9 @@
-import { html } from '@remix-run/html-template';
-import type { Dealership } from '@workshop/core/api/accounts';
+import type { VhcReport } from '@workshop/core/api/vhc-records';
 import { readContact } from '@workshop/core/people/contact';
 import { quotedFrom } from '@workshop/core/quote/pricing';
 import { headline } from '@workshop/core/report/offer';
-import { palettes } from '@workshop/core/look/palette';
 import { makeAndModel } from '@workshop/core/vehicles/label';
 import { spacePlate } from '@workshop/core/vehicles/plate';
-import { dayInWords } from '@workshop/core/report/words';
-import type { Mail } from '../../platform/mail';
 import { type MailOutcome, mailTask } from '../../platform/mail-task';
 import { isHeld } from '../../platform/restores';
 import type { Services } from '../../platform/services';
@@ -17,8 +13,9 @@ import { transact, type Work } from '../../platform/work';
 import { lockJob } from '../jobs/access';
 import { recordEvent } from './events';
 import { refuseHeldLink } from './held-link';
+import { letter } from './letter';
 import { changeOffer, findOffer, linkUrl } from './queries';
-import { hasMovedOn, isPartial, type Link, readLink } from './read-link';
+import { awaitsAnswer, hasMovedOn, isPartial, type Link, readLink } from './read-link';
 
 interface Errand {
   token: string;
@@ -27,74 +24,77 @@ interface Errand {
   record?: boolean;
 }
 
-function compose(
-  link: Link,
-  dealership: Dealership,
-  url: string,
-  { reminder, record }: Errand,
-): Omit<Mail, 'to'> {
-  const plate = spacePlate(link.job.registration);
-  const vehicle = [makeAndModel(link.job) || 'vehicle', plate].filter(Boolean).join(', ');
-  const opening = record
-    ? 'Here is the record of what you agreed.'
-    : `${headline(link.offer, link.job.firstName, isPartial(link))}.`;
+/** Queued by each e-mail that goes. `chasing` runs it, and works out when a reminder is due. */
+export const REMINDER_DUE = { kind: 'reminder-due' };
+
+function openingOf(link: Link, { record }: Errand): string {
+  if (record) return 'Here is the record of what you agreed.';
+  if (link.job.closed) return 'Here is your vehicle health check.';
+  return `${headline(link.offer, link.job.firstName, isPartial(link))}.`;
+}
+
+function compose(link: Link, url: string, errand: Errand) {
+  const { reminder, record } = errand;
+  const vehicle = [makeAndModel(link.job) || 'vehicle', spacePlate(link.job.registration)]
+    .filter(Boolean)
+    .join(', ');
   const updated = !record && hasMovedOn(link);
   const hasChoices = !record && quotedFrom(link.offer.findings).from;
   const invitation = `We have ${updated ? 'updated the health check of' : 'checked'} your ${vehicle}.${hasChoices ? ' Some of the work has options at different prices.' : ''} We only do extra work that you approve.`;
-  const until = `The link works until ${dayInWords(link.own.expiresAt, dealership.timeZone)}.`;
-  const signature = [dealership.name, dealership.phone].filter(Boolean).join(', ');
-  const { action, onFill, text } = palettes.light;
-  const button = `display:inline-block;padding:14px 20px;border-radius:8px;font-weight:600;text-decoration:none;background:${action};color:${onFill}`;
-  return {
-    senderName: dealership.name,
-    subject: `${reminder ? 'Reminder: your' : 'Your'} ${updated ? 'updated ' : ''}vehicle health check${plate && ` for ${plate}`}`,
-    text: [opening, invitation, url, until, signature].join('\n\n'),
-    html: String(
-      html`<div style="max-width:32em;font:16px/1.5 system-ui,sans-serif;color:${text}">
-        <h2>${opening}</h2>
-        <p>${invitation}</p>
-        <p><a href="${url}" style="${button}">See your health check</a></p>
-        <p>${until}</p>
-        <p>${signature}</p>
-      </div>`,
-    ),
-  };
+  return letter(link, url, {
+    subject: `${reminder ? 'Reminder: your' : 'Your'} ${updated ? 'updated ' : ''}vehicle health check`,
+    opening: openingOf(link, errand),
+    paragraphs: [invitation],
+  });
 }
 
-async function noteOutcome(
-  services: Services,
-  { own: row, dealership, job }: Link,
-  email: MailOutcome,
-  detail: string,
-) {
+/** A reminder has a state of its own, so that the e-mail before it still counts. */
+const stateOf = ({ reminder }: Pick<Errand, 'reminder'>, state: VhcReport['email']) =>
+  reminder ? { reminder: state } : { email: state };
+
+interface Attempt extends Errand {
+  at: number;
+  outcome: MailOutcome;
+  detail: string;
+}
+
+async function noteOutcome(services: Services, { own, dealership, job }: Link, attempt: Attempt) {
+  const { reportId, jobId } = own;
+  const { outcome, reminder, record, at } = attempt;
   await transact(services, { dealership }, async (work) => {
-    await lockJob(work, row.jobId);
-    const person = readContact(job.contact).email;
-    if (email !== 'held')
-      await recordEvent(work, row.reportId, email === 'sent' ? 'emailed' : 'email_failed', {
-        person,
-        detail,
+    await lockJob(work, jobId);
+    const went = outcome === 'sent';
+    if (outcome !== 'held')
+      await recordEvent(work, reportId, went ? 'emailed' : 'email_failed', {
+        person: readContact(job.contact).email,
+        detail: `${reminder ? 'A reminder. ' : ''}${attempt.detail}`.trim(),
       });
-    const current = await findOffer(work.db, row.reportId);
-    if (current?.token === row.token) await changeOffer(work.db, row.reportId, { email });
+    if ((await findOffer(work.db, reportId))?.token !== own.token) return;
+    await changeOffer(work.db, reportId, { ...stateOf(attempt, outcome), ...(went && { emailedAt: at }) });
+    if (went && !reminder && !record) await addTask(work, REMINDER_DUE, { reportId });
   });
 }
 
 export const linkEmail = mailTask<Errand>('link-email', async (services, errand) => {
-  const { token, reminder } = errand;
-  const link = await readLink(services.db, token, services.now());
+  const { token, reminder, record } = errand;
+  const at = services.now();
+  const link = await readLink(services.db, token, at);
   if (!link) return undefined;
   const to = readContact(link.job.contact).email;
-  if (!to || (await isHeld(services.db, link.own.jobId)) || (link.own.confirmedAt && !errand.record))
-    return void (await changeOffer(services.db, link.own.reportId, { email: null }));
+  const isOutdated = (link.own.confirmedAt && !record) || (reminder && !awaitsAnswer(link));
+  if (!to || isOutdated || (await isHeld(services.db, link.own.jobId)))
+    return void (await changeOffer(services.db, link.own.reportId, stateOf(errand, null)));
   return {
-    mail: { ...compose(link, link.dealership, linkUrl(services.settings, token), errand), to },
-    record: (outcome, detail) =>
-      noteOutcome(services, link, outcome, detail || (reminder ? 'A reminder.' : '')),
+    mail: { ...compose(link, linkUrl(services.settings, token), errand), to },
+    record: (outcome, detail) => noteOutcome(services, link, { ...errand, at, outcome, detail }),
   };
 });
 
-/** Queues the link's e-mail, and says whether there is an address to send it to and a server to send it by. */
+/** Whether there is an address to send to and a server to send by. */
+export const canEmail = ({ services }: Work, job: JobRow): boolean =>
+  Boolean(services.settings.smtpUrl && readContact(job.customerContact).email);
+
+/** Queues the link's e-mail, and says whether it could. */
 export async function emailLink(
   work: Work,
   job: JobRow,
@@ -103,8 +103,11 @@ export async function emailLink(
   why: Omit<Errand, 'token'> = {},
 ) {
   await refuseHeldLink(work, job.id);
-  if (!work.services.settings.smtpUrl || !readContact(job.customerContact).email) return false;
-  await changeOffer(work.db, reportId, { email: 'queued', ...(why.reminder && { remindedAt: work.now }) });
+  if (!canEmail(work, job)) return false;
+  await changeOffer(work.db, reportId, {
+    ...stateOf(why, 'queued'),
+    ...(why.reminder && { remindedAt: work.now }),
+  });
   await addTask(work, linkEmail, { token, ...why });
   return true;
 }

@@ -1,18 +1,24 @@
+import type { CustomerMessage } from '@workshop/core/api/customer-messages';
+import type { Decisions } from '@workshop/core/api/offer-records';
 import { openStatuses } from '@workshop/core/api/jobs';
 import type { ReportOverview } from '@workshop/core/api/reports';
 import { DAY, dayAt, timeOn, toIso, toIsoOrNull } from '@workshop/core/time/calendar';
 import { sum, toDecimal } from '@workshop/core/quote/money';
-import { addUp, quotedFrom, settle } from '@workshop/core/quote/pricing';
+import { addUp, priceDecisions, quotedFrom, settle } from '@workshop/core/quote/pricing';
 import { type Ledger, ledgerOf } from '@workshop/core/report/ledger';
 import { lineName } from '@workshop/core/report/offer';
 import { isClosed } from '@workshop/core/report/progress';
+import { linkMessage } from '@workshop/core/report/words';
+import { nameForCustomer } from '@workshop/core/vehicles/label';
 import type { ExpressionBuilder } from 'kysely';
 import { fromJson } from '../../platform/database/columns';
 import type { UserWork } from '../../platform/http/implement';
 import type { Tables } from '../../platform/tables';
+import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferedFindingRow } from '../../platform/tables/offers';
 import { workedOnBy } from '../jobs/technicians';
-import { stateAt, toFinding } from './queries';
+import { jobsWithQuestions, messagesOf, toMessage } from './messages';
+import { linkUrl, stateAt, toFinding } from './queries';
 
 /** `via` is the table whose index should lead, so that the cost follows today's work and not the years before. */
 function offersInView({ db, dealership, user }: UserWork, via: 'offers' | 'jobs' = 'offers') {
@@ -32,6 +38,7 @@ function offersInView({ db, dealership, user }: UserWork, via: 'offers' | 'jobs'
     .select(['pauseReason', 'state', 'token', 'firstSentAt', 'sentAt', 'expiresAt', 'email', 'handedOver'])
     .select(['openedAt', 'callRequestedAt', 'confirmedAt', 'plannerRef', 'setback', 'heldRevision'])
     .select(['updating', 'amendedAt', 'sequence'])
+    .select(['choices', 'emailedAt', 'reminder', 'customerContact as contact', 'make', 'model'])
     .select((row) =>
       row
         .selectFrom('clockIntervals')
@@ -96,12 +103,24 @@ function workTaken(reportId: string, job: Ledger<Entry>) {
   };
 }
 
+const awaitsAuthority = ({ status, pauseReason }: Pick<JobRow, 'status' | 'pauseReason'>) =>
+  status === 'paused' && pauseReason === 'awaiting_authority';
+
+const askedAt = ({ questions: [first], sentAt }: { questions: CustomerMessage[]; sentAt: number }) =>
+  first ? Date.parse(first.at) : sentAt;
+
+function tickedIn(pending: Entry[], choices: Decisions, { approved }: Ledger<Entry>) {
+  const { lines, total } = priceDecisions(pending, choices, approved);
+  return lines.length > 0 ? toDecimal(total) : null;
+}
+
 export async function reportOverview(work: UserWork): Promise<ReportOverview> {
   const { timeZone } = work.dealership;
   const today = timeOn(dayAt(work.now, timeZone), timeZone);
   const offers = await offersInView(work, 'jobs')
     .where('jobs.status', 'in', openStatuses)
     .union(offersInView(work).where('callRequestedAt', '>', 0))
+    .union(offersInView(work, 'jobs').where('jobs.id', 'in', jobsWithQuestions(work)))
     .union(offersInView(work).where('confirmedAt', '>=', today - DAY))
     .union(offersInView(work).where('amendedAt', '>=', today - DAY))
     .execute();
@@ -114,12 +133,25 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
         .orderBy('position')
         .execute()
     : [];
+  const messages = jobIds.length ? await messagesOf(work.db, jobIds) : [];
   const reports = offers.map((offer) => {
     const ledger = ledgerOf(findings.filter(({ jobId }) => jobId === offer.jobId).map(toEntry));
     const awaited = !isClosed(offer) && !offer.confirmedAt;
+    const isLatest = !offers.some(
+      ({ jobId, sequence }) => jobId === offer.jobId && sequence > offer.sequence,
+    );
+    const said = messages
+      .filter(({ jobId, withdrawn }) => jobId === offer.jobId && !withdrawn)
+      .map(toMessage);
+    const last = (kind: CustomerMessage['kind']) => said.findLast((each) => each.kind === kind) ?? null;
     return {
       ...offer,
       ledger,
+      awaited,
+      questions: isLatest ? said.filter(({ unanswered }) => unanswered) : [],
+      callRequest: offer.callRequestedAt ? last('call_request') : null,
+      lastCall: last('call'),
+      linkToken: offer.expiresAt > work.now ? offer.token : null,
       pending: awaited ? ledger.waiting : [],
       updating: awaited && offer.token && offer.expiresAt > work.now ? fromJson(offer.updating) : [],
     };
@@ -131,6 +163,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     .filter(
       (report) =>
         report.callRequestedAt ||
+        report.questions.length ||
         report.pending.length ||
         report.updating.length ||
         report.setback ||
@@ -138,7 +171,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     )
     .map((report) => ({
       ...report,
-      since: report.confirmedAt ? (report.callRequestedAt ?? 0) : report.firstSentAt,
+      since: report.awaited ? report.firstSentAt : (report.callRequestedAt ?? askedAt(report)),
     }))
     .sort((one, other) => one.since - other.since);
   const answered = reports
@@ -153,7 +186,17 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
     waiting: waiting.map((report) => ({
       ...report,
       state: stateAt(work.now, report.state, report.expiresAt),
-      linkToken: report.expiresAt > work.now ? report.token : null,
+      invitation:
+        report.linkToken &&
+        linkMessage({
+          firstName: report.firstName,
+          plate: nameForCustomer(report),
+          dealership: work.dealership.name,
+          link: linkUrl(work.services.settings, report.linkToken),
+        }),
+      ticked: tickedIn(report.pending, fromJson(report.choices), report.ledger),
+      stoppedSince: report.awaited && awaitsAuthority(report) ? toIsoOrNull(report.pausedAt) : null,
+      emailedAt: toIsoOrNull(report.emailedAt),
       total: quoteOf(report.pending),
       from: quotedFrom(report.pending).from,
       waitingSince: toIso(report.since),
@@ -167,10 +210,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
       amended: report.amendedAt !== null,
       ...workTaken(report.reportId, report.ledger),
       // A pause that began after the answer is for something else.
-      pausedForAuthority:
-        report.status === 'paused' &&
-        report.pauseReason === 'awaiting_authority' &&
-        (report.pausedAt ?? 0) <= report.confirmedAt,
+      pausedForAuthority: awaitsAuthority(report) && (report.pausedAt ?? 0) <= report.confirmedAt,
     })),
   };
 }

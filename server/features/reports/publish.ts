@@ -31,6 +31,8 @@ async function openLink(work: Work, reportId: string): Promise<string> {
       openedVersion: 0,
       changes: toJson([]),
       email: null,
+      emailedAt: null,
+      reminder: null,
       handedOver: null,
       remindedAt: null,
       openedAt: null,

@@ -121,6 +121,8 @@ export async function loadReports({ db, now, services }: Work, jobId: string): P
       sentAt: toIsoOrNull(linked?.sentAt ?? null),
       expiresAt: toIsoOrNull(linked?.expiresAt ?? null),
       email: linked?.email ?? null,
+      emailedAt: toIsoOrNull(linked?.emailedAt ?? null),
+      reminder: linked?.reminder ?? null,
       handedOver: linked?.handedOver ?? null,
       remindedAt: toIsoOrNull(linked?.remindedAt ?? null),
       openedAt: toIsoOrNull(linked?.openedAt ?? null),

@@ -6,6 +6,7 @@ import { loadDealership } from '../../platform/accounts';
 import { fromJson } from '../../platform/database/columns';
 import { compiledOnce } from '../../platform/database/compiled-once';
 import type { Database } from '../../platform/database/open';
+import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferRow } from '../../platform/tables/offers';
 
 /** What a link's holder is told of the job. */
@@ -16,6 +17,16 @@ export interface LinkedJob {
   firstName: string;
   closed: boolean;
 }
+
+const PLAN = [
+  'plannedDate',
+  'postponed',
+  'plannedMinutes',
+  'approvedMinutes',
+  'workedMs',
+  'running',
+  'confirmedReadyAt',
+] as const;
 
 /** A visit, as any of its links reaches it. */
 export interface Link {
@@ -30,6 +41,9 @@ export interface Link {
   offer: Offer;
   dealership: Dealership;
   job: LinkedJob & { contact: string };
+  plan: Pick<JobRow, (typeof PLAN)[number]>;
+  /** Saves most pages a query. */
+  hasMessages: boolean;
 }
 
 /** A frozen version, less the findings and photos that have been taken back since. */
@@ -51,6 +65,12 @@ const visitBehind = compiledOnce((db, { token, now }: { token: string; now: numb
     .selectAll('offers')
     .select(['customerFirstName as firstName', 'customerContact as contact', 'status'])
     .select(['registration', 'make', 'model'])
+    .select(PLAN)
+    .select(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('customerMessages as said').select('said.id').whereRef('said.jobId', '=', 'jobs.id'),
+      ).as('hasMessages'),
+    )
     .where('linked.token', '=', token)
     .where('linked.expiresAt', '>', now)
     .orderBy('sequence'),
@@ -72,6 +92,8 @@ export async function readLink(db: Database, token: string, now: number): Promis
     offer: onShow(row),
     dealership: await loadDealership(db, row.dealershipId),
     job: { registration, make, model, firstName, contact, closed: isClosed(row) },
+    plan: row,
+    hasMessages: Boolean(row.hasMessages),
   };
 }
 

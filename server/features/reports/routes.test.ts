@@ -94,7 +94,7 @@ test('the board follows each report, longest wait first', async ({
   const customer = await first.send();
   server.clock.advance(MINUTE);
   await second.send();
-  await tech.call('noteHandOver', { params: second.params, body: { way: 'qr' } });
+  await tech.call('noteHandOver', { params: second.params, body: { way: 'text' } });
   expect(await stages()).toEqual(['PX70HGF not_passed_on', 'AB12CDE unopened']);
   expect(await stages(tech)).toEqual(['AB12CDE unopened']);
   expect(await stages(other)).toEqual([]);

@@ -1,4 +1,5 @@
 import type { VhcReport } from '@workshop/core/api/vhc-records';
+import { isAMessage, isClosed } from '@workshop/core/report/progress';
 import { handOverWords } from '@workshop/core/report/words';
 import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';
@@ -40,9 +41,12 @@ export function reportRoutes(app: FastifyInstance) {
     changeReport(work, params.id, async ({ job, report }) => {
       if (report.state === 'confirmed')
         throw conflict('already_confirmed', 'The customer has already answered.');
-      if (report.email === 'queued' || report.email === 'held') return;
-      if (await emailLink(work, job, report.id, openToken(report), { reminder: report.email === 'sent' }))
-        return;
+      const reminder = report.email === 'sent';
+      if (reminder && isClosed(job))
+        throw conflict('visit_ended', 'This visit has ended, so there is nothing to remind them of.');
+      const latest = reminder ? report.reminder : report.email;
+      if (latest === 'queued' || latest === 'held') return;
+      if (await emailLink(work, job, report.id, openToken(report), { reminder })) return;
       throw conflict(
         'no_email',
         'E-mail needs an address, and a mail server set up. Text or share the link instead.',
@@ -53,16 +57,9 @@ export function reportRoutes(app: FastifyInstance) {
   implement(app, 'noteHandOver', (work, { params, body }) =>
     changeReport(work, params.id, async ({ report }) => {
       openToken(report);
-      await changeOffer(work.db, report.id, { handedOver: body.way });
+      if (isAMessage(body.way) || !isAMessage(report.handedOver))
+        await changeOffer(work.db, report.id, { handedOver: body.way });
       await recordEvent(work, report.id, 'handed_over', { detail: `${handOverWords[body.way]}.` });
-    }),
-  );
-
-  implement(app, 'noteCallMade', (work, { params }) =>
-    changeReport(work, params.id, async ({ report }) => {
-      if (!report.callRequestedAt) return;
-      await changeOffer(work.db, report.id, { callRequestedAt: null });
-      await recordEvent(work, report.id, 'called');
     }),
   );
 

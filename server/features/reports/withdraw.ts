@@ -3,6 +3,7 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { recordEvent } from './events';
 import { clearFindings } from './listing';
+import { changeMessages, clearCallRequests } from './messages';
 import { changeOffer, findOffer, offersOf } from './queries';
 
 /** Stops the report's link, if it has one, and says whether it had. */
@@ -36,8 +37,12 @@ async function withdrawReport(work: Work, job: JobRow, reportId: string, why: st
     .execute();
 }
 
-/** Stops every link of a locked job. Confirmed decisions stand. */
+/** Stops every link of a locked job. Confirmed decisions stand, but the next link will not show what was asked. */
 export async function withdrawLinks(work: Work, job: JobRow, why: string) {
+  await changeMessages(work.db, job.id, { withdrawn: 1, unanswered: 0 })
+    .where('kind', '!=', 'call')
+    .execute();
+  await clearCallRequests(work.db, job.id);
   for (const { reportId, confirmedAt } of await offersOf(work.db, job.id)) {
     await (confirmedAt ? stopLink(work, reportId, why) : withdrawReport(work, job, reportId, why));
   }

@@ -35,6 +35,7 @@ import { restores } from './033-restores';
 import { workingHours } from './034-working-hours';
 import { readyTimes } from './036-ready-times';
 import { erasureAndGrowth } from './032-erasure-and-growth';
+import { customerMessages } from './035-customer-messages';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -74,6 +75,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   workingHours,
   readyTimes,
   erasureAndGrowth,
+  customerMessages,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -7,6 +7,7 @@ import type { DayTables } from './day';
 import type { FollowUpTables } from './follow-ups';
 import type { JobTables } from './jobs';
 import type { MediaTables } from './media';
+import type { CustomerMessageTables } from './customer-messages';
 import type { OfferTables } from './offers';
 import type { PartsTables } from './parts';
 import type { PlatformTables } from './platform';
@@ -27,6 +28,7 @@ export type Tables = AccountTables &
   JobTables &
   MediaTables &
   OfferTables &
+  CustomerMessageTables &
   PlatformTables &
   PrivacyTables &
   PriceRequestTables &

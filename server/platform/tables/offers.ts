@@ -25,6 +25,8 @@ export type ReportEventKind =
   | 'opened'
   | 'call_requested'
   | 'called'
+  | 'asked'
+  | 'replied'
   | 'withdrawn'
   | 'confirmed'
   | 'amended'
@@ -59,6 +61,8 @@ export interface OfferTables {
     sentAt: number;
     expiresAt: number;
     email: VhcReport['email'];
+    emailedAt: number | null;
+    reminder: VhcReport['reminder'];
     handedOver: HandOver | null;
     remindedAt: number | null;
     openedAt: number | null;

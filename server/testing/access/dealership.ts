@@ -146,6 +146,12 @@ export function recordsOf({ server, mark, userIds, headersOf, as }: TestDealersh
     sentReport: async () => idOf(tech('sendReport', { params: { id: await get('report') } })),
     link: () => after('photo', () => get('linkToken')),
     linkToken: () => after('sentReport', async () => (await vhc()).reports[0]?.linkToken ?? ''),
+    async question() {
+      const payload = { id: randomUUID(), text: mark };
+      await server.app.inject({ method: 'POST', url: `/v/${await get('link')}/questions`, payload });
+      return payload.id;
+    },
+    askedJob: () => after('question', () => get('job')),
     confirmedReport: async () =>
       idOf(
         controller('recordDecision', {

@@ -1,6 +1,7 @@
 // The page works without this script, which saves the customer a page load for each choice and keeps it current.
 import { all, post } from './dom';
 import { afterUpdate, followChanges } from './follow';
+import { sendForms } from './send-forms';
 import { letUpdateSettle, takeDecisions } from './take-decisions';
 
 // Mail scanners fetch links and some run scripts, so only a person's touch or key counts as opening.
@@ -32,17 +33,6 @@ function enlargePhotos() {
   };
 }
 
-// Loading the page again would lose a typed name.
-function askForCall() {
-  const [form, thanks] = all('#call > *');
-  if (!form || !thanks) return;
-  form.onsubmit = async (event) => {
-    event.preventDefault();
-    if ((await post('call')).status !== 200) return form.closest('form')?.submit();
-    [form.hidden, thanks.hidden] = [true, false];
-  };
-}
-
 const nearConfirming = new IntersectionObserver(
   (seen) => all('.bar')[0]?.classList.toggle('away', seen.pop()?.isIntersecting),
   { rootMargin: '0px 0px -30% 0px' },
@@ -50,7 +40,7 @@ const nearConfirming = new IntersectionObserver(
 
 /** Runs again after each update, so it assigns handlers and never adds them. */
 function enhance() {
-  askForCall();
+  sendForms();
   takeDecisions();
   for (const button of all('#print')) Object.assign(button, { hidden: false, onclick: () => print() });
   nearConfirming.disconnect();

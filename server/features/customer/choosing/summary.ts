@@ -1,4 +1,5 @@
 import type { Decisions, OfferedFinding } from '@workshop/core/api/offer-records';
+import { formatMinutes } from '@workshop/core/text/minutes';
 import { toDecimal, type Minor } from '@workshop/core/quote/money';
 import { type Answered, priceDecisions, shareOf } from '@workshop/core/quote/pricing';
 import { lineName, workName } from '@workshop/core/report/offer';
@@ -45,6 +46,8 @@ export function summarise({ findings, decisions, agreedEarlier }: Choosing, mone
   const undecided = findings.filter(({ itemId }) => !decisions[itemId]);
   const free = agreedEarlier.length ? 'Confirm at no further cost' : 'Confirm at no extra cost';
   const nothingToPay = findings.length ? free : 'Confirm that I have read this';
+  const minutes = priced.minutes - priced.credit.minutes;
+  const adds = minutes > 0 && `adds about ${formatMinutes(minutes)}`;
   const texts: Record<string, string> = {
     total: money(priced.total),
     vat: money(priced.vat),
@@ -54,7 +57,8 @@ export function summarise({ findings, decisions, agreedEarlier }: Choosing, mone
       : priced.later
         ? 'Confirm'
         : nothingToPay,
-    progress: `with VAT · ${findings.length - undecided.length} of ${findings.length} decided`,
+    time: adds ? `This work ${adds} to your visit.` : '',
+    progress: `with VAT · ${adds || `${findings.length - undecided.length} of ${findings.length} decided`}`,
     next: undecided.length ? 'Next item' : 'Finish',
   };
   for (const finding of findings) {

@@ -38,7 +38,7 @@ export function changeMark({ itemId }: NamedFinding, changes: FindingChange[] = 
 }
 
 /** Holds the place of a finding whose work is off offer. Its old price is not shown, as it no longer stands. */
-export const updatingCard = ({ itemId, label }: NamedFinding): SafeHtml =>
+export const updatingCard = ({ itemId, label }: NamedFinding, questions: SafeHtml): SafeHtml =>
   html`<section
     class="card finding neutral"
     id="item-${itemId}"
@@ -52,4 +52,5 @@ export const updatingCard = ({ itemId, label }: NamedFinding): SafeHtml =>
       The workshop is changing this, so it cannot be approved just now. Any new offer will appear on this
       link.
     </p>
+    ${questions}
   </section>`;

@@ -46,7 +46,8 @@ export function deciding(view: PageView, retry?: Retry) {
       )}
     </ul>
     ${totalRow(agreedEarlier.length ? 'Further work' : 'Extra work to pay', texts.total ?? '', texts.vat ?? '')}
-    <p class="quiet" data-show="visit">${texts.visit}</p>`;
+    <p class="quiet" data-show="visit">${texts.visit}</p>
+    <p class="quiet" data-show="time">${texts.time}</p>`;
 
   const form = html`<form
     class="card action"

@@ -82,6 +82,7 @@ interface CardOptions {
   photo: Photo;
   /** The form, or the decision that was made. */
   foot: SafeHtml | null;
+  questions?: SafeHtml | null;
   canPick?: boolean;
   /** For a card whose item has another on the same page. */
   id?: string;
@@ -90,7 +91,7 @@ interface CardOptions {
 export function findingCard(
   finding: Finding,
   view: Shown,
-  { photo, foot, canPick = false, id = `item-${finding.itemId}` }: CardOptions,
+  { photo, foot, questions, canPick = false, id = `item-${finding.itemId}` }: CardOptions,
 ): SafeHtml {
   return html`<section class="card finding ${finding.status}" id="${id}">
     <div class="row">
@@ -98,7 +99,7 @@ export function findingCard(
       ${statusBadge(finding)}
     </div>
     ${canPick ? changeMark(finding, view.changes) : null}${evidence(finding, photo)}${priceList(finding, view, canPick)}
-    ${isPriced(finding) ? foot : html`<p class="quiet">${ADVICE_ONLY}</p>`}
+    ${isPriced(finding) ? foot : html`<p class="quiet">${ADVICE_ONLY}</p>`}${questions}
   </section>`;
 }
 

@@ -15,6 +15,8 @@ import { afterHead, masthead, notice, phoneLink } from './frame';
 import { icons } from './icons';
 import { decisionForm, optionsOf } from './options';
 import { outcomeLine, outcomeSummary, signedBy } from './outcome';
+import { callRequest, otherQuestions, questionsAbout } from './questions';
+import { timingNotices } from './timing';
 import { tyresCard, tyresToGroup } from './tyres';
 import { type PageView, type Retry, tagOf } from './view';
 
@@ -39,7 +41,12 @@ function openCards(view: PageView, photo: Photo) {
   return view.offer.findings.map((finding) => {
     if (tyres.includes(finding)) return finding === tyres[0] ? tyresCard(tyres, view, photo) : null;
     const foot = decisionForm(finding.label, [finding.itemId], optionsOf(finding, view), view);
-    return findingCard(finding, view, { photo, canPick: true, foot });
+    return findingCard(finding, view, {
+      photo,
+      canPick: true,
+      foot,
+      questions: questionsAbout([finding.itemId], view),
+    });
   });
 }
 
@@ -48,8 +55,17 @@ const recordedCards = (view: PageView, photo: Photo) =>
     const bookable = view.job.closed && finding.decision !== 'approved';
     const foot = html`${outcomeLine(finding)}${bookable ? bookingButton(finding, view) : null}`;
     const recurs = hasItem([...view.recorded.slice(index + 1), ...view.updating], finding);
-    return findingCard(finding, view, { photo, foot, id: recurs ? `earlier-${index}` : undefined });
+    const questions = recurs ? null : questionsAbout([finding.itemId], view);
+    return findingCard(finding, view, {
+      photo,
+      foot,
+      questions,
+      id: recurs ? `earlier-${index}` : undefined,
+    });
   });
+
+const updatingCards = (view: PageView) =>
+  view.updating.map((finding) => updatingCard(finding, questionsAbout([finding.itemId], view)));
 
 function title({ deciding, offer, job, signatures }: PageView): string {
   if (deciding) return headline(offer, job.firstName);
@@ -106,17 +122,9 @@ const newsBar = html`<aside id="news" aria-label="Updates" aria-live="assertive"
   </div>
 </aside>`;
 
-function contact({ base, callRequested: asked, expiresAt, dealership }: PageView): SafeHtml {
+function contact({ expiresAt, dealership }: PageView): SafeHtml {
   const { phone, timeZone } = dealership;
-  return html`<div id="call" class="screen" aria-live="polite">
-      <form method="post" action="${base}/call" ${asked ? 'hidden' : null}>
-        <button class="button">${icons.phone}Ask us to call you</button>
-      </form>
-      <div ${asked ? null : 'hidden'}>
-        ${notice('action', 'We will call you', 'The workshop has your request and will ring as soon as it can.')}
-      </div>
-    </div>
-    ${phone ? html`<p class="centred">Questions? Ring ${dealership.name} on ${phoneLink(phone)}.</p>` : null}
+  return html`${phone ? html`<p class="centred">You can ring ${dealership.name} on ${phoneLink(phone)}.</p>` : null}
     <small class="centred screen">This link works until ${dayInWords(expiresAt, timeZone)}.</small>`;
 }
 
@@ -137,8 +145,8 @@ export function reportPage(view: PageView, retry?: Retry): string {
         <h1>${title(view)}</h1>
       </div>
       ${refused && notice('recommended', 'Nothing was changed', refused)}
-      ${changesNotice(view.changes, revision)}${standing(view)}${tally(offer)}${video(view)}
-      ${cards}${view.updating.map(updatingCard)}${otherItems(offer)}${open?.form}
+      ${changesNotice(view.changes, revision)}${timingNotices(view)}${standing(view)}${tally(offer)}${callRequest(view)}${video(view)}
+      ${cards}${updatingCards(view)}${otherItems(offer)}${otherQuestions(view)}${open?.form}
       ${view.signatures.length > 0 && !open ? html`<button class="button" id="print" hidden>Print or save this record</button>` : null}
       ${contact(view)}
     </main>

@@ -9,6 +9,7 @@ import { changeMark } from './changes';
 import { evidence, type Photo, statusBadge } from './findings';
 import { icons } from './icons';
 import { decisionForm, type Option, optionsOf } from './options';
+import { questionsAbout } from './questions';
 import type { PageView } from './view';
 
 type Placed = { itemId: string; line: OfferedLine };
@@ -126,5 +127,6 @@ export function tyresCard(tyres: OfferedFinding[], view: PageView, photo: Photo)
           </div>`,
       )}
     </details>
+    ${questionsAbout(itemIds, view)}
   </section>`;
 }

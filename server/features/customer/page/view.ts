@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Dealership } from '@workshop/core/api/accounts';
+import type { Question, Timing } from '@workshop/core/api/customer-link';
 import type {
   Decisions,
   FindingChange,
@@ -8,7 +9,8 @@ import type {
   OfferedFinding,
 } from '@workshop/core/api/offer-records';
 import type { ReportFinding, VhcReport } from '@workshop/core/api/vhc-records';
-import type { LinkedJob } from '../../reports/read-link';
+import type { Link } from '../../reports/read-link';
+import type { TypedMessage } from '../forms';
 
 export type Letterhead = Pick<Dealership, 'name' | 'phone' | 'currency' | 'timeZone' | 'logoId'>;
 
@@ -23,7 +25,7 @@ export interface PageView {
   base: string;
   expiresAt: string;
   dealership: Letterhead;
-  job: LinkedJob;
+  job: Link['job'];
   /** Whether `offer` awaits an answer. Otherwise its findings are `recorded`. */
   deciding: boolean;
   offer: Offer;
@@ -39,6 +41,12 @@ export interface PageView {
   /** One for each confirmed report, oldest first. */
   signatures: Signature[];
   callRequested: boolean;
+  /** The number that the customer last gave for a call. */
+  callNumber: string | null;
+  questions: Question[];
+  timing: Timing;
+  /** A refused question or request, to be shown again in its form. */
+  typed?: TypedMessage;
 }
 
 /** Changes when an open page is out of date. Choices are left out, because each page keeps its own. */
