@@ -92,7 +92,7 @@ test('the page works with no JavaScript, by keyboard, at 320 px and at 200% text
   await screenshot(small, 'page-320');
   expect(await overflow(small)).toBe(0);
   await small.evaluate("document.documentElement.style.fontSize = '200%'");
-  for (let presses = 0; presses < 4; presses++) await small.keyboard.press('Tab');
+  for (let presses = 0; presses < 6; presses++) await small.keyboard.press('Tab');
   await Promise.all([small.waitForResponse(/decisions/), small.keyboard.press('Space')]);
   await expect(button(small, `Decline ${TYRE}`)).toHaveAttribute('aria-pressed', 'true');
   await screenshot(small, 'page-320-large', { fullPage: true });
