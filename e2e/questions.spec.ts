@@ -65,6 +65,7 @@ test('the desk texts a link, answers a question on the open page, and logs the c
   await jo.getByLabel('Message').fill('At work until two');
   await press(jo, 'Request a call');
   await expect(text(jo, 'will ring 07700 900777')).toBeVisible();
+  await expect(button(jo, 'Show me')).toBeHidden();
   await screenshot(jo, 'ask-page', { fullPage: true });
 
   await expect(text(desk, '“At work until two”')).toBeVisible();

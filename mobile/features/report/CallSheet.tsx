@@ -65,12 +65,12 @@ export function CallSheet({ customer, onClose }: { customer: Customer; onClose: 
         </Row>
       }
     >
-      {numbers.map((number) => (
+      {numbers.map((number, index) => (
         <Button
           key={number}
           variant="plain"
           icon="call"
-          label={`Ring ${number}`}
+          label={`Ring ${number}${index > 0 ? ', from the job' : ''}`}
           onPress={() =>
             Linking.openURL(`tel:${number}`).catch(() => toast('This device cannot make calls.'))
           }

@@ -409,6 +409,9 @@ textarea {
   color: inherit;
   font: inherit;
 }
+.ask:not([open]) {
+  margin-block: -4px -8px;
+}
 .ask summary {
   gap: 8px;
   min-height: 44px;

@@ -52,7 +52,10 @@ async function answerWithPage(error: FastifyError, request: FastifyRequest, repl
       const name = z.object({ name: z.string() }).safeParse(request.body).data?.name ?? '';
       const fromConfirm = request.url.endsWith('/confirm');
       const typed = typedMessage.safeParse(request.body).data;
-      return sendReportPage(reply.code(refusal.status), reportPage({ ...view, typed }, { problem, name, fromConfirm }));
+      return sendReportPage(
+        reply.code(refusal.status),
+        reportPage({ ...view, typed }, { problem, name, fromConfirm }),
+      );
     } catch (next) {
       if (!(next instanceof Refusal)) throw next;
       refusal = next;

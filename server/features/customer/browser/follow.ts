@@ -20,15 +20,16 @@ function keepingPlace(change: () => void) {
   if (mark) scrollBy({ top: mark.node.getBoundingClientRect().top - mark.was.top, behavior: 'instant' });
 }
 
+const NEWS = '[data-news]:not([data-news=""])';
 const newsKey = (node: HTMLElement) => node.id + node.dataset.news;
 
 /** News stays up until it is dismissed, or is no longer true. */
-let heard = all('[data-news]').map(newsKey);
+let heard = all(NEWS).map(newsKey);
 
 function announce() {
   const [bar, showMe, dismiss] = all('#news > div, #news button');
   if (!bar || !showMe || !dismiss) return;
-  const onPage = all('[data-news]');
+  const onPage = all(NEWS);
   const keys = onPage.map(newsKey);
   heard = heard.filter((key) => keys.includes(key));
   const news = onPage.filter((node) => !heard.includes(newsKey(node)));

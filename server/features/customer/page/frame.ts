@@ -85,6 +85,9 @@ export const phoneLink = (phone: string): SafeHtml =>
 export const hidden = ([name, value]: [string, string | number]): SafeHtml =>
   html`<input type="hidden" autocomplete="off" name="${name}" value="${value}" />`;
 
+/** Where the script says why a `data-send` form did not go. */
+export const problem = html`<p class="problem" role="alert"></p>`;
+
 /** `news` is what an open page announces when the notice turns up on it. */
 export const notice = (tone: string, title: string, detail: SafeHtml | string, news?: string): SafeHtml =>
   html`<section class="notice ${tone}" data-news="${news}">

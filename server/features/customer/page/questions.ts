@@ -3,11 +3,9 @@ import { LONGEST_MESSAGE, type Question } from '@workshop/core/api/customer-link
 import { readContact } from '@workshop/core/people/contact';
 import { hasItem } from '@workshop/core/report/versions';
 import { weekdayMoment } from '@workshop/core/report/words';
-import { hidden, notice } from './frame';
+import { hidden, notice, problem } from './frame';
 import { icons } from './icons';
 import type { PageView } from './view';
-
-const problem = html`<p class="problem" role="alert"></p>`;
 
 function exchange(
   { label, text, at, unanswered, replies }: Question,

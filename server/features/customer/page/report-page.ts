@@ -11,7 +11,7 @@ import { laterInWords } from '../choosing/summary';
 import { changesNotice, updatingCard } from './changes';
 import { deciding } from './deciding';
 import { badge, findingCard, otherItems, type Photo, tally } from './findings';
-import { afterHead, masthead, notice, phoneLink } from './frame';
+import { afterHead, masthead, notice, phoneLink, problem } from './frame';
 import { icons } from './icons';
 import { decisionForm, optionsOf } from './options';
 import { outcomeLine, outcomeSummary, signedBy } from './outcome';
@@ -24,15 +24,9 @@ function bookingButton(finding: ReportFinding, { base }: PageView): SafeHtml {
   if (finding.bookingRequestedAt) {
     return html`<p>${badge('action', icons.tick, 'Booking requested. We will be in touch.')}</p>`;
   }
-  return html`<form method="post" action="${base}/book">
-    <button
-      class="button"
-      name="itemId"
-      value="${finding.itemId}"
-      aria-label="Ask us to book this: ${finding.label}"
-    >
-      Ask us to book this
-    </button>
+  return html`<form method="post" action="${base}/book" class="part" data-send>
+    ${hidden(['itemId', finding.itemId])}${problem}
+    <button class="button" aria-label="Ask us to book this: ${finding.label}">Ask us to book this</button>
   </form>`;
 }
 
