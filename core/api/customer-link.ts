@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, amount, phoneOrNone, requiredText, text } from './fields';
+import { clientId, id, instant, amount, phoneOrNone, requiredText, text } from './fields';
 import { decisionList, findingChange, lineIds, namedFinding, offer, offeredFinding } from './offer-records';
 import { customerDecision } from './vhc-records';
 
@@ -25,10 +25,7 @@ export const bookingBody = z.object({ itemId: id });
 export const LONGEST_MESSAGE = 500;
 
 export const questionBody = z.object({
-  id: id
-    .regex(/^[\w-]+$/, 'Use a UUID')
-    .optional()
-    .describe('Sending the same one again adds nothing'),
+  id: clientId.optional().describe('Sending the same one again adds nothing'),
   text: requiredText(LONGEST_MESSAGE, 'Type your question'),
   itemId: id.nullish().describe('The finding that it is about'),
 });

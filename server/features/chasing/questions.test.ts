@@ -10,6 +10,8 @@ import { workshopWithMail } from '../reports/testing/workshop-with-mail';
 const waits = async (staff) => (await staff.call('getReportOverview')).waiting;
 const reply = (staff, job, questionId, text, id = randomUUID()) =>
   staff.call('replyToQuestion', { params: { id: job.id, questionId }, body: { id, text } });
+const ask = async (customer, text, itemId?) =>
+  (await customer.post('questions', { text, itemId })).questions.at(-1).id;
 const submit = (customer, action, fields) =>
   fetch(`${customer.link}/${action}`, { method: 'POST', body: new URLSearchParams(fields) });
 
@@ -48,11 +50,12 @@ test('a reply settles its subject only as far as the question that was read', as
 }) => {
   const job = await quotedCheck(tech);
   const customer = await job.send();
-  await customer.post('questions', { id: 'general', text: 'When?' });
-  for (const id of ['first', 'second', 'third'])
-    await customer.post('questions', { id, text: id, itemId: job.padsId });
-  expect((await reply(controller, job, 'second', 'Yes')).at(-1).email).toBeNull();
-  expect((await waits(controller))[0].questions).toMatchObject([{ id: 'general' }, { id: 'third' }]);
+  await ask(customer, 'When?');
+  await ask(customer, 'First', job.padsId);
+  const second = await ask(customer, 'Second', job.padsId);
+  await ask(customer, 'Third', job.padsId);
+  expect((await reply(controller, job, second, 'Yes')).at(-1).email).toBeNull();
+  expect((await waits(controller))[0].questions).toMatchObject([{ text: 'When?' }, { text: 'Third' }]);
 });
 
 test('a question outlives its finding, and stays on the board after the visit until it is closed', async ({
@@ -64,17 +67,17 @@ test('a question outlives its finding, and stays on the board after the visit un
   const customer = await job.send();
   await job.edit(PADS, { status: 'ok', value: 8 });
   await job.send();
-  await customer.post('questions', { id: 'late', text: 'Still worn?', itemId: job.padsId });
+  const late = await ask(customer, 'Still worn?', job.padsId);
   expect(await customer.page()).toMatch(new RegExp(`about ${PADS}.*Still worn`, 's'));
   await customer.confirm('Sam');
   await controller.call('changeJob', { params: { id: job.id }, body: { cancelled: true } });
 
   server.clock.advance(8 * DAY);
   const desk = await server.signIn('controller');
-  expect(await waits(desk)).toMatchObject([{ questions: [{ id: 'late' }] }]);
-  await expect(reply(desk, job, 'late', 'No')).rejects.toMatchObject({ code: 'no_link' });
+  expect(await waits(desk)).toMatchObject([{ questions: [{ id: late }] }]);
+  await expect(reply(desk, job, late, 'No')).rejects.toMatchObject({ code: 'no_link' });
   expect(await waits(desk)).toHaveLength(1);
-  await desk.call('closeQuestion', { params: { id: job.id, questionId: 'late' } });
+  await desk.call('closeQuestion', { params: { id: job.id, questionId: late } });
   expect(await waits(desk)).toEqual([]);
 });
 
@@ -84,12 +87,12 @@ test('what the holder of a misdirected link wrote is not shown to the real custo
 }) => {
   const job = await quotedCheck(tech);
   const stranger = await job.send();
-  await stranger.post('questions', { id: 'whose', text: 'Not my car' });
+  const whose = await ask(stranger, 'Not my car');
   await stranger.post('call', { phone: '07700 900321' });
   await tech.call('correctContact', { params: job.params, body: { contact: 'sam@work.example' } });
   const page = await (await fetch((await job.report()).link)).text();
   expect(page).not.toMatch(/Not my car|900321|We will call you/);
-  await expect(reply(controller, job, 'whose', 'Sorry')).rejects.toMatchObject({
+  await expect(reply(controller, job, whose, 'Sorry')).rejects.toMatchObject({
     code: 'question_withdrawn',
   });
 });

@@ -67,11 +67,12 @@ test.each([
 
 test('a customer who is waiting for a reply is reminded only 20 minutes after it', async () => {
   const { job, customer, controller, remindersAfter } = await emailedReport();
-  await customer.post('questions', { id: 'why', text: 'Why?' });
+  const questionId = randomUUID();
+  await customer.post('questions', { id: questionId, text: 'Why?' });
   expect(await remindersAfter(30 * MINUTE)).toBe(0);
   await remindersAfter(5 * MINUTE);
   const body = { id: randomUUID(), text: 'They are worn.' };
-  await controller.call('replyToQuestion', { params: { id: job.id, questionId: 'why' }, body });
+  await controller.call('replyToQuestion', { params: { id: job.id, questionId }, body });
   expect(await remindersAfter(19 * MINUTE)).toBe(0);
   expect(await remindersAfter(MINUTE)).toBe(1);
 });

@@ -80,10 +80,11 @@ async function journey(server, words) {
   const invoice = await upload(server, tech, { jobId: job.id, kind: 'document' }, image, `${words}.png`);
 
   const customer = await job.send(queued());
-  await customer.post('questions', { id: 'why', text: 'Zoë Quill here. Why?', itemId: finding.id });
+  const questionId = randomUUID();
+  await customer.post('questions', { id: questionId, text: 'Zoë Quill here. Why?', itemId: finding.id });
   await customer.post('call', { phone: '01632 900555', message: 'Ask for Mrs Quill' });
   await controller.call('replyToQuestion', {
-    params: { ...params, questionId: 'why' },
+    params: { ...params, questionId },
     body: { id: randomUUID(), text: words },
   });
   await controller.call('noteCallMade', { params: job.params, body: { note: words } });

@@ -3,6 +3,7 @@ import type { CustomerMessage } from '@workshop/core/api/customer-messages';
 import { toIso } from '@workshop/core/time/calendar';
 import { toFlag } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/open';
+import { conflict } from '../../platform/refusals';
 import type { MessageRow } from '../../platform/tables/customer-messages';
 import type { Work } from '../../platform/work';
 
@@ -54,10 +55,12 @@ export async function addMessage(
   const added = await db
     .insertInto('customerMessages')
     .values({ id, position, unanswered, withdrawn: 0, dealershipId: dealership.id, at: now, ...message })
-    .onConflict((repeat) => repeat.doNothing())
+    .onConflict((repeat) => repeat.column('id').doNothing())
     .returning('id')
     .executeTakeFirst();
-  return added !== undefined;
+  if (added) return true;
+  if ((await findMessage(db, { jobId: message.jobId, id }))?.kind === message.kind) return false;
+  throw conflict('id_taken', 'That id belongs to another record.');
 }
 
 export const changeMessages = (db: Database, jobId: string, changes: Partial<MessageRow>) =>

@@ -68,7 +68,7 @@ const visitBehind = compiledOnce((db, { token, now }: { token: string; now: numb
     .select(PLAN)
     .select(({ exists, selectFrom }) =>
       exists(
-        selectFrom('customerMessages as said').select('said.id').whereRef('said.jobId', '=', 'jobs.id'),
+        selectFrom('customerMessages as said').select('said.jobId').whereRef('said.jobId', '=', 'jobs.id'),
       ).as('hasMessages'),
     )
     .where('linked.token', '=', token)

@@ -6,8 +6,8 @@ export async function customerMessages(db: Schema) {
     db,
     'customerMessages',
     {
+      id: 'text primary key',
       jobId: references('jobs'),
-      id: 'text not null',
       position: 'integer not null',
       dealershipId: references('dealerships'),
       reportId: 'text not null',
@@ -24,7 +24,7 @@ export async function customerMessages(db: Schema) {
       withdrawn: 'integer not null',
       email: 'text',
     },
-    { primary: ['jobId', 'id'], indexes: [['unanswered', 'dealershipId']] },
+    { unique: [['jobId', 'position']], indexes: [['unanswered', 'dealershipId']] },
   );
   await db.schema.alterTable('offers').addColumn('emailedAt', 'bigint').execute();
   await db.schema.alterTable('offers').addColumn('reminder', 'text').execute();

@@ -151,7 +151,6 @@ export function recordsOf({ server, mark, userIds, headersOf, as }: TestDealersh
       await server.app.inject({ method: 'POST', url: `/v/${await get('link')}/questions`, payload });
       return payload.id;
     },
-    askedJob: () => after('question', () => get('job')),
     confirmedReport: async () =>
       idOf(
         controller('recordDecision', {

@@ -120,7 +120,7 @@ export const accessTable: Record<string, Row> = {
   'POST /vhc-reports/:id/remind': { who: workshop, params: ['$sentReport'], status: 409 },
   'POST /vhc-reports/:id/passed-on': { who: workshop, params: ['$sentReport'], body: { way: 'qr' } },
   'POST /vhc-reports/:id/called': { who: workshop, params: ['$sentReport'] },
-  'GET /jobs/:id/customer-messages': { who: workshop, params: ['$askedJob'] },
+  'GET /jobs/:id/customer-messages': { who: workshop, params: ['$job'] },
   'POST /jobs/:id/questions/:questionId/replies': { who: controller, params: ['$job', '$question'], body: { id: '$new', text: 'Yes' } },
   'POST /jobs/:id/questions/:questionId/close': { who: controller, params: ['$job', '$question'] },
   'POST /v/:token/questions': { who: 'anyone', params: ['$link'], body: { id: '$new', text: 'Why?', itemId: '$item' } },

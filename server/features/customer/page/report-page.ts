@@ -11,7 +11,7 @@ import { laterInWords } from '../choosing/summary';
 import { changesNotice, updatingCard } from './changes';
 import { deciding } from './deciding';
 import { badge, findingCard, otherItems, type Photo, tally } from './findings';
-import { afterHead, masthead, notice, phoneLink, problem } from './frame';
+import { afterHead, hidden, masthead, notice, phoneLink, problem } from './frame';
 import { icons } from './icons';
 import { decisionForm, optionsOf } from './options';
 import { outcomeLine, outcomeSummary, signedBy } from './outcome';
