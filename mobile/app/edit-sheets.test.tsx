@@ -27,6 +27,7 @@ import { AdminDealershipScreen } from './admin-dealership';
 
 /** Forms that make a record, ask a question or name the version that they correct. They can undo nothing. */
 const NOT_EDITS = [
+  'CallSheet',
   'AddItemSheet',
   'AddJobSheet',
   'AddStaffSheet',
