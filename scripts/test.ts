@@ -1,7 +1,7 @@
 import { availableParallelism, constants, setPriority } from 'node:os';
 import { buildServer, buildWeb, exportPhoneBundles } from './lib/builds.ts';
 import { startPhases } from './lib/phases.ts';
-import { chromium, ensurePrograms, serverPrograms } from './lib/programs.ts';
+import { browsers, ensurePrograms, serverPrograms } from './lib/programs.ts';
 import { capture } from './lib/project.ts';
 import { browserTests, conclude, screenTests, unitTests } from './lib/suites.ts';
 
@@ -15,7 +15,7 @@ function inSpareTime(script: string) {
   return running;
 }
 
-await ensurePrograms([chromium, ...serverPrograms]);
+await ensurePrograms([...browsers, ...serverPrograms]);
 // Compilers make many short-lived objects, and Node's default space for them is small.
 process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 

@@ -8,8 +8,12 @@ const revision = z.number().int().describe('Of the report that was shown. A stal
 export const decisionsBody = z.object({ decisions: decisionList, revision: revision.optional() });
 export type Choices = z.infer<typeof decisionsBody>;
 
+export const LONGEST_ORDER_NUMBER = 40;
+
 export const confirmBody = z.object({
   name: requiredText(100, 'Type your full name to confirm'),
+  orderNumber: text(LONGEST_ORDER_NUMBER).regex(/^.*$/, 'Keep the order number on one line').optional(),
+  risksShown: z.boolean().optional().describe('The `risk` of each item that is not approved was on show'),
   /** All that the page displays. Without them, the saved choices are confirmed. */
   decisions: decisionList.optional(),
   total: amount.optional(),
@@ -58,6 +62,8 @@ const item = offeredFinding.extend({
   decision: customerDecision,
   lineIds,
   bookingRequested: z.boolean(),
+  /** The warning to show if this is not approved. */
+  risk: z.string().nullable(),
 });
 
 /** What a link's holder may know. Every link of a visit gives the same. */

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { day, done, id, instant, listLimit, text } from './fields';
+import { declineReason } from './offer-records';
 import { controllers, route, workshop } from './route';
 
-/** A priced finding that the customer declined, deferred, never answered or approved for another visit. */
+/** A priced finding that the customer did not approve, or approved for another visit or on a job that was then cancelled. */
 const declinedWork = z.object({
   reportId: id,
   itemId: id,
@@ -12,7 +13,7 @@ const declinedWork = z.object({
   work: z.array(z.string()),
   /** As quoted then. */
   price: z.string(),
-  answer: z.enum(['declined', 'deferred', 'unanswered', 'approved']),
+  answer: z.enum(['declined', 'deferred', 'cancelled', 'unanswered', 'approved', 'not_done']),
   offeredAt: instant,
 });
 
@@ -35,6 +36,10 @@ const followUp = declinedWork.extend({
   customerContact: z.string(),
   dueDate: day,
   bookingRequestedAt: instant.nullable(),
+  declineReason: declineReason.nullable(),
+  /** The day on which the customer asked to be reminded, and when the mail server took that reminder. */
+  remindOn: day.nullable(),
+  remindedAt: instant.nullable(),
   note: z.string().nullable(),
 });
 export type FollowUp = z.infer<typeof followUp>;

@@ -78,7 +78,18 @@ export type Choice = z.infer<typeof choice>;
 
 export const lineIds = z.array(id).max(50).describe('The choice and the extras that are taken');
 
-const decision = z.object({ decision: choice, lineIds: lineIds.optional() });
+export const declineReason = z.enum(['price', 'time', 'elsewhere', 'selling']);
+export type DeclineReason = z.infer<typeof declineReason>;
+
+const reminderDelay = z.enum(['week', 'month', 'three_months']);
+export type ReminderDelay = z.infer<typeof reminderDelay>;
+
+const decision = z.object({
+  decision: choice,
+  lineIds: lineIds.optional(),
+  reason: declineReason.optional().describe('Why it is declined'),
+  remindIn: reminderDelay.optional().describe('When to be reminded of declined work'),
+});
 export type Decision = z.infer<typeof decision>;
 
 /** By item id. An item that is missing is undecided. */

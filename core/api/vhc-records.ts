@@ -93,6 +93,8 @@ const reportFinding = offeredFinding.pick({ itemId: true, label: true, status: t
   takenLineIds: z.array(id).default([]),
   amendment: amendmentKind.nullable(),
   deferredUntil: day.nullable(),
+  /** The day on which the customer asked to be reminded of it. */
+  remindOn: day.nullish(),
   bookingRequestedAt: instant.nullable(),
   /** A later report offers it again. */
   superseded: z.boolean(),
@@ -140,6 +142,7 @@ export const vhcReport = z.object({
   openedAt: instant.nullable(),
   callRequestedAt: instant.nullable(),
   confirmedName: z.string().nullable(),
+  orderNumber: z.string().nullish(),
   confirmedAt: instant.nullable(),
   confirmedMethod: confirmationMethod.nullable(),
   findings: z.array(reportFinding),

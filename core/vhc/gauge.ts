@@ -21,9 +21,14 @@ export function gaugeLayout(value: number, { urgentBelow, recommendedBelow }: Li
   };
 }
 
+export const isIllegal = (measurement: Measurement | null): boolean =>
+  Boolean(measurement?.limits?.legal && measurement.value < measurement.limits.urgentBelow);
+
 /** The sentence that tells the customer what to hold the reading against. */
-export function limitSentence({ unit, limits }: Measurement): string {
+export function limitSentence(measurement: Measurement): string {
+  const { unit, limits } = measurement;
   if (!limits) return '';
   const limit = formatReading(limits.urgentBelow, unit);
+  if (isIllegal(measurement)) return `This is below the legal limit of ${limit}.`;
   return limits.legal ? `The legal limit is ${limit}.` : `Below ${limit} is urgent.`;
 }

@@ -35,6 +35,12 @@ export const chromium: Program = {
   brew: ['google-chrome'],
 };
 
+export const webKit: Program = { ...named('WebKitWebDriver'), apt: ['webkit2gtk-driver'] };
+export const virtualScreen: Program = { ...named('Xvfb'), apt: ['xvfb'] };
+
+/** What the browser tests drive. */
+export const browsers: Program[] = [chromium, webKit, virtualScreen];
+
 export const postgres: Program = {
   name: 'PostgreSQL',
   // Debian keeps the server's programs off the PATH.

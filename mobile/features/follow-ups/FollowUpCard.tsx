@@ -1,4 +1,5 @@
 import type { FollowUp } from '@workshop/core/api/follow-ups';
+import { reasonWords } from '@workshop/core/report/declining';
 import { briefDay } from '@workshop/core/report/words';
 import { statusWords } from '@workshop/core/vhc/findings';
 import { Badge, Card, Plate, Row, Stack, Text, TONE_ICONS, useAddressBreaks } from '../../components';
@@ -6,7 +7,7 @@ import { useProfile } from '../../contexts/serverData';
 import { useToday } from '../../contexts/useTick';
 import { dotted } from '@workshop/core/jobs/words';
 import { useMoney } from '../../contexts/useMoney';
-import { describeAnswer } from './words';
+import { describeAnswer, describeReminder } from './words';
 
 export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPress: () => void }) {
   const { label, status, work, price, dueDate, customerFirstName, customerContact, note } = followUp;
@@ -14,6 +15,7 @@ export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPres
   const money = useMoney();
   const withBreaks = useAddressBreaks();
   const today = useToday();
+  const reminder = describeReminder(followUp, today, timeZone);
   return (
     <Card grow stripe={status} onPress={onPress}>
       <Row spread>
@@ -29,6 +31,10 @@ export function FollowUpCard({ followUp, onPress }: { followUp: FollowUp; onPres
         <Text variant="small" tone="quiet">
           {dotted(customerFirstName, withBreaks(customerContact))}
         </Text>
+        {followUp.declineReason && (
+          <Text variant="small">{`Reason: ${reasonWords[followUp.declineReason]}`}</Text>
+        )}
+        {reminder && <Text variant="small">{reminder}</Text>}
       </Stack>
       {note ? <Text variant="small">{`“${note}”`}</Text> : null}
       <Row wrap>

@@ -328,6 +328,35 @@ h3 {
   padding-block: 12px;
   border-top: 1px solid var(--line);
 }
+.decide {
+  scroll-margin-top: 30vh;
+}
+.risk {
+  flex-basis: 100%;
+  padding: 8px 10px;
+  border-radius: 8px;
+  background: var(--urgentTint);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.declined .wrap {
+  gap: 10px;
+}
+/* Tyres that are all declined share one warning. */
+.decide:has(> .declined:not([hidden])) + .each .declined {
+  display: none;
+}
+#all-urgent button {
+  white-space: normal;
+}
+#all-urgent [aria-pressed='false'] {
+  border-color: var(--ok);
+  background: var(--okTint);
+}
+.unseen {
+  position: fixed;
+  left: -100vw;
+}
 .choices {
   display: flex;
   flex-wrap: wrap;

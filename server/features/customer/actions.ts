@@ -2,6 +2,7 @@ import type { Choices, Confirmation } from '@workshop/core/api/customer-link';
 import type { Decision, DecisionList, Decisions } from '@workshop/core/api/offer-records';
 import { formatMoney, toMinor } from '@workshop/core/quote/money';
 import { linesTaken, priceDecisions } from '@workshop/core/quote/pricing';
+import { riskOf } from '@workshop/core/report/declining';
 import { ledgerOf } from '@workshop/core/report/ledger';
 import { isPriced } from '@workshop/core/report/offer';
 import { hasItem } from '@workshop/core/report/versions';
@@ -74,8 +75,9 @@ async function requireTotal(work: Work, row: OfferRow, choices: Decisions, total
   throw conflict('total_changed', `The approved work comes to ${now}. Check it and confirm again.`);
 }
 
-function repeats({ name, decisions }: Confirmation, row: OfferRow): boolean {
+function repeats({ name, orderNumber, decisions }: Confirmation, row: OfferRow): boolean {
   if (row.confirmedName !== name) return false;
+  if (orderNumber && orderNumber !== row.orderNumber) return false;
   if (!decisions) return true;
   const saved = fromJson(row.choices);
   return fromJson(row.content).findings.every((finding) => {
@@ -87,7 +89,7 @@ function repeats({ name, decisions }: Confirmation, row: OfferRow): boolean {
 
 export async function confirm(work: Work, link: Link, given: Confirmation, job: JobRow) {
   const { own, rows, row } = link;
-  const { name, decisions, total, revision } = given;
+  const { name, decisions, total, revision, orderNumber, risksShown } = given;
   const meant = revision === undefined ? own : rows.findLast((each) => each.revision === revision);
   // A second tap, or a retry after a lost answer, has nothing to apologise for.
   if (meant && repeats(given, meant) && (revision !== undefined || own === row))
@@ -100,7 +102,15 @@ export async function confirm(work: Work, link: Link, given: Confirmation, job: 
   const choices =
     !decisions && total !== undefined ? choicesOnShow(link) : decisionsOn(link, decisions ?? saved);
   await requireTotal(work, row, choices, total);
-  await confirmReport(work, job, row.reportId, choices, { name, method: 'link', at: work.now });
+  const warned = risksShown ? link.offer.findings : [];
+  const warnings = Object.fromEntries(warned.map((finding) => [finding.itemId, riskOf(finding)]));
+  await confirmReport(work, job, row.reportId, choices, {
+    name,
+    method: 'link',
+    at: work.now,
+    orderNumber,
+    warnings,
+  });
 }
 
 /** Feeds the follow-up list, and leaves the job alone. */

@@ -3,6 +3,7 @@ import type { OfferedFinding } from '@workshop/core/api/offer-records';
 import { toIso } from '@workshop/core/time/calendar';
 import { toDecimal } from '@workshop/core/quote/money';
 import { priceDecisions, quotedFrom, shareOf, type TakenLine } from '@workshop/core/quote/pricing';
+import { riskOf } from '@workshop/core/report/declining';
 import { ledgerOf } from '@workshop/core/report/ledger';
 import { approvedIn } from '@workshop/core/report/offer';
 import { fromJson } from '../../platform/database/columns';
@@ -49,8 +50,8 @@ export async function viewOf({ db, now }: Services, link: Link): Promise<PageVie
     updating: open ? fromJson(row.updating) : [],
     recorded,
     agreedEarlier: approvedIn(recorded),
-    signatures: rows.flatMap(({ confirmedName, confirmedAt, confirmedMethod }) =>
-      confirmedAt ? { confirmedName, confirmedMethod, confirmedAt: toIso(confirmedAt) } : [],
+    signatures: rows.flatMap(({ confirmedName, confirmedAt, confirmedMethod, orderNumber }) =>
+      confirmedAt ? { confirmedName, confirmedMethod, orderNumber, confirmedAt: toIso(confirmedAt) } : [],
     ),
     timing: timingOf(link, now()),
     ...(await conversationOf(db, link)),
@@ -70,6 +71,7 @@ export function toCustomerReport(view: PageView): CustomerReport {
     ),
     decision: answer.decision,
     lineIds: answer.takenLineIds,
+    risk: riskOf(finding),
     bookingRequested: Boolean(answer.bookingRequestedAt),
   });
   const ledger = ledgerOf(recorded);

@@ -15,11 +15,11 @@ import { answerError, refusalFor } from '../../platform/http/errors';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { linkPath } from '../reports/queries';
-import type { Link } from '../reports/read-link';
+import { awaitsAnswer, type Link } from '../reports/read-link';
 import { confirm, markOpened, requestBooking, saveChoices } from './actions';
 import { askQuestion, requestCall } from './asking';
 import { serveLinkFiles } from './files';
-import { readForm, typedMessage } from './forms';
+import { itemsDecidedIn, readForm, signatureIn, typedMessage } from './forms';
 import { changeThrough, DeadLink, linkOf } from './link';
 import { noticePage } from './page/notices';
 import { threadId } from './page/questions';
@@ -49,13 +49,12 @@ async function answerWithPage(error: FastifyError, request: FastifyRequest, repl
     try {
       const view = await viewOf(request.server.services, await linkOf(request));
       const problem = Object.values(refusal.fields ?? {})[0] ?? refusal.message;
-      const name = z.object({ name: z.string() }).safeParse(request.body).data?.name ?? '';
       const fromConfirm = request.url.endsWith('/confirm');
-      const typed = typedMessage.safeParse(request.body).data;
-      return sendReportPage(
-        reply.code(refusal.status),
-        reportPage({ ...view, typed }, { problem, name, fromConfirm }),
-      );
+      view.typed = typedMessage.safeParse(request.body).data;
+      if (request.url.endsWith('/decisions'))
+        view.refused = { itemIds: itemsDecidedIn(request.body), problem };
+      const retry = { ...signatureIn(request.body), problem, fromConfirm };
+      return sendReportPage(reply.code(refusal.status), reportPage(view, retry));
     } catch (next) {
       if (!(next instanceof Refusal)) throw next;
       refusal = next;
@@ -72,8 +71,8 @@ interface Action<Body> {
   summary: string;
   body: z.ZodType<Body>;
   run?(work: Work, link: Link, body: Body, job: JobRow): Promise<void>;
-  /** Where on the page a plain form lands afterwards. */
-  landing(body: Body): string;
+  /** Where on the page a plain form lands afterwards, unless its own address says. */
+  landing?(body: Body): string;
 }
 
 function serveAction<Body>(
@@ -95,8 +94,12 @@ function serveAction<Body>(
         await markOpened(work, locked, openedBody.parse(given).revision);
         await run?.(work, locked, given, job);
       });
-      if (wantsPage(request)) return reply.redirect(linkPath(link.token) + landing(given), 303);
-      return toCustomerReport(await viewOf(app.services, changed));
+      if (!wantsPage(request)) return toCustomerReport(await viewOf(app.services, changed));
+      // A redirect would lose what has been typed, or put it in an address.
+      const typed = signatureIn(given);
+      if (awaitsAnswer(changed) && (typed.name || typed.orderNumber))
+        return sendReportPage(reply, reportPage(await viewOf(app.services, changed), typed));
+      return reply.redirect(linkPath(link.token) + (landing?.(given) ?? ''), 303);
     },
   );
 }
@@ -126,9 +129,8 @@ export function customerRoutes(app: FastifyInstance) {
 
   serveAction(app, 'decisions', {
     summary: 'Save choices. They bind nobody until they are confirmed',
-    body: decisionsBody,
+    body: decisionsBody.loose(),
     run: saveChoices,
-    landing: ({ decisions }) => `#item-${decisions[0]?.itemId}`,
   });
   serveAction(app, 'confirm', {
     summary: 'Confirm the decisions with a typed name. Undecided work is declined',
@@ -157,7 +159,6 @@ export function customerRoutes(app: FastifyInstance) {
   serveAction(app, 'opened', {
     summary: 'Say that a person has the page open',
     body: openedBody,
-    landing: () => '',
   });
   serveLinkFiles(app);
 

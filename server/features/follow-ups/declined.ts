@@ -2,7 +2,7 @@ import type { EarlierWork } from '@workshop/core/api/follow-ups';
 import { toIso } from '@workshop/core/time/calendar';
 import { toDecimal } from '@workshop/core/quote/money';
 import type { OfferedLine } from '@workshop/core/api/offer-records';
-import { quotedFrom, settle } from '@workshop/core/quote/pricing';
+import { linesTaken, quotedFrom, settle } from '@workshop/core/quote/pricing';
 import { lineName } from '@workshop/core/report/offer';
 import { fromJson } from '../../platform/database/columns';
 import type { JobRow } from '../../platform/tables/jobs';
@@ -10,16 +10,17 @@ import type { OfferedFindingRow } from '../../platform/tables/offers';
 import type { Work } from '../../platform/work';
 
 /**
- * Priced findings that were not approved, or were approved for another visit, and still stand.
- * One lapses when a later visit finds the same item OK or
- * offers it again. The job `viewedFrom` is not counted as such a visit, since the phone knows its health check better.
+ * Priced findings that were not approved, or were approved for another visit or on a job that was then cancelled.
+ * One lapses when its own check takes it back, or a later visit finds the same item OK or offers it again.
+ * The job `viewedFrom` is not counted as such a visit, since the phone knows its health check better.
  */
-export function outstandingFindings({ db }: Work, viewedFrom = '') {
+export function outstandingFindings({ db }: Pick<Work, 'db'>, viewedFrom = '') {
   return db
     .selectFrom('jobs')
     .innerJoin('offeredFindings as found', 'found.jobId', 'jobs.id')
     .leftJoin('vhcItems as item', 'item.id', 'found.itemId')
     .selectAll('found')
+    .select('jobs.status as jobStatus')
     .where('found.priced', '=', 1)
     .where('found.covered', '=', 0)
     .where('found.supersededBy', 'is', null)
@@ -28,6 +29,18 @@ export function outstandingFindings({ db }: Work, viewedFrom = '') {
         eb('found.decision', '=', 'declined'),
         and([eb('found.decision', '=', 'approved'), eb('found.bookingRequestedAt', 'is not', null)]),
         and([eb('found.decision', '=', 'pending'), eb('jobs.status', 'in', ['complete', 'cancelled'])]),
+        and([
+          eb('found.decision', '=', 'approved'),
+          eb('jobs.status', '=', 'cancelled'),
+          // With neither, it is included in other approved work.
+          or([eb('found.price', '>', 0), eb('found.minutes', '>', 0)]),
+        ]),
+      ]),
+    )
+    .where(({ or, and, eb }) =>
+      or([
+        eb('item.status', '!=', 'ok'),
+        and([eb('item.id', 'is', null), eb('found.amendment', 'is distinct from', 'cancel')]),
       ]),
     )
     .where(({ not, exists, selectFrom }) =>
@@ -61,9 +74,19 @@ export function outstandingFindings({ db }: Work, viewedFrom = '') {
     );
 }
 
-/** The work to follow up: what waits for another visit, or else the least that approving would have taken. */
-function linesToFollow(row: OfferedFindingRow): OfferedLine[] {
+type Outstanding = OfferedFindingRow & { jobStatus: JobRow['status'] };
+
+function answerTo({ decision, amendment, jobStatus }: Outstanding): EarlierWork['answer'] {
+  if (decision === 'pending') return 'unanswered';
+  if (decision === 'approved') return jobStatus === 'cancelled' ? 'not_done' : 'approved';
+  if (amendment === 'defer') return 'deferred';
+  return amendment === 'cancel' ? 'cancelled' : 'declined';
+}
+
+/** The work to follow up: what was approved and is not done, or else the least that approving would have taken. */
+function linesToFollow(row: Outstanding): OfferedLine[] {
   const finding = { ...row, lines: fromJson(row.lines), takenLineIds: fromJson(row.takenLineIds) };
+  if (answerTo(row) === 'not_done') return linesTaken(finding, finding.takenLineIds);
   const lines =
     row.decision === 'approved'
       ? settle([finding]).lines.filter(({ free }) => free === 'another_visit')
@@ -71,13 +94,11 @@ function linesToFollow(row: OfferedFindingRow): OfferedLine[] {
   return lines.map(({ line }) => line);
 }
 
-const ANSWERS = { pending: 'unanswered', approved: 'approved', declined: 'declined' } as const;
-
-export const present = (row: OfferedFindingRow) => ({
+export const present = (row: Outstanding) => ({
   ...row,
   work: linesToFollow(row).map(lineName),
-  price: toDecimal(row.decision === 'approved' ? row.later : row.price),
-  answer: row.amendment === 'defer' ? ('deferred' as const) : ANSWERS[row.decision],
+  price: toDecimal(row.later + (answerTo(row) === 'approved' ? 0 : row.price)),
+  answer: answerTo(row),
   offeredAt: toIso(row.offeredAt),
 });
 

@@ -14,7 +14,7 @@ const isUnsold = sql<boolean>`found.decision <> 'approved'`;
 const squeezed = (words: string) => words.toLowerCase().replace(/\s/g, '');
 
 /** Each word must be somewhere in it. Spaces do not count, as people put them in plates and phone numbers. */
-function matches(search: string, row: Row, work: string[]) {
+function matches(search: string, row: OpenFinding, work: string[]) {
   const { registration, vin, plannerRef, customerFirstName, customerContact, label, note } = row;
   const facts = squeezed(
     [registration, vin, plannerRef, customerFirstName, customerContact, label, ...work, note].join('|'),
@@ -35,7 +35,9 @@ function mayMatch(search: string) {
 /** No index holds this, so SQLite cannot start from every finding of the dealership. */
 const unindexedOwner = sql`found."dealershipId" || ''`;
 
-const openFindings = (work: Work, search: string, owner = sql.ref('found.dealershipId')) =>
+type Reader = Pick<Work, 'db' | 'dealership'>;
+
+const openFindings = (work: Reader, search: string, owner = sql.ref('found.dealershipId')) =>
   outstandingFindings(work)
     .innerJoin('vehicles', 'vehicles.id', 'jobs.vehicleId')
     .leftJoin('followUps', (own) =>
@@ -51,22 +53,31 @@ const openFindings = (work: Work, search: string, owner = sql.ref('found.dealers
     )
     .where(({ and }) => and(mayMatch(search)));
 
-type Row = InferResult<ReturnType<typeof openFindings>>[number];
+export const openFindingsOf = (work: Reader, jobId: string) =>
+  openFindings(work, '', unindexedOwner).where('found.jobId', '=', jobId);
 
-function dueDateOf({ dealership }: Work, row: Row) {
+export type OpenFinding = InferResult<ReturnType<typeof openFindings>>[number];
+
+function dueDateOf({ dealership }: Work, row: OpenFinding) {
   const dayOf = (time: number) => dayAt(time, dealership.timeZone);
   const { bookingRequestedAt: requestedAt, dueDate } = row;
   if (requestedAt !== null && (dueDate === null || requestedAt > (row.changedAt ?? 0)))
     return dayOf(requestedAt);
-  return dueDate ?? row.deferredUntil ?? usualDueDate(row.status, dayOf(row.offeredAt));
+  return dueDate ?? row.deferredUntil ?? row.remindOn ?? usualDueDate(row.status, dayOf(row.offeredAt));
 }
 
-const listed = (work: Work, rows: Row[], search: string) =>
+const listed = (work: Work, rows: OpenFinding[], search: string) =>
   rows.flatMap((row) => {
     const shown = present(row);
     if (!matches(search, row, shown.work)) return [];
     const bookingRequestedAt = toIsoOrNull(row.bookingRequestedAt);
-    return { ...row, ...shown, dueDate: dueDateOf(work, row), bookingRequestedAt };
+    return {
+      ...row,
+      ...shown,
+      dueDate: dueDateOf(work, row),
+      bookingRequestedAt,
+      remindedAt: toIsoOrNull(row.remindedAt),
+    };
   });
 
 const bookingRequests = (work: Work, search: string) =>
@@ -77,11 +88,24 @@ function touched(work: Work, search: string) {
   const noted = work.db.selectFrom('followUps').select('jobId').where('outcome', 'is', null);
   return bookingRequests(work, search)
     .union(openFindings(work, search).where('deferredUntil', '>', ''))
+    .union(openFindings(work, search).where('remindOn', '>', ''))
     .union(
       openFindings(work, search, unindexedOwner)
         .where('found.jobId', 'in', noted)
         .where(({ or, eb }) => or([eb('dueDate', 'is not', null), eb('followUps.note', '>', '')])),
     );
+}
+
+/** Approved work is not in the index of unsold findings, so it is reached from its cancelled job. */
+function leftUndone(work: Work, search: string) {
+  const cancelled = work.db
+    .selectFrom('jobs')
+    .select('id')
+    .where((job) => job.and({ dealershipId: work.dealership.id, status: 'cancelled' }));
+  return openFindings(work, search, unindexedOwner)
+    .where('found.jobId', 'in', cancelled)
+    .where('found.decision', '=', 'approved')
+    .where('found.offeredAt', '>=', work.now - FOLLOWED_FOR);
 }
 
 /**
@@ -96,7 +120,7 @@ async function untouched(work: Work, status: Severity, search: string, limit: nu
     .where('found.status', '=', status)
     // Not as "is null", for which SQLite would take these columns' own indexes.
     .where(sql`coalesce(found."bookingRequestedAt", 0)`, '=', 0)
-    .where(sql`coalesce(found."deferredUntil", "dueDate", "followUps".note, '')`, '=', '')
+    .where(sql`coalesce(found."deferredUntil", found."remindOn", "dueDate", "followUps".note, '')`, '=', '')
     .orderBy('found.offeredAt');
   const found: ReturnType<typeof listed> = [];
   for (let from = work.now - FOLLOWED_FOR; found.length < limit;) {
@@ -121,7 +145,7 @@ export async function followUps(
     only === 'bookings'
       ? listed(work, await bookingRequests(work, search).execute(), search)
       : [
-          ...listed(work, await touched(work, search).execute(), search),
+          ...listed(work, await touched(work, search).union(leftUndone(work, search)).execute(), search),
           ...(await untouched(work, 'urgent', search, limit)),
           ...(await untouched(work, 'recommended', search, limit)),
         ];

@@ -4,8 +4,11 @@ import { notFound } from '../../platform/refusals';
 import { findJob, lockJob } from '../jobs/access';
 import { earlierWork } from './declined';
 import { followUps } from './list';
+import { workReminder } from './reminder';
 
 export function followUpRoutes(app: FastifyInstance) {
+  app.runTasks(workReminder);
+
   implement(app, 'listEarlierWork', async (work, { params }) =>
     earlierWork(work, await findJob(work, params.id)),
   );

@@ -21,7 +21,7 @@ const PLACES: { [Table in keyof Tables]?: Place<Table> } = {
   quoteLines: { by: 'jobId', text: ['name', 'discountReason'] },
   priceRequests: { by: 'jobId', text: ['note', 'part', 'reason'] },
   vhcReports: { by: 'jobId', text: ['sendBackNote'] },
-  offers: { by: 'jobId', json: ['content', 'changes', 'updating'] },
+  offers: { by: 'jobId', text: ['orderNumber'], json: ['content', 'changes', 'updating'] },
   replacedOffers: { by: 'jobId', json: ['content'] },
   offeredFindings: { by: 'jobId', text: ['label'], json: ['lines'] },
   reportEvents: { by: 'reportId', text: ['detail'] },

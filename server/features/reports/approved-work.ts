@@ -17,7 +17,7 @@ import type { Work } from '../../platform/work';
 import { addChecklistItem, removeChecklistItem } from '../checklist/items';
 import { appendToFeed } from '../feed/append';
 import { cancelPartsRequest, requestParts } from '../parts/approved-work';
-import { jobFindings } from './queries';
+import { findOffer, jobFindings } from './queries';
 
 type Finding = ReportFinding & { reportId: string };
 type Charged = TakenLine<Finding>;
@@ -81,6 +81,7 @@ async function post(work: Work, jobId: string, finding: Finding, lines: Charged[
   await appendToFeed(work, jobId, 'approved_work', {
     change: sign > 0 ? 'approved' : 'cancelled',
     reportId: finding.reportId,
+    orderNumber: (await findOffer(work.db, finding.reportId))?.orderNumber ?? null,
     vhcItemId: finding.itemId,
     label: finding.label,
     lines: lines.map(({ line }) => line),
@@ -113,7 +114,8 @@ async function markLines({ db }: Work, findings: Finding[]) {
   }
 }
 
-export type Decided = Decision & Partial<Pick<OfferedFindingRow, 'amendment' | 'deferredUntil'>>;
+export type Decided = Pick<Decision, 'decision' | 'lineIds'> &
+  Partial<Pick<OfferedFindingRow, 'amendment' | 'deferredUntil'>>;
 
 /**
  * The one way that decisions change. The whole job is priced before and after, and its time, checklist, parts

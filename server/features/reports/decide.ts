@@ -16,13 +16,14 @@ import type { UserWork } from '../../platform/http/implement';
 import { conflict, invalidField, notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
+import { noteDeclines, startAfresh } from '../follow-ups/answers';
 import { loadItems } from '../vhc/queries';
 import { reconcileReports } from './after-edit';
 import { applyDecisions } from './approved-work';
 import { recordEvent } from './events';
 import { freeze } from './freeze';
 import { changeOffer, findingRows, findOffer, type JobReport, toFinding, withCheck } from './queries';
-import { offerInWords, takenInWords, versionInWords } from './record-words';
+import { declinedInWords, offerInWords, takenInWords, versionInWords } from './record-words';
 import { alreadyConfirmed, currentOffer, NO_HOLD } from './send';
 
 export const visitEnded = () =>
@@ -33,10 +34,9 @@ function checked(finding: Quoted & { label: string }, given: Decision, field: st
   const error = decisionError(finding, given);
   if (error) throw invalidField(field, `${finding.label}: ${error}`);
   const options = linesTaken(finding, given.lineIds).filter(({ offeredAs }) => offeredAs !== 'needed');
-  const { decision } = given;
-  return decision === 'approved' && options.length
-    ? { decision, lineIds: options.map(({ id }) => id) }
-    : { decision };
+  const { decision, reason, remindIn } = given;
+  if (decision === 'declined') return { decision, reason, remindIn };
+  return options.length ? { decision, lineIds: options.map(({ id }) => id) } : { decision };
 }
 
 /** Nobody can decide on what they were not shown. */
@@ -73,6 +73,9 @@ interface Signature {
   name: string;
   method: ConfirmationMethod;
   at: number;
+  orderNumber?: string;
+  /** By item id, the warning that was on show if its work was not approved. */
+  warnings?: Record<string, string | null>;
 }
 
 /** Locks the report for good and puts the approved work on the job. Priced items left undecided are declined. */
@@ -86,15 +89,28 @@ export async function confirmReport(
   const { db, dealership } = work;
   const { currency, timeZone } = dealership;
   const findings = (await findingRows(db, reportId)).map(toFinding).filter(isPriced);
-  const all = findings.map(({ itemId }) => [itemId, choices[itemId] ?? { decision: 'declined' }] as const);
+  const all = findings.map(({ itemId }) => {
+    const { decision = 'declined', lineIds } = choices[itemId] ?? {};
+    return [itemId, { decision, lineIds }] as const;
+  });
+  // First, since the feed's entries carry the order number.
+  await changeOffer(db, reportId, {
+    choices: toJson(choices),
+    confirmedName: signed.name,
+    confirmedAt: signed.at,
+    confirmedMethod: signed.method,
+    orderNumber: signed.orderNumber || null,
+  });
   const settled = await applyDecisions(work, job, reportId, Object.fromEntries(all));
   const taken = settled.after.lines.filter(({ finding }) => finding.reportId === reportId);
   const detail = [
     `Given ${methodWords[signed.method]} on ${momentInWords(signed.at, timeZone)}.`,
+    ...(signed.orderNumber ? [`Order number: ${signed.orderNumber}`] : []),
     ...versionInWords(await findOffer(db, reportId)),
     ...findings.flatMap((finding) => {
-      const decision = choices[finding.itemId]?.decision ?? 'not approved';
-      if (decision !== 'approved') return `${offerInWords(finding, currency, ',')}: ${decision}`;
+      const choice = choices[finding.itemId];
+      if (choice?.decision !== 'approved')
+        return declinedInWords(finding, currency, { ...choice, warning: signed.warnings?.[finding.itemId] });
       const own = taken.filter((each) => each.finding.itemId === finding.itemId);
       return own.map((each) => `${takenInWords(each, currency)}: approved`);
     }),
@@ -102,12 +118,7 @@ export async function confirmReport(
     ...knockOns(settled, (finding) => finding.reportId === reportId, currency),
   ];
 
-  await changeOffer(db, reportId, {
-    choices: toJson(choices),
-    confirmedName: signed.name,
-    confirmedAt: signed.at,
-    confirmedMethod: signed.method,
-  });
+  await noteDeclines(work, { jobId: job.id, reportId }, choices);
   await db
     .updateTable('vhcReports')
     .set({ ...NO_HOLD, state: 'confirmed', sendBackNote: null })
@@ -192,6 +203,7 @@ export async function amendDecision(
   const settled = await applyDecisions(work, job, report.id, {
     [itemId]: { ...decided, amendment: kind, deferredUntil },
   });
+  if (kind !== 'cancel') await startAfresh(work, { reportId: report.id, itemId });
   const isOwn = (each: { reportId: string; itemId: string }) =>
     each.reportId === report.id && each.itemId === itemId;
   const lines = settled[kind === 'approve' ? 'after' : 'before'].lines.filter((taken) =>

@@ -52,9 +52,9 @@ export async function listFindings(
 ) {
   const asked = await work.db
     .selectFrom('offeredFindings')
-    .select(['itemId', 'bookingRequestedAt'])
+    .select(['itemId', 'bookingRequestedAt', 'remindOn', 'remindedAt'])
     .where('jobId', '=', job.id)
-    .where('bookingRequestedAt', 'is not', null)
+    .where('supersededBy', 'is', null)
     .where('decision', '!=', 'approved')
     .execute();
   await clearFindings(work, job.id, reportId);
@@ -77,6 +77,7 @@ export async function listFindings(
   const rows = findings.map((finding, position): OfferedFindingRow => {
     const { itemId, label, status, lines } = finding;
     const { total, vat, minutes } = quotedFrom([finding]);
+    const requests = asked.find((row) => row.itemId === itemId);
     return {
       reportId,
       itemId,
@@ -102,7 +103,10 @@ export async function listFindings(
       amendment: null,
       deferredUntil: null,
       supersededBy: null,
-      bookingRequestedAt: asked.find((row) => row.itemId === itemId)?.bookingRequestedAt ?? null,
+      bookingRequestedAt: requests?.bookingRequestedAt ?? null,
+      declineReason: null,
+      remindOn: requests?.remindOn ?? null,
+      remindedAt: requests?.remindedAt ?? null,
     };
   });
   await work.db.insertInto('offeredFindings').values(rows).execute();

@@ -152,7 +152,7 @@ export async function reportOverview(work: UserWork): Promise<ReportOverview> {
       callRequest: offer.callRequestedAt ? last('call_request') : null,
       lastCall: last('call'),
       linkToken: offer.expiresAt > work.now ? offer.token : null,
-      pending: awaited ? ledger.waiting : [],
+      pending: awaited && offer.token ? ledger.waiting : [],
       updating: awaited && offer.token && offer.expiresAt > work.now ? fromJson(offer.updating) : [],
     };
   });

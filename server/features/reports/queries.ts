@@ -24,6 +24,7 @@ export const toFinding = (row: OfferedFindingRow): ReportFinding => ({
   amendment: row.amendment,
   deferredUntil: row.deferredUntil,
   bookingRequestedAt: toIsoOrNull(row.bookingRequestedAt),
+  remindOn: row.remindOn,
   superseded: row.supersededBy !== null,
 });
 
@@ -128,9 +129,10 @@ export async function loadReports({ db, now, services }: Work, jobId: string): P
       openedAt: toIsoOrNull(linked?.openedAt ?? null),
       callRequestedAt: toIsoOrNull(offer?.callRequestedAt ?? null),
       confirmedName: offer?.confirmedName ?? null,
+      orderNumber: offer?.orderNumber ?? null,
       confirmedAt: toIsoOrNull(offer?.confirmedAt ?? null),
       confirmedMethod: offer?.confirmedMethod ?? null,
-      findings: findings.filter(({ reportId }) => reportId === id).map(toFinding),
+      findings: findings.filter(({ reportId }) => reportId === inForce?.reportId).map(toFinding),
     };
   });
 }

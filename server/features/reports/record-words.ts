@@ -1,3 +1,5 @@
+import type { Decision } from '@workshop/core/api/offer-records';
+import { reasonWords, reminderDelays } from '@workshop/core/report/declining';
 import { formatMoney, toMinor } from '@workshop/core/quote/money';
 import { type Quoted, quotedFrom, type TakenLine } from '@workshop/core/quote/pricing';
 import { lineName, workName } from '@workshop/core/report/offer';
@@ -15,6 +17,18 @@ export function takenInWords(taken: TakenLine, currency: string): string {
   const remark = whyFree(taken) ?? (line.priceBefore && `was ${money(toMinor(line.priceBefore))}`);
   return `${lineName(line)}, ${money(total || later)}${remark ? ` (${remark})` : ''}`;
 }
+
+/** Work that was not approved, with what the customer was told and what they said. */
+export const declinedInWords = (
+  finding: Quoted,
+  currency: string,
+  { warning, reason, remindIn }: Partial<Decision> & { warning?: string | null },
+): string[] => [
+  `${offerInWords(finding, currency, ',')}: declined`,
+  ...(warning ? [`Warning shown: “${warning}”`] : []),
+  ...(reason ? [`Reason: ${reasonWords[reason]}`] : []),
+  ...(remindIn ? [`Reminder asked for: ${reminderDelays[remindIn].words}`] : []),
+];
 
 /** Names a version where there is more than one. */
 export const versionInWords = ({ version } = { version: 1 }): string[] =>

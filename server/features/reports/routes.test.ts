@@ -178,7 +178,7 @@ test('the page, the record and the board agree through resends, amendments and a
   await agreeOn('189.00');
   expect(await job.allotted()).toBe(138);
   const { html } = await tech.call('getAuthorityRecord', { params: job.params });
-  expect(html).toMatch(/£118.50: not approved[^]+£118.50: approved[^]+£118.50: deferred until 1 Mar 2027/);
+  expect(html).toMatch(/£118.50: declined[^]+£118.50: approved[^]+£118.50: deferred until 1 Mar 2027/);
 
   // The same £75.00 of work, done once for a job, on the approved item and on the deferred one.
   await job.quote(PADS, 'Brake fluid change');

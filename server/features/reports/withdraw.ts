@@ -17,11 +17,22 @@ export async function stopLink(work: Work, reportId: string, why: string): Promi
   return true;
 }
 
-/** Takes an unconfirmed report back from the customer. It has to be sent again. */
+/** Work that this report offered for a second time stands as the customer last answered it. */
+async function restoreEarlierAnswers(work: Work, job: JobRow, reportId: string) {
+  const answered = await work.db
+    .selectFrom('offeredFindings')
+    .select('itemId')
+    .where('jobId', '=', job.id)
+    .where('supersededBy', '=', reportId)
+    .execute();
+  const itemIds = answered.map(({ itemId }) => itemId);
+  if (itemIds.length > 0) await clearFindings(work, job.id, reportId, itemIds);
+}
+
+/** Takes an unconfirmed report back from the customer. If it is never sent again, its findings are followed up. */
 async function withdrawReport(work: Work, job: JobRow, reportId: string, why: string) {
   if (!(await stopLink(work, reportId, why))) return;
-  // After the visit its findings are the follow-up list, and may hold the customer's booking requests.
-  if (isOpen(job)) await clearFindings(work, job.id, reportId);
+  if (isOpen(job)) await restoreEarlierAnswers(work, job, reportId);
   await work.db
     .updateTable('vhcReports')
     .set((report) => ({

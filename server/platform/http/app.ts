@@ -13,6 +13,7 @@ import { compressJson } from './compress';
 import { answerError } from './errors';
 import { implementBare, type ServedRead } from './implement';
 import { liveSocket } from './live-socket';
+import { routeMangledLinks } from './mangled-links';
 import { limitRate } from './rate-limit';
 import { refuseNulCharacters } from './stored-text';
 import { readCertificate, secureTransport } from './transport';
@@ -50,6 +51,7 @@ export async function buildApp(
     connectionTimeout: 5 * MINUTE,
     // A proxy must be the one to close its few connections. Phones would hold thousands open between taps.
     keepAliveTimeout: services.settings.trustedProxy ? 75 * SECOND : 15 * SECOND,
+    rewriteUrl: routeMangledLinks,
     // No hook runs for an address that cannot be parsed.
     frameworkErrors: (error, request, reply) =>
       void answerError(error, request, reply.header(SERVER_TIME_HEADER, services.now())),

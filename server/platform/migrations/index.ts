@@ -36,6 +36,7 @@ import { workingHours } from './034-working-hours';
 import { readyTimes } from './036-ready-times';
 import { erasureAndGrowth } from './032-erasure-and-growth';
 import { customerMessages } from './035-customer-messages';
+import { declines } from './037-declines';
 import type { Schema } from './schema';
 
 /** In order. The database records these names, so a released migration is never changed or renamed. */
@@ -76,6 +77,7 @@ const migrations: Record<string, (db: Schema) => Promise<void>> = {
   readyTimes,
   erasureAndGrowth,
   customerMessages,
+  declines,
 };
 
 const MIGRATION_LOCK = 7_420_001;

@@ -1,5 +1,6 @@
 import type {
   Decisions,
+  DeclineReason,
   FindingChange,
   NamedFinding,
   Offer,
@@ -70,6 +71,7 @@ export interface OfferTables {
     confirmedName: string | null;
     confirmedAt: number | null;
     confirmedMethod: ConfirmationMethod | null;
+    orderNumber: string | null;
     amendedAt: number | null;
   };
   /** The versions before the latest, for the authority record. */
@@ -83,7 +85,7 @@ export interface OfferTables {
   };
   /** Kept so that an old link can say that it was withdrawn. */
   withdrawnLinks: { token: string; dealershipId: string; expiresAt: number };
-  /** One row for each finding of a report that is out or confirmed. Sum the rows where `supersededBy` is null. */
+  /** One row for each finding of a report that has been sent or confirmed. Sum the rows where `supersededBy` is null. */
   offeredFindings: {
     reportId: string;
     itemId: string;
@@ -119,6 +121,10 @@ export interface OfferTables {
     /** The later report that offered this finding again. */
     supersededBy: string | null;
     bookingRequestedAt: number | null;
+    declineReason: DeclineReason | null;
+    /** The day on which the customer asked to be reminded, and when the mail server took that reminder. */
+    remindOn: string | null;
+    remindedAt: number | null;
   };
   /** The authority record's history. Rows are only ever added. */
   reportEvents: {

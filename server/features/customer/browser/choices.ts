@@ -1,4 +1,4 @@
-import { allDecided, isPicked, itemsOf, picksOf } from '../choosing/fields';
+import { isPicked, isPressed, kindOf, picksOf } from '../choosing/fields';
 import { type Choosing, summarise } from '../choosing/summary';
 import { all, post, show } from './dom';
 import { refresh } from './follow';
@@ -35,12 +35,15 @@ function redraw(itemIds: string[] = []) {
   if (failing) texts.progress = 'No signal. Not saved yet';
   for (const [name, text] of Object.entries(texts)) show(name, text);
   all('.bar a')[0]?.setAttribute('href', next);
-  for (const button of all<HTMLButtonElement>('.choices button'))
-    button.setAttribute('aria-pressed', `${allDecided(decisions, itemsOf(button.name), button.value)}`);
+  for (const button of all<HTMLButtonElement>('.decide button'))
+    button.setAttribute('aria-pressed', `${isPressed(decisions, [button.name, button.value])}`);
+  for (const sequel of all('.declined'))
+    sequel.hidden = !sequel.parentNode?.querySelector('[value=declined][aria-pressed=true]');
+  for (const risk of all('[data-undecided]')) risk.hidden = `${risk.dataset.undecided}` in decisions;
   for (const input of all<HTMLInputElement>('.option input')) {
     const picks = picksOf(input.value);
     if (picks.some(([itemId]) => itemIds.includes(itemId)))
-      input.checked = isPicked(decisions, input.name, picks);
+      input.checked = isPicked(decisions, kindOf(input.name), picks);
   }
 }
 

@@ -1,5 +1,5 @@
 import { decisionError } from '@workshop/core/quote/pricing';
-import { decisionsIn, itemsOf } from '../choosing/fields';
+import { type Field, itemsOf, press } from '../choosing/fields';
 import { asShown, choosing, chosen, readOffer } from './choices';
 import { all, base, post, show } from './dom';
 import { refresh } from './follow';
@@ -9,12 +9,9 @@ const SETTLE_MS = 1500;
 const NO_ANSWER = "We couldn't hear back from the workshop. Check your signal and confirm again.";
 
 /** Takes a card's answer with the options that are ticked on it, or returns why it cannot. */
-function decide(form: HTMLFormElement, { name, value }: HTMLButtonElement) {
-  const ticked = all<HTMLInputElement>('input:checked', form).map((input): [string, string] => [
-    input.name,
-    input.value,
-  ]);
-  const given = decisionsIn([...ticked, [name, value]]);
+function decide({ name, value }: HTMLButtonElement) {
+  const ticked = all<HTMLInputElement>('input:checked').map((input): Field => [input.name, input.value]);
+  const given = press([name, value], choosing.decisions, ticked);
   const [problem] = choosing.findings.flatMap((finding) =>
     given.flatMap((one) => (one.itemId === finding.itemId && decisionError(finding, one)) || []),
   );
@@ -24,23 +21,27 @@ function decide(form: HTMLFormElement, { name, value }: HTMLButtonElement) {
   return '';
 }
 
-function takeAnswers(form: HTMLFormElement) {
-  const [approve, decline] = all<HTMLButtonElement>('.choices button', form);
-  const say = (problem: string) => all('.problem', form).forEach((node) => (node.textContent = problem));
-  if (!approve || !decline) return;
-  for (const button of [approve, decline]) {
+function takeAnswers(card: HTMLElement) {
+  const buttons = all<HTMLButtonElement>('button', card);
+  const say = (problem: string) => all('.problem', card).forEach((node) => (node.textContent = problem));
+  for (const button of buttons) {
     button.onclick = (event) => {
       event.preventDefault();
-      say(decide(form, button));
+      say(decide(button));
+      // The record will say that the warning was shown, so it must not open below the fold.
+      if (button.value === 'declined') all('.risk', card).pop()?.scrollIntoView({ block: 'nearest' });
+      if (card.id === 'all-urgent') all('.bar a')[0]?.click();
     };
   }
-  form.onchange = ({ target }) => {
+  const [approve, decline] = buttons;
+  if (!approve || !decline) return;
+  card.onchange = ({ target }) => {
     // Choosing an option is a yes. Ticking an extra is not, but it changes a yes that was given.
     const isChoice = (target as HTMLInputElement).type === 'radio';
     if (!isChoice && approve.getAttribute('aria-pressed') !== 'true') return;
-    const problem = decide(form, approve);
+    const problem = decide(approve);
     // With its only extra unticked, a finding has no work left to approve.
-    say(problem && !form.querySelector('[type=radio]') ? decide(form, decline) : problem);
+    say(problem && !card.querySelector('[type=radio]') ? decide(decline) : problem);
   };
 }
 
@@ -50,7 +51,8 @@ const holdConfirm = (held: boolean) => all('[data-show=confirm]')[0]?.toggleAttr
 async function confirm(form: HTMLFormElement) {
   holdConfirm(true);
   show('problem', '');
-  const { status, text } = await post('confirm', { name: new FormData(form).get('name'), ...asShown() });
+  const { name, orderNumber } = Object.fromEntries(new FormData(form));
+  const { status, text } = await post('confirm', { name, orderNumber, risksShown: true, ...asShown() });
   if (status === 200) return location.replace(`${base}?confirmed`);
   holdConfirm(false);
   if (status) await refresh();
@@ -70,7 +72,7 @@ export function letUpdateSettle() {
 export function takeDecisions() {
   const [confirmation] = all<HTMLFormElement>('#confirm');
   readOffer(confirmation);
-  all<HTMLFormElement>('.decide').forEach(takeAnswers);
+  all('.decide').forEach(takeAnswers);
   if (!confirmation) return;
   confirmation.onsubmit = (event) => {
     event.preventDefault();

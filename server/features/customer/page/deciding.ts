@@ -1,8 +1,11 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
+import { LONGEST_ORDER_NUMBER } from '@workshop/core/api/customer-link';
+import type { OfferedFinding } from '@workshop/core/api/offer-records';
+import { riskOf } from '@workshop/core/report/declining';
 import { formatMoney } from '@workshop/core/quote/money';
 import { isPriced } from '@workshop/core/report/offer';
-import { fieldsOf } from '../choosing/fields';
 import { type Choosing, summarise } from '../choosing/summary';
+import { fieldsOf } from '../forms';
 import { hidden } from './frame';
 import { icons } from './icons';
 import type { PageView, Retry } from './view';
@@ -34,16 +37,19 @@ export function deciding(view: PageView, retry?: Retry) {
   const { texts, next, total } = summarise(choosing, (amount) => formatMoney(amount, currency));
   const live = (name: string) => html`<span data-show="${name}">${texts[name]}</span>`;
 
+  // A decline has its warning on its card. Work that is passed over gets it here.
+  const row = (finding: OfferedFinding) => {
+    const { itemId, label } = finding;
+    const risk = riskOf(finding);
+    return html`<li class="row">
+      <span>${live(`work-${itemId}`)}<small>${label}</small><small>${live(`free-${itemId}`)}</small></span>
+      ${live(`item-${itemId}`)}
+      ${risk && html`<p class="risk" data-undecided="${itemId}" ${choices[itemId] ? 'hidden' : null}>${risk}</p>`}
+    </li>`;
+  };
+
   const summary = html`<ul class="list">
-      ${priced.map(
-        ({ itemId, label }) =>
-          html`<li class="row">
-            <span
-              >${live(`work-${itemId}`)}<small>${label}</small><small>${live(`free-${itemId}`)}</small></span
-            >
-            ${live(`item-${itemId}`)}
-          </li>`,
-      )}
+      ${priced.map(row)}
     </ul>
     ${totalRow(agreedEarlier.length ? 'Further work' : 'Extra work to pay', texts.total ?? '', texts.vat ?? '')}
     <p class="quiet" data-show="visit">${texts.visit}</p>
@@ -60,7 +66,7 @@ export function deciding(view: PageView, retry?: Retry) {
     <h2>${priced.length ? 'Check and confirm' : 'Confirm'}</h2>
     ${priced.length ? summary : html`<p>There is no extra work to pay for.</p>`}
     <div hidden>
-      ${fieldsOf(choices).map(hidden)}${hidden(['total', total])}${hidden(['revision', revision])}
+      ${fieldsOf(choices).map(hidden)}${hidden(['total', total])}${hidden(['revision', revision])}${hidden(['risksShown', 1])}
     </div>
     <label for="name">Your full name</label>
     <input
@@ -72,6 +78,16 @@ export function deciding(view: PageView, retry?: Retry) {
       required
       aria-describedby="problem"
     />
+    <details class="each" ${retry?.orderNumber ? 'open' : null}>
+      <summary>Add an order number${icons.chevron}</summary>
+      <label for="order">Order number (optional)</label>
+      <input
+        id="order"
+        name="orderNumber"
+        value="${retry?.orderNumber}"
+        maxlength="${LONGEST_ORDER_NUMBER}"
+      />
+    </details>
     <p class="problem" id="problem" role="alert" data-show="problem">
       ${retry?.fromConfirm ? retry.problem : null}
     </p>

@@ -1,6 +1,6 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { Measurement, Offer, OfferedFinding, OtherItem } from '@workshop/core/api/offer-records';
-import { formatReading, gaugeLayout, limitSentence } from '@workshop/core/vhc/gauge';
+import { formatReading, gaugeLayout, isIllegal, limitSentence } from '@workshop/core/vhc/gauge';
 import { dotted } from '@workshop/core/jobs/words';
 import { linesOffered, quotedFrom } from '@workshop/core/quote/pricing';
 import { ADVICE_ONLY, isPriced } from '@workshop/core/report/offer';
@@ -30,7 +30,7 @@ export function tally({ findings, ok, notChecked }: Offer): SafeHtml {
 }
 
 function gauge(measurement: Measurement): SafeHtml {
-  const caption = html`<p class="quiet">
+  const caption = html`<p class="${isIllegal(measurement) ? 'problem' : 'quiet'}">
     <b>Measured ${formatReading(measurement.value, measurement.unit)}.</b> ${limitSentence(measurement)}
   </p>`;
   if (!measurement.limits) return caption;

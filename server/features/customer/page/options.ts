@@ -4,16 +4,9 @@ import { formatMoney, type Minor, toMinor } from '@workshop/core/quote/money';
 import { linesOffered } from '@workshop/core/quote/pricing';
 import { lineName, workInView } from '@workshop/core/report/offer';
 import { lineDetail } from '@workshop/core/report/words';
-import {
-  allDecided,
-  CHOICE,
-  decisionField,
-  EXTRA,
-  isPicked,
-  type Pick,
-  picksValue,
-} from '../choosing/fields';
-import { hidden } from './frame';
+import { CHOICE, EXTRA, fieldName, isPicked, type Pick, picksValue } from '../choosing/fields';
+import { answerButton } from './buttons';
+import { afterDeclining } from './declining';
 import { icons } from './icons';
 import type { PageView } from './view';
 
@@ -63,7 +56,7 @@ const BUTTONS = {
   declined: { tone: 'neutral', icon: icons.cross, before: 'Decline', after: 'Declined' },
 };
 
-/** Each card is a form of its own, so that with no script its answer is saved at once and the total is never stale. */
+/** A card's options and buttons. With no script each button saves its answer at once, so the total is never stale. */
 export function decisionForm(
   label: string,
   itemIds: string[],
@@ -80,37 +73,27 @@ export function decisionForm(
               html`<label class="option">
                 <input
                   type="${name === CHOICE ? 'radio' : 'checkbox'}"
-                  name="${name}"
+                  form="confirm"
+                  autocomplete="off"
+                  name="${fieldName(name, itemIds)}"
                   value="${picksValue(option.picks)}"
-                  ${name === CHOICE ? 'required' : null}
                   ${isPicked(view.choices, name, option.picks) ? 'checked' : null}
                 />${optionRow(option, view.dealership.currency)}
               </label>`,
           )}
         </fieldset>`;
+  const landing = `decide-${itemIds.join()}`;
   const button = (choice: Choice) => {
     const { tone, icon, before, after } = BUTTONS[choice];
-    return html`<button
-      class="button ${tone}"
-      name="${decisionField(itemIds)}"
-      value="${choice}"
-      aria-label="${before} ${label}"
-      aria-pressed="${allDecided(view.choices, itemIds, choice)}"
-      ${choice === 'declined' ? 'formnovalidate' : null}
-    >
-      <span>${before}</span><span>${icon}${after}</span>
-    </button>`;
+    const caption = html`<span>${before}</span><span>${icon}${after}</span>`;
+    const look = { tone, caption, landing, label: `${before} ${label}` };
+    return answerButton([fieldName('decision', itemIds), choice], view, look);
   };
-  const hasOptions = choices.length + extras.length > 0;
-  return html`<form
-    class="decide"
-    id="decide-${itemIds.join()}"
-    method="post"
-    action="${view.base}/decisions"
-    autocomplete="off"
-  >
-    ${hidden(['revision', view.revision])}${group('Choose one', CHOICE, choices)}${group('Add if you wish', EXTRA, extras)}
-    ${hasOptions ? html`<p class="problem" role="alert"></p>` : null}
+  const problem = view.refused?.itemIds.join() === itemIds.join() ? view.refused.problem : null;
+  return html`<div class="decide" id="${landing}">
+    ${group('Choose one', CHOICE, choices)}${group('Add if you wish', EXTRA, extras)}
+    <p class="problem" role="alert">${problem}</p>
     <div class="choices">${button('approved')}${button('declined')}</div>
-  </form>`;
+    ${afterDeclining(label, itemIds, landing, view)}
+  </div>`;
 }

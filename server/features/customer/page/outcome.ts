@@ -17,13 +17,15 @@ export function outcomeLine(finding: ReportFinding): SafeHtml | null {
   return html`<p>
     ${finding.decision === 'approved' ? badge('ok', icons.tick, label) : badge('neutral', icons.cross, label + until)}
     ${finding.amendment ? html`<small>Changed by the workshop after the confirmation.</small>` : null}
+    ${finding.remindOn && finding.decision === 'declined' ? html`<small>Reminder set for ${briefDay(finding.remindOn)}.</small>` : null}
   </p>`;
 }
 
 export function signedBy(report: Signature, { timeZone }: Letterhead): string {
-  const { confirmedName, confirmedAt, confirmedMethod } = report;
+  const { confirmedName, confirmedAt, confirmedMethod, orderNumber } = report;
   if (!confirmedAt || !confirmedMethod) return '';
-  return `Confirmed by ${confirmedName ?? 'the customer'}, ${methodWords[confirmedMethod]}, on ${momentInWords(confirmedAt, timeZone)}.`;
+  const order = orderNumber ? ` Order number ${orderNumber}.` : '';
+  return `Confirmed by ${confirmedName ?? 'the customer'}, ${methodWords[confirmedMethod]}, on ${momentInWords(confirmedAt, timeZone)}.${order}`;
 }
 
 interface Summing {

@@ -8,6 +8,8 @@ import { headline } from '@workshop/core/report/offer';
 import { hasItem } from '@workshop/core/report/versions';
 import { dayInWords } from '@workshop/core/report/words';
 import { laterInWords } from '../choosing/summary';
+import { approveAllUrgent } from './all-urgent';
+import { defaultButton } from './buttons';
 import { changesNotice, updatingCard } from './changes';
 import { deciding } from './deciding';
 import { badge, findingCard, otherItems, type Photo, tally } from './findings';
@@ -140,6 +142,7 @@ export function reportPage(view: PageView, retry?: Retry): string {
       </div>
       ${refused && notice('recommended', 'Nothing was changed', refused)}
       ${changesNotice(view.changes, revision)}${timingNotices(view)}${standing(view)}${tally(offer)}${callRequest(view)}${video(view)}
+      ${open && defaultButton}${approveAllUrgent(view)}
       ${cards}${updatingCards(view)}${otherItems(offer)}${otherQuestions(view)}${open?.form}
       ${view.signatures.length > 0 && !open ? html`<button class="button" id="print" hidden>Print or save this record</button>` : null}
       ${contact(view)}

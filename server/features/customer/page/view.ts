@@ -17,7 +17,7 @@ export type Letterhead = Pick<Dealership, 'name' | 'phone' | 'currency' | 'timeZ
 /** A finding as it was shown, with its decision as it stands. */
 export type Recorded = OfferedFinding & ReportFinding;
 
-export type Signature = Pick<VhcReport, 'confirmedName' | 'confirmedAt' | 'confirmedMethod'>;
+export type Signature = Pick<VhcReport, 'confirmedName' | 'confirmedAt' | 'confirmedMethod' | 'orderNumber'>;
 
 /** All that the templates need, so that rendering reads nothing. An open page follows any change to it. */
 export interface PageView {
@@ -47,16 +47,19 @@ export interface PageView {
   timing: Timing;
   /** A refused question or request, to be shown again in its form. */
   typed?: TypedMessage;
+  /** Why an answer sent with no script was refused, for the card on which the browser lands. */
+  refused?: { itemIds: string[]; problem: string };
 }
 
 /** Changes when an open page is out of date. Choices are left out, because each page keeps its own. */
 export const tagOf = (view: PageView): string =>
   hash('sha1', JSON.stringify({ ...view, choices: null }), 'base64url');
 
-/** A refused form, shown again with the reason and what was typed. */
+/** A form that is shown again with what was typed, and the reason if it was refused. */
 export interface Retry {
-  problem: string;
+  problem?: string;
   name: string;
+  orderNumber: string;
   /** The browser lands on the form that confirms, and not at the top. */
-  fromConfirm: boolean;
+  fromConfirm?: boolean;
 }

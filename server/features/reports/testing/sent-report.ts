@@ -54,3 +54,14 @@ export async function quotedCheck(tech: Staff, plannerRef = '1042') {
     allotted: async () => (await tech.call('getJob', { params: { id: job.id } })).allottedMinutes,
   };
 }
+
+export const BATTERY = '12-volt battery';
+
+/** The same with three urgent findings, at £482.50: the pads, the tyre worn below the legal limit, and a battery. */
+export async function urgentCheck(tech: Staff) {
+  const job = await quotedCheck(tech);
+  await job.edit(TYRE, { status: 'urgent', value: 1.4 });
+  const battery = await job.edit(BATTERY, { status: 'urgent' });
+  await job.quote(BATTERY, 'Battery, fitted');
+  return { ...job, batteryId: battery.id };
+}
