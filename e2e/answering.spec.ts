@@ -11,14 +11,21 @@ const decisions = async (job) =>
 for (const javaScript of [true, false]) {
   const how = javaScript ? 'with JavaScript' : 'without JavaScript';
 
-  test(`three urgent findings are approved and confirmed in 3 taps and a name, ${how}`, async ({ api, device }) => {
+  test(`three urgent findings are approved and confirmed in 3 taps and a name, ${how}`, async ({
+    api,
+    device,
+  }) => {
     const job = await urgentCheck(await api('tech'));
     const page = await device({ at: (await job.send()).link, javaScript });
     await expect(page.locator('[aria-pressed=true], :checked')).toHaveCount(0);
     await screenshot(page, 'urgent-top');
 
     const name = page.getByLabel('Your full name');
-    for (const control of [button(page, ALL_URGENT), name, button(page, 'Confirm and agree to pay £482.50')]) {
+    for (const control of [
+      button(page, ALL_URGENT),
+      name,
+      button(page, 'Confirm and agree to pay £482.50'),
+    ]) {
       await expect(control).toBeInViewport();
       await control.tap();
       if (control === name) await page.keyboard.type('Sam Example');

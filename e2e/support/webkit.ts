@@ -19,7 +19,8 @@ export async function startWebKit() {
   async function command<Value>(method: string, path: string, body?: object) {
     const answer = await fetch(`http://127.0.0.1:${port}${path}`, { method, body: JSON.stringify(body) });
     const { value } = (await answer.json()) as { value: Value };
-    if (!answer.ok) throw new Error(`WebKit refused ${path} ${JSON.stringify(body)}: ${JSON.stringify(value)}`);
+    if (!answer.ok)
+      throw new Error(`WebKit refused ${path} ${JSON.stringify(body)}: ${JSON.stringify(value)}`);
     return value;
   }
 

@@ -63,7 +63,10 @@ test('reminders go in one e-mail on their day, and are in Follow-ups with the re
 
 test('nobody is reminded of work that has since been booked or approved', async () => {
   const { job, customer, controller, remindersAfter } = await workshopWithMail();
-  await customer.confirm('Sam', [job.padsId, job.tyreId].map((id) => no(id, { remindIn: 'week' })));
+  await customer.confirm(
+    'Sam',
+    [job.padsId, job.tyreId].map((id) => no(id, { remindIn: 'week' })),
+  );
   await change(controller, job, job.padsId, { outcome: 'booked' });
   await amend(controller, job, job.tyreId, { kind: 'approve', name: 'Sam' });
   expect(await remindersAfter(8)).toEqual([]);
@@ -79,7 +82,11 @@ test('a reminder follows its finding to a further report, and one that is refuse
   mail.behaviour.refusals.push(550);
   expect(await remindersAfter(29)).toEqual([]);
   expect(mail.behaviour.refusals).toEqual([]);
-  expect((await controller.call('listFollowUps')).at(-1)).toMatchObject({ label: PADS, remindOn: '2027-03-03', remindedAt: null });
+  expect((await controller.call('listFollowUps')).at(-1)).toMatchObject({
+    label: PADS,
+    remindOn: '2027-03-03',
+    remindedAt: null,
+  });
 });
 
 test('approved work is followed up for as long as its job is cancelled', async ({ tech, controller }) => {
@@ -95,7 +102,11 @@ test('approved work is followed up for as long as its job is cancelled', async (
   expect(await list(controller)).toEqual([[TYRE, 'declined', '2027-04-04']]);
 });
 
-test('work on a link that was withdrawn is followed up once the job is complete', async ({ server, tech, controller }) => {
+test('work on a link that was withdrawn is followed up once the job is complete', async ({
+  server,
+  tech,
+  controller,
+}) => {
   const job = await quotedCheck(tech);
   await job.send();
   const file = 'WIP,Date,Reg,Work,Hours,Mobile\n1042,03/02/2027,AB12CDE,Service,1,07700 900998';

@@ -118,7 +118,10 @@ test('a booking request follows its finding to a further report', async ({ tech,
   await customer.post('book', { itemId: job.tyreId });
   await job.edit(TYRE, { status: 'urgent' });
   await job.send();
-  expect(await list(controller)).toEqual([[TYRE, 'unanswered', '2027-02-03']]);
+  expect(await list(controller)).toEqual([
+    [TYRE, 'unanswered', '2027-02-03'],
+    [PADS, 'not_done', '2027-02-10'],
+  ]);
 });
 
 test('follow-ups past the limit are found by a longer one, or by a search', async ({ tech, controller }) => {
