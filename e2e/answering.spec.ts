@@ -55,6 +55,7 @@ for (const javaScript of [true, false]) {
     await button(page, `Approve ${TYRE}`).tap();
     await expect(page.getByRole('alert').filter({ hasText: 'Choose one of the options' })).toBeInViewport();
     await page.getByRole('radio', { name: /Premium/ }).tap();
+    if (javaScript) await page.getByRole('radio', { name: /Premium/ }).press('Enter');
     await press(`Approve ${TYRE}`);
     await expect(shown(page, 'against the law')).toHaveCount(0);
 

@@ -3,8 +3,6 @@ import getPort from 'get-port';
 import { locate, virtualScreen, webKit } from '../../scripts/lib/programs';
 import { until } from '../../scripts/lib/until';
 
-const PATIENCE_MS = 20_000;
-
 /** Safari's engine, on a screen of its own. Playwright drives only its own build of WebKit, so this speaks WebDriver. */
 export async function startWebKit() {
   const port = await getPort({ host: '127.0.0.1' });
@@ -25,13 +23,18 @@ export async function startWebKit() {
   }
 
   await until('WebKit to start', () => command('GET', '/status'));
-  const capabilities = { alwaysMatch: { timeouts: { implicit: PATIENCE_MS } } };
-  const { sessionId } = await command<{ sessionId: string }>('POST', '/session', { capabilities });
+  const { sessionId } = await command<{ sessionId: string }>('POST', '/session', { capabilities: {} });
   const session = `/session/${sessionId}`;
 
-  /** Waits for an element, and gives its address. */
+  /** Waits for an element, brings it into view, and gives its address. */
   async function find(xpath: string) {
-    const found = await command<object>('POST', `${session}/element`, { using: 'xpath', value: xpath });
+    // The driver's own waiting fails when a page loads meanwhile.
+    const found = await until(xpath, () =>
+      command<object>('POST', `${session}/element`, { using: 'xpath', value: xpath }),
+    );
+    // The driver would not wait for the page's own smooth scrolling.
+    const script = "arguments[0].scrollIntoView({ block: 'center', behavior: 'instant' })";
+    await command('POST', `${session}/execute/sync`, { script, args: [found] });
     return `${session}/element/${Object.values(found)[0]}`;
   }
 

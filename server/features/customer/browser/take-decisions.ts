@@ -35,6 +35,8 @@ function takeAnswers(card: HTMLElement) {
   }
   const [approve, decline] = buttons;
   if (!approve || !decline) return;
+  // Enter on an option would otherwise confirm the whole report.
+  card.onkeydown = ({ key, target }) => key !== 'Enter' || !(target instanceof HTMLInputElement);
   card.onchange = ({ target }) => {
     // Choosing an option is a yes. Ticking an extra is not, but it changes a yes that was given.
     const isChoice = (target as HTMLInputElement).type === 'radio';

@@ -80,13 +80,15 @@ export function deciding(view: PageView, retry?: Retry) {
     />
     <details class="each" ${retry?.orderNumber ? 'open' : null}>
       <summary>Add an order number${icons.chevron}</summary>
-      <label for="order">Order number (optional)</label>
-      <input
-        id="order"
-        name="orderNumber"
-        value="${retry?.orderNumber}"
-        maxlength="${LONGEST_ORDER_NUMBER}"
-      />
+      <div class="part">
+        <label for="order">Order number (optional)</label>
+        <input
+          id="order"
+          name="orderNumber"
+          value="${retry?.orderNumber}"
+          maxlength="${LONGEST_ORDER_NUMBER}"
+        />
+      </div>
     </details>
     <p class="problem" id="problem" role="alert" data-show="problem">
       ${retry?.fromConfirm ? retry.problem : null}
