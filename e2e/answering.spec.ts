@@ -34,7 +34,7 @@ for (const javaScript of [true, false]) {
     expect(Object.values(await decisions(job))).toEqual(['approved', 'approved', 'approved']);
   });
 
-  test(`a choice, a decline with its warning, and a reminder, at 320 px ${how}`, async ({ api, device }) => {
+  test(`a question, a choice, a warning and a reminder, at 320 px ${how}`, async ({ api, device }) => {
     const job = await urgentCheck(await api('tech'));
     const alternativeTo = (await job.item(TYRE)).quoteLines[0].id;
     await job.quote(TYRE, 'Premium tyre, fitted', { offeredAs: 'choice', alternativeTo });
@@ -45,6 +45,10 @@ for (const javaScript of [true, false]) {
       await button(page, name).tap();
       await expect(button(page, name)).toHaveAttribute('aria-pressed', `${pressed}`);
     };
+    await shown(page, 'Ask about this').first().tap();
+    await page.getByLabel('Your question').first().fill('Is it in stock?');
+    await button(page, 'Send question').tap();
+    await expect(shown(page, 'Our reply will appear here')).toBeVisible();
     await page.getByLabel('Your full name').fill('Zoë Fleet');
     await shown(page, 'Add an order number').tap();
     await page.getByLabel('Order number').fill('PO-7731');

@@ -10,7 +10,7 @@ const test = base.extend({
   },
 });
 
-test('in WebKit, the customer chooses, follows an update and confirms', async ({ api, webKit }) => {
+test('in WebKit, the customer chooses, asks, follows an update and confirms', async ({ api, webKit }) => {
   const job = await urgentCheck(await api('tech'));
   const customer = await job.send();
   await webKit.open(customer.link);
@@ -18,7 +18,12 @@ test('in WebKit, the customer chooses, follows an update and confirms', async ({
   await webKit.click(`//button[@aria-label="Approve ${PADS}"]`);
   await webKit.click(`//button[@aria-label="Decline ${BATTERY}"]`);
   await webKit.click(`//*[@aria-label="${BATTERY}, declined"]//button[.="In a week"]`);
-  await expect.poll(customer.read).toMatchObject({ total: '189.00' });
+  await webKit.click('//summary[.="Ask about this"]');
+  await webKit.type('//textarea[@name="text"]', 'Is it in stock?');
+  await webKit.click('//button[.="Send question"]');
+  await expect
+    .poll(customer.read)
+    .toMatchObject({ total: '189.00', questions: [{ text: 'Is it in stock?' }] });
 
   // Only the script can show this, so it also proves that the script runs.
   await job.edit(PADS, { note: 'Now down to the metal.' });

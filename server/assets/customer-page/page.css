@@ -343,7 +343,7 @@ h3 {
   gap: 10px;
 }
 /* Tyres that are all declined share one warning. */
-.decide:has(> .declined:not([hidden])) + .each .declined {
+.decide:has(> .declined:not([hidden])) ~ .each .declined {
   display: none;
 }
 #all-urgent button {
