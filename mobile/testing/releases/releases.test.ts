@@ -1,6 +1,7 @@
 import { copyFile, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { signInOver } from '../../../scripts/lib/http-client';
 import { restore } from '../../../server/features/backup/restore';
@@ -32,6 +33,20 @@ test.each(versions)("version %s's database, open link and unsent work all carry 
   const site = await openSiteAt(settings, reconnectsAt);
   onTestFinished(site.close);
 
+  const controller = await signInOver(site.url, 'controller');
+  await copyFile(stored('backup/workshop.sqlite'), path.join(settings.dataDir, 'as-released.sqlite'));
+  const released = new Sqlite(path.join(settings.dataDir, 'as-released.sqlite'));
+  const clocked = released
+    .prepare('select id, workedMs / 1000.0 as workedSeconds from jobs where workedMs > 0')
+    .all();
+  released.close();
+  expect(clocked.length).toBeGreaterThan(3);
+  for (const { id, workedSeconds } of clocked)
+    expect(await controller.call('getJob', { params: { id } })).toMatchObject({
+      workedSeconds,
+      lines: [{ workedSeconds }],
+    });
+
   const file = path.join(settings.dataDir, 'phone.sqlite');
   await copyFile(stored('phone.sqlite'), file);
   const { session } = (await openAccounts(await createTestDevice({ file, ...site.line }))).state.getState();
@@ -42,7 +57,11 @@ test.each(versions)("version %s's database, open link and unsent work all carry 
 
   const tech = await signInOver(site.url, 'tech');
   const job = await tech.job('1042');
-  expect(job).toMatchObject({ status: 'paused', workedSeconds: 25 * 60 });
+  expect(job).toMatchObject({
+    status: 'paused',
+    workedSeconds: 25 * 60,
+    lines: [{ workedSeconds: 25 * 60 }],
+  });
   const { jobs } = await tech.call('getTimesheetDay', {
     query: { techId: tech.user.id, date: job.plannedDate },
   });
@@ -76,7 +95,6 @@ test.each(versions)("version %s's database, open link and unsent work all carry 
   const check = await inspect(tech, '1044');
   const [pads] = (await check.item(PADS)).quoteLines;
   const wider = await check.quote(PADS, 'Brake pipe, made and fitted');
-  const controller = await signInOver(site.url, 'controller');
   await controller.call('updateQuoteLine', { params: { id: wider.id }, body: { includes: [pads.workKey] } });
   await controller.call('recordDecision', {
     params: { id: (await check.vhc()).report.id },

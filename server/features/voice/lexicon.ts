@@ -64,20 +64,19 @@ const REPLY_WORDS = {
   no: 'N OW, N OW P, N AA',
 };
 
-/** Everyday words, and those nearest to "yes". They give other speech something better to be heard as. */
+/**
+ * These give other speech something better than "yes" to be heard as. Rhymes such as "guess" are left out: noise hides
+ * the first sound of a word, so they would take most real yeses.
+ */
 const DECOYS = {
   cancel: 'K AE N S AH L',
   chest: 'CH EH S T',
-  gas: 'G AE S',
-  guess: 'G EH S',
   hello: 'HH AH L OW',
   here: 'HH IY R, HH IY AH',
   hey: 'HH EY',
   is: 'IH Z',
   it: 'IH T',
   just: 'JH AH S T',
-  less: 'L EH S',
-  mess: 'M EH S',
   not: 'N AA T',
   press: 'P R EH S',
   stop: 'S T AA P',

@@ -9,6 +9,7 @@ const USUAL_FIT = { whole: 3, opening: 0, toSuggest: -26 };
 /** "Clock off" is too short to outscore loose sounds, and it has no job to get wrong. */
 const CLOCK_OFF_FIT = { whole: -8, opening: -8, toSuggest: -30 };
 const LEAST_DIGIT_FIT = -30;
+const LEAST_REPLY_FIT = -21;
 
 /** How far a number that is not on the list must outscore the nearest that is, to be named as not listed. */
 const LEAD_TO_NAME = 500;
@@ -58,13 +59,13 @@ export async function recognise(samples: Int16Array, jobs: readonly PhraseJob[],
   return judge({ narrow, strict, sounds }, jobs);
 }
 
-/** Hears "yes" or "no", which must fit as well as a command that is worth suggesting. */
+/** Hears "yes" or "no", and nothing else. */
 export async function recogniseReply(samples: Int16Array, modelDir: string): Promise<Transcript> {
   const [reply, sounds] = await matchGrammars(samples, modelDir, [
     { grammar: REPLY_GRAMMAR, beams: COMMAND_BEAMS },
     { grammar: SOUNDS_GRAMMAR, beams: SOUND_BEAMS },
   ]);
-  if (!reply || !sounds || wholeFit(reply, sounds) < USUAL_FIT.toSuggest) return NOTHING;
+  if (!reply || !sounds || wholeFit(reply, sounds) < LEAST_REPLY_FIT) return NOTHING;
   const [text] = reply.text.split(' ');
   return text === 'yes' || text === 'no' ? { text, sure: true } : NOTHING;
 }
