@@ -37,34 +37,39 @@ export const escapePattern = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/
 const whole = (pattern: string, flags: string) =>
   new RegExp(`(?<![\\p{L}\\p{M}\\p{N}])(${pattern})(?![\\p{L}\\p{M}\\p{N}])`, flags);
 
+/** One pattern for all, since each costs milliseconds to compile. */
+const anyOf = (patterns: string[]) => `(?:${[...new Set(patterns)].join('|') || '(?!)'})`;
+
 const ANY_CONTACT = whole(`${ANY_EMAIL}|${ANY_PHONE}`, 'gu');
 
 /** The phone numbers and e-mail addresses in a piece of wording, written as a contact field. */
 export const contactWithin = (wording: string) => (wording.match(ANY_CONTACT) ?? []).join(', ');
 
-/** Matches decomposed text, with or without accents. */
+/** Matches decomposed text, with or without accents. `\p{M}` after every letter would take far longer to compile. */
 const spelling = (word: string) =>
-  escapePattern(word.normalize('NFD').replace(/\p{M}/gu, '')).replace(/\p{L}/gu, '$&\\p{M}*');
+  escapePattern(word.normalize('NFD').replace(/[\u0300-\u036f]/g, '')).replace(
+    /\p{L}/gu,
+    '$&[\\u0300-\\u036f]*',
+  );
 
 /** The whole name, and its surname after a title. */
-function fullNamePattern(name: string): RegExp {
+function fullNamePattern(name: string): string {
   const words = name.split(/\s+/).map(spelling);
-  return whole(`${words.join('\\s+')}|(?<=\\b(?:${TITLES})\\.? )${words.at(-1)}`, 'giu');
+  return `${words.join('\\s+')}|(?<=\\b(?:${TITLES})\\.? )${words.at(-1)}`;
 }
 
-/** Matched only with its capital, so that erasing Will spares "will", and not as the end of a name like S-Max. */
-function oneWordPattern(name: string): RegExp[] {
+/** Matched only with its capital, so that erasing Will spares "will". */
+function oneWordForms(name: string): string[] {
   if (!/^\p{L}.*[\p{L}\p{M}]$/u.test(name)) return [];
   const capitalised = name.charAt(0).toUpperCase() + name.slice(1);
   const titleCase = capitalised.charAt(0) + name.slice(1).toLowerCase();
-  const forms = [capitalised, titleCase, name.toUpperCase()].map(spelling);
-  return [whole(`(?<!\\b[A-Z]-)(?:${forms.join('|')})(?: ${SURNAME})?`, 'gu')];
+  return [capitalised, titleCase, name.toUpperCase()].map(spelling);
 }
 
 /** Any spacing, with or without the country code. */
-function phonePattern(phone: string): RegExp {
+function phonePattern(phone: string): string {
   const digits = [...phone.replace(/^(\+44|0)/, '').replace(/\D/g, '')];
-  return whole(`(?:\\+44 ?(?:\\(0\\) ?)?|\\+|\\(?0)?${digits.join('[ ().-]{0,2}')}`, 'gu');
+  return `(?:\\+44 ?(?:\\(0\\) ?)?|\\+|\\(?0)?${digits.join('[ ().-]{0,2}')}`;
 }
 
 /** A car's make and model, or either alone unless that is just the person's name. */
@@ -80,7 +85,7 @@ function carPattern(cars: CarName[], names: string[]): RegExp {
         .map(spelling)
         .join('[\\s-]+'),
     );
-  return whole([...new Set(phrases)].sort((a, b) => b.length - a.length).join('|') || '(?!)', 'iu');
+  return whole(anyOf(phrases.sort((a, b) => b.length - a.length)), 'iu');
 }
 
 /** SQLite lowers only ASCII, so a clue has nothing else. */
@@ -93,25 +98,24 @@ export function redactorFor(details: Details, replacement: string): Redactor {
   const { emails, phones = [], anyContact, cars = [] } = details;
   // Longest first, so that "Sam Reed" goes whole before "Sam" is looked for.
   const names = details.names.filter(Boolean).sort((a, b) => b.length - a.length);
-  const unmistakable = [
-    ...emails.map((email) => whole(escapePattern(email), 'giu')),
-    ...phones.map(phonePattern),
-    ...names.filter((name) => /\s/.test(name)).map(fullNamePattern),
-  ];
-  const oneWord = names.filter((name) => !/\s/.test(name)).flatMap(oneWordPattern);
+  // A contact field may be among the names. Its parts have their own patterns.
+  const fullNames = names.filter((name) => /\s/.test(name) && !/@|\d{3}/.test(name));
+  const unmistakable = whole(
+    anyOf([...emails.map(escapePattern), ...phones.map(phonePattern), ...fullNames.map(fullNamePattern)]),
+    'giu',
+  );
+  const oneWords = names.filter((name) => !/[\s@]/.test(name)).flatMap(oneWordForms);
+  // Not as the end of a name like S-Max.
+  const oneWord = whole(`(?<!\\b[A-Z]-)${anyOf(oneWords)}(?: ${SURNAME})?`, 'gu');
   const car = carPattern(cars, names);
-  const without = (patterns: RegExp[], typed: string) =>
-    patterns.reduce((rest, pattern) => rest.replace(pattern, replacement), typed);
 
   function text(typed: string) {
     const decomposed = typed.normalize('NFD');
     // Splitting leaves each car's name at an odd place.
-    const pieces = without(unmistakable, decomposed).split(car);
-    const redacted = pieces.map((piece, at) => (at % 2 ? piece : without(oneWord, piece))).join('');
-    return without(
-      anyContact ? [ANY_CONTACT] : [],
-      redacted === decomposed ? typed : redacted.normalize('NFC'),
-    );
+    const pieces = decomposed.replace(unmistakable, replacement).split(car);
+    const joined = pieces.map((piece, at) => (at % 2 ? piece : piece.replace(oneWord, replacement))).join('');
+    const redacted = joined === decomposed ? typed : joined.normalize('NFC');
+    return anyContact ? redacted.replace(ANY_CONTACT, replacement) : redacted;
   }
 
   const json = (stored: string) =>
