@@ -10,7 +10,7 @@ test('the web app works over TLS, with live updates, and runs no injected script
   await mkdir(folder, { recursive: true });
   const server = await startServerProcess({
     command: 'demo',
-    env: { DATA_DIR: folder, ...makeCertificate(folder) },
+    env: { DATA_DIR: folder, DEMO_SIZE: 'small', ...makeCertificate(folder) },
   });
   try {
     const [phone, tablet] = [

@@ -97,9 +97,12 @@ async function settled(page: Page) {
 /** Goes to a stop as the browser's own buttons would, which is much quicker than starting the app again. */
 export async function visit(page: Page, { path, presses }: Stop) {
   while (await page.getByRole('dialog').count()) await page.keyboard.press('Escape');
+  // From a timer, because the content security policy does not bind code that `evaluate` calls, and zod remembers that.
   await page.evaluate(`history.pushState(null, '', ${JSON.stringify(`/app/${path}`)});
-    dispatchEvent(new PopStateEvent('popstate'));
-    new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)))`);
+    new Promise((drawn) => setTimeout(() => {
+      dispatchEvent(new PopStateEvent('popstate'));
+      requestAnimationFrame(() => setTimeout(drawn));
+    }))`);
   for (const name of presses) {
     await activate(button(page, name).first());
     await page.getByRole('dialog').last().waitFor();

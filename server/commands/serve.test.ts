@@ -65,6 +65,7 @@ test('a stop finishes the request under way, the log holds no secret, and serve 
   // The demo keeps to its own folder, even where a real site's database and store are set.
   const server = await start('demo', {
     ...env,
+    DEMO_SIZE: 'small',
     DATABASE_URL: await createTestDatabase(),
     ...testStoreSettings(),
   });

@@ -8,7 +8,10 @@ import { appendToFeed } from '../feed/append';
 import { lockJob } from '../jobs/access';
 import { presentJob } from '../jobs/read';
 
-async function updateLine(work: UserWork, { params: { id, lineId }, body }: Request<'updateJobLine'>) {
+export async function updateLine(
+  work: UserWork,
+  { params: { id, lineId }, body }: Pick<Request<'updateJobLine'>, 'params' | 'body'>,
+) {
   const { db, user, tappedAt } = work;
   const job = await presentJob(work, await lockJob(work, id));
   const before = job.lines.find((line) => line.id === lineId);
