@@ -76,5 +76,18 @@ test('twelve technicians fit a desk, and a job moves by drag, by keyboard and fr
       .click();
     await expect(desk.getByRole('dialog', { name: 'Job 1045' })).toContainText('Ready about');
     await screenshot(desk, 'board-search');
+    await button(desk, 'Close').click();
+    await button(desk, 'Clear').click();
+  });
+
+  await test.step('tomorrow is counted from opening time, and a phone keeps the cards', async () => {
+    const controller = await api('controller');
+    const params = { id: (await controller.job('1045')).id };
+    await controller.call('changeJob', { params, body: { plannedDate: '2027-02-04' } });
+    await button(desk, 'Next day').click();
+    await expect(block('Priya Nair', '1045')).toHaveAccessibleName(/Ready about 12:00/);
+    await desk.setViewportSize({ width: 390, height: 844 });
+    await expect(row('Priya Nair')).toContainText(/1 job to do, 4\.0 h.*Ready about 12:00/);
+    await screenshot(desk, 'board-phone');
   });
 });

@@ -1,9 +1,10 @@
 import type { Job } from '@workshop/core/api/jobs';
+import { readyWords } from '@workshop/core/jobs/due-time';
 import { readyAt, withMove } from '@workshop/core/jobs/queue';
+import { dotted } from '@workshop/core/jobs/words';
 import { hoursOn } from '@workshop/core/time/working-hours';
 import { ListRow, LoadFailure, Sheet, Text } from '../../components';
 import { useProfile, useServerData } from '../../contexts/serverData';
-import { readyWords } from '@workshop/core/jobs/due-time';
 import { useCalendar } from '../due-time/ReadyBadge';
 import { usePlanAround } from '../due-time/usePlan';
 import { freeTimeOf, freeWords } from './technicianState';
@@ -42,7 +43,9 @@ export function MoveSheet({ job, onClose }: { job: Job; onClose: () => void }) {
         <ListRow
           key={id}
           title={displayName}
-          detail={day?.ending === 'ended' ? 'Day ended' : readyWith(id)}
+          detail={
+            day?.ending === 'ended' ? 'Day ended' : dotted(!day && !plan.from && 'Not in yet', readyWith(id))
+          }
           right={<Text variant="small">{freeWords(free)}</Text>}
           onPress={() => move(job, { from, to: id })}
         />

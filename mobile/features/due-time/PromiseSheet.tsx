@@ -73,7 +73,7 @@ export function PromiseSheet({ job, onClose }: { job: Job; onClose: () => void }
         inputMode="decimal"
         hint="Only staff see this."
       />
-      <Row align="flex-end" gap="md">
+      <Row align="flex-start" gap="md">
         <Stack grow>
           <FormText control={control} name="at" label="Confirmed ready time" inputMode="decimal" />
         </Stack>

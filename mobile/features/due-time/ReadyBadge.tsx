@@ -41,9 +41,7 @@ function WithMore({ job, minutes, lead }: { job: Job; minutes: number; lead: str
   if (ready === undefined) return null;
   return (
     <Row wrap gap="xs" style={{ maxWidth: '100%' }}>
-      <Text variant="small" tone="quiet">
-        {lead}
-      </Text>
+      <Text variant="label">{lead}</Text>
       <ReadyAt job={job} ready={ready} />
     </Row>
   );

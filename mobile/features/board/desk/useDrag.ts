@@ -28,17 +28,14 @@ export function useDrag({ carrying, rows, move }: Carrier) {
   const handlers = {
     onMoveShouldSetResponderCapture(event: GestureResponderEvent) {
       const { x, y } = pointOf(event);
-      const start = carrying.getState().pressed?.at;
-      return start !== undefined && Math.hypot(x - start.x, y - start.y) > DRAG_FROM;
-    },
-    onResponderGrant() {
-      carrying.setState(({ pressed }) => ({
-        pressed: undefined,
-        held: pressed && { job: pressed.job, from: pressed.from, to: pressed.from },
-      }));
-      // On Android this keeps the scroll view from taking the drag.
+      const { pressed } = carrying.getState();
+      if (!pressed || Math.hypot(x - pressed.at.x, y - pressed.at.y) <= DRAG_FROM) return false;
+      const { job, from } = pressed;
+      carrying.setState({ pressed: undefined, held: { job, from, to: from } });
       return true;
     },
+    // On Android this keeps the scroll view from taking the drag.
+    onResponderGrant: () => true,
     onResponderMove: (event: GestureResponderEvent) => follow(event, false),
     onResponderRelease: (event: GestureResponderEvent) => follow(event, true),
     onResponderTerminationRequest: () => false,
