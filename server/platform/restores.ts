@@ -1,6 +1,7 @@
 import type { Restore } from '@workshop/core/api/accounts';
 import { toIso } from '@workshop/core/time/calendar';
 import { v5 as uuidv5 } from 'uuid';
+import { compiledOnce } from './database/compiled-once';
 import type { Database } from './database/open';
 import type { Tables } from './tables';
 
@@ -12,9 +13,12 @@ export const toRestore = ({ backupTakenAt, restoredAt }: Tables['restores']): Re
   restoredAt: toIso(restoredAt),
 });
 
+const holdsOn = compiledOnce((db, { id }: { id: string }) =>
+  db.selectFrom('restoreHolds').select('id').where('id', '=', id),
+);
+
 /** Whether a user, a planner key or a job's link waits for a controller to look it over. */
-export const isHeld = async (db: Database, id: string) =>
-  Boolean(await db.selectFrom('restoreHolds').select('id').where('id', '=', id).executeTakeFirst());
+export const isHeld = async (db: Database, id: string) => (await holdsOn(db, { id })).length > 0;
 
 export async function releaseHold(db: Database, id: string) {
   await db.deleteFrom('restoreHolds').where('id', '=', id).execute();

@@ -1,10 +1,9 @@
 import { DAY, MINUTE } from '@workshop/core/time/calendar';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';
-import { startMailServer } from '../../testing/mail-server';
-import { startTestServer } from '../../testing/test-server';
 import { sendFile } from '../imports/testing/send-file';
-import { BATTERY, PADS, quotedCheck, TYRE, urgentCheck } from '../reports/testing/sent-report';
+import { BATTERY, PADS, quotedCheck, TYRE } from '../reports/testing/sent-report';
+import { workshopWithMail } from '../reports/testing/workshop-with-mail';
 import { workReminder } from './reminder';
 
 const list = async (controller) =>
@@ -15,11 +14,11 @@ const change = (controller, job, itemId, body) =>
 const amend = (controller, job, itemId, body) =>
   controller.call('amendDecision', { params: { ...job.params, itemId }, body: { reason: 'Rang', ...body } });
 
-async function workshopWithMail() {
-  const mail = await startMailServer();
-  const server = await startTestServer({ env: { ...mail.settings, LOG_LEVEL: 'silent' } });
-  onTestFinished(() => server.close().then(mail.close));
-  const job = await urgentCheck(await server.signIn('tech'));
+async function sentByMail() {
+  const { server, mail, job } = await workshopWithMail();
+  await job.edit(TYRE, { status: 'urgent' });
+  await job.edit(BATTERY, { status: 'urgent' });
+  await job.quote(BATTERY, 'Battery, fitted');
   const customer = await job.send();
   await expect.poll(job.report).toMatchObject({ email: 'sent' });
   const due = () =>
@@ -39,7 +38,7 @@ async function workshopWithMail() {
 }
 
 test('reminders go in one e-mail on their day, and are in Follow-ups with the reason', async () => {
-  const { job, customer, controller, remindersAfter } = await workshopWithMail();
+  const { job, customer, controller, remindersAfter } = await sentByMail();
   await customer.confirm('Sam', [
     no(job.padsId, { remindIn: 'month', reason: 'price' }),
     no(job.tyreId, { remindIn: 'month' }),
@@ -62,7 +61,7 @@ test('reminders go in one e-mail on their day, and are in Follow-ups with the re
 });
 
 test('nobody is reminded of work that has since been booked or approved', async () => {
-  const { job, customer, controller, remindersAfter } = await workshopWithMail();
+  const { job, customer, controller, remindersAfter } = await sentByMail();
   await customer.confirm(
     'Sam',
     [job.padsId, job.tyreId].map((id) => no(id, { remindIn: 'week' })),
@@ -73,7 +72,7 @@ test('nobody is reminded of work that has since been booked or approved', async 
 });
 
 test('a reminder follows its finding to a further report, and one that is refused is not called sent', async () => {
-  const { mail, job, customer, controller, remindersAfter } = await workshopWithMail();
+  const { mail, job, customer, controller, remindersAfter } = await sentByMail();
   await customer.confirm('Sam', [no(job.padsId, { remindIn: 'month' })]);
   await job.quote(PADS, 'Brake fluid change');
   const further = await job.send();
