@@ -27,7 +27,6 @@ import { AdminDealershipScreen } from './admin-dealership';
 
 /** Forms that make a record, ask a question or name the version that they correct. They can undo nothing. */
 const NOT_EDITS = [
-  'CallSheet',
   'AddItemSheet',
   'AddJobSheet',
   'AddStaffSheet',
@@ -35,6 +34,7 @@ const NOT_EDITS = [
   'AnswerTimeSheet',
   'AskMoreTimeSheet',
   'AskPriceSheet',
+  'CallSheet',
   'ChangePasswordSheet',
   'ClockOffSheet',
   'CorrectionSheet',

@@ -40,7 +40,7 @@ test('nothing is promised on a closed day, or said of a visit that has ended', a
 });
 
 test('the page says what the choices add, and a ready time only once it is confirmed', async ({
-  server,
+  controller,
   tech,
 }) => {
   const job = await quotedCheck(tech);
@@ -49,7 +49,6 @@ test('the page says what the choices add, and a ready time only once it is confi
   expect(await customer.page()).toContain('This work adds about 48 min to your visit.');
   await customer.confirm('Sam');
   expect(await customer.page()).not.toContain('ready at');
-  const confirmedReadyAt = Date.parse('2027-02-04T10:30:00Z');
-  await server.db.updateTable('jobs').set({ confirmedReadyAt }).where('id', '=', job.id).execute();
+  await controller.call('confirmReadyTime', { params: { id: job.id }, body: { at: '2027-02-04T10:30:00Z' } });
   expect(await customer.page()).toContain('ready at 10:30 on Thursday 4 February.');
 });
