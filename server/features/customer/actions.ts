@@ -14,7 +14,7 @@ import type { Work } from '../../platform/work';
 import { confirmReport, toDecisions, visitEnded } from '../reports/decide';
 import { recordEvent } from '../reports/events';
 import { agreedEarlier, changeOffer, jobFindings } from '../reports/queries';
-import { awaitsAnswer, hasMovedOn, type Link, onShow } from '../reports/read-link';
+import { awaitsAnswer, hasMovedOn, isShownBy, type Link, onShow } from '../reports/read-link';
 import { versionInWords } from '../reports/record-words';
 
 const staleRevision = () =>
@@ -55,7 +55,7 @@ export function choicesOnShow({ row, offer }: Link): Decisions {
 
 /** A page that still shows an older `revision` is no sign that this one has been seen. */
 export async function markOpened(work: Work, { row }: Link, revision = row.revision) {
-  if (row.openedVersion === row.version || revision !== row.revision) return;
+  if (row.openedVersion === row.version || !isShownBy(row, revision)) return;
   await changeOffer(work.db, row.reportId, { openedAt: work.now, openedVersion: row.version });
   await recordEvent(work, row.reportId, 'opened', { detail: versionInWords(row).join() });
 }
@@ -63,7 +63,7 @@ export async function markOpened(work: Work, { row }: Link, revision = row.revis
 export async function saveChoices(work: Work, link: Link, { decisions, revision }: Choices) {
   const { row } = link;
   requireAwaited(link);
-  if (revision !== undefined && revision !== row.revision) throw staleRevision();
+  if (revision !== undefined && !isShownBy(row, revision)) throw staleRevision();
   const choices = { ...fromJson(row.choices), ...decisionsOn(link, decisions) };
   await changeOffer(work.db, row.reportId, { choices: toJson(choices) });
 }
@@ -90,7 +90,7 @@ function repeats({ name, orderNumber, decisions }: Confirmation, row: OfferRow):
 export async function confirm(work: Work, link: Link, given: Confirmation, job: JobRow) {
   const { own, rows, row } = link;
   const { name, decisions, total, revision, orderNumber, risksShown } = given;
-  const meant = revision === undefined ? own : rows.findLast((each) => each.revision === revision);
+  const meant = revision === undefined ? own : rows.findLast((each) => isShownBy(each, revision));
   // A second tap, or a retry after a lost answer, has nothing to apologise for.
   if (meant && repeats(given, meant) && (revision !== undefined || own === row))
     return requireTotal(work, meant, fromJson(meant.choices), total);

@@ -11,7 +11,7 @@ import type { Database } from '../../platform/database/open';
 import type { Services } from '../../platform/services';
 import type { OfferRow } from '../../platform/tables/offers';
 import { jobFindings, linkPath } from '../reports/queries';
-import { awaitsAnswer, type Link, onShow, videoOnShow } from '../reports/read-link';
+import { awaitsAnswer, type Link, onShow, revisionOnShow, videoOnShow } from '../reports/read-link';
 import { choicesOnShow } from './actions';
 import { conversationOf } from './asking';
 import type { PageView, Recorded } from './page/view';
@@ -43,7 +43,8 @@ export async function viewOf({ db, now }: Services, link: Link): Promise<PageVie
     job,
     deciding,
     offer: deciding ? offer : { ...offer, findings: recorded },
-    revision: row.revision,
+    revision: revisionOnShow(row),
+    version: row.version,
     videoId: videoOnShow(link),
     choices: deciding ? choicesOnShow(link) : {},
     changes: open ? fromJson(row.changes) : [],

@@ -86,7 +86,11 @@ test('work that has changed cannot be approved until it is sent, or the change i
   expect((await board()).map(stageOf)).toEqual(['updating']);
   expect(await board()).toMatchObject([{ total: '189.00', waitingSince: '2027-02-03T09:00:00.000Z' }]);
 
+  const { revision } = await customer.read();
   await job.edit(TYRE, { status: 'recommended' });
+  await expect(customer.post('confirm', { name, revision })).rejects.toMatchObject({
+    code: 'stale_revision',
+  });
   expect(await board()).toMatchObject([{ total: '307.50', updating: [] }]);
   expect((await customer.post('confirm', { name })).total).toBe('307.50');
 });

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { transportUrl } from '../../platform/mail';
 import { linkEmail } from './email';
-import { quotedCheck } from './testing/sent-report';
+import { PADS, quotedCheck } from './testing/sent-report';
 import { workshopWithMail as withReminders } from './testing/workshop-with-mail';
 
 /** These tests skip hours at a time and count the messages. */
@@ -33,6 +33,22 @@ test('the link is e-mailed once, again as a reminder, and afresh to a corrected 
   });
   await expect.poll(() => inbox[2]?.to.text).toBe('sam@work.example');
   expect(inbox[2].html).toContain(corrected.link);
+});
+
+test('an update is e-mailed with the same link, and the record to an address corrected afterwards', async () => {
+  const { tech, job, inbox, email } = await workshopWithMail();
+  const customer = await job.send();
+  await expect.poll(email).toBe('sent');
+  await job.edit(PADS, { note: 'Down to the metal.' });
+  await job.send();
+  await expect.poll(() => inbox[1]?.subject).toBe('Your updated vehicle health check for AB12 CDE');
+  expect(inbox[1].text).toContain(customer.link);
+
+  await customer.confirm('Sam', job.approvePads);
+  const body = { contact: 'sam@work.example' };
+  const { link } = await tech.call('correctContact', { params: job.params, body });
+  await expect.poll(() => inbox[2]?.to.text).toBe(body.contact);
+  expect(inbox[2].text).toMatch(new RegExp(`record of what you agreed.+${link}`, 's'));
 });
 
 test('a busy mail server is tried again, and the report is not called sent meanwhile', async () => {

@@ -1,5 +1,6 @@
 import type { Dealership } from '@workshop/core/api/accounts';
 import type { Offer } from '@workshop/core/api/offer-records';
+import { revisionOf } from '@workshop/core/report/offer';
 import { isClosed } from '@workshop/core/report/progress';
 import { without } from '@workshop/core/report/versions';
 import { loadDealership } from '../../platform/accounts';
@@ -54,6 +55,16 @@ export function onShow(row: OfferRow): Offer {
     finding.photoIds = finding.photoIds.filter((id) => !removed.includes(id));
   return offer;
 }
+
+/** Differs while findings are being updated, so that one which comes back is never declined unseen. */
+export function revisionOnShow({ revision, content, updating }: OfferRow): number {
+  const suspended = fromJson(updating);
+  return suspended.length > 0 ? revisionOf(without(fromJson(content), suspended)) : revision;
+}
+
+/** Whether a page at this revision has shown all that the report now offers. */
+export const isShownBy = (row: OfferRow, revision: number): boolean =>
+  revision === row.revision || revision === revisionOnShow(row);
 
 const visitBehind = compiledOnce((db, { token, now }: { token: string; now: number }) =>
   db

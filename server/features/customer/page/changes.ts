@@ -14,11 +14,11 @@ const WORDS: Record<FindingChange['change'], { listed: string; onCard?: string }
 const TITLE = 'We have updated your health check';
 
 /** What the version on show changed, with a way to each finding. */
-export function changesNotice(changes: FindingChange[], revision: number): SafeHtml | null {
+export function changesNotice(changes: FindingChange[], version: number): SafeHtml | null {
   if (changes.length === 0) return null;
   const sentences = changes.map(({ label, change }) => `${label} ${WORDS[change].listed}.`);
   const news = changes.length > 2 ? `${TITLE}: ${changes.length} things have changed.` : sentences.join(' ');
-  return html`<section class="notice action" id="changes-${revision}" data-news="${news}">
+  return html`<section class="notice action" id="changes-${version}" data-news="${news}">
     <h2>${TITLE}</h2>
     <ul class="list">
       ${changes.map(

@@ -141,7 +141,7 @@ export function reportPage(view: PageView, retry?: Retry): string {
         <h1>${title(view)}</h1>
       </div>
       ${refused && notice('recommended', 'Nothing was changed', refused)}
-      ${changesNotice(view.changes, revision)}${timingNotices(view)}${standing(view)}${tally(offer)}${callRequest(view)}${video(view)}
+      ${changesNotice(view.changes, view.version)}${timingNotices(view)}${standing(view)}${tally(offer)}${callRequest(view)}${video(view)}
       ${open && defaultButton}${approveAllUrgent(view)}
       ${cards}${updatingCards(view)}${otherItems(offer)}${otherQuestions(view)}${open?.form}
       ${view.signatures.length > 0 && !open ? html`<button class="button" id="print" hidden>Print or save this record</button>` : null}

@@ -30,6 +30,7 @@ export interface PageView {
   deciding: boolean;
   offer: Offer;
   revision: number;
+  version: number;
   videoId: string | null;
   choices: Decisions;
   changes: FindingChange[];
