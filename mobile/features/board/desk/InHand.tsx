@@ -21,7 +21,12 @@ export function InHand({ carrier: { carrying, rows }, technicians, plan }: Props
   const held = useStore(carrying, (state) => state.held);
   const name = technicians.find(({ id }) => id === held?.to)?.displayName ?? 'nobody';
   const place = held?.at
-    ? { left: held.at.x - 2 * space.xxl, top: held.at.y - ROW_HEIGHT }
+    ? {
+        left: 0,
+        top: held.at.y - ROW_HEIGHT,
+        // It slides back as the pointer goes right, and so stays within the board.
+        transform: [{ translateX: held.at.x }, { translateX: `${-100 * held.at.shareOfWidth}%` as const }],
+      }
     : { right: COLUMNS.free.width, top: rows.indexOf(held?.to ?? null) * ROW_HEIGHT + space.xs };
   return (
     <View role="status" aria-live="polite" style={[StyleSheet.absoluteFill, styles.layer]}>

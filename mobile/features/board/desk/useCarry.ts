@@ -11,7 +11,7 @@ interface Point {
 
 interface Carrying {
   /** The job in hand and the row that it is over. `at` is the pointer's place on the board, in a drag. */
-  held?: Move & { job: Job; at?: Point };
+  held?: Move & { job: Job; at?: Point & { shareOfWidth: number } };
   /** A press that may become a drag. `at` is its place in the window. */
   pressed?: { job: Job; from: Move['from']; at: Point };
   /** A job that the keyboard moved, whose new block takes the focus. */

@@ -20,7 +20,9 @@ export function useDrag({ carrying, rows, move }: Carrier) {
       const [x, y] = [pointer.x - left, pointer.y - top];
       const inside = x >= 0 && x <= width && y >= 0 && y <= height;
       const to = inside ? (rows[Math.floor(y / ROW_HEIGHT)] ?? null) : from;
-      carrying.setState({ held: letGo ? undefined : { job, from, to, at: { x, y } } });
+      carrying.setState({
+        held: letGo ? undefined : { job, from, to, at: { x, y, shareOfWidth: x / width } },
+      });
       if (letGo && to !== from) move(job, { from, to });
     });
   }
