@@ -151,6 +151,7 @@ async function sharedOrder() {
   const phone = await open(`${server.url}/app/`, 'tech2');
   const clock = await picture(phone, `jobs/${order.id}?tab=checklist`);
   await phone.getByRole('button', { name: 'Shrink' }).click();
+  await phone.getByText('Show 3 lines').click();
   await save(
     'lines',
     clock,
