@@ -65,6 +65,7 @@ export const figuresRoutes = {
     query: periodQuery,
     response: figuresReport,
     follows: ['job', 'day'],
+    lengthy: true,
   }),
   exportFigures: route({
     method: 'GET',
@@ -74,6 +75,7 @@ export const figuresRoutes = {
     query: periodQuery,
     response: csvFile,
     follows: ['job', 'day'],
+    lengthy: true,
   }),
   printFigures: route({
     method: 'GET',
@@ -83,5 +85,6 @@ export const figuresRoutes = {
     query: periodQuery,
     response: z.object({ title: z.string(), html: z.string() }),
     follows: ['job', 'day'],
+    lengthy: true,
   }),
 };

@@ -85,6 +85,7 @@ export const followUpRoutes = {
     access: controllers,
     query: followUpQuery,
     response: z.array(followUp),
+    lengthy: true,
   }),
   changeFollowUp: route({
     method: 'PUT',

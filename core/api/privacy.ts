@@ -48,6 +48,7 @@ export const privacyRoutes = {
     access: controllers,
     body: customerSearch.extend({ withErased: z.boolean().default(false) }),
     response: z.array(customer),
+    lengthy: true,
   }),
   eraseCustomer: route({
     method: 'POST',
@@ -55,7 +56,11 @@ export const privacyRoutes = {
     summary: "Erase the customer's personal data from these jobs, for good",
     access: controllers,
     body: z.object({
-      jobIds: z.array(id).min(1).max(MOST_JOBS_ERASED),
+      jobIds: z
+        .array(id)
+        .min(1)
+        .max(MOST_JOBS_ERASED)
+        .describe('With at most 100 different names and contacts'),
       otherNames: z
         .array(text(100))
         .max(20)

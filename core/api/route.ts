@@ -45,6 +45,8 @@ export interface Route {
   follows?: Topic | readonly Topic[];
   /** The only side of a job that this write changes or this read shows. It spares phones most fetches after a tap. */
   aspect?: Aspect;
+  /** A read of many queries, between which others may write. */
+  lengthy?: true;
 }
 
 /** The long lists that every device keeps. The server reads one once for each change to it. */

@@ -52,6 +52,7 @@ export const timesheetRoutes = {
     response: z.array(timesheetRow),
     follows: ['job', 'day'],
     aspect: 'time',
+    lengthy: true,
   }),
   getTimesheetDay: route({
     method: 'GET',
@@ -71,5 +72,6 @@ export const timesheetRoutes = {
     query: periodQuery,
     response: csvFile,
     follows: ['job', 'day'],
+    lengthy: true,
   }),
 };

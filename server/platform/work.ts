@@ -1,5 +1,7 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Dealership } from '@workshop/core/api/accounts';
 import type { Aspect, Topic } from '@workshop/core/api/route';
+import type { KyselyPlugin } from 'kysely';
 import { recordChanges, type Changes } from './changes';
 import { lostARace } from './database/failures';
 import type { Database } from './database/open';
@@ -25,16 +27,24 @@ export interface Scope {
   dealership: Dealership;
   sessionId?: string;
   reading?: boolean;
+  lengthy?: boolean;
   aspect?: Aspect;
   /** For a small, frequent write with no effect outside the database until it commits. */
   sharesCommit?: boolean;
 }
+
+const givingWay: KyselyPlugin = {
+  transformQuery: ({ node }) => node,
+  transformResult: ({ result }) => nextTurn(result),
+};
 
 function inTransaction<Result>(
   { db, settings }: Services,
   scope: Scope,
   run: (db: Database) => Promise<Result>,
 ) {
+  // SQLite has one connection, and a transaction would keep it from the clock.
+  if (scope.lengthy && !settings.databaseUrl) return run(db.withPlugin(givingWay));
   // A read made of several queries must see one moment, and waits for no writer.
   if (scope.reading)
     return db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(run);

@@ -108,6 +108,7 @@ export function NeedsYou({ board: { flagged }, backlog, onOpen }: Props) {
           <TimeAsked job={job} request={request} />
         </JobEntry>
       ))}
+      <WaitingOnCustomers />
       {(showsAllLate ? late : late.slice(0, LATE_AT_ONCE)).map((job) => (
         <JobEntry
           key={job.id}
@@ -129,7 +130,6 @@ export function NeedsYou({ board: { flagged }, backlog, onOpen }: Props) {
           onPress={() => setShowsAllLate(true)}
         />
       )}
-      <WaitingOnCustomers />
       {reviews.data?.map((entry) => (
         <ReviewCard
           key={entry.job.id}

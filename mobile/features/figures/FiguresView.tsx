@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PeriodQuery } from '@workshop/core/api/figures';
 import { HOW_RATIOS_WORK } from '@workshop/core/day/words';
 import type { DayRange } from '@workshop/core/time/periods';
@@ -20,7 +21,8 @@ interface Props {
 export function FiguresView({ query, onPeriod }: Props) {
   const { refreshShown } = useSession();
   const isWorkshop = useProfile().user.role === 'controller' && !query.techId;
-  const figures = useServerData('getFigures', { query });
+  // A tab stays mounted, and would have a month counted again for every tap in the workshop.
+  const figures = useServerData('getFigures', { query }, { enabled: useIsFocused() });
   return (
     <ScrollBody onRefresh={refreshShown}>
       <PeriodPicker period={query} onChange={onPeriod} />

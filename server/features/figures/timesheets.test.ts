@@ -132,3 +132,10 @@ test('a period that runs backwards or is too long is refused', async ({ controll
   await expect(totalOf(controller, { from: '2026-02-02' })).rejects.toThrow('366 days at most');
   await expect(totalOf(controller, { to: '9999-12-31' })).rejects.toMatchObject({ status: 400 });
 });
+
+test('a clocking does not wait for figures that are being counted', async ({ tech, controller }) => {
+  const job = await tech.job('1042');
+  const counting = totalOf(controller, FEBRUARY).then(() => 'figures');
+  expect(await Promise.race([counting, tap(tech, job, 'on').then(() => 'clocking')])).toBe('clocking');
+  await counting;
+});

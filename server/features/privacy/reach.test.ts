@@ -141,3 +141,15 @@ test('a fleet’s name and link go at once, and the task does the rest', async (
   expect(await desk.find('Sam')).toEqual([]);
   expect(await tracesOf(server, /\bsam\b/i)).toEqual([]);
 });
+
+test('the jobs of too many customers are refused, and none is erased', async ({ desk, controller }) => {
+  await desk.book(
+    ...Array.from(
+      { length: 51 },
+      (_, n) => `M${n},2027-02-09,ZZ${n}ZZZ,Name${n},c${n}@mail.example,MOT,Ford,Ka`,
+    ),
+  );
+  const jobs = await controller.call('listJobs', { query: { date: '2027-02-09' } });
+  await expect(desk.erase({ jobs })).rejects.toThrow('Erase one customer at a time');
+  expect(await desk.offered('c7@mail.example')).toEqual(['Name7: M7']);
+});

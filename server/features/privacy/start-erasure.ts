@@ -1,10 +1,13 @@
 import { foldName } from '@workshop/core/people/names';
-import { notFound } from '../../platform/refusals';
+import { invalidField, notFound } from '../../platform/refusals';
 import type { CustomerErasure } from '../../platform/tables/privacy';
 import type { Work } from '../../platform/work';
 import { lockSubject } from '../imports/memory';
 import { finishLater } from './finish';
 import { clearJobs, JOBS_CHANGED_AT_ONCE, redactJobs } from './slices';
+
+/** Redacting slows with the square of this. */
+const MOST_DETAILS = 100;
 
 /** These jobs and every other of their cars, latest first. */
 const jobsOfCars = ({ db }: Work, jobIds: string[]) =>
@@ -50,6 +53,11 @@ export async function eraseCustomer(work: Work, given: string[], otherNames: str
     ...own.flatMap((job) => [job.customerFirstName, job.customerContact]),
   ].filter(Boolean);
   const names = new Set(details.map(foldName));
+  if (names.size > MOST_DETAILS)
+    throw invalidField(
+      'jobIds',
+      `These jobs have over ${MOST_DETAILS} names and contacts. Erase one customer at a time.`,
+    );
   // A namesake who has had the same car keeps their own name.
   const nearby = jobs.filter((job) => !wanted.has(job.id) && !names.has(foldName(job.customerFirstName)));
   const [jobIds, nearbyJobIds] = [own.map(({ id }) => id), nearby.map(({ id }) => id)];

@@ -76,7 +76,7 @@ export const transactAs = <Result>(
   http: FastifyRequest,
   run: (work: UserWork) => Promise<Result>,
   timing: ActionFields = {},
-  scope: Pick<Scope, 'reading' | 'sharesCommit' | 'aspect'> = {},
+  scope: Pick<Scope, 'reading' | 'lengthy' | 'sharesCommit' | 'aspect'> = {},
 ) =>
   transact(http.server.services, { reading: http.method === 'GET', ...http.caller, ...scope }, (work) =>
     run({ user: http.caller.user, tappedAt: tapTime(timing, work.now), ...work }),
@@ -88,7 +88,7 @@ export function implement<Name extends StaffRoute>(
   name: Name,
   handler: (work: UserWork, request: Request<Name>) => Promise<Output<Name>>,
 ) {
-  const { method, lane, handlesRepeats, aspect }: Route = api[name];
+  const { method, lane, handlesRepeats, aspect, lengthy }: Route = api[name];
   implementBare(app, name, (request) => {
     const action: ActionFields = lane ? (request.http.body as ActionFields) : {};
     const run = (work: UserWork) => {
@@ -100,6 +100,7 @@ export function implement<Name extends StaffRoute>(
     };
     return transactAs(request.http, run, action, {
       aspect,
+      lengthy,
       reading: method === 'GET',
       sharesCommit: lane === 'clock',
     });
