@@ -17,10 +17,13 @@ const squeeze = (source: string) =>
     .replace(/\s+/g, ' ')
     .replace(/(?<=[{};:,]) | (?=\{)/g, '');
 
+/** In the cascade's order. */
+const STYLE_SHEETS = ['base', 'cards', 'choices', 'lists', 'forms', 'overlays', 'accessibility', 'print'];
+
 const css = [
   variables(palettes.light),
   `@media screen and (prefers-color-scheme:dark){:root{color-scheme:dark}${variables(palettes.dark)}}`,
-  squeeze(readAsset('customer-page/page.css')),
+  ...STYLE_SHEETS.map((name) => squeeze(readAsset(`customer-page/${name}.css`))),
 ].join('');
 
 const hashOf = (source: string) => `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
