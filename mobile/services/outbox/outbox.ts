@@ -1,8 +1,6 @@
-import type { RouteName } from '@workshop/core/api';
 import type { Restore } from '@workshop/core/api/accounts';
-import { ALREADY_APPLIED, isFinal } from '@workshop/core/api/answer';
-import { lanes, type AnyInput, type Lane } from '@workshop/core/api/route';
-import { SECOND, toIso } from '@workshop/core/time/calendar';
+import { lanes, type Lane } from '@workshop/core/api/route';
+import { SECOND } from '@workshop/core/time/calendar';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import { backoff } from '../api/backoff';
@@ -19,7 +17,8 @@ import {
   type QueuedRoute,
 } from './action';
 import { ActionList } from './action-list';
-import { RECORD_LOST, rejectionOf } from './queued-again';
+import { Courier } from './courier';
+import { RECORD_LOST } from './queued-again';
 import { TapClock } from './tap-clock';
 
 const LONGEST_RETRY_GAP = 30 * SECOND;
@@ -55,9 +54,9 @@ export class Outbox {
   private readonly listeners = new Set<(action: Action) => void>();
   private readonly list: ActionList;
   private readonly taps: TapClock;
+  private readonly courier: Courier;
   private restored = new Set<string>();
   private lastSave: Promise<unknown> = Promise.resolve();
-  private acknowledgedAt = -Infinity;
   private stopped = false;
 
   constructor(
@@ -68,6 +67,7 @@ export class Outbox {
     this.list = new ActionList(device.store, owner, (actions) => this.state.setState({ actions }));
     this.acknowledged = new Acknowledged(device, owner);
     this.taps = new TapClock(device, client.connection, owner);
+    this.courier = new Courier(device, client);
   }
 
   get actions() {
@@ -288,27 +288,6 @@ export class Outbox {
       this.list.update({ ...action, unanswered: true });
       await this.list.commit();
     }
-    const { id: actionId, deviceTime, clockOffset } = action;
-    const input = action.input as AnyInput;
-    const body = { ...input.body, actionId, deviceTime, clockOffset, sentAt: toIso(this.device.now()) };
-    const call = this.client.call as (name: RouteName, input: AnyInput) => Promise<unknown>;
-    const { files } = this.device;
-    try {
-      const answer = await (files && laneOf(action) === 'files'
-        ? files.upload(action, this.client)
-        : call(action.route, { ...input, body }));
-      // It only rises, so that it also gives the order in which to send them again.
-      this.acknowledgedAt = Math.max(this.client.connection.serverNow(), this.acknowledgedAt + 1);
-      return {
-        ...action,
-        state: 'sent',
-        answer,
-        acknowledgedAt: this.acknowledgedAt,
-      } as Action;
-    } catch (error) {
-      if (!isFinal(error)) throw error;
-      if (error.code === ALREADY_APPLIED) return { ...action, state: 'sent' };
-      return { ...action, state: 'rejected', rejection: rejectionOf(action, error) };
-    }
+    return this.courier.deliver(action);
   }
 }
