@@ -76,6 +76,13 @@ export function FormText<Values extends FieldValues, Output>({
   );
 }
 
+/** A time of day. The keypad has no colon, so it is typed as 9.15 or 0915. */
+export function FormTime<Values extends FieldValues, Output>(
+  props: Bound<Values, Output> & Unbound<TextFieldProps>,
+) {
+  return <FormText {...props} inputMode="decimal" />;
+}
+
 export function FormSelect<Values extends FieldValues, Output>({
   control,
   name,

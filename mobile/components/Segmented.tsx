@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 import { Text, TEXT_GROWTH } from './Text';
 import { useIsNarrow } from './useRoom';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   /** A second line, in a select's list. */

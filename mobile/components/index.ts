@@ -5,7 +5,7 @@ export { Button, IconButton } from './Button';
 export { Card } from './Card';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Field } from './Field';
-export { FormSegmented, FormSelect, FormSwitch, FormText, useSchemaForm } from './Form';
+export { FormSegmented, FormSelect, FormSwitch, FormText, FormTime, useSchemaForm } from './Form';
 export { BackHeader, Header, SectionHeading } from './Header';
 export { Icon, type IconName } from './Icon';
 export { Divider, Grid, Row, Stack } from './Layout';

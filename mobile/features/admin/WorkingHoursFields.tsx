@@ -3,7 +3,7 @@ import { remindAfterMinutes, workingHours } from '@workshop/core/api/working-hou
 import { readClockTime } from '@workshop/core/clock/typed-times';
 import { WEEKDAYS } from '@workshop/core/time/working-hours';
 import { z } from 'zod';
-import { FormText, Row, SectionHeading, Stack, Text } from '../../components';
+import { FormText, FormTime, Row, SectionHeading, Stack, Text } from '../../components';
 
 const typedTime = z.string().transform((typed) => readClockTime(typed) ?? typed.trim());
 const typedDay = z
@@ -36,11 +36,7 @@ export function WorkingHoursFields() {
         <Row key={weekday} align="flex-start">
           {['opens', 'closes'].map((end) => (
             <Stack key={end} grow>
-              <FormText
-                name={`workingHours.${index}.${end}`}
-                label={`${weekday} ${end}`}
-                inputMode="decimal"
-              />
+              <FormTime name={`workingHours.${index}.${end}`} label={`${weekday} ${end}`} />
             </Stack>
           ))}
         </Row>

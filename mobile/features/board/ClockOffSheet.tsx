@@ -6,7 +6,7 @@ import { typedEnd } from '@workshop/core/clock/typed-times';
 import { technicianName } from '@workshop/core/jobs/lines';
 import { dotted } from '@workshop/core/jobs/words';
 import { z } from 'zod';
-import { Button, FormText, Sheet, showRefusal, toast, useSchemaForm } from '../../components';
+import { Button, FormText, FormTime, Sheet, showRefusal, toast, useSchemaForm } from '../../components';
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { useTimeWords } from '../clock/useTimeWords';
@@ -60,11 +60,10 @@ export function ClockOffSheet({ job, clock: { techId, since }, onClose }: Props)
         />
       }
     >
-      <FormText
+      <FormTime
         control={form.control}
         name="stoppedAt"
         label="Finish time"
-        inputMode="decimal"
         hint={needsTime ? 'When work really stopped, such as 17:15' : 'Leave empty to clock off now'}
       />
       <FormText control={form.control} name="reason" label="Reason" hint="The technician sees this." />

@@ -1,5 +1,5 @@
 import type { Day } from '@workshop/core/time/calendar';
-import { FormSelect, FormSwitch, FormText, LoadFailure, Row, Stack } from '../../components';
+import { FormSelect, FormSwitch, FormTime, LoadFailure, Row, Stack } from '../../components';
 import { useDayOptions } from '../clock/useDayOptions';
 import { NOBODY } from './jobForm';
 import { useTechnicianOptions } from './useTechnicianOptions';
@@ -21,7 +21,7 @@ export function PlanFields({ day }: { day: Day }) {
           <FormSelect name="plannedDate" label="Day" options={days} />
         </Stack>
         <Stack grow>
-          <FormText name="dueTime" label="Due by" inputMode="decimal" hint="Optional" />
+          <FormTime name="dueTime" label="Due by" hint="Optional" />
         </Stack>
       </Row>
       <FormSwitch name="customerWaiting" label="Customer waiting" last />

@@ -2,7 +2,7 @@ import { formatLength } from '@workshop/core/clock/countdown';
 import { typedEnd } from '@workshop/core/clock/typed-times';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, FormText, Sheet, Text, useSchemaForm } from '../../components';
+import { Button, FormTime, Sheet, Text, useSchemaForm } from '../../components';
 import { useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import type { Finish } from './finishTime';
@@ -50,11 +50,10 @@ export function FinishTimeSheet({ plannerRef, since, latest, situation, onAnswer
       <Text>
         You clocked on {words.moment(since)}, and {situation}.
       </Text>
-      <FormText
+      <FormTime
         control={form.control}
         name="stoppedAt"
         label="Finish time"
-        inputMode="decimal"
         hint={
           typed
             ? `Time worked: ${formatLength(typed - Date.parse(since))}. Your controller sees that you entered it.`

@@ -2,7 +2,7 @@ import { timeAnswer } from '@workshop/core/api/due-time';
 import type { Job, TimeRequest } from '@workshop/core/api/jobs';
 import { typedMinutes, typedTimeOrNone } from '@workshop/core/clock/typed-times';
 import { useFormState, useWatch } from 'react-hook-form';
-import { Button, FormText, Sheet, showRefusal, Text, useSchemaForm } from '../../components';
+import { Button, FormText, FormTime, Sheet, showRefusal, Text, useSchemaForm } from '../../components';
 import { ReadyIf } from './ReadyBadge';
 import { useAnswerTime } from './useAnswerTime';
 import { lengthOf } from './words';
@@ -49,7 +49,7 @@ export function AnswerTimeSheet({ job, request, onClose }: Props) {
         hint="0 for none. It goes on the countdown, and is not sold."
       />
       <ReadyIf jobId={job.id} minutes={minutes} lead="With that" />
-      <FormText control={control} name="dueTime" label="New due time" inputMode="decimal" hint="Optional" />
+      <FormTime control={control} name="dueTime" label="New due time" hint="Optional" />
       <FormText control={control} name="note" label="Note for the technician" hint="Optional" />
     </Sheet>
   );

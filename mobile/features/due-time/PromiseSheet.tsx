@@ -10,7 +10,7 @@ import { z } from 'zod';
 import {
   Button,
   FormSelect,
-  FormText,
+  FormTime,
   Row,
   Sheet,
   showRefusal,
@@ -66,16 +66,10 @@ export function PromiseSheet({ job, onClose }: { job: Job; onClose: () => void }
       <Row>
         <ReadyBadge job={job} />
       </Row>
-      <FormText
-        control={control}
-        name="dueTime"
-        label="Due by"
-        inputMode="decimal"
-        hint="Only staff see this."
-      />
+      <FormTime control={control} name="dueTime" label="Due by" hint="Only staff see this." />
       <Row align="flex-start" gap="md">
         <Stack grow>
-          <FormText control={control} name="at" label="Confirmed ready time" inputMode="decimal" />
+          <FormTime control={control} name="at" label="Confirmed ready time" />
         </Stack>
         <Stack grow>
           <FormSelect control={control} name="day" label="Day" options={days} />

@@ -1,14 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
 import { toast } from '../../components';
-import { useSession } from '../../contexts/session';
-import type { Action } from '../../services/outbox/action';
+import { useOnSettled } from '../../contexts/useOnSettled';
 import { useMoney } from '../../contexts/useMoney';
 
 /** Says so when the server prices a line differently from the stored menu. The line keeps a badge too. */
 export function PriceChangeWatcher() {
-  const { outbox } = useSession();
   const money = useMoney();
-  const onSettled = useEffectEvent((action: Action) => {
+  useOnSettled((action) => {
     if (action.route !== 'addQuoteLine' && action.route !== 'quoteTyres') return;
     const changed = [action.answer].flat().find((line) => line?.priceShown);
     if (!changed?.priceShown) return;
@@ -17,6 +14,5 @@ export function PriceChangeWatcher() {
       tone: 'recommended',
     });
   });
-  useEffect(() => outbox.onSettled((action) => onSettled(action)), [outbox]);
   return null;
 }

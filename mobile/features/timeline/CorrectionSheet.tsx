@@ -6,6 +6,7 @@ import {
   Button,
   FormSelect,
   FormText,
+  FormTime,
   Row,
   Select,
   Sheet,
@@ -18,7 +19,7 @@ import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { useTimeWords } from '../clock/useTimeWords';
 import { dotted } from '@workshop/core/jobs/words';
-import { correctionForm } from './correctionForm';
+import { correctionForm, REASON_FIELD } from './correctionForm';
 import { IntervalFlags } from './IntervalRow';
 
 interface Props {
@@ -110,24 +111,13 @@ export function CorrectionSheet({ job, techId, interval, lines = [], onClose }: 
       )}
       <Row align="flex-start" gap="md">
         <Stack grow>
-          <FormText
-            control={control}
-            name="startedAt"
-            label="Start"
-            inputMode="decimal"
-            hint="Such as 09:15"
-          />
+          <FormTime control={control} name="startedAt" label="Start" hint="Such as 09:15" />
         </Stack>
         <Stack grow>
-          <FormText control={control} name="endedAt" label="End" inputMode="decimal" />
+          <FormTime control={control} name="endedAt" label="End" />
         </Stack>
       </Row>
-      <FormText
-        control={control}
-        name="reason"
-        label="Reason"
-        hint="The technician sees this. The original clocking is kept."
-      />
+      <FormText control={control} {...REASON_FIELD} />
     </Sheet>
   );
 }

@@ -27,3 +27,9 @@ export function correctionForm(interval: WorkedInterval | undefined, now: () => 
       return z.NEVER;
     });
 }
+
+export const REASON_FIELD = {
+  name: 'reason',
+  label: 'Reason',
+  hint: 'The technician sees this. The original clocking is kept.',
+} as const;

@@ -8,6 +8,7 @@ import {
   Button,
   FormSelect,
   FormText,
+  FormTime,
   Row,
   Sheet,
   showRefusal,
@@ -18,6 +19,7 @@ import {
 import { useCommand, useProfile } from '../../contexts/serverData';
 import { useSession } from '../../contexts/session';
 import { useActivities } from '../day/useMyDay';
+import { REASON_FIELD } from '../timeline/correctionForm';
 import { activityChoice, dayCorrectionForm, type Correcting } from './dayCorrectionForm';
 
 interface Props {
@@ -75,18 +77,12 @@ export function DayCorrectionSheet({ row: { day, techId, techName }, correcting,
       <Row align="flex-start" gap="md">
         {edge !== 'end' && (
           <Stack grow>
-            <FormText
-              control={control}
-              name="startedAt"
-              label="Start"
-              inputMode="decimal"
-              hint="Such as 08:15"
-            />
+            <FormTime control={control} name="startedAt" label="Start" hint="Such as 08:15" />
           </Stack>
         )}
         {edge !== 'start' && (
           <Stack grow>
-            <FormText control={control} name="endedAt" label="End" inputMode="decimal" hint="Such as 17:00" />
+            <FormTime control={control} name="endedAt" label="End" hint="Such as 17:00" />
           </Stack>
         )}
       </Row>
@@ -99,12 +95,7 @@ export function DayCorrectionSheet({ row: { day, techId, techName }, correcting,
           options={choices}
         />
       )}
-      <FormText
-        control={control}
-        name="reason"
-        label="Reason"
-        hint="The technician sees this. The original clocking is kept."
-      />
+      <FormText control={control} {...REASON_FIELD} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import { MINUTE } from '@workshop/core/time/calendar';
 import manifest from '../../../package.json';
 import { signInOver } from '../../../scripts/lib/http-client';
 import { DEMO_PASSWORD, demoStaff } from '../../../server/demo/accounts';
@@ -21,7 +22,6 @@ import { openSiteAt, STORED_ORIGIN } from './site';
 
 const RELEASES = 'mobile/testing/releases';
 const TIME = Date.parse('2027-02-03T14:00:00Z');
-const MINUTE = 60_000;
 
 async function workOffline(site, tech, file) {
   const job = await tech.job('1042');
