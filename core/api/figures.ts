@@ -15,7 +15,6 @@ export const periodQuery = z.object({
 export type PeriodQuery = z.infer<typeof periodQuery>;
 
 const tally = z.object({ count: z.number(), total: z.string() });
-export type Tally = z.infer<typeof tally>;
 
 const sales = z.object({
   quoted: tally,

@@ -17,7 +17,7 @@ const declinedWork = z.object({
   offeredAt: instant,
 });
 
-export const earlierWork = declinedWork.extend({
+const earlierWork = declinedWork.extend({
   /** The template entry, which is the same from visit to visit. */
   key: z.string().nullable(),
   /** Tyres from the list are chosen afresh, by today's stock. */

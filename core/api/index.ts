@@ -71,7 +71,7 @@ export type Input<Name extends RouteName> = InputOf<Api[Name]>;
 export type Output<Name extends RouteName> = ResponseOf<Api[Name]>;
 
 /** The input argument, which can be left out when a route needs none. */
-export type InputArgument<Name extends RouteName> =
+type InputArgument<Name extends RouteName> =
   object extends Input<Name> ? [input?: Input<Name>] : [input: Input<Name>];
 
 /** The one typed way to call the server, whether from the app or from a test. */

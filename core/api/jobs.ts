@@ -24,7 +24,7 @@ export type PauseReason = z.infer<typeof pauseReason>;
 /** The statuses of a job that is neither complete nor cancelled. */
 export const openStatuses = ['allocated', 'in_progress', 'paused'] as const;
 
-export const writeUp = z.object({ complaint: z.string(), cause: z.string(), correction: z.string() });
+const writeUp = z.object({ complaint: z.string(), cause: z.string(), correction: z.string() });
 export type WriteUp = z.infer<typeof writeUp>;
 
 export const jobLine = z.object({

@@ -8,7 +8,7 @@ export const newPassword = z
   .min(10, 'Use at least 10 characters')
   .max(200, 'Use at most 200 characters');
 
-export const member = user.extend({ plannerCode: z.string().nullable() });
+const member = user.extend({ plannerCode: z.string().nullable() });
 export type Member = z.infer<typeof member>;
 
 export const staffFields = z.object({

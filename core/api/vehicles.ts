@@ -41,7 +41,7 @@ const pastFinding = z.object({
 });
 export type PastFinding = z.infer<typeof pastFinding>;
 
-export const visit = z.object({
+const visit = z.object({
   jobId: id,
   /** Empty for imported history that came with no job number. */
   plannerRef: z.string(),

@@ -67,7 +67,7 @@ export const discount = z
   });
 export type Discount = z.infer<typeof discount>;
 
-export const lineOptions = z
+const lineOptions = z
   .object({
     qty: z.int('Enter a whole number').min(1, 'Enter 1 or more').max(MAX_QTY, `Enter ${MAX_QTY} or fewer`),
     offeredAs,
@@ -76,7 +76,7 @@ export const lineOptions = z
   .partial();
 export type LineOptions = z.infer<typeof lineOptions>;
 
-export const lineChanges = lineOptions.extend({
+const lineChanges = lineOptions.extend({
   includes: z
     .array(id)
     .max(MAX_INCLUDED)
@@ -87,7 +87,7 @@ export const lineChanges = lineOptions.extend({
 });
 export type LineChanges = z.infer<typeof lineChanges>;
 
-export const oneOffLine = z.object({
+const oneOffLine = z.object({
   name: workName,
   /** With or without VAT, as the dealership keeps its menu. "0.00" for warranty or goodwill work. */
   price: money,

@@ -49,6 +49,11 @@ const dark: Palette = {
 
 export const palettes = { light, dark };
 
+export const cssVariables = (palette: Palette) =>
+  Object.entries(palette)
+    .map(([name, colour]) => `--${name}:${colour}`)
+    .join(';');
+
 /** A colour with a meaning. Each has a `…Tint` to stand on. */
 export const TONES = ['action', 'ok', 'recommended', 'urgent', 'quiet'] as const;
 export type Tone = (typeof TONES)[number];

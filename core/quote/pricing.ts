@@ -33,7 +33,7 @@ export interface TakenLine<Finding extends Quoted = Quoted> extends Amounts {
 
 type Taken<Finding> = { finding: Finding; line: OfferedLine };
 
-export const NOTHING: Amounts = { total: 0, vat: 0, minutes: 0, discount: 0, later: 0 };
+const NOTHING: Amounts = { total: 0, vat: 0, minutes: 0, discount: 0, later: 0 };
 
 export const addUp = (parts: readonly Amounts[]): Amounts => ({
   total: sum(parts.map(({ total }) => total)),

@@ -8,7 +8,7 @@ import { SMTPServer } from 'smtp-server';
 const PAUSE_MS = 50;
 
 /** A real mail server on loopback that can be switched off and on. */
-export async function startMailServer() {
+export async function startSwitchableMailServer() {
   const port = await getPort({ host: '127.0.0.1' });
   const events = new EventEmitter();
   const received = new Map<string, number>();

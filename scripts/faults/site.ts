@@ -3,11 +3,11 @@ import { seedDemo } from '../../server/demo/seed.ts';
 import { openServices, type Services } from '../../server/platform/services.ts';
 import { readSettings } from '../../server/platform/settings.ts';
 import { startServerProcess } from '../lib/server-process.ts';
-import { startMailServer } from './mail-server.ts';
+import { startSwitchableMailServer } from './mail-server.ts';
 
 /** The built program serving the demo's staff and catalogues as a real dealership, with a mail server. */
 export async function startSite(given: { DATA_DIR: string } & Record<string, string>) {
-  const mail = await startMailServer();
+  const mail = await startSwitchableMailServer();
   const port = String(await getPort({ host: '127.0.0.1' }));
   const env = { ...given, PORT: port, SMTP_URL: mail.url, LOG_LEVEL: 'warn', RATE_LIMIT: '1000000' };
 

@@ -14,7 +14,7 @@ import { htmlDocument, masthead, notice } from '../customer/page/frame';
 import { outcomeLine, outcomeSummary, signedBy } from '../customer/page/outcome';
 import type { PageView } from '../customer/page/view';
 
-export type RecordEvent = OfferTables['reportEvents'] & { staffName: string | null };
+type RecordEvent = OfferTables['reportEvents'] & { staffName: string | null };
 
 export interface RecordView extends Pick<PageView, 'dealership' | 'offer' | 'updating' | 'agreedEarlier'> {
   report: VhcReport;

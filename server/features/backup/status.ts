@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { BackupStatus } from '@workshop/core/api/backups';
 import { HOUR } from '@workshop/core/time/calendar';
 import type { Database } from '../../platform/database/open';
+import { readInstallationValue, writeInstallationValue } from '../../platform/installation';
 import { isLoopback, type Settings } from '../../platform/settings';
 
 type Outcome = Pick<BackupStatus, 'last' | 'trouble'>;
@@ -12,22 +13,13 @@ const RECORD = 'nightlyBackup';
 const OVERDUE_AFTER = 30 * HOUR;
 
 async function readOutcome(db: Database): Promise<Outcome> {
-  const row = await db
-    .selectFrom('installation')
-    .select('value')
-    .where('name', '=', RECORD)
-    .executeTakeFirst();
-  return row ? (JSON.parse(row.value) as Outcome) : { last: null, trouble: null };
+  const value = await readInstallationValue(db, RECORD);
+  return value ? (JSON.parse(value) as Outcome) : { last: null, trouble: null };
 }
 
 /** Kept in the database, so that every server knows what one of them did. */
 export async function noteOutcome(db: Database, news: Partial<Outcome>) {
-  const value = JSON.stringify({ ...(await readOutcome(db)), ...news });
-  await db
-    .insertInto('installation')
-    .values({ name: RECORD, value })
-    .onConflict((existing) => existing.column('name').doUpdateSet({ value }))
-    .execute();
+  await writeInstallationValue(db, RECORD, JSON.stringify({ ...(await readOutcome(db)), ...news }));
 }
 
 export async function backupStatus(db: Database, { backups }: Settings, now: number): Promise<BackupStatus> {

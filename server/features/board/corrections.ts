@@ -3,7 +3,7 @@ import { conflict } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { forgetImportedJob } from '../imports/memory';
-import { linesOf, workedLines } from '../jobs/lines';
+import { storedLines, workedLines } from '../jobs/lines';
 import { numberTaken } from '../planning/write';
 import { saveVehicle } from '../vehicles/save';
 
@@ -34,7 +34,7 @@ export async function checkLines(work: Work, job: JobRow, { lines, linesVersion 
     throw conflict('lines_changed', 'Someone else has changed the lines. Bring in their changes first.');
   }
   const worked = await workedLines(work, job.id);
-  for (const { id, code } of (await linesOf(work, [job.id])).get(job.id) ?? []) {
+  for (const { id, code } of await storedLines(work, job)) {
     if (worked.has(id) && !lines.some((line) => (line.id ? line.id === id : line.code === code)))
       throw conflict('line_clocked', `Line ${code} has clocked time or a write-up, so it cannot be removed.`);
   }

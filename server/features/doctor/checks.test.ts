@@ -1,7 +1,7 @@
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../../platform/settings';
 import { makeCertificate } from '../../testing/certificate';
+import { startMailServer } from '../../testing/mail-server';
 import { scratchFolder } from '../../testing/scratch';
 import { examine } from './checks';
 
@@ -11,11 +11,9 @@ async function findings(env) {
 }
 
 test('a mail server that answers is ok, and a certificate near its end is pointed out', async () => {
-  const mail = new SMTPServer({ authOptional: true });
-  await new Promise((resolve) => mail.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => new Promise((resolve) => mail.close(resolve)));
-  const SMTP_URL = `smtp://127.0.0.1:${mail.server.address().port}`;
-  expect(await findings({ SMTP_URL, ...makeCertificate(scratchFolder()) })).toMatchObject({
+  const mail = await startMailServer();
+  onTestFinished(mail.close);
+  expect(await findings({ ...mail.settings, ...makeCertificate(scratchFolder()) })).toMatchObject({
     'E-mail': { state: 'ok' },
     HTTPS: { state: 'limited', says: 'The certificate expires within 2 days.' },
   });

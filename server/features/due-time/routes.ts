@@ -1,4 +1,3 @@
-import { isOpen } from '@workshop/core/clock/overlay';
 import { dayOfWork } from '@workshop/core/jobs/due-time';
 import { withTimeRequest } from '@workshop/core/jobs/more-time';
 import { dayAt, MINUTE, timeOn, toIso } from '@workshop/core/time/calendar';
@@ -8,18 +7,12 @@ import { implement, type Request, type UserWork } from '../../platform/http/impl
 import { conflict, invalidField } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
-import { lockJob } from '../jobs/access';
+import { lockJob, lockOpenJob } from '../jobs/access';
 import { presentJob } from '../jobs/read';
 import { changeJob } from '../planning/write';
 
 const save = ({ db }: Work, { id }: JobRow, changes: Partial<JobRow>) =>
   db.updateTable('jobs').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
-
-async function lockOpenJob(work: Work, id: string) {
-  const job = await lockJob(work, id);
-  if (!isOpen(job)) throw conflict('job_closed', `Job ${job.plannerRef} is ${job.status}.`);
-  return job;
-}
 
 /** Catches 4:30 typed for 16:30. */
 function requireToCome({ now }: Work, field: string, time: number) {

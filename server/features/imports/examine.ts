@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CellContext } from './cells/cell';
 import { Problem, type Fields, type Importer, type Keyed, type Note, type Part } from './kind';
 import type { RecordRows } from './records';
-import { missing, rowReader } from './rows';
+import { headedWidth, missing, rowReader } from './rows';
 import { rowsOf, type Column, type NumberedRow, type Table } from './table/table';
 import type { Tally } from './tally';
 
@@ -32,7 +32,7 @@ function partReader({ fields, columns, context }: Reading, by: string[]) {
     field: field && by.includes(field) ? field : null,
   }));
   const read = rowReader(fields, keyColumns, context);
-  const width = columns.findLastIndex(({ heading }) => heading !== '') + 1;
+  const width = headedWidth(columns);
   return (cells: NumberedRow[1]) => {
     const reading = read(cells.slice(0, width));
     return 'problems' in reading ? undefined : reading.row;

@@ -89,7 +89,7 @@ export interface Importer<Of extends Fields, Values> {
   save(work: Work, entries: Entry<Values>[]): Promise<Outcome[]>;
 }
 
-export interface Input {
+interface Input {
   /** Each row gives only what it wants to change, as JSON may. */
   partialRows: boolean;
   /** The file is being tried again, so what it says may be out of date. */

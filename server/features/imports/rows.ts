@@ -29,9 +29,12 @@ export function headingProblem(fields: Fields, columns: Column[]): string | null
   return `No column was found for: ${labels}.`;
 }
 
+/** How many columns there are, up to the last that has a heading. */
+export const headedWidth = (columns: Column[]) => columns.findLastIndex(({ heading }) => heading !== '') + 1;
+
 /** Returns a function that turns a row's cells into values, or into every problem that they have. */
 export function rowReader(fields: Fields, columns: Column[], context: CellContext) {
-  const width = columns.findLastIndex(({ heading }) => heading !== '') + 1;
+  const width = headedWidth(columns);
   const used = columns.flatMap(({ field: name }, at) => {
     const field = name === null ? undefined : fields[name];
     if (name === null || !field) return [];

@@ -1,7 +1,8 @@
+import { isOpen } from '@workshop/core/clock/overlay';
 import { compiledOnce } from '../../platform/database/compiled-once';
 import type { Database } from '../../platform/database/open';
 import type { UserWork } from '../../platform/http/implement';
-import { notFound } from '../../platform/refusals';
+import { conflict, notFound } from '../../platform/refusals';
 import type { JobRow } from '../../platform/tables/jobs';
 import type { Work } from '../../platform/work';
 import { worksOn } from './technicians';
@@ -36,5 +37,11 @@ export async function lockJob(work: Work | UserWork, id: string): Promise<JobRow
   const [row] = await selectLockedJob(work.db, { id, dealershipId: work.dealership.id });
   const job = await checked(work, row);
   work.jobChanged(job);
+  return job;
+}
+
+export async function lockOpenJob(work: Work | UserWork, id: string): Promise<JobRow> {
+  const job = await lockJob(work, id);
+  if (!isOpen(job)) throw conflict('job_closed', `Job ${job.plannerRef} is ${job.status}.`);
   return job;
 }

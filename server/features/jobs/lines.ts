@@ -19,6 +19,8 @@ export async function linesOf({ db }: Work, jobIds: string[]): Promise<Map<strin
   return byJob(jobIds, await lines.execute());
 }
 
+export const storedLines = async (work: Work, { id }: JobRow) => (await linesOf(work, [id])).get(id) ?? [];
+
 /** The closed time on each line of these jobs that has ever been clocked on to. */
 async function timeOnLines({ db }: Work, jobIds: string[]): Promise<Map<string | null, number>> {
   if (jobIds.length === 0) return new Map();

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { palettes, type Palette } from '@workshop/core/look/palette';
+import { cssVariables, palettes } from '@workshop/core/look/palette';
 import type { FastifyInstance } from 'fastify';
 import { readAsset } from '../../assets';
 
@@ -19,18 +19,13 @@ const POLICY = [
 const PDFJS_FILES =
   /^\/(legacy\/build\/pdf(\.worker)?\.min\.mjs|(legacy\/web(\/images)?|cmaps|iccs|standard_fonts|wasm)\/[\w.-]+)$/;
 
-const variables = (palette: Palette) =>
-  Object.entries(palette)
-    .map(([name, colour]) => `--${name}:${colour};`)
-    .join('');
-
 /** The page in which the app shows a document, with the pdf.js that it needs. It holds no data, so it is public. */
 export async function documentViewer(app: FastifyInstance) {
   app.addHook('onSend', async (_, reply) => {
     reply.headers({ 'content-security-policy': POLICY, 'x-frame-options': 'SAMEORIGIN' });
   });
 
-  const theme = `:root{${variables(palettes.light)}}:root.dark{color-scheme:dark;${variables(palettes.dark)}}`;
+  const theme = `:root{${cssVariables(palettes.light)}}:root.dark{color-scheme:dark;${cssVariables(palettes.dark)}}`;
   const files = [
     ['', 'text/html', readAsset('viewer/index.html')],
     ['viewer.css', 'text/css', theme + readAsset('viewer/viewer.css')],

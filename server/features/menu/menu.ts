@@ -75,18 +75,22 @@ async function checkIncludes(work: Work, id: string, includes: string[]) {
   }
 }
 
+export const MENU_ITEM_DEFAULTS = {
+  makes: [],
+  models: [],
+  fuels: [],
+  includes: [],
+  oncePerJob: false,
+  priceOnRequest: false,
+  outsideVat: false,
+  active: true,
+} satisfies Partial<MenuItemFields>;
+
 async function createMenuItem(work: Work, id: string, given: Partial<MenuItemFields>): Promise<MenuItem> {
   const taken = await work.db.selectFrom('menuItems').select('id').where('id', '=', id).executeTakeFirst();
   if (taken || given.name === undefined || !clientId.safeParse(id).success) throw notFound('That menu item');
   const fields = menuItemFields.safeParse({
-    makes: [],
-    models: [],
-    fuels: [],
-    includes: [],
-    oncePerJob: false,
-    priceOnRequest: false,
-    outsideVat: false,
-    active: true,
+    ...MENU_ITEM_DEFAULTS,
     ...(given.priceOnRequest && { labourMinutes: 0, partsPrice: '0', labourPrice: '0' }),
     ...given,
   });

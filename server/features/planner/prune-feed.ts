@@ -4,7 +4,7 @@ import type { Work } from '../../platform/work';
 import { lockSubject } from '../imports/memory';
 
 /** After it was first read, for a reader that has to go back or that shares another's key. */
-export const READ_ENTRIES_KEPT_FOR = 21 * DAY;
+const READ_ENTRIES_KEPT_FOR = 21 * DAY;
 const ENTRIES_AT_ONCE = 200;
 
 /** Asking for what follows a cursor shows that the reader has dealt with all before it. Hold the feed's lock. */

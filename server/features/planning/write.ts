@@ -11,7 +11,7 @@ import { fitChecklist, refitChecklist } from '../checklist/set-up';
 import { holdJob, isAfterToday } from '../clock/holds';
 import { appendToFeed } from '../feed/append';
 import { lockJob } from '../jobs/access';
-import { linesOf } from '../jobs/lines';
+import { storedLines } from '../jobs/lines';
 import { techniciansOn } from '../jobs/technicians';
 import { withdrawStaleLinks } from '../reports/after-edit';
 import { refitVhcs, setUpVhc } from '../vhc/set-up';
@@ -107,7 +107,7 @@ async function replan(work: Work, job: JobRow, changes: JobChanges, leaving: str
   const unlessLeaving = (techId: string | null) => (techId && leaving.includes(techId) ? null : techId);
   const { allocatedTechId: wanted = job.allocatedTechId } = changes;
   const allocatedTechId = unlessLeaving(wanted);
-  const stored = (await linesOf(work, [job.id])).get(job.id) ?? [];
+  const stored = await storedLines(work, job);
   const lines = (await planLines(work, { ...job, allocatedTechId }, stored, changes)).map((line) => ({
     ...line,
     techId: unlessLeaving(line.techId),

@@ -11,7 +11,7 @@ import type { JobRow } from '../../platform/tables/jobs';
 import type { OfferRow } from '../../platform/tables/offers';
 
 /** What a link's holder is told of the job. */
-export interface LinkedJob {
+interface LinkedJob {
   registration: string;
   make: string;
   model: string;

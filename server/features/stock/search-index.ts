@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { bareKey } from '@workshop/core/parts/barcode';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../platform/database/open';
+import { readInstallationValue } from '../../platform/installation';
 import { stockVersionName } from './write';
 
 const ROWS_PER_PAGE = 2000;
@@ -71,16 +72,12 @@ export function createStockSearch(db: Database) {
     fetchMethod: (_, __, { context: dealershipId }) => loadPages(db, dealershipId),
   });
   return async (dealershipId: string, typed: string, most: number) => {
-    const stamp = await db
-      .selectFrom('installation')
-      .select('value')
-      .where('name', '=', stockVersionName(dealershipId))
-      .executeTakeFirst();
+    const stamp = await readInstallationValue(db, stockVersionName(dealershipId));
     if (!stamp) return [];
     for (const key of indexes.keys())
-      if (key.startsWith(dealershipId) && !key.endsWith(stamp.value)) indexes.delete(key);
+      if (key.startsWith(dealershipId) && !key.endsWith(stamp)) indexes.delete(key);
     return keysMatching(
-      (await indexes.fetch(`${dealershipId} ${stamp.value}`, { context: dealershipId })) ?? [],
+      (await indexes.fetch(`${dealershipId} ${stamp}`, { context: dealershipId })) ?? [],
       typed,
       most,
     );

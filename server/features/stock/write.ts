@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { StockItem } from '@workshop/core/api/parts';
 import { barcodeKey, bareKey, partKey } from '@workshop/core/parts/barcode';
+import { writeInstallationValue } from '../../platform/installation';
 import type { Work } from '../../platform/work';
 
 export const stockVersionName = (dealershipId: string) => `stock ${dealershipId}`;
@@ -49,11 +50,6 @@ export async function saveStockItems(
     )
     .execute();
   // Every server keeps a search index, and builds it again when it finds this changed.
-  const value = randomUUID();
-  await db
-    .insertInto('installation')
-    .values({ name: stockVersionName(dealership.id), value })
-    .onConflict((existing) => existing.column('name').doUpdateSet({ value }))
-    .execute();
+  await writeInstallationValue(db, stockVersionName(dealership.id), randomUUID());
   work.changed('stock');
 }

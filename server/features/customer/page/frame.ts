@@ -1,15 +1,12 @@
 import { createHash } from 'node:crypto';
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { type Palette, palettes } from '@workshop/core/look/palette';
+import { cssVariables, palettes, type Palette } from '@workshop/core/look/palette';
 import { spacePlate } from '@workshop/core/vehicles/plate';
 import { readAsset } from '../../../assets';
 import { script } from './script';
 import type { Letterhead } from './view';
 
-const variables = (palette: Palette) =>
-  `:root{${Object.entries(palette)
-    .map(([name, colour]) => `--${name}:${colour}`)
-    .join(';')}}`;
+const variables = (palette: Palette) => `:root{${cssVariables(palette)}}`;
 
 const squeeze = (source: string) =>
   source

@@ -3,12 +3,12 @@ import type { VehicleIdentity } from '@workshop/core/vehicles/label';
 import type { CarName } from '../../../platform/redactor';
 import type { JobRow, LineRow } from '../../../platform/tables/jobs';
 import type { Work } from '../../../platform/work';
+import { storedLines } from '../../jobs/lines';
 import { sameWords } from './lines';
 import { emptyMemory, type JobMemory } from './memory';
 import type { JobRowValues, JobValues } from './rows';
 import { NOBODY } from './technicians';
 import type { Situation } from './work';
-import { storedLines } from './write';
 
 /** The latest visit under a job number, locked. */
 export interface Visit {

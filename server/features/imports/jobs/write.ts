@@ -4,7 +4,7 @@ import { toFlag } from '../../../platform/database/columns';
 import type { JobRow, LineRow } from '../../../platform/tables/jobs';
 import type { Work } from '../../../platform/work';
 import { dueAndWaitingOn } from '../../jobs/due-and-waiting';
-import { linesOf } from '../../jobs/lines';
+import { storedLines } from '../../jobs/lines';
 import { changeJob, createJob, type JobChanges } from '../../planning/write';
 import { saveVehicles } from '../../vehicles/save';
 import { vehicleFields } from '../kinds/common-fields';
@@ -41,8 +41,6 @@ async function saveVehicleOf(work: Work, values: JobValues, currentId?: string) 
   if (!saved) throw new Error('A vehicle was not saved');
   return { id: saved.vehicle.id, changed: saved.outcome !== 'unchanged' };
 }
-
-export const storedLines = async (work: Work, { id }: JobRow) => (await linesOf(work, [id])).get(id) ?? [];
 
 /** The part of a job's memory that its plan settles. */
 const workMemory = ({ technician, lines }: WorkPlan, saved: LineRow[]): Partial<JobMemory> => ({
