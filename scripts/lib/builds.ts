@@ -74,9 +74,7 @@ export const buildServer = () =>
       plugins: [storePageScript],
       logLevel: 'warning',
     });
-    if (existsSync(inProject('server/assets'))) {
-      await cp(inProject('server/assets'), inProject('dist/assets'), { recursive: true });
-    }
+    await cp(inProject('server/assets'), inProject('dist/assets'), { recursive: true });
     await chmod(builtProgram, 0o755);
   });
 
