@@ -1,9 +1,4 @@
-import { expect, expectAccessible, goOffline, goOnline, press, screenshot, signIn, test } from './support';
-
-async function look(page, name) {
-  await expectAccessible(page);
-  await screenshot(page, name);
-}
+import { checkScreen, expect, goOffline, goOnline, press, signIn, test } from './support';
 
 test('a controller runs the staff and the dealership’s settings, and erases a customer', async ({
   device,
@@ -11,14 +6,14 @@ test('a controller runs the staff and the dealership’s settings, and erases a 
 }) => {
   const page = await device({ as: 'controller', at: '/app/admin' });
   const tech = await device({ as: 'tech' });
-  await look(page, 'admin');
+  await checkScreen(page, 'admin');
 
   await press(page, 'Manage staff');
   await page.getByRole('button', { name: /Dan Whitlock/ }).waitFor();
-  await look(page, 'staff');
+  await checkScreen(page, 'staff');
   await page.getByRole('button', { name: /Dan Whitlock/ }).tap();
   await page.getByRole('radio', { name: 'Parts advisor' }).tap();
-  await look(page, 'staff-member');
+  await checkScreen(page, 'staff-member');
   await press(page, 'Save');
   await press(page, 'Change role');
   await expect(tech.getByRole('heading', { name: 'Parts Inbox' })).toBeVisible();
@@ -52,7 +47,7 @@ test('a controller runs the staff and the dealership’s settings, and erases a 
   await page.getByRole('searchbox').fill('eur');
   await page.getByRole('radio', { name: 'Euro EUR' }).tap();
   await page.getByLabel('VAT rate').fill('23');
-  await look(page, 'dealership');
+  await checkScreen(page, 'dealership');
   await press(page, 'Back');
   await press(page, 'Keep editing');
   await press(page, 'Save');
@@ -64,7 +59,7 @@ test('a controller runs the staff and the dealership’s settings, and erases a 
   await page.getByLabel('Customer', { exact: true }).fill(job.vehicle.registration.toLowerCase());
   await press(page, 'Find');
   await page.getByText('Job 1042').last().waitFor();
-  await look(page, 'erasure');
+  await checkScreen(page, 'erasure');
   await press(page, `Erase ${job.customerFirstName}`);
   await press(page, 'Erase for good');
   await expect(page.getByText('Already erased')).toBeVisible();
@@ -75,7 +70,7 @@ test('a controller sees disk use, and is asked before old videos are set to go',
   const page = await device({ as: 'controller', at: '/app/admin/storage' });
   await page.getByText('Free on the server’s disk').waitFor();
   await page.getByText('Keep videos').scrollIntoViewIfNeeded();
-  await look(page, 'disk-use');
+  await checkScreen(page, 'disk-use');
   await press(page, 'Keep videos: For good');
   await page.getByRole('radio', { name: '1 year' }).tap();
   await page.getByText('Delete videos after 1 year?').waitFor();
@@ -92,7 +87,7 @@ test('a technician keeps a theme, changes their password, and deletes their acco
   const job = await (await api('tech')).job('1042');
   const page = await device({ as: 'tech', at: '/app/settings', permissions: ['camera'] });
   await expect(page.getByText('Denied')).toBeVisible();
-  await look(page, 'settings');
+  await checkScreen(page, 'settings');
   await page.getByRole('radio', { name: 'Dark' }).tap();
   await press(page, 'Change password');
   await page.getByLabel('Current password').fill('demo-workshop');

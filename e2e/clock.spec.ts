@@ -2,10 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@workshop/core/time/calendar';
 import { palettes } from '@workshop/core/look/palette';
 import { tap } from '../server/features/clock/testing/tap';
-import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
-
-const card = (page, plannerRef) => page.getByTestId(`job-${plannerRef}`);
-const change = (controller, { id }, body) => controller.call('changeJob', { params: { id }, body });
+import { changeJob } from '../server/testing/job-calls';
+import { button, expect, expectAccessible, goOffline, goOnline, jobCard, screenshot, test } from './support';
 
 test('Acceptance 1: My Jobs shows two cards in planner order with their allotted time, and follows the planner', async ({
   device,
@@ -20,12 +18,12 @@ test('Acceptance 1: My Jobs shows two cards in planner order with their allotted
   ]);
   await expectAccessible(page);
 
-  await change(controller, await controller.job('1045'), { plannedMinutes: 150 });
-  await change(controller, await controller.job('1046'), { allocatedTechId: null });
+  await changeJob(controller, await controller.job('1045'), { plannedMinutes: 150 });
+  await changeJob(controller, await controller.job('1046'), { allocatedTechId: null });
   await expect(cards).toHaveText([/2\.5 h allotted/]);
   await tap(await api('tech2'), await controller.job('1045'), 'on');
   await expect(cards).toHaveText([/In progress/]);
-  await change(controller, await controller.job('1045'), { cancelled: true });
+  await changeJob(controller, await controller.job('1045'), { cancelled: true });
   await button(page.getByRole('dialog', { name: 'Job 1045 was cancelled' }), /^No, I stopped/).tap();
   await expect(page.getByText('No jobs allocated today')).toBeVisible();
   await screenshot(page, 'my-jobs-empty');
@@ -38,7 +36,7 @@ test('Acceptance 2: two minutes into an hour, a pause leaves 58:00; later the ri
 }) => {
   const tech = await api('tech');
   const page = await device({ as: 'tech', clockWrongBy: 3 * HOUR });
-  await card(page, '1043').getByText('Front brake judder').tap();
+  await jobCard(page, '1043').getByText('Front brake judder').tap();
   const ring = page.getByRole('group', { name: 'Clock' });
   await clock.freeze();
   await button(ring, 'Clock on').tap();
@@ -96,15 +94,15 @@ test('Acceptance 3: clocking on to B pauses A, offline too, and a clock left on 
   const tech = await api('tech');
   const page = await device({ as: 'tech' });
   await button(page, 'Clock on to job 1042').tap();
-  await expect(card(page, '1042')).toContainText('In progress');
+  await expect(jobCard(page, '1042')).toContainText('In progress');
   await expect.poll(async () => (await tech.job('1042')).status).toBe('in_progress');
 
   await goOffline(page);
   await clock.advance(40 * MINUTE);
   await button(page, 'Clock on to job 1043').tap();
   await expect(page.getByText('Job 1042 is paused.')).toBeVisible();
-  await expect(card(page, '1042')).toContainText(/Paused.*(49:\d\d|50:00) left/);
-  await expect(card(page, '1043')).toContainText('In progress');
+  await expect(jobCard(page, '1042')).toContainText(/Paused.*(49:\d\d|50:00) left/);
+  await expect(jobCard(page, '1043')).toContainText('In progress');
   await screenshot(page, 'my-jobs-offline');
   // Within the token's hour: a jump in time between a refresh and its retry would sign the phone out.
   await clock.advance(10 * MINUTE);
@@ -129,9 +127,9 @@ test('Acceptance 3: clocking on to B pauses A, offline too, and a clock left on 
   await question.getByLabel('Finish time').fill('1030');
   await screenshot(page, 'forgotten');
   await button(question, 'Clock off at 10:30').tap();
-  await expect(card(page, '1043')).toContainText(/Clocked off.*10:\d\d left.*Carried over/);
-  await expect(card(page, '1042')).toContainText('In progress');
-  await expect(card(page, '1044')).toBeHidden();
+  await expect(jobCard(page, '1043')).toContainText(/Clocked off.*10:\d\d left.*Carried over/);
+  await expect(jobCard(page, '1042')).toContainText('In progress');
+  await expect(jobCard(page, '1044')).toBeHidden();
 });
 
 test('a technician is told when someone else stops their clock, and only their answer adds time', async ({
@@ -147,7 +145,7 @@ test('a technician is told when someone else stops their clock, and only their a
   await expect.poll(async () => (await controller.job('1042')).status).toBe('in_progress');
   await goOffline(page);
   await clock.advance(5 * MINUTE);
-  await change(controller, first, { allocatedTechId: null });
+  await changeJob(controller, first, { allocatedTechId: null });
   await clock.advance(40 * MINUTE);
   await goOnline(page);
   const moved = page.getByRole('dialog', { name: 'Job 1042 was taken off your list' });
@@ -180,143 +178,4 @@ test('a technician is told when someone else stops their clock, and only their a
   await button(clockedOff, 'OK').tap();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await minutesOn('1043')).toBe(30);
-});
-
-test('a controller plans the day and puts time right from the board', async ({ device, api, clock }) => {
-  const [tech, tech2] = [await api('tech'), await api('tech2')];
-  const page = await device({ as: 'controller', size: 'desk' });
-  const sheet = (name) => page.getByRole('dialog', { name, exact: true });
-  const dan = page.getByRole('group', { name: 'Dan Whitlock' });
-  const refs = async (who) => (await who.call('listJobs')).map((job) => job.plannerRef);
-
-  await button(dan, 'Dan Whitlock').click();
-  await expect(sheet('Today')).toContainText(/Idle.*Not clocked on today · 3 jobs to do, 4\.5 h/);
-  await button(page, 'Close').click();
-  await tap(tech, await tech.job('1042'), 'on');
-  await expect(dan).toContainText(/1:(29|30):\d\d left/);
-
-  await button(page, 'Add a job').click();
-  await page.getByLabel('Job number').fill('1042');
-  await page.getByLabel('Registration').fill('yx23 abc');
-  await page.getByLabel('Work to do').fill('Puncture');
-  await page.getByLabel('Hours').fill('0,5');
-  await button(page, 'Add job').click();
-  await expect(page.getByRole('alert')).toHaveText('There is already a job 1042.');
-  await screenshot(page, 'add-job');
-  await page.getByLabel('Job number').fill('2001');
-  await button(page, 'Add job').click();
-
-  await page.getByRole('group', { name: 'Not allocated' }).getByText('Puncture').click();
-  await button(page, 'Allocate').click();
-  await page.getByLabel('Hours').fill('1:15');
-  await button(page, 'Technician: Not allocated').click();
-  await page.getByRole('radio', { name: 'Priya Nair' }).click();
-  await button(page, 'Save').click();
-  await button(page, 'Earlier').click();
-  await expect(sheet('Job 2001')).toContainText('Order: 2 of 3');
-  expect(await refs(tech2)).toEqual(['1045', '2001', '1046']);
-  expect((await tech2.job('2001')).allottedMinutes).toBe(75);
-  await button(page, 'Cancel job').click();
-  await button(page, 'Cancel the job').click();
-  await expect(sheet('Job 2001')).toContainText('Cancelled');
-  await button(page, 'Close').click();
-  await button(page, 'Restore job 2001').click();
-  await expect(page.getByRole('group', { name: 'Priya Nair' }).getByTestId('job-2001')).toBeVisible();
-
-  const overnight = await tech2.job('1045');
-  await clock.advance(HOUR);
-  await tap(tech2, overnight, 'on');
-  await clock.advance(DAY - HOUR);
-  await tap(tech2, overnight, 'off');
-  await page.reload();
-  const toCheck = page.getByRole('group', { name: 'Time to check on job 1045' });
-  await button(toCheck, 'Accept').click();
-  await expect(toCheck).toBeHidden();
-  await expect(dan).toContainText('Left running');
-  await expectAccessible(page);
-  await screenshot(page, 'board-next-morning');
-  await button(page, 'Clock off').click();
-  await page.getByLabel('Finish time').fill('10:45');
-  await page.getByLabel('Reason').fill('Went home ill');
-  await button(sheet('Clock off job 1042'), 'Clock off').click();
-  await card(page, '1042').click();
-  await button(page, 'Correct 09:00 – 10:45').click();
-  await page.getByLabel('End').fill('10.20');
-  await page.getByLabel('Reason').fill('Left at 10:20');
-  await screenshot(page, 'correction');
-  await button(page, 'Save').click();
-  await expect(sheet('Job 1042')).toContainText(
-    /10:\d\d left.*Went home ill.*Changed 09:00 – 10:45 to 09:00 – 10:20Helen Marsh/,
-  );
-  await screenshot(page, 'board-job');
-  await button(page, 'Add missed time').click();
-  await page.getByLabel('Start', { exact: true }).fill('08:00');
-  await page.getByLabel('End').fill('08:05');
-  await page.getByLabel('Reason').fill('Road test');
-  await button(page, 'Save').click();
-  await expect(sheet('Job 1042')).toContainText(/0[45]:\d\d left.*Added 08:00 – 08:05/);
-  await button(page, 'Correct 08:00 – 08:05').click();
-  await page.getByLabel('Reason').fill('Wrong car');
-  await page.getByLabel('End').fill('08:00');
-  await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText('The end must be after the start');
-  await button(page, 'Remove').click();
-  await expect(sheet('Job 1042')).toContainText(/10:\d\d left.*Removed 08:00 – 08:05/);
-  await button(page, 'Close').click();
-
-  await button(page, 'Bring job 1043 to today').click();
-  await expect(dan.getByTestId('job-1043')).toBeVisible();
-  expect(await refs(tech)).toEqual(['1042', '1043']);
-});
-
-test('a touch clocks on once, and one that scrolls the list clocks nothing', async ({ device, api }) => {
-  const tech = await api('tech');
-  const page = await device({ as: 'tech' });
-  const finger = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) => finger.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const { x, y } = await button(page, 'Clock on to job 1043').boundingBox();
-
-  await touch('touchStart', { x: x + 20, y: y + 40 });
-  for (const rise of [20, 40, 60]) await touch('touchMove', { x: x + 20, y: y + 40 - rise });
-  await touch('touchEnd');
-  await expect.poll(async () => (await button(page, 'Clock on to job 1043').boundingBox()).y).toBeLessThan(y);
-
-  await button(page, 'Clock on to job 1042').tap();
-  await expect(button(page, 'Pause job 1042')).toBeEnabled();
-  // A browser's own click, had it followed the touch, would have landed on Pause.
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect.poll(async () => (await tech.job('1042')).recentEventIds).toHaveLength(1);
-  expect(await tech.job('1043')).toMatchObject({ status: 'allocated' });
-});
-
-test('each clock button answers a touch, though it takes the place of the last', async ({ device, api }) => {
-  const tech = await api('tech');
-  const page = await device({ as: 'tech' });
-  for (const name of ['Clock on to job 1042', 'Pause job 1042', 'Break']) await button(page, name).tap();
-  await expect(card(page, '1042')).toContainText('Paused');
-  await card(page, '1042').getByText('Ford Focus').tap();
-  for (const name of ['Clock on', 'Pause', 'Awaiting parts', 'Clock on', 'Clock off'])
-    await button(page, name).tap();
-  await expect.poll(async () => (await tech.job('1042')).recentEventIds).toHaveLength(6);
-  expect(await tech.job('1042')).toMatchObject({ status: 'paused', clockedOff: true });
-});
-
-test('the keyboard keeps its place through clocking on and pausing', async ({ device }) => {
-  const page = await device({ as: 'tech' });
-  await button(page, 'Clock on to job 1043').press('Enter');
-  await expect(button(page, 'Pause job 1043')).toBeFocused();
-  await button(page, 'Pause job 1043').press('Enter');
-  await button(page, 'Break').press('Enter');
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(button(page, 'Clock on to job 1043')).toBeFocused();
-});
-
-test('the countdown’s digits are equally wide, so it does not jitter', async ({ device }) => {
-  const page = await device({ as: 'tech' });
-  const widths = await card(page, '1042')
-    .getByRole('timer')
-    .evaluate((timer) =>
-      ['11:11', '48:00'].map((digits) => ((timer.textContent = digits), timer.getBoundingClientRect().width)),
-    );
-  expect(widths[0]).toBe(widths[1]);
 });

@@ -3,11 +3,10 @@ import { DAY } from '@workshop/core/time/calendar';
 import { tap } from '../server/features/clock/testing/tap';
 import { drawImage, upload } from '../server/features/media/testing/uploads';
 import { customerAt, PADS, quotedCheck, TYRE } from '../server/features/reports/testing/sent-report';
-import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test, text } from './support';
 
 const NAME = "Zoë O'Neill-Łukasz";
 
-const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true }).first();
 const overflow = (page: Page) => page.evaluate('document.documentElement.scrollWidth - innerWidth');
 
 test('Acceptance 7: the customer approves one item and confirms, and the technician sees it read-only', async ({

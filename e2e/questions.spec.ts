@@ -1,9 +1,16 @@
-import type { Page } from '@playwright/test';
 import { tap } from '../server/features/clock/testing/tap';
 import { PADS, quotedCheck } from '../server/features/reports/testing/sent-report';
-import { button, expect, expectAccessible, goOffline, goOnline, press, screenshot, test } from './support';
-
-const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true }).first();
+import {
+  button,
+  expect,
+  expectAccessible,
+  goOffline,
+  goOnline,
+  press,
+  screenshot,
+  test,
+  text,
+} from './support';
 
 test('the desk texts a link, answers a question on the open page, and logs the call that was asked for', async ({
   api,

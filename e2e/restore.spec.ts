@@ -2,7 +2,7 @@ import { inProject } from '../scripts/lib/project';
 import { noteOutcome } from '../server/features/backup/status';
 import { openRestorableSite } from '../server/features/recovery/testing/restorable-site';
 import { quotedCheck } from '../server/features/reports/testing/sent-report';
-import { button, expect, expectAccessible, press, screenshot, signIn, test as base } from './support';
+import { button, checkScreen, expect, press, signIn, test as base } from './support';
 
 const test = base.extend({
   site: async ({}, use) => {
@@ -11,11 +11,6 @@ const test = base.extend({
     await site.close();
   },
 });
-
-async function look(page, name) {
-  await expectAccessible(page);
-  await screenshot(page, name);
-}
 
 test('after a restore the controller looks over what is held, and the technician’s clock comes back', async ({
   site,
@@ -38,20 +33,20 @@ test('after a restore the controller looks over what is held, and the technician
   const page = await device({ origin: site.url, as: 'controller' });
   const missing = page.getByText('Changes from 3 Feb, 09:05 to 3 Feb, 09:15 are missing');
   await expect(missing).toBeVisible();
-  await look(page, 'restore-board');
+  await checkScreen(page, 'restore-board');
   await press(page, 'Look it over');
   await button(page, 'Let these people sign in').waitFor();
-  await look(page, 'restore-people');
+  await checkScreen(page, 'restore-people');
   await press(page, 'Let these people sign in');
   await expect(page.getByText('People on hold')).toBeHidden();
-  await look(page, 'restore-keys-and-links');
+  await checkScreen(page, 'restore-keys-and-links');
   await press(page, 'Let these keys work');
   await expect(page.getByText('API keys on hold')).toBeHidden();
   await press(page, 'Withdraw Job 1042’s link');
   await press(page, 'Withdraw');
   await expect(page.getByText('Customers’ links on hold')).toBeHidden();
   await expect(customer.read()).rejects.toMatchObject({ code: 'link_withdrawn' });
-  await look(page, 'restore-enter-again');
+  await checkScreen(page, 'restore-enter-again');
 
   await signIn(tech, 'tech');
   await expect(card).toContainText('In progress');
@@ -72,5 +67,5 @@ test('Admin says when the last backup was, and warns of a shared disk and a miss
   await press(page, 'Check backups');
   await expect(page.getByText('Last backup: 1 February 2027 at 02:00')).toBeVisible();
   await expect(page.getByText('On the same disk as your data')).toBeVisible();
-  await look(page, 'backups');
+  await checkScreen(page, 'backups');
 });

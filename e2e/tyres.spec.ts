@@ -2,13 +2,12 @@ import { sendFile } from '../server/features/imports/testing/send-file';
 import { everyWornTyre } from '../server/features/quote/testing/worn-tyres';
 import { inspect } from '../server/features/vhc/testing/inspect';
 import { button, expect, expectAccessible, goOffline, goOnline, press, screenshot, test } from './support';
+import { card, vhcTab } from './support/vhc';
 
 const WHEELS = ['Nearside front', 'Offside front', 'Nearside rear', 'Offside rear'].map((at) => `${at} tyre`);
 const [FIRST, SECOND] = WHEELS;
 
-const card = (page, name) => page.getByRole('group', { name, exact: true });
 const sheet = (page) => page.getByRole('dialog', { name: 'Quote tyres' });
-const vhcTab = (job) => `/app/jobs/${job.id}?tab=vhc`;
 
 async function wornTyres(tech, plannerRef, readings) {
   const job = await inspect(tech, plannerRef);

@@ -1,9 +1,8 @@
 import { DAY } from '@workshop/core/time/calendar';
 import { customerAt, PADS, quotedCheck, TYRE } from '../server/features/reports/testing/sent-report';
-import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test } from './support';
+import { button, expect, expectAccessible, goOffline, goOnline, screenshot, test, text } from './support';
 
 const discount = { percent: 10, reason: 'Loyal customer' };
-const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
 const news = (page) => page.getByRole('complementary', { name: 'Updates' });
 const expectApproved = (page, label, pressed = true) =>
   expect(button(page, `Approve ${label}`)).toHaveAttribute('aria-pressed', `${pressed}`);

@@ -60,3 +60,8 @@ export async function screenshot(page: Page, name: string, { fullPage = false } 
     }
   }
 }
+
+export async function checkScreen(page: Page, name: string) {
+  await expectAccessible(page);
+  await screenshot(page, name);
+}

@@ -4,6 +4,11 @@ type Name = string | RegExp;
 
 export const button = (scope: Page | Locator, name: Name) => scope.getByRole('button', { name, exact: true });
 
+/** The first place where these words can be seen. */
+export const text = (page: Page, words: Name) => page.getByText(words).filter({ visible: true }).first();
+
+export const jobCard = (page: Page, plannerRef: string) => page.getByTestId(`job-${plannerRef}`);
+
 export const touchScreens = new WeakSet<BrowserContext>();
 
 /** A tap on a phone and a click at a desk, for helpers that serve both. */

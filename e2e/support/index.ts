@@ -13,8 +13,8 @@ import { testLaunchOptions } from './launch';
 import { sharedClock } from './shared-clock';
 import { signIn, type Account } from './sign-in';
 
-export { expectAccessible, screenshot } from './checks';
-export { activate, button, chooseFiles, csvFile, press } from './controls';
+export { checkScreen, expectAccessible, screenshot } from './checks';
+export { activate, button, chooseFiles, csvFile, jobCard, press, text } from './controls';
 export { expect, signIn };
 
 interface DeviceOptions extends FakeHardware {

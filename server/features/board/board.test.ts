@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE, toIso } from '@workshop/core/time/calendar';
 import { describe, expect } from 'vitest';
 import { test } from '../../testing/fixtures';
+import { changeJob } from '../../testing/job-calls';
 import { tap } from '../clock/testing/tap';
 
 const at = (time) => toIso(Date.parse(`2027-02-03T${time}Z`));
 const refs = (jobs) => jobs.map((job) => job.plannerRef);
-const change = (controller, { id }, body) => controller.call('changeJob', { params: { id }, body });
 
 describe('planning', () => {
   const walkIn = {
@@ -41,7 +41,7 @@ describe('planning', () => {
     expect(refs(await tech.call('listJobs'))).toEqual(['1044', '1042', '1043']);
     await expect(other.call('orderJobs', order)).rejects.toMatchObject({ status: 404 });
     const allocatedTechId = tech2.user.id;
-    expect(await change(controller, a, { allocatedTechId })).toEqual({
+    expect(await changeJob(controller, a, { allocatedTechId })).toEqual({
       ...a,
       allocatedTechId,
       position: 10,
@@ -69,14 +69,16 @@ describe('planning', () => {
       lastStoppedAt: at('09:00'),
     });
 
-    await change(controller, waiting, { plannedDate: board.day });
+    await changeJob(controller, waiting, { plannedDate: board.day });
     await server.db
       .updateTable('jobs')
       .set({ status: 'complete', completedAt: server.clock.now() })
       .where('id', '=', started.id)
       .execute();
     expect(refs(await tech.call('listJobs'))).toEqual(['1043', '1042']);
-    await expect(change(controller, started, { plannedMinutes: 5 })).rejects.toMatchObject({ status: 409 });
+    await expect(changeJob(controller, started, { plannedMinutes: 5 })).rejects.toMatchObject({
+      status: 409,
+    });
   });
 
   test('a due time and a waiting customer last for their day, unless they are set again', async ({
@@ -87,18 +89,18 @@ describe('planning', () => {
     const promised = { dueTime: '11:30', customerWaiting: true };
     const lapsed = { dueTime: null, customerWaiting: false };
     const [started, unstarted, postponed] = await tech.call('listJobs');
-    for (const job of [started, unstarted, postponed]) await change(controller, job, promised);
-    await change(controller, postponed, { plannedDate: '2027-02-04' });
+    for (const job of [started, unstarted, postponed]) await changeJob(controller, job, promised);
+    await changeJob(controller, postponed, { plannedDate: '2027-02-04' });
     await tap(tech, started, 'on');
 
     server.clock.advance(DAY);
     expect(await tech.call('listJobs')).toMatchObject([{ ...lapsed, carriedOver: true }, promised]);
-    expect(await change(controller, unstarted, { plannedDate: '2027-02-04' })).toMatchObject(lapsed);
-    expect(await change(controller, started, { dueTime: '11:30' })).toMatchObject({
+    expect(await changeJob(controller, unstarted, { plannedDate: '2027-02-04' })).toMatchObject(lapsed);
+    expect(await changeJob(controller, started, { dueTime: '11:30' })).toMatchObject({
       ...lapsed,
       dueTime: '11:30',
     });
-    expect(await change(controller, started, { customerWaiting: true })).toMatchObject(promised);
+    expect(await changeJob(controller, started, { customerWaiting: true })).toMatchObject(promised);
 
     server.clock.advance(DAY);
     expect(await tech.call('listJobs')).toMatchObject([lapsed]);
@@ -228,11 +230,11 @@ test('a carried-over job that is cancelled is in that day’s Cancelled list unt
   const job = await tech.job('1042');
   await tap(tech, job, 'on');
   server.clock.advance(DAY);
-  await change(controller, job, { cancelled: true });
+  await changeJob(controller, job, { cancelled: true });
   expect(refs((await controller.call('getBoard')).cancelled)).toEqual(['1042']);
-  await change(controller, job, { cancelled: false });
+  await changeJob(controller, job, { cancelled: false });
   expect((await controller.call('getBoard')).cancelled).toEqual([]);
-  await change(controller, job, { cancelled: true });
+  await changeJob(controller, job, { cancelled: true });
   server.clock.advance(DAY);
   expect((await controller.call('getBoard')).cancelled).toEqual([]);
 });

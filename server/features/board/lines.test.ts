@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';
+import { changeJob, getJob } from '../../testing/job-calls';
 import { tap } from '../clock/testing/tap';
 import { addOrder, feedOf } from '../job-lines/testing/repair-order';
 import { quotedCheck } from '../reports/testing/sent-report';
 
-const change = (controller, { id }, body) => controller.call('changeJob', { params: { id }, body });
-const read = (device, { id }) => device.call('getJob', { params: { id } });
 const refs = async (device) => (await device.call('listJobs')).map((job) => job.plannerRef);
 const setActive = (controller, { user }, active) =>
   controller.call('changeStaff', { params: { id: user.id }, body: { active } });
@@ -31,7 +30,7 @@ test('lines for two technicians put the job on both lists, and both clocks draw 
   await tap(tech2, job, 'on');
   server.clock.advance(20 * MINUTE);
   await tap(tech, job, 'pause', { reason: 'break' });
-  expect(await read(tech, job)).toMatchObject({
+  expect(await getJob(tech, job)).toMatchObject({
     status: 'in_progress',
     pauseReason: null,
     workedSeconds: 1200,
@@ -39,7 +38,7 @@ test('lines for two technicians put the job on both lists, and both clocks draw 
   });
   server.clock.advance(10 * MINUTE);
   await tap(tech2, job, 'off');
-  const worked = await read(tech, job);
+  const worked = await getJob(tech, job);
   expect(worked).toMatchObject({ status: 'paused', clockedOff: true, workedSeconds: 3000, running: [] });
   expect(worked.lines.map((line) => line.workedSeconds)).toEqual([1200, 0, 1800]);
   expect((await controller.call('getBoard')).flagged).toEqual([]);
@@ -73,7 +72,7 @@ test('taking one technician off a shared job stops only their clock', async ({
 
   await tap(tech, job, 'on');
   await setActive(controller, tech2, false);
-  const left = await read(tech, job);
+  const left = await getJob(tech, job);
   expect(left).toMatchObject({ running: [{ techId: tech.user.id }], workedSeconds: 600 });
   expect(left.lines.map(({ techId }) => techId)).toEqual(Array(3).fill(tech.user.id));
 });
@@ -88,22 +87,22 @@ test('a change of lines keeps their ids, never drops clocked time, and never und
   const [service, recall, mot] = job.lines;
   await tap(tech2, job, 'on');
   server.clock.advance(MINUTE);
-  await expect(change(controller, job, { lines: [service, recall] })).rejects.toThrow(
+  await expect(changeJob(controller, job, { lines: [service, recall] })).rejects.toThrow(
     'Line C has clocked time',
   );
-  await expect(change(controller, job, { plannedMinutes: 60 })).rejects.toMatchObject({
+  await expect(changeJob(controller, job, { plannedMinutes: 60 })).rejects.toMatchObject({
     code: 'several_lines',
   });
-  await expect(change(controller, job, { lines: [mot, mot] })).rejects.toThrow('Give each line once');
+  await expect(changeJob(controller, job, { lines: [mot, mot] })).rejects.toThrow('Give each line once');
 
   const { linesVersion } = job;
-  const changed = await change(controller, job, {
+  const changed = await changeJob(controller, job, {
     linesVersion,
     lines: [service, mot, { description: 'Wipers', minutes: 18 }],
   });
   expect(changed.plannedMinutes).toBe(168);
   expect(changed.lines).toMatchObject([{ id: service.id }, { id: mot.id }, { code: 'D' }]);
-  await expect(change(controller, job, { linesVersion, lines: job.lines })).rejects.toMatchObject({
+  await expect(changeJob(controller, job, { linesVersion, lines: job.lines })).rejects.toMatchObject({
     code: 'lines_changed',
   });
 });
@@ -118,7 +117,7 @@ test('a controller corrects everything that adding a job took', async ({ control
   };
   const job = await controller.call('addJob', { body: typo });
   expect(job.allottedMinutes).toBe(0);
-  await expect(change(controller, job, { plannerRef: '1042' })).rejects.toThrow(
+  await expect(changeJob(controller, job, { plannerRef: '1042' })).rejects.toThrow(
     'There is already a job 1042.',
   );
 
@@ -128,14 +127,14 @@ test('a controller corrects everything that adding a job took', async ({ control
     customerFirstName: 'Jo',
     customerContact: 'jo@customer.example',
   };
-  expect(await change(controller, job, { ...details, registration: 'kp19 rta' })).toMatchObject({
+  expect(await changeJob(controller, job, { ...details, registration: 'kp19 rta' })).toMatchObject({
     ...details,
     vehicle: { registration: 'KP19RTA', make: 'Kia' },
   });
   expect(await controller.call('getChecklist', { params: { id: job.id } })).toContainEqual(
     expect.objectContaining({ mandatory: true }),
   );
-  expect((await change(controller, job, { registration: 'AB12 CDE' })).vehicle.make).toBe('Ford');
+  expect((await changeJob(controller, job, { registration: 'AB12 CDE' })).vehicle.make).toBe('Ford');
 });
 
 test('a restored job loses a technician who has left, and gains its checklist’s new steps', async ({
@@ -143,7 +142,7 @@ test('a restored job loses a technician who has left, and gains its checklist’
   controller,
 }) => {
   const job = await tech.job('1042');
-  await change(controller, job, { cancelled: true });
+  await changeJob(controller, job, { cancelled: true });
   await setActive(controller, tech, false);
   const { id, ...template } = (await controller.call('listChecklistTemplates')).find(({ jobTypes }) =>
     jobTypes.includes('service'),
@@ -154,7 +153,7 @@ test('a restored job loses a technician who has left, and gains its checklist’
     body: { ...template, items: [...template.items, step] },
   });
 
-  expect(await change(controller, job, { cancelled: false })).toMatchObject({
+  expect(await changeJob(controller, job, { cancelled: false })).toMatchObject({
     status: 'allocated',
     allocatedTechId: null,
   });
@@ -164,7 +163,7 @@ test('a restored job loses a technician who has left, and gains its checklist’
 test('the feed hears once of each cancellation and restoring', async ({ server, tech, controller }) => {
   const job = await quotedCheck(tech);
   await (await job.send()).post('confirm', { name: 'Sam Hill', decisions: job.approvePads });
-  for (const cancelled of [true, true, false]) await change(controller, job, { cancelled });
+  for (const cancelled of [true, true, false]) await changeJob(controller, job, { cancelled });
 
   const by = { person: { id: controller.user.id }, kind: 'cancellation' };
   expect(await feedOf(server, controller)).toMatchObject([

@@ -3,6 +3,7 @@ import { HOUR, MINUTE, toIso } from '@workshop/core/time/calendar';
 import { countdownAt } from '@workshop/core/clock/countdown';
 import { describe, expect } from 'vitest';
 import { test } from '../../testing/fixtures';
+import { changeJob, getJob } from '../../testing/job-calls';
 import { tap } from './testing/tap';
 
 const at = (time) => Date.parse(`2027-02-03T${time}Z`);
@@ -14,8 +15,6 @@ const offline = (time, { believed = 0, atTap = believed, atSending = atTap } = {
   sentAt: toIso(at('11:00') + atSending),
 });
 
-const read = (device, { id }) => device.call('getJob', { params: { id } });
-const change = (controller, { id }, body) => controller.call('changeJob', { params: { id }, body });
 async function intervals(device, { id }) {
   const timeline = await device.call('getTimeline', { params: { id } });
   return timeline.intervals.map(({ startedAt, endedAt, flags }) =>
@@ -27,10 +26,13 @@ describe('online', () => {
   test('a pause after 120.4 s leaves 58:00 of an hour', async ({ server, tech }) => {
     const job = await tech.job('1043');
     expect(await tap(tech, job, 'on')).toMatchObject({ at: toIso(at('09:00')), techId: tech.user.id });
-    expect(await read(tech, job)).toMatchObject({ status: 'in_progress', runningSince: toIso(at('09:00')) });
+    expect(await getJob(tech, job)).toMatchObject({
+      status: 'in_progress',
+      runningSince: toIso(at('09:00')),
+    });
     server.clock.advance(120_400);
     await tap(tech, job, 'pause', { reason: 'awaiting_parts' });
-    const paused = await read(tech, job);
+    const paused = await getJob(tech, job);
     expect(paused).toMatchObject({ status: 'paused', pauseReason: 'awaiting_parts', runningSince: null });
     expect(countdownAt(paused, server.clock.now() + HOUR).text).toBe('58:00');
   });
@@ -46,7 +48,7 @@ describe('online', () => {
       await tap(tech, job, type);
       server.clock.advance(minutes * MINUTE);
     }
-    expect(await read(tech, job)).toMatchObject({ workedSeconds: 900, status: 'paused', clockedOff: true });
+    expect(await getJob(tech, job)).toMatchObject({ workedSeconds: 900, status: 'paused', clockedOff: true });
   });
 
   test('clocking on pauses the other job, even at once from two devices', async ({ server, tech }) => {
@@ -92,14 +94,14 @@ describe('online', () => {
   }) => {
     const job = await tech.job('1042');
     await expect(tap(tech2, job, 'on')).rejects.toMatchObject({ status: 404 });
-    await change(controller, job, { cancelled: true });
+    await changeJob(controller, job, { cancelled: true });
     await expect(tap(tech, job, 'on')).rejects.toThrow('Job 1042 has been cancelled.');
   });
 
   test('approved time survives a change to the planned time', async ({ server, tech, controller }) => {
     const job = await tech.job('1042');
     await server.db.updateTable('jobs').set({ approvedMinutes: 48 }).where('id', '=', job.id).execute();
-    expect(await change(controller, job, { plannedMinutes: 120 })).toMatchObject({ allottedMinutes: 168 });
+    expect(await changeJob(controller, job, { plannedMinutes: 120 })).toMatchObject({ allottedMinutes: 168 });
   });
 });
 
@@ -120,7 +122,7 @@ describe('offline from 09:00 to 09:40, sent at 11:00', () => {
     await tap(tech, job, 'on', offline('09:00', on));
     await tap(tech, job, 'pause', offline('09:40', pause));
     expect(await intervals(tech, job)).toEqual([expected]);
-    expect(await read(tech, job)).toMatchObject({ workedSeconds: 2400, status: 'paused' });
+    expect(await getJob(tech, job)).toMatchObject({ workedSeconds: 2400, status: 'paused' });
   });
 
   test('with the pause arriving first', async ({ server, tech }) => {
@@ -128,7 +130,7 @@ describe('offline from 09:00 to 09:40, sent at 11:00', () => {
     server.clock.set(at('11:00'));
     await tap(tech, job, 'pause', offline('09:40'));
     await tap(tech, job, 'on', offline('09:00'));
-    expect(await read(tech, job)).toMatchObject({ workedSeconds: 2400, status: 'paused' });
+    expect(await getJob(tech, job)).toMatchObject({ workedSeconds: 2400, status: 'paused' });
   });
 
   test.for([
@@ -139,7 +141,7 @@ describe('offline from 09:00 to 09:40, sent at 11:00', () => {
     const job = await tech.job('1042');
     if (seen) await tap(tech, job, 'on');
     server.clock.set(at('09:10'));
-    const taken = await change(
+    const taken = await changeJob(
       controller,
       job,
       flag === 'moved' ? { allocatedTechId: tech2.user.id } : { cancelled: true },
@@ -147,10 +149,10 @@ describe('offline from 09:00 to 09:40, sent at 11:00', () => {
     expect(taken).toMatchObject({ runningSince: null, workedSeconds: seen ? 600 : 0 });
     server.clock.set(at('11:00'));
     if (!seen) await tap(tech, job, 'on', offline('09:00'));
-    expect((await read(controller, job)).runningSince).toBeNull();
+    expect((await getJob(controller, job)).runningSince).toBeNull();
     await tap(tech, job, 'pause', offline('09:40'));
     expect(await intervals(controller, job)).toEqual([`09:00-09:40 ${flag}`]);
-    expect(await read(controller, job)).toMatchObject({
+    expect(await getJob(controller, job)).toMatchObject({
       workedSeconds: 2400,
       status: flag === 'moved' ? 'paused' : 'cancelled',
     });
@@ -164,12 +166,12 @@ describe('offline from 09:00 to 09:40, sent at 11:00', () => {
   }) => {
     const job = await tech.job('1042');
     server.clock.set(at('09:10'));
-    await change(controller, job, { allocatedTechId: tech2.user.id });
+    await changeJob(controller, job, { allocatedTechId: tech2.user.id });
     await tap(tech2, job, 'on');
     server.clock.set(at('11:00'));
     await tap(tech, job, 'on', offline('09:00'));
     await tap(tech, await tech.job('1043'), 'on', { ...offline('09:40'), leavesJobId: job.id });
-    expect(await read(tech2, job)).toMatchObject({ workedSeconds: 2400, runningSince: toIso(at('09:10')) });
+    expect(await getJob(tech2, job)).toMatchObject({ workedSeconds: 2400, runningSince: toIso(at('09:10')) });
   });
 });
 
@@ -179,11 +181,11 @@ describe('the calendar', () => {
     server.clock.set(Date.parse('2027-03-28T03:00:00+01:00'));
     await tap(tech, job, 'on', { deviceTime: '2027-03-28T00:50:00+00:00', clockOffset: 0 });
     await tap(tech, job, 'off', { deviceTime: '2027-03-28T02:10:00+01:00', clockOffset: 0 });
-    expect((await read(tech, job)).workedSeconds).toBe(20 * 60);
+    expect((await getJob(tech, job)).workedSeconds).toBe(20 * 60);
   });
 
   test('at 00:30 BST on 1 July, today is 1 July', async ({ server, tech, controller }) => {
-    await change(controller, await tech.job('1042'), { plannedDate: '2027-07-01' });
+    await changeJob(controller, await tech.job('1042'), { plannedDate: '2027-07-01' });
     server.clock.set(Date.parse('2027-06-30T23:30:00Z'));
     expect(await tech.call('listJobs')).toMatchObject([{ plannerRef: '1042', carriedOver: false }]);
   });

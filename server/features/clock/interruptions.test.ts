@@ -3,10 +3,10 @@ import { resumedAfter } from '@workshop/core/clock/overlay';
 import { DAY, MINUTE, toIso } from '@workshop/core/time/calendar';
 import { expect } from 'vitest';
 import { test } from '../../testing/fixtures';
+import { changeJob } from '../../testing/job-calls';
 import { tap } from './testing/tap';
 
 const at = (time) => `2027-02-03T${time}:00.000Z`;
-const change = (controller, { id }, body) => controller.call('changeJob', { params: { id }, body });
 const minutesOn = async (device, { id }) =>
   (await device.call('getJob', { params: { id } })).workedSeconds / 60;
 const clockOff = (controller, { id }) =>
@@ -32,7 +32,7 @@ test.for([
   'a running job that is %s keeps its 5 minutes, and every device asks until one answers',
   async ([cause, body], { server, tech, controller }) => {
     const job = await started({ server, tech }, 5);
-    await change(controller, job, body);
+    await changeJob(controller, job, body);
     server.clock.advance(40 * MINUTE);
     const second = await server.signIn('tech');
     const asked = await second.call('listInterruptions');
@@ -53,7 +53,7 @@ test('work said to have gone on is kept and flagged, also after a later clock-on
   controller,
 }) => {
   const job = await started({ server, tech }, 5);
-  await change(controller, job, { allocatedTechId: null });
+  await changeJob(controller, job, { allocatedTechId: null });
   server.clock.advance(40 * MINUTE);
   await tap(tech, await tech.job('1043'), 'on');
   expect(await tech.call('listInterruptions')).toMatchObject([{ nextStartedAt: at('09:45') }]);
@@ -122,7 +122,7 @@ test('a started job that is moved to tomorrow is on that day alone, and cannot r
   controller,
 }) => {
   const job = await started({ server, tech }, 5);
-  expect(await change(controller, job, { plannedDate: '2027-02-04' })).toMatchObject({ status: 'paused' });
+  expect(await changeJob(controller, job, { plannedDate: '2027-02-04' })).toMatchObject({ status: 'paused' });
   await expect(tap(tech, job, 'on')).rejects.toThrow('Job 1042 is planned for a later day.');
   await tap(tech, job, 'on', { deviceTime: toIso(server.clock.now()), clockOffset: 0 });
   expect(await refsOn(tech, 'today')).not.toContain('1042');
@@ -140,8 +140,8 @@ test('a job that was never started reaches the technician to whom it is realloca
 }) => {
   const [job, other] = await tech.call('listJobs');
   server.clock.advance(DAY);
-  await change(controller, other, { plannedMinutes: 30 });
-  await change(controller, job, { allocatedTechId: tech2.user.id });
+  await changeJob(controller, other, { plannedMinutes: 30 });
+  await changeJob(controller, job, { allocatedTechId: tech2.user.id });
   expect([await refsOn(tech2, 'today'), await refsOn(tech, 'today')]).toEqual([['1042'], []]);
 });
 
@@ -173,7 +173,7 @@ test("a technician's pause reason is kept while a colleague's clock runs", async
 }) => {
   const job = await tech.job('1042');
   const lines = [job.lines[0], { description: 'MOT', minutes: 45, techId: tech2.user.id }];
-  await change(controller, job, { lines });
+  await changeJob(controller, job, { lines });
   for (const device of [tech, tech2]) await tap(device, job, 'on');
   await tap(tech, job, 'pause', { reason: 'awaiting_parts' });
   expect((await tech.job('1042')).pauses).toEqual([{ techId: tech.user.id, reason: 'awaiting_parts' }]);
@@ -198,7 +198,7 @@ test('a job that was booked ahead can be started early, and then stays on todayâ
   expect(await tap(tech, job, 'pause')).toMatchObject({ flags: [] });
   expect(await refsOn(tech, 'today')).toContain('2001');
 
-  await change(controller, job, { plannedDate: '2027-02-04' });
+  await changeJob(controller, job, { plannedDate: '2027-02-04' });
   expect(await refsOn(tech, 'today')).not.toContain('2001');
   await expect(tap(tech, job, 'on')).rejects.toMatchObject({ code: 'job_postponed' });
 });
