@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { stops } from '../clock/intervals';
+import { clockTypes, stops } from '../clock/intervals';
 import { LUNCH, MOST_ACTIVITIES } from '../day/activities';
 import { dayCorrectionTypes } from '../day/corrections';
 import { dayEventTypes, spanKinds } from '../day/spans';
@@ -106,6 +106,11 @@ const dayRecords = z.object({
       stop: z.enum(stops).nullable(),
     }),
   ),
+  stopTaps: z
+    .array(
+      z.object({ id, jobId: id, type: z.enum(clockTypes), reason: z.enum(stops).nullable(), at: instant }),
+    )
+    .describe('Pauses and clock-offs, which say how long a job waited before it was clocked off'),
   events: z.array(dayEvent),
   corrections: z.array(dayCorrection),
 });

@@ -13,8 +13,9 @@ const readInterval = (interval: DayRecords['intervals'][number]) => ({
   endedAt: timeOrNull(interval.endedAt),
 });
 
-export const ledgerOf = ({ intervals, events, corrections }: DayRecords): DayLedger => ({
+export const ledgerOf = ({ intervals, stopTaps, events, corrections }: DayRecords): DayLedger => ({
   intervals: intervals.map(readInterval),
+  stopTaps: stopTaps.map((tap) => ({ ...tap, at: Date.parse(tap.at) })),
   events: events.map((event) => ({ ...event, at: Date.parse(event.at) })),
   corrections: corrections.map((correction) => ({
     ...correction,
@@ -49,7 +50,7 @@ export function withJobTap(
     at,
   }: Pick<ClockEventInput, 'id' | 'jobId' | 'type' | 'reason'> & { at: number },
 ): DayRecords {
-  if (records.intervals.some((interval) => interval.id === id)) return records;
+  if ([...records.intervals, ...records.stopTaps].some((known) => known.id === id)) return records;
   const tap = {
     id,
     jobId,
@@ -61,7 +62,8 @@ export function withJobTap(
     leavesJobId: null,
     flags: [],
   };
-  return { ...records, intervals: intervalsAfter(records, tap) };
+  const stopTaps = records.stopTaps.concat(type === 'on' ? [] : { id, jobId, type, reason, at: toIso(at) });
+  return { ...records, stopTaps, intervals: intervalsAfter(records, tap) };
 }
 
 export function withDayMark(

@@ -14,7 +14,10 @@ export interface DayMark {
   at: number;
 }
 
-export type JobTime = Pick<Interval, 'sequence' | 'jobId' | 'startedAt' | 'endedAt' | 'stop'>;
+export type JobTime = Pick<Interval, 'sequence' | 'jobId' | 'startedAt' | 'endedAt' | 'stop'> & {
+  /** When the job was clocked off, if it had been paused first. */
+  waitEndedAt?: number;
+};
 
 export interface Doing {
   kind: (typeof spanKinds)[number];
@@ -35,6 +38,8 @@ export const onActivity = (activity: string | null): Doing => ({ ...IDLE, kind: 
 interface Turn {
   at: number;
   doing: Doing | null;
+  /** When it gives way to idle time, unless the next turn comes first. */
+  until?: number;
 }
 
 function afterMark({ type, activity }: DayMark): Doing | null {
@@ -63,7 +68,7 @@ function turnsOf(entries: (JobTime | DayMark)[], now: number, timeZone: string):
     busyUntil = endedAt ?? (ranOvernight(startedAt, now, timeZone) ? startedAt : Infinity);
     turns.push(
       { at: startedAt, doing: { ...IDLE, kind: 'job', jobId } },
-      { at: busyUntil, doing: afterJob(entry) },
+      { at: busyUntil, doing: afterJob(entry), until: entry.waitEndedAt },
     );
   }
   return turns.filter(({ at }) => at !== Infinity);
@@ -71,9 +76,14 @@ function turnsOf(entries: (JobTime | DayMark)[], now: number, timeZone: string):
 
 /** What a technician's own clockings say that they did, in order and with no overlaps. */
 export function spansOf(entries: (JobTime | DayMark)[], now: number, timeZone: string): DaySpan[] {
-  return turnsOf([...entries], now, timeZone).flatMap(({ at, doing }, index, turns) => {
+  return turnsOf([...entries], now, timeZone).flatMap(({ at, doing, until = Infinity }, index, turns) => {
     const endedAt = turns[index + 1]?.at ?? Infinity;
-    return doing && endedAt > at ? { startedAt: at, endedAt, ...doing } : [];
+    if (!doing) return [];
+    const idleFrom = Math.min(Math.max(at, until), endedAt);
+    return [
+      { startedAt: at, endedAt: idleFrom, ...doing },
+      { startedAt: idleFrom, endedAt, ...IDLE },
+    ].filter((span) => span.endedAt > span.startedAt);
   });
 }
 

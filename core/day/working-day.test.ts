@@ -59,6 +59,7 @@ const anyCorrections = fc
 
 const ledgerFrom = (taps, corrections = []) => ({
   intervals: deriveIntervals(taps.filter(({ type }) => type !== 'start')),
+  stopTaps: taps.filter(({ type }) => type === 'pause' || type === 'off'),
   events: taps.filter((tap) => !tap.jobId),
   corrections,
 });

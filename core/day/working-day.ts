@@ -1,7 +1,8 @@
-import { HOUR, type Day } from '../time/calendar';
+import { dayAt, HOUR, type Day } from '../time/calendar';
 import type { CalendarDay } from '../time/periods';
 import { applyDayCorrections, endsGiven, type DayCorrection } from './corrections';
 import { joinAlike, lengthAt, spansOf, type DayMark, type DaySpan, type JobTime } from './spans';
+import { withWaits, type StopTap } from './waits';
 
 /** A late shift can be between jobs at midnight. Any longer without a clocking, and the technician had gone home. */
 export const LONGEST_GAP_OVER_MIDNIGHT = 2 * HOUR;
@@ -12,6 +13,7 @@ export const endings = ['open', 'ended', 'assumed'] as const;
 /** One technician's records for some days, reaching `LONGEST_GAP_OVER_MIDNIGHT` beyond them on each side. */
 export interface DayLedger {
   intervals: readonly JobTime[];
+  stopTaps: readonly StopTap[];
   events: readonly DayMark[];
   corrections: readonly DayCorrection[];
 }
@@ -55,14 +57,25 @@ function cutToDay(
   return { day, startedAt, endedAt, ending: endedAt === Infinity ? 'open' : closed, spans };
 }
 
+/** Clocking off a job that was paused on an earlier day does not begin a working day. */
+function withinItsShift(time: JobTime, timeZone: string): JobTime {
+  const { endedAt, waitEndedAt } = time;
+  if (endedAt === null || waitEndedAt === undefined) return time;
+  const sameShift =
+    waitEndedAt - endedAt <= LONGEST_GAP_OVER_MIDNIGHT ||
+    dayAt(endedAt, timeZone) === dayAt(waitEndedAt, timeZone);
+  return sameShift ? time : { ...time, waitEndedAt: undefined };
+}
+
 /** Those of these consecutive days on which the technician was in. Time counts on the calendar day that it falls in. */
 export function workingDays(
-  { intervals, events, corrections }: DayLedger,
+  { intervals, stopTaps, events, corrections }: DayLedger,
   days: readonly CalendarDay[],
   now: number,
   timeZone: string,
 ): WorkingDay[] {
-  const spans = spansOf([...intervals, ...events, ...endsGiven(corrections)], now, timeZone);
+  const jobTimes = withWaits(intervals, stopTaps).map((time) => withinItsShift(time, timeZone));
+  const spans = spansOf([...jobTimes, ...events, ...endsGiven(corrections)], now, timeZone);
   let [first, next] = [0, 0];
   return days.flatMap((day) => {
     if (day.since > now) return [];

@@ -19,6 +19,18 @@ const selectIntervals = compiledOnce((db, { techId, since, until }: Reach) =>
     .orderBy('sequence'),
 );
 
+const selectStopTaps = compiledOnce((db, { techId, since, until }: Reach) =>
+  db
+    .selectFrom('clockEvents')
+    .select(['id', 'jobId', 'type', 'reason', 'at'])
+    .where('techId', '=', techId)
+    .where('at', '>=', since)
+    .where('at', '<=', until)
+    .where('type', '!=', 'on')
+    .orderBy('at')
+    .orderBy('sequence'),
+);
+
 const selectEvents = compiledOnce((db, { techId, since, until }: Reach) =>
   db
     .selectFrom('dayEvents')
@@ -49,6 +61,7 @@ export async function loadLedger({ db }: Work, techId: string, range: TimeRange)
   const reachingIn = before.filter(({ endedAt }) => (endedAt ?? Infinity) >= since);
   return {
     intervals: [...reachingIn, ...(await selectIntervals(db, { techId, since, until }))],
+    stopTaps: await selectStopTaps(db, { techId, since, until }),
     events: await selectEvents(db, { techId, since: reachingIn[0]?.startedAt ?? since, until }),
     corrections: await selectCorrections(db, { techId, since: range.since, until: range.until }),
   };

@@ -19,12 +19,13 @@ export const presentDayCorrection = <Row extends DayCorrection>(row: Row) => ({
   wasAt: toIsoOrNull(row.wasAt),
 });
 
-export const presentRecords = ({ intervals, events, corrections }: StoredLedger): DayRecords => ({
+export const presentRecords = ({ intervals, stopTaps, events, corrections }: StoredLedger): DayRecords => ({
   intervals: intervals.map((row) => ({
     ...row,
     startedAt: toIso(row.startedAt),
     endedAt: toIsoOrNull(row.endedAt),
   })),
+  stopTaps: stopTaps.map((tap) => ({ ...tap, at: toIso(tap.at) })),
   events: events.map(presentDayEvent),
   corrections: corrections.map(presentDayCorrection),
 });
