@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
 import { HOUR } from '@workshop/core/time/calendar';
 import { toJson } from '../../platform/database/columns';
 import type { Services } from '../../platform/services';
@@ -44,25 +42,4 @@ export async function newStorageRef({
     .values({ id: randomUUID(), tries: 0, ...sweep })
     .execute();
   return storageRef;
-}
-
-const erase = (path: string) => rm(path, { recursive: true, force: true });
-
-/** Lends a folder on the data disk, since the system's own may be held in memory. Those left by a crash go too. */
-export async function withScratch<Result>(
-  { settings }: Services,
-  use: (folder: string) => Promise<Result>,
-): Promise<Result> {
-  const root = join(settings.dataDir, 'scratch');
-  await mkdir(root, { recursive: true });
-  for (const name of await readdir(root)) {
-    const found = await stat(join(root, name)).catch(() => undefined);
-    if (found && found.mtimeMs < Date.now() - 6 * HOUR) await erase(join(root, name));
-  }
-  const folder = await mkdtemp(join(root, 'media-'));
-  try {
-    return await use(folder);
-  } finally {
-    await erase(folder);
-  }
 }

@@ -8,7 +8,8 @@ import { conflict } from '../../platform/refusals';
 import type { MediaRow } from '../../platform/tables/media';
 import { addTask } from '../../platform/tasks';
 import type { Work } from '../../platform/work';
-import { keyOf, newStorageRef, sweepFiles, withScratch } from './files';
+import { withScratch } from '../../platform/scratch';
+import { keyOf, newStorageRef, sweepFiles } from './files';
 import { inspect } from './inspect';
 
 /** A checked file that is in the store but has no record yet. */

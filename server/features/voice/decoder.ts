@@ -1,10 +1,11 @@
 /** Runs pocketsphinx on one recording, in a folder that lasts as long as the request. */
 import { execFile } from 'node:child_process';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { LEVEL_STEP, speechSpan } from '@workshop/core/voice/speech-span';
+import { withScratch } from '../../platform/scratch';
+import type { Settings } from '../../platform/settings';
 import { frequencyWarp, NOISE_TRANSFORM } from './adaptation';
 import { denoise } from './denoise';
 import { DICTIONARY } from './lexicon';
@@ -57,15 +58,9 @@ export interface Search {
   beams: { sound: number; word: number };
 }
 
-/** The best match of each search, in order. */
-export async function matchGrammars(
-  samples: Int16Array,
-  modelDir: string,
-  [first, ...others]: readonly [Search, ...Search[]],
-) {
-  const speech = trimToSpeech(denoise(samples));
-  if (!speech) return [];
-  const folder = await mkdtemp(path.join(tmpdir(), 'workshop-voice-'));
+type Searches = readonly [Search, ...Search[]];
+
+async function searchIn(folder: string, speech: Int16Array, modelDir: string, [first, ...others]: Searches) {
   const write = (name: string, content: string | Int16Array) => writeFile(path.join(folder, name), content);
 
   async function search(name: string, { grammar, beams }: Search, source: Record<string, string>) {
@@ -83,20 +78,23 @@ export async function matchGrammars(
     return readMatch(await readFile(path.join(folder, name), 'utf8'));
   }
 
-  try {
-    await Promise.all([
-      write(`${UTTERANCE}.raw`, speech),
-      write('list', UTTERANCE),
-      write('words', DICTIONARY),
-      write('transform', NOISE_TRANSFORM),
-    ]);
-    const adapted = { mllr: 'transform', warp_params: frequencyWarp(speech, RATE).toFixed(2) };
-    // Scoring the sounds is most of the work, so the first search logs its scores and the others reuse them.
-    const match = await search('first', first, { adcin: 'yes', cepext: '.raw', senlogdir: '.', ...adapted });
-    const reuse = { senin: 'yes', cepext: '.sen' };
-    const rest = await Promise.all(others.map((other, index) => search(`other${index}`, other, reuse)));
-    return [match, ...rest];
-  } finally {
-    await rm(folder, { recursive: true, force: true, maxRetries: 3 });
-  }
+  await Promise.all([
+    write(`${UTTERANCE}.raw`, speech),
+    write('list', UTTERANCE),
+    write('words', DICTIONARY),
+    write('transform', NOISE_TRANSFORM),
+  ]);
+  const adapted = { mllr: 'transform', warp_params: frequencyWarp(speech, RATE).toFixed(2) };
+  // Scoring the sounds is most of the work, so the first search logs its scores and the others reuse them.
+  const match = await search('first', first, { adcin: 'yes', cepext: '.raw', senlogdir: '.', ...adapted });
+  const reuse = { senin: 'yes', cepext: '.sen' };
+  const rest = await Promise.all(others.map((other, index) => search(`other${index}`, other, reuse)));
+  return [match, ...rest];
+}
+
+/** The best match of each search, in order. */
+export async function matchGrammars(samples: Int16Array, settings: Settings, searches: Searches) {
+  const speech = trimToSpeech(denoise(samples));
+  if (!speech) return [];
+  return withScratch({ settings }, (folder) => searchIn(folder, speech, settings.speechModelDir, searches));
 }

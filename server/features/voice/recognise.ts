@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transcript } from '@workshop/core/api/voice';
 import { jobNumber, parsePhrase, understand, type PhraseJob } from '@workshop/core/voice/phrase';
+import type { Settings } from '../../platform/settings';
 import { matchGrammars, type Match } from './decoder';
 import { openingFit, weakestDigitFit, wholeFit } from './fit';
 import { narrowGrammar, REPLY_GRAMMAR, SOUNDS_GRAMMAR, STRICT_GRAMMAR } from './grammar';
@@ -50,8 +51,8 @@ function judge(
   return { text: narrow.text, sure: isDeepStrictEqual(said, suggested) && isClear(narrow) };
 }
 
-export async function recognise(samples: Int16Array, jobs: readonly PhraseJob[], modelDir: string) {
-  const [narrow, strict, sounds] = await matchGrammars(samples, modelDir, [
+export async function recognise(samples: Int16Array, jobs: readonly PhraseJob[], settings: Settings) {
+  const [narrow, strict, sounds] = await matchGrammars(samples, settings, [
     { grammar: narrowGrammar(jobs), beams: COMMAND_BEAMS },
     { grammar: STRICT_GRAMMAR, beams: COMMAND_BEAMS },
     { grammar: SOUNDS_GRAMMAR, beams: SOUND_BEAMS },
@@ -60,8 +61,8 @@ export async function recognise(samples: Int16Array, jobs: readonly PhraseJob[],
 }
 
 /** Hears "yes" or "no", and nothing else. */
-export async function recogniseReply(samples: Int16Array, modelDir: string): Promise<Transcript> {
-  const [reply, sounds] = await matchGrammars(samples, modelDir, [
+export async function recogniseReply(samples: Int16Array, settings: Settings): Promise<Transcript> {
+  const [reply, sounds] = await matchGrammars(samples, settings, [
     { grammar: REPLY_GRAMMAR, beams: COMMAND_BEAMS },
     { grammar: SOUNDS_GRAMMAR, beams: SOUND_BEAMS },
   ]);

@@ -1,8 +1,8 @@
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { understand } from '@workshop/core/voice/phrase';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { seededRandom } from '../../testing/random';
 import { startTestServer } from '../../testing/test-server';
 import { tap } from '../clock/testing/tap';
@@ -101,11 +101,13 @@ test.concurrent.each([
   expect(await transcribe(await record())).toEqual({ status: 200, text: '', sure: false });
 });
 
-test('a recording that cannot be used is refused with the cause, and no audio is kept', async () => {
+test('a recording that cannot be used is refused with the cause, and no audio is kept, even after a kill', async () => {
   const [command, long] = [await recordingOf('clock off'), await encode(new Float32Array(17 * RATE), 'm4a')];
-  const scratch = await mkdtemp(path.join(tmpdir(), 'voice-test-'));
-  vi.stubEnv('TMPDIR', scratch);
-  onTestFinished(() => (vi.unstubAllEnvs(), rm(scratch, { recursive: true })));
+  const scratch = path.join(server.services.settings.dataDir, 'scratch');
+  const leftByAKill = path.join(scratch, 'media-killed');
+  await mkdir(leftByAKill, { recursive: true });
+  await writeFile(path.join(leftByAKill, '000000000.raw'), command);
+  await utimes(leftByAKill, 0, 0);
 
   expect(await transcribe(command)).toMatchObject({ status: 200 });
   expect(await transcribe(long)).toMatchObject({ status: 413, error: { code: 'too_long' } });

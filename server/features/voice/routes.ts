@@ -36,8 +36,8 @@ async function readRecording(http: FastifyRequest): Promise<Buffer> {
 }
 
 export async function voiceRoutes(app: FastifyInstance) {
-  const { speechModelDir } = app.services.settings;
-  const available = () => missingSpeechTools(speechModelDir).length === 0;
+  const { settings } = app.services;
+  const available = () => missingSpeechTools(settings.speechModelDir).length === 0;
   const inTurn = pLimit(Math.max(1, availableParallelism() - 1));
   const unpacker = createUnpacker();
   app.addHook('onClose', unpacker.close);
@@ -86,8 +86,8 @@ export async function voiceRoutes(app: FastifyInstance) {
           );
         }
         return http.query.expect === 'reply'
-          ? recogniseReply(samples, speechModelDir)
-          : recognise(samples, jobs, speechModelDir);
+          ? recogniseReply(samples, settings)
+          : recognise(samples, jobs, settings);
       }).finally(unpacker.standBy);
     },
   );
