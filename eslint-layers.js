@@ -10,7 +10,8 @@ const LAYERS = {
     ['backup', 'chasing', 'customer', 'figures', 'inspection', 'planning', 'vehicles', 'video'],
     ['authority', 'contact', 'doctor', 'imports', 'quote', 'uploads'],
     ['board', 'due-time', 'planner', 'price-requests', 'sharing', 'staff'],
-    ['growth', 'privacy', 'recovery'],
+    ['growth', 'privacy'],
+    ['recovery'],
   ],
   'mobile/features': [
     [

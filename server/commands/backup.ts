@@ -2,7 +2,7 @@ import path from 'node:path';
 import { Command } from 'commander';
 import { backUp, lostFilesInWords } from '../features/backup/back-up';
 import type { Manifest } from '../features/backup/manifest';
-import { restore } from '../features/backup/restore';
+import { restore } from '../features/recovery/restore';
 import { openLog } from '../platform/log';
 import { readSettings } from '../platform/settings';
 import { heldControllersInWords } from './admit';
@@ -28,6 +28,8 @@ export const restoreCommand = new Command('restore')
   .action(async (folder: string, options: { plannedMove?: boolean }) => {
     const manifest = await restore(readSettings(process.env), openLog('warn'), path.resolve(folder), options);
     console.log(`Restored ${contents(manifest)}.`);
+    for (const subject of manifest.notErased)
+      console.log(`Erased after this backup, but now back: ${subject}. Erase them again in the app.`);
     if (options.plannedMove) return;
     console.log(
       [

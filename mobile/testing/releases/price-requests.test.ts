@@ -3,7 +3,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { signInOver } from '../../../scripts/lib/http-client';
-import { restore } from '../../../server/features/backup/restore';
+import { restore } from '../../../server/features/recovery/restore';
 import { openLog } from '../../../server/platform/log';
 import { readSettings } from '../../../server/platform/settings';
 import { scratchFolder } from '../../../server/testing/scratch';

@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { signInOver } from '../../../scripts/lib/http-client';
-import { restore } from '../../../server/features/backup/restore';
+import { restore } from '../../../server/features/recovery/restore';
 import { customerAt, PADS } from '../../../server/features/reports/testing/sent-report';
 import { inspect } from '../../../server/features/vhc/testing/inspect';
 import { openLog } from '../../../server/platform/log';

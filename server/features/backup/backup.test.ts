@@ -13,7 +13,7 @@ import { scratchFolder } from '../../testing/scratch';
 import { createTestDatabase } from '../../testing/test-database';
 import { testStoreSettings } from '../../testing/test-store';
 import { backUp } from './back-up';
-import { restore } from './restore';
+import { restore } from '../recovery/restore';
 
 const log = openLog('silent');
 const onOneMachine = () => readSettings({ DATA_DIR: scratchFolder() });

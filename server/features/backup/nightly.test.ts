@@ -11,7 +11,7 @@ import { scratchFolder } from '../../testing/scratch';
 import { createTestDatabase } from '../../testing/test-database';
 import { examine } from '../doctor/checks';
 import { nightlyBackup, takeNightlyBackups } from './nightly';
-import { restore } from './restore';
+import { restore } from '../recovery/restore';
 import { rotateBackups } from './rotation';
 import { backupStatus } from './status';
 

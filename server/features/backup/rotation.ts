@@ -20,11 +20,11 @@ const isFinished = (folder: string) => existsSync(manifestFileIn(folder));
 /** The manifest goes first, so that half a backup is never taken for a whole one. */
 async function remove(folder: string) {
   await rm(manifestFileIn(folder), { force: true });
-  await rm(folder, { recursive: true, force: true });
+  await rm(folder, { recursive: true, force: true, maxRetries: 3 });
 }
 
 /** Newest first. Whatever else lies in the folder is the operator's. */
-async function nightliesIn(root: string) {
+export async function nightliesIn(root: string) {
   const names = (await readdir(root)).filter((name) => NAME.test(name));
   return names.sort((a, b) => b.localeCompare(a)).map((name) => path.join(root, name));
 }

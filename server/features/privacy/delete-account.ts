@@ -1,5 +1,7 @@
 import type { Member } from '@workshop/core/api/staff';
+import { addTask } from '../../platform/tasks';
 import type { Work } from '../../platform/work';
+import { noteErasure } from '../backup/erasure-notes';
 import { forgetPlannerNames } from '../imports/jobs/planner-names';
 import { changeMember } from '../staff/members';
 import { finishLater } from './finish';
@@ -15,6 +17,7 @@ export async function deleteAccount(work: Work, member: Member) {
     .where('id', '=', id)
     .execute();
   await forgetPlannerNames(work, member);
+  await addTask(work, noteErasure, { dealershipId: work.dealership.id, userId: id });
   // Across a whole dealership's notes, a single word such as "Sam" or "Parts" is as likely to mean something else.
   const names = /\s/.test(displayName) ? [displayName] : [];
   await finishLater(work, { of: 'account', names, emails: [email], jobsAfter: '' });

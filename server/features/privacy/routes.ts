@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { implement } from '../../platform/http/implement';
 import { conflict } from '../../platform/refusals';
+import { noteErasure } from '../backup/erasure-notes';
 import { lockMember } from '../staff/members';
 import { deleteAccount } from './delete-account';
 import { findCustomers } from './find-customers';
@@ -9,6 +10,7 @@ import { eraseCustomer } from './start-erasure';
 
 export function privacyRoutes(app: FastifyInstance) {
   app.runTasks(finishErasure);
+  app.runTasks(noteErasure);
 
   implement(app, 'deleteAccount', async (work) => {
     await deleteAccount(work, await lockMember(work, work.user.id));

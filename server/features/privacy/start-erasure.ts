@@ -1,7 +1,9 @@
 import { foldName } from '@workshop/core/people/names';
 import { invalidField, notFound } from '../../platform/refusals';
 import type { CustomerErasure } from '../../platform/tables/privacy';
+import { addTask } from '../../platform/tasks';
 import type { Work } from '../../platform/work';
+import { noteErasure } from '../backup/erasure-notes';
 import { lockSubject } from '../imports/memory';
 import { finishLater } from './finish';
 import { clearJobs, JOBS_CHANGED_AT_ONCE, redactJobs } from './slices';
@@ -69,6 +71,7 @@ export async function eraseCustomer(work: Work, given: string[], otherNames: str
     .where('id', 'in', jobIds)
     .execute();
   await db.deleteFrom('customerKeys').where('jobId', 'in', jobIds).execute();
+  await addTask(work, noteErasure, { dealershipId: dealership.id, jobIds });
 
   const urgent = await reachingCustomer(work, jobIds);
   const erasure: CustomerErasure = {

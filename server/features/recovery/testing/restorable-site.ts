@@ -11,7 +11,8 @@ import { openServices } from '../../../platform/services';
 import { readSettings, type Settings } from '../../../platform/settings';
 import { createTestDatabase } from '../../../testing/test-database';
 import { backUp } from '../../backup/back-up';
-import { restore } from '../../backup/restore';
+import { rotateBackups } from '../../backup/rotation';
+import { restore } from '../restore';
 
 /** The demo's jobs on a server that can be put back to a backup, and then answers at the same address. */
 export async function openRestorableSite({
@@ -55,6 +56,7 @@ export async function openRestorableSite({
     url,
     now,
     pass,
+    services: () => server.services,
     signIn: signInOver.bind(null, url),
     async backUp() {
       const folder = await newFolder();
@@ -63,12 +65,16 @@ export async function openRestorableSite({
       pass(5);
       return folder;
     },
+    async backUpNightly() {
+      return (await rotateBackups(server.services.settings, server.services.log, now())).folder;
+    },
     async restore(folder: string, options: { plannedMove?: boolean } = {}) {
       const settings = await emptySite();
       pass(5);
-      await restore(settings, server.services.log, folder, { ...options, now });
+      const restored = await restore(settings, server.services.log, folder, { ...options, now });
       await server.stop();
       server = await start(settings, Number(new URL(url).port));
+      return restored;
     },
     async admitController() {
       await releaseHold(server.services.db, controller.id);

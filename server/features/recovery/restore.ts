@@ -3,13 +3,16 @@ import { chmod, copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
-import { openDatabase, openSqlite, sqliteFileIn, type Database } from '../../platform/database/open';
+import { openDatabase, sqliteFileIn, type Database } from '../../platform/database/open';
 import { migrate } from '../../platform/migrations';
+import { openServices, type Services } from '../../platform/services';
 import type { Settings } from '../../platform/settings';
 import { openStorage, type Storage } from '../../platform/storage';
-import { checksum, mediaFileIn, readManifest, type Manifest } from './manifest';
-import { markRestored } from './mark-restored';
-import { copyTables } from './tables';
+import { readErasureNotes } from '../backup/erasure-notes';
+import { checksum, mediaFileIn, readManifest, type Manifest } from '../backup/manifest';
+import { markRestored } from '../backup/mark-restored';
+import { copyTables } from '../backup/tables';
+import { eraseAgain } from './erase-again';
 
 async function verify(folder: string, { database, media }: Manifest) {
   const sums = Object.entries(media).map(([key, sum]) => [mediaFileIn(folder, key), sum] as const);
@@ -47,15 +50,18 @@ async function keysAlreadyStored(storage: Storage, { media }: Manifest) {
 }
 
 /** Runs `use` on a copy of the backup's database that has this version's migrations. */
-async function withUpgradedCopy(folder: string, dataDir: string, use: (db: Database) => Promise<void>) {
-  const scratch = await mkdtemp(path.join(dataDir, '.restoring-'));
+async function withUpgradedCopy(
+  folder: string,
+  { settings, log, now }: Pick<Services, 'settings' | 'log' | 'now'>,
+  use: (copy: Services) => Promise<void>,
+) {
+  const scratch = await mkdtemp(path.join(settings.dataDir, '.restoring-'));
   try {
     await copyFile(sqliteFileIn(folder), sqliteFileIn(scratch));
     await chmod(sqliteFileIn(scratch), 0o600);
-    const db = openSqlite(sqliteFileIn(scratch));
-    await migrate(db, false)
-      .then(() => use(db))
-      .finally(() => db.destroy());
+    const sqliteFile = sqliteFileIn(scratch);
+    const copy = await openServices({ ...settings, databaseUrl: undefined }, { log, now, sqliteFile });
+    await use(copy).finally(copy.close);
   } finally {
     await rm(scratch, { recursive: true, force: true });
   }
@@ -73,9 +79,11 @@ export async function restore(
   log: Logger,
   folder: string,
   { plannedMove = false, now = Date.now }: RestoreOptions = {},
-): Promise<Manifest> {
+): Promise<Manifest & { notErased: string[] }> {
   const manifest = await readManifest(folder);
   await verify(folder, manifest);
+  const erasedSince = await readErasureNotes(folder);
+  let notErased: string[] = [];
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   const onPostgres = Boolean(settings.databaseUrl);
   const storage = openStorage(settings);
@@ -83,14 +91,16 @@ export async function restore(
   try {
     await refuseUsedDatabase(site, onPostgres);
     const stored = await keysAlreadyStored(storage, manifest);
-    await withUpgradedCopy(folder, settings.dataDir, async (source) => {
+    await withUpgradedCopy(folder, { settings, log, now }, async (copy) => {
+      // In the copy, so that their details never reach the site's database.
+      notErased = await eraseAgain(copy, erasedSince);
       await migrate(site, onPostgres);
       for (const key of Object.keys(manifest.media)) {
         if (!stored.has(key)) await storage.put(key, mediaFileIn(folder, key));
       }
       await site.transaction().execute(async (db) => {
         await refuseUsedDatabase(db, onPostgres);
-        await copyTables({ db: source, onPostgres: false }, { db, onPostgres });
+        await copyTables({ db: copy.db, onPostgres: false }, { db, onPostgres });
         if (!plannedMove)
           await markRestored(db, { backupTakenAt: Date.parse(manifest.takenAt), restoredAt: now() });
       });
@@ -98,5 +108,5 @@ export async function restore(
   } finally {
     await site.destroy();
   }
-  return manifest;
+  return { ...manifest, notErased };
 }
