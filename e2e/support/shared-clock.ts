@@ -1,6 +1,11 @@
 import type { BrowserContext } from '@playwright/test';
 import type { TestServer } from '../../server/testing/test-server';
 
+/** Playwright's Date makes a plain date for a subclass too, so `TZDate` would show every time in UTC. */
+const KEEP_DATE_SUBCLASSES = `Date = new Proxy(Date, {
+  construct: (Base, values, { prototype }) => Object.setPrototypeOf(new Base(...values), prototype),
+})`;
+
 /** The server's clock and every device's, moved together. Timers keep to real time. */
 export function sharedClock({ clock }: TestServer) {
   const errors = new Map<BrowserContext, number>();
@@ -32,10 +37,11 @@ export function sharedClock({ clock }: TestServer) {
     freeze: () => setFrozen(true),
     resume: () => setFrozen(false),
     /** Puts a device on this clock, `wrongBy` milliseconds ahead of the server. */
-    join(context: BrowserContext, wrongBy = 0) {
+    async join(context: BrowserContext, wrongBy = 0) {
       errors.set(context, wrongBy);
       context.once('close', () => errors.delete(context));
-      return align(context);
+      await align(context);
+      await context.addInitScript(KEEP_DATE_SUBCLASSES);
     },
   };
 }

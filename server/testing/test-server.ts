@@ -71,9 +71,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
       return readAnswer({ status: answer.statusCode, body: answer.body });
     }) as Call;
 
-  /** A device of one of the demo's staff, or of the other dealership's controller. It stays signed in as the clock moves. */
-  async function signIn(name: DemoName) {
-    const { email } = demoAccount(name);
+  /** A device that stays signed in as the clock moves. */
+  async function signInByEmail(email: string) {
     const { id } = await services.db
       .selectFrom('users')
       .select('id')
@@ -104,7 +103,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     services,
     db: services.db,
     clock,
-    signIn,
+    signIn: (name: DemoName) => signInByEmail(demoAccount(name).email),
+    signInByEmail,
     callWith,
     call: callWith(async () => ({})),
     close,
