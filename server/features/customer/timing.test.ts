@@ -18,7 +18,7 @@ test('the time to answer by leaves room for the job and all that is offered, and
   expect(items.map(({ lines }) => lines[0].labourMinutes)).toEqual([48, 18]);
   // 18:00, less the 90 minutes left and those 66, is 15:24.
   expect(await customer.page()).toContain(
-    'in the workshop. To have the work done today, please answer by 15:15.',
+    'in the workshop. Please answer by 15:15, so that we can try to fit the work in today.',
   );
 
   server.clock.set(Date.parse('2027-02-03T15:14:00Z'));

@@ -7,7 +7,7 @@ function answerNotice({ timing: { answerBy, tooLateForToday }, dealership }: Pag
     ? 'Please answer as soon as you can. We may not finish all the work today.'
     : '';
   const advice = answerBy
-    ? `To have the work done today, please answer by ${timeInWords(answerBy, dealership.timeZone)}.`
+    ? `Please answer by ${timeInWords(answerBy, dealership.timeZone)}, so that we can try to fit the work in today.`
     : late;
   return html`<p class="changed screen">Your vehicle is in the workshop. ${advice}</p>`;
 }
