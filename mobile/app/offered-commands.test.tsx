@@ -21,7 +21,9 @@ jest.mock('../contexts/serverData', () => ({
     async ({ route }) =>
       void mockAsked.push(route),
 }));
-jest.mock('@hookform/resolvers/zod', () => ({ zodResolver: () => (values) => ({ values, errors: {} }) }));
+jest.mock('@hookform/resolvers/zod', () => ({
+  zodResolver: (schema) => (typed) => ({ values: schema.safeParse(typed).data ?? typed, errors: {} }),
+}));
 jest.mock('../components/changedFields', () => ({
   ...jest.requireActual('../components/changedFields'),
   changedFields: (_, all) => all,
