@@ -191,7 +191,7 @@ test('a link is passed on by share sheet, e-mail or clipboard, or opened on the 
   const opened = phone.context().waitForEvent('page');
   await passOn('Open here', 'Opened on a staff device');
   await expect(button(await opened, `Approve ${PADS}`)).toBeVisible();
-  expect(await passOn('Share', 'Handed to the share sheet')).toContain(link);
+  expect(await passOn('Share', 'Handed to another app to send')).toContain(link);
   expect(await passOn('E-mail', 'Put in an e-mail')).toMatch(
     new RegExp(`^mailto:sam@customer.example.+${link}`, 's'),
   );

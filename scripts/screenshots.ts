@@ -46,6 +46,7 @@ async function open(address: string, as?: DemoName, viewport = PHONE) {
 
 async function picture(page: Page, path?: string, ...presses: (string | RegExp)[]) {
   if (path) await visit(page, { path, presses });
+  await page.getByText('Loading…').first().waitFor({ state: 'hidden' });
   // Lists draw their rows in batches, and say nothing when they have finished.
   await page.waitForTimeout(1000);
   if (await page.getByText('Something went wrong').count()) throw new Error(`${page.url()} has crashed.`);

@@ -52,7 +52,7 @@ export const methodWords: Record<ConfirmationMethod, string> = {
 export const handOverWords: Record<HandOver, string> = {
   text: 'Put in a text message',
   mail: 'Put in an e-mail on a staff device',
-  share: 'Handed to the share sheet',
+  share: 'Handed to another app to send',
   copy: 'Link copied',
   qr: 'QR code shown',
   device: 'Opened on a staff device',

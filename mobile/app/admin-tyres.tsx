@@ -11,7 +11,7 @@ export function AdminTyresScreen() {
   const [search] = useDebounce(typed.trim().slice(0, LONGEST_TYRE_SEARCH), SEARCH_PAUSE_MS);
   const found = useServerData('searchTyres', { query: { search } }, { keepPrevious: true });
   return (
-    <Screen header={<BackHeader title="Tyres" caption="Prices fitted, as the customer sees them" />}>
+    <Screen header={<BackHeader title="Tyres" caption="Fitted prices, with VAT" />}>
       <SearchField label="Size, brand or pattern" value={typed} onChangeText={setTyped} />
       <Loaded query={found}>{(result) => <FoundTyres {...result} searched={search !== ''} />}</Loaded>
     </Screen>

@@ -37,7 +37,7 @@ export function BarcodeScanScreen({ route, navigation }: ScreenProps<'BarcodeSca
         {!permission.granted && (
           <PermissionCard
             icon="camera-outline"
-            title="The camera is off"
+            title="Camera access is off"
             sentence="Scanning needs the camera. You can type the code instead."
           />
         )}

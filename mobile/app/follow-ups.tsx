@@ -29,11 +29,11 @@ export function FollowUpsScreen() {
   const [open, setOpen] = useState<FollowUp>();
   return (
     <Screen
-      header={<BackHeader title="Follow-ups" caption="Booking requests first, then by due date" />}
+      header={<BackHeader title="Follow-ups" caption="Requests first, then by due date" />}
       width="wide"
       onRefresh={followUps.refetch}
     >
-      <SearchField label="Plate, customer or work" value={typed} onChangeText={setTyped} />
+      <SearchField label="Registration, name or work" value={typed} onChangeText={setTyped} />
       <Loaded query={followUps}>
         {(all) =>
           all.length === 0 ? (

@@ -39,7 +39,7 @@ export function WorkshopScreen() {
   const search = (
     <SearchField
       label="Find a job"
-      placeholder="Find a job, registration or name"
+      placeholder="Job, registration or name"
       value={typed}
       onChangeText={setTyped}
     />

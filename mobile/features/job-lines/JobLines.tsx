@@ -1,9 +1,10 @@
 import type { Job, JobLine } from '@workshop/core/api/jobs';
+import { runningLineOf } from '@workshop/core/clock/line-time';
 import { isOpen } from '@workshop/core/clock/overlay';
 import { workSummary } from '@workshop/core/jobs/lines';
 import { useState } from 'react';
 import { Sheet, Stack, Text, Touchable } from '../../components';
-import { useMayCall } from '../../contexts/serverData';
+import { useMayCall, useProfile } from '../../contexts/serverData';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles';
 import { LineRow } from './LineRow';
 import { useLines } from './useLines';
@@ -14,6 +15,13 @@ import { useLines } from './useLines';
  */
 export const hasSeveralLines = ({ lines, approvedLines }: Job) =>
   lines.length > 1 || (approvedLines.length > 0 && lines[0]?.payType !== 'customer');
+
+/** Names the line that the viewer's clock is on, which may be out of sight in a long list. */
+export function useOwnLineWords(job: Job) {
+  const runningId = runningLineOf(job, useProfile().user.id);
+  const line = job.lines.find(({ id }) => id === runningId);
+  return line && `On ${line.code}: ${line.description}`;
+}
 
 interface Props {
   job: Job;
@@ -50,6 +58,7 @@ export function JobLines({ job, canClock, onWriteUp }: Props) {
 /** Stands in for the lines while the clock is shrunk, so that none is overlooked. */
 export function LinesSummary({ job, canClock, onWriteUp }: Required<Props>) {
   const styles = useStyles();
+  const onLine = useOwnLineWords(job);
   const [open, setOpen] = useState(false);
   function writeUp(line: JobLine) {
     setOpen(false);
@@ -59,7 +68,7 @@ export function LinesSummary({ job, canClock, onWriteUp }: Required<Props>) {
     <>
       <Touchable onPress={() => setOpen(true)} style={styles.summary}>
         <Text variant="small" numberOfLines={1} grow>
-          {workSummary(job)}
+          {onLine ?? workSummary(job)}
         </Text>
         <Text variant="tag" tone="action">{`Show ${job.lines.length + job.approvedLines.length} lines`}</Text>
       </Touchable>

@@ -1,13 +1,13 @@
 import type { Job } from '@workshop/core/api/jobs';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Button, Card, Icon, Row, Stack, Text, Touchable, type IconName } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Row, Stack, Text, Touchable, type IconName } from '../../components';
 import { space, TOUCH_TARGET } from '../../styles';
 import { JobFlags } from '../job-flags/JobFlags';
 import { StatusBadge } from '../clock/StatusBadge';
 import { CountdownRing, FULL_RING, TimeWorked } from '../clock/Timers';
 import { TimelineSheet } from '../timeline/Timeline';
-import { hasSeveralLines } from '../job-lines/JobLines';
+import { hasSeveralLines, useOwnLineWords } from '../job-lines/JobLines';
 import { PayTypeBadge } from '../job-lines/LineRow';
 
 function CornerButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
@@ -21,16 +21,23 @@ function CornerButton({ icon, label, onPress }: { icon: IconName; label: string;
   );
 }
 
-function CornerButtons({ job, onShrink, style }: { job: Job; onShrink: () => void; style?: ViewStyle }) {
-  const [showsTimeline, setShowsTimeline] = useState(false);
+function TimelineButton({ job }: { job: Job }) {
+  const [open, setOpen] = useState(false);
   return (
-    <Row spread style={style}>
-      <CornerButton icon="list" label="Timeline" onPress={() => setShowsTimeline(true)} />
-      <CornerButton icon="chevron-up" label="Shrink" onPress={onShrink} />
-      {showsTimeline && <TimelineSheet job={job} onClose={() => setShowsTimeline(false)} />}
-    </Row>
+    <>
+      <CornerButton icon="list" label="Timeline" onPress={() => setOpen(true)} />
+      {open && <TimelineSheet job={job} onClose={() => setOpen(false)} />}
+    </>
   );
 }
+
+const ShrinkButton = ({ onPress }: { onPress: () => void }) => (
+  <CornerButton icon="chevron-up" label="Shrink" onPress={onPress} />
+);
+
+const MoreTimeButton = ({ onPress }: { onPress: () => void }) => (
+  <CornerButton icon="timer-outline" label="More time" onPress={onPress} />
+);
 
 /** A planner's longer descriptions would push the clock off the screen, so they open on a tap. */
 const LONG_DESCRIPTION = 70;
@@ -80,10 +87,15 @@ function FullFace({ job, onShrink, onAskMoreTime }: Props) {
           <CountdownRing job={job} />
           <TimeWorked job={job} centred />
         </Stack>
-        {onShrink && <CornerButtons job={job} onShrink={onShrink} style={styles.corners} />}
+        {onShrink && (
+          <Row spread style={styles.corners}>
+            <TimelineButton job={job} />
+            <ShrinkButton onPress={onShrink} />
+          </Row>
+        )}
         {onAskMoreTime && (
           <View style={styles.lowCorner}>
-            <CornerButton icon="timer-outline" label="More time" onPress={onAskMoreTime} />
+            <MoreTimeButton onPress={onAskMoreTime} />
           </View>
         )}
       </View>
@@ -93,25 +105,31 @@ function FullFace({ job, onShrink, onAskMoreTime }: Props) {
 
 /** Leaves room for the job's lines beneath, which say what the work is. */
 function CompactFace({ job, onShrink, onAskMoreTime }: Props) {
+  const onLine = useOwnLineWords(job);
   return (
-    <Row gap="md">
-      <CountdownRing job={job} small />
-      <Stack grow gap="xs">
-        <TimeWorked job={job} />
-        <JobFlags job={job} withStatus />
-        {onAskMoreTime && (
-          <Button
-            label="More time"
-            icon="timer-outline"
-            variant="link"
-            compact
-            onPress={onAskMoreTime}
-            style={styles.link}
-          />
-        )}
-        {onShrink && <CornerButtons job={job} onShrink={onShrink} />}
-      </Stack>
-    </Row>
+    <>
+      <Row gap="md">
+        <CountdownRing job={job} small />
+        <Stack grow gap="xs">
+          {onLine ? (
+            <Text variant="label" tone="action" numberOfLines={2}>
+              {onLine}
+            </Text>
+          ) : (
+            <Row>
+              <StatusBadge job={job} />
+            </Row>
+          )}
+          <TimeWorked job={job} />
+          <Row spread wrap gap="none" style={styles.besideRing}>
+            {onShrink && <TimelineButton job={job} />}
+            {onAskMoreTime && <MoreTimeButton onPress={onAskMoreTime} />}
+            {onShrink && <ShrinkButton onPress={onShrink} />}
+          </Row>
+        </Stack>
+      </Row>
+      <JobFlags job={job} />
+    </>
   );
 }
 
@@ -130,6 +148,6 @@ const styles = StyleSheet.create({
   dial: { marginTop: space.xs },
   corner: { minWidth: 56, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   lowCorner: { position: 'absolute', top: FULL_RING - TOUCH_TARGET, left: -space.sm },
-  link: { alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -space.xs },
+  besideRing: { marginLeft: -space.xs, marginRight: -space.md },
   corners: { position: 'absolute', top: 0, left: -space.sm, right: -space.sm, pointerEvents: 'box-none' },
 });

@@ -32,9 +32,6 @@ import { JobTabs, tabFor } from './JobTabs';
 import { useRingRoom } from './useRingRoom';
 import { dotted, vehicleName } from '@workshop/core/jobs/words';
 
-/** Below this width the header has room for the timer or the job number, but not both. */
-const NARROW = 380;
-
 /** A long repair order scrolls to leave the tab some room, but never at the cost of the clock's buttons. */
 const clockAndLinesRoom = (screenHeight: number) => Math.max(400, 0.6 * screenHeight);
 
@@ -50,8 +47,7 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
   const styles = useStyles();
   const { role } = useProfile().user;
   const wide = useIsWide();
-  const { width, height, fontScale } = useWindowDimensions();
-  const narrow = width / fontScale < NARROW;
+  const { height } = useWindowDimensions();
   const tab = tabFor(role, tabKey);
   // A controller types in sheets that belong to the clock card, which would close with it.
   const { showsRing, showRing } = useRingRoom(tab.key, { yieldsToKeyboard: role !== 'controller' });
@@ -73,6 +69,11 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
       {controls && <RoundClockButton {...controls} />}
     </>
   );
+  const number = `Job ${job.plannerRef}`;
+  // The timer takes the number's place beside the plate.
+  const caption = headerClock
+    ? dotted(number, job.customerFirstName)
+    : dotted(job.customerFirstName, vehicleName(job));
 
   return (
     <Screen
@@ -83,14 +84,14 @@ export function JobFrame({ job, canClock, tab: tabKey, onSelectTab }: Props) {
           title={
             <Row>
               <Plate vehicle={job.vehicle} />
-              {!(headerClock && narrow) && (
+              {!headerClock && (
                 <Text variant="small" tone="quiet" numberOfLines={1} grow>
-                  Job {job.plannerRef}
+                  {number}
                 </Text>
               )}
             </Row>
           }
-          caption={dotted(job.customerFirstName, vehicleName(job))}
+          caption={caption}
           right={headerClock}
         />
       }

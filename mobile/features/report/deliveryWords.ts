@@ -29,13 +29,13 @@ export function deliveryLines(report: VhcReport, contact: string, now: number): 
   const { email, phone } = readContact(contact);
   const emailed = {
     queued: `The e-mail to ${email} has not left yet. We keep trying.`,
-    held: `The e-mail to ${email} cannot leave until this server’s mail settings are mended. Tell whoever runs it, and pass the link on yourself.`,
+    held: `The e-mail to ${email} cannot leave until the mail settings are mended. Tell whoever looks after them, and pass the link on yourself.`,
     sent: `E-mailed to ${email}.`,
     failed: `The e-mail to ${email} could not be sent.`,
   };
   const reminded = {
     queued: 'A reminder is queued.',
-    held: 'A reminder cannot leave until this server’s mail settings are mended.',
+    held: 'A reminder cannot leave until the mail settings are mended.',
     sent: report.remindedAt && `Reminded ${ago(report.remindedAt, now)}.`,
     failed: 'The reminder could not be sent.',
   };
@@ -50,7 +50,7 @@ export function deliveryLines(report: VhcReport, contact: string, now: number): 
       : null,
   ].filter((line) => line !== null);
   if (lines.length > 0) return lines;
-  const why = email ? 'This server does not send e-mail' : 'There is no e-mail address';
+  const why = email ? 'Automatic e-mail is not set up' : 'There is no e-mail address';
   return [
     `The link is ready. ${why}, so pass it on yourself${phone ? ', or leave it for the desk to text' : ''}.`,
   ];

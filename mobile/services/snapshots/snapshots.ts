@@ -106,7 +106,8 @@ export class Snapshots {
   async storeAhead(role: Role) {
     const ensure = (key: SnapshotKey) =>
       this.queries.prefetchQuery({ ...this.options(key), staleTime: Infinity });
-    if (role === 'technician') await ensure(TODAYS_JOBS);
+    // My Jobs shows these two, so they must not wait behind the rest to reach the disk.
+    if (role === 'technician') await Promise.all([ensure(TODAYS_JOBS), ensure(['getDayRecords', {}])]);
     const jobs = role === 'technician' ? this.queries.getQueryData<Snapshot<Job[]>>(TODAYS_JOBS)?.value : [];
     if (!jobs || this.closed) return;
     const jobIds = jobs.map(({ id }) => id);

@@ -31,6 +31,9 @@ interface Note {
   icon?: IconName;
 }
 
+/** About how many letters fit across the shortest readable block, on the narrowest board. */
+const READABLE_LETTERS = 5.5;
+
 const placeOf = ({ block, axis }: Props) => [
   styles.place,
   { left: across(axis, block.startedAt - axis.startedAt), width: across(axis, lengthOf(block)) },
@@ -43,10 +46,12 @@ function Face({ block, axis, note }: Pick<Props, 'block' | 'axis'> & { note?: No
   const tone = BLOCK_INKS[block.look];
   const words = { tone, allowFontScaling: false, selectable: false, style: styles.words };
   const noted = note && room >= 1.6;
+  // A word that is wider than its block would break in the middle.
+  const wraps = !noted && block.label.split(' ').every(({ length }) => length <= room * READABLE_LETTERS);
   return (
     <View style={[styles.face, looks[block.look], room > 0.9 && styles.padded]}>
       {room > 0.9 && (
-        <Text {...words} variant="tag" numberOfLines={noted ? 1 : 2}>
+        <Text {...words} variant="tag" numberOfLines={wraps ? 2 : 1}>
           {block.label}
         </Text>
       )}

@@ -75,6 +75,8 @@ export function DayChart({ board, onOpen, onOpenTechnician }: Props) {
       <Headings axis={axis} isToday={isToday} />
       <View {...handlers} ref={chart} collapsable={false}>
         <View>
+          {/* Behind the blocks, so that it strikes through no registration. */}
+          {isToday && <NowLine axis={axis} now={now} />}
           {technicians.map((technician) => (
             <TechnicianRow
               key={technician.id}
@@ -87,7 +89,6 @@ export function DayChart({ board, onOpen, onOpenTechnician }: Props) {
               onOpenTechnician={onOpenTechnician}
             />
           ))}
-          {isToday && <NowLine axis={axis} now={now} />}
         </View>
         <Tray jobs={jobs.filter((job) => isOpen(job) && !job.allocatedTechId)} carrier={carrier} />
         <InHand carrier={carrier} technicians={technicians} plan={plan} />

@@ -1,7 +1,7 @@
 import type { Decisions, OfferedFinding } from '@workshop/core/api/offer-records';
 import { formatMinutes } from '@workshop/core/text/minutes';
 import { toDecimal, type Minor } from '@workshop/core/quote/money';
-import { type Answered, priceDecisions, shareOf } from '@workshop/core/quote/pricing';
+import { type Answered, linesOffered, priceDecisions, shareOf } from '@workshop/core/quote/pricing';
 import { lineName, workName } from '@workshop/core/report/offer';
 import { whyFree } from '@workshop/core/quote/why-free';
 
@@ -40,6 +40,13 @@ export function visitInWords(
     .join(' ');
 }
 
+/** Options are named on their card. Naming them all again would bury the total. */
+function offerInBrief(finding: Pick<OfferedFinding, 'lines'>): string {
+  const options = linesOffered(finding, 'choice').length;
+  if (options < 2) return workName({ lines: finding.lines });
+  return [...linesOffered(finding, 'needed').map(lineName), `${options} options`].join(' + ');
+}
+
 /** Every text that follows the choices, by the name in its `data-show`. The server prints them, and the script keeps them so. */
 export function summarise({ findings, decisions, agreedEarlier }: Choosing, money: Money) {
   const priced = priceDecisions(findings, decisions, agreedEarlier);
@@ -65,7 +72,10 @@ export function summarise({ findings, decisions, agreedEarlier }: Choosing, mone
     const { decision, lineIds = [] } = decisions[finding.itemId] ?? {};
     const share = shareOf(priced, finding);
     const otherwise = decision ? 'Declined' : 'Not approved';
-    texts[`work-${finding.itemId}`] = workName({ ...finding, decision, takenLineIds: lineIds });
+    texts[`work-${finding.itemId}`] =
+      decision === 'approved'
+        ? workName({ ...finding, decision, takenLineIds: lineIds })
+        : offerInBrief(finding);
     texts[`free-${finding.itemId}`] = freeLinesInWords(share);
     texts[`item-${finding.itemId}`] = decision === 'approved' ? money(share.total) : otherwise;
   }
