@@ -43,6 +43,7 @@ test('the customer chooses a grade once, can still decide each tyre, and pays fo
   const page = await device({ at: link, size: { width: 320, height: 700 } });
   const total = page.getByRole('status');
   await expect(page.locator('input:checked')).toHaveCount(0);
+  await expect(page.locator('#confirm')).toContainText(`2 options${NEARSIDE}`);
   await press(page, 'Approve 2 tyres');
   await expect(page.getByRole('alert').first()).toHaveText('Choose one of the options.');
 

@@ -83,6 +83,7 @@ test('Job Detail lists the lines and approved work, and Complete says who is in 
 
   await page.setViewportSize({ width: 320, height: 568 });
   await screenshot(page, 'job-lines-shrunk');
+  await expect(page.getByText('On line A · Major service')).toBeVisible();
   await page.getByText('Show 4 lines').tap();
   await expect(lines(page)).toHaveCount(4);
   await screenshot(page, 'job-lines-small');

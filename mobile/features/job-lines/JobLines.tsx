@@ -20,7 +20,7 @@ export const hasSeveralLines = ({ lines, approvedLines }: Job) =>
 export function useOwnLineWords(job: Job) {
   const runningId = runningLineOf(job, useProfile().user.id);
   const line = job.lines.find(({ id }) => id === runningId);
-  return line && `On ${line.code}: ${line.description}`;
+  return line && `On line ${line.code} · ${line.description}`;
 }
 
 interface Props {

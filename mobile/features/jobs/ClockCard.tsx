@@ -146,8 +146,8 @@ const styles = StyleSheet.create({
   description: { paddingTop: 2 },
   longDescription: { flex: 1, gap: 2 },
   dial: { marginTop: space.xs },
-  corner: { minWidth: 56, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  corner: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   lowCorner: { position: 'absolute', top: FULL_RING - TOUCH_TARGET, left: -space.sm },
-  besideRing: { marginLeft: -space.xs, marginRight: -space.md },
-  corners: { position: 'absolute', top: 0, left: -space.sm, right: -space.sm, pointerEvents: 'box-none' },
+  besideRing: { marginRight: -space.md },
+  corners: { position: 'absolute', top: 0, left: -space.xs, right: -space.xs, pointerEvents: 'box-none' },
 });
