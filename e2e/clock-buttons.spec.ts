@@ -5,19 +5,19 @@ test('a touch clocks on once, and one that scrolls the list clocks nothing', asy
   const page = await device({ as: 'tech' });
   const finger = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) => finger.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const { x, y } = await button(page, 'Clock on to job 1043').boundingBox();
+  const { x, y } = await button(page, 'Clock on to job 1042').boundingBox();
 
   await touch('touchStart', { x: x + 20, y: y + 40 });
   for (const rise of [20, 40, 60]) await touch('touchMove', { x: x + 20, y: y + 40 - rise });
   await touch('touchEnd');
-  await expect.poll(async () => (await button(page, 'Clock on to job 1043').boundingBox()).y).toBeLessThan(y);
+  await expect.poll(async () => (await button(page, 'Clock on to job 1042').boundingBox()).y).toBeLessThan(y);
 
-  await button(page, 'Clock on to job 1042').tap();
-  await expect(button(page, 'Pause job 1042')).toBeEnabled();
+  await button(page, 'Clock on to job 1043').tap();
+  await expect(button(page, 'Pause job 1043')).toBeEnabled();
   // A browser's own click, had it followed the touch, would have landed on Pause.
   await expect(page.getByRole('dialog')).toBeHidden();
-  await expect.poll(async () => (await tech.job('1042')).recentEventIds).toHaveLength(1);
-  expect(await tech.job('1043')).toMatchObject({ status: 'allocated' });
+  await expect.poll(async () => (await tech.job('1043')).recentEventIds).toHaveLength(1);
+  expect(await tech.job('1042')).toMatchObject({ status: 'allocated' });
 });
 
 test('each clock button answers a touch, though it takes the place of the last', async ({ device, api }) => {

@@ -48,7 +48,10 @@ export function SettingsCard({ title, sentence, icon, button, danger, grow, chil
 export function PermissionCard({ sentence, ...props }: Omit<Props, 'button' | 'danger'>) {
   if (Platform.OS === 'web') {
     return (
-      <SettingsCard {...props} sentence={`${sentence} Allow access in your browser’s settings for this site.`} />
+      <SettingsCard
+        {...props}
+        sentence={`${sentence} Allow access in your browser’s settings for this site.`}
+      />
     );
   }
   return (
