@@ -91,6 +91,7 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await expect(job(desk, '5101')).toHaveAccessibleName(/Awaiting authority.*Link not passed on/);
     await screenshot(phone, 'day-link-ready');
     await press(phone, 'Pass on the link');
+    await press(phone, 'More ways to pass the link on');
     await press(phone, 'QR code');
     const link = await text(phone, /\/v\/[\w-]{32}$/).innerText();
     await press(phone, 'Close');
