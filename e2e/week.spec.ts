@@ -38,7 +38,7 @@ test('a new dealership works five days across a month end, and the totals worked
   });
   const tom = await device({ as: account('t1') });
   const jo = await device({ as: account('t2'), dark: true });
-  const { reach, tapAt, clockAt, completeAt, workDay } = routines({ clock, desk, bays });
+  const { reach, tapAt, clockAt, completeAt, workDay } = routines({ server, office, clock, desk, bays });
 
   const linkOf = async (number) => (await (await inspect(office, number)).vhc()).report.link;
   async function textLink(plate) {
@@ -96,6 +96,9 @@ test('a new dealership works five days across a month end, and the totals worked
       await expect(text(sam, 'No, both are below the limit.')).toBeVisible();
       await sam.getByRole('radio', { name: 'Mid-range' }).first().tap();
       await press(sam, `Approve ${PADS}`);
+      await expect(sam.getByRole('region', { name: 'Urgent work' })).toContainText(
+        /£170.10[^]*separately below: Nearside front tyre, Offside front tyre/,
+      );
       await sam.getByLabel('Your full name').fill('Sam Carter');
       await screenshot(sam, 'week-customer', { fullPage: true });
       await press(sam, 'Confirm and agree to pay £407.10');
@@ -191,6 +194,8 @@ test('a new dealership works five days across a month end, and the totals worked
   await test.step('Thursday: both jobs carry over, and the file repeats one of them', () =>
     workDay('2027-07-01', ['7004'], async () => {
       await expect(jobCard(jo, '7005')).toContainText('Carried over');
+      // Eight hours from 07:30, which is before opening, leave 2.5 until 18:00.
+      await expect(card(desk, 'Aisha Bello')).toContainText(/2\.5 h$/);
       await screenshot(jo, 'week-carried-over');
       await screenshot(desk, 'week-thursday');
       const kim = await device({ at: await linkOf('7004') });
@@ -215,6 +220,11 @@ test('a new dealership works five days across a month end, and the totals worked
       await press(desk, /^Follow-ups/);
       await expect(button(desk, /PX70 HDN/)).toContainText('£189.00');
       await screenshot(desk, 'week-follow-ups');
+      const alex = await device({ at: await linkOf('7005') });
+      await expect(text(alex, NEW_PADS)).toBeVisible();
+      await expect(button(alex, `Approve ${PADS}`)).toBeHidden();
+      await screenshot(alex, 'week-too-late', { fullPage: true });
+      await alex.close();
     }));
 
   await test.step('June is closed, once Jo’s Tuesday has its end', async () => {
@@ -246,6 +256,8 @@ test('a new dealership works five days across a month end, and the totals worked
 
   await test.step('the figures hold, and July’s work has not moved June’s', async () => {
     for (const period of [JUNE, JULY, WEEK]) await expectTotals(period);
+    const days = await office.call('listTimesheets', { query: WEEK.query });
+    expect(days.map(({ flags }) => flags)).toEqual(Array(12 * 5).fill([]));
     await desk.goto('/app/figures');
     await desk.getByRole('radio', { name: 'Week' }).click();
     const workshop = (name) =>

@@ -79,12 +79,19 @@ export function readyAt(jobId: string, plan: DayPlan): number | undefined {
   return Math.max(...(busy.length > 0 ? busy : [job.allocatedTechId]).map(endFor));
 }
 
-/** From the end of a technician's work to closing time, and negative if it runs past. Nothing on a closed day. */
+const TENTH_OF_HOUR = 6 * MINUTE;
+
+/**
+ * From the end of a technician's work to closing time, and negative if it runs past. Nothing on a closed day.
+ * It is rounded as it is shown, so that nobody is overbooked by 0.0 h.
+ */
 export function freeTime(techId: string, plan: DayPlan, hours: ReturnType<typeof hoursOn>) {
   if (!hours) return undefined;
   const start = startOf(plan);
   const work = (turnsOf(techId, plan).at(-1)?.endsAt ?? start) - start;
-  return Math.max(0, hours.closesAt - Math.max(start, hours.opensAt)) - work;
+  const atWork = plan.jobs.some((job) => isClockedOn(job, techId));
+  const free = Math.max(0, hours.closesAt - (atWork ? start : Math.max(start, hours.opensAt))) - work;
+  return Math.round(free / TENTH_OF_HOUR) * TENTH_OF_HOUR;
 }
 
 const changing = (plan: DayPlan, jobId: string, change: (job: Job) => Job): DayPlan => ({

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import type { TestDevice } from '../../../server/testing/test-server';
+import { sendFile } from '../../../server/features/imports/testing/send-file';
+import type { TestDevice, TestServer } from '../../../server/testing/test-server';
 import { activate, button, chooseFiles, csvFile, press } from '../controls';
 import type { sharedClock } from '../shared-clock';
 import { startRoutineDay } from './dealership';
@@ -14,13 +15,15 @@ export const openJob = (phone: Page, number: string) =>
 export const openTab = (page: Page, name: string) => activate(page.getByRole('tab', { name }));
 
 interface Workshop {
+  server: TestServer;
+  office: TestDevice;
   clock: ReturnType<typeof sharedClock>;
   desk: Page;
   bays: TestDevice[];
 }
 
 /** What happens every day. Times are on the workshop's wall clock, in summer time. */
-export function routines({ clock, desk, bays }: Workshop) {
+export function routines({ server, office, clock, desk, bays }: Workshop) {
   let today: string;
   const instant = (time: string) => Date.parse(`${today}T${time}:00+01:00`);
   const reach = (time: string) => clock.set(instant(time));
@@ -48,9 +51,10 @@ export function routines({ clock, desk, bays }: Workshop) {
 
   async function workDay(date: string, orders: string[], work: () => Promise<void>) {
     today = date;
+    const file = morningFile(date, orders);
     await reach('07:15');
     await desk.goto('/app/admin/imports');
-    await chooseFiles(desk, 'Choose jobs file', csvFile(`${date}.csv`, morningFile(date, orders)));
+    await chooseFiles(desk, 'Choose jobs file', csvFile(`${date}.csv`, file));
     await press(desk, /^Import \d+ jobs/);
     await expect(desk.getByRole('heading', { name: 'Imported' })).toBeVisible();
     await desk.goto('/app/workshop');
@@ -59,6 +63,11 @@ export function routines({ clock, desk, bays }: Workshop) {
     await work();
     await reach('17:00');
     for (const send of restOfDays) await send();
+    expect(await sendFile(server, office, 'jobs', file), 'A second import changes nothing').toMatchObject({
+      created: 0,
+      updated: 0,
+      rejected: [],
+    });
   }
 
   return { reach, tapAt, clockAt, completeAt, workDay };

@@ -140,3 +140,15 @@ test('free time runs from the end of the list to closing, and a move turns out a
   }
   expect([await free(tech), await free(tech2)]).toEqual([540, -30]);
 });
+
+test('an early start adds to free time, and a minute past closing is not overbooked', async ({
+  tech,
+  day,
+}) => {
+  const free = async (closes) =>
+    freeTime(tech.user.id, await day.plan(), { opensAt: at('09:30'), closesAt: at(closes) }) / MINUTE;
+  expect(await free('18:00')).toBe(240);
+  await tap(tech, await tech.job('1042'), 'on');
+  expect(await free('18:00')).toBe(270);
+  expect(await free('13:29')).toBeCloseTo(0);
+});

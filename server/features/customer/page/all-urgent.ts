@@ -37,6 +37,6 @@ export function approveAllUrgent(view: PageView): SafeHtml | null {
     </p>
     <p class="quiet">${laterInWords(cost.later, money)}</p>
     <div class="choices">${button}</div>
-    ${toPick.length ? html`<small>Not included until you pick an option below: ${labels(toPick)}.</small>` : null}
+    ${toPick.length ? html`<small>Priced and chosen separately below: ${labels(toPick)}.</small>` : null}
   </section>`;
 }
