@@ -38,7 +38,15 @@ test('a new dealership works five days across a month end, and the totals worked
   });
   const tom = await device({ as: account('t1') });
   const jo = await device({ as: account('t2'), dark: true });
-  const { reach, tapAt, clockAt, completeAt, workDay } = routines({ server, office, clock, desk, bays });
+  const phones = [tom, jo];
+  const { reach, tapAt, clockAt, completeAt, workDay } = routines({
+    server,
+    office,
+    clock,
+    desk,
+    phones,
+    bays,
+  });
 
   const linkOf = async (number) => (await (await inspect(office, number)).vhc()).report.link;
   async function textLink(plate) {
@@ -124,7 +132,7 @@ test('a new dealership works five days across a month end, and the totals worked
 
   await test.step('Tuesday: a shared job, and Jo forgets End day', () =>
     workDay('2027-06-29', ['7003'], async () => {
-      for (const phone of [tom, jo])
+      for (const phone of phones)
         await expect(phone.getByTestId(/^job-/)).toHaveText([/Job 7003.*5:00:00 left/]);
       await clockAt('08:00', tom, 'Clock on to job 7003');
       await openJob(jo, '7003');
