@@ -26,7 +26,7 @@ test('a code that fits two parts asks which, also offline', async ({ server, api
     await button(choice, /^Maxi fuse/).tap();
     await button(phone, 'Issue').tap();
   }
-  await expect(phone.getByText('Maxi fuse')).toBeVisible();
+  await expect(phone.getByRole('tabpanel')).toContainText('F-75 · Qty 1');
   await goOffline(phone);
   await choose('5012345678900', /Maxi fuse.*Blade fuse/);
   await expect(phone.getByRole('tabpanel')).toContainText(/F-75 · Qty 1/);

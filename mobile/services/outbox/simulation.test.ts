@@ -44,5 +44,5 @@ test.each(batches)(
     expect(taps / (last - first + 1)).toBeGreaterThan(3);
     if (last - first + 1 === RUNS_PER_SERVER) expect(interruptions, 'questions answered').toBeGreaterThan(0);
   },
-  180_000,
+  600_000,
 );

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { api } from '@workshop/core/api';
 import { paramNames, roles } from '@workshop/core/api/route';
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startSession } from '../../../server/features/auth/sessions';
 import { openDealership, recordsOf } from '../../../server/testing/access/dealership';
 import { fillIn, send } from '../../../server/testing/access/requests';
@@ -54,10 +54,12 @@ async function watchAs(server, grant, keys) {
   };
 }
 
+const server = await startTestServer({ seed: 'none' });
+afterAll(server.close);
+let dealerships = 0;
+
 test.for(writes)("after %s, each open client's reads equal fresh ones", async ([route, row]) => {
-  const server = await startTestServer({ seed: 'none' });
-  onTestFinished(server.close);
-  const dealership = await openDealership(server, 'Own');
+  const dealership = await openDealership(server, `Own${++dealerships}`);
   const records = recordsOf(dealership);
   const hasRecord = JSON.stringify(row).includes('$confirmedReport');
   const keys = [];

@@ -10,7 +10,7 @@ const answer = (settings: Settings): Promise<WorkerAnswer> =>
     failure: error.message,
   }));
 
-setPriority(constants.priority.PRIORITY_LOW);
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 process.on('message', async (settings: Settings) => process.send?.(await answer(settings)));
 // The server was killed, and will begin the backup again.
 process.on('disconnect', () => process.exit(1));

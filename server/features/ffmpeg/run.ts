@@ -34,7 +34,7 @@ export function run(
     });
     child.stdin?.end();
     try {
-      if (child.pid && !awaited) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+      if (child.pid && !awaited) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
     } catch {
       // It has already exited, and the callback says how.
     }

@@ -162,7 +162,8 @@ const rowsOf = async (device, job) =>
     .sort();
 const queued = (qty) => ({ qty, actionId: randomUUID(), remainderId: randomUUID() });
 const feedOf = async (server, device) =>
-  (await transact(server.services, device, (work) => readFeed(work, { after: 0, limit: 100 }))).entries;
+  (await transact(server.services, device, (work) => readFeed(work, 'a key', { after: 0, limit: 100 })))
+    .entries;
 const entryOf = async (parts, job) =>
   (await parts.call('getPartsInbox')).find((each) => each.job.id === job.id);
 

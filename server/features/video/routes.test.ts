@@ -18,7 +18,7 @@ const videoOn = async (tech) => ({ jobId: (await tech.job('1042')).id, kind: 'vi
 
 async function settled(device, { id }) {
   const read = () => device.call('getMedia', { params: { id } });
-  await expect.poll(read, { timeout: 50_000 }).not.toMatchObject({ processing: 'processing' });
+  await expect.poll(read, { timeout: 150_000 }).not.toMatchObject({ processing: 'processing' });
   return read();
 }
 

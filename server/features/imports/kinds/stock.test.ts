@@ -15,7 +15,7 @@ const test = base.extend({
         sendFile(server, controller, 'stock', ['Part No,Description,Qty,Bin,Counted At', ...rows].join('\n')),
       onHand: async (barcode) => (await tech.call('findStockItem', { query: { barcode } })).onHand,
       readFeed: () =>
-        transact(server.services, controller, (work) => readFeed(work, { after: 0, limit: 100 })),
+        transact(server.services, controller, (work) => readFeed(work, 'a key', { after: 0, limit: 100 })),
       async issue(partNumber) {
         const { id } = await tech.call('addPart', { params, body: { id: randomUUID(), partNumber, qty: 1 } });
         await tech.call('issuePart', { params: { id }, body: {} });
