@@ -192,5 +192,5 @@ test('a scan finds the prepared row, a second scan is asked about, and the wrong
   await card.click();
   await button(desk, 'Mark done').click();
   await button(desk, 'Back').click();
-  await expect(desk.getByText('Nobody is waiting on you.')).toBeVisible();
+  await expect(desk.getByText('No notes to read and no parts to prepare.')).toBeVisible();
 });

@@ -57,7 +57,7 @@ test('parts price a request, a controller accepts, discounts and sends, and the 
   });
 
   await test.step('the controller accepts, discounts and sends', async () => {
-    await desk.getByText(`Price for “${NOTE}”`).click();
+    await desk.getByRole('button', { name: `Price for “${NOTE}”` }).click();
     await expect(group(desk, MIRRORS)).toContainText('£312.00');
     await expect(button(desk, `Photo 1 of ${PADS}`)).toBeVisible();
     await screenshot(desk, 'to-accept');
@@ -128,7 +128,7 @@ test('sending before a price warns, the card opens at the request, and its price
   await press(tech, 'Send now');
   await expect(button(tech, 'More ways to pass the link on')).toBeVisible();
 
-  await controller.getByText(`Price for “${NOTE}”`).tap();
+  await controller.getByRole('button', { name: `Price for “${NOTE}”` }).tap();
   await expect(button(controller, 'Add a price')).toBeInViewport({ ratio: 1 });
   await screenshot(controller, 'at-request');
   await press(controller, 'Add a price');

@@ -28,10 +28,10 @@ test('a controller prices, sends back, rewords, reviews and sends a health check
   await expect(button(tech, 'Waiting for review')).toBeDisabled();
   await screenshot(tech, 'waiting');
 
-  await expect(desk.getByText('Price for “Front caliper”')).toBeVisible();
+  await expect(desk.getByRole('button', { name: 'Price for “Front caliper”' })).toBeVisible();
   await screenshot(desk, 'queue');
   await expectAccessible(desk);
-  await desk.getByText('Price for “Front caliper”').click();
+  await desk.getByRole('button', { name: 'Price for “Front caliper”' }).click();
   await expect(button(desk, 'Add a price')).toBeVisible();
   await screenshot(desk, 'review');
   await button(desk, 'Add a price').click();

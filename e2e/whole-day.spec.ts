@@ -94,12 +94,14 @@ test('a whole day, for a technician, a controller, a parts advisor and four cust
     await press(phone, 'More ways to pass the link on');
     await press(phone, 'QR code');
     const link = await text(phone, /\/v\/[\w-]{32}$/).innerText();
+    const customer = await device({ at: link });
+    await customer.getByRole('heading', { level: 1 }).tap();
     await press(phone, 'Close');
     await phone.goBack();
     await expect(button(phone, 'Customer’s link')).toBeVisible();
     await phone.goBack();
     await press(phone, 'Clock on to job 1043');
-    return device({ at: link });
+    return customer;
   });
 
   await test.step('Sam approves the pads, and nobody is left waiting for authority', async () => {

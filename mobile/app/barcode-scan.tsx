@@ -1,6 +1,7 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useState } from 'react';
 import { BackHeader, Button, LoadingState, Notice, PermissionCard, Screen, Text } from '../components';
+import { useParts } from '../features/parts/useParts';
 import { CodeEntry } from '../features/scan/CodeEntry';
 import { ScannedPartSheet } from '../features/scan/ScannedPartSheet';
 import { ScannerView } from '../features/scan/ScannerView';
@@ -13,13 +14,15 @@ export function BarcodeScanScreen({ route, navigation }: ScreenProps<'BarcodeSca
   const [mode, setMode] = useState<'camera' | 'typing' | 'broken'>('camera');
   const cameraFailed = () => setMode('broken');
   const lookup = useCodeLookup(jobId);
+  // A part that is scanned before the job's own have come would be taken for a new one.
+  const parts = useParts(jobId);
   const header = <BackHeader title="Scan a part" />;
   const issued = () => navigation.popTo('JobDetail', { jobId, tab: 'parts' });
   const sheet = lookup.data && (
     <ScannedPartSheet jobId={jobId} matches={lookup.data} onClose={lookup.reset} onIssued={issued} />
   );
 
-  if (!permission)
+  if (!permission || !(parts.data ?? parts.error))
     return (
       <Screen header={header}>
         <LoadingState />
