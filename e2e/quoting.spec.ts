@@ -60,7 +60,7 @@ test('a controller’s own price is offered as a choice beside menu work', async
   await job.edit(NEARSIDE, { status: 'urgent', priceRequest: 'All-season tyre' });
   await job.quote(NEARSIDE, MID);
   const desk = await device({ as: 'controller', at: '/app/review', size: 'desk' });
-  await desk.getByText('Price for “All-season tyre”').click();
+  await desk.getByRole('button', { name: 'Price for “All-season tyre”' }).click();
   await button(desk, 'Add a price').click();
   await desk.getByLabel('Work', { exact: true }).fill('All-season tyre');
   await desk.getByLabel('Price with VAT').fill('140');

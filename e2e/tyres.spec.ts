@@ -25,7 +25,6 @@ test('four worn tyres are offered in three grades in two taps with no signal, an
   const job = await wornTyres(tech, '1042', [1.4, 2.6, 2.2, 2.8]);
   const phone = await device({ as: 'tech', at: vhcTab(job) });
   await card(phone, FIRST).waitFor();
-  await phone.waitForLoadState('networkidle');
   await screenshot(phone, 'tyre-card');
   await goOffline(phone);
   await phone.evaluate(() =>

@@ -11,10 +11,12 @@ import {
 import { allowOnlyTouch, watchForFaults } from './checks';
 import { testLaunchOptions } from './launch';
 import { sharedClock } from './shared-clock';
+import { watchReads } from './signal';
 import { signIn, type Account } from './sign-in';
 
 export { checkScreen, expectAccessible, screenshot } from './checks';
 export { activate, button, chooseFiles, csvFile, jobCard, press, text } from './controls';
+export { goOffline, goOnline } from './signal';
 export { expect, signIn };
 
 interface DeviceOptions extends FakeHardware {
@@ -46,9 +48,6 @@ interface Fixtures {
   /** Opens a device with storage of its own. */
   device: (options?: DeviceOptions) => Promise<Page>;
 }
-
-export const goOffline = (page: Page) => page.context().setOffline(true);
-export const goOnline = (page: Page) => page.context().setOffline(false);
 
 export const test = base.extend<Fixtures>({
   launchOptions: [({}, use) => use(testLaunchOptions()), { scope: 'worker' }],
@@ -97,6 +96,7 @@ export const test = base.extend<Fixtures>({
       await context.grantPermissions(permissions);
       if (origin === server.url) await clock.join(context, options.clockWrongBy);
       const page = await context.newPage();
+      watchReads(page, { storesAhead: options.as === 'tech' || options.as === 'tech2' });
       await options.prepare?.(page);
       await page.goto(options.at ?? '/app/');
       if (options.as) await signIn(page, options.as);
