@@ -68,6 +68,9 @@ test('with the microphone denied, or offline, a tap list says why', async ({ dev
   const sheet = await openVoice(page);
   await expect(sheet.getByText('The microphone is switched off')).toBeVisible();
   await screenshot(page, 'voice-denied');
+  // Once the last row is whole, the sheet has slid far enough for a tap to stay on its row.
+  const lastRow = sheet.getByRole('button', { name: /Clock on to job 1044/ });
+  await expect(lastRow).toBeInViewport({ ratio: 0.99 });
   await sheet.getByRole('button', { name: /Clock on to job 1043/ }).tap();
   await expect.poll(() => clockings(server)).toEqual([{ plannerRef: '1043', type: 'on', source: 'tap' }]);
 
@@ -76,7 +79,8 @@ test('with the microphone denied, or offline, a tap list says why', async ({ dev
   await openVoice(page);
   await expect(sheet.getByText('Voice needs a connection')).toBeVisible();
   await screenshot(page, 'voice-offline');
-  await sheet.getByRole('button', { name: /Clock on to job 1044/ }).tap();
+  await expect(lastRow).toBeInViewport({ ratio: 0.99 });
+  await lastRow.tap();
   await expect(page.getByTestId('job-1044')).toContainText('In progress');
 });
 
